@@ -1,0 +1,3 @@
+export interface ClipboardWriter {
+  copyText(text: string): void;
+}

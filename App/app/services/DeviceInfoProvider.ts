@@ -1,0 +1,4 @@
+export interface DeviceInfoProvider {
+  getDeviceId(): Promise<string>;
+  getAppVersion(): string;
+}

@@ -1,0 +1,24 @@
+import type { ClipboardWriter } from './ClipboardWriter';
+import type { DeviceInfoProvider } from './DeviceInfoProvider';
+import type { FileExporter } from './FileExporter';
+import type { FilePicker } from './FilePicker';
+import type { InventoryUploader } from './InventoryUploader';
+import type { KeyValueStore } from './KeyValueStore';
+import type { LicenceClient } from './LicenceClient';
+import type { NetworkAccess } from './NetworkAccess';
+import type { ScanFeedback } from './ScanFeedback';
+import type { WakeLock } from './WakeLock';
+
+/** Every capability that touches the device or the network. */
+export interface Services {
+  clipboardWriter: ClipboardWriter;
+  deviceInfoProvider: DeviceInfoProvider;
+  fileExporter: FileExporter;
+  filePicker: FilePicker;
+  inventoryUploader: InventoryUploader;
+  keyValueStore: KeyValueStore;
+  licenceClient: LicenceClient;
+  networkAccess: NetworkAccess;
+  scanFeedback: ScanFeedback;
+  wakeLock: WakeLock;
+}

@@ -1,0 +1,29 @@
+const UPC_E_PATTERN = /^[01]\d{7}$/;
+
+export function isUpcE(code: string): boolean {
+  return UPC_E_PATTERN.test(code);
+}
+
+/** Returns the 12-digit UPC-A of a code for which `isUpcE` is true. */
+export function expandUpcE(upcE: string): string {
+  const numberSystem = upcE.charAt(0);
+  const checkDigit = upcE.charAt(7);
+  return numberSystem + restoreSuppressedZeros(upcE.slice(1, 7)) + checkDigit;
+}
+
+/** The last of the six digits encodes the position of the suppressed zeros. */
+function restoreSuppressedZeros(digits: string): string {
+  const lastDigit = digits.charAt(5);
+  switch (lastDigit) {
+    case '0':
+    case '1':
+    case '2':
+      return `${digits.slice(0, 2)}${lastDigit}0000${digits.slice(2, 5)}`;
+    case '3':
+      return `${digits.slice(0, 3)}00000${digits.slice(3, 5)}`;
+    case '4':
+      return `${digits.slice(0, 4)}00000${digits.slice(4, 5)}`;
+    default:
+      return `${digits.slice(0, 5)}0000${lastDigit}`;
+  }
+}

@@ -1,0 +1,25 @@
+const BYTE_ORDER_MARK = '\uFEFF';
+const FORMULA_PREFIX = /^[=+\-@\t\r]/;
+const QUOTED_CHARACTERS = /[",\r\n]/;
+const NON_ASCII_CHARACTER = /[\u0080-\uFFFF]/;
+
+/**
+ * Formats a text cell as RFC 4180 defines it. A leading apostrophe keeps a
+ * spreadsheet from evaluating the text as a formula.
+ */
+export function formatCsvText(text: string): string {
+  const literalText = FORMULA_PREFIX.test(text) ? `'${text}` : text;
+  return QUOTED_CHARACTERS.test(text)
+    ? `"${literalText.replaceAll('"', '""')}"`
+    : literalText;
+}
+
+/**
+ * Prefixes a byte order mark when any chunk has non-ASCII text. Excel reads
+ * UTF-8 only with the mark; other programs take it for part of the header.
+ */
+export function addByteOrderMark(chunks: string[]): string[] {
+  return chunks.some(chunk => NON_ASCII_CHARACTER.test(chunk))
+    ? [BYTE_ORDER_MARK, ...chunks]
+    : chunks;
+}

@@ -1,0 +1,63 @@
+import type { Page, Pages } from '../pages';
+import type { Location } from '../schema';
+import { getLocationKey } from './locationKey';
+
+export interface LocationGroup<Row> extends Location {
+  rows: Row[];
+}
+
+type LocationGroups<Row> = ReadonlyMap<string, LocationGroup<Row>>;
+
+const groupsByPage = new WeakMap<Page<Location>, LocationGroups<Location>>();
+
+/** Groups a page's rows by `getLocationKey`. The result is memoized per page. */
+export function groupByLocation<Row extends Location>(
+  page: Page<Row>,
+): LocationGroups<Row> {
+  let groups = groupsByPage.get(page) as LocationGroups<Row> | undefined;
+  if (groups === undefined) {
+    groups = createGroups(page);
+    groupsByPage.set(page, groups);
+  }
+  return groups;
+}
+
+function createGroups<Row extends Location>(
+  page: Page<Row>,
+): LocationGroups<Row> {
+  const groups = new Map<string, LocationGroup<Row>>();
+  let group: LocationGroup<Row> | undefined;
+  for (const row of page) {
+    const { area, section } = row;
+    // Consecutive rows nearly always share a location, and so share its key.
+    if (group?.area !== area || group.section !== section) {
+      const key = getLocationKey(row);
+      group = groups.get(key) ?? { area, section, rows: [] };
+      groups.set(key, group);
+    }
+    group.rows.push(row);
+  }
+  return groups;
+}
+
+/** Returns the group of each page that has rows at `location`, oldest first. */
+export function findLocationGroups<Row extends Location>(
+  pages: Pages<Row>,
+  location: Location,
+): LocationGroup<Row>[] {
+  const key = getLocationKey(location);
+  const groups: LocationGroup<Row>[] = [];
+  for (const page of pages) {
+    const group = groupByLocation(page).get(key);
+    if (group) groups.push(group);
+  }
+  return groups;
+}
+
+/** Returns the rows at `location`, oldest first. */
+export function findLocationRows<Row extends Location>(
+  pages: Pages<Row>,
+  location: Location,
+): Row[] {
+  return findLocationGroups(pages, location).flatMap(group => group.rows);
+}

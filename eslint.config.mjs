@@ -1,0 +1,162 @@
+import js from '@eslint/js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import { importX } from 'eslint-plugin-import-x';
+import jest from 'eslint-plugin-jest';
+import reactHooks from 'eslint-plugin-react-hooks';
+import simpleImportSort from 'eslint-plugin-simple-import-sort';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+
+const DEVELOPMENT_CODE = {
+  regex: '(^|/)(dev|test|e2e|benchmarks)/',
+  message: 'Shipped source imports no development or test code.',
+};
+const DEVICE_LIBRARIES = {
+  group: [
+    '@dr.pogodin/react-native-fs',
+    '@react-native-async-storage/*',
+    '@react-native-clipboard/*',
+    '@react-native-community/netinfo',
+    '@react-native-documents/*',
+    '@sayem314/react-native-keep-awake',
+    'react-native-device-info',
+    'react-native-haptic-feedback',
+    'react-native-share',
+    'react-native-sound',
+    '**/services/native/*',
+  ],
+  message: 'Only services/native imports a device library; use a service.',
+};
+const PROGRAMS = {
+  regex: '^@shelftally/(combiner|unlock-server)|/packages/',
+  message: 'A program under packages/ is not a library; share code in Data.',
+};
+const APP = {
+  regex: '^@app/|^@shelftally/app|/App/',
+  message: 'The app is not a library; share code in Data.',
+};
+const COMPOSITION_ROOT = {
+  regex: '(^@app|\\.\\.)/(App$|navigation/|redux/store$)',
+  allowTypeImports: true,
+  message:
+    'The store and the navigator import features; import only their types.',
+};
+const FEATURES = {
+  regex: '(^@app|\\.\\.)/features/',
+  message: 'Shared modules do not import features.',
+};
+const NON_DOMAIN_PACKAGES = {
+  regex: '^(?!\\.|zod$|dayjs$|papaparse$|@exodus/bytes/)',
+  message: 'Data/lib has no React and no I/O.',
+};
+
+function restrictImports(files, patterns) {
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { patterns: [DEVELOPMENT_CODE, PROGRAMS, ...patterns] },
+      ],
+    },
+  };
+}
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist',
+    '**/build',
+    'App/android',
+    'App/ios',
+    'App/vendor',
+  ]),
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    plugins: {
+      'import-x': importX,
+      'react-hooks': reactHooks,
+      'simple-import-sort': simpleImportSort,
+    },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+    },
+    rules: {
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      '@typescript-eslint/consistent-type-imports': [
+        'error',
+        { fixStyle: 'inline-type-imports' },
+      ],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-duplicates': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+      'simple-import-sort/exports': 'error',
+      'simple-import-sort/imports': [
+        'error',
+        {
+          groups: [
+            ['^\\u0000'],
+            ['^node:', '^react\\u0000?$', '^react-native\\u0000?$', '^@?\\w'],
+            ['^@shelftally/'],
+            ['^@app/'],
+            ['^\\.'],
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{js,cjs}'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true },
+      ],
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  {
+    files: ['**/*.test.{ts,tsx}'],
+    extends: [jest.configs['flat/recommended']],
+  },
+  // For one rule a later entry replaces an earlier one, so the narrowest is last.
+  restrictImports(['Data/lib/**'], [APP, NON_DOMAIN_PACKAGES]),
+  restrictImports(['packages/*/src/**/*.{ts,tsx}'], [APP]),
+  restrictImports(['App/index.js'], []),
+  restrictImports(
+    ['App/app/**'],
+    [DEVICE_LIBRARIES, COMPOSITION_ROOT, FEATURES],
+  ),
+  restrictImports(
+    ['App/app/features/**'],
+    [DEVICE_LIBRARIES, COMPOSITION_ROOT],
+  ),
+  restrictImports(['App/app/services/native/**'], [COMPOSITION_ROOT, FEATURES]),
+  restrictImports(
+    ['App/app/*.tsx', 'App/app/navigation/**', 'App/app/redux/store.ts'],
+    [DEVICE_LIBRARIES],
+  ),
+);

@@ -1,0 +1,81 @@
+// A zone with an offset and daylight saving exposes local-time faults.
+process.env.TZ = 'America/New_York';
+
+const SEED_SETUP_FILE = require.resolve('./Data/test/seedPropertyTests.ts');
+
+// These packages ship untranspiled source or ES modules only.
+const TRANSFORMED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@dr.pogodin',
+  '@exodus',
+  '@noble',
+  '@sayem314',
+  '@shopify/flash-list',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+];
+const transformIgnorePatterns = [
+  `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+];
+
+function createNodeProject(displayName, directories) {
+  const presets = [
+    ['@babel/preset-env', { targets: { node: 'current' } }],
+    '@babel/preset-typescript',
+  ];
+  return {
+    displayName,
+    testMatch: directories.map(
+      directory => `<rootDir>/${directory}/**/*.test.ts`,
+    ),
+    transform: { '\\.[jt]s$': ['babel-jest', { presets }] },
+    transformIgnorePatterns,
+    moduleNameMapper: { '^@app/(.*)$': '<rootDir>/App/app/$1' },
+    setupFiles: [SEED_SETUP_FILE],
+  };
+}
+
+function createAppProject(platform) {
+  return {
+    displayName: platform,
+    rootDir: 'App',
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: [
+      '/services/http/',
+      '/test/native-projects/',
+      '/scripts/',
+    ],
+    transform: {
+      '\\.(js|ts|tsx)$': [
+        'babel-jest',
+        { configFile: require.resolve('./App/babel.config.js') },
+      ],
+      '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+    },
+    transformIgnorePatterns,
+    setupFiles: [SEED_SETUP_FILE],
+    setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject('data', ['Data']),
+    createNodeProject('unlock-server', ['packages/unlock-server']),
+    createNodeProject('combiner', ['packages/combiner']),
+    createNodeProject('http', ['App/app/services/http']),
+    createNodeProject('build', [
+      'App/test/native-projects',
+      'App/scripts',
+      'dev',
+    ]),
+    createAppProject('ios'),
+    createAppProject('android'),
+  ],
+};
