@@ -27,3 +27,16 @@ function restoreSuppressedZeros(digits: string): string {
       return `${digits.slice(0, 5)}0000${lastDigit}`;
   }
 }
+
+/** Returns each UPC-E that expands to a 12-digit code; most codes have none. */
+export function listUpcEForms(upcA: string): string[] {
+  if (!upcA.includes('0000')) return [];
+  const checkDigit = upcA.charAt(11);
+  const candidates = [
+    upcA.slice(0, 3) + upcA.slice(8, 11) + upcA.charAt(3),
+    `${upcA.slice(0, 4)}${upcA.slice(9, 11)}3`,
+    `${upcA.slice(0, 5)}${upcA.charAt(10)}4`,
+    upcA.slice(0, 6) + upcA.charAt(10),
+  ].map(digits => digits + checkDigit);
+  return candidates.filter(upcE => isUpcE(upcE) && expandUpcE(upcE) === upcA);
+}

@@ -1,9 +1,76 @@
+import { parseScaleLabel, type ScaleLabel } from '../codes/labelPattern';
+import { listMatchKeys } from '../codes/matchKeys';
 import type { MasterItem } from '../schema';
-import type { Catalog } from './catalog';
+import { type Catalog, findItemsByMatchKey, type MatchedItem } from './catalog';
 
+/**
+ * Returns the item of a code: the exact match, else the only item that the
+ * master lists under another form of the code, else a scale label's item.
+ */
 export function findMasterItem(
   catalog: Catalog,
   code: string,
+): MatchedItem | undefined {
+  const exactItem = catalog.itemsByCode.get(code);
+  if (exactItem || catalog.itemsByCode.size === 0) return exactItem;
+
+  const { inexactMatches } = catalog;
+  if (!inexactMatches.has(code)) {
+    inexactMatches.set(
+      code,
+      findEquivalentItem(catalog, code) ?? findLabelItem(catalog, code),
+    );
+  }
+  return inexactMatches.get(code);
+}
+
+function findEquivalentItem(
+  catalog: Catalog,
+  code: string,
 ): MasterItem | undefined {
-  return catalog.itemsByCode.get(code);
+  const omitsCheckDigits = catalog.master.metadata?.omitsCheckDigits ?? false;
+  const items = listMatchKeys(code, omitsCheckDigits).flatMap(key =>
+    findItemsByMatchKey(catalog, key),
+  );
+  return items.every(item => item === items[0]) ? items[0] : undefined;
+}
+
+function findLabelItem(
+  catalog: Catalog,
+  code: string,
+): MatchedItem | undefined {
+  for (const pattern of catalog.labelPatterns) {
+    const label = parseScaleLabel(code, pattern);
+    if (!label) continue;
+    for (const itemCode of label.itemCodes) {
+      const item =
+        catalog.itemsByCode.get(itemCode) ??
+        findEquivalentItem(catalog, itemCode);
+      if (item) return applyScaleLabel(item, label);
+    }
+  }
+  return undefined;
+}
+
+function applyScaleLabel(item: MasterItem, label: ScaleLabel): MatchedItem {
+  // The item's shelf tag has the same layout, with a value of 0.
+  if (label.value === 0) return item;
+  const unitCount = calculateUnitCount(item, label);
+  return {
+    ...item,
+    priceCents:
+      label.kind === 'price'
+        ? label.value
+        : Math.round((item.priceCents * label.value) / 1000),
+    costCents:
+      item.costCents === undefined
+        ? undefined
+        : Math.round(item.costCents * unitCount),
+    label: { item, unitCount },
+  };
+}
+
+function calculateUnitCount(item: MasterItem, label: ScaleLabel): number {
+  if (label.kind === 'weight') return label.value / 1000;
+  return item.priceCents > 0 ? label.value / item.priceCents : 1;
 }

@@ -1,6 +1,6 @@
 import type { Catalog } from '../item-master/catalog';
 import { findMasterItem } from '../item-master/findMasterItem';
-import type { CountRecord } from '../schema';
+import type { CountRecord, MasterItem } from '../schema';
 import { calculateEntryAmount } from './calculateEntryAmount';
 
 export interface Totals {
@@ -11,35 +11,36 @@ export interface Totals {
   unpricedEntryCount: number;
 }
 
+export function createEmptyTotals(): Totals {
+  return { entryCount: 0, quantity: 0, amountCents: 0, unpricedEntryCount: 0 };
+}
+
+/** Adds one record to `totals`, in place. */
+export function addToTotals(
+  totals: Totals,
+  record: CountRecord,
+  item: MasterItem | undefined,
+): void {
+  const amountCents = calculateEntryAmount(record, item);
+  totals.entryCount += 1;
+  totals.quantity += record.quantity;
+  if (amountCents === null) totals.unpricedEntryCount += 1;
+  else totals.amountCents += amountCents;
+}
+
 export function calculateTotals(
   records: readonly CountRecord[],
   catalog: Catalog,
 ): Totals {
-  let quantity = 0;
-  let amountCents = 0;
-  let unpricedEntryCount = 0;
+  const totals = createEmptyTotals();
   for (const record of records) {
-    const item = findMasterItem(catalog, record.code);
-    const entryAmountCents = calculateEntryAmount(record, item);
-    quantity += record.quantity;
-    if (entryAmountCents === null) unpricedEntryCount += 1;
-    else amountCents += entryAmountCents;
+    addToTotals(totals, record, findMasterItem(catalog, record.code));
   }
-  return {
-    entryCount: records.length,
-    quantity,
-    amountCents,
-    unpricedEntryCount,
-  };
+  return totals;
 }
 
 export function sumTotals(subtotals: readonly Totals[]): Totals {
-  const sum = {
-    entryCount: 0,
-    quantity: 0,
-    amountCents: 0,
-    unpricedEntryCount: 0,
-  };
+  const sum = createEmptyTotals();
   for (const subtotal of subtotals) {
     sum.entryCount += subtotal.entryCount;
     sum.quantity += subtotal.quantity;

@@ -1,0 +1,20 @@
+import { isNumeric } from './digits';
+
+const ZERO_CHARACTER_CODE = 48;
+
+/** Returns the GS1 check digit of a code's other digits. */
+export function calculateCheckDigit(digits: string): string {
+  let sum = 0;
+  let weight = 3;
+  for (let index = digits.length - 1; index >= 0; index--) {
+    sum += (digits.charCodeAt(index) - ZERO_CHARACTER_CODE) * weight;
+    weight = weight === 3 ? 1 : 3;
+  }
+  return String((10 - (sum % 10)) % 10);
+}
+
+export function hasValidCheckDigit(code: string): boolean {
+  return (
+    isNumeric(code) && code.endsWith(calculateCheckDigit(code.slice(0, -1)))
+  );
+}

@@ -1,0 +1,67 @@
+import { isNumeric, stripLeadingZeros } from './digits';
+import { extractGtin } from './gs1';
+import { hasValidCheckDigit } from './gtin';
+import { expandUpcE, isUpcE, listUpcEForms } from './upcE';
+
+const UPC_E_LENGTH = 8;
+const UPC_A_LENGTH = 12;
+const MIN_GTIN_LENGTH = 8;
+
+/** Removes a code's letter case, leading zeros and GS1 wrapping. */
+export function getMatchKey(code: string): string {
+  const bareCode = extractGtin(code) ?? code;
+  return isNumeric(bareCode)
+    ? stripLeadingZeros(bareCode)
+    : bareCode.toUpperCase();
+}
+
+/**
+ * Returns the `getMatchKey` of every form in which a master may list `code`:
+ * itself, its UPC-A and UPC-E and, if `omitsCheckDigits`, each valid GTIN
+ * among them without its check digit.
+ */
+export function listMatchKeys(
+  code: string,
+  omitsCheckDigits: boolean,
+): string[] {
+  const bareCode = extractGtin(code) ?? code;
+  if (!isNumeric(bareCode)) return [getMatchKey(bareCode)];
+
+  const forms = [bareCode];
+  if (omitsCheckDigits && isValidGtin(bareCode))
+    forms.push(bareCode.slice(0, -1));
+
+  const upcA = convertToUpcA(bareCode);
+  const upcEForms = upcA === null ? [] : listUpcEForms(upcA);
+  if (upcA !== null && upcEForms.length > 0) {
+    const upcForms = [upcA, ...upcEForms];
+    forms.push(...upcForms);
+    if (omitsCheckDigits && isValidGtin(upcA)) {
+      forms.push(...upcForms.map(form => form.slice(0, -1)));
+    }
+  }
+  return forms.map(stripLeadingZeros);
+}
+
+function isValidGtin(digits: string): boolean {
+  return digits.length >= MIN_GTIN_LENGTH && hasValidCheckDigit(digits);
+}
+
+function convertToUpcA(digits: string): string | null {
+  if (isUpcE(digits)) return expandUpcE(digits);
+
+  const significantDigits = stripLeadingZeros(digits);
+  const upcE = significantDigits.padStart(UPC_E_LENGTH, '0');
+  // With zeros added or removed, only the check digit identifies a UPC-E.
+  if (
+    significantDigits.length >= UPC_E_LENGTH - 1 &&
+    isUpcE(upcE) &&
+    hasValidCheckDigit(expandUpcE(upcE))
+  ) {
+    return expandUpcE(upcE);
+  }
+  return digits.length > UPC_E_LENGTH &&
+    significantDigits.length <= UPC_A_LENGTH
+    ? significantDigits.padStart(UPC_A_LENGTH, '0')
+    : null;
+}
