@@ -1,0 +1,32 @@
+import { isNumeric } from '../codes/digits';
+
+export type LineShape =
+  /** Arithmetic, well formed or not. Never a code. */
+  | 'expression'
+  /** 1 or 2 digits, or a short signed or decimal number. Rarely a code. */
+  | 'shortNumber'
+  /** From 3 digits to the length of a quantity. A quantity or a produce code. */
+  | 'longNumber'
+  | 'code';
+
+const PRODUCE_CODE_MAX_LENGTH = 5;
+const SIGNED_OR_DECIMAL_NUMBER = /^-?\d*[.,]?\d*$/;
+const KEYPAD_CHARACTERS = /^[\d.,*+\-/ ]+$/;
+// A hyphen or slash between digits occurs in codes, such as 123-456.
+const ARITHMETIC = /[*+]|^[-/]|[-/]$/;
+
+export function classifyLine(text: string, maxQty: number): LineShape {
+  const maxDigitCount = Math.max(
+    PRODUCE_CODE_MAX_LENGTH,
+    String(maxQty).length,
+  );
+  if (isNumeric(text)) {
+    if (text.length <= 2) return 'shortNumber';
+    return text.length <= maxDigitCount ? 'longNumber' : 'code';
+  }
+  if (text.length <= maxDigitCount + 1 && SIGNED_OR_DECIMAL_NUMBER.test(text))
+    return 'shortNumber';
+  return KEYPAD_CHARACTERS.test(text) && ARITHMETIC.test(text)
+    ? 'expression'
+    : 'code';
+}

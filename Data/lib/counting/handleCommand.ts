@@ -1,0 +1,176 @@
+import {
+  getNextSection,
+  validateLocationName,
+} from '../locations/locationName';
+import { type CountingState } from './countingState';
+import {
+  acceptEntry,
+  getQuantityTarget,
+  NO_LAST_ITEM,
+  rejectQuantity,
+} from './handleQuantity';
+import { describeQuantityRule, parseQuantity } from './quantity';
+import {
+  type CountingContext,
+  discardPendingItem,
+  rejectInput,
+  type Transition,
+} from './transition';
+
+/** The lines that are commands by themselves. */
+export const COMMANDS = {
+  cancelPrompt: '-',
+  removeNewestEntry: '--',
+  restoreEntry: '++',
+  nextSection: '/',
+  answerQuantity: '+',
+  answerCode: '*',
+};
+
+const QUANTITY_COMMAND = /^[*+][\d.,*+\- ]+$/;
+const PROMPT_IS_OPEN =
+  'Answer the prompt first, or cancel it with the minus key';
+const NO_AMENDABLE_ENTRY =
+  'Scan an item first. To change an earlier entry, tap it.';
+
+/** Returns null when `text` is not a command. */
+export function handleCommand(
+  state: CountingState,
+  text: string,
+  context: CountingContext,
+): Transition | null {
+  switch (text) {
+    case COMMANDS.cancelPrompt:
+      return cancelPrompt(state);
+    case COMMANDS.removeNewestEntry:
+      return removeNewestEntry(state, context);
+    case COMMANDS.restoreEntry:
+      return restoreEntry(state);
+    case COMMANDS.nextSection:
+      return advanceSection(state, context);
+  }
+  if (!QUANTITY_COMMAND.test(text)) return null;
+  return text.startsWith('*')
+    ? setNewestQuantity(state, text, context)
+    : addToLastItem(state, text, context);
+}
+
+function appendMessage(
+  { state, outcomes }: Transition,
+  message: string,
+): Transition {
+  return { state, outcomes: [...outcomes, { kind: 'showMessage', message }] };
+}
+
+function cancelPrompt(state: CountingState): Transition {
+  const { prompt } = state;
+  if (!prompt) return rejectInput(state, 'There is no prompt to cancel');
+  if (prompt.kind === 'quantityOrCode') {
+    return appendMessage(
+      { state: closeQuestion(state), outcomes: [] },
+      `Cancelled. ${prompt.digits} was not counted.`,
+    );
+  }
+  return appendMessage(
+    { state: discardPendingItem(state), outcomes: [] },
+    `Cancelled. ${prompt.item.code} was not counted.`,
+  );
+}
+
+/** Returns from the quantity-or-code question to the state before it. */
+export function closeQuestion(state: CountingState): CountingState {
+  const item = state.prompt?.item;
+  return { ...state, prompt: item ? { kind: 'quantity', item } : null };
+}
+
+function setNewestQuantity(
+  state: CountingState,
+  text: string,
+  { settings, newestEntry }: CountingContext,
+): Transition {
+  if (state.prompt) return rejectInput(state, PROMPT_IS_OPEN);
+  if (!newestEntry || state.amendableEntryCount === 0)
+    return rejectQuantity(state, text, NO_AMENDABLE_ENTRY);
+  const quantity = parseQuantity(text.slice(1), settings);
+  if (quantity === null)
+    return rejectQuantity(state, text, describeQuantityRule(settings));
+  return appendMessage(
+    {
+      state,
+      outcomes: [{ kind: 'setQuantity', entry: newestEntry, quantity }],
+    },
+    `Quantity of ${newestEntry.code} changed from ${newestEntry.quantity} to ${quantity}`,
+  );
+}
+
+function addToLastItem(
+  state: CountingState,
+  text: string,
+  { settings }: CountingContext,
+): Transition {
+  if (state.prompt && state.prompt.kind !== 'quantity')
+    return rejectInput(state, PROMPT_IS_OPEN);
+  const item = getQuantityTarget(state);
+  if (!item) return rejectQuantity(state, text, NO_LAST_ITEM);
+  const quantity = parseQuantity(text.slice(1), settings);
+  if (quantity === null)
+    return rejectQuantity(state, text, describeQuantityRule(settings));
+  return appendMessage(
+    acceptEntry(state, item, quantity),
+    `Added ${quantity} of ${item.code}`,
+  );
+}
+
+function removeNewestEntry(
+  state: CountingState,
+  { newestEntry }: CountingContext,
+): Transition {
+  if (state.prompt) return rejectInput(state, PROMPT_IS_OPEN);
+  if (!newestEntry || state.amendableEntryCount === 0)
+    return rejectInput(state, NO_AMENDABLE_ENTRY);
+  const nextState: CountingState = {
+    ...state,
+    // A removed scan is no longer the last item; a removed repeat leaves it.
+    lastItem: newestEntry.source === 'previous' ? state.lastItem : null,
+    amendableEntryCount: state.amendableEntryCount - 1,
+    removedEntries: [...state.removedEntries, newestEntry],
+  };
+  return appendMessage(
+    {
+      state: nextState,
+      outcomes: [{ kind: 'removeEntry', entry: newestEntry }],
+    },
+    `Removed ${newestEntry.quantity} of ${newestEntry.code}`,
+  );
+}
+
+function restoreEntry(state: CountingState): Transition {
+  if (state.prompt) return rejectInput(state, PROMPT_IS_OPEN);
+  const entry = state.removedEntries.at(-1);
+  if (!entry) return rejectInput(state, 'There is no removed entry to restore');
+  const { code, unknown, source } = entry;
+  const nextState: CountingState = {
+    ...state,
+    lastItem: { code, unknown, source },
+    amendableEntryCount: state.amendableEntryCount + 1,
+    removedEntries: state.removedEntries.slice(0, -1),
+  };
+  return appendMessage(
+    { state: nextState, outcomes: [{ kind: 'restoreEntry', entry }] },
+    `Restored ${entry.quantity} of ${code}`,
+  );
+}
+
+function advanceSection(
+  state: CountingState,
+  { settings }: CountingContext,
+): Transition {
+  const section = getNextSection(settings.currentSection);
+  if (section === null || validateLocationName('section', section) !== null) {
+    return rejectInput(
+      state,
+      `Section ${settings.currentSection} has no next number. Type the next section.`,
+    );
+  }
+  return { state, outcomes: [{ kind: 'setSection', section }] };
+}

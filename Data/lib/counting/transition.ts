@@ -1,0 +1,75 @@
+import type { Catalog } from '../item-master/catalog';
+import type { Entry, Settings } from '../schema';
+import type { CountingState, ScannedItem } from './countingState';
+
+export interface CountingContext {
+  settings: Settings;
+  catalog: Catalog;
+  newestEntry: Entry | undefined;
+}
+
+/** What the app must do as the result of a line. */
+export type Outcome =
+  | { kind: 'addEntry'; item: ScannedItem; quantity: number }
+  | { kind: 'setQuantity'; entry: Entry; quantity: number }
+  | { kind: 'removeEntry'; entry: Entry }
+  | { kind: 'restoreEntry'; entry: Entry }
+  | { kind: 'setSection'; section: string }
+  | { kind: 'requestAttention' }
+  | { kind: 'showMessage'; message: string }
+  /** Input that is refused while nothing counted is lost. */
+  | { kind: 'rejectInput'; reason: string }
+  /** Input that is refused and listed as not counted. */
+  | { kind: 'rejectScan'; reason: string; text: string };
+
+export interface Transition {
+  state: CountingState;
+  outcomes: Outcome[];
+}
+
+/** Continues `first` with another transition, keeping the outcomes of both. */
+export function chainTransitions(
+  first: Transition,
+  getNextTransition: (state: CountingState) => Transition,
+): Transition {
+  const next = getNextTransition(first.state);
+  return { state: next.state, outcomes: [...first.outcomes, ...next.outcomes] };
+}
+
+export function rejectInput(state: CountingState, reason: string): Transition {
+  return { state, outcomes: [{ kind: 'rejectInput', reason }] };
+}
+
+export function rejectCodes(
+  state: CountingState,
+  codes: string[],
+  reason: string,
+): Transition {
+  return {
+    state: discardPendingItem(state),
+    outcomes: codes.map(text => ({ kind: 'rejectScan', reason, text })),
+  };
+}
+
+/** Rejects the input that the open prompt holds, if a prompt is open. */
+export function rejectPendingInput(
+  state: CountingState,
+  reason: string,
+): Transition {
+  return state.prompt
+    ? rejectCodes(state, listPendingInput(state), reason)
+    : { state, outcomes: [] };
+}
+
+function listPendingInput({ prompt }: CountingState): string[] {
+  const digits = prompt?.kind === 'quantityOrCode' ? prompt.digits : undefined;
+  return [prompt?.item?.code, digits].filter(text => text !== undefined);
+}
+
+/**
+ * Closes the prompt without an entry. The auditor may not have noticed, so a
+ * later quantity or command must not fall on the item before.
+ */
+export function discardPendingItem(state: CountingState): CountingState {
+  return { ...state, prompt: null, lastItem: null, amendableEntryCount: 0 };
+}

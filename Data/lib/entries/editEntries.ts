@@ -1,0 +1,86 @@
+import { groupByLocation } from '../locations/groupByLocation';
+import { isSameName } from '../locations/locationKey';
+import { freezePages, type Page, type Pages, replacePage } from '../pages';
+import type { Entry, Location } from '../schema';
+
+/** An area, or one section of it. */
+export interface LocationScope {
+  area: string;
+  section?: string;
+}
+
+export function isInScope(location: Location, scope: LocationScope): boolean {
+  return (
+    isSameName(location.area, scope.area) &&
+    (scope.section === undefined || isSameName(location.section, scope.section))
+  );
+}
+
+export function updateEntry(
+  pages: Pages<Entry>,
+  id: string,
+  changes: Partial<Entry>,
+): Pages<Entry> {
+  return transformPageOfEntry(pages, id, page =>
+    page.map(entry => (entry.id === id ? { ...entry, ...changes } : entry)),
+  );
+}
+
+export function removeEntry(pages: Pages<Entry>, id: string): Pages<Entry> {
+  return transformPageOfEntry(pages, id, page =>
+    page.filter(entry => entry.id !== id),
+  );
+}
+
+export function updateEntriesInScope(
+  pages: Pages<Entry>,
+  scope: LocationScope,
+  changes: Partial<Entry>,
+): Pages<Entry> {
+  return transformPagesInScope(pages, scope, page =>
+    page.map(entry =>
+      isInScope(entry, scope) ? { ...entry, ...changes } : entry,
+    ),
+  );
+}
+
+export function removeEntriesInScope(
+  pages: Pages<Entry>,
+  scope: LocationScope,
+): Pages<Entry> {
+  return transformPagesInScope(pages, scope, page =>
+    page.filter(entry => !isInScope(entry, scope)),
+  );
+}
+
+type PageTransform = (page: Page<Entry>) => Page<Entry>;
+
+function transformPageOfEntry(
+  pages: Pages<Entry>,
+  id: string,
+  transformPage: PageTransform,
+): Pages<Entry> {
+  // Most edits are to recent entries, so the search runs backwards.
+  for (let pageIndex = pages.length - 1; pageIndex >= 0; pageIndex--) {
+    const page = pages[pageIndex];
+    if (page?.some(entry => entry.id === id)) {
+      return replacePage(pages, pageIndex, transformPage(page));
+    }
+  }
+  return pages;
+}
+
+function transformPagesInScope(
+  pages: Pages<Entry>,
+  scope: LocationScope,
+  transformPage: PageTransform,
+): Pages<Entry> {
+  return freezePages(
+    pages.map(page => {
+      const groups = [...groupByLocation(page).values()];
+      return groups.some(group => isInScope(group, scope))
+        ? transformPage(page)
+        : page;
+    }),
+  );
+}

@@ -1,0 +1,71 @@
+import { cleanText } from '../codes/cleanText';
+import { isValidAscValue } from '../exports/formatAscExport';
+import type { Pages } from '../pages';
+import type { Location } from '../schema';
+import { groupByLocation } from './groupByLocation';
+import { isSameName } from './locationKey';
+
+export type LocationField = keyof Location;
+
+export const LOCATION_FIELD_LABELS: Record<LocationField, string> = {
+  area: 'Area',
+  section: 'Section',
+};
+
+const MAX_NAME_LENGTH = 30;
+const SCANNED_PRODUCT_SUFFIX = /\d{8}$/;
+const TRAILING_NUMBER = /\d+$/;
+
+/** Returns why `text` cannot name an area or section, or null when it can. */
+export function validateLocationName(
+  field: LocationField,
+  text: string,
+): string | null {
+  const name = cleanText(text);
+  const label = LOCATION_FIELD_LABELS[field];
+  if (name === '') return `${label} is required`;
+  if (isScannedProduct(name)) return `A product was scanned into ${label}`;
+  if (name.length > MAX_NAME_LENGTH)
+    return `${label} can have up to ${MAX_NAME_LENGTH} characters`;
+  return null;
+}
+
+export function isScannedProduct(name: string): boolean {
+  return SCANNED_PRODUCT_SUFFIX.test(name);
+}
+
+/** Returns a warning when `name` cannot be written to an ASC file. */
+export function getAscWarning(
+  field: LocationField,
+  name: string,
+): string | null {
+  return isValidAscValue(field, name)
+    ? null
+    : `${LOCATION_FIELD_LABELS[field]} ${name} will not fit an ASC export`;
+}
+
+/** Increments a name's trailing number; returns null when it has none. */
+export function getNextSection(section: string): string | null {
+  if (!TRAILING_NUMBER.test(section)) return null;
+  return section.replace(TRAILING_NUMBER, digits =>
+    String(Number(digits) + 1).padStart(digits.length, '0'),
+  );
+}
+
+/** Cleans a typed location and spells it as the count does: a1 joins A1. */
+export function resolveLocation(
+  pages: Pages<Location>,
+  location: Location,
+): Location {
+  let area = cleanText(location.area);
+  const section = cleanText(location.section);
+  for (const page of pages) {
+    for (const group of groupByLocation(page).values()) {
+      if (!isSameName(group.area, area)) continue;
+      area = group.area;
+      if (isSameName(group.section, section))
+        return { area, section: group.section };
+    }
+  }
+  return { area, section };
+}
