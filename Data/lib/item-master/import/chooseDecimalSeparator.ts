@@ -1,0 +1,132 @@
+import type { BatchJob } from '../../batchJob';
+import type { ColumnMapping, DecimalSeparator } from './importOptions';
+import { parseNumber } from './parsePrice';
+import { readRowBatches, type Row } from './readRows';
+import { createExcerpt, type Table } from './table';
+
+type DecimalDecision =
+  | { decimalSeparator: DecimalSeparator }
+  | { decimalSeparator: null; reason: string };
+
+interface Evidence {
+  /** The numbers that are valid only with a decimal point. */
+  pointCount: number;
+  commaCount: number;
+  /** The numbers, such as `1.234`, whose value depends on the separator. */
+  ambiguousCount: number;
+  firstAmbiguous?: { line: number; text: string };
+}
+
+/** Reading stops at this many unambiguous prices. */
+const SUFFICIENT_COUNT = 100;
+
+/** One mistyped `12.5` must not turn a whole file of `1.990` into 1.99. */
+const MAX_AMBIGUOUS_RATIO = 5;
+
+export function* chooseDecimalSeparator(
+  table: Table,
+  columns: ColumnMapping,
+  override: DecimalSeparator | undefined,
+): BatchJob<DecimalDecision> {
+  const reason = override === '.' ? null : describeSplitPrices(table, columns);
+  if (reason) return { decimalSeparator: null, reason };
+  if (override) return { decimalSeparator: override };
+
+  const prices = createEvidence();
+  const otherNumbers = createEvidence();
+  for (const { rows } of readRowBatches(table.text, table.delimiter)) {
+    for (const row of rows) {
+      if (row.line < table.firstDataLine) continue;
+      addEvidence(prices, row, columns.price);
+      if (!isSufficient(otherNumbers)) {
+        addEvidence(otherNumbers, row, columns.cost);
+        addEvidence(otherNumbers, row, columns.onHand);
+      }
+      if (isSufficient(prices)) return evaluateEvidence(prices, table);
+    }
+    yield 0;
+  }
+  // Columns can differ in format, so the others decide only for whole prices.
+  const hasWholePrices =
+    prices.pointCount + prices.commaCount + prices.ambiguousCount === 0;
+  return evaluateEvidence(hasWholePrices ? otherNumbers : prices, table);
+}
+
+function createEvidence(): Evidence {
+  return { pointCount: 0, commaCount: 0, ambiguousCount: 0 };
+}
+
+function isSufficient(evidence: Evidence): boolean {
+  return evidence.pointCount + evidence.commaCount >= SUFFICIENT_COUNT;
+}
+
+function addEvidence(
+  evidence: Evidence,
+  row: Row,
+  columnIndex: number | null,
+): void {
+  const text = columnIndex === null ? undefined : row.cells[columnIndex];
+  if (!text || !(text.includes('.') || text.includes(','))) return;
+  const pointValue = parseNumber(text, '.');
+  const commaValue = parseNumber(text, ',');
+  if (pointValue === commaValue) return;
+  if (commaValue === null) {
+    evidence.pointCount++;
+  } else if (pointValue === null) {
+    evidence.commaCount++;
+  } else {
+    evidence.ambiguousCount++;
+    evidence.firstAmbiguous ??= { line: row.line, text };
+  }
+}
+
+function evaluateEvidence(
+  { pointCount, commaCount, ambiguousCount, firstAmbiguous }: Evidence,
+  { delimiter }: Table,
+): DecimalDecision {
+  const margin = Math.abs(pointCount - commaCount);
+  const isConclusive =
+    margin > Math.min(pointCount, commaCount) &&
+    margin * MAX_AMBIGUOUS_RATIO >= ambiguousCount;
+  if (firstAmbiguous && !isConclusive) {
+    const { line, text } = firstAmbiguous;
+    return {
+      decimalSeparator: null,
+      reason: `"${createExcerpt(text)}" on line ${line} can be read as thousands or as decimals. Choose the decimal separator.`,
+    };
+  }
+  // The delimiter only breaks a tie, where a wrong choice rejects rows visibly.
+  const isComma = margin === 0 ? delimiter === ';' : commaCount > pointCount;
+  return { decimalSeparator: isComma ? ',' : '.' };
+}
+
+/**
+ * Without a header, rows such as `1,Milk,2,49` all have the same cell count,
+ * so only their values show that the delimiter may have split the prices.
+ */
+function describeSplitPrices(
+  { delimiter, header, sampleRows, columnCount }: Table,
+  { price }: ColumnMapping,
+): string | null {
+  if (delimiter !== ',' || price === null || header?.cells[price + 1]) {
+    return null;
+  }
+  const joinCells = ({ cells }: Row): string =>
+    cells.slice(price, price + 2).join(',');
+  const pricedRows = sampleRows.filter(
+    ({ cells }) =>
+      cells.length === columnCount && /\d/.test(cells[price] ?? ''),
+  );
+  if (
+    pricedRows.some(({ cells }) => /[.,]\d\d?(?!\d)/.test(cells[price] ?? ''))
+  ) {
+    return null;
+  }
+  const splitRows = pricedRows.filter(row =>
+    /\d,(\d\d?|\d{3}\.\d+)\D*$/.test(joinCells(row)),
+  );
+  const [example] = splitRows;
+  return example && splitRows.length * 2 > pricedRows.length
+    ? `"${createExcerpt(joinCells(example))}" on line ${example.line} can be one price or two columns. If it is one price, save the file with semicolons between the columns. Otherwise choose the point as the decimal separator.`
+    : null;
+}

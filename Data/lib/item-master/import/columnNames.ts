@@ -1,0 +1,124 @@
+import type { MasterField } from './importOptions';
+
+export type NamedField = Exclude<MasterField, 'fallbackCode'>;
+
+export interface ColumnMatch {
+  field: NamedField;
+  /** Among the columns of one field, the lowest rank is preferred. */
+  rank: number;
+}
+
+interface NameRule {
+  field: NamedField;
+  /** In order of preference. */
+  patterns: RegExp[];
+  exclusion: RegExp;
+}
+
+const MAX_NAME_LENGTH = 60;
+
+// Patterns match the result of normalizeColumnName. The first matching rule
+// wins, so cost precedes price: "Cost price" is never a price.
+const NAME_RULES: NameRule[] = [
+  {
+    field: 'cost',
+    patterns: [
+      /^(default|unit|defaultunit|item)?cost(price|peritem|perunit)?$/,
+      /cost|custo(?!m)|^cout|einkauf|einstand|^ek(preis|netto|brutto|eur)?$/,
+      /(purchase|purchasing|buy|buying|supply|supplier|vendor)(unit)?(price|rate)/,
+      /^(prix|precio|preco|valor|p).*(achat|revient|compra)|^paht$/,
+      // Odoo's technical name for the cost.
+      /^standardprice$/,
+    ],
+    exclusion: /total|extended|account|method|cent(er|re|ro)|shipping|date/,
+  },
+  {
+    field: 'price',
+    patterns: [
+      /^(unit)?(retail|regular|normal|selling|sell|shelf)(unit)?(price)?$/,
+      /^(pvp|vkbrutto|bruttovk|bruttopreis)$|^(prix|pv|pu).*ttc|preis.*brutto/,
+      /^(retail|selling|sales?)?(price|precio|preco|preis)(in[ck]|co[nm]iva)/,
+      /^(variant|item|product|default|current|sales|salesunit)?price(rate)?([a-z]{0,2}(usd|eur|gbp|cad|aud|chf))?$/,
+      /^(precio|preco|prix|valor|vlr?|pr?)(de|al)?(venta|venda|vente|publico|varejo)|^(verkaufspreis|ladenpreis|vk)/,
+      /^(precio|preco|prix|preis|prezzo|prijs)(eur|chf|r)?$|^(販売価格|売価|価格)$/,
+      /^(retail|regular|selling|sell|sales|public|list)price/,
+      /^(unitprice|einzelpreis|stuckpreis|valor|valorunitario|rate|tarif|pv|pu|単価)$/,
+      /^(price|precio|preco|prix|preis|pvp)/,
+      /^(saleprice|msrp|rrp|srp|mrp|uvp)$/,
+    ],
+    exclusion:
+      /wholesale|mayor|atacado|promo|oferta|discount|special|compare|total|anterior|fournisseur|proveedor|fornecedor|^(price|preis)(type|unit|code|level|group|list|id|date|method|change|include[sd]|per(?!unit|item)|old|min|max|einheit|gruppe)/,
+  },
+  {
+    field: 'onHand',
+    patterns: [
+      /onhand|^(qoh|soh|currentquantity|variantinventoryqty)/,
+      /^(in|en|current)?stock(qty|quantity|level|actual|atual)?$/,
+      /^(existencias?|estoque(atual)?|(lager|ist|waren)?bestand|inventario|quantiteenstock)$/,
+      /^(qty|quantity|cantidad|quantidade|qtde?|quantite|qte|menge)$/,
+      /^(instock|inventory|available(qty|quantity|stock))|^(qty|quantity)(instock|available)/,
+    ],
+    exclusion:
+      /value|account|asset|track|policy|date|alert|reorder|(id|code|number)$/,
+  },
+  {
+    field: 'department',
+    patterns: [
+      /^(department|dept|departamento|depto|departement|rayon|abteilung|warengruppe)(name|description)?$/,
+      /^(product|item|reporting|pos)?(category|categories|categorias?|categorie|kategorie)(name|1)?$/,
+      /^(department|dept|categor|warengruppe)/,
+      /^(familia|famille|secao|seccion|grupo|rubro|(item|product)?group|artikelgruppe)$/,
+    ],
+    exclusion: /tax/,
+  },
+  {
+    field: 'code',
+    patterns: [
+      /^(variant|item|product|codigo|cod|code)?(barcodes?|upca?|ean|gtin|isbn|scancode|jan(?=code|コード))+\d*(code|number|no|nr|nummer|コード)?$/,
+      /barcode|strichcode|^cod(igo|e)?s?(de|a)?barr[ae]s?|^(upc|ean|gtin)/,
+      /^(variant|item|product|custom)?(sku|plu)(code|number|no|id)?$/,
+      /^(item|product|article|stock|part|lookup|itemlookup)?code$|^商品コード$/,
+      /^(item|product|article|stock|part)(number|num|no|nbr)$|^art(ikel)?(nummer|nr)$/,
+      /^(cod|codigo|code|clave|numero|ref|reference)(de|del|do|du|d)?(articulo|producto|produto|article|produit|item|interno|interne)?$/,
+      /^(internalreference|defaultcode|referencia(interna)?|internereferenz)$/,
+      /^(item|product|system)id$/,
+    ],
+    exclusion: /type|format|symbology|image|vendor|supplier|upcharge|upcoming/,
+  },
+  {
+    field: 'description',
+    patterns: [
+      /^(item|product|article|productservice)?(name|title)$|^(商品名|品名)$/,
+      /^(nombre|nome|nom)(de|del|do|du)?(articulo|producto|produto|article|produit|item)?$/,
+      /^(artikel|produkt)?(bezeichnung|name)1?$|^(designation|libelle)/,
+      /^(item|product|short|sales|pos)?(description|descr?)1?$/,
+      /^(descripcion|descricao|descrizione|designacao|omschrijving)|^(artikel|kurz)?(beschreibung|text)$/,
+      /^(item|product|article|articulo|producto|produto|produit|artikel|produkt)$/,
+      /description/,
+    ],
+    exclusion: /seo|meta|social/,
+  },
+];
+
+/** Removes letter case, accents, spacing and punctuation. */
+export function normalizeColumnName(name: string): string {
+  return name
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/#|n[°º]/g, 'no')
+    .replace(/[^a-z\d\u0370-\u1fff\u3040-\ud7ff]/g, '')
+    .normalize('NFC');
+}
+
+export function matchColumnName(name: string): ColumnMatch | null {
+  if (name.trim().length > MAX_NAME_LENGTH) return null;
+  const normalizedName = normalizeColumnName(name);
+  if (!/^\D/.test(normalizedName)) return null;
+  for (const { field, patterns, exclusion } of NAME_RULES) {
+    const rank = patterns.findIndex(pattern => pattern.test(normalizedName));
+    if (rank >= 0) {
+      return exclusion.test(normalizedName) ? null : { field, rank };
+    }
+  }
+  return null;
+}

@@ -1,0 +1,35 @@
+import Papa from 'papaparse';
+
+import { findNamedHeaderIndex, MAX_LEADING_ROWS } from './findHeader';
+import { isNumeric } from './parsePrice';
+
+// The first wins a tie, and a comma is the most likely to be part of a value.
+const DELIMITERS = ['\t', ';', '|', ','];
+const SAMPLE_LENGTH = 16_384;
+const NAMED_HEADER_SCORE = 1000;
+
+/** papaparse's own guess reads `1;Cola 0,5l;2,49` as comma-separated. */
+export function detectDelimiter(text: string): string {
+  const sample = text
+    .trimStart()
+    .slice(0, SAMPLE_LENGTH)
+    .split(/[\r\n]+/, MAX_LEADING_ROWS);
+  const scores = DELIMITERS.map(delimiter => scoreDelimiter(sample, delimiter));
+  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
+}
+
+/** The right delimiter isolates column names, codes and numbers. */
+function scoreDelimiter(lines: string[], delimiter: string): number {
+  const rows = lines
+    .filter(line => line.includes(delimiter))
+    .flatMap(
+      line => Papa.parse<string[]>(line, { delimiter, newline: '\n' }).data,
+    )
+    .filter(cells => cells.length > 1);
+  const isolatedCodeCount = rows.filter(
+    cells => !DELIMITERS.some(other => cells[0]?.includes(other)),
+  ).length;
+  const numericRowCount = rows.filter(cells => cells.some(isNumeric)).length;
+  const headerScore = findNamedHeaderIndex(rows) >= 0 ? NAMED_HEADER_SCORE : 0;
+  return headerScore + isolatedCodeCount + numericRowCount;
+}

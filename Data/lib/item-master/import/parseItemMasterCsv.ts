@@ -1,0 +1,112 @@
+import type { BatchJob } from '../../batchJob';
+import { InputError } from '../../InputError';
+import type { Pages } from '../../pages';
+import type { ItemMaster, MasterItem } from '../../schema';
+import { checkRowLimit } from './checkRowLimit';
+import { chooseColumns } from './chooseColumns';
+import { chooseDecimalSeparator } from './chooseDecimalSeparator';
+import { detectOmittedCheckDigits } from './detectOmittedCheckDigits';
+import type { ImportChoices, ImportOptions } from './importOptions';
+import { paginateItems } from './paginateItems';
+import { createRowReport, readItems, type RowReport } from './readItems';
+import { describeColumns, type FileColumn, inspectTable } from './table';
+
+export interface MasterImport extends RowReport {
+  pages: Pages<MasterItem>;
+  loadedCount: number;
+  /** The file's columns, which `choices.columns` indexes. */
+  fileColumns: FileColumn[];
+  choices: ImportChoices;
+  /**
+   * Why nothing can be loaded with these choices, and what to change. Written
+   * for the user. Null exactly when `loadedCount` is above zero.
+   */
+  blockingReason: string | null;
+}
+
+/**
+ * Parses an item master. Throws an `InputError` for a fault that no option can
+ * correct: an unclosed quote or an exceeded limit.
+ */
+export function* parseItemMasterCsv(
+  text: string,
+  options: ImportOptions = {},
+): BatchJob<MasterImport> {
+  const table = yield* inspectTable(text, options.hasHeader);
+  yield* checkRowLimit(table);
+  const columns = chooseColumns(table, options.columns);
+  yield 0;
+  const decision = yield* chooseDecimalSeparator(
+    table,
+    columns,
+    options.decimalSeparator,
+  );
+  const fileColumns = describeColumns(table);
+  const choices: ImportChoices = {
+    columns,
+    decimalSeparator: decision.decimalSeparator,
+    omitsCheckDigits: options.omitsCheckDigits ?? false,
+    hasHeader: table.header !== null,
+  };
+  const createBlockedImport = (blockingReason: string): MasterImport => ({
+    ...createRowReport(),
+    pages: Object.freeze([]),
+    loadedCount: 0,
+    fileColumns,
+    choices,
+    blockingReason,
+  });
+
+  const { code, price } = columns;
+  if (table.sampleRows.length === 0) {
+    return createBlockedImport('This file has no items.');
+  }
+  if (code === null || price === null) {
+    const fieldName = code === null ? 'code' : 'selling price';
+    return createBlockedImport(
+      `No ${fieldName} column was found. Choose the column that holds it.`,
+    );
+  }
+  if (decision.decimalSeparator === null) {
+    return createBlockedImport(decision.reason);
+  }
+
+  const { items, report } = yield* readItems(table, {
+    columns: { ...columns, code, price },
+    decimalSeparator: decision.decimalSeparator,
+  });
+  const omitsCheckDigits =
+    options.omitsCheckDigits ?? detectOmittedCheckDigits(items);
+  return {
+    ...report,
+    pages: yield* paginateItems(items),
+    loadedCount: items.length,
+    fileColumns,
+    choices: { ...choices, omitsCheckDigits },
+    blockingReason:
+      items.length > 0
+        ? null
+        : 'No row can be loaded. Check the columns and the rejected rows.',
+  };
+}
+
+/** Throws an `InputError` when the import has a `blockingReason`. */
+export function createItemMaster(
+  { pages, choices, blockingReason }: MasterImport,
+  fileName: string,
+  importedAt: number,
+): ItemMaster {
+  if (blockingReason !== null) throw new InputError(blockingReason);
+  const { columns, omitsCheckDigits } = choices;
+  return {
+    pages,
+    metadata: {
+      fileName,
+      importedAt,
+      omitsCheckDigits,
+      hasDepartments: columns.department !== null,
+      hasCosts: columns.cost !== null,
+      hasOnHandQuantities: columns.onHand !== null,
+    },
+  };
+}

@@ -1,0 +1,116 @@
+import { CURRENCY_PATTERN } from './currencies';
+import type { DecimalSeparator } from './importOptions';
+
+interface Decimal {
+  isNegative: boolean;
+  integerDigits: string;
+  fractionDigits: string;
+}
+
+/** A longer number is a barcode in the wrong column. */
+const MAX_INTEGER_DIGITS = 10;
+
+const PLAIN_PATTERNS = {
+  '.': /^\d{1,10}(?:\.\d\d?)?$/,
+  ',': /^\d{1,10}(?:,\d\d?)?$/,
+};
+
+// The last group has three digits. Earlier groups have three, or two in India.
+const NUMBER_PATTERNS = {
+  '.': /^(\d*|[1-9]\d{0,2}([,'’\s])(?:\d{2,3}\2)*\d{3})(?:\.(\d*))?$/,
+  ',': /^(\d*|[1-9]\d{0,2}([.'’\s])(?:\d{3}\2)*\d{3})(?:,(\d*))?$/,
+};
+
+// Prefix, number and suffix. A point after a letter ends an abbreviation
+// (`Rs.50`), and a dash after the separator stands for no cents (`5,-`).
+const AFFIX_PATTERN =
+  /^((?:[a-z]\.|[^\d.,])*)([.,]?\d(?:.*\d)?)(?:([.,])[-–—]{0,2})?(\D*)$/i;
+const MAX_TEXT_LENGTH = 40;
+
+/**
+ * Parses an amount of money, with optional grouping, sign and currency, and
+ * rounds half up to cents. Returns null for any other text, and for a number
+ * that is invalid with `decimalSeparator`.
+ */
+export function parsePriceCents(
+  text: string,
+  decimalSeparator: DecimalSeparator,
+): number | null {
+  if (PLAIN_PATTERNS[decimalSeparator].test(text)) {
+    return Math.round(Number(text.replace(',', '.')) * 100);
+  }
+  const decimal = parseDecimal(text, decimalSeparator);
+  if (!decimal) return null;
+  // Rounding digits avoids binary error: 1.005 * 100 is 100.49999999999999.
+  const thousandths = decimal.fractionDigits.padEnd(3, '0').slice(0, 3);
+  const cents = Math.round(Number(decimal.integerDigits + thousandths) / 10);
+  return applySign(cents, decimal);
+}
+
+/** Parses the same notations as `parsePriceCents`, without rounding. */
+export function parseNumber(
+  text: string,
+  decimalSeparator: DecimalSeparator,
+): number | null {
+  if (PLAIN_PATTERNS[decimalSeparator].test(text)) {
+    return Number(text.replace(',', '.'));
+  }
+  const decimal = parseDecimal(text, decimalSeparator);
+  if (!decimal) return null;
+  const { integerDigits, fractionDigits } = decimal;
+  return applySign(Number(`${integerDigits}.${fractionDigits}`), decimal);
+}
+
+/** Whether `text` is a number with either decimal separator. */
+export function isNumeric(text: string): boolean {
+  return parseNumber(text, '.') !== null || parseNumber(text, ',') !== null;
+}
+
+function parseDecimal(
+  text: string,
+  decimalSeparator: DecimalSeparator,
+): Decimal | null {
+  const trimmedText = text.trim();
+  if (trimmedText.length > MAX_TEXT_LENGTH) return null;
+  const parts = AFFIX_PATTERN.exec(trimmedText);
+  if (!parts) return null;
+  const sign = parseSign(parts[1] ?? '', parts[4] ?? '');
+  const digits = NUMBER_PATTERNS[decimalSeparator].exec(
+    `${parts[2]}${parts[3] ?? ''}`,
+  );
+  if (sign === null || !digits) return null;
+
+  const integerText = digits[1] ?? '';
+  const groupSeparator = digits[2];
+  const integerDigits = groupSeparator
+    ? integerText.replaceAll(groupSeparator, '')
+    : integerText;
+  if (integerDigits.length > MAX_INTEGER_DIGITS) return null;
+  return {
+    isNegative: sign === '-',
+    integerDigits,
+    fractionDigits: digits[3] ?? '',
+  };
+}
+
+/** Returns null when an affix holds more than a sign and a currency. */
+function parseSign(prefix: string, suffix: string): '+' | '-' | null {
+  if (isCurrencyOrBlank(prefix) && isCurrencyOrBlank(suffix)) return '+';
+  const signPattern = /[-−–+()]/g;
+  const hasOtherText = [prefix, suffix].some(
+    affix => !isCurrencyOrBlank(affix.replace(signPattern, '')),
+  );
+  if (hasOtherText) return null;
+  const signs = (prefix + suffix).match(signPattern)?.join('') ?? '';
+  if (signs === '+' && prefix.includes('+')) return '+';
+  return ['-', '−', '–', '()'].includes(signs) ? '-' : null;
+}
+
+function isCurrencyOrBlank(affix: string): boolean {
+  const text = affix.trim();
+  return text === '' || CURRENCY_PATTERN.test(text);
+}
+
+function applySign(magnitude: number, { isNegative }: Decimal): number {
+  return isNegative && magnitude !== 0 ? -magnitude : magnitude;
+}

@@ -1,0 +1,112 @@
+import type { BatchJob } from '../../batchJob';
+import type { MasterItem } from '../../schema';
+import { parseItemRow, type RowFormat } from './parseItemRow';
+import { isBlankCell, isBlankRow, readRowBatches, type Row } from './readRows';
+import { checkMultilineRow, findShapeFault, inferRowShape } from './rowShape';
+import type { Table } from './table';
+
+export interface RowIssue {
+  /** The physical line in the file, from 1. */
+  line: number;
+  reason: string;
+}
+
+export interface RowReport {
+  /** Rows that a later row with the same code replaced. */
+  duplicateCount: number;
+  rejectedCount: number;
+  /** The first 1,000 rejected rows. */
+  rejectedRows: RowIssue[];
+  /** Titles, totals and repeated headers. Blank rows are not counted. */
+  skippedCount: number;
+  /** The first 1,000 skipped rows. */
+  skippedRows: RowIssue[];
+}
+
+const MAX_LISTED_ROWS = 1000;
+
+const TOTAL_LABEL_PATTERN =
+  /^(?:(?:grand|sub|sous)[ -]?)?(?:totals?|totaux|totale?s|sum|suma|soma|(?:gesamt|zwischen)?summe|gesamt)(?: (?:general|geral|général))?\s?:?$/i;
+
+export function createRowReport(): RowReport {
+  return {
+    duplicateCount: 0,
+    rejectedCount: 0,
+    rejectedRows: [],
+    skippedCount: 0,
+    skippedRows: [],
+  };
+}
+
+/** Reads every row. Items have unique codes; the last row of a code wins. */
+export function* readItems(
+  table: Table,
+  format: RowFormat,
+): BatchJob<{ items: MasterItem[]; report: RowReport }> {
+  const priceIndex = format.columns.price;
+  const shape = inferRowShape(table, priceIndex);
+  const itemsByCode = new Map<string, MasterItem>();
+  const report = createRowReport();
+  let validCount = 0;
+  for (const batch of readRowBatches(table.text, table.delimiter)) {
+    yield batch.progress;
+    batch.rows.forEach(row => {
+      if (row.line < table.firstDataLine) {
+        if (row.line !== table.header?.line && !isBlankRow(row)) {
+          skipRow(report, row, 'Title row');
+        }
+        return;
+      }
+      if (row.isMultiline) checkMultilineRow(row, table, priceIndex);
+      const result =
+        findShapeFault(row, shape) ?? parseItemRow(row.cells, format);
+      if (typeof result === 'string') {
+        reportInvalidRow(report, row, result, table.header);
+      } else if (TOTAL_LABEL_PATTERN.test(result.code) && isTotalRow(row)) {
+        skipRow(report, row, 'Total row');
+      } else {
+        itemsByCode.set(result.code, result);
+        validCount++;
+      }
+    });
+  }
+  report.duplicateCount = validCount - itemsByCode.size;
+  return { items: Array.from(itemsByCode.values()), report };
+}
+
+function reportInvalidRow(
+  report: RowReport,
+  row: Row,
+  reason: string,
+  header: Row | null,
+): void {
+  if (isBlankRow(row)) return;
+  if (header && hasSameCells(row, header)) {
+    skipRow(report, row, 'Repeated header');
+  } else if (isTotalRow(row)) {
+    skipRow(report, row, 'Total row');
+  } else if (++report.rejectedCount <= MAX_LISTED_ROWS) {
+    report.rejectedRows.push({ line: row.line, reason });
+  }
+}
+
+function skipRow(report: RowReport, { line }: Row, reason: string): void {
+  if (++report.skippedCount <= MAX_LISTED_ROWS) {
+    report.skippedRows.push({ line, reason });
+  }
+}
+
+function hasSameCells(row: Row, header: Row): boolean {
+  return header.cells.every(
+    (name, index) => name.trim() === (row.cells[index] ?? '').trim(),
+  );
+}
+
+/** A total row has its label and then only figures, such as "12 items". */
+function isTotalRow({ cells }: Row): boolean {
+  const [label = '', ...values] = cells.filter(cell => !isBlankCell(cell));
+  return (
+    TOTAL_LABEL_PATTERN.test(label.trim()) &&
+    values.every(value => /^\D{0,4}\d/.test(value.trim()))
+  );
+}

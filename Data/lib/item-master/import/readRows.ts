@@ -1,0 +1,174 @@
+import Papa from 'papaparse';
+
+import { cleanText } from '../../codes/cleanText';
+import { InputError } from '../../InputError';
+
+export interface Row {
+  /** The physical line on which the row starts, from 1. */
+  line: number;
+  cells: string[];
+  /** The quotes were malformed, so the line was split at every delimiter. */
+  hasStrayQuote?: boolean;
+  isMultiline?: boolean;
+}
+
+export interface RowBatch {
+  rows: Row[];
+  /** The fraction of the text that has been read. */
+  progress: number;
+}
+
+interface ParsedChunk {
+  rows: Row[];
+  lineCount: number;
+  /** The lines of a row whose quoted cell continues in the next chunk. */
+  remainder: string;
+}
+
+const CHUNK_LENGTH = 32_768;
+const MAX_ROW_LENGTH = 1_000_000;
+
+/** Reads CSV text in batches of whole rows, blank ones included. */
+export function* readRowBatches(
+  text: string,
+  delimiter: string,
+): Generator<RowBatch, void, void> {
+  const lineEndPattern = /\r\n?|\n/g;
+  let offset = 0;
+  let line = 1;
+  let remainder = '';
+  while (offset < text.length) {
+    lineEndPattern.lastIndex = offset + CHUNK_LENGTH;
+    const end = lineEndPattern.test(text)
+      ? lineEndPattern.lastIndex
+      : text.length;
+    if (remainder.length > MAX_ROW_LENGTH) throw createUnclosedQuoteError(line);
+    if (end - offset > CHUNK_LENGTH + MAX_ROW_LENGTH) {
+      throw new InputError(
+        'This file has a line of more than 1,000,000 characters. Save it as CSV first.',
+      );
+    }
+    const chunk =
+      remainder + normalizeChunk(text.slice(offset, end), delimiter);
+    const parsedChunk =
+      parseSingleLineRows(chunk, delimiter, line) ??
+      parseLineByLine(chunk, delimiter, line, end === text.length);
+    offset = end;
+    line += parsedChunk.lineCount;
+    remainder = parsedChunk.remainder;
+    yield { rows: parsedChunk.rows, progress: end / text.length };
+  }
+}
+
+export function isBlankCell(cell: string | undefined): boolean {
+  return !cell?.trim();
+}
+
+/** Control characters count as blank: DOS programs end a file with Ctrl-Z. */
+export function isBlankRow({ cells }: Row): boolean {
+  return cells.every(cell => cleanText(cell) === '');
+}
+
+export function createUnclosedQuoteError(line: number): InputError {
+  return new InputError(
+    `Line ${line} opens a quote (") that is not closed, so the rows after it cannot be read. Remove or close that quote.`,
+  );
+}
+
+/** Returns lines joined by LF, without a final line ending. */
+function normalizeChunk(chunk: string, delimiter: string): string {
+  let text = chunk.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
+  // papaparse recognizes an opening quote only directly after the delimiter.
+  if (text.includes(' "')) {
+    text = text.replace(
+      new RegExp(`[${delimiter}] +"(?!")`, 'g'),
+      `${delimiter}"`,
+    );
+  }
+  return text.endsWith('\n') ? text.slice(0, -1) : text;
+}
+
+function parseCsv(text: string, delimiter: string): Papa.ParseResult<string[]> {
+  // papaparse accepts spaces after a closing quote only before a line ending.
+  const result = Papa.parse<string[]>(`${text}\n`, {
+    delimiter,
+    newline: '\n',
+  });
+  if (result.errors.length === 0) result.data.pop();
+  return result;
+}
+
+/** The fast path. Returns null unless each line is one well-formed row. */
+function parseSingleLineRows(
+  chunk: string,
+  delimiter: string,
+  firstLine: number,
+): ParsedChunk | null {
+  const { data, errors } = parseCsv(chunk, delimiter);
+  const hasMultilineRow =
+    chunk.includes('"') && chunk.split('\n').length !== data.length;
+  if (errors.length > 0 || hasMultilineRow) return null;
+  return {
+    rows: data.map((cells, index) => ({ line: firstLine + index, cells })),
+    lineCount: data.length,
+    remainder: '',
+  };
+}
+
+/** Parses each row separately, so that a stray quote affects only its line. */
+function parseLineByLine(
+  chunk: string,
+  delimiter: string,
+  firstLine: number,
+  isLastChunk: boolean,
+): ParsedChunk {
+  const lines = chunk.split('\n');
+  const rows: Row[] = [];
+  for (let index = 0; index < lines.length; index++) {
+    const line = firstLine + index;
+    const text = lines[index] ?? '';
+    const { data, errors } = parseCsv(text, delimiter);
+    if (errors.length === 0) {
+      rows.push({ line, cells: data[0] ?? [] });
+      continue;
+    }
+    if (errors.every(error => error.code === 'MissingQuotes')) {
+      const endIndex = findClosingLineIndex(lines, index);
+      if (endIndex === lines.length && !isLastChunk) {
+        const remainder = `${lines.slice(index).join('\n')}\n`;
+        return { rows, lineCount: index, remainder };
+      }
+      const laterText = lines.slice(index + 1, endIndex + 1).join('\n');
+      const multilineRow = parseCsv(`${text}\n${laterText}`, delimiter);
+      if (multilineRow.errors.length === 0 && multilineRow.data.length === 1) {
+        rows.push({
+          line,
+          cells: multilineRow.data[0] ?? [],
+          isMultiline: true,
+        });
+        index = endIndex;
+        continue;
+      }
+      // In `"Tray 9""`, an inch mark makes the closing quote look escaped.
+      if (!text.endsWith('""') && laterText.trim() !== '') {
+        throw createUnclosedQuoteError(line);
+      }
+    }
+    const cells = text.split(delimiter).map(removeEnclosingQuotes);
+    rows.push({ line, cells, hasStrayQuote: true });
+  }
+  return { rows, lineCount: lines.length, remainder: '' };
+}
+
+/** Finds the next line with an odd number of quotes, or `lines.length`. */
+function findClosingLineIndex(lines: string[], openingIndex: number): number {
+  for (let index = openingIndex + 1; index < lines.length; index++) {
+    const quoteCount = (lines[index] ?? '').split('"').length - 1;
+    if (quoteCount % 2 === 1) return index;
+  }
+  return lines.length;
+}
+
+function removeEnclosingQuotes(cell: string): string {
+  return cell.startsWith('"') && cell.endsWith('"') ? cell.slice(1, -1) : cell;
+}

@@ -1,0 +1,89 @@
+import type { BatchJob } from '../../batchJob';
+import { InputError } from '../../InputError';
+import { detectDelimiter } from './detectDelimiter';
+import { findHeader } from './findHeader';
+import { isBlankCell, isBlankRow, readRowBatches, type Row } from './readRows';
+
+/** A CSV text and the layout that its first rows show. */
+export interface Table {
+  text: string;
+  delimiter: string;
+  header: Row | null;
+  /** Earlier lines hold titles and the header. */
+  firstDataLine: number;
+  /** The first non-blank data rows. */
+  sampleRows: Row[];
+  /** The number of cells in a well-formed row. */
+  columnCount: number;
+}
+
+export interface FileColumn {
+  /** The header's text, or "Column 3". */
+  name: string;
+  /** The column's first value; empty when the first rows have none. */
+  sample: string;
+}
+
+const SAMPLE_ROW_COUNT = 1000;
+const MAX_COLUMN_COUNT = 16_384;
+const MAX_EXCERPT_LENGTH = 60;
+
+export function* inspectTable(
+  text: string,
+  hasHeader?: boolean,
+): BatchJob<Table> {
+  const delimiter = detectDelimiter(text);
+  const rows: Row[] = [];
+  for (const batch of readRowBatches(text, delimiter)) {
+    yield 0;
+    rows.push(...batch.rows.filter(row => !isBlankRow(row)));
+    if (rows.length >= SAMPLE_ROW_COUNT) break;
+  }
+  const { header, startLine } = findHeader(rows, hasHeader);
+  const firstDataLine = header ? startLine + 1 : startLine;
+  const sampleRows = rows
+    .filter(row => row.line >= firstDataLine)
+    .slice(0, SAMPLE_ROW_COUNT);
+  const columnCount = header?.cells.length ?? findUsualCellCount(sampleRows);
+  if (columnCount > MAX_COLUMN_COUNT) {
+    throw new InputError(
+      'This file has more than the limit of 16,384 columns.',
+    );
+  }
+  return { text, delimiter, header, firstDataLine, sampleRows, columnCount };
+}
+
+export function describeColumns(table: Table): FileColumn[] {
+  return Array.from({ length: table.columnCount }, (_, index) => ({
+    name:
+      createExcerpt(table.header?.cells[index] ?? '') || `Column ${index + 1}`,
+    sample: createExcerpt(
+      table.sampleRows.find(row => !isBlankCell(row.cells[index]))?.cells[
+        index
+      ] ?? '',
+    ),
+  }));
+}
+
+/** Shortens a cell to one line for a label or a message. */
+export function createExcerpt(cell: string): string {
+  const text = cell.trim();
+  const excerpt = text.slice(0, MAX_EXCERPT_LENGTH).replaceAll('\n', ' ');
+  return text.length > MAX_EXCERPT_LENGTH ? `${excerpt}…` : excerpt;
+}
+
+/** A stray delimiter adds a cell, so the lower count wins a tie. */
+function findUsualCellCount(rows: Row[]): number {
+  const completeRows = rows.filter(row => row.cells.length >= 3);
+  const frequencies = new Map<number, number>();
+  for (const { cells } of completeRows.length * 4 >= rows.length
+    ? completeRows
+    : rows) {
+    frequencies.set(cells.length, (frequencies.get(cells.length) ?? 0) + 1);
+  }
+  const [mostFrequent] = [...frequencies].sort(
+    ([countA, frequencyA], [countB, frequencyB]) =>
+      frequencyB - frequencyA || countA - countB,
+  );
+  return mostFrequent?.[0] ?? 0;
+}
