@@ -1,0 +1,33 @@
+const REQUEST_TIMEOUT_MS = 10_000;
+
+interface RequestTimeout {
+  /** Starts the interval again. Has no effect after `clear`. */
+  restart(): void;
+  clear(): void;
+}
+
+/**
+ * Aborts `controller` after REQUEST_TIMEOUT_MS. The axios `timeout` option is no
+ * substitute: on Android it bounds the whole call and surfaces as ERR_NETWORK.
+ */
+export function startRequestTimeout(
+  controller: AbortController,
+): RequestTimeout {
+  const scheduleAbort = (): ReturnType<typeof setTimeout> =>
+    setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  let timer = scheduleAbort();
+  let isCleared = false;
+
+  return {
+    restart() {
+      if (!isCleared) {
+        clearTimeout(timer);
+        timer = scheduleAbort();
+      }
+    },
+    clear() {
+      isCleared = true;
+      clearTimeout(timer);
+    },
+  };
+}
