@@ -1,0 +1,32 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import { getUniqueId, getVersion } from 'react-native-device-info';
+
+import { UNLOCK_SERVER_URL } from '@app/config';
+
+import { createHttpInventoryUploader } from '../http/createHttpInventoryUploader';
+import { createHttpLicenceClient } from '../http/createHttpLicenceClient';
+import type { Services } from '../Services';
+import { createNativeFileExporter } from './createNativeFileExporter';
+import { createNativeFilePicker } from './createNativeFilePicker';
+import { createNativeNetworkAccess } from './createNativeNetworkAccess';
+import { createNativeScanFeedback } from './createNativeScanFeedback';
+import { createNativeWakeLock } from './createNativeWakeLock';
+
+// This names the SQLite file, so a change orphans every stored inventory.
+const DATABASE_NAME = 'shelftally';
+
+export function createNativeServices(): Services {
+  return {
+    clipboardWriter: { copyText: text => Clipboard.setString(text) },
+    deviceInfoProvider: { getDeviceId: getUniqueId, getAppVersion: getVersion },
+    fileExporter: createNativeFileExporter(),
+    filePicker: createNativeFilePicker(),
+    inventoryUploader: createHttpInventoryUploader(),
+    keyValueStore: createAsyncStorage(DATABASE_NAME),
+    licenceClient: createHttpLicenceClient(UNLOCK_SERVER_URL),
+    networkAccess: createNativeNetworkAccess(),
+    scanFeedback: createNativeScanFeedback(),
+    wakeLock: createNativeWakeLock(),
+  };
+}

@@ -1,0 +1,202 @@
+import * as fs from '@dr.pogodin/react-native-fs';
+import { keepLocalCopy, pick, types } from '@react-native-documents/picker';
+import Share from 'react-native-share';
+
+import { createNativeFileExporter } from './createNativeFileExporter';
+import { createNativeFilePicker } from './createNativeFilePicker';
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/app caches',
+  appendFile: jest.fn(),
+  readFile: jest.fn(),
+  unlink: jest.fn(),
+  writeFile: jest.fn(),
+}));
+jest.mock('@react-native-documents/picker', () => {
+  jest.requireActual('react-native').NativeModules.RNDocumentPicker = {};
+  return {
+    ...jest.requireActual('@react-native-documents/picker'),
+    keepLocalCopy: jest.fn(),
+    pick: jest.fn(),
+  };
+});
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+
+const files = new Map();
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  files.clear();
+  fs.writeFile.mockImplementation(async (filePath, text, encoding) => {
+    files.set(filePath, Buffer.from(text, encoding));
+  });
+  fs.appendFile.mockImplementation(async (filePath, text, encoding) => {
+    const existingBytes = files.get(filePath) ?? Buffer.alloc(0);
+    // Yields, so that overlapping appends lose data.
+    await Promise.resolve();
+    files.set(
+      filePath,
+      Buffer.concat([existingBytes, Buffer.from(text, encoding)]),
+    );
+  });
+  fs.readFile.mockImplementation(async (filePath, encoding) =>
+    files.get(filePath).toString(encoding),
+  );
+});
+
+describe('createNativeFileExporter', () => {
+  const EXPORT_PATH = '/app caches/inventory.csv';
+
+  function shareChunks(chunks) {
+    return createNativeFileExporter().shareFile({
+      name: 'inventory.csv',
+      mimeType: 'text/csv',
+      chunks,
+    });
+  }
+
+  beforeEach(() => {
+    Share.open.mockResolvedValue({ success: true, message: 'OK' });
+  });
+
+  it('writes the chunks in order as UTF-8', async () => {
+    await shareChunks(['\uFEFFcode\r\n', 'Café\r\n', '緑茶\r\n']);
+    expect(files.get(EXPORT_PATH).toString()).toBe(
+      '\uFEFFcode\r\nCafé\r\n緑茶\r\n',
+    );
+  });
+
+  it('truncates an earlier file of the same name', async () => {
+    await shareChunks(['first, longer export']);
+    await shareChunks(['second']);
+    expect(files.get(EXPORT_PATH).toString()).toBe('second');
+  });
+
+  it('shares the file URL with its MIME type', async () => {
+    await shareChunks(['code']);
+    expect(Share.open).toHaveBeenCalledWith({
+      url: 'file:///app%20caches/inventory.csv',
+      type: 'text/csv',
+      failOnCancel: false,
+    });
+  });
+
+  it('resolves to shared when the target confirms', async () => {
+    await expect(shareChunks(['code'])).resolves.toBe('shared');
+  });
+
+  it('resolves to dismissed without a confirmation', async () => {
+    Share.open.mockResolvedValue({ success: false, dismissedAction: true });
+    await expect(shareChunks(['code'])).resolves.toBe('dismissed');
+  });
+
+  it('rejects without sharing a partly written file', async () => {
+    fs.appendFile.mockRejectedValue(new Error('ENOSPC'));
+    await expect(shareChunks(['code'])).rejects.toThrow('ENOSPC');
+    expect(Share.open).not.toHaveBeenCalled();
+  });
+
+  it('rejects when the share sheet fails', async () => {
+    Share.open.mockRejectedValue(new Error('not_available'));
+    await expect(shareChunks(['code'])).rejects.toThrow('not_available');
+  });
+});
+
+describe('createNativeFilePicker', () => {
+  const WINDOWS_1252_BYTES = [0x43, 0x61, 0x66, 0xe9];
+  const COPY_DIRECTORY = '/app caches/4f1c';
+
+  function pickFile(response = {}) {
+    pick.mockResolvedValue([
+      { uri: 'content://files/7', name: 'master.csv', size: 4, ...response },
+    ]);
+    return createNativeFilePicker().pickFile();
+  }
+
+  function failNextCopy(copyError) {
+    keepLocalCopy.mockResolvedValueOnce([{ status: 'error', copyError }]);
+  }
+
+  beforeEach(() => {
+    fs.unlink.mockResolvedValue(undefined);
+    keepLocalCopy.mockImplementation(async ({ files: [{ fileName }] }) => {
+      const filePath = `${COPY_DIRECTORY}/${fileName}`;
+      files.set(filePath, Buffer.from(WINDOWS_1252_BYTES));
+      return [{ status: 'success', localUri: `file://${encodeURI(filePath)}` }];
+    });
+  });
+
+  it('allows every file type', async () => {
+    await pickFile();
+    expect(pick).toHaveBeenCalledWith({ type: types.allFiles });
+  });
+
+  it('reports the name and size before copying the file', async () => {
+    expect(await pickFile()).toMatchObject({
+      name: 'master.csv',
+      byteCount: 4,
+    });
+    expect(keepLocalCopy).not.toHaveBeenCalled();
+  });
+
+  it('accepts a file without metadata', async () => {
+    expect(await pickFile({ name: null, size: null })).toMatchObject({
+      name: 'import.csv',
+      byteCount: null,
+    });
+  });
+
+  it('resolves to null when the user cancels', async () => {
+    pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
+    await expect(createNativeFilePicker().pickFile()).resolves.toBeNull();
+  });
+
+  it('rejects with any other picker error', async () => {
+    const error = { code: 'UNABLE_TO_OPEN_FILE_TYPE' };
+    pick.mockRejectedValue(error);
+    await expect(createNativeFilePicker().pickFile()).rejects.toBe(error);
+  });
+
+  it('reads bytes that are not UTF-8 unchanged', async () => {
+    const file = await pickFile();
+    expect([...(await file.readBytes())]).toEqual(WINDOWS_1252_BYTES);
+  });
+
+  it('reads the bytes again after the picked file has moved', async () => {
+    const file = await pickFile();
+    await file.readBytes();
+    failNextCopy('The file does not exist');
+    expect([...(await file.readBytes())]).toEqual(WINDOWS_1252_BYTES);
+  });
+
+  it('reads an empty file as zero bytes', async () => {
+    const file = await pickFile({ size: 0 });
+    failNextCopy('No data was copied to the destination file');
+    await expect(file.readBytes()).resolves.toHaveLength(0);
+  });
+
+  it('rejects when the copy resolves with an error status', async () => {
+    const file = await pickFile();
+    failNextCopy('Permission denied');
+    await expect(file.readBytes()).rejects.toThrow('Permission denied');
+  });
+
+  it('removes the local copy after a read', async () => {
+    const file = await pickFile();
+    await file.readBytes();
+    expect(fs.unlink).toHaveBeenCalledWith(COPY_DIRECTORY);
+  });
+
+  it('removes the local copy after a failed read', async () => {
+    const file = await pickFile();
+    fs.readFile.mockRejectedValue(new Error('EIO'));
+    await expect(file.readBytes()).rejects.toThrow('EIO');
+    expect(fs.unlink).toHaveBeenCalledWith(COPY_DIRECTORY);
+  });
+
+  it('returns the bytes when the local copy cannot be removed', async () => {
+    const file = await pickFile();
+    fs.unlink.mockRejectedValue(new Error('File does not exist'));
+    expect([...(await file.readBytes())]).toEqual(WINDOWS_1252_BYTES);
+  });
+});
