@@ -1,0 +1,3 @@
+<resources>
+    <color name="page_background">#000000</color>
+</resources>
