@@ -1,16 +1,15 @@
 import { matchColumnName, type NamedField } from './columnNames';
-import type { ColumnMapping, ImportOptions } from './importOptions';
-import { isNumeric } from './parsePrice';
+import type {
+  ColumnMapping,
+  ImportOptions,
+  MasterField,
+} from './importOptions';
+import { isNumberText } from './parsePrice';
 import { isBlankCell } from './readRows';
 import type { Table } from './table';
 
-const POSITIONAL_FIELDS = ['code', 'description', 'price'] as const;
-const NAMED_FIELDS = [
-  ...POSITIONAL_FIELDS,
-  'department',
-  'cost',
-  'onHand',
-] as const;
+const MAIN_FIELDS = ['code', 'description', 'price'] as const;
+const NAMED_FIELDS = [...MAIN_FIELDS, 'department', 'cost', 'onHand'] as const;
 
 /** Maps each field to a column: by override, then by name, then by position. */
 export function chooseColumns(
@@ -26,14 +25,13 @@ export function chooseColumns(
     onHand: overrides.onHand ?? null,
     fallbackCode: overrides.fallbackCode ?? null,
   };
-  const assignColumn = (
-    field: keyof ColumnMapping,
-    indexes: number[],
-  ): void => {
+  const assignColumn = (field: MasterField, candidates: number[]): void => {
     if (overrides[field] !== undefined) return;
     const usedIndexes = Object.values(columns);
     columns[field] ??=
-      indexes.find(index => !usedIndexes.includes(index)) ?? null;
+      candidates.find(
+        index => index < table.columnCount && !usedIndexes.includes(index),
+      ) ?? null;
   };
 
   for (const field of NAMED_FIELDS) {
@@ -44,20 +42,17 @@ export function chooseColumns(
     assignColumn('fallbackCode', rankColumns(table, 'code'));
   }
 
-  const matches = (table.header?.cells ?? []).map(matchColumnName);
-  const hasKnownNames = POSITIONAL_FIELDS.some(field =>
-    matches.some(match => match?.field === field),
-  );
-  for (const [index, field] of POSITIONAL_FIELDS.entries()) {
-    // The third of `UPC,Name,Weight` is numeric, and yet no price.
-    if (field === 'price' && (hasKnownNames || matches[index])) continue;
-    const isOtherField =
-      matches[index] && matches[index].field !== 'description';
-    if (
-      !isOtherField &&
-      (table.header ? countValues(table, index) > 0 : index < table.columnCount)
-    ) {
-      assignColumn(field, [index]);
+  const names = table.header?.cells ?? [];
+  const fields = names.map(name => matchColumnName(name)?.field);
+  if (MAIN_FIELDS.some(field => fields.includes(field))) {
+    // No price is guessed here: the third of `UPC,Name,Weight` is numeric too.
+    assignColumn('code', findIdentifierColumns(table));
+    if (!fields[1] && getValues(table, 1).some(text => !isNumberText(text))) {
+      assignColumn('description', [1]);
+    }
+  } else {
+    for (const [index, field] of MAIN_FIELDS.entries()) {
+      if (!fields[index]) assignColumn(field, [index]);
     }
   }
   return columns;
@@ -67,21 +62,35 @@ export function chooseColumns(
 function rankColumns(table: Table, field: NamedField): number[] {
   const candidates = (table.header?.cells ?? []).flatMap((name, index) => {
     const match = matchColumnName(name);
-    // "In stock?" holds a flag, not a quantity.
-    if (match?.field !== field || name.trim().endsWith('?')) return [];
-    const valueCount = countValues(table, index);
+    if (match?.field !== field || match.isExcluded) return [];
+    const values = getValues(table, index);
     const isUsable =
       field === 'cost' || field === 'onHand'
-        ? table.sampleRows.some(row => isNumeric(row.cells[index] ?? ''))
-        : valueCount > 0;
-    return isUsable ? [{ index, rank: match.rank, valueCount }] : [];
+        ? values.some(isNumberText)
+        : values.length > 0;
+    return isUsable
+      ? { index, rank: match.rank, valueCount: values.length }
+      : [];
   });
   return candidates
     .sort((a, b) => a.rank - b.rank || b.valueCount - a.valueCount)
     .map(candidate => candidate.index);
 }
 
-function countValues(table: Table, columnIndex: number): number {
-  return table.sampleRows.filter(row => !isBlankCell(row.cells[columnIndex]))
-    .length;
+/** Without a code column, "Item" or the first column serves if it is unique. */
+function findIdentifierColumns(table: Table): number[] {
+  const itemIndex =
+    table.header?.cells.findIndex(name =>
+      /^(item|article|artikel)$/i.test(name.trim()),
+    ) ?? -1;
+  return [itemIndex, 0].filter(
+    index =>
+      new Set(getValues(table, index)).size * 2 > table.sampleRows.length,
+  );
+}
+
+function getValues(table: Table, columnIndex: number): string[] {
+  return table.sampleRows
+    .map(row => row.cells[columnIndex] ?? '')
+    .filter(cell => !isBlankCell(cell));
 }

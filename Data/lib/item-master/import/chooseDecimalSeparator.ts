@@ -12,10 +12,18 @@ interface Evidence {
   /** The numbers that are valid only with a decimal point. */
   pointCount: number;
   commaCount: number;
+  /** The nonzero numbers without a separator. */
+  integerCount: number;
   /** The numbers, such as `1.234`, whose value depends on the separator. */
   ambiguousCount: number;
   firstAmbiguous?: { line: number; text: string };
 }
+
+/** Spreadsheets delimit with semicolons where the decimal separator is a comma. */
+const SEPARATORS_BY_DELIMITER: Record<string, DecimalSeparator> = {
+  ',': '.',
+  ';': ',',
+};
 
 /** Reading stops at this many unambiguous prices. */
 const SUFFICIENT_COUNT = 100;
@@ -53,7 +61,7 @@ export function* chooseDecimalSeparator(
 }
 
 function createEvidence(): Evidence {
-  return { pointCount: 0, commaCount: 0, ambiguousCount: 0 };
+  return { pointCount: 0, commaCount: 0, integerCount: 0, ambiguousCount: 0 };
 }
 
 function isSufficient(evidence: Evidence): boolean {
@@ -66,7 +74,11 @@ function addEvidence(
   columnIndex: number | null,
 ): void {
   const text = columnIndex === null ? undefined : row.cells[columnIndex];
-  if (!text || !(text.includes('.') || text.includes(','))) return;
+  if (!text) return;
+  if (!text.includes('.') && !text.includes(',')) {
+    if (/[1-9]/.test(text)) evidence.integerCount++;
+    return;
+  }
   const pointValue = parseNumber(text, '.');
   const commaValue = parseNumber(text, ',');
   if (pointValue === commaValue) return;
@@ -81,23 +93,34 @@ function addEvidence(
 }
 
 function evaluateEvidence(
-  { pointCount, commaCount, ambiguousCount, firstAmbiguous }: Evidence,
+  evidence: Evidence,
   { delimiter }: Table,
 ): DecimalDecision {
+  const { pointCount, commaCount, ambiguousCount, firstAmbiguous } = evidence;
+  const impliedSeparator = SEPARATORS_BY_DELIMITER[delimiter];
   const margin = Math.abs(pointCount - commaCount);
   const isConclusive =
     margin > Math.min(pointCount, commaCount) &&
     margin * MAX_AMBIGUOUS_RATIO >= ambiguousCount;
   if (firstAmbiguous && !isConclusive) {
     const { line, text } = firstAmbiguous;
+    // `980` beside `"1,280"` in a comma file: both facts indicate grouping.
+    const hasOnlyIntegers =
+      evidence.integerCount > 0 && pointCount + commaCount === 0;
+    if (
+      hasOnlyIntegers &&
+      impliedSeparator &&
+      !text.includes(impliedSeparator)
+    ) {
+      return { decimalSeparator: impliedSeparator };
+    }
     return {
       decimalSeparator: null,
       reason: `"${createExcerpt(text)}" on line ${line} can be read as thousands or as decimals. Choose the decimal separator.`,
     };
   }
-  // The delimiter only breaks a tie, where a wrong choice rejects rows visibly.
-  const isComma = margin === 0 ? delimiter === ';' : commaCount > pointCount;
-  return { decimalSeparator: isComma ? ',' : '.' };
+  if (margin === 0) return { decimalSeparator: impliedSeparator ?? '.' };
+  return { decimalSeparator: commaCount > pointCount ? ',' : '.' };
 }
 
 /**

@@ -6,6 +6,8 @@ export interface ColumnMatch {
   field: NamedField;
   /** Among the columns of one field, the lowest rank is preferred. */
   rank: number;
+  /** The name only resembles the field's, as "Wholesale price" does. */
+  isExcluded: boolean;
 }
 
 interface NameRule {
@@ -44,10 +46,10 @@ const NAME_RULES: NameRule[] = [
       /^(retail|regular|selling|sell|sales|public|list)price/,
       /^(unitprice|einzelpreis|stuckpreis|valor|valorunitario|rate|tarif|pv|pu|単価)$/,
       /^(price|precio|preco|prix|preis|pvp)/,
-      /^(saleprice|msrp|rrp|srp|mrp|uvp)$/,
+      /^(saleprice|msrp|rrp|srp|mrp|uvp)$|^wholesale/,
     ],
     exclusion:
-      /wholesale|mayor|atacado|promo|oferta|discount|special|compare|total|anterior|fournisseur|proveedor|fornecedor|^(price|preis)(type|unit|code|level|group|list|id|date|method|change|include[sd]|per(?!unit|item)|old|min|max|einheit|gruppe)/,
+      /cents?$|centavos|medio|case|caja|caixa|wholesale|mayor|atacado|promo|oferta|discount|special|compare|total|anterior|fournisseur|proveedor|fornecedor|^(price|preis)(type|unit|code|level|group|list|id|date|method|change|include[sd]|per(?!unit|item)|old|min|max|einheit|gruppe)/,
   },
   {
     field: 'onHand',
@@ -65,7 +67,7 @@ const NAME_RULES: NameRule[] = [
     field: 'department',
     patterns: [
       /^(department|dept|departamento|depto|departement|rayon|abteilung|warengruppe)(name|description)?$/,
-      /^(product|item|reporting|pos)?(category|categories|categorias?|categorie|kategorie)(name|1)?$/,
+      /^(product|item|reporting|pos|produkt)?(category|categories|categorias?|categorie|kategorie)(name|1)?$/,
       /^(department|dept|categor|warengruppe)/,
       /^(familia|famille|secao|seccion|grupo|rubro|(item|product)?group|artikelgruppe)$/,
     ],
@@ -101,7 +103,7 @@ const NAME_RULES: NameRule[] = [
 ];
 
 /** Removes letter case, accents, spacing and punctuation. */
-export function normalizeColumnName(name: string): string {
+function normalizeColumnName(name: string): string {
   return name
     .normalize('NFD')
     .toLowerCase()
@@ -117,7 +119,9 @@ export function matchColumnName(name: string): ColumnMatch | null {
   for (const { field, patterns, exclusion } of NAME_RULES) {
     const rank = patterns.findIndex(pattern => pattern.test(normalizedName));
     if (rank >= 0) {
-      return exclusion.test(normalizedName) ? null : { field, rank };
+      // "In stock?" holds a flag, not a quantity.
+      const isExcluded = exclusion.test(normalizedName) || /\?\s*$/.test(name);
+      return { field, rank, isExcluded };
     }
   }
   return null;

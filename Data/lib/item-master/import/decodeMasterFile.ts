@@ -1,4 +1,4 @@
-import { TextDecoder } from '@exodus/bytes/encoding.js';
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 
 import { InputError } from '../../InputError';
 
@@ -87,6 +87,10 @@ export function decodeMasterFile(
     throw new InputError(`This file is ${format.name}. Save it as CSV first.`);
   }
 
+  // A single-byte encoding would decode another encoding's BOM into a code.
+  if ((getBOMEncoding(bytes) ?? encoding) !== encoding) {
+    throw new EncodingError(encoding);
+  }
   const decoder = new TextDecoder(encoding, { fatal: true });
   let text: string;
   try {

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { findNamedHeaderIndex, MAX_LEADING_ROWS } from './findHeader';
-import { isNumeric } from './parsePrice';
+import { isNumberText } from './parsePrice';
 
 // The first wins a tie, and a comma is the most likely to be part of a value.
 const DELIMITERS = ['\t', ';', '|', ','];
@@ -29,7 +29,7 @@ function scoreDelimiter(lines: string[], delimiter: string): number {
   const isolatedCodeCount = rows.filter(
     cells => !DELIMITERS.some(other => cells[0]?.includes(other)),
   ).length;
-  const numericRowCount = rows.filter(cells => cells.some(isNumeric)).length;
+  const numericRowCount = rows.filter(cells => cells.some(isNumberText)).length;
   const headerScore = findNamedHeaderIndex(rows) >= 0 ? NAMED_HEADER_SCORE : 0;
   return headerScore + isolatedCodeCount + numericRowCount;
 }

@@ -1,5 +1,5 @@
 import { matchColumnName } from './columnNames';
-import { isNumeric } from './parsePrice';
+import { isNumberText } from './parsePrice';
 import { isBlankCell, type Row } from './readRows';
 
 /** A header is sought among this many rows. */
@@ -29,7 +29,7 @@ export function findNamedHeaderIndex(rows: string[][]): number {
   let maxFieldCount = 1;
   for (const [index, cells] of rows.entries()) {
     // `SKU1,Price gun,12.99` is an item, although two cells resemble names.
-    if (cells.slice(0, 3).some(isNumeric)) continue;
+    if (cells.slice(0, 3).some(isNumberText)) continue;
     const fields = new Set(
       cells.flatMap(cell => matchColumnName(cell)?.field ?? []),
     );
@@ -51,5 +51,5 @@ function isTitle(cells: string[]): boolean {
 function hasItemValues(cells: string[]): boolean {
   const firstCell = cells[0]?.trim() ?? '';
   const hasCode = /\d/.test(firstCell) && !firstCell.includes(' ');
-  return hasCode || cells.some(isNumeric);
+  return hasCode || cells.some(isNumberText);
 }

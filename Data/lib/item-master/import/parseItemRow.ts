@@ -1,7 +1,7 @@
 import { cleanText } from '../../codes/cleanText';
 import { type MasterItem, MAX_CODE_LENGTH } from '../../schema';
 import type { ColumnMapping, DecimalSeparator } from './importOptions';
-import { isNumeric, parseNumber, parsePriceCents } from './parsePrice';
+import { isNumberText, parseNumber, parsePriceCents } from './parsePrice';
 import { createExcerpt } from './table';
 
 export interface RowFormat {
@@ -13,6 +13,7 @@ export interface RowFormat {
 const MAX_TEXT_LENGTH = 1000;
 
 const PLAIN_CODE_PATTERN = /^[\w-]+$/;
+const ABSENT_CODE_PATTERN = /^(?:[-0'="]*|#?n\/?a|null|none|sem gtin)$/i;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+E\+?|E\+)\d+$/i;
 
 /** Returns the row's item, or the reason for rejecting the row. */
@@ -21,11 +22,11 @@ export function parseItemRow(
   { columns, decimalSeparator }: RowFormat,
 ): MasterItem | string {
   let code = cells[columns.code] ?? '';
+  if (columns.fallbackCode !== null && ABSENT_CODE_PATTERN.test(code.trim())) {
+    code = cells[columns.fallbackCode] ?? '';
+  }
   if (!PLAIN_CODE_PATTERN.test(code)) {
     code = cleanCode(code);
-    if (code === '' && columns.fallbackCode !== null) {
-      code = cleanCode(cells[columns.fallbackCode] ?? '');
-    }
     if (code === '') return 'The code is empty';
     if (SCIENTIFIC_NOTATION_PATTERN.test(code)) {
       return `A spreadsheet has destroyed the digits of code ${createExcerpt(code)}. Export again with the codes as text`;
@@ -77,7 +78,7 @@ function describeBadPrice(
 ): string {
   const text = createExcerpt(cell);
   if (text === '') return 'The price is empty';
-  if (!isNumeric(cell)) return `The price "${text}" is not a number`;
+  if (!isNumberText(cell)) return `The price "${text}" is not a number`;
   const separatorName = decimalSeparator === '.' ? 'point' : 'comma';
   return `The price "${text}" does not fit the file's decimal ${separatorName}`;
 }

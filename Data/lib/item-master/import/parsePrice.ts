@@ -62,7 +62,7 @@ export function parseNumber(
 }
 
 /** Whether `text` is a number with either decimal separator. */
-export function isNumeric(text: string): boolean {
+export function isNumberText(text: string): boolean {
   return parseNumber(text, '.') !== null || parseNumber(text, ',') !== null;
 }
 

@@ -3,7 +3,7 @@ import type { MasterItem } from '../../schema';
 import { parseItemRow, type RowFormat } from './parseItemRow';
 import { isBlankCell, isBlankRow, readRowBatches, type Row } from './readRows';
 import { checkMultilineRow, findShapeFault, inferRowShape } from './rowShape';
-import type { Table } from './table';
+import { createExcerpt, type Table } from './table';
 
 export interface RowIssue {
   /** The physical line in the file, from 1. */
@@ -21,6 +21,10 @@ export interface RowReport {
   skippedCount: number;
   /** The first 1,000 skipped rows. */
   skippedRows: RowIssue[];
+  /** Unreadable costs and on-hand quantities; their items load without them. */
+  ignoredValueCount: number;
+  /** The first 1,000 ignored values. */
+  ignoredValues: RowIssue[];
 }
 
 const MAX_LISTED_ROWS = 1000;
@@ -35,6 +39,8 @@ export function createRowReport(): RowReport {
     rejectedRows: [],
     skippedCount: 0,
     skippedRows: [],
+    ignoredValueCount: 0,
+    ignoredValues: [],
   };
 }
 
@@ -43,8 +49,8 @@ export function* readItems(
   table: Table,
   format: RowFormat,
 ): BatchJob<{ items: MasterItem[]; report: RowReport }> {
-  const priceIndex = format.columns.price;
-  const shape = inferRowShape(table, priceIndex);
+  const { code, price, cost, onHand } = format.columns;
+  const shape = inferRowShape(table, code, price);
   const itemsByCode = new Map<string, MasterItem>();
   const report = createRowReport();
   let validCount = 0;
@@ -57,7 +63,7 @@ export function* readItems(
         }
         return;
       }
-      if (row.isMultiline) checkMultilineRow(row, table, priceIndex);
+      if (row.isMultiline) checkMultilineRow(row, shape, table.delimiter);
       const result =
         findShapeFault(row, shape) ?? parseItemRow(row.cells, format);
       if (typeof result === 'string') {
@@ -67,6 +73,12 @@ export function* readItems(
       } else {
         itemsByCode.set(result.code, result);
         validCount++;
+        if (cost !== null && result.costCents === undefined) {
+          ignoreValue(report, row, cost, 'cost');
+        }
+        if (onHand !== null && result.onHandQuantity === undefined) {
+          ignoreValue(report, row, onHand, 'on-hand quantity');
+        }
       }
     });
   }
@@ -93,6 +105,19 @@ function reportInvalidRow(
 function skipRow(report: RowReport, { line }: Row, reason: string): void {
   if (++report.skippedCount <= MAX_LISTED_ROWS) {
     report.skippedRows.push({ line, reason });
+  }
+}
+
+function ignoreValue(
+  report: RowReport,
+  { line, cells }: Row,
+  columnIndex: number,
+  fieldName: string,
+): void {
+  const text = createExcerpt(cells[columnIndex] ?? '');
+  if (text !== '' && ++report.ignoredValueCount <= MAX_LISTED_ROWS) {
+    const reason = `The ${fieldName} "${text}" cannot be read, so the item has none`;
+    report.ignoredValues.push({ line, reason });
   }
 }
 

@@ -1,76 +1,85 @@
-import { isNumeric } from './parsePrice';
+import { isNumberText } from './parsePrice';
 import { createUnclosedQuoteError, isBlankCell, type Row } from './readRows';
 import type { Table } from './table';
 
-/** What tells a row with shifted cells from a harmlessly irregular one. */
+/** What distinguishes a row with shifted cells from a harmlessly irregular one. */
 export interface RowShape {
+  codeIndex: number;
+  priceIndex: number;
   /** The cell count of a well-formed row. */
   cellCount: number;
-  /** A value at this index or later has been shifted out of the columns. */
-  overflowIndex: number;
+  /** The cell count without padding. A value in a later cell was shifted. */
+  usedCount: number;
   /** Whether empty cells past `cellCount` cannot be the result of a shift. */
   allowsTrailingDelimiters: boolean;
   /** Whether absent cells can be taken for empty ones at the row's end. */
   allowsShortRows: boolean;
+  /** Whether a shifted row can have `cellCount` cells but an atypical price. */
+  hasSpareCell: boolean;
 }
 
+const MIN_COLUMN_COUNT = 3;
 const MIN_RAGGED_ROW_COUNT = 3;
 const MIN_RAGGED_FRACTION = 0.05;
 
-export function inferRowShape(table: Table, priceIndex: number): RowShape {
-  const { columnCount } = table;
+export function inferRowShape(
+  table: Table,
+  codeIndex: number,
+  priceIndex: number,
+): RowShape {
+  const { columnCount, header } = table;
   const rows = table.sampleRows
     .map(row => row.cells)
     .filter(cells => !isBlankCell(cells[priceIndex]));
-  const overflowIndex = findOverflowIndex(table, rows);
-  const isLastColumnFilled = rows.every(
-    cells =>
-      cells.length < overflowIndex || !isBlankCell(cells[overflowIndex - 1]),
-  );
+  const usedCount = countUsedColumns(table, rows);
+  const unfilledRows = rows.filter(cells => isBlankCell(cells[usedCount - 1]));
+  const shortRows = unfilledRows.filter(cells => cells.length < usedCount);
+  const writesEmptyLastCell = unfilledRows.length > shortRows.length;
+
   // Some programs end each data row with a delimiter, but not the header.
   const hasRowTerminator =
     rows.length > 1 &&
     rows.every(
       cells => cells.length > columnCount && isBlankCell(cells.at(-1)),
     );
-  // Others omit the empty cells at the end of every row.
-  const shortRowCount = rows.filter(
-    cells => cells.length < overflowIndex,
-  ).length;
+  // Others omit the empty cells at the end of each row.
   const isRagged =
-    isLastColumnFilled &&
-    shortRowCount >=
+    !writesEmptyLastCell &&
+    shortRows.length >=
       Math.max(MIN_RAGGED_ROW_COUNT, rows.length * MIN_RAGGED_FRACTION);
   const hasNumberAfterPrice = rows.some(cells =>
-    cells.slice(priceIndex + 1, overflowIndex).some(isNumeric),
+    cells.slice(priceIndex + 1, usedCount).some(isNumberText),
   );
+  const rowsWithSpareCell = header ? shortRows : unfilledRows;
   return {
+    codeIndex,
+    priceIndex,
     cellCount: hasRowTerminator ? columnCount + 1 : columnCount,
-    overflowIndex,
-    allowsTrailingDelimiters: isLastColumnFilled,
+    usedCount,
+    allowsTrailingDelimiters: !writesEmptyLastCell,
     allowsShortRows: isRagged || !hasNumberAfterPrice,
+    hasSpareCell:
+      rowsWithSpareCell.length * 2 > rows.length &&
+      rowsWithSpareCell.every(cells => hasSeparator(cells[priceIndex])),
   };
 }
 
 /** Returns why the row's cells may be in the wrong columns, or null. */
 export function findShapeFault(row: Row, shape: RowShape): string | null {
-  const { cells, hasStrayQuote } = row;
-  const { cellCount, overflowIndex } = shape;
-  const hasOverflow =
-    cells.length > overflowIndex &&
-    !cells.slice(overflowIndex).every(isBlankCell);
-  if (cells.length === cellCount && !hasOverflow) return null;
-  if (hasStrayQuote) return 'A stray quote (") has shifted the columns';
-  if (
-    hasOverflow ||
-    (cells.length > cellCount && !shape.allowsTrailingDelimiters)
-  ) {
-    return `More columns than the expected ${overflowIndex}: a value may contain a separator without quotes`;
+  const { cells } = row;
+  const { usedCount } = shape;
+  if (cells.length === usedCount && !shape.hasSpareCell) return null;
+  if (row.hasStrayQuote && cells.length !== shape.cellCount) {
+    return 'A stray quote (") has shifted the columns';
   }
-  if (cells.length < overflowIndex && !shape.allowsShortRows) {
-    return `Only ${cells.length} of the expected ${overflowIndex} columns`;
+  if (cells.length < usedCount) {
+    return shape.allowsShortRows
+      ? null
+      : `Only ${cells.length} of the expected ${usedCount} columns`;
   }
-  return null;
+  return hasExtraCell(cells, shape)
+    ? 'Too many columns: a value may contain a separator without quotes'
+    : null;
 }
 
 /**
@@ -79,37 +88,54 @@ export function findShapeFault(row: Row, shape: RowShape): string | null {
  */
 export function checkMultilineRow(
   row: Row,
-  { delimiter, columnCount }: Table,
-  priceIndex: number,
+  { codeIndex, priceIndex, usedCount }: RowShape,
+  delimiter: string,
 ): void {
-  const completeLines = row.cells
-    .join(delimiter)
-    .split('\n')
-    .map(line => line.split(delimiter))
-    .filter(cells => {
-      const extraCount = cells.length - columnCount;
-      return (
-        extraCount >= 0 &&
-        [priceIndex, priceIndex + extraCount].some(index =>
-          isNumeric(cells[index] ?? ''),
-        )
-      );
-    });
-  if (completeLines.length > 1) throw createUnclosedQuoteError(row.line);
+  const isCompleteRow = (cells: string[]): boolean => {
+    const extraCount = cells.length - usedCount;
+    return (
+      extraCount >= 0 &&
+      // Prose with commas does not have a single word in the code's position.
+      /^\S+$/.test(cells[codeIndex]?.trim() ?? '') &&
+      cells.slice(priceIndex, priceIndex + extraCount + 1).some(isNumberText)
+    );
+  };
+  const lines = row.cells.join(delimiter).split('\n');
+  if (lines.filter(line => isCompleteRow(line.split(delimiter))).length > 1) {
+    throw createUnclosedQuoteError(row.line);
+  }
+}
+
+function hasExtraCell(cells: string[], shape: RowShape): boolean {
+  const { priceIndex, usedCount } = shape;
+  for (let index = usedCount; index < cells.length; index++) {
+    if (!isBlankCell(cells[index])) return true;
+  }
+  if (cells.length > shape.cellCount) return !shape.allowsTrailingDelimiters;
+  // `1,Cola,2,49` among rows such as `2,Milk,1.99,`.
+  return (
+    shape.hasSpareCell &&
+    !isBlankCell(cells[usedCount - 1]) &&
+    !hasSeparator(cells[priceIndex]) &&
+    isNumberText(cells[priceIndex + 1] ?? '')
+  );
+}
+
+function hasSeparator(cell = ''): boolean {
+  return cell.includes('.') || cell.includes(',');
 }
 
 /** Trailing columns that are unnamed and mostly empty are only padding. */
-function findOverflowIndex(
+function countUsedColumns(
   { header, columnCount }: Table,
   rows: string[][],
 ): number {
-  const isPadding = (index: number): boolean => {
-    if (!isBlankCell(header?.cells[index])) return false;
-    const valueCount = rows.filter(cells => !isBlankCell(cells[index])).length;
-    // Without a header, a sparse column cannot be told from an optional one.
-    return valueCount <= (header ? rows.length / 2 : 0);
-  };
-  let overflowIndex = columnCount;
-  while (overflowIndex > 3 && isPadding(overflowIndex - 1)) overflowIndex--;
-  return overflowIndex;
+  // Without a header, a sparse column may be an optional one.
+  const maxValueCount = header ? rows.length / 2 : 0;
+  const isPadding = (index: number): boolean =>
+    isBlankCell(header?.cells[index]) &&
+    rows.filter(cells => !isBlankCell(cells[index])).length <= maxValueCount;
+  let usedCount = columnCount;
+  while (usedCount > MIN_COLUMN_COUNT && isPadding(usedCount - 1)) usedCount--;
+  return usedCount;
 }

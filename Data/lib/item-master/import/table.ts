@@ -1,5 +1,6 @@
 import type { BatchJob } from '../../batchJob';
 import { InputError } from '../../InputError';
+import { matchColumnName } from './columnNames';
 import { detectDelimiter } from './detectDelimiter';
 import { findHeader } from './findHeader';
 import { isBlankCell, isBlankRow, readRowBatches, type Row } from './readRows';
@@ -50,7 +51,48 @@ export function* inspectTable(
       'This file has more than the limit of 16,384 columns.',
     );
   }
-  return { text, delimiter, header, firstDataLine, sampleRows, columnCount };
+  const table = {
+    text,
+    delimiter,
+    header,
+    firstDataLine,
+    sampleRows,
+    columnCount,
+  };
+  if (rows.length < SAMPLE_ROW_COUNT) return table;
+  const laterRows = yield* findLaterCodeRows(table);
+  return { ...table, sampleRows: [...sampleRows, ...laterRows] };
+}
+
+/**
+ * A file sorted by barcode starts with the items that have none. Finds a row
+ * with a value for each code column that is empty in the sample.
+ */
+function* findLaterCodeRows(table: Table): BatchJob<Row[]> {
+  const findFilledRow = (rows: Row[], index: number): Row | undefined =>
+    rows.find(
+      row => !isBlankCell(row.cells[index]) && row.line >= table.firstDataLine,
+    );
+  const emptyIndexes = new Set(
+    table.header?.cells.flatMap((name, index) =>
+      matchColumnName(name)?.field === 'code' &&
+      !findFilledRow(table.sampleRows, index)
+        ? index
+        : [],
+    ),
+  );
+  const laterRows: Row[] = [];
+  for (const { rows } of readRowBatches(table.text, table.delimiter)) {
+    if (emptyIndexes.size === 0) break;
+    for (const index of emptyIndexes) {
+      const row = findFilledRow(rows, index);
+      if (!row) continue;
+      laterRows.push(row);
+      emptyIndexes.delete(index);
+    }
+    yield 0;
+  }
+  return laterRows;
 }
 
 export function describeColumns(table: Table): FileColumn[] {

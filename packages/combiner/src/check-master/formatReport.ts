@@ -1,0 +1,142 @@
+import { cleanText } from '@shelftally/data/codes/cleanText';
+import {
+  DECIMAL_SEPARATOR_LABELS,
+  FIELD_LABELS,
+  MASTER_FIELDS,
+} from '@shelftally/data/item-master/import/importOptions';
+import type { MasterImport } from '@shelftally/data/item-master/import/parseItemMasterCsv';
+import type { RowIssue } from '@shelftally/data/item-master/import/readItems';
+import type { FileColumn } from '@shelftally/data/item-master/import/table';
+import { formatCents } from '@shelftally/data/money';
+import { takeFirstRows } from '@shelftally/data/pages';
+
+const PREVIEW_ROW_COUNT = 5;
+
+export function formatJsonReport(masterImport: MasterImport): string {
+  const { pages, rejectedRows, duplicateCount } = masterImport;
+  const items = pages.flat().map(({ code, description, priceCents }) => ({
+    code,
+    description,
+    price: formatCents(priceCents),
+  }));
+  return JSON.stringify({ items, rejectedRows, duplicateCount });
+}
+
+export function formatTextReport(masterImport: MasterImport): string {
+  const firstRows = takeFirstRows(masterImport.pages, PREVIEW_ROW_COUNT).map(
+    item => [item.code, item.description, formatCents(item.priceCents)],
+  );
+  return joinSections([
+    formatSection('Read as', describeChoices(masterImport)),
+    formatSection('First rows', firstRows),
+    formatSection('Rows', [
+      ['Loaded', String(masterImport.loadedCount)],
+      ['Rejected', String(masterImport.rejectedCount)],
+      ['Duplicates', String(masterImport.duplicateCount)],
+    ]),
+    formatRejectedRows(masterImport),
+    formatIssues(
+      'Skipped rows',
+      masterImport.skippedRows,
+      masterImport.skippedCount,
+    ),
+    formatIssues(
+      'Ignored values',
+      masterImport.ignoredValues,
+      masterImport.ignoredValueCount,
+    ),
+  ]);
+}
+
+/** States why nothing loads, and the option that corrects it. */
+export function formatBlockedImport(masterImport: MasterImport): string {
+  const { blockingReason, choices, fileColumns } = masterImport;
+  const hints = [
+    choices.columns.code === null &&
+      "Use --code with a column's name or number.",
+    choices.columns.price === null &&
+      "Use --price with a column's name or number.",
+    choices.decimalSeparator === null &&
+      'Use --decimal point or --decimal comma.',
+  ];
+  return joinSections([
+    [
+      blockingReason,
+      ...(fileColumns.some(column => column.sample) ? hints : []),
+    ]
+      .filter(Boolean)
+      .join('\n'),
+    formatFileColumns(fileColumns),
+    formatRejectedRows(masterImport),
+  ]);
+}
+
+export function formatFileColumns(fileColumns: FileColumn[]): string {
+  return formatSection(
+    'Columns in the file',
+    fileColumns.map(({ name, sample }, index) => [
+      `${index + 1}`,
+      name,
+      sample,
+    ]),
+  );
+}
+
+function describeChoices({ choices, fileColumns }: MasterImport): string[][] {
+  const columnRows = MASTER_FIELDS.flatMap(field => {
+    const index = choices.columns[field];
+    if (index === null) return [];
+    const name = choices.hasHeader ? `, ${fileColumns[index]?.name}` : '';
+    return [[FIELD_LABELS[field], `Column ${index + 1}${name}`]];
+  });
+  return [
+    ...columnRows,
+    [
+      'Decimal separator',
+      DECIMAL_SEPARATOR_LABELS[choices.decimalSeparator ?? '.'],
+    ],
+    [
+      'Check digits',
+      choices.omitsCheckDigits ? 'Codes have no check digit' : 'As listed',
+    ],
+  ];
+}
+
+function formatRejectedRows({
+  rejectedRows,
+  rejectedCount,
+}: MasterImport): string {
+  return formatIssues('Rejected rows', rejectedRows, rejectedCount);
+}
+
+function formatIssues(
+  title: string,
+  issues: RowIssue[],
+  totalCount: number,
+): string {
+  return formatSection(
+    totalCount > issues.length
+      ? `${title} (the first ${issues.length} of ${totalCount})`
+      : title,
+    issues.map(({ line, reason }) => [`Line ${line}`, reason]),
+  );
+}
+
+/** Aligns the rows under a title. Returns an empty string for no rows. */
+function formatSection(title: string, rows: string[][]): string {
+  const widths = (rows[0] ?? []).map((_, index) =>
+    Math.max(...rows.map(row => row[index]?.length ?? 0)),
+  );
+  // cleanText keeps a file's escape sequences from reaching the terminal.
+  const lines = rows.map(row =>
+    row
+      .map((cell, index) => `  ${cleanText(cell).padEnd(widths[index] ?? 0)}`)
+      .join('')
+      .trimEnd(),
+  );
+  return lines.length > 0 ? [title, ...lines].join('\n') : '';
+}
+
+function joinSections(sections: string[]): string {
+  return sections.filter(section => section !== '').join('\n\n');
+}
