@@ -1,0 +1,36 @@
+import { STATUS_CODES } from 'node:http';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+import { InputError } from '@shelftally/data/InputError';
+
+import { TransactionError } from '../database/runTransaction';
+
+export function sendError(
+  reply: FastifyReply,
+  statusCode: number,
+  message = STATUS_CODES[statusCode],
+): FastifyReply {
+  return reply.code(statusCode).send({ error: message });
+}
+
+function getStatusCode(error: FastifyError): number {
+  const { statusCode = 500 } = error;
+  if (error instanceof InputError) {
+    return 400;
+  }
+  return error instanceof TransactionError ? 503 : statusCode;
+}
+
+/** Replaces Fastify's default handler, which logs `error.message`. */
+export function handleError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const statusCode = getStatusCode(error);
+  if (statusCode < 500) {
+    return sendError(reply, statusCode, error.message);
+  }
+  request.log.error({ err: error }, 'request failed');
+  return sendError(reply, statusCode);
+}

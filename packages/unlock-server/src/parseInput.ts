@@ -1,0 +1,16 @@
+import type { z } from 'zod';
+
+import { InputError } from '@shelftally/data/InputError';
+
+/** Throws an `InputError` with one line for each distinct message of `schema`. */
+export function parseInput<Output>(
+  schema: z.ZodType<Output>,
+  input: unknown,
+): Output {
+  const result = schema.safeParse(input);
+  if (!result.success) {
+    const messages = new Set(result.error.issues.map(({ message }) => message));
+    throw new InputError([...messages].join('\n'));
+  }
+  return result.data;
+}
