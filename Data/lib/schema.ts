@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { labelPatternListSchema } from './codes/labelPattern';
 import type { Pages } from './pages';
 
 export const MAX_QUANTITY = 9_999_999;
@@ -82,7 +83,7 @@ export const settingsSchema = z
     minLen: createRangeSchema(1, MAX_CODE_LENGTH).default(1),
     maxLen: createRangeSchema(1, MAX_CODE_LENGTH).default(20),
     validateMaster: z.boolean().default(false),
-    labelPatterns: z.array(z.string()).default([]),
+    labelPatterns: labelPatternListSchema.default([]),
     wifiHost: z.string().nullable().default(null),
     wifiPort: createRangeSchema(1, 65_535).nullable().default(null),
     currentArea: z.string().default(''),

@@ -24,8 +24,9 @@ export function classifyLine(text: string, maxQty: number): LineShape {
     if (text.length <= 2) return 'shortNumber';
     return text.length <= maxDigitCount ? 'longNumber' : 'code';
   }
-  if (text.length <= maxDigitCount + 1 && SIGNED_OR_DECIMAL_NUMBER.test(text))
+  if (text.length <= maxDigitCount + 1 && SIGNED_OR_DECIMAL_NUMBER.test(text)) {
     return 'shortNumber';
+  }
   return KEYPAD_CHARACTERS.test(text) && ARITHMETIC.test(text)
     ? 'expression'
     : 'code';

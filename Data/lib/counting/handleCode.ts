@@ -77,10 +77,12 @@ function validateCode(
   source: ScannedItem['source'],
   { settings, catalog }: CountingContext,
 ): Transition {
-  if (!isLengthAllowed(code, settings))
+  if (!isLengthAllowed(code, settings)) {
     return rejectCodes(state, [code], LENGTH_NOT_ALLOWED);
-  if (findMasterItem(catalog, code))
+  }
+  if (findMasterItem(catalog, code)) {
     return acceptItem(state, { code, source, unknown: false }, settings);
+  }
   return settings.validateMaster
     ? openPrompt(state, {
         kind: 'confirmation',

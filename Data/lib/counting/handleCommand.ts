@@ -1,8 +1,7 @@
-import {
-  getNextSection,
-  validateLocationName,
-} from '../locations/locationName';
+import { type Pages, takeLastRows } from '../pages';
+import type { Entry } from '../schema';
 import { type CountingState } from './countingState';
+import { advanceSection } from './handleLocation';
 import {
   acceptEntry,
   getQuantityTarget,
@@ -11,6 +10,7 @@ import {
 } from './handleQuantity';
 import { describeQuantityRule, parseQuantity } from './quantity';
 import {
+  appendMessage,
   type CountingContext,
   discardPendingItem,
   rejectInput,
@@ -55,13 +55,6 @@ export function handleCommand(
     : addToLastItem(state, text, context);
 }
 
-function appendMessage(
-  { state, outcomes }: Transition,
-  message: string,
-): Transition {
-  return { state, outcomes: [...outcomes, { kind: 'showMessage', message }] };
-}
-
 function cancelPrompt(state: CountingState): Transition {
   const { prompt } = state;
   if (!prompt) return rejectInput(state, 'There is no prompt to cancel');
@@ -83,17 +76,25 @@ export function closeQuestion(state: CountingState): CountingState {
   return { ...state, prompt: item ? { kind: 'quantity', item } : null };
 }
 
+function findAmendableEntry(
+  state: CountingState,
+  pages: Pages<Entry>,
+): Entry | undefined {
+  return state.amendableEntryCount > 0 ? takeLastRows(pages, 1)[0] : undefined;
+}
+
 function setNewestQuantity(
   state: CountingState,
   text: string,
-  { settings, newestEntry }: CountingContext,
+  { settings, pages }: CountingContext,
 ): Transition {
   if (state.prompt) return rejectInput(state, PROMPT_IS_OPEN);
-  if (!newestEntry || state.amendableEntryCount === 0)
-    return rejectQuantity(state, text, NO_AMENDABLE_ENTRY);
+  const newestEntry = findAmendableEntry(state, pages);
+  if (!newestEntry) return rejectQuantity(state, text, NO_AMENDABLE_ENTRY);
   const quantity = parseQuantity(text.slice(1), settings);
-  if (quantity === null)
+  if (quantity === null) {
     return rejectQuantity(state, text, describeQuantityRule(settings));
+  }
   return appendMessage(
     {
       state,
@@ -108,13 +109,15 @@ function addToLastItem(
   text: string,
   { settings }: CountingContext,
 ): Transition {
-  if (state.prompt && state.prompt.kind !== 'quantity')
+  if (state.prompt && state.prompt.kind !== 'quantity') {
     return rejectInput(state, PROMPT_IS_OPEN);
+  }
   const item = getQuantityTarget(state);
   if (!item) return rejectQuantity(state, text, NO_LAST_ITEM);
   const quantity = parseQuantity(text.slice(1), settings);
-  if (quantity === null)
+  if (quantity === null) {
     return rejectQuantity(state, text, describeQuantityRule(settings));
+  }
   return appendMessage(
     acceptEntry(state, item, quantity),
     `Added ${quantity} of ${item.code}`,
@@ -123,11 +126,11 @@ function addToLastItem(
 
 function removeNewestEntry(
   state: CountingState,
-  { newestEntry }: CountingContext,
+  { pages }: CountingContext,
 ): Transition {
   if (state.prompt) return rejectInput(state, PROMPT_IS_OPEN);
-  if (!newestEntry || state.amendableEntryCount === 0)
-    return rejectInput(state, NO_AMENDABLE_ENTRY);
+  const newestEntry = findAmendableEntry(state, pages);
+  if (!newestEntry) return rejectInput(state, NO_AMENDABLE_ENTRY);
   const nextState: CountingState = {
     ...state,
     // A removed scan is no longer the last item; a removed repeat leaves it.
@@ -159,18 +162,4 @@ function restoreEntry(state: CountingState): Transition {
     { state: nextState, outcomes: [{ kind: 'restoreEntry', entry }] },
     `Restored ${entry.quantity} of ${code}`,
   );
-}
-
-function advanceSection(
-  state: CountingState,
-  { settings }: CountingContext,
-): Transition {
-  const section = getNextSection(settings.currentSection);
-  if (section === null || validateLocationName('section', section) !== null) {
-    return rejectInput(
-      state,
-      `Section ${settings.currentSection} has no next number. Type the next section.`,
-    );
-  }
-  return { state, outcomes: [{ kind: 'setSection', section }] };
 }

@@ -111,10 +111,12 @@ function handleAnswer(
   context: CountingContext,
 ): Transition {
   const source = line.origin === 'scan' ? 'scan' : 'manual';
-  if (line.text === COMMANDS.answerQuantity)
+  if (line.text === COMMANDS.answerQuantity) {
     return handleQuantity(closeQuestion(state), digits, context);
-  if (line.text === COMMANDS.answerCode)
+  }
+  if (line.text === COMMANDS.answerCode) {
     return handleCode(closeQuestion(state), digits, source, context);
+  }
   return classifyLine(line.text, context.settings.maxQty) === 'code'
     ? handleCode(state, line.text, source, context)
     : rejectInput(

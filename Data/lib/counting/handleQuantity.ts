@@ -47,8 +47,9 @@ export function handleQuantity(
 ): Transition {
   const quantity = parseQuantity(text, settings);
   const item = getQuantityTarget(state);
-  if (quantity === null)
+  if (quantity === null) {
     return rejectQuantity(state, text, describeQuantityRule(settings));
+  }
   if (!state.prompt && !state.isPreviousItemOn) {
     return rejectQuantity(
       state,
@@ -66,13 +67,20 @@ export function rejectQuantity(
   text: string,
   reason: string,
 ): Transition {
-  if (SCANNED_CODE.test(text)) {
-    return chainTransitions(rejectPendingInput(state, NO_QUANTITY), nextState =>
-      rejectCodes(nextState, [text], reason),
-    );
-  }
+  if (SCANNED_CODE.test(text)) return rejectMisplacedScan(state, text, reason);
   // While the prompt stays open, the item can still be counted.
   return state.prompt
     ? rejectInput(state, reason)
     : { state, outcomes: [{ kind: 'rejectScan', reason, text }] };
+}
+
+/** Rejects a scan that did not arrive as a code. It still ends the item before. */
+export function rejectMisplacedScan(
+  state: CountingState,
+  text: string,
+  reason: string,
+): Transition {
+  return chainTransitions(rejectPendingInput(state, NO_QUANTITY), nextState =>
+    rejectCodes(nextState, [text], reason),
+  );
 }

@@ -1,11 +1,12 @@
 import type { Catalog } from '../item-master/catalog';
-import type { Entry, Settings } from '../schema';
+import type { Pages } from '../pages';
+import type { Entry, Location, Settings } from '../schema';
 import type { CountingState, ScannedItem } from './countingState';
 
 export interface CountingContext {
   settings: Settings;
   catalog: Catalog;
-  newestEntry: Entry | undefined;
+  pages: Pages<Entry>;
 }
 
 /** What the app must do as the result of a line. */
@@ -14,7 +15,7 @@ export type Outcome =
   | { kind: 'setQuantity'; entry: Entry; quantity: number }
   | { kind: 'removeEntry'; entry: Entry }
   | { kind: 'restoreEntry'; entry: Entry }
-  | { kind: 'setSection'; section: string }
+  | { kind: 'setLocation'; location: Location }
   | { kind: 'requestAttention' }
   | { kind: 'showMessage'; message: string }
   /** Input that is refused while nothing counted is lost. */
@@ -36,6 +37,13 @@ export function chainTransitions(
   return { state: next.state, outcomes: [...first.outcomes, ...next.outcomes] };
 }
 
+export function appendMessage(
+  { state, outcomes }: Transition,
+  message: string,
+): Transition {
+  return { state, outcomes: [...outcomes, { kind: 'showMessage', message }] };
+}
+
 export function rejectInput(state: CountingState, reason: string): Transition {
   return { state, outcomes: [{ kind: 'rejectInput', reason }] };
 }
@@ -49,6 +57,17 @@ export function rejectCodes(
     state: discardPendingItem(state),
     outcomes: codes.map(text => ({ kind: 'rejectScan', reason, text })),
   };
+}
+
+/** Rejects the start of a line whose field lost focus before its Enter. */
+export function rejectInterruptedLine(
+  state: CountingState,
+  text: string,
+): Transition {
+  const reason = 'The scan was interrupted';
+  return state.prompt
+    ? rejectInput(state, reason)
+    : rejectCodes(state, [text], reason);
 }
 
 /** Rejects the input that the open prompt holds, if a prompt is open. */
