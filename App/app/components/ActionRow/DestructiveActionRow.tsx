@@ -1,0 +1,40 @@
+import { type ReactElement, useState } from 'react';
+
+import { RowDivider } from '../RowDivider/RowDivider';
+import { ValueRow } from '../ValueRow/ValueRow';
+import { ActionRow } from './ActionRow';
+
+interface Props {
+  label: string;
+  question: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+}
+
+/** Asks for confirmation inline, because an alert would take a scanner's keys. */
+export function DestructiveActionRow({
+  label,
+  question,
+  confirmLabel,
+  onConfirm,
+}: Props): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
+  if (!isConfirming) {
+    return (
+      <ActionRow
+        isDestructive
+        label={label}
+        onPress={() => setIsConfirming(true)}
+      />
+    );
+  }
+  return (
+    <>
+      <ValueRow label={question} />
+      <RowDivider />
+      <ActionRow isDestructive label={confirmLabel} onPress={onConfirm} />
+      <RowDivider />
+      <ActionRow label="No, go back" onPress={() => setIsConfirming(false)} />
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { Icon } from '../Icon/Icon';
+import { Row } from '../Row/Row';
+import { RowLabel } from '../Row/RowLabel';
+
+interface Props {
+  label: string;
+  detail?: string;
+  isSelected: boolean;
+  onPress: () => void;
+  role?: 'radio' | 'checkbox';
+}
+
+export function ChoiceRow({
+  label,
+  detail,
+  isSelected,
+  onPress,
+  role = 'radio',
+}: Props): ReactElement {
+  return (
+    <Row
+      role={role}
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+    >
+      <RowLabel label={label} detail={detail} />
+      {isSelected && <Icon name="check" />}
+    </Row>
+  );
+}

@@ -1,0 +1,40 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+} from 'react';
+
+export interface KeypadHandlers {
+  onCharacter: (character: string) => void;
+  onBackspace: () => void;
+  onEnter: () => void;
+  onClose: () => void;
+}
+
+/** `available` shows a button that opens the keypad; `open` shows the keypad. */
+type KeypadMode = 'inactive' | 'available' | 'open';
+
+export interface KeypadTarget {
+  mode: KeypadMode;
+  getHandlers: () => KeypadHandlers;
+}
+
+/** Directs the keypad to a target, and returns the function that releases it. */
+export const KeypadContext = createContext<
+  ((target: KeypadTarget) => () => void) | null
+>(null);
+
+/** Receives the keys of the screen's in-app keypad, unless `mode` is `inactive`. */
+export function useKeypad(mode: KeypadMode, handlers: KeypadHandlers): void {
+  const attachTarget = useContext(KeypadContext);
+  const latestHandlers = useRef(handlers);
+  useLayoutEffect(() => {
+    latestHandlers.current = handlers;
+  });
+  useEffect(() => {
+    if (mode === 'inactive') return undefined;
+    return attachTarget?.({ mode, getHandlers: () => latestHandlers.current });
+  }, [attachTarget, mode]);
+}

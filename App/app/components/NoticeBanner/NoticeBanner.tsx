@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useColors } from '@app/theme/colors';
+import { type Level, LEVEL_STYLES } from '@app/theme/levels';
+import { GROUP_RADIUS, ROW_MIN_HEIGHT, SIDE_MARGIN } from '@app/theme/metrics';
+
+import { AppText } from '../AppText/AppText';
+import { Icon } from '../Icon/Icon';
+import { TextButton, type TextButtonProps } from '../TextButton/TextButton';
+
+interface Props {
+  level: Level;
+  title: string;
+  message?: string;
+  action?: TextButtonProps;
+}
+
+export function NoticeBanner({
+  level,
+  title,
+  message,
+  action,
+}: Props): ReactElement {
+  const colors = useColors();
+  const { color, icon } = LEVEL_STYLES[level];
+  return (
+    <View style={[styles.banner, { backgroundColor: colors.surface }]}>
+      <Icon name={icon} color={color} />
+      <View
+        accessible
+        role={level === 'error' ? 'alert' : 'status'}
+        aria-live="polite"
+        style={styles.text}
+      >
+        <AppText variant="recordTitle" color={color} style={styles.title}>
+          {title}
+        </AppText>
+        {message ? <AppText variant="footnote">{message}</AppText> : null}
+      </View>
+      {action && <TextButton {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: ROW_MIN_HEIGHT,
+    marginHorizontal: SIDE_MARGIN,
+    marginBottom: SIDE_MARGIN,
+    paddingLeft: 12,
+    paddingRight: 8,
+    borderRadius: GROUP_RADIUS,
+  },
+  text: { flex: 1, gap: 2, paddingVertical: 10 },
+  title: { fontWeight: '600' },
+});

@@ -1,0 +1,45 @@
+import { type ReactElement, useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useColors } from '@app/theme/colors';
+
+import { AppText } from '../AppText/AppText';
+import { Icon } from '../Icon/Icon';
+import type { LineBuffer } from './lineBuffer';
+
+interface Props {
+  lineBuffer: LineBuffer;
+  placeholder: string;
+}
+
+/** Covers the native input, whose accumulated text is not for display. */
+export function LineDisplay({ lineBuffer, placeholder }: Props): ReactElement {
+  const colors = useColors();
+  const line = useSyncExternalStore(lineBuffer.subscribe, lineBuffer.getLine);
+  return (
+    <View style={[styles.display, { backgroundColor: colors.surface }]}>
+      <Icon name="barcode-scan" color="green" />
+      <AppText
+        isCompact
+        isCode={line !== ''}
+        color={line === '' ? 'secondaryText' : 'text'}
+        ellipsizeMode={line === '' ? 'tail' : 'head'}
+        style={styles.text}
+      >
+        {line || placeholder}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  display: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: 12,
+    pointerEvents: 'none',
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,135 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+
+import type { Line } from '@shelftally/data/counting/handleLine';
+
+import { useColors } from '@app/theme/colors';
+import { GROUP_RADIUS, ROW_MIN_HEIGHT, SIDE_MARGIN } from '@app/theme/metrics';
+
+import { useKeypad } from '../Keypad/useKeypad';
+import { TextButton } from '../TextButton/TextButton';
+import { LineDisplay } from './LineDisplay';
+import { ResumeBar } from './ResumeBar';
+import { ScanCapture } from './ScanCapture';
+import type { ScanInput } from './useScanInput';
+
+/** How long a new input may take to get the focus before the bar appears. */
+const AUTO_FOCUS_TIMEOUT_MS = 800;
+
+/** `manual` lasts for the first line after the Scan button; `open` follows it. */
+type KeypadState = 'closed' | 'manual' | 'open';
+
+interface Props {
+  scanInput: ScanInput;
+  placeholder: string;
+  /** Called synchronously, possibly several times between two renders. */
+  onLine: (line: Line) => void;
+  /** Receives a partial line when the field loses focus before its Enter. */
+  onInterrupt?: (text: string) => void;
+}
+
+/** The always-focused field for a scanner, a ten-key pad and the in-app keypad. */
+export function ScanField({
+  scanInput,
+  placeholder,
+  onLine,
+  onInterrupt,
+}: Props): ReactElement {
+  const { inputRef, lineBuffer, focusScanField } = scanInput;
+  const colors = useColors();
+  const isScreenFocused = useIsFocused();
+  const [focusState, setFocusState] = useState<'pending' | 'focused' | 'lost'>(
+    'pending',
+  );
+  const [keypadState, setKeypadState] = useState<KeypadState>('closed');
+
+  useEffect(() => {
+    if (!isScreenFocused) {
+      setFocusState('pending');
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => setFocusState(state => (state === 'pending' ? 'lost' : state)),
+      AUTO_FOCUS_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [isScreenFocused]);
+
+  function emitLine(origin: Line['origin']): void {
+    const text = lineBuffer.takeLine();
+    if (text !== '') onLine({ text, origin });
+  }
+
+  function handleHardwareEnter(): void {
+    emitLine(keypadState === 'manual' ? 'manual' : 'scan');
+    setKeypadState('closed');
+  }
+
+  function handleBlur(): void {
+    setFocusState('lost');
+    setKeypadState('closed');
+    const partialLine = lineBuffer.takeLine();
+    if (partialLine !== '') onInterrupt?.(partialLine);
+  }
+
+  useKeypad(keypadState === 'closed' ? 'inactive' : 'open', {
+    onCharacter: character =>
+      lineBuffer.setLine(lineBuffer.getLine() + character),
+    onBackspace: () => lineBuffer.setLine(lineBuffer.getLine().slice(0, -1)),
+    onEnter: () => {
+      emitLine('manual');
+      setKeypadState('open');
+    },
+    onClose: () => {
+      // Abandoned keys would otherwise become the start of the next scan.
+      lineBuffer.setLine('');
+      setKeypadState('closed');
+    },
+  });
+
+  return (
+    <View style={[styles.container, { backgroundColor: colors.surface }]}>
+      <View style={styles.field}>
+        {isScreenFocused && (
+          <ScanCapture
+            inputRef={inputRef}
+            lineBuffer={lineBuffer}
+            onEnter={handleHardwareEnter}
+            onFocus={() => setFocusState('focused')}
+            onBlur={handleBlur}
+          />
+        )}
+        <LineDisplay lineBuffer={lineBuffer} placeholder={placeholder} />
+        {focusState === 'lost' && <ResumeBar onPress={focusScanField} />}
+      </View>
+      <View style={[styles.button, { borderColor: colors.separator }]}>
+        <TextButton
+          isBold
+          label="Scan"
+          icon="dialpad"
+          onPress={() => {
+            focusScanField();
+            setKeypadState('manual');
+          }}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexDirection: 'row',
+    height: ROW_MIN_HEIGHT,
+    marginHorizontal: SIDE_MARGIN,
+    borderRadius: GROUP_RADIUS,
+    overflow: 'hidden',
+  },
+  field: { flex: 1 },
+  button: {
+    justifyContent: 'center',
+    paddingRight: 4,
+    borderLeftWidth: StyleSheet.hairlineWidth,
+  },
+});

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Appbar } from 'react-native-paper';
+
+import { SIDE_MARGIN } from '@app/theme/metrics';
+
+import { AppText } from '../AppText/AppText';
+import { Icon } from '../Icon/Icon';
+import { TextButton, type TextButtonProps } from '../TextButton/TextButton';
+import { NavigationBar } from './NavigationBar';
+
+export interface ScreenHeaderProps {
+  title: string;
+  /** Omitted on a tab. */
+  onBack?: () => void;
+  action?: TextButtonProps;
+}
+
+export function ScreenHeader({
+  title,
+  onBack,
+  action,
+}: ScreenHeaderProps): ReactElement {
+  const actionButton = action && <TextButton {...action} />;
+  if (Platform.OS === 'android') {
+    return (
+      <Appbar.Header statusBarHeight={0}>
+        {onBack && (
+          <Appbar.Action
+            isLeading
+            accessibilityLabel="Back"
+            icon={BackArrow}
+            onPress={() => onBack()}
+          />
+        )}
+        <Appbar.Content title={title} />
+        {actionButton}
+      </Appbar.Header>
+    );
+  }
+  if (onBack) {
+    const backButton = (
+      <TextButton label="Back" icon="chevron-left" onPress={onBack} />
+    );
+    return (
+      <NavigationBar
+        title={title}
+        leftButton={backButton}
+        rightButton={actionButton}
+      />
+    );
+  }
+  return (
+    <View style={styles.largeTitleBar}>
+      <AppText
+        isCompact
+        role="heading"
+        variant="largeTitle"
+        style={styles.largeTitle}
+      >
+        {title}
+      </AppText>
+      {actionButton}
+    </View>
+  );
+}
+
+function BackArrow(): ReactElement {
+  return <Icon name="arrow-left" color="text" />;
+}
+
+const styles = StyleSheet.create({
+  largeTitleBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 60,
+    paddingTop: 8,
+    paddingLeft: SIDE_MARGIN,
+    paddingRight: 8,
+  },
+  largeTitle: { flex: 1 },
+});

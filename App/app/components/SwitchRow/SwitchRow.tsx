@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+
+import { Row } from '../Row/Row';
+import { RowLabel } from '../Row/RowLabel';
+import { ToggleSwitch, type ToggleSwitchProps } from './ToggleSwitch';
+
+export function SwitchRow(props: ToggleSwitchProps): ReactElement {
+  return (
+    <Row>
+      <RowLabel label={props.label} />
+      <ToggleSwitch {...props} />
+    </Row>
+  );
+}

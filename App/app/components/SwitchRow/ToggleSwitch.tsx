@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native';
+
+import { useColors } from '@app/theme/colors';
+
+export interface ToggleSwitchProps {
+  label: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function ToggleSwitch({
+  label,
+  isOn,
+  onChange,
+}: ToggleSwitchProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Switch
+      aria-label={label}
+      value={isOn}
+      onValueChange={onChange}
+      thumbColor={colors.switchThumb}
+      trackColor={{ false: colors.secondaryText, true: colors.tint }}
+    />
+  );
+}

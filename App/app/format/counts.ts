@@ -1,0 +1,13 @@
+import { formatNumber } from './numbers';
+
+export function formatCount(
+  count: number,
+  singular: string,
+  plural: string,
+): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function formatEntryCount(entryCount: number): string {
+  return formatCount(entryCount, 'entry', 'entries');
+}

@@ -1,0 +1,31 @@
+import { useRef, useState } from 'react';
+
+interface DraftText {
+  text: string;
+  setText: (text: string) => void;
+  /** Passes an edited text to `onCommit` once, and shows `savedText` again. */
+  commitText: () => void;
+}
+
+/** Holds the text being typed into a field whose value is saved elsewhere. */
+export function useDraftText(
+  savedText: string,
+  onCommit: (text: string) => void,
+): DraftText {
+  const [draft, setDraft] = useState<string | null>(null);
+  // A scanner's last key, its Enter and the blur can all precede one render.
+  const latestDraft = useRef<string | null>(null);
+
+  function setText(text: string | null): void {
+    latestDraft.current = text;
+    setDraft(text);
+  }
+
+  function commitText(): void {
+    const text = latestDraft.current;
+    setText(null);
+    if (text !== null) onCommit(text);
+  }
+
+  return { text: draft ?? savedText, setText, commitText };
+}

@@ -1,0 +1,9 @@
+/** Each level has an icon as well, so that status never rests on colour alone. */
+export const LEVEL_STYLES = {
+  info: { color: 'tint', icon: 'information' },
+  success: { color: 'green', icon: 'check-circle' },
+  attention: { color: 'amber', icon: 'alert' },
+  error: { color: 'red', icon: 'alert-octagon' },
+} as const;
+
+export type Level = keyof typeof LEVEL_STYLES;
