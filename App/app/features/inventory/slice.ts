@@ -1,0 +1,124 @@
+import {
+  createSlice,
+  type Draft,
+  original,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import { z } from 'zod';
+
+import {
+  type CountingState,
+  countingStateSchema,
+  endAmendments,
+  INITIAL_COUNTING_STATE,
+} from '@shelftally/data/counting/countingState';
+import {
+  type LocationScope,
+  removeEntriesInScope,
+  removeEntry,
+  updateEntriesInScope,
+  updateEntry,
+} from '@shelftally/data/entries/editEntries';
+import {
+  appendRow,
+  ENTRIES_PER_PAGE,
+  type Pages,
+} from '@shelftally/data/pages';
+import type { Entry } from '@shelftally/data/schema';
+
+export const inventoryFieldsSchema = z.object({
+  /** Stored with the entries, so that an open prompt survives a restart. */
+  counting: countingStateSchema.default(INITIAL_COUNTING_STATE),
+  /** Incremented by every change to the entries. */
+  revision: z.int().default(0),
+  /** The revision that was last exported or sent in full. */
+  exportedRevision: z.int().nullable().default(null),
+});
+
+interface InventoryState extends z.infer<typeof inventoryFieldsSchema> {
+  /** Oldest first. */
+  pages: Pages<Entry>;
+}
+
+const initialState: InventoryState = {
+  ...inventoryFieldsSchema.parse({}),
+  pages: [],
+};
+
+function transformPages(
+  draft: Draft<InventoryState>,
+  getNextPages: (pages: Pages<Entry>) => Pages<Entry>,
+): InventoryState {
+  const state = original(draft);
+  return {
+    ...state,
+    pages: getNextPages(state.pages),
+    revision: state.revision + 1,
+  };
+}
+
+export const inventorySlice = createSlice({
+  name: 'inventory',
+  initialState,
+  reducers: {
+    addEntry: (state, { payload: entry }: PayloadAction<Entry>) =>
+      transformPages(state, pages => appendRow(pages, entry, ENTRIES_PER_PAGE)),
+
+    editEntry: (
+      state,
+      { payload }: PayloadAction<{ id: string; changes: Partial<Entry> }>,
+    ) =>
+      transformPages(state, pages =>
+        updateEntry(pages, payload.id, payload.changes),
+      ),
+
+    deleteEntry: (state, { payload: id }: PayloadAction<string>) =>
+      transformPages(state, pages => removeEntry(pages, id)),
+
+    editEntriesInScope: (
+      state,
+      {
+        payload,
+      }: PayloadAction<{ scope: LocationScope; changes: Partial<Entry> }>,
+    ) =>
+      transformPages(state, pages =>
+        updateEntriesInScope(pages, payload.scope, payload.changes),
+      ),
+
+    deleteEntriesInScope: (
+      state,
+      { payload: scope }: PayloadAction<LocationScope>,
+    ) => transformPages(state, pages => removeEntriesInScope(pages, scope)),
+
+    deleteAllEntries: state => ({
+      ...transformPages(state, () => []),
+      counting: INITIAL_COUNTING_STATE,
+      exportedRevision: null,
+    }),
+
+    setCountingState: (state, action: PayloadAction<CountingState>) => {
+      state.counting = action.payload;
+    },
+
+    /** Dispatched when entries are moved or deleted by touch. */
+    endKeypadAmendments: state => {
+      state.counting = endAmendments(state.counting);
+    },
+
+    setExportedRevision: (state, action: PayloadAction<number>) => {
+      state.exportedRevision = action.payload;
+    },
+  },
+});
+
+export const {
+  addEntry,
+  deleteAllEntries,
+  deleteEntriesInScope,
+  deleteEntry,
+  editEntriesInScope,
+  editEntry,
+  endKeypadAmendments,
+  setCountingState,
+  setExportedRevision,
+} = inventorySlice.actions;

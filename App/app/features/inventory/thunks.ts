@@ -1,0 +1,126 @@
+import { handleLine, type Line } from '@shelftally/data/counting/handleLine';
+import { handleLocationName } from '@shelftally/data/counting/handleLocation';
+import {
+  type CountingContext,
+  rejectInterruptedLine,
+} from '@shelftally/data/counting/transition';
+import {
+  type LocationField,
+  resolveLocation,
+} from '@shelftally/data/locations/locationName';
+import type { Entry } from '@shelftally/data/schema';
+
+import { selectCatalog } from '@app/features/item-master/selectors';
+import { selectSettings } from '@app/features/settings/selectors';
+import { commitSlice } from '@app/features/storage/thunks';
+import { replaceReferences } from '@app/features/totals/slice';
+import type { AppThunk, RootState } from '@app/redux/store';
+
+import { applyTransition } from './applyTransition';
+import { clearRejectedScans } from './rejectedScansSlice';
+import { selectCountingState, selectEntryPages } from './selectors';
+import {
+  deleteAllEntries,
+  deleteEntry,
+  editEntry,
+  endKeypadAmendments,
+} from './slice';
+
+function selectCountingContext(state: RootState): CountingContext {
+  return {
+    settings: selectSettings(state),
+    catalog: selectCatalog(state),
+    pages: selectEntryPages(state),
+  };
+}
+
+export function submitLine(line: Line): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const state = getState();
+    const transition = handleLine(
+      selectCountingState(state),
+      line,
+      selectCountingContext(state),
+    );
+    return dispatch(applyTransition(transition));
+  };
+}
+
+export function submitInterruptedLine(text: string): AppThunk<Promise<void>> {
+  return (dispatch, getState) =>
+    dispatch(
+      applyTransition(
+        rejectInterruptedLine(selectCountingState(getState()), text),
+      ),
+    );
+}
+
+export function submitLocationName(
+  field: LocationField,
+  text: string,
+): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const state = getState();
+    const transition = handleLocationName(
+      selectCountingState(state),
+      field,
+      text,
+      selectCountingContext(state),
+    );
+    return dispatch(applyTransition(transition));
+  };
+}
+
+export function switchPreviousItem(
+  isPreviousItemOn: boolean,
+): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const state = { ...selectCountingState(getState()), isPreviousItemOn };
+    return dispatch(applyTransition({ state, outcomes: [] }));
+  };
+}
+
+export function commitEntryEdit(
+  id: string,
+  { quantity, ...typedLocation }: Pick<Entry, 'quantity' | 'area' | 'section'>,
+): AppThunk<Promise<boolean>> {
+  return (dispatch, getState) => {
+    const location = resolveLocation(
+      selectEntryPages(getState()),
+      typedLocation,
+    );
+    dispatch(
+      editEntry({
+        id,
+        changes: { quantity, ...location, updatedAt: Date.now() },
+      }),
+    );
+    dispatch(endKeypadAmendments());
+    return dispatch(commitSlice('inventory'));
+  };
+}
+
+export function commitEntryDeletion(id: string): AppThunk<Promise<boolean>> {
+  return dispatch => {
+    dispatch(deleteEntry(id));
+    dispatch(endKeypadAmendments());
+    return dispatch(commitSlice('inventory'));
+  };
+}
+
+export function dismissRejectedScans(): AppThunk<Promise<boolean>> {
+  return dispatch => {
+    dispatch(clearRejectedScans());
+    return dispatch(commitSlice('rejectedScans'));
+  };
+}
+
+/** Deletes the entries and what belongs to them; the master and settings stay. */
+export function deleteInventory(): AppThunk<Promise<boolean>> {
+  return dispatch => {
+    dispatch(deleteAllEntries());
+    dispatch(clearRejectedScans());
+    dispatch(replaceReferences([]));
+    return dispatch(commitSlice('inventory'));
+  };
+}

@@ -1,0 +1,24 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { createCatalog } from '@shelftally/data/item-master/catalog';
+import type { ItemMaster } from '@shelftally/data/schema';
+
+import { selectSettings } from '@app/features/settings/selectors';
+import type { RootState } from '@app/redux/store';
+
+import { EMPTY_ITEM_MASTER } from './slice';
+
+export const selectItemMaster = createSelector(
+  [
+    (state: RootState) => state.itemMaster.pages,
+    (state: RootState) => state.itemMaster.metadata,
+  ],
+  // Pages whose manifest was damaged cannot be matched without its metadata.
+  (pages, metadata): ItemMaster =>
+    metadata ? { pages, metadata } : EMPTY_ITEM_MASTER,
+);
+
+export const selectCatalog = createSelector(
+  [selectItemMaster, (state: RootState) => selectSettings(state).labelPatterns],
+  createCatalog,
+);

@@ -1,0 +1,24 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export interface Notice {
+  level: 'info' | 'attention' | 'error';
+  messages: string[];
+}
+
+interface NoticesState {
+  latestNotice: Notice | null;
+}
+
+const initialState: NoticesState = { latestNotice: null };
+
+export const noticesSlice = createSlice({
+  name: 'notices',
+  initialState,
+  reducers: {
+    showNotice: (state, action: PayloadAction<Notice>) => {
+      state.latestNotice = action.payload;
+    },
+  },
+});
+
+export const { showNotice } = noticesSlice.actions;

@@ -1,0 +1,24 @@
+import { type Settings, settingsSchema } from '@shelftally/data/schema';
+
+import { commitSlice } from '@app/features/storage/thunks';
+import type { AppThunk } from '@app/redux/store';
+
+import { selectSettings } from './selectors';
+import { mergeSettings } from './slice';
+
+/** Saves `changes` and returns null, or saves nothing and returns the reason. */
+export function updateSettings(
+  changes: Partial<Settings>,
+): AppThunk<string | null> {
+  return (dispatch, getState) => {
+    const result = settingsSchema.safeParse({
+      ...selectSettings(getState()),
+      ...changes,
+    });
+    const issue = result.error?.issues[0];
+    if (issue) return issue.message;
+    dispatch(mergeSettings(changes));
+    void dispatch(commitSlice('settings'));
+    return null;
+  };
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@app/components';
+import { useColors } from '@app/theme/colors';
+
+export function LoadingScreen(): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.page }]}>
+      <ActivityIndicator color={colors.secondaryText} />
+      <AppText color="secondaryText">Opening your count…</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 12 },
+});
