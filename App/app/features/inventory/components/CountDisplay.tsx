@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useAppSelector } from '@app/redux/hooks';
+import { useColors } from '@app/theme/colors';
+import {
+  FIXED_LAYOUT_FONT_SCALE,
+  GROUP_RADIUS,
+  SIDE_MARGIN,
+} from '@app/theme/metrics';
+
+import { selectPrompt } from '../selectors';
+import { NewestEntryPanel } from './NewestEntryPanel';
+import { PromptPanel } from './PromptPanel';
+import { SectionTotalsBar } from './SectionTotalsBar';
+
+const PANEL_HEIGHT = 88;
+const TOTALS_BAR_HEIGHT = 56;
+
+/** What the auditor reads at arm's length. Its height is fixed, so a prompt moves nothing. */
+export function CountDisplay(): ReactElement {
+  const colors = useColors();
+  const prompt = useAppSelector(selectPrompt);
+  const { fontScale } = useWindowDimensions();
+  const scale = Math.min(Math.max(fontScale, 1), FIXED_LAYOUT_FONT_SCALE);
+  return (
+    <View style={[styles.card, { backgroundColor: colors.surface }]}>
+      <View style={{ height: PANEL_HEIGHT * scale }}>
+        {prompt ? <PromptPanel prompt={prompt} /> : <NewestEntryPanel />}
+      </View>
+      <View
+        style={[
+          styles.totals,
+          { height: TOTALS_BAR_HEIGHT * scale, borderColor: colors.separator },
+        ]}
+      >
+        <SectionTotalsBar />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    marginHorizontal: SIDE_MARGIN,
+    borderRadius: GROUP_RADIUS,
+    overflow: 'hidden',
+  },
+  totals: { borderTopWidth: StyleSheet.hairlineWidth },
+});

@@ -1,0 +1,38 @@
+import { memo, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+
+import { formatLocation } from '@shelftally/data/locations/locationKey';
+import type { Entry } from '@shelftally/data/schema';
+
+import { RecordRow } from '@app/components';
+import { selectCatalog } from '@app/features/item-master/selectors';
+import { formatTime } from '@app/format/dates';
+import { formatNumber } from '@app/format/numbers';
+import { useAppSelector } from '@app/redux/hooks';
+
+import { describeEntry } from '../describeEntry';
+
+/** An entry in a list. Tapping it opens Edit. */
+export const EntryRow = memo(function EntryRow({
+  entry,
+}: {
+  entry: Entry;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { name, isUnknown } = describeEntry(
+    entry,
+    useAppSelector(selectCatalog),
+  );
+  return (
+    <RecordRow
+      title={name ?? entry.code}
+      titleColor={isUnknown ? 'amber' : 'text'}
+      isTitleCode={name === null}
+      code={name === null ? undefined : entry.code}
+      detail={formatLocation(entry)}
+      figure={formatNumber(entry.quantity)}
+      figureDetail={formatTime(entry.createdAt)}
+      onPress={() => navigation.navigate('EditEntry', { entry })}
+    />
+  );
+});

@@ -1,0 +1,126 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Prompt } from '@shelftally/data/counting/countingState';
+import { COMMANDS } from '@shelftally/data/counting/handleCommand';
+import {
+  type Catalog,
+  isMasterLoaded,
+} from '@shelftally/data/item-master/catalog';
+
+import { AppText, TextButton } from '@app/components';
+import { selectCatalog } from '@app/features/item-master/selectors';
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
+import { useColors } from '@app/theme/colors';
+
+import { describeEntry } from '../describeEntry';
+import { submitLine } from '../thunks';
+
+interface PromptContent {
+  title: string;
+  lines: [string, string];
+  buttons: { label: string; command: string }[];
+}
+
+const CANCEL_BUTTON = { label: 'Cancel', command: COMMANDS.cancelPrompt };
+
+export function PromptPanel({ prompt }: { prompt: Prompt }): ReactElement {
+  const colors = useColors();
+  const dispatch = useAppDispatch();
+  const { title, lines, buttons } = getPromptContent(
+    prompt,
+    useAppSelector(selectCatalog),
+  );
+  const backgroundColor =
+    prompt.kind === 'quantity' ? colors.tint : colors.amber;
+  return (
+    <View style={[styles.panel, { backgroundColor }]}>
+      <View accessible aria-live="assertive" style={styles.text}>
+        <AppText
+          isCompact
+          adjustsFontSizeToFit
+          variant="title"
+          color="onAccent"
+        >
+          {title}
+        </AppText>
+        <AppText isCompact color="onAccent">
+          {lines[0]}
+        </AppText>
+        <AppText isCompact variant="footnote" color="onAccent">
+          {lines[1]}
+        </AppText>
+      </View>
+      <View style={styles.buttons}>
+        {buttons.map(({ label, command }) => (
+          <TextButton
+            key={label}
+            isBold
+            label={label}
+            color="onAccent"
+            onPress={() =>
+              dispatch(submitLine({ text: command, origin: 'manual' }))
+            }
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function getPromptContent(prompt: Prompt, catalog: Catalog): PromptContent {
+  switch (prompt.kind) {
+    case 'confirmation':
+      return {
+        title: 'Scan again to confirm',
+        lines: [
+          prompt.item.code,
+          isMasterLoaded(catalog)
+            ? 'Not in the item master'
+            : 'No item master is loaded',
+        ],
+        buttons: [CANCEL_BUTTON],
+      };
+    case 'quantity': {
+      const { name } = describeEntry(prompt.item, catalog);
+      return {
+        title: 'Enter the quantity',
+        lines:
+          name === null
+            ? [prompt.item.code, 'Then press Enter']
+            : [name, prompt.item.code],
+        buttons: [CANCEL_BUTTON],
+      };
+    }
+    case 'quantityOrCode':
+      return {
+        title: 'Quantity or item?',
+        lines: [
+          prompt.digits,
+          `Key ${COMMANDS.answerQuantity} or ${COMMANDS.answerCode}, then Enter`,
+        ],
+        buttons: [
+          {
+            label: `Quantity (${COMMANDS.answerQuantity})`,
+            command: COMMANDS.answerQuantity,
+          },
+          {
+            label: `Item (${COMMANDS.answerCode})`,
+            command: COMMANDS.answerCode,
+          },
+        ],
+      };
+  }
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 12,
+    paddingRight: 4,
+  },
+  text: { flex: 1, gap: 2 },
+  buttons: { alignItems: 'flex-end' },
+});

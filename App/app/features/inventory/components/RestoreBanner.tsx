@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { COMMANDS } from '@shelftally/data/counting/handleCommand';
+
+import { NoticeBanner } from '@app/components';
+import { selectCatalog } from '@app/features/item-master/selectors';
+import { formatNumber } from '@app/format/numbers';
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
+
+import { describeEntry } from '../describeEntry';
+import { selectRestorableEntry } from '../selectors';
+import { submitLine } from '../thunks';
+
+export function RestoreBanner(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const entry = useAppSelector(selectRestorableEntry);
+  const catalog = useAppSelector(selectCatalog);
+  if (!entry) return null;
+  const name = describeEntry(entry, catalog).name ?? entry.code;
+  return (
+    <NoticeBanner
+      level="info"
+      title="Entry removed"
+      message={`${formatNumber(entry.quantity)} × ${name}. Key ${COMMANDS.restoreEntry} to restore it.`}
+      action={{
+        label: 'Restore',
+        onPress: () =>
+          dispatch(
+            submitLine({ text: COMMANDS.restoreEntry, origin: 'manual' }),
+          ),
+      }}
+    />
+  );
+}
