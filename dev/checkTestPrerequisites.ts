@@ -1,0 +1,10 @@
+import { reportFailure } from '../packages/unlock-server/src/commands/reportFailure';
+import { checkDatabaseServer } from './database';
+import { findChromium } from './findChromium';
+
+async function main(): Promise<void> {
+  findChromium();
+  await checkDatabaseServer();
+}
+
+main().catch(reportFailure);

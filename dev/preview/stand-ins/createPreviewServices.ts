@@ -1,0 +1,53 @@
+import axios from 'axios';
+
+import { createHttpInventoryUploader } from '@app/services/http/createHttpInventoryUploader';
+import { createHttpLicenceClient } from '@app/services/http/createHttpLicenceClient';
+import type { InventoryUploader } from '@app/services/InventoryUploader';
+import type { Services } from '@app/services/Services';
+
+import { version } from '../../../App/package.json';
+import { DEVICE_NUMBER, getSimulation } from '../simulation';
+import { browserFileExporter, browserFilePicker } from './browserFiles';
+import { createIndexedDbStore } from './createIndexedDbStore';
+import { createWebAudioFeedback } from './createWebAudioFeedback';
+
+export function createPreviewServices(): Services {
+  const deviceId = `preview-phone-${DEVICE_NUMBER}`;
+  return {
+    clipboardWriter: {
+      copyText: text => void navigator.clipboard.writeText(text),
+    },
+    deviceInfoProvider: {
+      getDeviceId: async () => deviceId,
+      getAppVersion: () => version,
+    },
+    fileExporter: browserFileExporter,
+    filePicker: browserFilePicker,
+    inventoryUploader: createProxiedUploader(),
+    keyValueStore: createIndexedDbStore(deviceId),
+    licenceClient: createHttpLicenceClient(location.origin),
+    networkAccess: {
+      isOffline: async () => getSimulation().isOffline || !navigator.onLine,
+      requestLocalNetworkPermission: async () => true,
+    },
+    scanFeedback: createWebAudioFeedback(),
+    wakeLock: { acquireLock: acquireScreenLock },
+  };
+}
+
+/** A page cannot post to another origin, so the dev server forwards the upload. */
+function createProxiedUploader(): InventoryUploader {
+  const httpClient = axios.create();
+  httpClient.interceptors.request.use(config => ({
+    ...config,
+    url: '/upload-proxy',
+    params: { target: config.url },
+  }));
+  return createHttpInventoryUploader(httpClient);
+}
+
+function acquireScreenLock(): () => void {
+  // The browser refuses the lock to a hidden or headless page.
+  const lock = navigator.wakeLock.request().catch(() => null);
+  return () => void lock.then(sentinel => sentinel?.release());
+}

@@ -1,0 +1,49 @@
+import { fileURLToPath } from 'node:url';
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+
+import { PREVIEW_PORT, UNLOCK_SERVER_PORT } from './ports.mts';
+import { forwardUpload } from './uploadProxy.mts';
+
+// The UI libraries ship their own browser variants as `.web` files.
+const extensions = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.json',
+];
+
+export default defineConfig({
+  root: fileURLToPath(new URL('preview', import.meta.url)),
+  clearScreen: false,
+  plugins: [
+    react(),
+    {
+      name: 'upload-proxy',
+      configureServer: server => {
+        server.middlewares.use('/upload-proxy', forwardUpload);
+      },
+    },
+  ],
+  define: { global: 'globalThis', __DEV__: 'true' },
+  resolve: {
+    extensions,
+    alias: {
+      'react-native': 'react-native-web',
+      '@app': fileURLToPath(new URL('../App/app', import.meta.url)),
+    },
+  },
+  optimizeDeps: {
+    rolldownOptions: { resolve: { extensions }, moduleTypes: { '.js': 'jsx' } },
+  },
+  server: {
+    host: '127.0.0.1',
+    port: PREVIEW_PORT,
+    strictPort: true,
+    proxy: { '/unlock': `http://127.0.0.1:${UNLOCK_SERVER_PORT}` },
+  },
+});
