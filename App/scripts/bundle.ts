@@ -26,7 +26,12 @@ const autolinkingSchema = z.object({
     z.object({ platforms: z.record(z.string(), z.unknown()) }),
   ),
 });
-const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+// Metro writes an index map, with one section per module.
+const sourceMapSchema = z.object({
+  sections: z.array(
+    z.object({ map: z.object({ sources: z.array(z.string()) }) }),
+  ),
+});
 
 /** Returns the command's standard output. */
 function runReactNativeCli(args: string[]): string {
@@ -60,9 +65,10 @@ function runCodegen(): void {
 }
 
 function checkSourceMap(sourceMapPath: string): void {
-  const { sources } = sourceMapSchema.parse(
+  const { sections } = sourceMapSchema.parse(
     JSON.parse(readFileSync(sourceMapPath, 'utf8')),
   );
+  const sources = sections.flatMap(section => section.map.sources);
   const developmentSources = findDevelopmentSources(sources, ROOT_DIRECTORY);
   if (developmentSources.length > 0) {
     throw new Error(
