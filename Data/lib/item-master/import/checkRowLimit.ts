@@ -1,6 +1,7 @@
 import type { BatchJob } from '../../batchJob';
 import { InputError } from '../../InputError';
-import { isBlankCell, readRowBatches } from './readRows';
+import { isBlankCell } from './cleanCell';
+import { readRowBatches } from './readRows';
 import type { Table } from './table';
 
 const MAX_ROW_COUNT = 1_000_000;

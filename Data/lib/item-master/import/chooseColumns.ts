@@ -1,3 +1,4 @@
+import { isBlankCell } from './cleanCell';
 import { matchColumnName, type NamedField } from './columnNames';
 import type {
   ColumnMapping,
@@ -5,7 +6,6 @@ import type {
   MasterField,
 } from './importOptions';
 import { isNumberText } from './parsePrice';
-import { isBlankCell } from './readRows';
 import type { Table } from './table';
 
 const MAIN_FIELDS = ['code', 'description', 'price'] as const;

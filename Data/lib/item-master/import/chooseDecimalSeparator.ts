@@ -1,8 +1,10 @@
 import type { BatchJob } from '../../batchJob';
+import { createExcerpt } from './cleanCell';
+import { describeSplitPrices } from './describeSplitPrices';
 import type { ColumnMapping, DecimalSeparator } from './importOptions';
 import { parseNumber } from './parsePrice';
 import { readRowBatches, type Row } from './readRows';
-import { createExcerpt, type Table } from './table';
+import type { Table } from './table';
 
 type DecimalDecision =
   | { decimalSeparator: DecimalSeparator }
@@ -12,8 +14,8 @@ interface Evidence {
   /** The numbers that are valid only with a decimal point. */
   pointCount: number;
   commaCount: number;
-  /** The nonzero numbers without a separator. */
-  integerCount: number;
+  /** Whether a nonzero number has no separator. */
+  hasInteger: boolean;
   /** The numbers, such as `1.234`, whose value depends on the separator. */
   ambiguousCount: number;
   firstAmbiguous?: { line: number; text: string };
@@ -36,17 +38,19 @@ export function* chooseDecimalSeparator(
   columns: ColumnMapping,
   override: DecimalSeparator | undefined,
 ): BatchJob<DecimalDecision> {
-  const reason = override === '.' ? null : describeSplitPrices(table, columns);
+  const reason =
+    override === '.' ? null : describeSplitPrices(table, columns.price);
   if (reason) return { decimalSeparator: null, reason };
   if (override) return { decimalSeparator: override };
 
   const prices = createEvidence();
   const otherNumbers = createEvidence();
+  const hasOtherNumbers = columns.cost !== null || columns.onHand !== null;
   for (const { rows } of readRowBatches(table.text, table.delimiter)) {
     for (const row of rows) {
       if (row.line < table.firstDataLine) continue;
       addEvidence(prices, row, columns.price);
-      if (!isSufficient(otherNumbers)) {
+      if (hasOtherNumbers && !isSufficient(otherNumbers)) {
         addEvidence(otherNumbers, row, columns.cost);
         addEvidence(otherNumbers, row, columns.onHand);
       }
@@ -61,7 +65,7 @@ export function* chooseDecimalSeparator(
 }
 
 function createEvidence(): Evidence {
-  return { pointCount: 0, commaCount: 0, integerCount: 0, ambiguousCount: 0 };
+  return { pointCount: 0, commaCount: 0, hasInteger: false, ambiguousCount: 0 };
 }
 
 function isSufficient(evidence: Evidence): boolean {
@@ -76,7 +80,7 @@ function addEvidence(
   const text = columnIndex === null ? undefined : row.cells[columnIndex];
   if (!text) return;
   if (!text.includes('.') && !text.includes(',')) {
-    if (/[1-9]/.test(text)) evidence.integerCount++;
+    evidence.hasInteger ||= Boolean(parseNumber(text, '.'));
     return;
   }
   const pointValue = parseNumber(text, '.');
@@ -106,7 +110,7 @@ function evaluateEvidence(
     const { line, text } = firstAmbiguous;
     // `980` beside `"1,280"` in a comma file: both facts indicate grouping.
     const hasOnlyIntegers =
-      evidence.integerCount > 0 && pointCount + commaCount === 0;
+      evidence.hasInteger && pointCount + commaCount === 0;
     if (
       hasOnlyIntegers &&
       impliedSeparator &&
@@ -121,35 +125,4 @@ function evaluateEvidence(
   }
   if (margin === 0) return { decimalSeparator: impliedSeparator ?? '.' };
   return { decimalSeparator: commaCount > pointCount ? ',' : '.' };
-}
-
-/**
- * Without a header, rows such as `1,Milk,2,49` all have the same cell count,
- * so only their values show that the delimiter may have split the prices.
- */
-function describeSplitPrices(
-  { delimiter, header, sampleRows, columnCount }: Table,
-  { price }: ColumnMapping,
-): string | null {
-  if (delimiter !== ',' || price === null || header?.cells[price + 1]) {
-    return null;
-  }
-  const joinCells = ({ cells }: Row): string =>
-    cells.slice(price, price + 2).join(',');
-  const pricedRows = sampleRows.filter(
-    ({ cells }) =>
-      cells.length === columnCount && /\d/.test(cells[price] ?? ''),
-  );
-  if (
-    pricedRows.some(({ cells }) => /[.,]\d\d?(?!\d)/.test(cells[price] ?? ''))
-  ) {
-    return null;
-  }
-  const splitRows = pricedRows.filter(row =>
-    /\d,(\d\d?|\d{3}\.\d+)\D*$/.test(joinCells(row)),
-  );
-  const [example] = splitRows;
-  return example && splitRows.length * 2 > pricedRows.length
-    ? `"${createExcerpt(joinCells(example))}" on line ${example.line} can be one price or two columns. If it is one price, save the file with semicolons between the columns. Otherwise choose the point as the decimal separator.`
-    : null;
 }

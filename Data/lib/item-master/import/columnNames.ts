@@ -26,18 +26,20 @@ const NAME_RULES: NameRule[] = [
     field: 'cost',
     patterns: [
       /^(default|unit|defaultunit|item)?cost(price|peritem|perunit)?$/,
-      /cost|custo(?!m)|^cout|einkauf|einstand|^ek(preis|netto|brutto|eur)?$/,
+      /cost(?!a|co|um)|custo(?!m)|^cout/,
+      /einkauf|einstand|kostenpreis|^(preis|netto|letzter)*ek(preis|netto|brutto|eur)*$/,
       /(purchase|purchasing|buy|buying|supply|supplier|vendor)(unit)?(price|rate)/,
+      /^price(buy|purchase|paid|supplier|vendor)/,
       /^(prix|precio|preco|valor|p).*(achat|revient|compra)|^paht$/,
       // Odoo's technical name for the cost.
       /^standardprice$/,
     ],
-    exclusion: /total|extended|account|method|cent(er|re|ro)|shipping|date/,
+    exclusion: /total|extended|account|method|cent(er|re|ro|s?$)|shipping|date/,
   },
   {
     field: 'price',
     patterns: [
-      /^(unit)?(retail|regular|normal|selling|sell|shelf)(unit)?(price)?$/,
+      /^(unit)?(retail|regular|normal|selling|sell|shelf)(unit)?(price)?$|^price(retail|sell)/,
       /^(pvp|vkbrutto|bruttovk|bruttopreis)$|^(prix|pv|pu).*ttc|preis.*brutto/,
       /^(retail|selling|sales?)?(price|precio|preco|preis)(in[ck]|co[nm]iva)/,
       /^(variant|item|product|default|current|sales|salesunit)?price(rate)?([a-z]{0,2}(usd|eur|gbp|cad|aud|chf))?$/,
@@ -61,7 +63,7 @@ const NAME_RULES: NameRule[] = [
       /^(instock|inventory|available(qty|quantity|stock))|^(qty|quantity)(instock|available)/,
     ],
     exclusion:
-      /value|account|asset|track|policy|date|alert|reorder|(id|code|number)$/,
+      /value|account|asset|track|policy|date|alert|reorder|inventory(id|code|number)/,
   },
   {
     field: 'department',
@@ -78,8 +80,10 @@ const NAME_RULES: NameRule[] = [
     patterns: [
       /^(variant|item|product|codigo|cod|code)?(barcodes?|upca?|ean|gtin|isbn|scancode|jan(?=code|コード))+\d*(code|number|no|nr|nummer|コード)?$/,
       /barcode|strichcode|^cod(igo|e)?s?(de|a)?barr[ae]s?|^(upc|ean|gtin)/,
+      // Clover's name for the barcode.
+      /^productcode$/,
       /^(variant|item|product|custom)?(sku|plu)(code|number|no|id)?$/,
-      /^(item|product|article|stock|part|lookup|itemlookup)?code$|^商品コード$/,
+      /^(item|article|stock|part|lookup|itemlookup)?code$|^商品コード$/,
       /^(item|product|article|stock|part)(number|num|no|nbr)$|^art(ikel)?(nummer|nr)$/,
       /^(cod|codigo|code|clave|numero|ref|reference)(de|del|do|du|d)?(articulo|producto|produto|article|produit|item|interno|interne)?$/,
       /^(internalreference|defaultcode|referencia(interna)?|internereferenz)$/,

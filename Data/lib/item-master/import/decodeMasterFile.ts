@@ -1,4 +1,8 @@
-import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
+import {
+  getBOMEncoding,
+  normalizeEncoding,
+  TextDecoder,
+} from '@exodus/bytes/encoding.js';
 
 import { InputError } from '../../InputError';
 
@@ -67,6 +71,12 @@ export class EncodingError extends InputError {
   }
 }
 
+/** Resolves any standard label, such as `latin1`, `UTF-16` or `Shift_JIS`. */
+export function findMasterEncoding(label: string): MasterEncoding | undefined {
+  const name = normalizeEncoding(label);
+  return MASTER_ENCODINGS.find(encoding => encoding === name);
+}
+
 /** Throws an `InputError` when `byteCount` exceeds the limit. */
 export function checkMasterFileSize(byteCount: number): void {
   if (byteCount > MAX_MASTER_FILE_BYTES) {
@@ -99,6 +109,8 @@ export function decodeMasterFile(
     throw new EncodingError(encoding);
   }
   // UTF-16 without a BOM is often valid UTF-8, with a NUL after each letter.
-  if (text.includes('\0')) throw new EncodingError(encoding);
-  return text;
+  if (/[^\0]\0[^\0]\0/.test(text.slice(0, 1000)))
+    throw new EncodingError(encoding);
+  // Older databases pad their text fields with NULs.
+  return text.replaceAll('\0', '');
 }

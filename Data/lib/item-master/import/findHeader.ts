@@ -1,6 +1,7 @@
+import { isBlankCell } from './cleanCell';
 import { matchColumnName } from './columnNames';
 import { isNumberText } from './parsePrice';
-import { isBlankCell, type Row } from './readRows';
+import type { Row } from './readRows';
 
 /** A header is sought among this many rows. */
 export const MAX_LEADING_ROWS = 30;
@@ -15,7 +16,9 @@ interface TableStart {
 export function findHeader(rows: Row[], hasHeader?: boolean): TableStart {
   const leadingRows = rows.slice(0, MAX_LEADING_ROWS);
   const namedHeader =
-    leadingRows[findNamedHeaderIndex(leadingRows.map(row => row.cells))];
+    hasHeader === false
+      ? undefined
+      : leadingRows[findNamedHeaderIndex(leadingRows.map(row => row.cells))];
   const firstRow = namedHeader ?? leadingRows.find(row => !isTitle(row.cells));
   if (!firstRow) return { header: null, startLine: 1 };
   const isHeader =

@@ -1,3 +1,4 @@
+import { convertFullwidth } from './cleanCell';
 import { CURRENCY_PATTERN } from './currencies';
 import type { DecimalSeparator } from './importOptions';
 
@@ -9,11 +10,6 @@ interface Decimal {
 
 /** A longer number is a barcode in the wrong column. */
 const MAX_INTEGER_DIGITS = 10;
-
-const PLAIN_PATTERNS = {
-  '.': /^\d{1,10}(?:\.\d\d?)?$/,
-  ',': /^\d{1,10}(?:,\d\d?)?$/,
-};
 
 // The last group has three digits. Earlier groups have three, or two in India.
 const NUMBER_PATTERNS = {
@@ -36,9 +32,6 @@ export function parsePriceCents(
   text: string,
   decimalSeparator: DecimalSeparator,
 ): number | null {
-  if (PLAIN_PATTERNS[decimalSeparator].test(text)) {
-    return Math.round(Number(text.replace(',', '.')) * 100);
-  }
   const decimal = parseDecimal(text, decimalSeparator);
   if (!decimal) return null;
   // Rounding digits avoids binary error: 1.005 * 100 is 100.49999999999999.
@@ -52,9 +45,6 @@ export function parseNumber(
   text: string,
   decimalSeparator: DecimalSeparator,
 ): number | null {
-  if (PLAIN_PATTERNS[decimalSeparator].test(text)) {
-    return Number(text.replace(',', '.'));
-  }
   const decimal = parseDecimal(text, decimalSeparator);
   if (!decimal) return null;
   const { integerDigits, fractionDigits } = decimal;
@@ -72,7 +62,7 @@ function parseDecimal(
 ): Decimal | null {
   const trimmedText = text.trim();
   if (trimmedText.length > MAX_TEXT_LENGTH) return null;
-  const parts = AFFIX_PATTERN.exec(trimmedText);
+  const parts = AFFIX_PATTERN.exec(convertFullwidth(trimmedText));
   if (!parts) return null;
   const sign = parseSign(parts[1] ?? '', parts[4] ?? '');
   const digits = NUMBER_PATTERNS[decimalSeparator].exec(

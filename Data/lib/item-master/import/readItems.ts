@@ -1,9 +1,10 @@
 import type { BatchJob } from '../../batchJob';
 import type { MasterItem } from '../../schema';
-import { parseItemRow, type RowFormat } from './parseItemRow';
-import { isBlankCell, isBlankRow, readRowBatches, type Row } from './readRows';
+import { createExcerpt, isBlankCell } from './cleanCell';
+import { createRowParser, type RowFormat } from './createRowParser';
+import { isBlankRow, readRowBatches, type Row } from './readRows';
 import { checkMultilineRow, findShapeFault, inferRowShape } from './rowShape';
-import { createExcerpt, type Table } from './table';
+import type { Table } from './table';
 
 export interface RowIssue {
   /** The physical line in the file, from 1. */
@@ -51,11 +52,13 @@ export function* readItems(
 ): BatchJob<{ items: MasterItem[]; report: RowReport }> {
   const { code, price, cost, onHand } = format.columns;
   const shape = inferRowShape(table, code, price);
+  const parseRow = createRowParser(format);
   const itemsByCode = new Map<string, MasterItem>();
   const report = createRowReport();
   let validCount = 0;
   for (const batch of readRowBatches(table.text, table.delimiter)) {
     yield batch.progress;
+    // Without a JIT, forEach is faster than for-of.
     batch.rows.forEach(row => {
       if (row.line < table.firstDataLine) {
         if (row.line !== table.header?.line && !isBlankRow(row)) {
@@ -64,8 +67,7 @@ export function* readItems(
         return;
       }
       if (row.isMultiline) checkMultilineRow(row, shape, table.delimiter);
-      const result =
-        findShapeFault(row, shape) ?? parseItemRow(row.cells, format);
+      const result = findShapeFault(row, shape) ?? parseRow(row.cells);
       if (typeof result === 'string') {
         reportInvalidRow(report, row, result, table.header);
       } else if (TOTAL_LABEL_PATTERN.test(result.code) && isTotalRow(row)) {

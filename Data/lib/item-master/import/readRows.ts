@@ -60,10 +60,6 @@ export function* readRowBatches(
   }
 }
 
-export function isBlankCell(cell: string | undefined): boolean {
-  return !cell?.trim();
-}
-
 /** Control characters count as blank: DOS programs end a file with Ctrl-Z. */
 export function isBlankRow({ cells }: Row): boolean {
   return cells.every(cell => cleanText(cell) === '');

@@ -1,6 +1,7 @@
+import { isBlankCell } from './cleanCell';
 import { isNumberText } from './parsePrice';
-import { createUnclosedQuoteError, isBlankCell, type Row } from './readRows';
-import type { Table } from './table';
+import { createUnclosedQuoteError, type Row } from './readRows';
+import { MIN_COLUMN_COUNT, type Table } from './table';
 
 /** What distinguishes a row with shifted cells from a harmlessly irregular one. */
 export interface RowShape {
@@ -18,7 +19,6 @@ export interface RowShape {
   hasSpareCell: boolean;
 }
 
-const MIN_COLUMN_COUNT = 3;
 const MIN_RAGGED_ROW_COUNT = 3;
 const MIN_RAGGED_FRACTION = 0.05;
 

@@ -1,9 +1,10 @@
 import type { BatchJob } from '../../batchJob';
 import { InputError } from '../../InputError';
+import { createExcerpt, isBlankCell } from './cleanCell';
 import { matchColumnName } from './columnNames';
 import { detectDelimiter } from './detectDelimiter';
 import { findHeader } from './findHeader';
-import { isBlankCell, isBlankRow, readRowBatches, type Row } from './readRows';
+import { isBlankRow, readRowBatches, type Row } from './readRows';
 
 /** A CSV text and the layout that its first rows show. */
 export interface Table {
@@ -25,9 +26,10 @@ export interface FileColumn {
   sample: string;
 }
 
+/** Code, description and price. */
+export const MIN_COLUMN_COUNT = 3;
 const SAMPLE_ROW_COUNT = 1000;
-const MAX_COLUMN_COUNT = 16_384;
-const MAX_EXCERPT_LENGTH = 60;
+const MAX_COLUMN_COUNT = 1000;
 
 export function* inspectTable(
   text: string,
@@ -47,9 +49,7 @@ export function* inspectTable(
     .slice(0, SAMPLE_ROW_COUNT);
   const columnCount = header?.cells.length ?? findUsualCellCount(sampleRows);
   if (columnCount > MAX_COLUMN_COUNT) {
-    throw new InputError(
-      'This file has more than the limit of 16,384 columns.',
-    );
+    throw new InputError('This file has more than the limit of 1,000 columns.');
   }
   const table = {
     text,
@@ -96,32 +96,27 @@ function* findLaterCodeRows(table: Table): BatchJob<Row[]> {
 }
 
 export function describeColumns(table: Table): FileColumn[] {
-  return Array.from({ length: table.columnCount }, (_, index) => ({
-    name:
-      createExcerpt(table.header?.cells[index] ?? '') || `Column ${index + 1}`,
-    sample: createExcerpt(
-      table.sampleRows.find(row => !isBlankCell(row.cells[index]))?.cells[
-        index
-      ] ?? '',
-    ),
-  }));
-}
-
-/** Shortens a cell to one line for a label or a message. */
-export function createExcerpt(cell: string): string {
-  const text = cell.trim();
-  const excerpt = text.slice(0, MAX_EXCERPT_LENGTH).replaceAll('\n', ' ');
-  return text.length > MAX_EXCERPT_LENGTH ? `${excerpt}…` : excerpt;
+  return Array.from({ length: table.columnCount }, (_, index) => {
+    const sampleRow = table.sampleRows.find(
+      row => !isBlankCell(row.cells[index]),
+    );
+    return {
+      name: createExcerpt(table.header?.cells[index]) || `Column ${index + 1}`,
+      sample: createExcerpt(sampleRow?.cells[index]),
+    };
+  });
 }
 
 /** A stray delimiter adds a cell, so the lower count wins a tie. */
 function findUsualCellCount(rows: Row[]): number {
-  const completeRows = rows.filter(row => row.cells.length >= 3);
+  const cellCounts = rows.map(row => row.cells.length);
+  const completeCounts = cellCounts.filter(count => count >= MIN_COLUMN_COUNT);
+  // Truncated rows are left out, unless nearly all rows are that short.
+  const counts =
+    completeCounts.length * 4 >= rows.length ? completeCounts : cellCounts;
   const frequencies = new Map<number, number>();
-  for (const { cells } of completeRows.length * 4 >= rows.length
-    ? completeRows
-    : rows) {
-    frequencies.set(cells.length, (frequencies.get(cells.length) ?? 0) + 1);
+  for (const count of counts) {
+    frequencies.set(count, (frequencies.get(count) ?? 0) + 1);
   }
   const [mostFrequent] = [...frequencies].sort(
     ([countA, frequencyA], [countB, frequencyB]) =>

@@ -1,11 +1,13 @@
 import path from 'node:path';
-import { Command, Option } from 'commander';
+import { Command, InvalidArgumentError, Option } from 'commander';
 
 import { InputError } from '@shelftally/data/InputError';
 import {
   DEFAULT_ENCODING,
   EncodingError,
+  findMasterEncoding,
   MASTER_ENCODINGS,
+  type MasterEncoding,
 } from '@shelftally/data/item-master/import/decodeMasterFile';
 
 import {
@@ -25,6 +27,7 @@ export function createCheckMasterCommand(
     .addOption(
       new Option('--encoding <name>', "the file's text encoding")
         .choices(MASTER_ENCODINGS)
+        .argParser(parseEncoding)
         .default(DEFAULT_ENCODING),
     )
     .addOption(
@@ -69,4 +72,10 @@ export function createCheckMasterCommand(
       }
     },
   );
+}
+
+function parseEncoding(label: string): MasterEncoding {
+  const encoding = findMasterEncoding(label);
+  if (encoding) return encoding;
+  throw new InvalidArgumentError(`Use one of: ${MASTER_ENCODINGS.join(', ')}.`);
 }

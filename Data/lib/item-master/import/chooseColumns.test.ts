@@ -1,0 +1,229 @@
+import { createLines, importCsv } from './test/importCsv';
+
+/** Returns the chosen names of a header whose columns are all filled. */
+function getChosenNames(header) {
+  const names = header.split(';');
+  const rows = createLines(3, index => names.map(() => index + 1).join(';'));
+  const { code, description, price, department, cost, onHand } = importCsv([
+    header,
+    ...rows,
+  ]).choices.columns;
+  return [code, description, price, department, cost, onHand]
+    .map(index => names[index] ?? '')
+    .join(';');
+}
+
+describe('column names', () => {
+  it.each([
+    [
+      'Shopify',
+      'Handle;Title;Body (HTML);Product Category;Option1 Name;Variant SKU;Variant Inventory Qty;Variant Compare At Price;Variant Price;Variant Barcode;SEO Title;Cost per item;Price / International',
+      'Variant Barcode;Title;Variant Price;Product Category;Cost per item;Variant Inventory Qty',
+    ],
+    [
+      'Lightspeed X-Series',
+      'id;handle;composite_sku;sku;composite_name;name;description;product_category;supply_price;retail_price;account_code;supplier_code;track_inventory;inventory_Main',
+      'sku;name;retail_price;product_category;supply_price;inventory_Main',
+    ],
+    [
+      'Lightspeed R-Series',
+      'System ID;UPC;Custom SKU;Manufact. SKU;Item;Qty.;MSRP;Price;Default Cost;Category',
+      'UPC;Item;Price;Category;Default Cost;Qty.',
+    ],
+    [
+      'Clover',
+      'Clover ID;Alternate Name;Name;Price Type;Price Unit;Price;Cost;Product Code;SKU;Quantity;Categories',
+      'Product Code;Name;Price;Categories;Cost;Quantity',
+    ],
+    [
+      'Loyverse',
+      'Handle;SKU;Name;Category;Cost;Barcode;Track stock;Available for sale [Costa Mesa];Price [Costa Mesa];Low stock [Costa Mesa];In stock [Costa Mesa]',
+      'Barcode;Name;Price [Costa Mesa];Category;Cost;In stock [Costa Mesa]',
+    ],
+    [
+      'Odoo',
+      'Internal Reference;Name;Cost;Sales Price;Product Category;Quantity On Hand',
+      'Internal Reference;Name;Sales Price;Product Category;Cost;Quantity On Hand',
+    ],
+    [
+      'Odoo with technical names',
+      'default_code;name;standard_price;list_price;qty_available',
+      'default_code;name;list_price;;standard_price;qty_available',
+    ],
+    [
+      'QuickBooks Online',
+      'Product/Service Name;Sales Description;SKU;Sales Price / Rate;Purchase Description;Purchase Cost;Quantity On Hand;Inventory Asset Account',
+      'SKU;Product/Service Name;Sales Price / Rate;;Purchase Cost;Quantity On Hand',
+    ],
+    [
+      'QuickBooks Desktop',
+      'Active Status;Type;Item;Description;Quantity On Hand;Cost;Price',
+      'Item;Description;Price;;Cost;Quantity On Hand',
+    ],
+    [
+      'a database dump',
+      'CODE;NAME;PRICEBUY;PRICESELL',
+      'CODE;NAME;PRICESELL;;PRICEBUY;',
+    ],
+    [
+      'a spreadsheet',
+      ' unit  PRICE ;Item #;DESC;Dept.',
+      'Item #;DESC; unit  PRICE ;Dept.;;',
+    ],
+    [
+      'a German system',
+      'Art.-Nr.;EAN-Nummer;Bezeichnung;Preis EK;VK netto;VK brutto;Warengruppe;Bestand',
+      'EAN-Nummer;Bezeichnung;VK brutto;Warengruppe;Preis EK;Bestand',
+    ],
+    [
+      'a French system',
+      "Référence;Code-barres;Désignation;Prix d'achat;Prix de vente HT;Prix de vente TTC;Rayon;Stock",
+      "Code-barres;Désignation;Prix de vente TTC;Rayon;Prix d'achat;Stock",
+    ],
+    [
+      'a Spanish system',
+      'Código;Descripción;Precio Costo;Precio Mayoreo;Precio Venta;Departamento;Existencia',
+      'Código;Descripción;Precio Venta;Departamento;Precio Costo;Existencia',
+    ],
+    [
+      'a Portuguese system',
+      'Código;Cód. de Barras;Nome do Produto;Preço de Custo;Preço Médio;Preço de Venda;Seção;Estoque Mínimo;Estoque Atual',
+      'Cód. de Barras;Nome do Produto;Preço de Venda;Seção;Preço de Custo;Estoque Atual',
+    ],
+    [
+      'a Japanese system',
+      '商品名;JANコード;原価;売価',
+      'JANコード;商品名;売価;;;',
+    ],
+  ])(
+    'recognizes a header in the style of %s',
+    (_system, header, expectedNames) => {
+      expect(getChosenNames(header)).toBe(expectedNames);
+    },
+  );
+});
+
+describe('the price column', () => {
+  it.each([
+    'UPC,Name,Cost',
+    'UPC,Name,Cost price',
+    'UPC,Name,Wholesale price',
+    'UPC,Name,Weight',
+    'UPC,Name,price_cents',
+    'Foo,Bar,Cost',
+  ])('is not guessed in %s', header => {
+    expect(importCsv([header, '1,Milk,249'])).toMatchObject({
+      items: [],
+      blockingReason: expect.stringContaining('No selling price column'),
+    });
+  });
+
+  it('is the regular price when a sale price precedes it', () => {
+    expect(
+      importCsv('SKU,Name,Sale price,Regular price\n1,Cap,16,18').prices,
+    ).toEqual({ 1: 1800 });
+  });
+
+  it('can be overridden with the cost column', () => {
+    const { items } = importCsv('UPC,Name,Cost\n1,Milk,2.49', {
+      columns: { price: 2 },
+    });
+    expect(items).toEqual([
+      { code: '1', description: 'Milk', priceCents: 249 },
+    ]);
+  });
+});
+
+describe('the code column', () => {
+  const HEADER = 'SKU,Barcode,Name,Price';
+
+  it('is the SKU when the barcode column is empty', () => {
+    expect(importCsv([HEADER, 'A1,,Milk,1']).choices.columns.code).toBe(0);
+  });
+
+  it.each(['', '0', 'N/A', 'SEM GTIN'])(
+    'falls back to the SKU where the barcode is %j',
+    barcode => {
+      const { prices } = importCsv([
+        HEADER,
+        'A1,96385074,Milk,1',
+        `A2,${barcode},Bread,2`,
+      ]);
+      expect(prices).toEqual({ 96385074: 100, A2: 200 });
+    },
+  );
+
+  it('has no fallback when overridden', () => {
+    const { rejectedRows } = importCsv(
+      [HEADER, 'A1,96385074,Milk,1', 'A2,,Bread,2'],
+      { columns: { code: 1 } },
+    );
+    expect(rejectedRows).toEqual([{ line: 3, reason: 'The code is empty' }]);
+  });
+
+  it('is the barcode when only late rows have one', () => {
+    const rows = createLines(5000, index => `A${index},,Loose goods,1`);
+    expect(
+      importCsv([HEADER, ...rows, 'B,96385074,Milk,2']).prices[96385074],
+    ).toBe(200);
+  });
+
+  it('is not a first column of repeated values', () => {
+    const { blockingReason } = importCsv(
+      'Status,Name,Price\nActive,Milk,1\nActive,Tea,2',
+    );
+    expect(blockingReason).toContain('No code column');
+  });
+});
+
+describe('columns without known names', () => {
+  it('are the first three', () => {
+    expect(importCsv('Kod,Nazwa,Cena\n1,Mleko,2.49')).toMatchObject({
+      items: [{ code: '1', description: 'Mleko', priceCents: 249 }],
+      rejectedCount: 0,
+    });
+  });
+
+  it('are listed by number with their first value', () => {
+    expect(importCsv('1,,2.49\n2,Tea,3').fileColumns).toEqual([
+      { name: 'Column 1', sample: '1' },
+      { name: 'Column 2', sample: 'Tea' },
+      { name: 'Column 3', sample: '2.49' },
+    ]);
+  });
+});
+
+describe('optional columns', () => {
+  const HEADER = 'Code,Name,Price,Department,Cost,On hand';
+  const MILK = { code: '1', description: 'Milk', priceCents: 249 };
+
+  it('load the department, cost and on-hand quantity', () => {
+    expect(importCsv([HEADER, '1,Milk,2.49,Dairy,1.80,-2.125']).items).toEqual([
+      { ...MILK, department: 'Dairy', costCents: 180, onHandQuantity: -2.125 },
+    ]);
+  });
+
+  it('add no property for an empty cell', () => {
+    expect(
+      importCsv([HEADER, '1,Milk,2.49,,,', '2,Tea,3,Drinks,1,1']).items[0],
+    ).toStrictEqual(MILK);
+  });
+
+  it('are left out when overridden with null', () => {
+    const columns = { department: null, cost: null, onHand: null };
+    expect(
+      importCsv([HEADER, '1,Milk,2.49,Dairy,1.80,3'], { columns }).items,
+    ).toEqual([MILK]);
+  });
+
+  it('report an unreadable value and keep the item', () => {
+    expect(
+      importCsv([HEADER, '1,Milk,2.49,,"1,80",', '2,Tea,3,,1,1']),
+    ).toMatchObject({
+      loadedCount: 2,
+      ignoredValues: [
+        { line: 2, reason: expect.stringContaining('cost "1,80"') },
+      ],
+    });
+  });
+});

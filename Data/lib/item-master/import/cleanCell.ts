@@ -1,0 +1,49 @@
+import { cleanText } from '../../codes/cleanText';
+import { hasValidCheckDigit } from '../../codes/gtin';
+
+/** Keeps any one item far below the size limit of a page. */
+const MAX_LABEL_LENGTH = 1000;
+const MAX_EXCERPT_LENGTH = 60;
+
+const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e]/g;
+const FULLWIDTH_CHARACTERS = /[\uff01-\uff5e]+/g;
+const GROUPED_DIGITS_PATTERN = /^\d{1,3}([,.'\s])\d{3}(?:\1\d{3})+$/;
+
+export function isBlankCell(cell: string | undefined): boolean {
+  return !cell?.trim();
+}
+
+/** Converts the full-width ASCII that East Asian keyboards type. */
+export function convertFullwidth(text: string): string {
+  return text.replace(FULLWIDTH_CHARACTERS, match => match.normalize('NFKC'));
+}
+
+/**
+ * Removes a spreadsheet's formatting from a code: `="0123"`, `'0123`,
+ * `96385074.0` and `96,385,074`.
+ */
+export function cleanCode(cell: string): string {
+  const code = cleanText(
+    convertFullwidth(cell).replace(INVISIBLE_CHARACTERS, ''),
+  )
+    .replace(/^="(.*)"$|^'(.*?)'?$|^(\d{8,})[.,]0+$/, '$1$2$3')
+    .trim();
+  if (!GROUPED_DIGITS_PATTERN.test(code)) return code;
+  // An item number can contain points of its own; a barcode cannot.
+  const digits = code.replace(/\D/g, '');
+  const hasGtinLength = digits.length === 8 || digits.length >= 11;
+  return hasGtinLength && hasValidCheckDigit(digits) ? digits : code;
+}
+
+/** Reduces a description or department to one line of bounded length. */
+export function cleanLabel(cell = '', maxLength = MAX_LABEL_LENGTH): string {
+  const text = (cell.includes('\n') ? cell.replace(/\s+/g, ' ') : cell).trim();
+  return text.length > maxLength
+    ? `${text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '')}…`
+    : text;
+}
+
+/** Shortens a cell for a column list or a message. */
+export function createExcerpt(cell: string | undefined): string {
+  return cleanLabel(cell, MAX_EXCERPT_LENGTH);
+}

@@ -1,0 +1,228 @@
+import { createItemMaster, parseItemMasterCsv } from './parseItemMasterCsv';
+import { createLines, importCsv } from './test/importCsv';
+
+const HEADER = 'Code,Name,Price';
+
+describe('file layout', () => {
+  it.each([
+    ['no header', '1,Milk,2.49\n2,Tea,3.00'],
+    ['tabs and CR', 'Code\tName\tPrice\r1\tMilk\t2.49\r2\tTea\t3\r'],
+    ['pipes and a BOM', '\ufeff1|Milk|2,49\r\n2|Tea|3\r\n'],
+    ['blank rows and Ctrl-Z', '\n1,Milk,2.49\n,,\n \n2,Tea,3\n\x1a'],
+    ['a sep line', 'sep=;\nCode;Name;Price\n1;Milk;2,49\n2;Tea;3'],
+    [
+      'titles above a header',
+      'Items, by code, 2027\nStore;12\nCode;Name;Price\n1;Milk;2,49\n2;Tea;3',
+    ],
+    ['a title and no header', 'Price list,,\n1,Milk,2.49\n2,Tea,3'],
+    ['padded cells', ' Code , Name , Price \n 1 , Milk , 2.49 \n 2 , Tea , 3 '],
+    [
+      'other delimiters inside cells',
+      '1,Milk,2.49,4|5|6;7\n2,Tea,3.00,1|2|3;4',
+    ],
+  ])('gives the same items with %s', (_name, csv) => {
+    expect(importCsv(csv)).toMatchObject({
+      items: [
+        { code: '1', description: 'Milk', priceCents: 249 },
+        { code: '2', description: 'Tea', priceCents: 300 },
+      ],
+      rejectedCount: 0,
+      blockingReason: null,
+    });
+  });
+
+  it('prefers semicolons when commas split the row equally', () => {
+    expect(importCsv('1;Cola 0,5l;2,49').items).toEqual([
+      { code: '1', description: 'Cola 0,5l', priceCents: 249 },
+    ]);
+  });
+
+  it('lists title, repeated header and total rows as skipped', () => {
+    const { skippedRows } = importCsv([
+      'Items',
+      HEADER,
+      '1,Milk,2',
+      ',Subtotal,2',
+      HEADER,
+      '2,Tea,3',
+      'TOTAL:,2 items,5',
+    ]);
+    expect(skippedRows).toEqual([
+      { line: 1, reason: 'Title row' },
+      { line: 4, reason: 'Total row' },
+      { line: 5, reason: 'Repeated header' },
+      { line: 7, reason: 'Total row' },
+    ]);
+  });
+
+  it('loads products named Total', () => {
+    expect(
+      importCsv([HEADER, '1,Total,4', 'TOTAL,Yoghurt,2']).loadedCount,
+    ).toBe(2);
+  });
+
+  it.each([
+    '012345678905,Milk,call',
+    'A-100,Milk,',
+    ',Milk,2.49',
+    '7,Milk',
+    '7,Milk, 1 l,2.49',
+  ])('rejects the bad first row %j of a headerless file', row => {
+    expect(importCsv([row, '2,Tea,3.00'])).toMatchObject({
+      loadedCount: 1,
+      rejectedRows: [{ line: 1 }],
+    });
+  });
+
+  it('loads a first item whose cells resemble column names', () => {
+    expect(importCsv('UPC1,Price gun,12.99').prices).toEqual({ UPC1: 1299 });
+  });
+
+  it('takes a numeric first row as the header with hasHeader on', () => {
+    expect(importCsv('0,1,2\n7,Tea,3', { hasHeader: true }).prices).toEqual({
+      7: 300,
+    });
+  });
+
+  it('takes a textual first row as data with hasHeader off', () => {
+    expect(
+      importCsv('MILK,Milk,call\n7,Tea,3', { hasHeader: false }).rejectedCount,
+    ).toBe(1);
+  });
+});
+
+describe('codes', () => {
+  it.each([
+    ["'012345678905", '012345678905'],
+    ['="012345678905"', '012345678905'],
+    ['"=""012345678905"""', '012345678905'],
+    ['\u200b012345678905\u00a0', '012345678905'],
+    ['４００６３８１３３３９３１', '4006381333931'],
+    ['4006381333931.0', '4006381333931'],
+    ['4.006.381.333.931', '4006381333931'],
+    ['100.200.300', '100.200.300'],
+    ['1E10', '1E10'],
+  ])('reads %j as %s', (cell, expectedCode) => {
+    expect(importCsv([HEADER, `${cell},Milk,1`]).items[0].code).toBe(
+      expectedCode,
+    );
+  });
+
+  it.each(['1.23457E+11', '"1,23457E+11"', '4e+12'])(
+    'rejects %s as destroyed',
+    cell => {
+      expect(
+        importCsv([HEADER, `${cell},Milk,1`]).rejectedRows[0].reason,
+      ).toContain('spreadsheet has destroyed the digits');
+    },
+  );
+
+  it('rejects a code that is too long to scan', () => {
+    expect(
+      importCsv([HEADER, `${'A'.repeat(65)},Milk,1`]).rejectedRows[0].reason,
+    ).toContain('longer than 64');
+  });
+
+  it('keeps the last row of a duplicate code', () => {
+    expect(importCsv('1,Old,1\n1,New,2')).toMatchObject({
+      items: [{ code: '1', description: 'New', priceCents: 200 }],
+      duplicateCount: 1,
+    });
+  });
+});
+
+describe('omitsCheckDigits', () => {
+  it.each([
+    [['0001234567891', '0003600029145', '012345678905'], true],
+    [['12345678905', '4006381333931', '4006381333932'], false],
+    [['0000000004012', '4013', 'A-1'], false],
+  ])('is detected from the codes %j as %s', (codes, expected) => {
+    expect(
+      importCsv(codes.map(code => `${code},Milk,1`)).choices.omitsCheckDigits,
+    ).toBe(expected);
+  });
+
+  it('can be overridden', () => {
+    expect(
+      importCsv('0003600029145,Milk,1', { omitsCheckDigits: false }).choices
+        .omitsCheckDigits,
+    ).toBe(false);
+  });
+});
+
+describe('large files', () => {
+  const ROWS = createLines(
+    4500,
+    index => `${index},A product with a long name,1.50`,
+  );
+
+  it('are split into frozen pages of 1,000 items', () => {
+    const { pages } = importCsv(ROWS);
+    expect(pages.map(page => page.length)).toEqual([
+      1000, 1000, 1000, 1000, 500,
+    ]);
+    expect([pages, ...pages].every(Object.isFrozen)).toBe(true);
+  });
+
+  it.each(['茶', '\x01'])(
+    'have pages under 1 MB with long descriptions of %j',
+    character => {
+      const { pages, items } = importCsv(
+        createLines(500, index => `${index},${character.repeat(1500)},1.50`),
+      );
+      const byteCounts = pages.map(page =>
+        Buffer.byteLength(JSON.stringify(page)),
+      );
+      expect(items).toHaveLength(500);
+      expect(Math.max(...byteCounts)).toBeLessThan(1_000_000);
+    },
+  );
+
+  it('yield increasing progress', () => {
+    const fractions = [...parseItemMasterCsv(ROWS.join('\n'))];
+    expect(new Set(fractions).size).toBeGreaterThan(4);
+    expect(fractions).toEqual([...fractions].sort((a, b) => a - b));
+  });
+
+  it('count every rejected row and list the first 1,000', () => {
+    const { rejectedCount, rejectedRows } = importCsv(
+      createLines(1200, index => `${index},Milk,call`),
+    );
+    expect([rejectedCount, rejectedRows.length]).toEqual([1200, 1000]);
+  });
+
+  it.each([
+    ['1,000,000 rows', '1,A,1\n'.repeat(1_000_001)],
+    ['1,000 columns', '1,'.repeat(1000)],
+    ['1,000,000 characters', 'A'.repeat(1_100_000)],
+  ])('are refused past %s', (limit, csv) => {
+    expect(() => importCsv(csv)).toThrow(limit);
+  });
+});
+
+describe('createItemMaster', () => {
+  it('records the file and its optional columns', () => {
+    const masterImport = importCsv('Code,Name,Price,Cost\n1,Milk,2,1');
+    expect(createItemMaster(masterImport, 'items.csv', 1000)).toEqual({
+      pages: masterImport.pages,
+      metadata: {
+        fileName: 'items.csv',
+        importedAt: 1000,
+        omitsCheckDigits: false,
+        hasDepartments: false,
+        hasCosts: true,
+        hasOnHandQuantities: false,
+      },
+    });
+  });
+
+  it.each([
+    ['', 'no items'],
+    [HEADER, 'no items'],
+    ['1,Milk,call', 'No row can be loaded'],
+  ])('refuses the import of %j', (csv, message) => {
+    expect(() => createItemMaster(importCsv(csv), 'items.csv', 1000)).toThrow(
+      message,
+    );
+  });
+});

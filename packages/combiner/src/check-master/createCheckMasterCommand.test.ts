@@ -1,0 +1,177 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { createCheckMasterCommand } from './createCheckMasterCommand';
+
+let workingDirectory;
+let filePath;
+
+beforeEach(() => {
+  workingDirectory = mkdtempSync(path.join(tmpdir(), 'check-master-'));
+  filePath = path.join(workingDirectory, 'items.csv');
+});
+
+afterEach(() => rmSync(workingDirectory, { recursive: true }));
+
+function runCommand(...commandArguments) {
+  const printReport = jest.fn();
+  createCheckMasterCommand(workingDirectory, printReport)
+    .exitOverride()
+    .configureOutput({ writeErr: jest.fn() })
+    .parse(commandArguments, { from: 'user' });
+  return printReport.mock.lastCall[0];
+}
+
+function checkContent(content, ...options) {
+  writeFileSync(filePath, content);
+  return runCommand('items.csv', ...options);
+}
+
+function readItems(content, ...options) {
+  return JSON.parse(checkContent(content, '--json', ...options)).items;
+}
+
+describe('the report', () => {
+  const CSV = 'Items\nName,UPC,Price\nOld,1,1\nMilk,1,2.5\nTea,2,call';
+
+  it('shows the columns, first rows, counts and rejected rows', () => {
+    expect(checkContent(CSV).split('\n')).toEqual([
+      'Read as',
+      '  Code               Column 2, UPC',
+      '  Description        Column 1, Name',
+      '  Price              Column 3, Price',
+      '  Decimal separator  Point (1,234.50)',
+      '  Check digits       As listed',
+      '',
+      'First rows',
+      '  1  Milk  2.50',
+      '',
+      'Rows',
+      '  Loaded      1',
+      '  Rejected    1',
+      '  Duplicates  1',
+      '',
+      'Rejected rows',
+      '  Line 5  The price "call" is not a number',
+      '',
+      'Skipped rows',
+      '  Line 1  Title row',
+    ]);
+  });
+
+  it('is JSON with --json', () => {
+    expect(JSON.parse(checkContent(CSV, '--json'))).toEqual({
+      items: [{ code: '1', description: 'Milk', price: '2.50' }],
+      rejectedRows: [{ line: 5, reason: 'The price "call" is not a number' }],
+      duplicateCount: 1,
+    });
+  });
+
+  it('contains no terminal escape from the file', () => {
+    expect(checkContent('1,\x1b[2JMilk,2.50')).not.toContain('\x1b');
+  });
+});
+
+describe('options', () => {
+  it('select columns by name or by number', () => {
+    expect(
+      readItems(
+        'A,B,C\n2.50,Milk,7',
+        '--code',
+        '3',
+        '--description',
+        'b',
+        '--price',
+        'A',
+      ),
+    ).toEqual([{ code: '7', description: 'Milk', price: '2.50' }]);
+  });
+
+  it('deselect a column with "none"', () => {
+    expect(
+      readItems(
+        'UPC,SKU,Name,Price\n1,A,Milk,2\n,B,Tea,3',
+        '--fallback-code',
+        'none',
+      ),
+    ).toHaveLength(1);
+  });
+
+  it('select the encoding', () => {
+    const bytes = Buffer.from('1,Café,2', 'latin1');
+    expect(readItems(bytes, '--encoding', 'Windows-1252')[0].description).toBe(
+      'Café',
+    );
+  });
+
+  it('select the decimal separator', () => {
+    expect(readItems('1;Milk;1.990', '--decimal', 'comma')[0].price).toBe(
+      '1990.00',
+    );
+  });
+
+  it('declare the first row a header', () => {
+    expect(readItems('0,1,2\n7,Tea,3', '--header')).toHaveLength(1);
+  });
+});
+
+describe('a refusal', () => {
+  it.each([
+    ['another encoding', Buffer.from('1,Café,2', 'latin1'), 'Use --encoding'],
+    ['ambiguous prices', '1;Milk;1.990', 'Use --decimal'],
+    ['no price column', 'UPC,Name,Cost\n1,Milk,2', 'Use --price'],
+    ['no loadable row', '1,Milk,call', 'The price "call" is not a number'],
+    ['an unclosed quote', '1,"Milk,2\n2,Tea,3', 'Line 1 opens a quote'],
+  ])('names the cause for %s', (_name, content, message) => {
+    expect(() => checkContent(content)).toThrow(message);
+  });
+
+  it('lists the columns for an unknown column', () => {
+    expect(() => checkContent('1,Milk,2', '--price', '4')).toThrow(
+      /no column "4".*Column 3/s,
+    );
+  });
+
+  it('lists the encodings for an unknown encoding', () => {
+    expect(() => checkContent('1,Milk,2', '--encoding', 'ebcdic')).toThrow(
+      'shift_jis',
+    );
+  });
+
+  it('names the size limit', () => {
+    writeFileSync(filePath, '');
+    truncateSync(filePath, 101 * 2 ** 20);
+    expect(() => runCommand('items.csv')).toThrow('100 MB');
+  });
+
+  it('has exit status 1 for a missing file', () => {
+    expect(() => runCommand('absent.csv')).toThrow(
+      expect.objectContaining({
+        exitCode: 1,
+        message: expect.stringContaining('no such file'),
+      }),
+    );
+  });
+});
+
+it('pipes a large report in full for a path relative to INIT_CWD', () => {
+  const rows = Array.from(
+    { length: 10_000 },
+    (_, index) => `${index},Milk,2.50`,
+  );
+  writeFileSync(filePath, rows.join('\n'));
+  const output = execFileSync(
+    process.execPath,
+    [
+      '--import',
+      'tsx',
+      path.join(__dirname, '../commands/checkMaster.ts'),
+      'items.csv',
+      '--json',
+    ],
+    { env: { ...process.env, INIT_CWD: workingDirectory } },
+  );
+  expect(JSON.parse(output).items).toHaveLength(10_000);
+});
