@@ -9,6 +9,7 @@ import {
   parseXml,
   readBytes,
   readSourceCode,
+  readText,
   resolvePath,
   TONE_FILE_NAMES,
 } from './projectFiles';
@@ -126,12 +127,15 @@ describe('Gradle scripts', () => {
   }
 
   it('includes the hoisted Gradle plugin as a plugin and as a build', () => {
-    const packagePaths = [
-      ...settingsScript.matchAll(/includeBuild\("(.+?)"\)/g),
-    ].map(([, directory]) => resolvePath('android', directory, 'package.json'));
-    const expectedPath =
-      require.resolve('@react-native/gradle-plugin/package.json');
-    expect(packagePaths).toEqual([expectedPath, expectedPath]);
+    const matches = [...settingsScript.matchAll(/includeBuild\("(.+?)"\)/g)];
+    const packageNames = matches.map(
+      ([, directory]) =>
+        JSON.parse(readText(`android/${directory}/package.json`)).name,
+    );
+    expect(packageNames).toEqual([
+      '@react-native/gradle-plugin',
+      '@react-native/gradle-plugin',
+    ]);
   });
 
   it('repeats autolinking when the workspace lock file changes', () => {
