@@ -1,0 +1,23 @@
+/** `Map.groupBy`, whose groups are typed as non-empty. */
+export function groupRows<Row>(
+  rows: Iterable<Row>,
+  getKey: (row: Row) => string,
+): Map<string, [Row, ...Row[]]> {
+  const groups = new Map<string, [Row, ...Row[]]>();
+  for (const row of rows) {
+    const key = getKey(row);
+    const group = groups.get(key);
+    if (group) group.push(row);
+    else groups.set(key, [row]);
+  }
+  return groups;
+}
+
+/** Compares by code unit, so that the order is the same in every locale. */
+export function compareText(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}
+
+export function sumQuantities(rows: readonly { quantity: number }[]): number {
+  return rows.reduce((sum, row) => sum + row.quantity, 0);
+}

@@ -1,0 +1,36 @@
+import { sumQuantities } from '../collections';
+import { type ClassifiedUpload, hasTrialLength } from './classifyUploads';
+import { TRIAL_LENGTH_MESSAGE } from './uploadMessages';
+
+/** Returns the reasons why the total may differ from what the device holds. */
+export function listUploadWarnings({
+  upload,
+  status,
+  countedUpload,
+}: ClassifiedUpload): string[] {
+  const warnings: string[] = [];
+  if (status === 'counted' && hasTrialLength(upload)) {
+    warnings.push(`${TRIAL_LENGTH_MESSAGE}.`);
+  }
+  if (status === 'counted' && upload.mode === 'summarized') {
+    warnings.push(
+      'A summarized file has no sections, so a section counted twice cannot be found.',
+    );
+  }
+  if (status === 'truncatedCopy') {
+    warnings.push(
+      'This export looks cut by the trial, so the earlier, longer one counts. Exclude that one if its other entries were deleted on purpose.',
+    );
+  }
+  if (
+    status === 'overlapsDetailed' &&
+    countedUpload &&
+    upload.exportedAt > countedUpload.exportedAt &&
+    sumQuantities(upload.entries) !== sumQuantities(countedUpload.entries)
+  ) {
+    warnings.push(
+      'This summary shows that the count changed after its last detailed export. Send the detailed count again.',
+    );
+  }
+  return warnings;
+}

@@ -1,0 +1,14 @@
+function getErrorProperty(error: unknown, name: string): unknown {
+  return typeof error === 'object' && error !== null
+    ? Reflect.get(error, name)
+    : undefined;
+}
+
+export function getErrorMessage(error: unknown): string {
+  return String(getErrorProperty(error, 'message') ?? error);
+}
+
+/** `code` is a system error code, such as ENOENT. */
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return getErrorProperty(error, 'code') === code;
+}

@@ -1,0 +1,4 @@
+const MAX_UPLOAD_MEGABYTES = 64;
+
+export const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024;
+export const UPLOAD_LIMIT_MESSAGE = `An export can be at most ${MAX_UPLOAD_MEGABYTES} MB.`;
