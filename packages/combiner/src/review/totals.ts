@@ -1,0 +1,46 @@
+import { formatLocation } from '@shelftally/data/locations/locationKey';
+import { memoizeByReference } from '@shelftally/data/memoizeByReference';
+import { listDepartmentTotals } from '@shelftally/data/totals/departmentTotals';
+import {
+  listSectionTotals,
+  type SectionTotals,
+} from '@shelftally/data/totals/sectionTotals';
+import { sumTotals, type Totals } from '@shelftally/data/totals/totals';
+
+import { groupRows } from '../collections';
+import type { Review } from './review';
+
+export interface AreaTotals extends Totals {
+  /** Empty for the records of summarized files. */
+  area: string;
+  sectionCount: number;
+}
+
+export const listSections = memoizeByReference(({ count, catalog }: Review) =>
+  listSectionTotals(count.pages, catalog),
+);
+
+export const listDepartments = memoizeByReference(
+  ({ count, catalog }: Review) =>
+    catalog.master.metadata?.hasDepartments
+      ? listDepartmentTotals(count.pages, catalog)
+      : [],
+);
+
+export function searchSections(review: Review, query: string): SectionTotals[] {
+  const upperCaseQuery = query.trim().toUpperCase();
+  return listSections(review).filter(section =>
+    formatLocation(section).toUpperCase().includes(upperCaseQuery),
+  );
+}
+
+export function listAreas(review: Review): AreaTotals[] {
+  const sectionsByArea = groupRows(listSections(review), ({ area }) =>
+    area.toUpperCase(),
+  );
+  return Array.from(sectionsByArea.values(), sections => ({
+    area: sections[0].area,
+    sectionCount: sections.filter(({ section }) => section !== '').length,
+    ...sumTotals(sections),
+  }));
+}

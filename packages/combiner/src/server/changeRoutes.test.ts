@@ -1,0 +1,147 @@
+import { createExport, createRecord, encodeJson } from '../../test/factories';
+import { startTestCombiner } from '../../test/testCombiner';
+
+const FIRST_RECORD = createRecord('X', 1, { quantity: 1 });
+const SECOND_RECORD = createRecord('X', 2, { quantity: 10 });
+
+let combiner;
+beforeEach(async () => {
+  combiner = await startTestCombiner();
+  await combiner.sendAcceptedUpload('d1', 10, [FIRST_RECORD]);
+});
+
+async function getQuantity() {
+  return (await combiner.getJson('overview')).totals.quantity;
+}
+
+describe('a new device', () => {
+  beforeEach(() =>
+    combiner.sendUpload('d2', 10, [{ ...SECOND_RECORD, section: 'S2' }]),
+  );
+
+  it('blocks exports and adds nothing while it is pending', async () => {
+    expect(await combiner.getJson('overview')).toMatchObject({
+      isExportable: false,
+      totals: { quantity: 1 },
+    });
+  });
+
+  it('is counted once it is named', async () => {
+    await combiner.putChange('devices', { deviceId: 'd2', name: 'Back room' });
+    expect(await getQuantity()).toBe(11);
+  });
+
+  it.each([
+    [' ', 'Enter a name for this phone'],
+    ['phone D1', 'Another phone is already named phone D1'],
+  ])('cannot be named %j', async (name, message) => {
+    const response = await combiner.putChange('devices', {
+      deviceId: 'd2',
+      name,
+    });
+    expect(await response.json()).toEqual({ message });
+  });
+
+  it('stops blocking exports when its uploads are excluded', async () => {
+    const [{ uploads }] = await combiner.listRows('devices');
+    await combiner.putChange('exclusions', {
+      ids: [uploads[0].id],
+      isExcluded: true,
+    });
+    expect(await combiner.getJson('overview')).toMatchObject({
+      isExportable: true,
+      totals: { quantity: 1 },
+    });
+  });
+});
+
+it('counts an excluded upload again when it is included', async () => {
+  const [{ uploads }] = await combiner.listRows('devices');
+  const ids = [uploads[0].id];
+  await combiner.putChange('exclusions', { ids, isExcluded: true });
+  expect(await getQuantity()).toBe(0);
+  await combiner.putChange('exclusions', { ids, isExcluded: false });
+  expect(await getQuantity()).toBe(1);
+});
+
+it('combines a file added on the page like an upload', async () => {
+  await combiner.postFile(
+    'uploads',
+    encodeJson(createExport('d1', 20, [FIRST_RECORD, SECOND_RECORD])),
+  );
+  expect(await getQuantity()).toBe(11);
+});
+
+describe('a decision', () => {
+  beforeEach(() => combiner.sendAcceptedUpload('d2', 10, [SECOND_RECORD]));
+
+  async function createDecision(sideIndexes) {
+    const [{ id, sides }] = await combiner.listRows('undecided-conflicts');
+    return {
+      conflictId: id,
+      keptSideIds: sideIndexes.map(index => sides[index].id),
+    };
+  }
+
+  async function keepSides(sideIndexes) {
+    await combiner.putChange('decisions', await createDecision(sideIndexes));
+  }
+
+  it.each([
+    [[1], 10],
+    [[0, 2], 101],
+    [[0, 1, 2], 111],
+  ])('counts the sides %j of three', async (sideIndexes, expectedQuantity) => {
+    await combiner.sendAcceptedUpload('d3', 10, [
+      createRecord('X', 3, { quantity: 100 }),
+    ]);
+    await keepSides(sideIndexes);
+    expect(await getQuantity()).toBe(expectedQuantity);
+  });
+
+  it('holds when a later upload changes only another section', async () => {
+    await keepSides([1]);
+    await combiner.sendUpload('d2', 20, [
+      SECOND_RECORD,
+      createRecord('Y', 15, { section: 'S2', quantity: 5 }),
+    ]);
+    expect(await getQuantity()).toBe(15);
+  });
+
+  it.each([
+    ['the kept side changes', 'd2', { ...SECOND_RECORD, quantity: 7 }],
+    ['the discarded side changes', 'd1', { ...FIRST_RECORD, quantity: 7 }],
+    ['a third side appears', 'd3', createRecord('X', 3)],
+  ])('is asked again when %s', async (_description, deviceId, record) => {
+    await keepSides([1]);
+    await combiner.sendAcceptedUpload(deviceId, 20, [record]);
+    expect(await combiner.listRows('undecided-conflicts')).toMatchObject([
+      { status: 'changed' },
+    ]);
+  });
+
+  it('is rejected when a side changed after the page showed it', async () => {
+    const decision = await createDecision([0]);
+    await combiner.sendUpload('d2', 20, [{ ...SECOND_RECORD, quantity: 7 }]);
+    expect((await combiner.putChange('decisions', decision)).status).toBe(400);
+  });
+});
+
+describe('label patterns', () => {
+  it('prices a scale label', async () => {
+    await combiner.postMaster('code,description,price\n212345000007,Ham,1.00');
+    await combiner.sendUpload('d1', 20, [
+      FIRST_RECORD,
+      createRecord('212345007495', 2, { quantity: 2 }),
+    ]);
+    await combiner.putChange('label-patterns', ['2IIIIIXPPPPC']);
+    expect((await combiner.getJson('overview')).totals.amountCents).toBe(1498);
+  });
+
+  it('rejects an invalid pattern with its reason', async () => {
+    const response = await combiner.putChange('label-patterns', [
+      '2IIIII?PPPPC',
+    ]);
+    expect((await response.json()).message).toMatch('Use only digits');
+  });
+});

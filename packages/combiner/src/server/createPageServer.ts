@@ -1,0 +1,91 @@
+import path from 'node:path';
+import Fastify, {
+  type FastifyError,
+  type FastifyInstance,
+  type FastifyRequest,
+} from 'fastify';
+import { z } from 'zod';
+
+import { InputError } from '@shelftally/data/InputError';
+
+import { getReview } from '../review/review';
+import { getSummary, type Summary } from '../review/summary';
+import type { ConnectionTest, CountStore } from '../storage/CountStore';
+import { addChangeRoutes } from './changeRoutes';
+import { addExportRoutes } from './exportRoutes';
+import { addListRoutes } from './listRoutes';
+import { addMasterRoutes } from './masterRoutes';
+import { addPageFileRoutes, type PageFiles } from './pageFiles';
+import type { UploadAddress } from './uploadAddress';
+
+const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost'];
+
+const RESPONSE_HEADERS = {
+  'Cache-Control': 'no-store',
+  'Content-Security-Policy': "default-src 'self'; frame-ancestors 'none'",
+  'Cross-Origin-Resource-Policy': 'same-origin',
+  'X-Content-Type-Options': 'nosniff',
+};
+
+export interface Overview extends Summary {
+  countName: string;
+  uploadAddress: UploadAddress;
+  lastConnectionTest: ConnectionTest | null;
+}
+
+/** Creates the server of the leader's page and its API, for loopback only. */
+export function createPageServer(
+  store: CountStore,
+  pageFiles: PageFiles,
+  getUploadAddress: () => UploadAddress,
+): FastifyInstance {
+  const server = Fastify({ forceCloseConnections: true });
+
+  server.addContentTypeParser(
+    'application/octet-stream',
+    { parseAs: 'buffer' },
+    (_request, body, done) => done(null, body),
+  );
+
+  server.addHook('onRequest', async (request, reply) => {
+    reply.headers(RESPONSE_HEADERS);
+    if (!isTrustedRequest(request)) return reply.code(403).send();
+  });
+
+  server.setErrorHandler<FastifyError>((error, _request, reply) => {
+    const statusCode = error instanceof InputError ? 400 : error.statusCode;
+    if (error instanceof z.ZodError) {
+      return reply.code(400).send({ message: error.issues[0]?.message });
+    }
+    if (statusCode === undefined) console.error(error);
+    return reply.code(statusCode ?? 500).send({ message: error.message });
+  });
+
+  server.get('/api/overview', (): Overview => ({
+    ...getSummary(getReview(store.state)),
+    countName: path.basename(store.directory),
+    uploadAddress: getUploadAddress(),
+    lastConnectionTest: store.lastConnectionTest,
+  }));
+  addListRoutes(server, store);
+  addChangeRoutes(server, store);
+  addMasterRoutes(server, store);
+  addExportRoutes(server, store);
+  addPageFileRoutes(server, pageFiles);
+  return server;
+}
+
+/**
+ * Host stops DNS rebinding, Origin stops another site's scripts and forms, and
+ * Sec-Fetch-Site stops its links and images, which send no Origin.
+ */
+function isTrustedRequest(request: FastifyRequest): boolean {
+  const { origin, 'sec-fetch-site': fetchSite } = request.headers;
+  const isFromOtherSite =
+    fetchSite === 'cross-site' || fetchSite === 'same-site';
+  return (
+    LOOPBACK_HOSTNAMES.includes(request.hostname) &&
+    (origin === undefined || origin === `http://${request.host}`) &&
+    (!isFromOtherSite || request.url === '/')
+  );
+}

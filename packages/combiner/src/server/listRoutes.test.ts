@@ -1,0 +1,112 @@
+import { createRecord, createRecords } from '../../test/factories';
+import { startTestCombiner } from '../../test/testCombiner';
+
+const MASTER =
+  'code,description,price,department\n012345678905,Oats,2.50,Grocery\nWINE,Merlot,20.00,Liquor';
+const OATS = createRecord('012345678905', 1, { quantity: 4 });
+const WINE = createRecord('WINE', 2, { section: 'S10', quantity: 2 });
+const UNKNOWN = createRecord('999', 3, { area: 'B', quantity: 7 });
+
+let combiner;
+beforeEach(async () => {
+  combiner = await startTestCombiner();
+  await combiner.postMaster(MASTER);
+  await combiner.sendAcceptedUpload('d1', 10, [OATS, WINE, UNKNOWN]);
+});
+
+it.each([
+  [
+    'areas',
+    [
+      { area: 'A1', sectionCount: 2, quantity: 6, amountCents: 5000 },
+      { area: 'B', unpricedEntryCount: 1 },
+    ],
+  ],
+  [
+    'sections?search=a1/',
+    [
+      { section: 'S1', amountCents: 1000 },
+      { section: 'S10', amountCents: 4000 },
+    ],
+  ],
+  [
+    'departments',
+    [
+      { department: 'Grocery', quantity: 4 },
+      { department: 'Liquor', quantity: 2 },
+      { department: null, quantity: 7 },
+    ],
+  ],
+  [
+    'entries?area=a1&section=s1',
+    [{ description: 'Oats', deviceName: 'Phone d1', amountCents: 1000 }],
+  ],
+  ['gaps', [{ area: 'A1', firstSection: 'S2', lastSection: 'S9' }]],
+  ['unknown-codes', [{ code: '999', area: 'B', quantity: 7 }]],
+  ['largest-amounts', [{ amountCents: 4000 }, { amountCents: 1000 }]],
+])('lists %s', async (listPath, expectedRows) => {
+  expect(await combiner.listRows(listPath)).toMatchObject(expectedRows);
+});
+
+it('lists the ten largest quantities', async () => {
+  const records = createRecords(30, { area: 'C' }).map((record, index) => ({
+    ...record,
+    quantity: (index * 7) % 30,
+  }));
+  await combiner.sendAcceptedUpload('d2', 50, records);
+  const rows = await combiner.listRows('largest-quantities');
+  expect(rows.map(row => row.quantity)).toEqual([
+    29, 28, 27, 26, 25, 24, 23, 22, 21, 20,
+  ]);
+});
+
+it('returns at most 100 rows from an offset, with the length of the list', async () => {
+  await combiner.sendAcceptedUpload(
+    'd2',
+    500,
+    createRecords(250, { area: 'C' }),
+  );
+  const { rows, rowCount } = await combiner.getJson(
+    'lists/entries?area=C&section=S1&offset=100',
+  );
+  expect([rows[0].code, rows.length, rowCount]).toEqual(['C100', 100, 250]);
+});
+
+it('lists a section that a later upload dropped once, as last sent', async () => {
+  await combiner.sendUpload('d1', 20, [
+    OATS,
+    { ...WINE, quantity: 3 },
+    UNKNOWN,
+  ]);
+  await combiner.sendUpload('d1', 30, [OATS, UNKNOWN]);
+  expect(await combiner.listRows('dropped-sections')).toMatchObject([
+    { section: 'S10', quantity: 3 },
+  ]);
+});
+
+it('lists only the differing items of a conflict, matching codes through the master', async () => {
+  await combiner.sendAcceptedUpload('d2', 10, [
+    createRecord('0012345678905', 5, { quantity: 4 }),
+    createRecord('WINE', 6),
+  ]);
+  const [{ id }] = await combiner.listRows('undecided-conflicts');
+  expect(await combiner.listRows(`differences?conflictId=${id}`)).toEqual([
+    { code: 'WINE', description: 'Merlot', quantities: [0, 1] },
+  ]);
+});
+
+it.each([
+  [
+    'possibly cut by the trial',
+    'd2',
+    createRecords(25, { area: 'C' }),
+    'detailed',
+  ],
+  ['has no sections', 'd2', [OATS], 'summarized'],
+  ['changed after its last detailed export', 'd1', [OATS], 'summarized'],
+])('warns "%s"', async (expectedText, deviceId, records, mode) => {
+  await combiner.sendAcceptedUpload(deviceId, 50, records, mode);
+  expect(await combiner.listRows('warnings')).toMatchObject([
+    { message: expect.stringContaining(expectedText) },
+  ]);
+});

@@ -1,0 +1,35 @@
+import path from 'node:path';
+import { z } from 'zod';
+
+import {
+  type ItemMaster,
+  masterItemSchema,
+  masterMetadataSchema,
+} from '@shelftally/data/schema';
+
+import { readJsonFile } from './readJsonFile';
+import { writeFileDurably } from './writeFileDurably';
+
+const FILE_NAME = 'master.json';
+const RECOVERY_HINT = 'Delete it, then load the item master again.';
+
+export const EMPTY_MASTER: ItemMaster = { pages: [], metadata: null };
+
+const masterSchema = z.object({
+  metadata: masterMetadataSchema,
+  pages: z.array(z.array(masterItemSchema)),
+});
+
+export async function readMaster(directory: string): Promise<ItemMaster> {
+  const filePath = path.join(directory, FILE_NAME);
+  const master = await readJsonFile(filePath, masterSchema, RECOVERY_HINT);
+  return master ?? EMPTY_MASTER;
+}
+
+export function writeMaster(
+  directory: string,
+  master: ItemMaster,
+): Promise<void> {
+  const filePath = path.join(directory, FILE_NAME);
+  return writeFileDurably(filePath, JSON.stringify(master));
+}
