@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function EmptyState({ children }: { children: ReactNode }): ReactNode {
+  return <p className="empty-state">{children}</p>;
+}

@@ -1,0 +1,61 @@
+import { type ReactNode, useState } from 'react';
+
+import type {
+  ListName,
+  ListQuery,
+  ListRow,
+  ListSlice,
+} from '../../server/listRoutes';
+import { useCountQuery } from '../api/queries';
+import { EmptyState } from './EmptyState';
+import { Pagination } from './Pagination';
+
+export interface ListProps<Name extends ListName> {
+  name: Name;
+  filter?: Partial<Omit<ListQuery, 'offset' | 'limit'>>;
+  limit: number;
+  emptyText: string;
+}
+
+interface Props<Name extends ListName> extends ListProps<Name> {
+  children: (rows: ListRow<Name>[]) => ReactNode;
+}
+
+/** Fetches and shows `limit` rows of a list at a time. */
+export function PagedList<Name extends ListName>({
+  name,
+  filter,
+  limit,
+  emptyText,
+  children,
+}: Props<Name>): ReactNode {
+  const listPath = `lists/${name}?${new URLSearchParams({ ...filter, limit: String(limit) })}`;
+  const [position, setPosition] = useState({ listPath, offset: 0 });
+  // Another filter starts at the first row.
+  const offset = position.listPath === listPath ? position.offset : 0;
+  const { data, error, refetch } = useCountQuery<ListSlice<ListRow<Name>>>(
+    `${listPath}&offset=${offset}`,
+  );
+
+  if (error) {
+    return (
+      <EmptyState>
+        This list could not be loaded.{' '}
+        <button onClick={() => void refetch()}>Try again</button>
+      </EmptyState>
+    );
+  }
+  if (!data) return <EmptyState>Loading…</EmptyState>;
+  if (data.rowCount === 0) return <EmptyState>{emptyText}</EmptyState>;
+  return (
+    <>
+      {children(data.rows)}
+      <Pagination
+        offset={data.offset}
+        limit={limit}
+        rowCount={data.rowCount}
+        onChange={nextOffset => setPosition({ listPath, offset: nextOffset })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { type ReactNode, useId } from 'react';
+
+interface Props {
+  label: string;
+  value: string;
+  error?: Error | null;
+  onChange: (value: string) => void;
+}
+
+export function TextField({ label, value, error, onChange }: Props): ReactNode {
+  const inputId = useId();
+  const errorId = useId();
+  return (
+    <div className="text-field">
+      <label htmlFor={inputId}>{label}</label>
+      <input
+        id={inputId}
+        type="text"
+        autoComplete="off"
+        spellCheck={false}
+        value={value}
+        aria-invalid={Boolean(error)}
+        aria-describedby={error ? errorId : undefined}
+        onChange={event => onChange(event.target.value)}
+      />
+      {error && (
+        <span id={errorId} className="detail error" role="alert">
+          {error.message}
+        </span>
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,80 @@
+import type { Location } from '@shelftally/data/schema';
+import type { Totals } from '@shelftally/data/totals/totals';
+
+import type { EntryRow } from '../../review/entries';
+import {
+  formatAmount,
+  formatMoney,
+  formatNumber,
+  formatSectionName,
+} from '../format';
+import type { Column } from './DataTable';
+
+export const SECTION_COLUMN: Column<Location> = {
+  header: 'Section',
+  renderCell: ({ area, section }) => (
+    <a href={`#totals?${new URLSearchParams({ area, section })}`}>
+      {formatSectionName({ area, section })}
+    </a>
+  ),
+};
+
+export const CODE_COLUMN: Column<{ code: string }> = {
+  header: 'Code',
+  kind: 'code',
+  renderCell: row => row.code,
+};
+
+export const DESCRIPTION_COLUMN: Column<{ description: string }> = {
+  header: 'Description',
+  renderCell: row => row.description,
+};
+
+export const DEVICE_COLUMN: Column<{ deviceName: string }> = {
+  header: 'Phone',
+  renderCell: row => row.deviceName,
+};
+
+export const ENTRY_COUNT_COLUMN: Column<{ entryCount: number }> = {
+  header: 'Entries',
+  kind: 'number',
+  renderCell: row => formatNumber(row.entryCount),
+};
+
+export const QUANTITY_COLUMN: Column<{ quantity: number }> = {
+  header: 'Quantity',
+  kind: 'number',
+  renderCell: row => formatNumber(row.quantity),
+};
+
+export const TOTALS_COLUMNS: Column<Totals>[] = [
+  ENTRY_COUNT_COLUMN,
+  QUANTITY_COLUMN,
+  {
+    header: 'Amount',
+    kind: 'number',
+    renderCell: row => (
+      <>
+        {row.unpricedEntryCount > 0 &&
+          row.unpricedEntryCount < row.entryCount && (
+            <span className="detail">
+              ({formatNumber(row.unpricedEntryCount)} n/a){' '}
+            </span>
+          )}
+        {formatAmount(row)}
+      </>
+    ),
+  },
+];
+
+export const ENTRY_COLUMNS: Column<EntryRow>[] = [
+  DEVICE_COLUMN,
+  CODE_COLUMN,
+  DESCRIPTION_COLUMN,
+  QUANTITY_COLUMN,
+  {
+    header: 'Amount',
+    kind: 'number',
+    renderCell: row => formatMoney(row.amountCents),
+  },
+];

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import { BlockersBanner } from '../../components/BlockersBanner';
+import { CoverageChecks } from './CoverageChecks';
+import { EntryChecks } from './EntryChecks';
+
+export function ChecksScreen(): ReactNode {
+  return (
+    <>
+      <BlockersBanner />
+      <CoverageChecks />
+      <EntryChecks />
+    </>
+  );
+}

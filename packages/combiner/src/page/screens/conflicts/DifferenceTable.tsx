@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import type { ConflictRow, DifferenceRow } from '../../../review/conflicts';
+import { CODE_COLUMN, DESCRIPTION_COLUMN } from '../../components/columns';
+import type { Column } from '../../components/DataTable';
+import { PagedTable } from '../../components/PagedTable';
+import { formatNumber } from '../../format';
+
+export function DifferenceTable({
+  conflict,
+}: {
+  conflict: ConflictRow;
+}): ReactNode {
+  const quantityColumns = conflict.sides.map(
+    (side, index): Column<DifferenceRow> => ({
+      header: `${index + 1}. ${side.deviceName}`,
+      kind: 'number',
+      renderCell: row => formatNumber(row.quantities[index] ?? 0),
+    }),
+  );
+  return (
+    <PagedTable
+      name="differences"
+      filter={{ conflictId: conflict.id }}
+      limit={8}
+      emptyText="The counts agree on every item."
+      columns={[CODE_COLUMN, DESCRIPTION_COLUMN, ...quantityColumns]}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import { useOverview } from '../../api/queries';
+import { BlockersBanner } from '../../components/BlockersBanner';
+import { NoticeBanner } from '../../components/NoticeBanner';
+import { formatCount } from '../../format';
+import { DownloadsGroup } from './DownloadsGroup';
+import { ReportPreview } from './ReportPreview';
+
+export function ExportScreen(): ReactNode {
+  const { isExportable, warningCount } = useOverview();
+  return (
+    <>
+      <BlockersBanner />
+      {warningCount > 0 && (
+        <NoticeBanner tone="warning">
+          Part of the store may be missing.
+          <a href="#checks">See {formatCount(warningCount, 'warning')}</a>
+        </NoticeBanner>
+      )}
+      <DownloadsGroup />
+      {isExportable && <ReportPreview />}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { NO_SECTION_LABEL } from '../../../labels';
+import { TOTALS_COLUMNS } from '../../components/columns';
+import { PagedTable } from '../../components/PagedTable';
+import { RowGroup } from '../../components/RowGroup';
+import { formatNumber } from '../../format';
+
+export function AreaTotals(): ReactNode {
+  return (
+    <RowGroup title="Areas">
+      <PagedTable
+        name="areas"
+        limit={50}
+        emptyText="No areas counted yet."
+        columns={[
+          { header: 'Area', renderCell: row => row.area || NO_SECTION_LABEL },
+          {
+            header: 'Sections',
+            kind: 'number',
+            renderCell: row => formatNumber(row.sectionCount),
+          },
+          ...TOTALS_COLUMNS,
+        ]}
+      />
+    </RowGroup>
+  );
+}

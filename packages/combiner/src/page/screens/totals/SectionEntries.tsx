@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import type { Location } from '@shelftally/data/schema';
+
+import { ENTRY_COLUMNS } from '../../components/columns';
+import { PagedTable } from '../../components/PagedTable';
+import { RowGroup } from '../../components/RowGroup';
+import { formatSectionName, formatTime } from '../../format';
+
+export function SectionEntries({
+  location,
+}: {
+  location: Location;
+}): ReactNode {
+  return (
+    <>
+      <a className="back-link" href="#totals">
+        ‹ All sections
+      </a>
+      <RowGroup title={`Entries: ${formatSectionName(location)}`}>
+        <PagedTable
+          name="entries"
+          filter={location}
+          limit={100}
+          emptyText="The total has no entries in this section."
+          columns={[
+            { header: 'Time', renderCell: row => formatTime(row.createdAt) },
+            ...ENTRY_COLUMNS,
+          ]}
+        />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+.content {
+  max-width: 66rem;
+  margin: 0 auto;
+  padding: 24px 16px;
+}
+
+h1 {
+  margin-bottom: 16px;
+  font-size: 2rem;
+}
+
+.sidebar {
+  padding: 16px 12px;
+  background: var(--surface);
+}
+
+.sidebar nav {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 2px;
+  margin-top: 20px;
+}
+
+.sidebar nav a {
+  position: relative;
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px;
+  min-height: 44px;
+  padding: 0 12px;
+  border-radius: var(--radius);
+  color: var(--text);
+  text-decoration: none;
+}
+
+.sidebar nav a:hover {
+  background: var(--page);
+}
+
+.sidebar nav a[aria-current] {
+  background: var(--tint);
+  color: var(--text-on-color);
+}
+
+.brand {
+  display: grid;
+  grid-template-columns: auto minmax(0, 1fr);
+  align-items: center;
+  gap: 12px;
+}
+
+.brand img {
+  width: 40px;
+  border-radius: 9px;
+}
+
+.badge {
+  min-width: 1.5rem;
+  padding: 2px 7px;
+  border-radius: 1rem;
+  background: var(--amber);
+  color: var(--text-on-color);
+  font-size: 0.8125rem;
+  font-weight: 600;
+  text-align: center;
+}
+
+[aria-current] .badge {
+  background: var(--text-on-color);
+  color: var(--tint);
+}
+
+.columns {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(26rem, 100%), 1fr));
+  column-gap: 16px;
+}
+
+.toolbar {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  margin-bottom: 16px;
+  text-align: center;
+}
+
+.grow {
+  flex: 1 1 8rem;
+  min-width: 0;
+}
+
+.back-link {
+  display: inline-block;
+  margin-bottom: 16px;
+}
+
+@media screen and (min-width: 56rem) {
+  .app {
+    display: grid;
+    grid-template-columns: 17rem minmax(0, 1fr);
+    height: 100vh;
+  }
+
+  .sidebar {
+    padding-top: 26px;
+    border-right: var(--hairline);
+    overflow-y: auto;
+  }
+
+  .sidebar nav {
+    flex-direction: column;
+  }
+
+  main {
+    padding: 0 16px;
+    overflow-y: auto;
+  }
+}

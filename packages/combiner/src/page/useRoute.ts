@@ -1,0 +1,18 @@
+import { useSyncExternalStore } from 'react';
+
+export interface Route {
+  screenName: string;
+  parameters: URLSearchParams;
+}
+
+function subscribeToHash(onChange: () => void): () => void {
+  window.addEventListener('hashchange', onChange);
+  return () => window.removeEventListener('hashchange', onChange);
+}
+
+/** Reads a fragment such as `#totals?area=A1&section=S1`. */
+export function useRoute(): Route {
+  const hash = useSyncExternalStore(subscribeToHash, () => location.hash);
+  const [screenName = '', query] = hash.slice(1).split('?');
+  return { screenName, parameters: new URLSearchParams(query) };
+}
