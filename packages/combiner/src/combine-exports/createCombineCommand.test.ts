@@ -1,0 +1,130 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { PassThrough } from 'node:stream';
+
+import {
+  createExport,
+  createRecord,
+  createRecords,
+  encodeJson,
+} from '../../test/factories';
+import { createTemporaryDirectory } from '../../test/temporaryDirectory';
+import { createCombineCommand } from './createCombineCommand';
+
+const directory = createTemporaryDirectory();
+
+function createFile(fileName, content) {
+  const filePath = path.join(directory, fileName);
+  writeFileSync(filePath, content);
+  return filePath;
+}
+
+function createExportFile(deviceId, minute, records, mode) {
+  return createFile(
+    `${deviceId}-${minute}.json`,
+    encodeJson(createExport(deviceId, minute, records, mode)),
+  );
+}
+
+async function combineToSummary(...commandArguments) {
+  const output = new PassThrough();
+  const notes = [];
+  await createCombineCommand(output, note => notes.push(note))
+    .exitOverride()
+    .configureOutput({ writeErr: () => {} })
+    .parseAsync(
+      [...commandArguments, '--format', 'csv', '--mode', 'summarized'],
+      { from: 'user' },
+    );
+  return { rows: String(output.read()).split('\r\n').slice(1, -1), notes };
+}
+
+const LABEL = '212345007495';
+const firstFile = createExportFile('d1', 10, [
+  createRecord(LABEL, 1, { quantity: 2 }),
+]);
+const secondFile = createExportFile('d2', 10, [
+  createRecord(LABEL, 2, { quantity: 3 }),
+]);
+
+it('names each conflict and its files when no policy is given', async () => {
+  await expect(combineToSummary(firstFile, secondFile)).rejects.toThrow(
+    `A1/S1: ${firstFile} (d1), ${secondFile} (d2)`,
+  );
+});
+
+it.each([
+  ['add', `${LABEL},,5,,`],
+  ['latest', `${LABEL},,3,,`],
+])('applies --on-conflict %s', async (policy, expectedRow) => {
+  const { rows } = await combineToSummary(
+    firstFile,
+    secondFile,
+    '--on-conflict',
+    policy,
+  );
+  expect(rows).toEqual([expectedRow]);
+});
+
+it('prices scale labels with --master and --label-pattern', async () => {
+  const masterFile = createFile(
+    'labels.csv',
+    'code,description,price\n212345000007,Ham,1.00',
+  );
+  const { rows } = await combineToSummary(
+    firstFile,
+    '--master',
+    masterFile,
+    '--label-pattern',
+    '2IIIIIXPPPPC',
+  );
+  expect(rows).toEqual([`${LABEL},Ham,2,7.49,14.98`]);
+});
+
+it("reads the master with check-master's options", async () => {
+  const masterFile = createFile(
+    'member.csv',
+    `code,description,price,member\n${LABEL},Ham,1.00,0.80`,
+  );
+  const { rows } = await combineToSummary(
+    firstFile,
+    '--master',
+    masterFile,
+    '--price',
+    'member',
+  );
+  expect(rows).toEqual([`${LABEL},Ham,2,0.80,1.60`]);
+});
+
+it('rejects an invalid label pattern', async () => {
+  await expect(
+    combineToSummary(firstFile, '--label-pattern', '2?'),
+  ).rejects.toThrow('Use only digits');
+});
+
+it('names the file that is not an export', async () => {
+  const invalidFile = createFile('invalid.json', 'code,quantity');
+  await expect(combineToSummary(firstFile, invalidFile)).rejects.toThrow(
+    `${invalidFile}: Not a Shelftally JSON export`,
+  );
+});
+
+it('notes why a file is omitted', async () => {
+  const summaryFile = createExportFile(
+    'd1',
+    5,
+    [createRecord(LABEL, 1)],
+    'summarized',
+  );
+  const { notes } = await combineToSummary(firstFile, summaryFile);
+  expect(notes).toEqual([
+    `${summaryFile}: Left out: a detailed export holds the same count.`,
+  ]);
+});
+
+it('notes an export of exactly 25 entries', async () => {
+  const { notes } = await combineToSummary(
+    createExportFile('d3', 50, createRecords(25)),
+  );
+  expect(notes).toEqual([expect.stringContaining('possibly cut by the trial')]);
+});

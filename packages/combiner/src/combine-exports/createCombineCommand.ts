@@ -1,0 +1,89 @@
+import type { Writable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { Command, InvalidArgumentError, Option } from 'commander';
+
+import { runToCompletion } from '@shelftally/data/batchJob';
+import { labelPatternListSchema } from '@shelftally/data/codes/labelPattern';
+import { EXPORT_MODES } from '@shelftally/data/exports/exportOptions';
+import { createCatalog } from '@shelftally/data/item-master/catalog';
+
+import { CONFLICT_RESOLVERS } from '../combining/conflicts';
+import { resolveArgumentPath } from '../commandLine';
+import { hasErrorCode } from '../errors';
+import {
+  COMBINED_FORMATS,
+  type CombinedExportOptions,
+  formatCombinedExport,
+} from '../exports/formatCombinedExport';
+import { combineFiles, type ConflictPolicy } from './combineFiles';
+import {
+  listImportOptions,
+  loadMaster,
+  type MasterOptions,
+} from './loadMaster';
+
+interface CombineCommandOptions extends CombinedExportOptions, MasterOptions {
+  onConflict?: ConflictPolicy;
+  labelPattern?: string[];
+}
+
+export function createCombineCommand(
+  output: Writable,
+  printNote: (note: string) => void,
+): Command {
+  const command = new Command('combine-exports')
+    .description("Combine the phones' JSON exports and print the result.")
+    .argument('<files...>', 'the JSON exports, in any order')
+    .addOption(
+      new Option('--format <format>', 'the output format')
+        .choices(COMBINED_FORMATS)
+        .makeOptionMandatory(),
+    )
+    .addOption(
+      new Option('--mode <mode>', 'one row per entry, or per code')
+        .choices(EXPORT_MODES)
+        .makeOptionMandatory(),
+    )
+    .addOption(
+      new Option(
+        '--on-conflict <policy>',
+        'add all counts of a section, or keep the one counted last',
+      ).choices(Object.keys(CONFLICT_RESOLVERS)),
+    )
+    .option(
+      '--master <file>',
+      'the item master, for descriptions and prices',
+      resolveArgumentPath,
+    )
+    .option(
+      '--label-pattern <pattern>',
+      'a scale-label pattern; can be repeated',
+      appendLabelPattern,
+    )
+    .optionsGroup('Reading the item master:');
+  for (const option of listImportOptions()) command.addOption(option);
+
+  return command.action(
+    async (files: string[], options: CombineCommandOptions) => {
+      const master = loadMaster(options, printNote);
+      const catalog = createCatalog(master, options.labelPattern ?? []);
+      const count = await combineFiles(files, options.onConflict, printNote);
+      const chunks = runToCompletion(
+        formatCombinedExport(count, catalog, options),
+      );
+      await pipeline(chunks, output).catch((error: unknown) => {
+        // A reader such as `head` closes the pipe when it has enough.
+        if (!hasErrorCode(error, 'EPIPE')) throw error;
+      });
+    },
+  );
+}
+
+function appendLabelPattern(
+  pattern: string,
+  patterns: string[] = [],
+): string[] {
+  const result = labelPatternListSchema.safeParse([...patterns, pattern]);
+  if (result.success) return result.data;
+  throw new InvalidArgumentError(result.error.issues[0]?.message ?? '');
+}

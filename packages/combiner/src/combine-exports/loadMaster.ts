@@ -1,0 +1,41 @@
+import type { Option } from 'commander';
+
+import { InputError } from '@shelftally/data/InputError';
+import { createItemMaster } from '@shelftally/data/item-master/import/parseItemMasterCsv';
+import type { ItemMaster } from '@shelftally/data/schema';
+
+import { createCheckMasterCommand } from '../check-master/createCheckMasterCommand';
+import { formatBlockedImport } from '../check-master/formatReport';
+import {
+  type CheckOptions,
+  importMasterFile,
+} from '../check-master/importMasterFile';
+import { EMPTY_MASTER } from '../storage/masterFile';
+
+export interface MasterOptions extends CheckOptions {
+  master?: string;
+}
+
+/** Returns check-master's options, so that both commands read a file alike. */
+export function listImportOptions(): Option[] {
+  const { options } = createCheckMasterCommand(process.cwd(), console.log);
+  return options.filter(option => option.long !== '--json');
+}
+
+export function loadMaster(
+  options: MasterOptions,
+  printNote: (note: string) => void,
+): ItemMaster {
+  const filePath = options.master;
+  if (filePath === undefined) return EMPTY_MASTER;
+  const masterImport = importMasterFile(filePath, options);
+  if (masterImport.blockingReason !== null) {
+    throw new InputError(`${filePath}: ${formatBlockedImport(masterImport)}`);
+  }
+  if (masterImport.rejectedCount > 0) {
+    printNote(
+      `${filePath}: Rejected rows: ${masterImport.rejectedCount}. check-master lists them.`,
+    );
+  }
+  return createItemMaster(masterImport, filePath, Date.now());
+}

@@ -1,0 +1,4 @@
+import { createCombineCommand } from '../combine-exports/createCombineCommand';
+import { runCommand } from '../commandLine';
+
+runCommand(createCombineCommand(process.stdout, console.error));
