@@ -18,16 +18,19 @@ export function convertFullwidth(text: string): string {
   return text.replace(FULLWIDTH_CHARACTERS, match => match.normalize('NFKC'));
 }
 
-/**
- * Removes a spreadsheet's formatting from a code: `="0123"`, `'0123`,
- * `96385074.0` and `96,385,074`.
- */
+/** Removes what forces a spreadsheet cell to text: `="0123"` or `'0123`. */
+export function removeTextMarker(text: string): string {
+  return text.replace(/^="(.*)"$|^'(.*?)'?$/, '$1$2');
+}
+
+/** Also removes number formatting: `96385074.0` and `96,385,074`. */
 export function cleanCode(cell: string): string {
-  const code = cleanText(
+  const text = cleanText(
     convertFullwidth(cell).replace(INVISIBLE_CHARACTERS, ''),
-  )
-    .replace(/^="(.*)"$|^'(.*?)'?$|^(\d{8,})[.,]0+$/, '$1$2$3')
-    .trim();
+  );
+  const code = removeTextMarker(text)
+    .trim()
+    .replace(/^(\d{8,})[.,]0+$/, '$1');
   if (!GROUPED_DIGITS_PATTERN.test(code)) return code;
   // An item number can contain points of its own; a barcode cannot.
   const digits = code.replace(/\D/g, '');

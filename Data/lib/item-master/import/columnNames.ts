@@ -2,7 +2,7 @@ import type { MasterField } from './importOptions';
 
 export type NamedField = Exclude<MasterField, 'fallbackCode'>;
 
-export interface ColumnMatch {
+interface ColumnMatch {
   field: NamedField;
   /** Among the columns of one field, the lowest rank is preferred. */
   rank: number;

@@ -1,5 +1,10 @@
 import { type MasterItem, MAX_CODE_LENGTH } from '../../schema';
-import { cleanCode, cleanLabel, createExcerpt } from './cleanCell';
+import {
+  cleanCode,
+  cleanLabel,
+  createExcerpt,
+  removeTextMarker,
+} from './cleanCell';
 import type { ColumnMapping, DecimalSeparator } from './importOptions';
 import { isNumberText, parseNumber, parsePriceCents } from './parsePrice';
 
@@ -24,10 +29,10 @@ export function createRowParser({
 }: RowFormat): RowParser {
   const { fallbackCode, description, department, cost, onHand } = columns;
   const parseCents = memoizeParser(text =>
-    parsePriceCents(text, decimalSeparator),
+    parsePriceCents(removeTextMarker(text), decimalSeparator),
   );
   const parseQuantity = memoizeParser(text =>
-    parseNumber(text, decimalSeparator),
+    parseNumber(removeTextMarker(text), decimalSeparator),
   );
 
   return cells => {
@@ -48,8 +53,9 @@ export function createRowParser({
 
     const priceText = cells[columns.price] ?? '';
     const priceCents = parseCents(priceText);
-    if (priceCents === null)
+    if (priceCents === null) {
       return describeBadPrice(priceText, decimalSeparator);
+    }
 
     const item: MasterItem = {
       code,

@@ -109,8 +109,9 @@ export function decodeMasterFile(
     throw new EncodingError(encoding);
   }
   // UTF-16 without a BOM is often valid UTF-8, with a NUL after each letter.
-  if (/[^\0]\0[^\0]\0/.test(text.slice(0, 1000)))
+  if (/[^\0]\0[^\0]\0/.test(text.slice(0, 1000))) {
     throw new EncodingError(encoding);
+  }
   // Older databases pad their text fields with NULs.
   return text.replaceAll('\0', '');
 }

@@ -8,6 +8,9 @@ const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_LENGTH = 16_384;
 const NAMED_HEADER_SCORE = 1000;
 
+// A code has no delimiter, except for grouping commas: `4,006,381,333,931`.
+const ISOLATED_CODE_PATTERN = /^[^\t;|,]*$|^\d{1,3}(?:,\d{3})+$/;
+
 /** papaparse's own guess reads `1;Cola 0,5l;2,49` as comma-separated. */
 export function detectDelimiter(text: string): string {
   const sample = text
@@ -26,8 +29,8 @@ function scoreDelimiter(lines: string[], delimiter: string): number {
       line => Papa.parse<string[]>(line, { delimiter, newline: '\n' }).data,
     )
     .filter(cells => cells.length > 1);
-  const isolatedCodeCount = rows.filter(
-    cells => !DELIMITERS.some(other => cells[0]?.includes(other)),
+  const isolatedCodeCount = rows.filter(([firstCell = '']) =>
+    ISOLATED_CODE_PATTERN.test(firstCell),
   ).length;
   const numericRowCount = rows.filter(cells => cells.some(isNumberText)).length;
   const headerScore = findNamedHeaderIndex(rows) >= 0 ? NAMED_HEADER_SCORE : 0;

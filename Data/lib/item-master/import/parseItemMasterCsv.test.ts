@@ -37,6 +37,12 @@ describe('file layout', () => {
     ]);
   });
 
+  it('does not split at the grouping commas of a code', () => {
+    expect(importCsv('4,006,381,333,931|Cola|2,49').prices).toEqual({
+      4006381333931: 249,
+    });
+  });
+
   it('lists title, repeated header and total rows as skipped', () => {
     const { skippedRows } = importCsv([
       'Items',
@@ -53,6 +59,29 @@ describe('file layout', () => {
       { line: 5, reason: 'Repeated header' },
       { line: 7, reason: 'Total row' },
     ]);
+  });
+
+  it.each(['Dairy Total,,5', 'Total items: 2,,5', 'Gesamtsumme,,5'])(
+    'skips the total row %j',
+    row => {
+      expect(importCsv([HEADER, '1,Milk,2', row]).prices).toEqual({ 1: 200 });
+    },
+  );
+
+  it('refuses an appended table with its price in another column', () => {
+    const lines = [
+      'Code,Name,Price,Cost',
+      '1,Milk,2,1',
+      'Code,Name,Cost,Price',
+      '2,Tea,1,3',
+    ];
+    expect(() => importCsv(lines)).toThrow('Line 3 starts a second table');
+  });
+
+  it('reads a price that is marked as text', () => {
+    expect(
+      importCsv([HEADER, '1,Milk,="2.49"', "2,Return,'-0.25"]).prices,
+    ).toEqual({ 1: 249, 2: -25 });
   });
 
   it('loads products named Total', () => {
@@ -219,6 +248,7 @@ describe('createItemMaster', () => {
   it.each([
     ['', 'no items'],
     [HEADER, 'no items'],
+    ['1 Milk 2.49', 'only one column'],
     ['1,Milk,call', 'No row can be loaded'],
   ])('refuses the import of %j', (csv, message) => {
     expect(() => createItemMaster(importCsv(csv), 'items.csv', 1000)).toThrow(

@@ -26,7 +26,7 @@ export interface MasterImport extends RowReport {
 
 /**
  * Parses an item master. Throws an `InputError` for a fault that no option can
- * correct: an unclosed quote or an exceeded limit.
+ * correct: an unclosed quote, a second table or an exceeded limit.
  */
 export function* parseItemMasterCsv(
   text: string,
@@ -60,6 +60,11 @@ export function* parseItemMasterCsv(
   const { code, price } = columns;
   if (table.sampleRows.length === 0) {
     return createBlockedImport('This file has no items.');
+  }
+  if (table.columnCount === 1) {
+    return createBlockedImport(
+      'This file has only one column. Separate the columns with commas, semicolons, tabs or pipes.',
+    );
   }
   if (code === null || price === null) {
     const fieldName = code === null ? 'code' : 'selling price';

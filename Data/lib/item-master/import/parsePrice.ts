@@ -1,6 +1,6 @@
 import { convertFullwidth } from './cleanCell';
 import { CURRENCY_PATTERN } from './currencies';
-import type { DecimalSeparator } from './importOptions';
+import { DECIMAL_SEPARATORS, type DecimalSeparator } from './importOptions';
 
 interface Decimal {
   isNegative: boolean;
@@ -53,7 +53,10 @@ export function parseNumber(
 
 /** Whether `text` is a number with either decimal separator. */
 export function isNumberText(text: string): boolean {
-  return parseNumber(text, '.') !== null || parseNumber(text, ',') !== null;
+  return (
+    /\d/.test(text) &&
+    DECIMAL_SEPARATORS.some(separator => parseDecimal(text, separator))
+  );
 }
 
 function parseDecimal(

@@ -1,7 +1,13 @@
 import type { BatchJob } from '../../batchJob';
 import type { MasterItem } from '../../schema';
-import { createExcerpt, isBlankCell } from './cleanCell';
+import { createExcerpt } from './cleanCell';
 import { createRowParser, type RowFormat } from './createRowParser';
+import {
+  checkForSecondTable,
+  isRepeatedHeader,
+  isTotalCode,
+  isTotalRow,
+} from './nonItemRows';
 import { isBlankRow, readRowBatches, type Row } from './readRows';
 import { checkMultilineRow, findShapeFault, inferRowShape } from './rowShape';
 import type { Table } from './table';
@@ -30,9 +36,6 @@ export interface RowReport {
 
 const MAX_LISTED_ROWS = 1000;
 
-const TOTAL_LABEL_PATTERN =
-  /^(?:(?:grand|sub|sous)[ -]?)?(?:totals?|totaux|totale?s|sum|suma|soma|(?:gesamt|zwischen)?summe|gesamt)(?: (?:general|geral|général))?\s?:?$/i;
-
 export function createRowReport(): RowReport {
   return {
     duplicateCount: 0,
@@ -56,6 +59,7 @@ export function* readItems(
   const itemsByCode = new Map<string, MasterItem>();
   const report = createRowReport();
   let validCount = 0;
+  yield 0;
   for (const batch of readRowBatches(table.text, table.delimiter)) {
     yield batch.progress;
     // Without a JIT, forEach is faster than for-of.
@@ -69,8 +73,8 @@ export function* readItems(
       if (row.isMultiline) checkMultilineRow(row, shape, table.delimiter);
       const result = findShapeFault(row, shape) ?? parseRow(row.cells);
       if (typeof result === 'string') {
-        reportInvalidRow(report, row, result, table.header);
-      } else if (TOTAL_LABEL_PATTERN.test(result.code) && isTotalRow(row)) {
+        reportInvalidRow(report, row, result, table.header, format);
+      } else if (isTotalCode(result.code) && isTotalRow(row, code)) {
         skipRow(report, row, 'Total row');
       } else {
         itemsByCode.set(result.code, result);
@@ -93,14 +97,22 @@ function reportInvalidRow(
   row: Row,
   reason: string,
   header: Row | null,
+  { columns }: RowFormat,
 ): void {
   if (isBlankRow(row)) return;
-  if (header && hasSameCells(row, header)) {
+  if (header && isRepeatedHeader(row, header)) {
     skipRow(report, row, 'Repeated header');
-  } else if (isTotalRow(row)) {
+  } else if (isTotalRow(row, columns.code)) {
     skipRow(report, row, 'Total row');
-  } else if (++report.rejectedCount <= MAX_LISTED_ROWS) {
-    report.rejectedRows.push({ line: row.line, reason });
+  } else {
+    checkForSecondTable(row, columns.price);
+    rejectRow(report, row, reason);
+  }
+}
+
+function rejectRow(report: RowReport, { line }: Row, reason: string): void {
+  if (++report.rejectedCount <= MAX_LISTED_ROWS) {
+    report.rejectedRows.push({ line, reason });
   }
 }
 
@@ -116,24 +128,9 @@ function ignoreValue(
   columnIndex: number,
   fieldName: string,
 ): void {
-  const text = createExcerpt(cells[columnIndex] ?? '');
+  const text = createExcerpt(cells[columnIndex]);
   if (text !== '' && ++report.ignoredValueCount <= MAX_LISTED_ROWS) {
     const reason = `The ${fieldName} "${text}" cannot be read, so the item has none`;
     report.ignoredValues.push({ line, reason });
   }
-}
-
-function hasSameCells(row: Row, header: Row): boolean {
-  return header.cells.every(
-    (name, index) => name.trim() === (row.cells[index] ?? '').trim(),
-  );
-}
-
-/** A total row has its label and then only figures, such as "12 items". */
-function isTotalRow({ cells }: Row): boolean {
-  const [label = '', ...values] = cells.filter(cell => !isBlankCell(cell));
-  return (
-    TOTAL_LABEL_PATTERN.test(label.trim()) &&
-    values.every(value => /^\D{0,4}\d/.test(value.trim()))
-  );
 }

@@ -31,6 +31,10 @@ describe('quotes', () => {
     ).toThrow('Line 2 opens a quote');
   });
 
+  it('reads a multiline cell beside a quoted decimal comma', () => {
+    expect(importCsv('1,"Bolt 5,5\nM8","4,00"').prices).toEqual({ 1: 400 });
+  });
+
   it('rejects a last row that is truncated inside its price', () => {
     expect(importCsv('"1","Milk","1.00"\n"2","Tea","12').prices).toEqual({
       1: 100,

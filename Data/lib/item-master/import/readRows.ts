@@ -12,7 +12,7 @@ export interface Row {
   isMultiline?: boolean;
 }
 
-export interface RowBatch {
+interface RowBatch {
   rows: Row[];
   /** The fraction of the text that has been read. */
   progress: number;
@@ -25,7 +25,7 @@ interface ParsedChunk {
   remainder: string;
 }
 
-const CHUNK_LENGTH = 32_768;
+const CHUNK_LENGTH = 16_384;
 const MAX_ROW_LENGTH = 1_000_000;
 
 /** Reads CSV text in batches of whole rows, blank ones included. */
@@ -51,7 +51,7 @@ export function* readRowBatches(
     const chunk =
       remainder + normalizeChunk(text.slice(offset, end), delimiter);
     const parsedChunk =
-      parseSingleLineRows(chunk, delimiter, line) ??
+      parseWellFormedChunk(chunk, delimiter, line) ??
       parseLineByLine(chunk, delimiter, line, end === text.length);
     offset = end;
     line += parsedChunk.lineCount;
@@ -94,21 +94,27 @@ function parseCsv(text: string, delimiter: string): Papa.ParseResult<string[]> {
   return result;
 }
 
-/** The fast path. Returns null unless each line is one well-formed row. */
-function parseSingleLineRows(
+/** The fast path. Returns null when a quote is malformed or still open. */
+function parseWellFormedChunk(
   chunk: string,
   delimiter: string,
   firstLine: number,
 ): ParsedChunk | null {
   const { data, errors } = parseCsv(chunk, delimiter);
+  if (errors.length > 0) return null;
   const hasMultilineRow =
-    chunk.includes('"') && chunk.split('\n').length !== data.length;
-  if (errors.length > 0 || hasMultilineRow) return null;
-  return {
-    rows: data.map((cells, index) => ({ line: firstLine + index, cells })),
-    lineCount: data.length,
-    remainder: '',
-  };
+    chunk.includes('"') && countLines(chunk) > data.length;
+  let nextLine = firstLine;
+  const rows = data.map(cells => {
+    const line = nextLine;
+    nextLine += hasMultilineRow ? countLines(cells.join('')) : 1;
+    return { line, cells, isMultiline: nextLine > line + 1 };
+  });
+  return { rows, lineCount: nextLine - firstLine, remainder: '' };
+}
+
+function countLines(text: string): number {
+  return text.split('\n').length;
 }
 
 /** Parses each row separately, so that a stray quote affects only its line. */

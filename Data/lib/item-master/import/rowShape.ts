@@ -1,10 +1,10 @@
-import { isBlankCell } from './cleanCell';
+import { createExcerpt, isBlankCell } from './cleanCell';
 import { isNumberText } from './parsePrice';
 import { createUnclosedQuoteError, type Row } from './readRows';
 import { MIN_COLUMN_COUNT, type Table } from './table';
 
 /** What distinguishes a row with shifted cells from a harmlessly irregular one. */
-export interface RowShape {
+interface RowShape {
   codeIndex: number;
   priceIndex: number;
   /** The cell count of a well-formed row. */
@@ -91,16 +91,23 @@ export function checkMultilineRow(
   { codeIndex, priceIndex, usedCount }: RowShape,
   delimiter: string,
 ): void {
+  // A later line of a real description rarely starts like this row's code.
+  const codePattern = /\d/.test(row.cells[codeIndex] ?? '')
+    ? /^\S*\d\S*$/
+    : /^\S+$/;
   const isCompleteRow = (cells: string[]): boolean => {
     const extraCount = cells.length - usedCount;
     return (
       extraCount >= 0 &&
-      // Prose with commas does not have a single word in the code's position.
-      /^\S+$/.test(cells[codeIndex]?.trim() ?? '') &&
+      codePattern.test(createExcerpt(cells[codeIndex])) &&
       cells.slice(priceIndex, priceIndex + extraCount + 1).some(isNumberText)
     );
   };
-  const lines = row.cells.join(delimiter).split('\n');
+  // Only the delimiters inside a multiline cell can have been swallowed.
+  const lines = row.cells
+    .map(cell => (cell.includes('\n') ? cell : cell.replaceAll(delimiter, '')))
+    .join(delimiter)
+    .split('\n');
   if (lines.filter(line => isCompleteRow(line.split(delimiter))).length > 1) {
     throw createUnclosedQuoteError(row.line);
   }

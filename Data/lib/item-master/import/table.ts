@@ -36,6 +36,7 @@ export function* inspectTable(
   hasHeader?: boolean,
 ): BatchJob<Table> {
   const delimiter = detectDelimiter(text);
+  yield 0;
   const rows: Row[] = [];
   for (const batch of readRowBatches(text, delimiter)) {
     yield 0;
