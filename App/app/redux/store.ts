@@ -27,6 +27,7 @@ import {
   settingsFieldsSchema,
   settingsSlice,
 } from '@app/features/settings/slice';
+import { shelfCheckSlice } from '@app/features/shelf-check/slice';
 import { setSliceSaved, storageSlice } from '@app/features/storage/slice';
 import {
   referencesFieldsSchema,
@@ -57,6 +58,7 @@ export interface RootState {
   rejectedScans: ReturnType<typeof rejectedScansSlice.reducer>;
   settings: ReturnType<typeof settingsSlice.reducer>;
   notices: ReturnType<typeof noticesSlice.reducer>;
+  shelfCheck: ReturnType<typeof shelfCheckSlice.reducer>;
   storage: ReturnType<typeof storageSlice.reducer>;
   deviceId: string;
 }
@@ -150,6 +152,7 @@ function createRootReducer(
     rejectedScans: persistSlice(rejectedScansSlice),
     settings: persistSlice(settingsSlice),
     notices: noticesSlice.reducer,
+    shelfCheck: shelfCheckSlice.reducer,
     storage: storageSlice.reducer,
     deviceId: () => deviceId,
   });

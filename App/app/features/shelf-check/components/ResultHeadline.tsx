@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ShelfCheckResult } from '@shelftally/data/shelf-check/handleShelfCheckLine';
+
+import { AppText, Icon } from '@app/components';
+import { useColors } from '@app/theme/colors';
+import { SIDE_MARGIN } from '@app/theme/metrics';
+
+import { describeResult, type ResultDescription } from '../describeResult';
+
+const READY: ResultDescription = {
+  title: 'Ready',
+  color: 'secondaryText',
+  icon: 'barcode-scan',
+};
+const AWAITING_LABEL: ResultDescription = {
+  title: 'Now the shelf label',
+  color: 'tint',
+  icon: 'tag-outline',
+};
+
+interface Props {
+  result: ShelfCheckResult | undefined;
+  hasPendingProduct: boolean;
+}
+
+export function ResultHeadline({
+  result,
+  hasPendingProduct,
+}: Props): ReactElement {
+  const colors = useColors();
+  const prompt = hasPendingProduct ? AWAITING_LABEL : READY;
+  const { title, color, icon } = result ? describeResult(result) : prompt;
+  return (
+    <View
+      accessible
+      role="status"
+      aria-label={title}
+      aria-live="assertive"
+      style={[styles.headline, { backgroundColor: colors[color] }]}
+    >
+      <Icon name={icon} color="onAccent" size={result ? 44 : 28} />
+      <AppText
+        isCompact
+        adjustsFontSizeToFit
+        variant={result ? 'display' : 'figure'}
+        color="onAccent"
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: {
+    flex: 1.5,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 10,
+    paddingHorizontal: SIDE_MARGIN,
+  },
+  title: { flexShrink: 1 },
+});

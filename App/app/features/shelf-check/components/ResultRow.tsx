@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { findMasterItem } from '@shelftally/data/item-master/findMasterItem';
+import type { ShelfCheckResult } from '@shelftally/data/shelf-check/handleShelfCheckLine';
+
+import { RecordRow } from '@app/components';
+import { selectCatalog } from '@app/features/item-master/selectors';
+import { formatTime } from '@app/format/dates';
+import { formatAmount } from '@app/format/numbers';
+import { useAppSelector } from '@app/redux/hooks';
+
+import { describeResult } from '../describeResult';
+
+export function ResultRow({
+  result,
+}: {
+  result: ShelfCheckResult;
+}): ReactElement {
+  const { productCode, shelfCode, match, at } = result;
+  const item = findMasterItem(useAppSelector(selectCatalog), productCode);
+  const { title, color } = describeResult(result);
+  return (
+    <RecordRow
+      title={`${title}: ${item?.description || productCode}`}
+      titleColor={color}
+      code={`${productCode} ${match ? '=' : '≠'} ${shelfCode}`}
+      figure={item && formatAmount(item.priceCents)}
+      figureDetail={formatTime(at)}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@app/components';
+import { describeEntry } from '@app/features/inventory/describeEntry';
+import { selectCatalog } from '@app/features/item-master/selectors';
+import { formatAmount } from '@app/format/numbers';
+import { useAppSelector } from '@app/redux/hooks';
+import { SIDE_MARGIN } from '@app/theme/metrics';
+
+const NOT_SCANNED = {
+  name: 'Not scanned yet',
+  isUnknown: false,
+  priceCents: null,
+};
+
+interface Props {
+  label: string;
+  code: string | undefined;
+}
+
+/** One code of a pair, with its description and price when the master has them. */
+export function ScannedCodeRow({ label, code }: Props): ReactElement {
+  const catalog = useAppSelector(selectCatalog);
+  const { name, isUnknown, priceCents } = code
+    ? describeEntry({ code, unknown: false }, catalog)
+    : NOT_SCANNED;
+  const price = priceCents === null ? null : formatAmount(priceCents);
+  const nameColor = isUnknown ? 'amber' : 'text';
+  return (
+    <View
+      accessible
+      aria-label={`${label}: ${[name, code, price].filter(Boolean).join(', ')}`}
+      style={styles.row}
+    >
+      <View style={styles.description}>
+        <AppText isCompact variant="footnote" color="secondaryText">
+          {label}
+          {code && name !== null ? (
+            <AppText isCode variant="detail" color="secondaryText">
+              {` ${code}`}
+            </AppText>
+          ) : null}
+        </AppText>
+        <AppText
+          isCompact
+          isCode={name === null}
+          variant={code ? 'headline' : 'body'}
+          color={code ? nameColor : 'secondaryText'}
+        >
+          {name ?? code}
+        </AppText>
+      </View>
+      {price !== null && (
+        <AppText isCompact isFigure variant="figure">
+          {price}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SIDE_MARGIN,
+  },
+  description: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,48 @@
+import {
+  handleShelfCheckLine,
+  type ShelfCheckOutcome,
+} from '@shelftally/data/shelf-check/handleShelfCheckLine';
+
+import { selectCatalog } from '@app/features/item-master/selectors';
+import type { Notice } from '@app/features/notices/slice';
+import { announceNotice } from '@app/features/notices/thunks';
+import { selectSettings } from '@app/features/settings/selectors';
+import type { AppThunk } from '@app/redux/store';
+
+import { selectShelfCheckState } from './selectors';
+import { setShelfCheckState } from './slice';
+
+const OUTCOME_NOTICES: Partial<Record<ShelfCheckOutcome, Notice>> = {
+  // The panel shows a mismatch, so it has a tone and no toast.
+  mismatch: { level: 'error', messages: [] },
+  cancelled: { level: 'info', messages: ['Cancelled. Scan a product.'] },
+  nothingToCancel: { level: 'error', messages: ['There is no scan to cancel'] },
+  notCode: { level: 'error', messages: ['That is not a barcode'] },
+};
+
+export function submitShelfCheckLine(text: string): AppThunk {
+  return (dispatch, getState, { services }) => {
+    const rootState = getState();
+    const { state, outcome } = handleShelfCheckLine(
+      selectShelfCheckState(rootState),
+      text,
+      {
+        settings: selectSettings(rootState),
+        catalog: selectCatalog(rootState),
+        timestamp: Date.now(),
+      },
+    );
+    dispatch(setShelfCheckState(state));
+
+    const notice = OUTCOME_NOTICES[outcome];
+    if (notice) dispatch(announceNotice(notice));
+    if (outcome === 'match') services.scanFeedback.playFeedback('success');
+  };
+}
+
+export function announceInterruptedScan(): AppThunk {
+  return announceNotice({
+    level: 'error',
+    messages: ['The scan was interrupted', 'Scan it again'],
+  });
+}
