@@ -1,4 +1,5 @@
 import { type Settings, settingsSchema } from '@shelftally/data/schema';
+import { appendLabelPattern } from '@shelftally/data/settings/appendLabelPattern';
 
 import { commitSlice } from '@app/features/storage/thunks';
 import type { AppThunk } from '@app/redux/store';
@@ -20,5 +21,25 @@ export function updateSettings(
     dispatch(mergeSettings(changes));
     void dispatch(commitSlice('settings'));
     return null;
+  };
+}
+
+/** Saves `text` as a normalized pattern and returns null, or returns the reason. */
+export function addLabelPattern(text: string): AppThunk<string | null> {
+  return (dispatch, getState) => {
+    const { labelPatterns } = selectSettings(getState());
+    const result = appendLabelPattern(labelPatterns, text);
+    return 'error' in result
+      ? result.error
+      : dispatch(updateSettings(result.changes));
+  };
+}
+
+export function removeLabelPattern(pattern: string): AppThunk {
+  return (dispatch, getState) => {
+    const labelPatterns = selectSettings(getState()).labelPatterns.filter(
+      savedPattern => savedPattern !== pattern,
+    );
+    dispatch(updateSettings({ labelPatterns }));
   };
 }

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+
+import { isMasterLoaded } from '@shelftally/data/item-master/catalog';
+import {
+  diagnoseRead,
+  type ScannerRead,
+} from '@shelftally/data/scanner-test/diagnoseRead';
+import { escapeInvisibleCharacters } from '@shelftally/data/scanner-test/escapeInvisibleCharacters';
+
+import { NoticeBanner, RecordRow, RowGroup, ValueRow } from '@app/components';
+import { selectCatalog } from '@app/features/item-master/selectors';
+import { formatCount } from '@app/format/counts';
+import { formatAmount } from '@app/format/numbers';
+import { useAppSelector } from '@app/redux/hooks';
+
+import { describeReadFault } from '../describeReadFault';
+import { selectSettings } from '../selectors';
+import { CodeRow } from './CodeRow';
+
+export function ReadReport({ read }: { read: ScannerRead }): ReactElement {
+  const settings = useAppSelector(selectSettings);
+  const catalog = useAppSelector(selectCatalog);
+  const { code, item, fault } = diagnoseRead(read, settings, catalog);
+  const description = fault && describeReadFault(fault, settings);
+  return (
+    <>
+      {description ? (
+        <NoticeBanner
+          level="attention"
+          title={`Likely problem: ${description.title}`}
+          message={description.advice}
+        />
+      ) : (
+        <NoticeBanner level="success" title="This read looks good" />
+      )}
+      <RowGroup>
+        <CodeRow label="Raw line" code={escapeInvisibleCharacters(read.text)} />
+        <CodeRow label="Normalized code" code={code} />
+        <ValueRow
+          label="Length"
+          value={formatCount(code.length, 'character', 'characters')}
+        />
+      </RowGroup>
+      <RowGroup header="Matched item">
+        {item ? (
+          <RecordRow
+            title={item.description || 'No description'}
+            code={item.code}
+            detail={item.label && 'Scale label'}
+            figure={formatAmount(item.priceCents)}
+          />
+        ) : (
+          <ValueRow
+            labelColor="secondaryText"
+            label={
+              isMasterLoaded(catalog)
+                ? 'Not in the item master'
+                : 'No item master is loaded'
+            }
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { DEFAULT_UPLOAD_PORT } from '@shelftally/data/exports/uploadPort';
+import type { Settings } from '@shelftally/data/schema';
+import {
+  parseSettingText,
+  TEXT_SETTING_NAMES,
+  type TextSettingName,
+} from '@shelftally/data/settings/parseSettingText';
+
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
+
+import { selectSettings } from '../selectors';
+import { updateSettings } from '../thunks';
+
+/** Unsaved text. It has an `error` once a save has rejected it. */
+interface Draft {
+  text: string;
+  error?: string;
+}
+type Drafts = Partial<Record<TextSettingName, Draft>>;
+
+interface SettingFieldProps {
+  value: string;
+  error: string | null;
+  selectTextOnFocus: boolean;
+  onChangeText: (text: string) => void;
+  onSubmit: () => void;
+  onBlur: () => void;
+}
+
+/**
+ * Returns the function that binds a field to a setting. The field saves on
+ * Enter or blur. Rejected text stays, and is retried when another field saves,
+ * so that a minimum and its maximum can change in either order.
+ */
+export function useSettingFields(): (
+  name: TextSettingName,
+) => SettingFieldProps {
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector(selectSettings);
+  const [drafts, setDrafts] = useState<Drafts>({});
+  // The last key, its Enter and the blur can all precede one render.
+  const latestDrafts = useRef(drafts);
+
+  function setDraft(name: TextSettingName, draft: Draft | undefined): void {
+    latestDrafts.current = { ...latestDrafts.current, [name]: draft };
+    setDrafts(latestDrafts.current);
+  }
+
+  function saveDraft(name: TextSettingName): void {
+    const text = latestDrafts.current[name]?.text;
+    if (text === undefined) return;
+    const result = parseSettingText(name, text);
+    if ('error' in result) return setDraft(name, { text, ...result });
+    const error = dispatch(updateSettings(result.changes));
+    if (error !== null) return setDraft(name, { text, error });
+    // A pasted address also replaces the port's draft.
+    for (const savedName of TEXT_SETTING_NAMES) {
+      if (savedName in result.changes) setDraft(savedName, undefined);
+    }
+  }
+
+  function commitField(name: TextSettingName): void {
+    saveDraft(name);
+    for (const otherName of TEXT_SETTING_NAMES) {
+      if (latestDrafts.current[otherName]?.error) saveDraft(otherName);
+    }
+  }
+
+  return name => {
+    const draft = drafts[name];
+    return {
+      value: draft?.text ?? String(settings[name] ?? ''),
+      error: draft?.error
+        ? `${draft.error}. ${describeSavedValue(name, settings)}`
+        : null,
+      selectTextOnFocus: true,
+      onChangeText: text => setDraft(name, { text }),
+      onSubmit: () => {
+        commitField(name);
+        Keyboard.dismiss();
+      },
+      onBlur: () => commitField(name),
+    };
+  };
+}
+
+function describeSavedValue(name: TextSettingName, settings: Settings): string {
+  const value =
+    name === 'wifiPort'
+      ? (settings.wifiPort ?? DEFAULT_UPLOAD_PORT)
+      : settings[name];
+  return value === null ? 'No host is set.' : `Still using ${value}.`;
+}

@@ -1,0 +1,57 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ScannerRead } from '@shelftally/data/scanner-test/diagnoseRead';
+
+import {
+  NoticeBanner,
+  ScanField,
+  ScreenLayout,
+  useScanInput,
+} from '@app/components';
+import { announceInterruptedScan } from '@app/features/shelf-check/thunks';
+import type { ScreenProps } from '@app/navigation/routes';
+import { useAppDispatch } from '@app/redux/hooks';
+import { SIDE_MARGIN } from '@app/theme/metrics';
+
+import { ReadReport } from '../components/ReadReport';
+import { ScannerGuide } from '../components/ScannerGuide';
+import { useUnterminatedLine } from '../hooks/useUnterminatedLine';
+
+export function ScannerTestScreen({
+  navigation,
+}: ScreenProps<'ScannerTest'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const scanInput = useScanInput();
+  const [read, setRead] = useState<ScannerRead | null>(null);
+  useUnterminatedLine(scanInput, text =>
+    setRead({ text, hasEnterSuffix: false }),
+  );
+
+  return (
+    <ScreenLayout title="Scanner test" onBack={navigation.goBack}>
+      <View style={styles.scanField}>
+        <ScanField
+          scanInput={scanInput}
+          placeholder="Ready"
+          onLine={({ text }) => setRead({ text, hasEnterSuffix: true })}
+          onInterrupt={() => dispatch(announceInterruptedScan())}
+        />
+      </View>
+      {read ? (
+        <ReadReport read={read} />
+      ) : (
+        <NoticeBanner
+          level="info"
+          title="Scan any barcode"
+          message="You will see exactly what the scanner sent. Nothing is counted here."
+        />
+      )}
+      <ScannerGuide />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  scanField: { marginBottom: SIDE_MARGIN },
+});

@@ -1,0 +1,219 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { COMMANDS } from '@shelftally/data/counting/handleCommand';
+import { createItem } from '@shelftally/data/test/factories';
+
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  renderApp,
+  sendKeys,
+  sendLines,
+  setSwitch,
+  submitText,
+  typeText,
+} from '../../../../test/renderApp';
+
+async function renderSettings(dataset) {
+  const { services, store } = await renderApp(dataset);
+  await openTab('Settings');
+  return { services, getSettings: () => store.getState().settings.values };
+}
+
+describe('counting settings', () => {
+  it.each([
+    ['Default quantity of 1', 'defaultQtyOne', false],
+    ['Expand UPC-E to UPC-A', 'expandUpcE', true],
+    ['Validate against item master', 'validateMaster', true],
+  ])('saves the switch "%s" as %s', async (label, name, isOn) => {
+    const { getSettings } = await renderSettings();
+    await setSwitch(label, isOn);
+    expect(getSettings()[name]).toBe(isOn);
+  });
+
+  it.each(['submitEditing', 'blur'])(
+    'saves a field only on %s',
+    async eventName => {
+      const { getSettings } = await renderSettings();
+      await typeText('Maximum quantity', '50');
+      expect(getSettings().maxQty).toBe(9999);
+      await fireEvent(screen.getByLabelText('Maximum quantity'), eventName);
+      expect(getSettings().maxQty).toBe(50);
+    },
+  );
+
+  it('keeps rejected text, and names the value in force', async () => {
+    await renderSettings();
+    await submitText('Maximum length', '65');
+    expect(screen.getByLabelText('Maximum length')).toHaveDisplayValue('65');
+    expect(
+      screen.getByText('Enter a whole number from 1 to 64. Still using 20.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('saves a rejected minimum once the maximum is raised', async () => {
+    const { getSettings } = await renderSettings();
+    await submitText('Minimum length', '25');
+    await submitText('Maximum length', '30');
+    expect(getSettings()).toMatchObject({ minLen: 25, maxLen: 30 });
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('saves a rejected maximum once the minimum is lowered', async () => {
+    const { getSettings } = await renderSettings({ settings: { minQty: 10 } });
+    await submitText('Maximum quantity', '5');
+    await submitText('Minimum quantity', '0');
+    expect(getSettings()).toMatchObject({ minQty: 0, maxQty: 5 });
+  });
+
+  it('warns when validation is on without a master', async () => {
+    await renderSettings({ settings: { validateMaster: true } });
+    expect(screen.getByText('No item master is loaded')).toBeOnTheScreen();
+  });
+
+  it('warns when the limits exclude the default quantity', async () => {
+    await renderSettings({ settings: { minQty: 2 } });
+    expect(
+      screen.getByText('1 is outside the quantity limits'),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows a failed write', async () => {
+    const { services } = await renderSettings();
+    services.keyValueStore.faults.write = true;
+    await setSwitch('Expand UPC-E to UPC-A', true);
+    expect(screen.getByText(/storage may be full/)).toBeOnTheScreen();
+  });
+});
+
+describe('Wi-Fi settings', () => {
+  it('disables the fields in trial', async () => {
+    await renderSettings();
+    expect(screen.getByLabelText('Wi-Fi host')).toBeDisabled();
+    expect(screen.getByLabelText('Wi-Fi port')).toBeDisabled();
+  });
+
+  it('replaces the text of both fields with a pasted address', async () => {
+    await renderSettings({ isUnlocked: true });
+    await submitText('Wi-Fi port', '0');
+    await submitText('Wi-Fi host', 'http://127.0.0.1:9000');
+    expect(screen.getByLabelText('Wi-Fi host')).toHaveDisplayValue('127.0.0.1');
+    expect(screen.getByLabelText('Wi-Fi port')).toHaveDisplayValue('9000');
+  });
+
+  it.each(['https://127.0.0.1', '127.0.0.1:70000'])(
+    'keeps the saved host after %s',
+    async text => {
+      await renderSettings({
+        isUnlocked: true,
+        settings: { wifiHost: 'localhost' },
+      });
+      await submitText('Wi-Fi host', text);
+      expect(screen.getByText(/Still using localhost\.$/)).toBeOnTheScreen();
+    },
+  );
+});
+
+describe('scale labels', () => {
+  async function renderLabelPatterns(labelPatterns = []) {
+    const { getSettings } = await renderSettings({
+      settings: { labelPatterns },
+    });
+    await pressButton(/^Scale labels/);
+    return () => getSettings().labelPatterns;
+  }
+
+  async function pressPreset(name) {
+    await fireEvent.press(screen.getByRole('checkbox', { name }));
+  }
+
+  it('adds a preset', async () => {
+    const getPatterns = await renderLabelPatterns();
+    await pressPreset('United States and Canada, price');
+    expect(getPatterns()).toEqual(['2IIIIIXPPPPC']);
+  });
+
+  it('explains why an overlapping preset is rejected', async () => {
+    await renderLabelPatterns(['20IIIIIIPPPPC']);
+    await pressPreset('United Kingdom, price');
+    expect(
+      screen.getByText(/reads the same labels as 20IIIIIIPPPPC/),
+    ).toBeOnTheScreen();
+  });
+
+  it('stores a custom pattern in normalized form', async () => {
+    const getPatterns = await renderLabelPatterns();
+    await submitText('Pattern', '24 iiiii ppppp c');
+    expect(getPatterns()).toEqual(['24IIIIIPPPPPC']);
+  });
+
+  it('shows the error of a malformed pattern', async () => {
+    await renderLabelPatterns();
+    await submitText('Pattern', '24XXXXXPPPPPC');
+    expect(screen.getByText('Mark the item number with I')).toBeOnTheScreen();
+  });
+
+  it('removes a pattern', async () => {
+    const getPatterns = await renderLabelPatterns(['24IIIIIPPPPPC']);
+    await pressButton('Remove');
+    expect(getPatterns()).toEqual([]);
+  });
+});
+
+describe('scanner test', () => {
+  const MISSING_ENTER = 'Likely problem: No Enter after the code';
+
+  beforeEach(async () => {
+    await renderSettings({ items: [createItem()] });
+    await pressButton(/^Scanner test/);
+  });
+
+  it('shows the raw line, the normalized code and the matched item', async () => {
+    await sendLines('012345678905\t');
+    await advanceTime(2000);
+    expect(
+      screen.getByLabelText('Raw line: 012345678905<Tab>'),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Normalized code: 012345678905'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Rolled Oats')).toBeOnTheScreen();
+  });
+
+  it('reports hardware keys that no Enter follows', async () => {
+    await sendKeys('012345678905');
+    await advanceTime(2000);
+    expect(screen.getByText(MISSING_ENTER)).toBeOnTheScreen();
+  });
+
+  it('does not prepend an unterminated line to the next scan', async () => {
+    await sendKeys('999');
+    await advanceTime(2000);
+    await sendLines('012345678905');
+    expect(screen.getByText('Rolled Oats')).toBeOnTheScreen();
+  });
+
+  it('applies no timeout to the in-app keypad', async () => {
+    await pressButton('Scan');
+    await pressButton('4');
+    await advanceTime(2000);
+    expect(screen.queryByText(MISSING_ENTER)).toBeNull();
+  });
+});
+
+describe('help', () => {
+  it('lists every keypad command', async () => {
+    await renderSettings();
+    await pressButton(/^Keypad help/);
+    for (const keys of Object.values(COMMANDS)) {
+      expect(screen.getByText(keys)).toBeOnTheScreen();
+    }
+  });
+
+  it('shows the app version on About', async () => {
+    await renderSettings();
+    await pressButton(/^About/);
+    expect(screen.getByText('Version 1.2.3')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,19 @@
+import { appendLabelPattern } from './appendLabelPattern';
+
+describe('appendLabelPattern', () => {
+  it('appends the normalized pattern', () => {
+    expect(appendLabelPattern(['2IIIIIXPPPPC'], '24 iiiii ppppp c')).toEqual({
+      changes: { labelPatterns: ['2IIIIIXPPPPC', '24IIIIIPPPPPC'] },
+    });
+  });
+
+  it('returns the first error of a malformed pattern', () => {
+    expect(appendLabelPattern([], '2Z').error).toMatch(/^Use only digits/);
+  });
+
+  it('rejects a pattern that overlaps a saved one', () => {
+    expect(
+      appendLabelPattern(['20IIIIIIPPPPC'], '20IIIIIXPPPPC').error,
+    ).toMatch(/reads the same labels as 20IIIIIIPPPPC/);
+  });
+});

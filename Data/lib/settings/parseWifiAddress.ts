@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+export type WifiAddressResult =
+  { host: string; port: number | null } | { error: string };
+
+const SCHEME = /^[a-z][a-z\d+.-]*:\/\//i;
+const HTTP_SCHEME = /^http:\/\//i;
+const HOST_AND_PORT = /^(\[.*\]|[^:]*)(?::(\d+))?$/;
+// Resolvers read a name whose last label is a number as an IPv4 address.
+const NUMERIC_LAST_LABEL = /(?:^|\.)(?:\d+|0x[\da-f]*)\.?$/i;
+
+/**
+ * Parses a host, `host:port` or `http://host:port`. An IPv6 host is returned
+ * in brackets, and `port` is null when `text` has none.
+ */
+export function parseWifiAddress(text: string): WifiAddressResult {
+  if (SCHEME.test(text) && !HTTP_SCHEME.test(text)) {
+    return { error: 'Wi-Fi send works with http:// addresses only' };
+  }
+  const authority = text.replace(HTTP_SCHEME, '').replace(/\/$/, '');
+  if (authority.includes('@')) {
+    return { error: 'Leave out the user name and password' };
+  }
+  if (/[/?#]/.test(authority)) {
+    return { error: 'Leave out everything after the host and port' };
+  }
+  if (isIpv6Address(authority)) return { host: `[${authority}]`, port: null };
+
+  const [, host = '', port] = HOST_AND_PORT.exec(authority) ?? [];
+  return isValidHost(host)
+    ? { host, port: port === undefined ? null : Number(port) }
+    : { error: 'Enter a host name or an IP address, such as 192.168.1.20' };
+}
+
+function isValidHost(host: string): boolean {
+  if (host.startsWith('[')) return isIpv6Address(host.slice(1, -1));
+  const schema = NUMERIC_LAST_LABEL.test(host) ? z.ipv4() : z.hostname();
+  return schema.safeParse(host).success;
+}
+
+// z.ipv6() relies on the URL constructor, which validates no host in React Native.
+function isIpv6Address(text: string): boolean {
+  return z.regexes.ipv6.test(text);
+}
