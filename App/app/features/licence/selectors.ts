@@ -9,3 +9,11 @@ export function selectIsUnlocked(state: RootState): boolean {
   const { record } = state.licence;
   return record?.state === 'unlocked' && record.deviceId === state.deviceId;
 }
+
+export function selectUnlockedAt(state: RootState): number | undefined {
+  return selectIsUnlocked(state) ? state.licence.record?.unlockedAt : undefined;
+}
+
+export function selectIsLicenceSaved(state: RootState): boolean {
+  return !state.storage.unsavedSliceNames.includes('licence');
+}

@@ -1,0 +1,43 @@
+import { cleanText } from '@shelftally/data/codes/cleanText';
+
+import { commitSlice } from '@app/features/storage/thunks';
+import type { AppThunk } from '@app/redux/store';
+import type { TokenResult } from '@app/services/LicenceClient';
+
+import { selectDeviceId } from './selectors';
+import { setLicence } from './slice';
+
+export type DownloadOutcome =
+  TokenResult['status'] | 'offline' | 'invalidEmail';
+
+// Loose on purpose: only the server knows which addresses have a purchase.
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+$/;
+
+/**
+ * Requests this device's token and stores the licence. It does not use
+ * createAsyncThunk, which would copy `email` into each action's `meta.arg`.
+ */
+export function downloadToken(
+  emailText: string,
+): AppThunk<Promise<DownloadOutcome>> {
+  return async (dispatch, getState, { services }) => {
+    if (await services.networkAccess.isOffline()) return 'offline';
+    const email = cleanText(emailText);
+    if (!EMAIL_PATTERN.test(email)) return 'invalidEmail';
+
+    const deviceId = selectDeviceId(getState());
+    const result = await services.licenceClient.requestToken(email, deviceId);
+    if (result.status === 'granted') {
+      dispatch(
+        setLicence({
+          deviceId,
+          state: 'unlocked',
+          token: result.token,
+          unlockedAt: Date.now(),
+        }),
+      );
+      await dispatch(commitSlice('licence'));
+    }
+    return result.status;
+  };
+}
