@@ -28,8 +28,9 @@ export function listMatchKeys(
   if (!isNumeric(bareCode)) return [getMatchKey(bareCode)];
 
   const forms = [bareCode];
-  if (omitsCheckDigits && isValidGtin(bareCode))
+  if (omitsCheckDigits && isValidGtin(bareCode)) {
     forms.push(bareCode.slice(0, -1));
+  }
 
   const upcA = convertToUpcA(bareCode);
   const upcEForms = upcA === null ? [] : listUpcEForms(upcA);

@@ -1,0 +1,48 @@
+import {
+  LABEL_PATTERN_PRESETS,
+  labelPatternListSchema,
+  labelPatternSchema,
+} from './labelPattern';
+
+it.each(LABEL_PATTERN_PRESETS)(
+  'accepts the preset for $name',
+  ({ pattern }) => {
+    expect(labelPatternSchema.parse(pattern)).toBe(pattern);
+  },
+);
+
+it('normalizes letter case and spaces', () => {
+  expect(labelPatternSchema.parse(' 2 iiiii x pppp c ')).toBe('2IIIIIXPPPPC');
+});
+
+it.each([
+  ['an unknown letter', '2IIIIIZPPPPC'],
+  ['too few characters', '2IIPPC'],
+  ['no literal prefix', 'IIIIIIXPPPPC'],
+  ['no item', '2XXXXXXPPPPC'],
+  ['no value', '2IIIIIXXXXXC'],
+  ['a price and a weight', '2IIIIWWWPPPC'],
+  ['a check digit in the middle', '2IIIIICPPPPC'],
+])('rejects a pattern with %s', (_title, pattern) => {
+  expect(labelPatternSchema.safeParse(pattern).success).toBe(false);
+});
+
+it('rejects two patterns that read the same label', () => {
+  const { error } = labelPatternListSchema.safeParse([
+    '20IIIIIXPPPPC',
+    '2IIIIIIWWWWWC',
+  ]);
+  expect(error.issues[0].message).toContain(
+    'reads the same labels as 20IIIIIXPPPPC',
+  );
+});
+
+it('accepts patterns that differ in prefix or length', () => {
+  expect(
+    labelPatternListSchema.safeParse([
+      '2IIIIIXPPPPC',
+      '22IIIIXPPPPPC',
+      '28IIIIXWWWWWC',
+    ]).success,
+  ).toBe(true);
+});

@@ -1,0 +1,152 @@
+import { countLines } from '../../test/countLines';
+import { createEntry } from '../../test/factories';
+
+const OATS = '012345678905';
+const RICE = '012345678912';
+const OVERLONG_CODE = 'X'.repeat(21);
+
+describe('*', () => {
+  it('sets the quantity of the newest entry', () => {
+    expect(countLines([OATS, RICE, '*24']).counts).toEqual([
+      [OATS, 1],
+      [RICE, 24],
+    ]);
+  });
+
+  it('takes an expression', () => {
+    expect(countLines([OATS, '*12*8+3']).counts).toEqual([[OATS, 99]]);
+  });
+
+  it('corrects a stray quantity', () => {
+    expect(countLines([OATS, '24', '*24']).counts).toEqual([[OATS, 24]]);
+  });
+});
+
+describe('+', () => {
+  it('adds another entry for the last item', () => {
+    expect(countLines([OATS, '+5']).entries[1]).toMatchObject({
+      code: OATS,
+      quantity: 5,
+      source: 'previous',
+    });
+  });
+
+  it('answers a quantity prompt', () => {
+    expect(countLines([OATS, '+5'], { defaultQtyOne: false })).toMatchObject({
+      counts: [[OATS, 5]],
+      state: { prompt: null },
+    });
+  });
+
+  it('is rejected after a rejected code', () => {
+    expect(countLines([OATS, OVERLONG_CODE, '+5']).counts).toEqual([[OATS, 1]]);
+  });
+
+  it('does not bypass a confirmation', () => {
+    expect(countLines([OATS, '+5'], { validateMaster: true }).counts).toEqual(
+      [],
+    );
+  });
+});
+
+describe('-', () => {
+  it.each([
+    ['quantity', { defaultQtyOne: false }],
+    ['confirmation', { validateMaster: true }],
+  ])('cancels a %s prompt', (_kind, settings) => {
+    expect(countLines([OATS, '-'], settings)).toMatchObject({
+      counts: [],
+      reasons: [],
+      state: { prompt: null },
+    });
+  });
+
+  it('returns from the quantity-or-code question to the waiting item', () => {
+    const inputs = [OATS, { isPreviousItemOn: true }, '120', '-', '12'];
+    expect(countLines(inputs, { defaultQtyOne: false }).counts).toEqual([
+      [OATS, 12],
+    ]);
+  });
+
+  it('is rejected when no prompt is open', () => {
+    expect(countLines(['-']).reasons).toEqual(['There is no prompt to cancel']);
+  });
+});
+
+describe('-- and ++', () => {
+  it('removes the newest entry', () => {
+    expect(countLines([OATS, RICE, '--']).counts).toEqual([[OATS, 1]]);
+  });
+
+  it('stops removing at the last change of section', () => {
+    expect(
+      countLines([OATS, '/', RICE, RICE, '--', '--', '--']).counts,
+    ).toEqual([[OATS, 1]]);
+  });
+
+  it('does not leave a removed scan as the last item', () => {
+    expect(countLines([OATS, RICE, '--', '+5']).counts).toEqual([[OATS, 1]]);
+  });
+
+  it('restores removed entries in their original order', () => {
+    expect(countLines([OATS, RICE, '--', '--', '++', '++']).counts).toEqual([
+      [OATS, 1],
+      [RICE, 1],
+    ]);
+  });
+
+  it('restores an entry only once', () => {
+    expect(countLines([OATS, '--', '++', '++']).counts).toEqual([[OATS, 1]]);
+  });
+
+  it('ends the offer to restore at the next entry', () => {
+    expect(countLines([OATS, '--', RICE, '++']).counts).toEqual([[RICE, 1]]);
+  });
+});
+
+describe.each(['*24', '--'])('%s leaves the newest entry alone', command => {
+  it.each([
+    ['a rejected code', [OVERLONG_CODE]],
+    ['a change of section', ['/']],
+    ['a change of area', [{ field: 'area', text: 'A2' }]],
+    ['a scan that followed a stray key', [`+${RICE}`]],
+    ['a scan into the section field', [{ field: 'section', text: RICE }]],
+  ])('after %s', (_title, inputs) => {
+    expect(countLines([OATS, ...inputs, command]).counts).toEqual([[OATS, 1]]);
+  });
+
+  it('while a prompt is open', () => {
+    expect(
+      countLines([OATS, '1', RICE, command], { defaultQtyOne: false }).counts,
+    ).toEqual([[OATS, 1]]);
+  });
+
+  it('when no scan has been accepted', () => {
+    expect(countLines([command], { entries: [createEntry()] }).counts).toEqual([
+      [OATS, 1],
+    ]);
+  });
+});
+
+it('allows amendments again after the next accepted scan', () => {
+  expect(countLines([OVERLONG_CODE, OATS, '*24']).counts).toEqual([[OATS, 24]]);
+});
+
+it.each(['*51', '+51', '*0', '*6*9'])(
+  'applies the quantity rule to %s',
+  command => {
+    expect(countLines([OATS, command], { maxQty: 50 })).toMatchObject({
+      counts: [[OATS, 1]],
+      reasons: ['Quantity must be between 1 and 50'],
+    });
+  },
+);
+
+it.each([
+  ['*24', `Quantity of ${OATS} changed from 1 to 24`],
+  ['+5', `Added 5 of ${OATS}`],
+  ['--', `Removed 1 of ${OATS}`],
+  ['/', 'Now counting section S2'],
+])('says what %s did', (command, message) => {
+  expect(countLines([OATS, command]).messages).toEqual([message]);
+});

@@ -1,0 +1,233 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+
+import {
+  createEntries,
+  createEntry,
+  createEntryPages,
+  createItem,
+  createTestCatalog,
+  START_TIME,
+} from '../../test/factories';
+import { runToCompletion } from '../batchJob';
+import { formatExportFileName } from './exportOptions';
+import { formatExport } from './formatExport';
+
+const ENTRIES = [
+  createEntry({ quantity: 4, createdAt: START_TIME + 5000 }),
+  createEntry({
+    code: '999',
+    section: 'S2',
+    quantity: 2,
+    createdAt: START_TIME + 61_000,
+  }),
+  createEntry({ section: 'S2', quantity: 3 }),
+];
+
+function exportText(
+  format,
+  mode,
+  {
+    entries = ENTRIES,
+    pages = createEntryPages(entries),
+    items = [createItem()],
+  } = {},
+) {
+  const request = {
+    format,
+    mode,
+    pages,
+    catalog: createTestCatalog(items),
+    deviceId: 'device-1',
+    exportedAt: START_TIME,
+  };
+  return runToCompletion(formatExport(request)).join('');
+}
+
+function exportCsvRows(options) {
+  return Papa.parse(exportText('csv', 'detailed', options), {
+    header: true,
+    delimiter: ',',
+    newline: '\r\n',
+    skipEmptyLines: true,
+  }).data;
+}
+
+describe('CSV', () => {
+  it('writes one row per entry', () => {
+    expect(exportText('csv', 'detailed')).toBe(
+      'area,section,code,description,quantity,price,amount,timestamp\r\n' +
+        'A1,S1,012345678905,Rolled Oats,4,2.50,10.00,2027-01-15T09:30:05-05:00\r\n' +
+        'A1,S2,999,,2,,,2027-01-15T09:31:01-05:00\r\n' +
+        'A1,S2,012345678905,Rolled Oats,3,2.50,7.50,2027-01-15T09:30:00-05:00\r\n',
+    );
+  });
+
+  it('writes one summarized row per code', () => {
+    expect(exportText('csv', 'summarized')).toBe(
+      'code,description,quantity,price,amount\r\n012345678905,Rolled Oats,7,2.50,17.50\r\n999,,2,,\r\n',
+    );
+  });
+
+  it('follows a change of the UTC offset', () => {
+    const changeTime = Date.UTC(2027, 2, 14, 7);
+    const entries = [changeTime - 1000, changeTime].map(createdAt =>
+      createEntry({ createdAt }),
+    );
+    expect(exportCsvRows({ entries }).map(row => row.timestamp)).toEqual([
+      '2027-03-14T01:59:59-05:00',
+      '2027-03-14T03:00:00-04:00',
+    ]);
+  });
+
+  it('writes a negative price as a number', () => {
+    expect(
+      exportCsvRows({ items: [createItem({ priceCents: -5 })] })[0],
+    ).toMatchObject({ price: '-0.05', amount: '-0.20' });
+  });
+
+  it.each(['=1+1', '+A', '-A', '@A', '\r=1'])(
+    'prefixes an apostrophe to %j in every text cell',
+    text => {
+      const entries = [createEntry({ area: text, section: text, code: text })];
+      const [row] = exportCsvRows({
+        entries,
+        items: [createItem({ code: text, description: text })],
+      });
+      expect([row.area, row.section, row.code, row.description]).toEqual(
+        Array(4).fill(`'${text}`),
+      );
+    },
+  );
+
+  it('starts with a byte order mark when it holds non-ASCII text', () => {
+    expect(
+      exportText('csv', 'summarized', {
+        items: [createItem({ description: '緑茶' })],
+      }),
+    ).toMatch(/^\uFEFFcode,/);
+  });
+
+  it('parses back to its values', () => {
+    const text = fc
+      .string({
+        unit: fc.constantFrom(
+          'a',
+          'é',
+          '茶',
+          ' ',
+          ',',
+          ';',
+          '"',
+          "'",
+          '\r',
+          '\n',
+        ),
+        minLength: 1,
+      })
+      .filter(value => !value.startsWith('\r'));
+    const record = fc.record({
+      area: text,
+      section: text,
+      code: text,
+      quantity: fc.nat(9999),
+    });
+    fc.assert(
+      fc.property(
+        record,
+        text,
+        fc.integer({ min: -9999, max: 999_999 }),
+        (fields, description, priceCents) => {
+          const items = [
+            createItem({ code: fields.code, description, priceCents }),
+          ];
+          expect(
+            exportCsvRows({ entries: [createEntry(fields)], items }),
+          ).toMatchObject([
+            {
+              ...fields,
+              description,
+              quantity: String(fields.quantity),
+              price: (priceCents / 100).toFixed(2),
+              amount: ((fields.quantity * priceCents) / 100).toFixed(2),
+            },
+          ]);
+        },
+      ),
+    );
+  });
+});
+
+describe('JSON', () => {
+  it('has exactly the documented fields, with UTC timestamps', () => {
+    expect(
+      JSON.parse(exportText('json', 'detailed', { entries: [ENTRIES[0]] })),
+    ).toEqual({
+      deviceId: 'device-1',
+      exportedAt: '2027-01-15T14:30:00.000Z',
+      mode: 'detailed',
+      entries: [
+        {
+          area: 'A1',
+          section: 'S1',
+          code: '012345678905',
+          quantity: 4,
+          createdAt: '2027-01-15T14:30:05.000Z',
+        },
+      ],
+    });
+  });
+
+  it('gives a summarized record no location and its earliest createdAt', () => {
+    expect(JSON.parse(exportText('json', 'summarized')).entries[0]).toEqual({
+      area: '',
+      section: '',
+      code: '012345678905',
+      quantity: 7,
+      createdAt: '2027-01-15T14:30:00.000Z',
+    });
+  });
+
+  it('stays valid across empty pages', () => {
+    const pages = [[], createEntries(2), [], createEntries(1), []];
+    expect(
+      JSON.parse(exportText('json', 'detailed', { pages })).entries,
+    ).toHaveLength(3);
+  });
+});
+
+describe('ASC', () => {
+  it('writes a fixed-width record per entry', () => {
+    expect(
+      exportText('asc', 'detailed', { entries: ENTRIES.slice(0, 2) }),
+    ).toBe(
+      'A1    S1    012345678905        00000004\r\n' +
+        'A1    S2    999                 00000002\r\n',
+    );
+  });
+
+  it('leaves the location of a summarized record blank', () => {
+    expect(exportText('asc', 'summarized').split('\r\n')[0]).toBe(
+      '            012345678905        00000007',
+    );
+  });
+
+  it.each([
+    ['area', 'FREEZER'],
+    ['section', 'Café'],
+    ['code', 'X'.repeat(21)],
+    ['quantity', 100_000_000],
+  ])('rejects the %s %s by name', (field, value) => {
+    expect(() =>
+      exportText('asc', 'detailed', {
+        entries: [createEntry({ [field]: value })],
+      }),
+    ).toThrow(`${field} "${value}"`);
+  });
+});
+
+it('names a file by local time and mode', () => {
+  expect(formatExportFileName(START_TIME, 'summarized', 'asc')).toBe(
+    'inventory_20270115_0930_summarized.asc',
+  );
+});
