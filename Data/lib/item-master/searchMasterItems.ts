@@ -1,0 +1,78 @@
+import { cleanText } from '../codes/cleanText';
+import { isNumeric } from '../codes/digits';
+import { hasValidCheckDigit } from '../codes/gtin';
+import type { Page } from '../pages';
+import type { MasterItem } from '../schema';
+import type { Catalog, MatchedItem } from './catalog';
+import { findMasterItem } from './findMasterItem';
+
+const MIN_BARCODE_LENGTH = 8;
+
+// `decodeMasterFile` removes every NUL, so no item contains one.
+const ITEM_SEPARATOR = '\0';
+
+/**
+ * Returns the item that `query` matches as a code, then every item whose code,
+ * description and department together contain each word of `query`.
+ */
+export function searchMasterItems(
+  catalog: Catalog,
+  query: string,
+): MatchedItem[] {
+  const codeMatch = findMasterItem(catalog, cleanText(query));
+  // The longest word is usually the most selective, so it is tested first.
+  const words = [...new Set(query.toUpperCase().match(/\S+/g))].sort(
+    (first, second) => second.length - first.length,
+  );
+  const textMatches: MasterItem[] = [];
+  for (const page of catalog.master.pages) {
+    textMatches.push(...searchPage(page, words));
+  }
+  return codeMatch
+    ? [codeMatch, ...textMatches.filter(item => item.code !== codeMatch.code)]
+    : textMatches;
+}
+
+/**
+ * Returns the barcode that a scanner appended to `previousQuery`, or all of
+ * `text` when it does not end in one.
+ */
+export function extractScannedQuery(
+  catalog: Catalog,
+  previousQuery: string,
+  text: string,
+): string {
+  if (!text.startsWith(previousQuery) || findMasterItem(catalog, text)) {
+    return text;
+  }
+  const suffix = text.slice(previousQuery.length);
+  const isBarcode =
+    suffix.length >= MIN_BARCODE_LENGTH &&
+    ((isNumeric(suffix) && hasValidCheckDigit(suffix)) ||
+      findMasterItem(catalog, suffix) !== undefined);
+  return isBarcode ? suffix : text;
+}
+
+/**
+ * Converts a page in one call, which without a JIT is faster than one call per
+ * item. Upper case also equates "ß" with "SS", and both forms of Greek sigma.
+ */
+function searchPage(page: Page<MasterItem>, words: string[]): MasterItem[] {
+  const pageText = page
+    .map(item => `${item.code} ${item.description} ${item.department ?? ''}`)
+    .join(ITEM_SEPARATOR)
+    .toUpperCase();
+  if (!hasAllWords(pageText, words)) return [];
+  const itemTexts = pageText.split(ITEM_SEPARATOR);
+  return page.filter((_item, index) =>
+    hasAllWords(itemTexts[index] ?? '', words),
+  );
+}
+
+// An indexed loop allocates no closure or iterator per item.
+function hasAllWords(text: string, words: string[]): boolean {
+  for (let index = 0; index < words.length; index++) {
+    if (!text.includes(words[index] ?? '')) return false;
+  }
+  return true;
+}
