@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { createCatalog } from '@shelftally/data/item-master/catalog';
+import { countRows } from '@shelftally/data/pages';
 import type { ItemMaster } from '@shelftally/data/schema';
 
 import { selectSettings } from '@app/features/settings/selectors';
@@ -21,4 +22,8 @@ export const selectItemMaster = createSelector(
 export const selectCatalog = createSelector(
   [selectItemMaster, (state: RootState) => selectSettings(state).labelPatterns],
   createCatalog,
+);
+
+export const selectItemCount = createSelector([selectItemMaster], master =>
+  countRows(master.pages),
 );

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import type { MasterImport } from '@shelftally/data/item-master/import/parseItemMasterCsv';
+import { takeFirstRows } from '@shelftally/data/pages';
+
+import { RowGroup, ValueRow } from '@app/components';
+import { formatNumber } from '@app/format/numbers';
+import { useAppSelector } from '@app/redux/hooks';
+
+import { formatItemCount } from '../formatItemCount';
+import { selectItemCount } from '../selectors';
+import { ImportCounts } from './ImportCounts';
+import { MasterItemRow } from './MasterItemRow';
+import { countRowIssues } from './RowIssueList';
+
+const PREVIEW_ROW_COUNT = 5;
+
+interface Props {
+  masterImport: MasterImport;
+  onOpenIssues: () => void;
+}
+
+export function ImportPreview({
+  masterImport,
+  onOpenIssues,
+}: Props): ReactElement {
+  const currentItemCount = useAppSelector(selectItemCount);
+  const items = takeFirstRows(masterImport.pages, PREVIEW_ROW_COUNT);
+  const issueCount = countRowIssues(masterImport);
+  return (
+    <>
+      {(items.length > 0 || issueCount > 0) && (
+        <ImportCounts masterImport={masterImport} loadedLabel="To load" />
+      )}
+      {items.length > 0 && (
+        <RowGroup
+          header="First rows"
+          footer={
+            currentItemCount > 0
+              ? `Importing replaces the ${formatItemCount(currentItemCount)} now loaded. The count is kept.`
+              : 'Check the codes and prices, then tap Import.'
+          }
+        >
+          {items.map(item => (
+            <MasterItemRow key={item.code} item={item} />
+          ))}
+        </RowGroup>
+      )}
+      {issueCount > 0 && (
+        <RowGroup>
+          <ValueRow
+            label="Rows to check"
+            value={formatNumber(issueCount)}
+            onPress={onOpenIssues}
+          />
+        </RowGroup>
+      )}
+    </>
+  );
+}

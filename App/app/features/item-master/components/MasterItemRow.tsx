@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { isNumeric } from '@shelftally/data/codes/digits';
+import type { MatchedItem } from '@shelftally/data/item-master/catalog';
+
+import { RecordRow } from '@app/components';
+import { formatAmount, formatNumber } from '@app/format/numbers';
+
+export function MasterItemRow({ item }: { item: MatchedItem }): ReactElement {
+  const { code, description, department, costCents, onHandQuantity } = item;
+  const details = [
+    // A bare department number would read as part of the code beside it.
+    department && (isNumeric(department) ? `Dept. ${department}` : department),
+    onHandQuantity !== undefined && `${formatNumber(onHandQuantity)} on hand`,
+    item.label && 'Priced from the label',
+  ];
+  return (
+    <RecordRow
+      title={description || code}
+      isTitleCode={description === ''}
+      code={description === '' ? undefined : code}
+      detail={details.filter(Boolean).join(' · ')}
+      figure={formatAmount(item.priceCents)}
+      figureDetail={
+        costCents === undefined ? undefined : `Cost ${formatAmount(costCents)}`
+      }
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { createItem } from '@shelftally/data/test/factories';
+
+import { WRITE_RETRY_DELAY_MS } from '@app/redux/persistence/createSliceWriter';
+import { createAppStore } from '@app/redux/store';
+
+import { createTestStore } from '../../../test/createTestStore';
+import { parseMasterFile } from './parseMasterFile';
+import { selectItemMaster } from './selectors';
+import { createPickedFile } from './test/createPickedFile';
+import { commitMasterImport } from './thunks';
+
+const OLD_ITEM = createItem();
+
+async function importMaster({ hasWriteFault }) {
+  const { services, store } = await createTestStore({ items: [OLD_ITEM] });
+  const { masterImport } = await parseMasterFile(
+    createPickedFile('4011,Bananas,0.59\n'),
+  );
+  services.keyValueStore.faults.write = hasWriteFault;
+  const isSaved = await store.dispatch(
+    commitMasterImport(masterImport, 'store.csv'),
+  );
+  return { services, store, isSaved };
+}
+
+function listItems(store) {
+  return selectItemMaster(store.getState()).pages.flat();
+}
+
+it('stores the new master in place of the old one', async () => {
+  const { services, isSaved } = await importMaster({ hasWriteFault: false });
+  expect(isSaved).toBe(true);
+  expect(listItems(await createAppStore(services))).toEqual([
+    { code: '4011', description: 'Bananas', priceCents: 59 },
+  ]);
+});
+
+it('restores the old master after a failed write', async () => {
+  const { store, isSaved } = await importMaster({ hasWriteFault: true });
+  expect(isSaved).toBe(false);
+  expect(listItems(store)).toEqual([OLD_ITEM]);
+});
+
+it('leaves no slice unsaved after restoring the old master', async () => {
+  const { store } = await importMaster({ hasWriteFault: true });
+  expect(store.getState().storage.unsavedSliceNames).toEqual([]);
+});
+
+it('does not store a failed import once storage recovers', async () => {
+  const { services } = await importMaster({ hasWriteFault: true });
+  services.keyValueStore.faults.write = false;
+  await jest.advanceTimersByTimeAsync(WRITE_RETRY_DELAY_MS);
+  expect(listItems(await createAppStore(services))).toEqual([OLD_ITEM]);
+});

@@ -1,0 +1,29 @@
+import {
+  createItemMaster,
+  type MasterImport,
+} from '@shelftally/data/item-master/import/parseItemMasterCsv';
+
+import type { AppThunk } from '@app/redux/store';
+
+import { selectItemMaster } from './selectors';
+import { replaceItemMaster } from './slice';
+
+/** Resolves to true once the new master is stored, or restores the old one. */
+export function commitMasterImport(
+  masterImport: MasterImport,
+  fileName: string,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { services, waitForCommit }) => {
+    const previousMaster = selectItemMaster(getState());
+    dispatch(
+      replaceItemMaster(createItemMaster(masterImport, fileName, Date.now())),
+    );
+    if (await waitForCommit('itemMaster')) return true;
+
+    dispatch(replaceItemMaster(previousMaster));
+    // Otherwise the storage engine's retry would store the new master.
+    await waitForCommit('itemMaster');
+    services.scanFeedback.playFeedback('error');
+    return false;
+  };
+}
