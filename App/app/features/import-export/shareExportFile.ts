@@ -14,6 +14,9 @@ import type { AppThunk } from '@app/redux/store';
 
 import { selectExportablePages } from './selectors';
 
+export const EMPTY_EXPORT_MESSAGE =
+  'Nothing to export. Count some items first.';
+
 interface ExportFileRequest extends BatchOptions {
   /** The export mode or report name, for the file name. */
   contentName: string;
@@ -22,13 +25,15 @@ interface ExportFileRequest extends BatchOptions {
   formatChunks: (pages: Pages<Entry>, exportedAt: number) => BatchJob<string[]>;
 }
 
+export interface WrittenExport {
+  status: 'shared' | 'dismissed';
+  fileName: string;
+  entryCount: number;
+  isCutByTrial: boolean;
+}
+
 export type ExportResult =
-  | {
-      status: 'shared' | 'dismissed';
-      fileName: string;
-      entryCount: number;
-      isCutByTrial: boolean;
-    }
+  | WrittenExport
   | { status: 'cancelled' }
   | { status: 'failed'; message: string };
 
@@ -44,10 +49,7 @@ export function shareExportFile({
     const entryCount = countRows(pages);
     const isCutByTrial = entryCount < selectEntryCount(getState());
     if (entryCount === 0) {
-      return {
-        status: 'failed',
-        message: 'Nothing to export. Count some items first.',
-      };
+      return { status: 'failed', message: EMPTY_EXPORT_MESSAGE };
     }
 
     try {

@@ -1,0 +1,62 @@
+import { type ReactElement, useCallback, useEffect } from 'react';
+
+import {
+  ActionRow,
+  ModalLayout,
+  NoticeBanner,
+  ProgressRow,
+  RowGroup,
+  ValueRow,
+} from '@app/components';
+import { selectEntryCount } from '@app/features/inventory/selectors';
+import { formatEntryCount } from '@app/format/counts';
+import { useWakeLock } from '@app/hooks/useWakeLock';
+import type { ScreenProps } from '@app/navigation/routes';
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
+
+import { describeSendResult } from '../describeSendResult';
+import { useJob } from '../hooks/useJob';
+import { selectUploadTarget } from '../selectors';
+import { sendInventory, type SendResult } from '../thunks';
+
+export function SendInventoryScreen({
+  navigation,
+}: ScreenProps<'SendInventory'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const target = useAppSelector(selectUploadTarget);
+  const entryCount = useAppSelector(selectEntryCount);
+  const { isRunning, progress, result, startJob } = useJob<SendResult>();
+  useWakeLock();
+
+  const startUpload = useCallback(
+    () => startJob(options => dispatch(sendInventory(options))),
+    [dispatch, startJob],
+  );
+  useEffect(startUpload, [startUpload]);
+
+  const isFinished = !isRunning && result !== undefined;
+  return (
+    <ModalLayout
+      title="Send over Wi-Fi"
+      onCancel={isFinished ? undefined : navigation.goBack}
+      confirmAction={
+        isFinished ? { label: 'Done', onPress: navigation.goBack } : undefined
+      }
+    >
+      {isFinished && <NoticeBanner {...describeSendResult(result)} />}
+      <RowGroup footer="The entries stay on this phone.">
+        {!isFinished && (
+          <ProgressRow
+            label={entryCount > 0 ? 'Sending…' : 'Testing the connection…'}
+            progress={progress}
+          />
+        )}
+        <ValueRow label="Computer" value={target?.address ?? 'Not set'} />
+        <ValueRow label="Count" value={formatEntryCount(entryCount)} />
+        {isFinished && result.status !== 'delivered' && (
+          <ActionRow label="Try again" onPress={startUpload} />
+        )}
+      </RowGroup>
+    </ModalLayout>
+  );
+}
