@@ -33,7 +33,10 @@ async function main(): Promise<void> {
     {
       name: 'metro',
       command: `npm run -s start --workspace App -- --port ${METRO_PORT}`,
-      env: { UNLOCK_SERVER_URL },
+      env: {
+        UNLOCK_SERVER_URL,
+        NODE_OPTIONS: `--require ${JSON.stringify(require.resolve('./polyfillWithResolvers.cjs'))}`,
+      },
     },
   ];
   if (databaseUrl) {
