@@ -11,3 +11,7 @@ export function formatCount(
 export function formatEntryCount(entryCount: number): string {
   return formatCount(entryCount, 'entry', 'entries');
 }
+
+export function formatItemCount(itemCount: number): string {
+  return formatCount(itemCount, 'item', 'items');
+}

@@ -13,12 +13,12 @@ import {
   RowGroup,
 } from '@app/components';
 import { selectEntryCount } from '@app/features/inventory/selectors';
+import { useJob } from '@app/jobs/useJob';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
 import { ExportOptionGroups } from '../components/ExportOptionGroups';
 import { ExportSummary } from '../components/ExportSummary';
-import { useJob } from '../hooks/useJob';
 import { EMPTY_EXPORT_MESSAGE, type ExportResult } from '../shareExportFile';
 import { exportInventory } from '../thunks';
 

@@ -10,13 +10,12 @@ import {
   ScreenLayout,
 } from '@app/components';
 import { selectEntryCount } from '@app/features/inventory/selectors';
-import { formatItemCount } from '@app/features/item-master/formatItemCount';
 import { useStartImport } from '@app/features/item-master/hooks/useStartImport';
 import { selectItemCount } from '@app/features/item-master/selectors';
 import { selectIsUnlocked } from '@app/features/licence/selectors';
 import { ToolLinks } from '@app/features/settings/components/ToolLinks';
 import { NotSavedBanner } from '@app/features/storage/components/NotSavedBanner';
-import { formatEntryCount } from '@app/format/counts';
+import { formatEntryCount, formatItemCount } from '@app/format/counts';
 import { useAppSelector, useFocusedSelector } from '@app/redux/hooks';
 
 import { SendGroup } from '../components/SendGroup';

@@ -11,11 +11,11 @@ import {
 import { selectEntryCount } from '@app/features/inventory/selectors';
 import { formatEntryCount } from '@app/format/counts';
 import { useWakeLock } from '@app/hooks/useWakeLock';
+import { useJob } from '@app/jobs/useJob';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
 import { describeSendResult } from '../describeSendResult';
-import { useJob } from '../hooks/useJob';
 import { selectUploadTarget } from '../selectors';
 import { sendInventory, type SendResult } from '../thunks';
 

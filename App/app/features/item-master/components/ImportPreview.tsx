@@ -4,10 +4,10 @@ import type { MasterImport } from '@shelftally/data/item-master/import/parseItem
 import { takeFirstRows } from '@shelftally/data/pages';
 
 import { RowGroup, ValueRow } from '@app/components';
+import { formatItemCount } from '@app/format/counts';
 import { formatNumber } from '@app/format/numbers';
 import { useAppSelector } from '@app/redux/hooks';
 
-import { formatItemCount } from '../formatItemCount';
 import { selectItemCount } from '../selectors';
 import { ImportCounts } from './ImportCounts';
 import { MasterItemRow } from './MasterItemRow';

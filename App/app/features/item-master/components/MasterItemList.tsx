@@ -5,11 +5,11 @@ import { countRows, type Pages, takeFirstRows } from '@shelftally/data/pages';
 import type { MasterItem, MasterMetadata } from '@shelftally/data/schema';
 
 import { AppText, EmptyState, RecordList } from '@app/components';
+import { formatItemCount } from '@app/format/counts';
 import { formatDateTime } from '@app/format/dates';
 import { formatNumber } from '@app/format/numbers';
 import { CONTROL_SPACING, SIDE_MARGIN } from '@app/theme/metrics';
 
-import { formatItemCount } from '../formatItemCount';
 import { useItemSearch } from '../hooks/useItemSearch';
 import { MasterItemRow } from './MasterItemRow';
 import { SearchBar } from './SearchBar';

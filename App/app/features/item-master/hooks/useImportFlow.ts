@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { MasterImport } from '@shelftally/data/item-master/import/parseItemMasterCsv';
 
-import { useJob } from '@app/features/import-export/hooks/useJob';
+import { useJob } from '@app/jobs/useJob';
 import { useAppDispatch } from '@app/redux/hooks';
 import type { PickedFile } from '@app/services/FilePicker';
 

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import type { BatchOptions } from '@app/jobs/runInBatches';
+import type { BatchOptions } from './runInBatches';
 
 /** Reports a failure in its result, and never rejects. */
 type Job<Result> = (options: Required<BatchOptions>) => Promise<Result>;

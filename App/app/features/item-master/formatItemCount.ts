@@ -1,5 +1,0 @@
-import { formatCount } from '@app/format/counts';
-
-export function formatItemCount(itemCount: number): string {
-  return formatCount(itemCount, 'item', 'items');
-}

@@ -1,0 +1,33 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionRow } from '@app/components';
+import { useColors } from '@app/theme/colors';
+
+type Action = ComponentProps<typeof ActionRow>;
+
+/** Two actions in one row, which leaves more of a small screen to the list. */
+export function ActionPair({
+  actions: [firstAction, secondAction],
+}: {
+  actions: [Action, Action];
+}): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={styles.pair}>
+      <View style={styles.action}>
+        <ActionRow {...firstAction} />
+      </View>
+      <View style={[styles.divider, { backgroundColor: colors.separator }]} />
+      <View style={styles.action}>
+        <ActionRow {...secondAction} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row' },
+  action: { flex: 1 },
+  divider: { width: StyleSheet.hairlineWidth },
+});

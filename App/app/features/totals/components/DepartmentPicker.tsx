@@ -1,0 +1,99 @@
+import { type ReactElement, useState } from 'react';
+
+import { listOnHandDepartments } from '@shelftally/data/reconciliation/onHandItems';
+import { getDepartmentName } from '@shelftally/data/totals/departmentTotals';
+
+import {
+  ChoiceRow,
+  EmptyState,
+  RecordList,
+  RowGroup,
+  ScreenLayout,
+  TextFieldRow,
+} from '@app/components';
+import { selectItemMaster } from '@app/features/item-master/selectors';
+import { formatItemCount } from '@app/format/counts';
+import { useAppSelector } from '@app/redux/hooks';
+
+import { ActionPair } from './ActionPair';
+
+interface Props {
+  departments: readonly string[];
+  onChange: (departments: readonly string[]) => void;
+  onClose: () => void;
+}
+
+export function DepartmentPicker({
+  departments,
+  onChange,
+  onClose,
+}: Props): ReactElement {
+  const [query, setQuery] = useState('');
+  const searchText = query.trim().toUpperCase();
+  const matches = listOnHandDepartments(
+    useAppSelector(selectItemMaster),
+  ).filter(group =>
+    getDepartmentName(group).toUpperCase().includes(searchText),
+  );
+
+  function toggleDepartment(department: string): void {
+    onChange(
+      departments.includes(department)
+        ? departments.filter(name => name !== department)
+        : [...departments, department],
+    );
+  }
+
+  function addMatches(): void {
+    const names = matches.map(group => group.department);
+    onChange([...new Set([...departments, ...names])]);
+  }
+
+  const header = (
+    <RowGroup footer="Choose the departments that you counted in full. Their uncounted items show as missing.">
+      <TextFieldRow
+        label="Find department"
+        placeholder="Name"
+        value={query}
+        onChangeText={setQuery}
+      />
+      <ActionPair
+        actions={[
+          {
+            label: searchText === '' ? 'Select all' : 'Select matches',
+            isDisabled: matches.length === 0,
+            onPress: addMatches,
+          },
+          {
+            label: 'Select none',
+            isDisabled: departments.length === 0,
+            onPress: () => onChange([]),
+          },
+        ]}
+      />
+    </RowGroup>
+  );
+  return (
+    <ScreenLayout
+      hasList
+      title="Uncounted items"
+      action={{ label: 'Done', isBold: true, onPress: onClose }}
+    >
+      <RecordList
+        getRows={limit => matches.slice(0, limit)}
+        getKey={group => JSON.stringify(group.department)}
+        renderRow={group => (
+          <ChoiceRow
+            role="checkbox"
+            label={getDepartmentName(group)}
+            detail={formatItemCount(group.items.length)}
+            isSelected={departments.includes(group.department)}
+            onPress={() => toggleDepartment(group.department)}
+          />
+        )}
+        header={header}
+        emptyState={<EmptyState message="No department has that name." />}
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { compareSection } from '@shelftally/data/reconciliation/compareSections';
+import {
+  parseReferenceAmount,
+  parseReferenceQuantity,
+} from '@shelftally/data/reconciliation/parseReferenceFigure';
+import type { ReferenceFigures } from '@shelftally/data/reconciliation/sectionReferences';
+import type { Totals } from '@shelftally/data/totals/totals';
+
+import { RowGroup } from '@app/components';
+import { formatAmount } from '@app/format/numbers';
+
+import { describeComparisons } from '../describeTotals';
+import { DifferenceRow } from './DifferenceLine';
+import { ReferenceField } from './ReferenceField';
+
+interface Props {
+  totals: Totals;
+  figures: ReferenceFigures;
+  onChange: (changes: Partial<ReferenceFigures>) => void;
+}
+
+export function ReferenceGroup({
+  totals,
+  figures,
+  onChange,
+}: Props): ReactElement {
+  const { referenceQuantity, referenceAmountCents } = figures;
+  return (
+    <RowGroup header="Outside company's count">
+      <ReferenceField
+        label="Outside quantity"
+        keyboardType="number-pad"
+        savedText={String(referenceQuantity ?? '')}
+        parseText={parseReferenceQuantity}
+        onCommit={value => onChange({ referenceQuantity: value })}
+      />
+      <ReferenceField
+        label="Outside amount"
+        keyboardType="decimal-pad"
+        savedText={
+          referenceAmountCents === null
+            ? ''
+            : formatAmount(referenceAmountCents)
+        }
+        parseText={parseReferenceAmount}
+        onCommit={value => onChange({ referenceAmountCents: value })}
+      />
+      {describeComparisons(compareSection(totals, figures)).map(description => (
+        <DifferenceRow key={description.label} description={description} />
+      ))}
+    </RowGroup>
+  );
+}

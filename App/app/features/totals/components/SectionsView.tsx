@@ -1,0 +1,119 @@
+import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+
+import {
+  formatLocation,
+  getLocationKey,
+} from '@shelftally/data/locations/locationKey';
+import type { ComparedSection } from '@shelftally/data/reconciliation/compareSections';
+import { getPricedAmount, type Totals } from '@shelftally/data/totals/totals';
+
+import {
+  RecordList,
+  RowGroup,
+  SummaryTile,
+  SummaryTileGroup,
+} from '@app/components';
+import { formatAmount, formatNumber } from '@app/format/numbers';
+import { useFocusedSelector } from '@app/redux/hooks';
+
+import { describeComparisons, describeEntryCount } from '../describeTotals';
+import { selectSectionReport } from '../selectors';
+import { DifferenceLine, DifferenceRow } from './DifferenceLine';
+import { NoEntriesState } from './NoEntriesState';
+import {
+  GrandTotalBar,
+  TotalsHeader,
+  TotalsRow,
+  type TotalsRowContent,
+} from './TotalsRow';
+
+const COLUMN_LABELS = ['Quantity', 'Amount'] as const;
+
+export function SectionsView(): ReactElement {
+  const { rows, areaCount, sectionCount, grandTotal, comparisons } =
+    useFocusedSelector(selectSectionReport);
+  if (rows.length === 0) return <NoEntriesState />;
+
+  const differences = describeComparisons(comparisons);
+  const header = (
+    <>
+      <SummaryTileGroup>
+        <SummaryTile label="Areas" value={formatNumber(areaCount)} />
+        <SummaryTile label="Sections" value={formatNumber(sectionCount)} />
+        <SummaryTile
+          label="Entries"
+          value={formatNumber(grandTotal.entryCount)}
+        />
+      </SummaryTileGroup>
+      {differences.length > 0 && (
+        <RowGroup header="Against the outside count">
+          {differences.map(description => (
+            <DifferenceRow
+              key={description.label}
+              showsBasis
+              description={description}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <TotalsHeader
+        hasChevronInset
+        title="Section"
+        columnLabels={COLUMN_LABELS}
+      />
+    </>
+  );
+  return (
+    <>
+      <RecordList
+        getRows={limit => rows.slice(0, limit)}
+        getKey={getLocationKey}
+        renderRow={row => <SectionRow row={row} />}
+        header={header}
+      />
+      <GrandTotalBar
+        hasChevronInset
+        columnLabels={COLUMN_LABELS}
+        {...createRowContent('Grand total', grandTotal)}
+      />
+    </>
+  );
+}
+
+function SectionRow({ row }: { row: ComparedSection }): ReactElement {
+  const navigation = useNavigation();
+  const { area, section } = row;
+  const content = createRowContent(formatLocation(row), row);
+  return (
+    <TotalsRow
+      {...content}
+      columnLabels={COLUMN_LABELS}
+      detail={
+        row.entryCount === 0
+          ? 'No entries. Outside count kept for the recount.'
+          : content.detail
+      }
+      onPress={() => navigation.navigate('Section', { area, section })}
+    >
+      {describeComparisons(row).map(description => (
+        <DifferenceLine
+          key={description.label}
+          variant="detail"
+          description={description}
+        />
+      ))}
+    </TotalsRow>
+  );
+}
+
+function createRowContent(title: string, totals: Totals): TotalsRowContent {
+  return {
+    title,
+    detail: describeEntryCount(totals),
+    figures: [
+      formatNumber(totals.quantity),
+      formatAmount(getPricedAmount(totals)),
+    ],
+  };
+}

@@ -1,0 +1,147 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@app/components';
+import { Row } from '@app/components/Row/Row';
+import { RowChevron } from '@app/components/Row/RowChevron';
+import { useColors } from '@app/theme/colors';
+import { SIDE_MARGIN } from '@app/theme/metrics';
+
+/** The width that a chevron and its gap take from a row. */
+const CHEVRON_INSET = 18;
+
+type ColumnTexts = readonly [string, string];
+
+export interface TotalsRowContent {
+  title: string;
+  detail: string;
+  figures: ColumnTexts;
+}
+
+interface TableProps {
+  columnLabels: ColumnTexts;
+  /** Set when the table's rows are pressable, to align with their columns. */
+  hasChevronInset?: boolean;
+}
+
+export function TotalsHeader({
+  title,
+  columnLabels,
+  hasChevronInset,
+}: TableProps & { title: string }): ReactElement {
+  const textProps = {
+    isCompact: true,
+    variant: 'groupHeader',
+    color: 'secondaryText',
+  } as const;
+  return (
+    <View
+      aria-hidden
+      style={[styles.line, styles.header, hasChevronInset && styles.inset]}
+    >
+      <AppText {...textProps} style={styles.title}>
+        {title}
+      </AppText>
+      {columnLabels.map(label => (
+        <AppText key={label} {...textProps} style={styles.column}>
+          {label}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+interface RowProps extends TotalsRowContent {
+  columnLabels: ColumnTexts;
+  isGrandTotal?: boolean;
+  onPress?: () => void;
+  children?: ReactNode;
+}
+
+/** A title and two figures, which move to their own line rather than being cut. */
+export function TotalsRow({
+  title,
+  detail,
+  figures,
+  columnLabels,
+  isGrandTotal,
+  onPress,
+  children,
+}: RowProps): ReactElement {
+  const textProps = {
+    isCompact: isGrandTotal,
+    variant: isGrandTotal ? 'headline' : 'recordTitle',
+  } as const;
+  return (
+    <Row onPress={onPress}>
+      <View accessible={!onPress} style={styles.content}>
+        <View style={styles.line}>
+          <AppText {...textProps} style={styles.title}>
+            {title}
+          </AppText>
+          <View style={[styles.line, styles.figures]}>
+            {columnLabels.map((label, index) => (
+              <AppText
+                key={label}
+                isFigure
+                {...textProps}
+                aria-label={`${label} ${figures[index]}`}
+                style={styles.column}
+              >
+                {figures[index]}
+              </AppText>
+            ))}
+          </View>
+        </View>
+        <AppText
+          isCompact={isGrandTotal}
+          numberOfLines={3}
+          variant="detail"
+          color="secondaryText"
+        >
+          {detail}
+        </AppText>
+        {children}
+      </View>
+      {onPress && <RowChevron />}
+    </Row>
+  );
+}
+
+/** Stays under the list, however long the list is. */
+export function GrandTotalBar({
+  hasChevronInset,
+  ...rowProps
+}: TableProps & TotalsRowContent): ReactElement {
+  const colors = useColors();
+  return (
+    <View
+      role="summary"
+      aria-label={rowProps.title}
+      style={[
+        styles.bar,
+        { backgroundColor: colors.surface, borderColor: colors.separator },
+      ]}
+    >
+      <View style={hasChevronInset && styles.inset}>
+        <TotalsRow isGrandTotal {...rowProps} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: 2, paddingVertical: 8 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: 8,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+  figures: { flexShrink: 1 },
+  column: { minWidth: 80, textAlign: 'right' },
+  header: { marginHorizontal: SIDE_MARGIN * 2, marginBottom: 8 },
+  inset: { paddingRight: CHEVRON_INSET },
+  bar: { paddingRight: SIDE_MARGIN, borderTopWidth: StyleSheet.hairlineWidth },
+});

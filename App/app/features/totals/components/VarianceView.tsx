@@ -1,0 +1,86 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+
+import type { VarianceRow } from '@shelftally/data/reconciliation/variance';
+import { takeLargestDifferences } from '@shelftally/data/reconciliation/varianceOrder';
+
+import { EmptyState, RecordList, RecordRow, RowGroup } from '@app/components';
+import { formatItemCount } from '@app/format/counts';
+import { formatAmount, formatNumber } from '@app/format/numbers';
+import { useFocusedSelector } from '@app/redux/hooks';
+
+import {
+  describeOmittedEntries,
+  formatSignedValue,
+  formatUnits,
+  getDifferenceColor,
+} from '../describeTotals';
+import { selectVarianceReport } from '../selectors';
+import { GrandTotalBar } from './TotalsRow';
+
+interface Props {
+  /** The departments whose uncounted items are included. */
+  departments: readonly string[];
+  /** The row that changes `departments`. */
+  scopeControl: ReactNode;
+}
+
+export function VarianceView({
+  departments,
+  scopeControl,
+}: Props): ReactElement {
+  const { rows, totals, unknownEntryCount, noOnHandEntryCount } =
+    useFocusedSelector(state => selectVarianceReport(state, departments));
+  const { quantityDifference, shortageCents, overageCents } = totals;
+  return (
+    <>
+      <RecordList
+        getRows={limit => takeLargestDifferences(rows, limit)}
+        getKey={row => row.item.code}
+        renderRow={row => <ItemRow row={row} />}
+        header={
+          <RowGroup
+            footer={describeOmittedEntries(
+              unknownEntryCount,
+              noOnHandEntryCount,
+            )}
+          >
+            {scopeControl}
+          </RowGroup>
+        }
+        emptyState={
+          <EmptyState message="Count an item that has a book quantity to see its difference here." />
+        }
+      />
+      <GrandTotalBar
+        title="Net difference"
+        detail={`${formatItemCount(rows.length)} at retail: ${formatAmount(Math.abs(shortageCents))} short, ${formatAmount(overageCents)} over`}
+        columnLabels={['Quantity', 'At retail']}
+        figures={[
+          formatSignedValue(quantityDifference, formatUnits),
+          formatSignedValue(shortageCents + overageCents, formatAmount),
+        ]}
+      />
+    </>
+  );
+}
+
+function ItemRow({ row }: { row: VarianceRow }): ReactElement {
+  const navigation = useNavigation();
+  const { code, description, onHandQuantity } = row.item;
+  const countText =
+    row.entryCount === 0
+      ? 'Not counted'
+      : `Counted ${formatNumber(row.countedQuantity)}`;
+  return (
+    <RecordRow
+      title={description || code}
+      code={code}
+      detail={`${countText}, book ${formatNumber(onHandQuantity)}`}
+      figure={formatSignedValue(row.retailDifferenceCents, formatAmount)}
+      figureColor={getDifferenceColor(row.quantityDifference)}
+      figureDetail={formatSignedValue(row.quantityDifference, formatUnits)}
+      onPress={() => navigation.navigate('ItemLocations', { itemCode: code })}
+    />
+  );
+}

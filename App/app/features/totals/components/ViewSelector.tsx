@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@app/components';
+import { useColors } from '@app/theme/colors';
+import {
+  CONTROL_SPACING,
+  GROUP_RADIUS,
+  MIN_TOUCH_SIZE,
+  PRESSED_OPACITY,
+  SIDE_MARGIN,
+} from '@app/theme/metrics';
+
+interface Props<Name> {
+  viewNames: readonly Name[];
+  selectedName: Name;
+  onSelect: (name: Name) => void;
+}
+
+export function ViewSelector<Name extends string>({
+  viewNames,
+  selectedName,
+  onSelect,
+}: Props<Name>): ReactElement {
+  const colors = useColors();
+  return (
+    <View
+      role="radiogroup"
+      aria-label="View"
+      style={[styles.selector, { backgroundColor: colors.surface }]}
+    >
+      {viewNames.map(name => {
+        const isSelected = name === selectedName;
+        return (
+          <Pressable
+            key={name}
+            role="radio"
+            aria-label={name}
+            aria-checked={isSelected}
+            onPress={() => onSelect(name)}
+            style={({ pressed }) => [
+              styles.segment,
+              isSelected && { backgroundColor: colors.tint },
+              pressed && styles.pressed,
+            ]}
+          >
+            <AppText
+              isCompact
+              variant="footnote"
+              color={isSelected ? 'onAccent' : 'tint'}
+              style={styles.label}
+            >
+              {name}
+            </AppText>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  selector: {
+    flexDirection: 'row',
+    marginHorizontal: SIDE_MARGIN,
+    marginBottom: CONTROL_SPACING,
+    borderRadius: GROUP_RADIUS,
+  },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    borderRadius: GROUP_RADIUS,
+  },
+  pressed: { opacity: PRESSED_OPACITY },
+  label: { fontWeight: '600' },
+});

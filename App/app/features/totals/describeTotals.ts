@@ -1,0 +1,110 @@
+import {
+  calculateDifference,
+  type Comparison,
+  type Comparisons,
+} from '@shelftally/data/reconciliation/compareSections';
+import type { Totals } from '@shelftally/data/totals/totals';
+
+import { formatCount, formatEntryCount } from '@app/format/counts';
+import { formatAmount, formatNumber } from '@app/format/numbers';
+import type { ColorName } from '@app/theme/colors';
+
+type ValueFormatter = (value: number) => string;
+
+const PERCENT_FORMAT = new Intl.NumberFormat(undefined, {
+  style: 'percent',
+  maximumFractionDigits: 2,
+});
+
+export function formatSignedValue(
+  value: number,
+  formatValue: ValueFormatter,
+): string {
+  return `${value > 0 ? '+' : ''}${formatValue(value)}`;
+}
+
+export function formatUnits(quantity: number): string {
+  return `${formatNumber(quantity)} ${Math.abs(quantity) === 1 ? 'unit' : 'units'}`;
+}
+
+/** Formats a difference and its percentage, such as `-5 (-4%)`. */
+function formatDifference(
+  comparison: Comparison,
+  formatValue: ValueFormatter,
+): string {
+  const { difference, ratio } = calculateDifference(comparison);
+  const text = formatSignedValue(difference, formatValue);
+  return ratio === null
+    ? text
+    : `${text} (${formatSignedValue(ratio, value => PERCENT_FORMAT.format(value))})`;
+}
+
+export function getDifferenceColor(difference: number): ColorName {
+  if (difference === 0) return 'green';
+  return difference < 0 ? 'red' : 'amber';
+}
+
+/** Adds the number of unpriced entries when they are mixed with priced ones. */
+export function describeEntryCount({
+  entryCount,
+  unpricedEntryCount,
+}: Totals): string {
+  const text = formatEntryCount(entryCount);
+  return unpricedEntryCount > 0 && unpricedEntryCount < entryCount
+    ? `${text}, ${formatNumber(unpricedEntryCount)} n/a`
+    : text;
+}
+
+export interface ComparisonDescription {
+  label: string;
+  value: string;
+  color: ColorName;
+  /** The two compared figures, and how many sections they cover. */
+  basis: string;
+  warning: string | null;
+}
+
+/** Describes the quantity comparison, then the amount comparison, where each exists. */
+export function describeComparisons({
+  quantityComparison,
+  amountComparison,
+}: Partial<Comparisons>): ComparisonDescription[] {
+  return [
+    describeComparison('Quantity difference', quantityComparison, formatNumber),
+    describeComparison('Amount difference', amountComparison, formatAmount),
+  ].filter(description => description !== null);
+}
+
+function describeComparison(
+  label: string,
+  comparison: Comparison | null | undefined,
+  formatValue: ValueFormatter,
+): ComparisonDescription | null {
+  if (!comparison) return null;
+  const { countedValue, referenceValue, sectionCount, unpricedEntryCount } =
+    comparison;
+  return {
+    label,
+    value: formatDifference(comparison, formatValue),
+    color: getDifferenceColor(countedValue - referenceValue),
+    basis: `${formatValue(countedValue)} against ${formatValue(referenceValue)} in ${formatCount(sectionCount, 'section', 'sections')}`,
+    warning:
+      unpricedEntryCount > 0
+        ? `Incomplete: ${formatEntryCount(unpricedEntryCount)} with no price`
+        : null,
+  };
+}
+
+/** Describes the entries that the variance omits; undefined when it omits none. */
+export function describeOmittedEntries(
+  unknownEntryCount: number,
+  noOnHandEntryCount: number,
+): string | undefined {
+  const reasons = [
+    unknownEntryCount > 0 &&
+      `${formatEntryCount(unknownEntryCount)} not in the item master`,
+    noOnHandEntryCount > 0 &&
+      `${formatEntryCount(noOnHandEntryCount)} with no book quantity`,
+  ].filter(Boolean);
+  return reasons.length > 0 ? `Left out: ${reasons.join(' and ')}.` : undefined;
+}

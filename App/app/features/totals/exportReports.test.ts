@@ -1,0 +1,84 @@
+import {
+  createEntries,
+  createEntry,
+  createItem,
+} from '@shelftally/data/test/factories';
+
+import { createTestStore } from '../../../test/createTestStore';
+import { exportDepartmentReport, exportVarianceReport } from './exportReports';
+
+const ITEMS = createEntries(40).map(({ code }) =>
+  createItem({ code, department: 'Grocery', onHandQuantity: 1 }),
+);
+
+async function runExport(thunk, dataset) {
+  const { store, services } = await createTestStore({
+    items: ITEMS,
+    ...dataset,
+  });
+  const result = await store.dispatch(thunk);
+  const [{ chunks }] = services.fileExporter.shareFile.mock.lastCall;
+  return { result, rows: chunks.join('').split('\r\n').slice(1, -1) };
+}
+
+describe('exportDepartmentReport', () => {
+  it.each([
+    [false, 'Grocery,25,25,62.50,,0,25'],
+    [true, 'Grocery,30,30,75.00,,0,30'],
+  ])('with isUnlocked %s writes %s', async (isUnlocked, expectedRow) => {
+    const { rows } = await runExport(exportDepartmentReport(), {
+      entries: createEntries(30),
+      isUnlocked,
+    });
+    expect(rows).toEqual([expectedRow]);
+  });
+});
+
+describe('exportVarianceReport', () => {
+  const thunk = exportVarianceReport(['Grocery']);
+
+  it('writes every row when unlocked', async () => {
+    const { rows, result } = await runExport(thunk, {
+      entries: createEntries(30),
+      isUnlocked: true,
+    });
+    expect(rows).toHaveLength(40);
+    expect(result.isCutByTrial).toBe(false);
+  });
+
+  it('cuts uncounted items at the trial limit', async () => {
+    const { rows, result } = await runExport(thunk, {
+      entries: createEntries(2),
+    });
+    expect(rows).toHaveLength(25);
+    expect(result.isCutByTrial).toBe(true);
+  });
+
+  it('reports no cut for a trial file of exactly 25 items', async () => {
+    const { result } = await runExport(exportVarianceReport([]), {
+      entries: createEntries(25),
+    });
+    expect(result.isCutByTrial).toBe(false);
+  });
+
+  it('omits an item counted only after the trial limit', async () => {
+    const { rows } = await runExport(thunk, {
+      entries: [
+        ...createEntries(25, { code: '100000' }),
+        createEntry({ code: '100001' }),
+      ],
+    });
+    const codes = rows.map(row => row.split(',')[0]);
+    expect(codes).toContain('100002');
+    expect(codes).not.toContain('100001');
+  });
+
+  it('writes a note and no difference for an item that the trial cuts', async () => {
+    const { rows } = await runExport(exportVarianceReport([]), {
+      entries: createEntries(30, { code: '100000' }),
+    });
+    expect(rows).toEqual([
+      '100000,Rolled Oats,Grocery,2.50,25,1,,,,Trial: later entries are left out',
+    ]);
+  });
+});

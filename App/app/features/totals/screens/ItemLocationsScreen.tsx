@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+
+import {
+  formatLocation,
+  getLocationKey,
+} from '@shelftally/data/locations/locationKey';
+import {
+  calculateCostDifference,
+  type VarianceRow,
+} from '@shelftally/data/reconciliation/variance';
+
+import {
+  EmptyState,
+  GroupHeader,
+  RecordList,
+  RecordRow,
+  RowGroup,
+  ScreenLayout,
+  SummaryTile,
+  SummaryTileGroup,
+  ValueRow,
+} from '@app/components';
+import { formatEntryCount } from '@app/format/counts';
+import { formatAmount, formatNumber } from '@app/format/numbers';
+import type { ScreenProps } from '@app/navigation/routes';
+import { useFocusedSelector } from '@app/redux/hooks';
+
+import { formatSignedValue, getDifferenceColor } from '../describeTotals';
+import { selectItemLocations } from '../selectors';
+
+export function ItemLocationsScreen({
+  navigation,
+  route,
+}: ScreenProps<'ItemLocations'>): ReactElement {
+  const itemLocations = useFocusedSelector(state =>
+    selectItemLocations(state, route.params.itemCode),
+  );
+  return (
+    <ScreenLayout hasList title="Where counted" onBack={navigation.goBack}>
+      {itemLocations ? (
+        <RecordList
+          getRows={limit => itemLocations.locations.slice(0, limit)}
+          getKey={getLocationKey}
+          renderRow={({ entryCount, countedQuantity, ...location }) => (
+            <RecordRow
+              title={formatLocation(location)}
+              detail={formatEntryCount(entryCount)}
+              figure={formatNumber(countedQuantity)}
+              onPress={() => navigation.navigate('Section', location)}
+            />
+          )}
+          header={<ItemSummary row={itemLocations.total} />}
+          emptyState={
+            <EmptyState message="This item has not been counted in any section." />
+          }
+        />
+      ) : (
+        <EmptyState message="The item master has no book quantity for this item." />
+      )}
+    </ScreenLayout>
+  );
+}
+
+function ItemSummary({ row }: { row: VarianceRow }): ReactElement {
+  const { item, countedQuantity, quantityDifference } = row;
+  const costDifferenceCents = calculateCostDifference(row);
+  return (
+    <>
+      <SummaryTileGroup>
+        <SummaryTile label="Counted" value={formatNumber(countedQuantity)} />
+        <SummaryTile label="Book" value={formatNumber(item.onHandQuantity)} />
+        <SummaryTile
+          label="Difference"
+          value={formatSignedValue(quantityDifference, formatNumber)}
+          valueColor={getDifferenceColor(quantityDifference)}
+        />
+      </SummaryTileGroup>
+      <RowGroup>
+        <RecordRow
+          title={item.description || item.code}
+          code={item.code}
+          detail={item.department}
+          figure={formatAmount(item.priceCents)}
+          figureDetail="each"
+        />
+        <ValueRow
+          label="Difference at retail"
+          value={formatSignedValue(row.retailDifferenceCents, formatAmount)}
+        />
+        {costDifferenceCents !== null && (
+          <ValueRow
+            label="Difference at cost"
+            value={formatSignedValue(costDifferenceCents, formatAmount)}
+          />
+        )}
+      </RowGroup>
+      {row.entryCount > 0 && <GroupHeader title="Counted in" />}
+    </>
+  );
+}

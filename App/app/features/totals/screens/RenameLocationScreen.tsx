@@ -1,0 +1,110 @@
+import { type ReactElement, useState } from 'react';
+import { StackActions } from '@react-navigation/native';
+
+import {
+  getAscWarning,
+  LOCATION_FIELD_LABELS,
+  validateLocationName,
+} from '@shelftally/data/locations/locationName';
+import {
+  getScopeField,
+  getScopeName,
+  planRename,
+} from '@shelftally/data/reconciliation/planRename';
+import { moveReferences } from '@shelftally/data/reconciliation/sectionReferences';
+
+import {
+  ModalLayout,
+  NoticeBanner,
+  RowGroup,
+  TextFieldRow,
+} from '@app/components';
+import { selectEntryPages } from '@app/features/inventory/selectors';
+import { formatEntryCount } from '@app/format/counts';
+import type { ScreenProps } from '@app/navigation/routes';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFocusedSelector,
+} from '@app/redux/hooks';
+
+import { selectReferences } from '../selectors';
+import { renameLocation } from '../thunks';
+
+export function RenameLocationScreen({
+  navigation,
+  route: { params: scope },
+}: ScreenProps<'RenameLocation'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const pages = useFocusedSelector(selectEntryPages);
+  const references = useAppSelector(selectReferences);
+  const field = getScopeField(scope);
+  const oldName = getScopeName(scope);
+  const [text, setText] = useState(oldName);
+
+  const error = validateLocationName(field, text);
+  const { target, mergedEntryCount } = planRename(pages, scope, text);
+  const newName = getScopeName(target);
+  const ascWarning = error ? null : getAscWarning(field, newName);
+  const mergesReferences =
+    moveReferences(references, scope, target).length < references.length;
+  const isMerge = mergedEntryCount > 0 || mergesReferences;
+
+  function saveName(): void {
+    if (error) return;
+    if (newName !== oldName) void dispatch(renameLocation(scope, text));
+    // An area's `target` has no section, so it is merged into the route's params.
+    navigation.dispatch(StackActions.popTo('Section', target, { merge: true }));
+  }
+
+  return (
+    <ModalLayout
+      title={`Rename ${field}`}
+      onCancel={navigation.goBack}
+      confirmAction={{
+        label: isMerge ? 'Merge' : 'Rename',
+        isDisabled: error !== null,
+        onPress: saveName,
+      }}
+    >
+      <RowGroup
+        footer={
+          field === 'area'
+            ? `Renames area ${oldName} in all of its sections.`
+            : `Renames section ${oldName} in area ${scope.area} only.`
+        }
+      >
+        <TextFieldRow
+          autoFocus
+          selectTextOnFocus
+          label="New name"
+          autoCapitalize="characters"
+          value={text}
+          error={error}
+          onChangeText={setText}
+          onSubmit={() => {
+            // A merge cannot be undone, so Enter does not confirm it.
+            if (!isMerge) saveName();
+          }}
+        />
+      </RowGroup>
+      {mergedEntryCount > 0 && (
+        <NoticeBanner
+          level="attention"
+          title={`${LOCATION_FIELD_LABELS[field]} ${newName} already has ${formatEntryCount(mergedEntryCount)}`}
+          message={`Merge moves the entries of ${oldName} into it. This cannot be undone.`}
+        />
+      )}
+      {mergesReferences && (
+        <NoticeBanner
+          level="attention"
+          title="Both have an outside count"
+          message="Merge adds the outside company's figures together."
+        />
+      )}
+      {ascWarning ? (
+        <NoticeBanner level="attention" title={ascWarning} />
+      ) : null}
+    </ModalLayout>
+  );
+}

@@ -1,0 +1,103 @@
+import { formatLocation } from '@shelftally/data/locations/locationKey';
+import { createEntry } from '@shelftally/data/test/factories';
+
+import {
+  selectCountingState,
+  selectCurrentLocation,
+} from '@app/features/inventory/selectors';
+import { setCountingState } from '@app/features/inventory/slice';
+import { openAppStore } from '@app/redux/openAppStore';
+
+import { createTestStore, listEntries } from '../../../test/createTestStore';
+import { selectReferences } from './selectors';
+import {
+  commitReferenceFigures,
+  deleteSection,
+  renameLocation,
+} from './thunks';
+
+const S1 = { area: 'A1', section: 'S1' };
+const S2 = { area: 'A1', section: 'S2' };
+
+async function createCountedStore() {
+  const { store, services } = await createTestStore({
+    entries: [S1, S2, { area: 'B1', section: 's1' }].map(createEntry),
+  });
+  await store.dispatch(commitReferenceFigures(S1, { referenceQuantity: 5 }));
+  return { store, services };
+}
+
+function listLocations(store) {
+  return listEntries(store).map(formatLocation);
+}
+
+describe('renameLocation', () => {
+  it.each([
+    ['one section', S1, 'S9', ['A1/S9', 'A1/S2', 'B1/s1']],
+    [
+      'every section of an area',
+      { area: 'A1' },
+      'C1',
+      ['C1/S1', 'C1/S2', 'B1/s1'],
+    ],
+    ['only the letter case', S1, 's1', ['A1/s1', 'A1/S2', 'B1/s1']],
+    [
+      'into the spelling of a merged area',
+      { area: 'A1' },
+      'b1',
+      ['B1/s1', 'B1/S2', 'B1/s1'],
+    ],
+  ])('renames %s', async (_title, scope, name, expectedLocations) => {
+    const { store } = await createCountedStore();
+    await store.dispatch(renameLocation(scope, name));
+    expect(listLocations(store)).toEqual(expectedLocations);
+  });
+
+  it('stores the entries, references and current location under the new name', async () => {
+    const { store, services } = await createCountedStore();
+    await store.dispatch(renameLocation(S1, 'S9'));
+
+    const restartedStore = await openAppStore({ ...services });
+    const state = restartedStore.getState();
+    expect(listLocations(restartedStore)[0]).toBe('A1/S9');
+    expect(selectReferences(state)).toMatchObject([
+      { section: 'S9', referenceQuantity: 5 },
+    ]);
+    expect(selectCurrentLocation(state).section).toBe('S9');
+  });
+
+  it('keeps a current location that is outside the scope', async () => {
+    const { store } = await createCountedStore();
+    await store.dispatch(renameLocation(S2, 'S9'));
+    expect(selectCurrentLocation(store.getState())).toEqual(S1);
+  });
+});
+
+describe('deleteSection', () => {
+  it('deletes only the entries of the section', async () => {
+    const { store } = await createCountedStore();
+    await store.dispatch(deleteSection(S1));
+    expect(listLocations(store)).toEqual(['A1/S2', 'B1/s1']);
+  });
+
+  it('keeps the reference figures', async () => {
+    const { store } = await createCountedStore();
+    await store.dispatch(deleteSection(S1));
+    expect(selectReferences(store.getState())).toMatchObject([
+      { ...S1, referenceQuantity: 5 },
+    ]);
+  });
+});
+
+it.each([
+  ['renameLocation', renameLocation(S1, 'S9')],
+  ['deleteSection', deleteSection(S1)],
+])('%s ends keypad amendments', async (_name, thunk) => {
+  const { store } = await createCountedStore();
+  const countingState = selectCountingState(store.getState());
+  store.dispatch(
+    setCountingState({ ...countingState, amendableEntryCount: 1 }),
+  );
+  await store.dispatch(thunk);
+  expect(selectCountingState(store.getState()).amendableEntryCount).toBe(0);
+});

@@ -1,0 +1,103 @@
+import {
+  isInScope,
+  type LocationScope,
+} from '@shelftally/data/entries/editEntries';
+import { formatLocation } from '@shelftally/data/locations/locationKey';
+import { resolveLocation } from '@shelftally/data/locations/locationName';
+import { planRename } from '@shelftally/data/reconciliation/planRename';
+import {
+  moveReferences,
+  type ReferenceFigures,
+  updateReference,
+} from '@shelftally/data/reconciliation/sectionReferences';
+import type { Location } from '@shelftally/data/schema';
+
+import {
+  selectCurrentLocation,
+  selectEntryPages,
+} from '@app/features/inventory/selectors';
+import {
+  deleteEntriesInScope,
+  editEntriesInScope,
+  endKeypadAmendments,
+} from '@app/features/inventory/slice';
+import { announceNotice } from '@app/features/notices/thunks';
+import { mergeSettings } from '@app/features/settings/slice';
+import { commitSlice } from '@app/features/storage/thunks';
+import type { AppThunk } from '@app/redux/store';
+
+import { selectReferences } from './selectors';
+import { replaceReferences } from './slice';
+
+export function commitReferenceFigures(
+  location: Location,
+  changes: Partial<ReferenceFigures>,
+): AppThunk<Promise<boolean>> {
+  return (dispatch, getState) => {
+    const references = selectReferences(getState());
+    dispatch(replaceReferences(updateReference(references, location, changes)));
+    return dispatch(commitSlice('references'));
+  };
+}
+
+/**
+ * Renames an area or section in the entries, the reference figures and the
+ * current location. `name` must pass `validateLocationName`.
+ */
+export function renameLocation(
+  scope: LocationScope,
+  name: string,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    const state = getState();
+    const { target, respelledSections } = planRename(
+      selectEntryPages(state),
+      scope,
+      name,
+    );
+
+    dispatch(
+      editEntriesInScope({
+        scope,
+        changes: { ...target, updatedAt: Date.now() },
+      }),
+    );
+    for (const location of respelledSections) {
+      dispatch(editEntriesInScope({ scope: location, changes: location }));
+    }
+    dispatch(endKeypadAmendments());
+    dispatch(
+      replaceReferences(moveReferences(selectReferences(state), scope, target)),
+    );
+
+    const currentLocation = selectCurrentLocation(state);
+    if (isInScope(currentLocation, scope)) {
+      const { area, section } = resolveLocation(selectEntryPages(getState()), {
+        ...currentLocation,
+        ...target,
+      });
+      dispatch(mergeSettings({ currentArea: area, currentSection: section }));
+    }
+
+    return (
+      (await dispatch(commitSlice('inventory'))) &&
+      (await dispatch(commitSlice('references'))) &&
+      (await dispatch(commitSlice('settings')))
+    );
+  };
+}
+
+/** Deletes a section's entries. Its reference figures stay, for the recount. */
+export function deleteSection(location: Location): AppThunk<Promise<boolean>> {
+  return dispatch => {
+    dispatch(deleteEntriesInScope(location));
+    dispatch(endKeypadAmendments());
+    dispatch(
+      announceNotice({
+        level: 'info',
+        messages: [`Deleted section ${formatLocation(location)}`],
+      }),
+    );
+    return dispatch(commitSlice('inventory'));
+  };
+}

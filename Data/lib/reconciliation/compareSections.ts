@@ -1,0 +1,103 @@
+import { getLocationKey } from '../locations/locationKey';
+import { sortNaturally } from '../locations/sortNaturally';
+import type { SectionReference } from '../schema';
+import type { SectionTotals } from '../totals/sectionTotals';
+import { createEmptyTotals, type Totals } from '../totals/totals';
+import type { ReferenceFigures } from './sectionReferences';
+
+/** A counted quantity, or amount in cents, against its reference figure. */
+export interface Comparison {
+  countedValue: number;
+  referenceValue: number;
+  sectionCount: number;
+  /** Entries missing from `countedValue`. Always 0 for a quantity. */
+  unpricedEntryCount: number;
+}
+
+/** Null where there is no reference figure, or no entry to compare it with. */
+export interface Comparisons {
+  quantityComparison: Comparison | null;
+  amountComparison: Comparison | null;
+}
+
+export interface ComparedSection extends SectionTotals, Partial<Comparisons> {}
+
+export function compareSection(
+  totals: Totals,
+  { referenceQuantity, referenceAmountCents }: ReferenceFigures,
+): Comparisons {
+  const createComparison = (
+    countedValue: number,
+    referenceValue: number | null,
+    unpricedEntryCount: number,
+  ): Comparison | null =>
+    referenceValue === null || totals.entryCount === 0
+      ? null
+      : { countedValue, referenceValue, sectionCount: 1, unpricedEntryCount };
+  return {
+    quantityComparison: createComparison(totals.quantity, referenceQuantity, 0),
+    amountComparison: createComparison(
+      totals.amountCents,
+      referenceAmountCents,
+      totals.unpricedEntryCount,
+    ),
+  };
+}
+
+/**
+ * Adds the comparisons to each section that has a reference. A reference whose
+ * section was deleted for a recount gets an empty row, so it stays editable.
+ */
+export function listComparedSections(
+  sections: readonly SectionTotals[],
+  references: readonly SectionReference[],
+): ComparedSection[] {
+  const rowsByKey = new Map<string, ComparedSection>(
+    sections.map(row => [getLocationKey(row), row]),
+  );
+  for (const reference of references) {
+    const { area, section } = reference;
+    const key = getLocationKey(reference);
+    const row = rowsByKey.get(key) ?? { area, section, ...createEmptyTotals() };
+    rowsByKey.set(key, { ...row, ...compareSection(row, reference) });
+  }
+  return rowsByKey.size > sections.length
+    ? sortNaturally(rowsByKey.values(), getLocationKey)
+    : [...rowsByKey.values()];
+}
+
+/** Sums quantities and amounts separately, each over the sections that compare it. */
+export function calculateOverallComparisons(
+  sections: readonly ComparedSection[],
+): Comparisons {
+  return {
+    quantityComparison: sumComparisons(
+      sections.flatMap(section => section.quantityComparison ?? []),
+    ),
+    amountComparison: sumComparisons(
+      sections.flatMap(section => section.amountComparison ?? []),
+    ),
+  };
+}
+
+function sumComparisons(comparisons: Comparison[]): Comparison | null {
+  if (comparisons.length === 0) return null;
+  return comparisons.reduce((sum, addend) => ({
+    countedValue: sum.countedValue + addend.countedValue,
+    referenceValue: sum.referenceValue + addend.referenceValue,
+    sectionCount: sum.sectionCount + addend.sectionCount,
+    unpricedEntryCount: sum.unpricedEntryCount + addend.unpricedEntryCount,
+  }));
+}
+
+/** Positive when the count exceeds the reference. A zero reference has no ratio. */
+export function calculateDifference({
+  countedValue,
+  referenceValue,
+}: Comparison): { difference: number; ratio: number | null } {
+  const difference = countedValue - referenceValue;
+  return {
+    difference,
+    ratio: referenceValue === 0 ? null : difference / Math.abs(referenceValue),
+  };
+}

@@ -1,0 +1,95 @@
+import { cleanText } from '../codes/cleanText';
+import { isInScope, type LocationScope } from '../entries/editEntries';
+import {
+  groupByLocation,
+  type LocationGroup,
+} from '../locations/groupByLocation';
+import { getLocationKey, isSameName } from '../locations/locationKey';
+import { type LocationField, resolveLocation } from '../locations/locationName';
+import { countRows, type Pages } from '../pages';
+import type { Location } from '../schema';
+
+interface RenamePlan {
+  /** The scope after the rename, spelled as any entries already there are. */
+  target: LocationScope;
+  /** The entries already in `target`, which the renamed entries join. */
+  mergedEntryCount: number;
+  /** The sections of `target` that a merged area spells in another letter case. */
+  respelledSections: Location[];
+}
+
+export function getScopeField(scope: LocationScope): LocationField {
+  return scope.section === undefined ? 'area' : 'section';
+}
+
+export function getScopeName(scope: LocationScope): string {
+  return scope.section ?? scope.area;
+}
+
+/** Describes the effect of renaming `scope` to `text`, and changes nothing. */
+export function planRename(
+  pages: Pages<Location>,
+  scope: LocationScope,
+  text: string,
+): RenamePlan {
+  const field = getScopeField(scope);
+  const name = cleanText(text);
+  // `resolveLocation` would undo a change of letter case.
+  if (isSameName(name, getScopeName(scope))) {
+    return {
+      target: { ...scope, [field]: name },
+      mergedEntryCount: 0,
+      respelledSections: [],
+    };
+  }
+
+  const location = resolveLocation(pages, {
+    area: scope.area,
+    section: '',
+    [field]: name,
+  });
+  const target = { ...scope, [field]: location[field] };
+  const targetGroups = findScopeGroups(pages, target);
+  return {
+    target,
+    mergedEntryCount: countRows(targetGroups.map(group => group.rows)),
+    respelledSections:
+      field === 'area'
+        ? listRespelledSections(
+            findScopeGroups(pages, scope).map(({ section }) => ({
+              area: target.area,
+              section,
+            })),
+            targetGroups,
+          )
+        : [],
+  };
+}
+
+function findScopeGroups(
+  pages: Pages<Location>,
+  scope: LocationScope,
+): LocationGroup<Location>[] {
+  return pages.flatMap(page =>
+    [...groupByLocation(page).values()].filter(group =>
+      isInScope(group, scope),
+    ),
+  );
+}
+
+function listRespelledSections(
+  movedLocations: Location[],
+  targetLocations: Location[],
+): Location[] {
+  const targetsByKey = new Map(
+    targetLocations.map(location => [getLocationKey(location), location]),
+  );
+  const respelledTargets = movedLocations.flatMap(location => {
+    const target = targetsByKey.get(getLocationKey(location));
+    return target && target.section !== location.section ? [target] : [];
+  });
+  return Array.from(new Set(respelledTargets), ({ area, section }) => ({
+    area,
+    section,
+  }));
+}

@@ -1,0 +1,9 @@
+export function createReference(overrides = {}) {
+  return {
+    area: 'A1',
+    section: 'S1',
+    referenceQuantity: null,
+    referenceAmountCents: null,
+    ...overrides,
+  };
+}
