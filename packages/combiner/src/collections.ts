@@ -1,9 +1,9 @@
 /** `Map.groupBy`, whose groups are typed as non-empty. */
-export function groupRows<Row>(
+export function groupRows<Row, Key>(
   rows: Iterable<Row>,
-  getKey: (row: Row) => string,
-): Map<string, [Row, ...Row[]]> {
-  const groups = new Map<string, [Row, ...Row[]]>();
+  getKey: (row: Row) => Key,
+): Map<Key, [Row, ...Row[]]> {
+  const groups = new Map<Key, [Row, ...Row[]]>();
   for (const row of rows) {
     const key = getKey(row);
     const group = groups.get(key);

@@ -1,11 +1,10 @@
-import { createHash } from 'node:crypto';
-
 import type { LocationGroup } from '@shelftally/data/locations/groupByLocation';
 import { getLocationKey } from '@shelftally/data/locations/locationKey';
 import { memoizeByReference } from '@shelftally/data/memoizeByReference';
 import type { CountRecord, Location } from '@shelftally/data/schema';
 
 import { compareText } from '../collections';
+import { hashJson } from '../hashJson';
 import type { Upload } from '../uploads/parseUpload';
 
 /** The records that one count holds for one section. */
@@ -63,9 +62,3 @@ const summarizeRows = memoizeByReference((rows: CountRecord[]) => ({
   digest: hashJson(rows.map(row => [row.code, row.quantity, row.createdAt])),
   lastCountedAt: rows.reduce((max, row) => Math.max(max, row.createdAt), 0),
 }));
-
-// Stored decisions refer to these hashes, so their input is part of the
-// directory format.
-function hashJson(value: unknown): string {
-  return createHash('sha256').update(JSON.stringify(value)).digest('hex');
-}

@@ -25,10 +25,6 @@ function compareUploads(first: Upload, second: Upload): number {
     compareText(first.deviceId, second.deviceId) ||
     second.exportedAt - first.exportedAt ||
     second.entries.length - first.entries.length ||
-    compareText(
-      JSON.stringify(first.entries),
-      JSON.stringify(second.entries),
-    ) ||
     compareText(first.id, second.id)
   );
 }

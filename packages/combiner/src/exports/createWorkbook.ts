@@ -11,8 +11,9 @@ import { getDepartmentName } from '@shelftally/data/totals/departmentTotals';
 import { getPricedAmount, type Totals } from '@shelftally/data/totals/totals';
 
 import { listRecordsOldestFirst } from '../combining/combineUploads';
+import { listDepartments } from '../review/departments';
 import type { Review } from '../review/review';
-import { listAreas, listDepartments, listSections } from '../review/totals';
+import { listAreas, listSections } from '../review/totals';
 import { type Column, createSheets, formatXlsx } from './formatXlsx';
 
 const MINUTE_MS = 60_000;

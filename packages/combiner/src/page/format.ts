@@ -12,6 +12,9 @@ const TIME_FORMAT = new Intl.DateTimeFormat(undefined, {
   dateStyle: 'medium',
   timeStyle: 'short',
 });
+const TIME_OF_DAY_FORMAT = new Intl.DateTimeFormat(undefined, {
+  timeStyle: 'medium',
+});
 
 export function formatNumber(value: number): string {
   return NUMBER_FORMAT.format(value);
@@ -27,6 +30,10 @@ export function formatAmount(totals: Totals): string {
 
 export function formatTime(timestamp: number): string {
   return TIME_FORMAT.format(timestamp);
+}
+
+export function formatTimeOfDay(timestamp: number): string {
+  return TIME_OF_DAY_FORMAT.format(timestamp);
 }
 
 export function formatTimeRange(start: number, end: number): string {

@@ -1,6 +1,8 @@
 import type { Catalog } from '@shelftally/data/item-master/catalog';
 import { findMasterItem } from '@shelftally/data/item-master/findMasterItem';
 import { getLocationKey } from '@shelftally/data/locations/locationKey';
+import { memoizeByReference } from '@shelftally/data/memoizeByReference';
+import type { Page } from '@shelftally/data/pages';
 import type { CountRecord, Location } from '@shelftally/data/schema';
 import { calculateEntryAmount } from '@shelftally/data/totals/calculateEntryAmount';
 
@@ -27,35 +29,47 @@ export function listSectionEntries(
     );
 }
 
-export function listLargestQuantities(review: Review): EntryRow[] {
-  return listLargestEntries(review, record => record.quantity);
-}
+type PageRanker = (
+  page: Page<CountRecord>,
+) => { record: CountRecord; value: number }[];
 
-export function listLargestAmounts(review: Review): EntryRow[] {
-  return listLargestEntries(review, record =>
-    Math.abs(calculateAmount(record, review.catalog) ?? 0),
+/** Memoizes each page's largest records, so that only a new upload is ranked. */
+function createPageRanker(
+  getValue: (record: CountRecord) => number,
+): PageRanker {
+  return memoizeByReference(page =>
+    selectLargest(page.map(record => ({ record, value: getValue(record) }))),
   );
 }
 
-/** Selects in one pass, since sorting a large count would take a second. */
-function listLargestEntries(
-  review: Review,
-  getValue: (record: CountRecord) => number,
-): EntryRow[] {
-  let largestRows: EntryRow[] = [];
-  let threshold = 0;
-  for (const { rows, upload } of review.count.sectionCounts) {
-    for (const record of rows) {
-      if (getValue(record) <= threshold) continue;
-      largestRows = largestRows
-        .concat(createEntryRow(review, record, upload.deviceId))
-        .sort((first, second) => getValue(second) - getValue(first))
-        .slice(0, LARGEST_ENTRY_COUNT);
-      const lastRow = largestRows[LARGEST_ENTRY_COUNT - 1];
-      if (lastRow) threshold = getValue(lastRow);
-    }
-  }
-  return largestRows;
+const rankByQuantity = createPageRanker(record => record.quantity);
+
+const getAmountRanker = memoizeByReference((catalog: Catalog) =>
+  createPageRanker(record => Math.abs(calculateAmount(record, catalog) ?? 0)),
+);
+
+export function listLargestQuantities(review: Review): EntryRow[] {
+  return listLargestEntries(review, rankByQuantity);
+}
+
+export function listLargestAmounts(review: Review): EntryRow[] {
+  return listLargestEntries(review, getAmountRanker(review.catalog));
+}
+
+function listLargestEntries(review: Review, rankPage: PageRanker): EntryRow[] {
+  const candidates = review.count.sectionCounts.flatMap(({ rows, upload }) =>
+    rankPage(rows).map(({ record, value }) => ({ record, value, upload })),
+  );
+  return selectLargest(candidates).map(({ record, upload }) =>
+    createEntryRow(review, record, upload.deviceId),
+  );
+}
+
+function selectLargest<Row extends { value: number }>(rows: Row[]): Row[] {
+  return rows
+    .filter(row => row.value > 0)
+    .sort((first, second) => second.value - first.value)
+    .slice(0, LARGEST_ENTRY_COUNT);
 }
 
 function createEntryRow(

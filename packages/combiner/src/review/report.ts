@@ -3,9 +3,10 @@ import { sumTotals, type Totals } from '@shelftally/data/totals/totals';
 
 import { NO_SECTION_LABEL } from '../labels';
 import { listDroppedSections, listGaps, listUnknownCodes } from './checks';
+import { listDepartments } from './departments';
 import { listDamagedFiles } from './devices';
 import type { Review } from './review';
-import { listAreas, listDepartments } from './totals';
+import { listAreas } from './totals';
 
 // Two tables of this length fit side by side on A4 and on Letter.
 const MAX_TABLE_ROWS = 22;

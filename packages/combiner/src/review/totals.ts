@@ -1,6 +1,5 @@
 import { formatLocation } from '@shelftally/data/locations/locationKey';
 import { memoizeByReference } from '@shelftally/data/memoizeByReference';
-import { listDepartmentTotals } from '@shelftally/data/totals/departmentTotals';
 import {
   listSectionTotals,
   type SectionTotals,
@@ -18,13 +17,6 @@ export interface AreaTotals extends Totals {
 
 export const listSections = memoizeByReference(({ count, catalog }: Review) =>
   listSectionTotals(count.pages, catalog),
-);
-
-export const listDepartments = memoizeByReference(
-  ({ count, catalog }: Review) =>
-    catalog.master.metadata?.hasDepartments
-      ? listDepartmentTotals(count.pages, catalog)
-      : [],
 );
 
 export function searchSections(review: Review, query: string): SectionTotals[] {

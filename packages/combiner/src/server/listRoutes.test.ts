@@ -48,6 +48,15 @@ it.each([
   expect(await combiner.listRows(listPath)).toMatchObject(expectedRows);
 });
 
+it("updates the departments when a conflict omits one of an upload's sections", async () => {
+  await combiner.listRows('departments');
+  await combiner.sendAcceptedUpload('d2', 10, [WINE]);
+  expect(await combiner.listRows('departments')).toMatchObject([
+    { department: 'Grocery' },
+    { department: null },
+  ]);
+});
+
 it('lists the ten largest quantities', async () => {
   const records = createRecords(30, { area: 'C' }).map((record, index) => ({
     ...record,

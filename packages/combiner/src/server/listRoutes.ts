@@ -8,6 +8,7 @@ import {
   listWarnings,
 } from '../review/checks';
 import { listConflicts, listDifferences } from '../review/conflicts';
+import { listDepartments } from '../review/departments';
 import { listDamagedFiles, listDevices } from '../review/devices';
 import {
   listLargestAmounts,
@@ -15,7 +16,7 @@ import {
   listSectionEntries,
 } from '../review/entries';
 import { getReview, type Review } from '../review/review';
-import { listAreas, listDepartments, searchSections } from '../review/totals';
+import { listAreas, searchSections } from '../review/totals';
 import type { CountStore } from '../storage/CountStore';
 
 const MAX_LIST_LIMIT = 100;

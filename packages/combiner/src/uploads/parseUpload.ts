@@ -1,16 +1,16 @@
-import { createHash } from 'node:crypto';
 import { z } from 'zod';
 
 import type { JsonExportHeader } from '@shelftally/data/exports/formatJsonExport';
 import { type CountRecord, MAX_QUANTITY } from '@shelftally/data/schema';
 
+import { hashJson } from '../hashJson';
 import { parseJson } from '../parseJson';
 
 const MAX_TEXT_LENGTH = 1000;
 
 /** A device's JSON export, however it arrived. */
 export interface Upload extends JsonExportHeader {
-  /** The SHA-256 of the file, so that a repeated file is the same upload. */
+  /** A hash of the content: a repeated or reformatted file has the same ID. */
   id: string;
   entries: readonly CountRecord[];
 }
@@ -87,8 +87,11 @@ const exportSchema = z.compile(
 
 /** @throws InputError naming the first invalid field. */
 export function parseUpload(bytes: Uint8Array): Upload {
-  return {
-    ...parseJson(bytes, exportSchema, 'a Shelftally JSON export'),
-    id: createHash('sha256').update(bytes).digest('hex'),
-  };
+  const { deviceId, exportedAt, mode, entries } = parseJson(
+    bytes,
+    exportSchema,
+    'a Shelftally JSON export',
+  );
+  const id = hashJson([deviceId, exportedAt, mode, entries]);
+  return { id, deviceId, exportedAt, mode, entries };
 }

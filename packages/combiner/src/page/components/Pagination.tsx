@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 
 import { formatNumber } from '../format';
 
@@ -15,18 +15,29 @@ export function Pagination({
   rowCount,
   onChange,
 }: Props): ReactNode {
+  const rowRef = useRef<HTMLDivElement>(null);
   if (rowCount <= limit) return null;
   const end = Math.min(offset + limit, rowCount);
+
+  function changeOffset(nextOffset: number): void {
+    onChange(nextOffset);
+    const list = rowRef.current?.parentElement;
+    if (list && list.getBoundingClientRect().top < 0) list.scrollIntoView();
+  }
+
   return (
-    <div className="row">
+    <div className="row" ref={rowRef}>
       <span className="grow detail">
         {formatNumber(offset + 1)}–{formatNumber(end)} of{' '}
         {formatNumber(rowCount)}
       </span>
-      <button disabled={offset === 0} onClick={() => onChange(offset - limit)}>
+      <button
+        disabled={offset === 0}
+        onClick={() => changeOffset(offset - limit)}
+      >
         Previous
       </button>
-      <button disabled={end === rowCount} onClick={() => onChange(end)}>
+      <button disabled={end === rowCount} onClick={() => changeOffset(end)}>
         Next
       </button>
     </div>

@@ -26,7 +26,7 @@
   position: relative;
 }
 
-.surface > * + :is(.row, article)::before {
+.surface > * + :is(.row, .device)::before {
   position: absolute;
   inset: 0 0 auto 16px;
   border-top: var(--hairline);
@@ -130,7 +130,7 @@ td {
 }
 
 td.code {
-  min-width: 11rem;
+  min-width: 10rem;
 }
 
 .number {
@@ -146,6 +146,10 @@ td.number {
   padding: 4px 0 8px;
 }
 
+.conflict + .conflict {
+  border-top: 12px solid var(--page);
+}
+
 .upload {
   display: flex;
   flex-wrap: wrap;
@@ -154,6 +158,10 @@ td.number {
   min-height: 36px;
   padding: 0 16px 0 32px;
   font-size: 0.875rem;
+}
+
+.upload > .grow {
+  padding: 6px 0;
 }
 
 .device summary {

@@ -36,7 +36,7 @@
 .report-tables {
   display: flex;
   align-items: start;
-  gap: 24px;
+  gap: 36px;
 }
 
 .report :is(th, td) {
@@ -54,7 +54,7 @@
   padding-top: 10px;
   border-top: 1px solid var(--separator);
   columns: 2;
-  column-gap: 24px;
+  column-gap: 36px;
 }
 
 .report-notes > div {
@@ -94,6 +94,6 @@
 
   .content,
   .report {
-    padding: 0;
+    padding: 1px;
   }
 }

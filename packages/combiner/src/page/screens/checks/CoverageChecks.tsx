@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
 
 import type { SectionGap } from '../../../review/findSectionGaps';
-import {
-  DEVICE_COLUMN,
-  QUANTITY_COLUMN,
-  SECTION_COLUMN,
-} from '../../components/columns';
+import { DEVICE_COLUMN, QUANTITY_COLUMN } from '../../components/columns';
 import { PagedTable } from '../../components/PagedTable';
 import { RowGroup } from '../../components/RowGroup';
-import { formatNumber, formatTime } from '../../format';
+import { formatNumber, formatSectionName, formatTime } from '../../format';
 
 /** The signs that a part of the store is missing from the total. */
 export function CoverageChecks(): ReactNode {
@@ -54,7 +50,7 @@ export function CoverageChecks(): ReactNode {
           limit={10}
           emptyText="No sections were dropped."
           columns={[
-            SECTION_COLUMN,
+            { header: 'Section', renderCell: formatSectionName },
             DEVICE_COLUMN,
             {
               header: 'Last sent',

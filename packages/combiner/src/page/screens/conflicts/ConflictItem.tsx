@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { MouseEvent, ReactNode } from 'react';
 
 import { formatLocation } from '@shelftally/data/locations/locationKey';
 
@@ -7,6 +7,12 @@ import { useChange } from '../../api/queries';
 import { ErrorBanner } from '../../components/NoticeBanner';
 import { ConflictSideCard } from './ConflictSideCard';
 import { DifferenceTable } from './DifferenceTable';
+
+// A decided conflict leaves the list, so the second click of a double click
+// would decide the next one.
+function stopRepeatedClick(event: MouseEvent): void {
+  if (event.detail > 1) event.stopPropagation();
+}
 
 export function ConflictItem({
   conflict,
@@ -23,7 +29,7 @@ export function ConflictItem({
 
   return (
     <article className="conflict" aria-label={formatLocation(conflict)}>
-      <div className="row">
+      <div className="row" onClickCapture={stopRepeatedClick}>
         <div className="grow">
           <h3>{formatLocation(conflict)}</h3>
           {status === 'changed' && (
@@ -41,7 +47,7 @@ export function ConflictItem({
         </button>
       </div>
       <ErrorBanner error={error} />
-      <div className="sides">
+      <div className="sides" onClickCapture={stopRepeatedClick}>
         {sides.map((side, index) => (
           <ConflictSideCard
             key={side.id}

@@ -14,7 +14,7 @@ export function ExportScreen(): ReactNode {
       <BlockersBanner />
       {warningCount > 0 && (
         <NoticeBanner tone="warning">
-          Part of the store may be missing.
+          Check the count before you leave the store.
           <a href="#checks">See {formatCount(warningCount, 'warning')}</a>
         </NoticeBanner>
       )}

@@ -5,7 +5,12 @@ import type { Location } from '@shelftally/data/schema';
 import { ENTRY_COLUMNS } from '../../components/columns';
 import { PagedTable } from '../../components/PagedTable';
 import { RowGroup } from '../../components/RowGroup';
-import { formatSectionName, formatTime } from '../../format';
+import { formatSectionName, formatTimeOfDay } from '../../format';
+
+// The link that opened the section is now hidden. Focus also scrolls to the top.
+function focusElement(element: HTMLElement | null): void {
+  element?.focus();
+}
 
 export function SectionEntries({
   location,
@@ -14,7 +19,7 @@ export function SectionEntries({
 }): ReactNode {
   return (
     <>
-      <a className="back-link" href="#totals">
+      <a className="back-link" href="#totals" ref={focusElement}>
         ‹ All sections
       </a>
       <RowGroup title={`Entries: ${formatSectionName(location)}`}>
@@ -24,7 +29,10 @@ export function SectionEntries({
           limit={100}
           emptyText="The total has no entries in this section."
           columns={[
-            { header: 'Time', renderCell: row => formatTime(row.createdAt) },
+            {
+              header: 'Time',
+              renderCell: row => formatTimeOfDay(row.createdAt),
+            },
             ...ENTRY_COLUMNS,
           ]}
         />
