@@ -9,8 +9,9 @@ export function isSameProduct(
   secondCode: string,
 ): boolean {
   const firstKeys = listMatchKeys(firstCode, false);
-  if (listMatchKeys(secondCode, false).some(key => firstKeys.includes(key)))
+  if (listMatchKeys(secondCode, false).some(key => firstKeys.includes(key))) {
     return true;
+  }
 
   const firstItem = findMasterItem(catalog, firstCode);
   return (

@@ -25,8 +25,9 @@ export function validateLocationName(
   const label = LOCATION_FIELD_LABELS[field];
   if (name === '') return `${label} is required`;
   if (isScannedProduct(name)) return `A product was scanned into ${label}`;
-  if (name.length > MAX_NAME_LENGTH)
+  if (name.length > MAX_NAME_LENGTH) {
     return `${label} can have up to ${MAX_NAME_LENGTH} characters`;
+  }
   return null;
 }
 
@@ -63,8 +64,9 @@ export function resolveLocation(
     for (const group of groupByLocation(page).values()) {
       if (!isSameName(group.area, area)) continue;
       area = group.area;
-      if (isSameName(group.section, section))
+      if (isSameName(group.section, section)) {
         return { area, section: group.section };
+      }
     }
   }
   return { area, section };

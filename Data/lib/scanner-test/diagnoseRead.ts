@@ -23,7 +23,7 @@ export const READ_FAULTS = [
 ] as const;
 export type ReadFault = (typeof READ_FAULTS)[number];
 
-export interface ReadDiagnosis {
+interface ReadDiagnosis {
   code: string;
   item: MatchedItem | undefined;
   /** The most likely fault, or null for a good read. */

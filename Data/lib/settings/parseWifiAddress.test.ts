@@ -23,6 +23,8 @@ describe('parseWifiAddress', () => {
     ['office.local/upload', /everything after/],
     ['office.local:9000?a=1', /everything after/],
     ['office.local#top', /everything after/],
+    ['office.local:70000', /70000 is not a valid port/],
+    ['office.local:0', /0 is not a valid port/],
   ])('names the unsupported part of %s', (text, expectedError) => {
     expect(parseWifiAddress(text).error).toMatch(expectedError);
   });

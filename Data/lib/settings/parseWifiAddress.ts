@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
-export type WifiAddressResult =
+import { settingsSchema } from '../schema';
+
+type WifiAddressResult =
   { host: string; port: number | null } | { error: string };
 
 const SCHEME = /^[a-z][a-z\d+.-]*:\/\//i;
@@ -26,10 +28,16 @@ export function parseWifiAddress(text: string): WifiAddressResult {
   }
   if (isIpv6Address(authority)) return { host: `[${authority}]`, port: null };
 
-  const [, host = '', port] = HOST_AND_PORT.exec(authority) ?? [];
-  return isValidHost(host)
-    ? { host, port: port === undefined ? null : Number(port) }
-    : { error: 'Enter a host name or an IP address, such as 192.168.1.20' };
+  const [, host = '', portDigits] = HOST_AND_PORT.exec(authority) ?? [];
+  if (!isValidHost(host)) {
+    return {
+      error: 'Enter a host name or an IP address, such as 192.168.1.20',
+    };
+  }
+  const port = portDigits === undefined ? null : Number(portDigits);
+  return settingsSchema.shape.wifiPort.safeParse(port).success
+    ? { host, port }
+    : { error: `${portDigits} is not a valid port` };
 }
 
 function isValidHost(host: string): boolean {

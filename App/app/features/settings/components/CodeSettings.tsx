@@ -21,7 +21,7 @@ export function CodeSettings(): ReactElement {
     <>
       <RowGroup
         header="Item codes"
-        footer="An item that is not in the item master must be scanned a second time to count."
+        footer="When on, an item that is not in the item master must be scanned a second time."
       >
         <SettingSwitchRow
           label="Validate against item master"
@@ -50,7 +50,7 @@ export function CodeSettings(): ReactElement {
           {...getFieldProps('maxLen')}
         />
       </RowGroup>
-      <RowGroup footer="An 8-digit code that starts with 0 or 1 is saved in its 12-digit form.">
+      <RowGroup footer="When on, an 8-digit code that starts with 0 or 1 is saved in its 12-digit form.">
         <SettingSwitchRow label="Expand UPC-E to UPC-A" name="expandUpcE" />
       </RowGroup>
       <RowGroup footer="Meat, deli and cheese labels are valued from the price or weight in their barcode.">

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { ActionRow, RowGroup, TextFieldRow } from '@app/components';
 import { announceNotice } from '@app/features/notices/thunks';
@@ -22,6 +23,7 @@ export function CustomPatternForm(): ReactElement {
     setError(newError);
     if (newError !== null) return;
     setText('');
+    Keyboard.dismiss();
     // The list of patterns is scrolled out of view.
     dispatch(announceNotice({ level: 'info', messages: ['Pattern added'] }));
   }

@@ -16,7 +16,7 @@ export function QuantitySettings(): ReactElement {
     <>
       <RowGroup
         header="Quantities"
-        footer="Each scan counts one unit at once, without asking for a quantity."
+        footer="When on, each scan counts one unit at once, without asking for a quantity."
       >
         <SettingSwitchRow label="Default quantity of 1" name="defaultQtyOne" />
         {settings.defaultQtyOne && !isQuantityAllowed(1, settings) && (
