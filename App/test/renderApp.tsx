@@ -1,4 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native';
 
 import { App } from '@app/App';
 import { openAppStore } from '@app/redux/openAppStore';
@@ -34,6 +40,10 @@ export async function restartApp({ keyValueStore }, serviceOverrides = {}) {
 
 export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export function getToast() {
+  return within(screen.getByRole('alert'));
 }
 
 export async function pressButton(name) {

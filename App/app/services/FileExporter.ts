@@ -1,4 +1,4 @@
-export interface ExportFile {
+interface ExportFile {
   name: string;
   mimeType: string;
   /** Consecutive parts of the text, which is written as UTF-8. */

@@ -1,4 +1,4 @@
-export interface UploadRequest {
+interface UploadRequest {
   /** A host name, an IPv4 address, or an IPv6 address in brackets. */
   host: string;
   port: number;

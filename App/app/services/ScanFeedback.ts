@@ -1,4 +1,4 @@
-export type FeedbackLevel = 'success' | 'attention' | 'error';
+type FeedbackLevel = 'success' | 'attention' | 'error';
 
 export interface ScanFeedback {
   /** `success` is a short haptic; the other levels also play their tone. */

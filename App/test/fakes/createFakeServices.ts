@@ -43,3 +43,8 @@ function createFakeWakeLock() {
 export function listFeedbackLevels(services) {
   return services.scanFeedback.playFeedback.mock.calls.map(([level]) => level);
 }
+
+/** Returns the text of the last file that reached the share sheet. */
+export function getSharedText(services) {
+  return services.fileExporter.shareFile.mock.lastCall[0].chunks.join('');
+}

@@ -8,8 +8,8 @@ import type { Services } from '@app/services/Services';
 import { version } from '../../../App/package.json';
 import { DEVICE_NUMBER, getSimulation } from '../simulation';
 import { browserFileExporter, browserFilePicker } from './browserFiles';
+import { createBrowserScanFeedback } from './createBrowserScanFeedback';
 import { createIndexedDbStore } from './createIndexedDbStore';
-import { createWebAudioFeedback } from './createWebAudioFeedback';
 
 export function createPreviewServices(): Services {
   const deviceId = `preview-phone-${DEVICE_NUMBER}`;
@@ -30,7 +30,7 @@ export function createPreviewServices(): Services {
       isOffline: async () => getSimulation().isOffline || !navigator.onLine,
       requestLocalNetworkPermission: async () => true,
     },
-    scanFeedback: createWebAudioFeedback(),
+    scanFeedback: createBrowserScanFeedback(),
     wakeLock: { acquireLock: acquireScreenLock },
   };
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   createEntries,
@@ -10,6 +10,7 @@ import { listEntries } from '../../../../test/createTestStore';
 import { listFeedbackLevels } from '../../../../test/fakes/createFakeServices';
 import {
   advanceTime,
+  getToast,
   openTab,
   pressButton,
   renderApp,
@@ -20,10 +21,6 @@ import {
 } from '../../../../test/renderApp';
 
 const CODE = '012345678905';
-
-function getToast() {
-  return within(screen.getByRole('alert'));
-}
 
 async function pressKeys(...labels) {
   for (const label of labels) await pressButton(label);

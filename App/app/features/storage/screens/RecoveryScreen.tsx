@@ -7,9 +7,13 @@ import {
   RowGroup,
   ScreenLayout,
 } from '@app/components';
+import { ExportResultBanner } from '@app/features/import-export/components/ExportResultBanner';
+import type { ExportResult } from '@app/features/import-export/shareExportFile';
+import { exportInventory } from '@app/features/import-export/thunks';
 import { selectEntryCount } from '@app/features/inventory/selectors';
 import { formatEntryCount } from '@app/format/counts';
-import { useAppSelector } from '@app/redux/hooks';
+import { useJob } from '@app/jobs/useJob';
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
 import { NotSavedBanner } from '../components/NotSavedBanner';
 
@@ -18,7 +22,16 @@ export function RecoveryScreen({
   error,
   resetErrorBoundary,
 }: FallbackProps): ReactElement {
+  const dispatch = useAppDispatch();
   const entryCount = useAppSelector(selectEntryCount);
+  const { isRunning, result, startJob, resetJob } = useJob<ExportResult>();
+
+  function startExport(): void {
+    startJob(({ signal }) =>
+      dispatch(exportInventory({ format: 'csv', mode: 'detailed', signal })),
+    );
+  }
+
   return (
     <ScreenLayout title="Shelftally">
       <NoticeBanner
@@ -27,10 +40,16 @@ export function RecoveryScreen({
         message={`Your count of ${formatEntryCount(entryCount)} is intact. Scans are not counted until you go back.`}
       />
       <NotSavedBanner />
+      {result && <ExportResultBanner result={result} onDismiss={resetJob} />}
       <RowGroup footer={`For support: ${String(error)}`}>
         <ActionRow
           label="Back to counting"
           onPress={() => resetErrorBoundary()}
+        />
+        <ActionRow
+          label="Export the count as CSV"
+          isDisabled={isRunning}
+          onPress={startExport}
         />
       </RowGroup>
     </ScreenLayout>

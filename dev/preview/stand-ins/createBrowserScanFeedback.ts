@@ -4,7 +4,7 @@ import attentionToneUrl from '../../../App/assets/tones/attention.wav';
 import errorToneUrl from '../../../App/assets/tones/error.wav';
 
 /** Plays the app's own tones. A computer has no haptics, so success is silent. */
-export function createWebAudioFeedback(): ScanFeedback {
+export function createBrowserScanFeedback(): ScanFeedback {
   const tones = {
     attention: new Audio(attentionToneUrl),
     error: new Audio(errorToneUrl),

@@ -1,0 +1,135 @@
+import {
+  createEntries,
+  createEntry,
+  createItem,
+} from '@shelftally/data/test/factories';
+
+import { replaceReferences } from '@app/features/totals/slice';
+
+import { createTestStore, listEntries } from '../../../test/createTestStore';
+import { listFeedbackLevels } from '../../../test/fakes/createFakeServices';
+import { selectExportStatus } from './selectors';
+import { setExportedRevision } from './slice';
+import {
+  commitEntryDeletion,
+  commitEntryEdit,
+  deleteInventory,
+  submitLine,
+} from './thunks';
+
+const CODE = '012345678905';
+
+function scanCode(store, text) {
+  return store.dispatch(submitLine({ text, origin: 'scan' }));
+}
+
+describe('feedback', () => {
+  it('gives no success feedback until the entry is stored', async () => {
+    const { store, services } = await createTestStore();
+    let finishWrite;
+    jest
+      .spyOn(services.keyValueStore, 'setMany')
+      .mockReturnValueOnce(new Promise(resolve => (finishWrite = resolve)));
+
+    const scan = scanCode(store, CODE);
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(listFeedbackLevels(services)).toEqual([]);
+
+    finishWrite();
+    await scan;
+    expect(listFeedbackLevels(services)).toEqual(['success']);
+  });
+
+  it.each([
+    [
+      'an unknown code',
+      { items: [createItem({ code: '4011' })] },
+      ['attention', 'success'],
+    ],
+    ['a prompt', { settings: { defaultQtyOne: false } }, ['attention']],
+    ['a rejected code', { settings: { maxLen: 8 } }, ['error']],
+    ['entry 27 of a trial', { entries: createEntries(26) }, ['success']],
+    [
+      'entry 26 when unlocked',
+      { entries: createEntries(25), isUnlocked: true },
+      ['success'],
+    ],
+  ])('signals %s', async (_title, dataset, expectedLevels) => {
+    const { store, services } = await createTestStore(dataset);
+    await scanCode(store, CODE);
+    expect(listFeedbackLevels(services)).toEqual(expectedLevels);
+  });
+
+  it('plays only the error tone when a line rejects one item and prompts for another', async () => {
+    const { store, services } = await createTestStore({
+      settings: { defaultQtyOne: false },
+    });
+    await scanCode(store, CODE);
+    await scanCode(store, '012345678912');
+    expect(listFeedbackLevels(services)).toEqual(['attention', 'error']);
+  });
+});
+
+it('handles each line from the state that the line before left', async () => {
+  const { store } = await createTestStore({
+    settings: { defaultQtyOne: false },
+  });
+  await Promise.all(
+    [CODE, '3', '/', CODE, '4'].map(text => scanCode(store, text)),
+  );
+  expect(listEntries(store)).toMatchObject([
+    { section: 'S1', quantity: 3 },
+    { section: 'S2', quantity: 4 },
+  ]);
+});
+
+it('gives each entry its own id', async () => {
+  const { store } = await createTestStore();
+  await Promise.all([scanCode(store, CODE), scanCode(store, CODE)]);
+  expect(new Set(listEntries(store).map(entry => entry.id)).size).toBe(2);
+});
+
+it('moves an edited entry into the existing spelling of its section', async () => {
+  const { store } = await createTestStore({
+    entries: [createEntry({ section: 'Top' }), createEntry({ id: 'edited' })],
+  });
+  await store.dispatch(
+    commitEntryEdit('edited', { quantity: 1, area: 'a1', section: ' TOP ' }),
+  );
+  expect(listEntries(store)[1]).toMatchObject({ area: 'A1', section: 'Top' });
+});
+
+it('keeps * off the entry before one that was deleted by touch', async () => {
+  const { store } = await createTestStore({ entries: [createEntry()] });
+  await scanCode(store, '012345678912');
+  await store.dispatch(commitEntryDeletion(listEntries(store)[1].id));
+  await scanCode(store, '*24');
+  expect(listEntries(store)).toMatchObject([{ quantity: 1 }]);
+});
+
+it('reports the export as outdated after another scan', async () => {
+  const { store } = await createTestStore({ entries: createEntries(2) });
+  store.dispatch(setExportedRevision(store.getState().inventory.revision));
+  await scanCode(store, CODE);
+  expect(selectExportStatus(store.getState())).toBe('outdated');
+});
+
+it('deletes the rejected scans and reference figures with the inventory', async () => {
+  const { store } = await createTestStore({ entries: createEntries(2) });
+  store.dispatch(
+    replaceReferences([
+      {
+        area: 'A1',
+        section: 'S1',
+        referenceQuantity: 3,
+        referenceAmountCents: null,
+      },
+    ]),
+  );
+  await scanCode(store, '12');
+  await store.dispatch(deleteInventory());
+  expect(store.getState()).toMatchObject({
+    rejectedScans: { pages: [] },
+    references: { sections: [] },
+  });
+});

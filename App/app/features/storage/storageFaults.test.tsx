@@ -1,0 +1,187 @@
+import { Text } from 'react-native';
+import { screen } from '@testing-library/react-native';
+
+import { createEntries } from '@shelftally/data/test/factories';
+
+import { WRITE_RETRY_DELAY_MS } from '@app/redux/persistence/createSliceWriter';
+
+import { createTestStore, listEntries } from '../../../test/createTestStore';
+import { createFakeKeyValueStore } from '../../../test/fakes/createFakeKeyValueStore';
+import {
+  createFakeServices,
+  getSharedText,
+  listFeedbackLevels,
+} from '../../../test/fakes/createFakeServices';
+import {
+  advanceTime,
+  launchApp,
+  openTab,
+  pressButton,
+  renderApp,
+  restartApp,
+  sendLines,
+} from '../../../test/renderApp';
+
+const CODE = '012345678905';
+
+/** Returns unopened services whose storage holds 203 entries on two pages. */
+async function createServicesWithCount() {
+  const { services } = await createTestStore({ entries: createEntries(203) });
+  return createFakeServices({
+    keyValueStore: createFakeKeyValueStore(
+      new Map(services.keyValueStore.values),
+    ),
+  });
+}
+
+function queryRunningTotal(quantity) {
+  return screen.queryByLabelText(
+    `Running total: ${quantity} units, amount n/a`,
+  );
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe.each([
+  [
+    'a failed read',
+    'Could not read the saved count',
+    ({ faults }) => (faults.read = true),
+  ],
+  [
+    'a damaged page',
+    'Part of the saved data is damaged',
+    ({ values }) => values.set('inventory/page/0/1', '[{"id'),
+  ],
+  [
+    'a newer format version',
+    'Update Shelftally to open this count',
+    ({ values }) => values.set('settings/manifest', '{"formatVersion":2}'),
+  ],
+])('%s', (_title, expectedMessage, injectFault) => {
+  it('shows its own error screen', async () => {
+    const services = await createServicesWithCount();
+    injectFault(services.keyValueStore);
+    await launchApp(services);
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('overwrites nothing', async () => {
+    const services = await createServicesWithCount();
+    injectFault(services.keyValueStore);
+    const valuesBefore = new Map(services.keyValueStore.values);
+    await launchApp(services);
+    await pressButton('Retry');
+    await advanceTime(60_000);
+    expect(services.keyValueStore.values).toEqual(valuesBefore);
+  });
+});
+
+it('opens the count on Retry after a failed read', async () => {
+  const services = await createServicesWithCount();
+  services.keyValueStore.faults.read = true;
+  await launchApp(services);
+  services.keyValueStore.faults.read = false;
+  await pressButton('Retry');
+  expect(queryRunningTotal(203)).toBeOnTheScreen();
+});
+
+it('continues with the intact pages when the user accepts the damage', async () => {
+  const services = await createServicesWithCount();
+  services.keyValueStore.values.delete('inventory/page/0/1');
+  await launchApp(services);
+  await pressButton('Continue without the damaged part');
+  await pressButton('Continue');
+  expect(queryRunningTotal(200)).toBeOnTheScreen();
+});
+
+it('waits for a slow read, however long it takes', async () => {
+  const services = await createServicesWithCount();
+  const { getMany } = services.keyValueStore;
+  services.keyValueStore.getMany = keys =>
+    new Promise(resolve => setTimeout(() => resolve(getMany(keys)), 60_000));
+  await launchApp(services);
+  await advanceTime(119_000);
+  expect(screen.getByText('Opening your count…')).toBeOnTheScreen();
+  await advanceTime(1000);
+  expect(queryRunningTotal(203)).toBeOnTheScreen();
+});
+
+describe('a full disk', () => {
+  async function scanOnFullDisk() {
+    const { services } = await renderApp();
+    services.keyValueStore.faults.write = true;
+    await sendLines(CODE);
+    return services;
+  }
+
+  async function freeDiskSpace(services) {
+    services.keyValueStore.faults.write = false;
+    await advanceTime(WRITE_RETRY_DELAY_MS * 3);
+  }
+
+  it('plays the error tone instead of the success haptic', async () => {
+    expect(listFeedbackLevels(await scanOnFullDisk())).toEqual(['error']);
+  });
+
+  it('shows "Not saved" for as long as writes fail', async () => {
+    const services = await scanOnFullDisk();
+    await advanceTime(60_000);
+    expect(screen.getByText('Not saved')).toBeOnTheScreen();
+    await freeDiskSpace(services);
+    expect(screen.queryByText('Not saved')).not.toBeOnTheScreen();
+  });
+
+  it('stores the scan once space is free', async () => {
+    const services = await scanOnFullDisk();
+    await freeDiskSpace(services);
+    const { store } = await restartApp(services);
+    expect(listEntries(store)).toMatchObject([{ code: CODE }]);
+  });
+
+  it('still exports the unsaved scan', async () => {
+    const services = await scanOnFullDisk();
+    await openTab('Import/Export');
+    await pressButton(/^Export/);
+    await pressButton('Export');
+    expect(getSharedText(services)).toContain(CODE);
+  });
+});
+
+describe('a rendering error', () => {
+  async function scanWithRenderingError() {
+    const { services } = await renderApp({ entries: createEntries(2) });
+    const renderText = Text.prototype.render;
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const renderSpy = jest
+      .spyOn(Text.prototype, 'render')
+      .mockImplementation(function () {
+        if (this.props.children === CODE) {
+          throw new Error('Simulated rendering failure');
+        }
+        return renderText.call(this);
+      });
+    await sendLines(`${CODE} `);
+    renderSpy.mockRestore();
+    return services;
+  }
+
+  it('shows the recovery screen', async () => {
+    await scanWithRenderingError();
+    expect(
+      screen.getByText(/Your count of 3 entries is intact/),
+    ).toBeOnTheScreen();
+  });
+
+  it('returns to the whole count', async () => {
+    await scanWithRenderingError();
+    await pressButton('Back to counting');
+    expect(queryRunningTotal(3)).toBeOnTheScreen();
+  });
+
+  it('exports the count from the recovery screen', async () => {
+    const services = await scanWithRenderingError();
+    await pressButton('Export the count as CSV');
+    expect(getSharedText(services)).toContain(CODE);
+  });
+});

@@ -1,0 +1,183 @@
+import { z } from 'zod';
+
+import { createFakeKeyValueStore } from '../../../test/fakes/createFakeKeyValueStore';
+import { WRITE_RETRY_DELAY_MS } from './createSliceWriter';
+import { openPagedStorage } from './openPagedStorage';
+import { quarantineDamagedValues } from './quarantineDamagedValues';
+import { StorageDamageError, StorageVersionError } from './storageErrors';
+
+const SCHEMAS = { list: z.object({ title: z.string().default('') }) };
+const STATE = { title: 'saved', pages: [[1, 2], [3]] };
+
+jest.useFakeTimers();
+
+function openStorage(keyValueStore) {
+  return openPagedStorage(keyValueStore, SCHEMAS, jest.fn());
+}
+
+async function createStorage(state = STATE) {
+  const keyValueStore = createFakeKeyValueStore();
+  const storage = await openStorage(keyValueStore);
+  await storage.setItem('list', state);
+  return {
+    keyValueStore,
+    storage,
+    setMany: jest.spyOn(keyValueStore, 'setMany'),
+  };
+}
+
+async function readState(keyValueStore) {
+  const storage = await openStorage(
+    createFakeKeyValueStore(new Map(keyValueStore.values)),
+  );
+  return storage.getItem('list');
+}
+
+function createPages(pageCount) {
+  return Array.from({ length: pageCount }, (_, index) => [index]);
+}
+
+describe('writing', () => {
+  it('reads back the stored state', async () => {
+    const { keyValueStore } = await createStorage();
+    expect(await readState(keyValueStore)).toEqual(STATE);
+  });
+
+  it('writes only the changed page, in one call with the manifest', async () => {
+    const { storage, setMany } = await createStorage();
+    await storage.setItem('list', {
+      ...STATE,
+      pages: [STATE.pages[0], [3, 4]],
+    });
+    expect(setMany.mock.calls.map(([values]) => Object.keys(values))).toEqual([
+      ['list/page/0/1', 'list/manifest'],
+    ]);
+  });
+
+  it('writes nothing for an unchanged state', async () => {
+    const { storage, setMany } = await createStorage();
+    await storage.setItem('list', { ...STATE });
+    expect(setMany).not.toHaveBeenCalled();
+  });
+
+  it('writes many pages 20 a call, and the manifest last', async () => {
+    const { storage, setMany } = await createStorage();
+    await storage.setItem('list', { ...STATE, pages: createPages(45) });
+    expect(
+      setMany.mock.calls.map(([values]) => Object.keys(values).length),
+    ).toEqual([20, 20, 5, 1]);
+    expect(setMany).toHaveBeenLastCalledWith({
+      'list/manifest': expect.any(String),
+    });
+  });
+
+  it('removes the pages of a state that shrinks', async () => {
+    const { keyValueStore, storage } = await createStorage();
+    await storage.setItem('list', { ...STATE, pages: [] });
+    expect([...keyValueStore.values.keys()]).toEqual(['list/manifest']);
+  });
+
+  it('removes the pages of an interrupted generation at the next start', async () => {
+    const { keyValueStore } = await createStorage();
+    keyValueStore.values.set('list/page/1/0', '[9]');
+    await (await openStorage(keyValueStore)).waitForCommit('list');
+    expect(keyValueStore.values.has('list/page/1/0')).toBe(false);
+  });
+
+  it('stores the state as it was when it was passed in', async () => {
+    const { keyValueStore, storage } = await createStorage();
+    const reusedState = { ...STATE, title: 'passed' };
+    const write = storage.setItem('list', reusedState);
+    reusedState.title = 'mutated';
+    await write;
+    expect((await readState(keyValueStore)).title).toBe('passed');
+  });
+
+  it('reports a failed commit', async () => {
+    const { keyValueStore, storage } = await createStorage();
+    keyValueStore.faults.write = true;
+    storage.setItem('list', { ...STATE, title: 'unsaved' });
+    expect(await storage.waitForCommit('list')).toBe(false);
+  });
+
+  it('retries with every page that changed since the last successful commit', async () => {
+    const { keyValueStore, storage } = await createStorage();
+    const firstPage = [1];
+    keyValueStore.faults.write = true;
+    await storage.setItem('list', {
+      ...STATE,
+      pages: [firstPage, STATE.pages[1]],
+    });
+    await storage.setItem('list', { ...STATE, pages: [firstPage, [3, 4]] });
+    keyValueStore.faults.write = false;
+    await jest.advanceTimersByTimeAsync(WRITE_RETRY_DELAY_MS);
+    expect((await readState(keyValueStore)).pages).toEqual([[1], [3, 4]]);
+  });
+
+  it('rejects a write to a slice that it has not read', async () => {
+    const { storage } = await createStorage();
+    expect(() => storage.setItem('other', {})).toThrow('was not read');
+  });
+});
+
+describe('reading', () => {
+  it('rejects a newer format version', async () => {
+    const keyValueStore = createFakeKeyValueStore(
+      new Map([['list/manifest', '{"formatVersion":2}']]),
+    );
+    await expect(openStorage(keyValueStore)).rejects.toThrow(
+      StorageVersionError,
+    );
+  });
+
+  describe.each([
+    [
+      'a truncated page',
+      values => values.set('list/page/0/0', '[1,'),
+      [[], [3]],
+    ],
+    [
+      'a page that is no array',
+      values => values.set('list/page/0/0', 'null'),
+      [[], [3]],
+    ],
+    ['a missing page', values => values.delete('list/page/0/1'), [[1, 2], []]],
+    [
+      'a truncated manifest',
+      values => values.set('list/manifest', '{"form'),
+      STATE.pages,
+    ],
+    [
+      'a missing manifest',
+      values => values.delete('list/manifest'),
+      STATE.pages,
+    ],
+  ])('%s', (_title, damageValues, expectedPages) => {
+    it('is reported as damage', async () => {
+      const { keyValueStore } = await createStorage();
+      damageValues(keyValueStore.values);
+      await expect(openStorage(keyValueStore)).rejects.toThrow(
+        StorageDamageError,
+      );
+    });
+
+    it('leaves the intact pages after quarantine', async () => {
+      const { keyValueStore } = await createStorage();
+      damageValues(keyValueStore.values);
+      await openStorage(keyValueStore).catch(error =>
+        quarantineDamagedValues(keyValueStore, error.damagedValues),
+      );
+      expect((await readState(keyValueStore)).pages).toEqual(expectedPages);
+    });
+  });
+
+  it('keeps the text of a quarantined page through cleanup', async () => {
+    const { keyValueStore } = await createStorage();
+    keyValueStore.values.set('list/page/0/0', '[1,');
+    await openStorage(keyValueStore).catch(error =>
+      quarantineDamagedValues(keyValueStore, error.damagedValues),
+    );
+    await (await openStorage(keyValueStore)).setItem('list', { pages: [] });
+    expect([...keyValueStore.values.values()]).toContain('[1,');
+  });
+});

@@ -1,0 +1,63 @@
+import '@shopify/flash-list/jestSetup';
+
+import { Text, View } from 'react-native';
+
+import { createEntries, createItem } from '@shelftally/data/test/factories';
+
+import {
+  advanceTime,
+  openTab,
+  renderApp,
+  sendKeys,
+  sendLines,
+} from './renderApp';
+
+const CODE = '012345678905';
+const ITEMS = [createItem({ department: 'Grocery', onHandQuantity: 5 })];
+
+/** Counts the renders of the two primitives that every component ends in. */
+async function countRenders(runAction) {
+  await advanceTime(1000);
+  const spies = [Text, View].map(component =>
+    jest.spyOn(component.prototype, 'render'),
+  );
+  await runAction();
+  const [textCount, viewCount] = spies.map(spy => spy.mock.calls.length);
+  spies.forEach(spy => spy.mockRestore());
+  return { textCount, viewCount };
+}
+
+async function countScanRenders(entryCount, visitedTabs = []) {
+  await renderApp({
+    entries: createEntries(entryCount),
+    items: ITEMS,
+    isUnlocked: true,
+  });
+  for (const title of visitedTabs) await openTab(title);
+  return countRenders(() => sendLines(CODE));
+}
+
+it("renders only the scan field's icon and line for a keystroke", async () => {
+  await renderApp({ entries: createEntries(20) });
+  expect(await countRenders(() => sendKeys('0'))).toEqual({
+    textCount: 2,
+    viewCount: 1,
+  });
+});
+
+it('renders as much for a scan with 20,000 entries as with 20', async () => {
+  expect(await countScanRenders(20_000)).toEqual(await countScanRenders(20));
+});
+
+it('renders nothing in hidden tabs for a scan', async () => {
+  const visitedTabs = [
+    'Totals',
+    'Item Master',
+    'Import/Export',
+    'Settings',
+    'Inventory',
+  ];
+  expect(await countScanRenders(20, visitedTabs)).toEqual(
+    await countScanRenders(20),
+  );
+});
