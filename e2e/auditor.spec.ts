@@ -1,0 +1,49 @@
+import { expect, test } from '@playwright/test';
+
+import { MILK, OATS, openDevice, OTHER_OATS } from './openDevice';
+
+const CHEESE_LABEL = '212345006498';
+
+test('an auditor counts two sections by keystrokes alone and exports them', async ({
+  context,
+}) => {
+  const device = await openDevice(context, 1);
+  await device.importSampleMaster();
+  await device.openTab('Settings');
+  await device.getControl('switch', 'Default quantity of 1').click();
+  await device.getControl('switch', 'Validate against item master').click();
+  await device.pressButton(/^Scale labels/);
+  await device.getText('United States and Canada, price').click();
+  await device.pressButton('Back');
+  await device.setLocation('A1', 'S9');
+
+  await device.sendLines(
+    OATS,
+    '12*8+3',
+    '+5',
+    MILK,
+    '2',
+    '*24',
+    OTHER_OATS,
+    '-',
+  );
+  await device.sendLines(
+    '/',
+    OTHER_OATS,
+    '7',
+    '--',
+    CHEESE_LABEL,
+    '1',
+    '999',
+    '999',
+    '3',
+  );
+
+  expect(await device.exportCsvRows('Detailed')).toMatchObject([
+    { section: 'S9', code: OATS, quantity: '99', amount: '247.50' },
+    { section: 'S9', code: OATS, quantity: '5', amount: '12.50' },
+    { section: 'S9', code: MILK, quantity: '24', amount: '110.16' },
+    { section: 'S10', code: CHEESE_LABEL, quantity: '1', amount: '6.49' },
+    { section: 'S10', code: '999', quantity: '3', amount: '' },
+  ]);
+});

@@ -1,0 +1,87 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { expect } from '@playwright/test';
+import Papa from 'papaparse';
+
+const SAMPLE_MASTER_PATH = path.join(
+  __dirname,
+  '../dev/sample-item-master.csv',
+);
+
+export const OATS = '012345678905';
+export const OTHER_OATS = '012345678912';
+export const MILK = '012345002014';
+
+/** Clicks a control that downloads a CSV file, and returns the file's rows. */
+export async function downloadCsvRows(control) {
+  const download = control.page().waitForEvent('download');
+  await control.click();
+  const text = await readFile(await (await download).path(), 'utf8');
+  return Papa.parse(text, { header: true, skipEmptyLines: true }).data;
+}
+
+/** Opens a previewed device. Each `deviceNumber` has its own device ID. */
+export async function openDevice(context, deviceNumber) {
+  const page = await context.newPage();
+  await page.goto(`${process.env.PREVIEW_URL}?phone=${deviceNumber}`);
+  const app = page.getByRole('main');
+
+  const getControl = (role, name) => app.getByRole(role, { name, exact: true });
+  const getText = text =>
+    app.getByText(text, { exact: true }).filter({ visible: true }).first();
+  const pressButton = name => getControl('button', name).click();
+  const openTab = name => getControl('tab', name).click();
+
+  async function submitText(label, text) {
+    await getControl('textbox', label).fill(text);
+    await page.keyboard.press('Enter');
+  }
+
+  async function sendLines(...lines) {
+    await expect(getControl('textbox', 'Scan field')).toBeFocused();
+    await page.keyboard.type(lines.map(line => `${line}\n`).join(''));
+  }
+
+  async function setLocation(area, section) {
+    await openTab('Inventory');
+    await submitText('Area', area);
+    await submitText('Section', section);
+  }
+
+  async function importSampleMaster() {
+    await openTab('Import/Export');
+    const fileChooser = page.waitForEvent('filechooser');
+    await pressButton('Import item master');
+    await (await fileChooser).setFiles(SAMPLE_MASTER_PATH);
+    await pressButton('Import');
+    await pressButton('Done');
+  }
+
+  async function downloadToken(email) {
+    await openTab('Import/Export');
+    await pressButton(/^Unlock/);
+    await getControl('textbox', 'E-mail').fill(email);
+    await pressButton('Download token');
+  }
+
+  async function exportCsvRows(modeLabel) {
+    await openTab('Import/Export');
+    await pressButton('Export');
+    await getControl('radio', modeLabel).click();
+    return downloadCsvRows(getControl('button', 'Export'));
+  }
+
+  return {
+    page,
+    getControl,
+    getText,
+    pressButton,
+    openTab,
+    submitText,
+    sendLines,
+    setLocation,
+    importSampleMaster,
+    downloadToken,
+    exportCsvRows,
+  };
+}
