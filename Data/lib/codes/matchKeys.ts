@@ -32,7 +32,7 @@ export function listMatchKeys(
     forms.push(bareCode.slice(0, -1));
   }
 
-  const upcA = convertToUpcA(bareCode);
+  const upcA = mayHaveUpcEForm(bareCode) ? convertToUpcA(bareCode) : null;
   const upcEForms = upcA === null ? [] : listUpcEForms(upcA);
   if (upcA !== null && upcEForms.length > 0) {
     const upcForms = [upcA, ...upcEForms];
@@ -46,6 +46,11 @@ export function listMatchKeys(
 
 function isValidGtin(digits: string): boolean {
   return digits.length >= MIN_GTIN_LENGTH && hasValidCheckDigit(digits);
+}
+
+/** Excludes most codes cheaply: a UPC-E padded or expanded to 12 digits has a run of 4 zeros. */
+function mayHaveUpcEForm(digits: string): boolean {
+  return digits.length < UPC_A_LENGTH || digits.includes('0000');
 }
 
 function convertToUpcA(digits: string): string | null {

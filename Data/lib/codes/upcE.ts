@@ -30,7 +30,6 @@ function restoreSuppressedZeros(digits: string): string {
 
 /** Returns each UPC-E that expands to a 12-digit code; most codes have none. */
 export function listUpcEForms(upcA: string): string[] {
-  if (!upcA.includes('0000')) return [];
   const checkDigit = upcA.charAt(11);
   const candidates = [
     upcA.slice(0, 3) + upcA.slice(8, 11) + upcA.charAt(3),

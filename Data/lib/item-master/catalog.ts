@@ -18,9 +18,11 @@ export interface Catalog {
   master: ItemMaster;
   labelPatterns: readonly string[];
   itemsByCode: ReadonlyMap<string, MasterItem>;
-  codeLengths: readonly number[];
+  /** The lengths of the codes that are too short to be GS1 strings. */
+  shortCodeLengths: readonly number[];
+  hasLongCodes: boolean;
   /** The cached results of `findMasterItem` for codes with no exact match. */
-  inexactMatches: Map<string, MatchedItem | undefined>;
+  inexactMatches: Map<string, MatchedItem | null>;
 }
 
 export function createCatalog(
@@ -40,28 +42,31 @@ export function isMasterLoaded(catalog: Catalog): boolean {
 }
 
 /**
- * Returns the items whose code has the given `getMatchKey`. A number is padded
- * to each code length in the master, which saves a second index of all items.
+ * Returns the items whose `getMatchKey` is among `keys`, which are all numeric
+ * or all not. A number is padded to each code length in the master, which saves
+ * a second index of all items.
  */
-export function findItemsByMatchKey(
+export function findItemsByMatchKeys(
   catalog: Catalog,
-  key: string,
+  keys: string[],
 ): MasterItem[] {
-  const findIrregularItems = (): MasterItem[] =>
-    getIrregularCodeIndex(catalog.master.pages).get(key) ?? [];
-  if (!isNumeric(key)) return findIrregularItems();
-
   const items: MasterItem[] = [];
-  let hasLongCodes = false;
-  for (const length of catalog.codeLengths) {
-    if (length >= MIN_GS1_LENGTH) {
-      hasLongCodes = true;
-    } else if (length >= key.length) {
-      const item = catalog.itemsByCode.get(key.padStart(length, '0'));
-      if (item) items.push(item);
+  const hasNumericKeys = isNumeric(keys[0] ?? '');
+  keys.forEach(key => {
+    if (hasNumericKeys) {
+      catalog.shortCodeLengths.forEach(length => {
+        if (length < key.length) return;
+        const item = catalog.itemsByCode.get(key.padStart(length, '0'));
+        if (item) items.push(item);
+      });
     }
-  }
-  return hasLongCodes ? [...items, ...findIrregularItems()] : items;
+    if (!hasNumericKeys || catalog.hasLongCodes) {
+      items.push(
+        ...(getIrregularCodeIndex(catalog.master.pages).get(key) ?? []),
+      );
+    }
+  });
+  return items;
 }
 
 const getCodeIndex = memoizeByReference((pages: Pages<MasterItem>) => {
@@ -73,7 +78,11 @@ const getCodeIndex = memoizeByReference((pages: Pages<MasterItem>) => {
       codeLengths.add(item.code.length);
     });
   }
-  return { itemsByCode, codeLengths: [...codeLengths] };
+  const shortCodeLengths = [...codeLengths].filter(
+    length => length < MIN_GS1_LENGTH,
+  );
+  const hasLongCodes = shortCodeLengths.length < codeLengths.size;
+  return { itemsByCode, shortCodeLengths, hasLongCodes };
 });
 
 /** Indexes, on first use, the codes that have letters or may be GS1 strings. */

@@ -1,7 +1,11 @@
 import { parseScaleLabel, type ScaleLabel } from '../codes/labelPattern';
 import { listMatchKeys } from '../codes/matchKeys';
 import type { MasterItem } from '../schema';
-import { type Catalog, findItemsByMatchKey, type MatchedItem } from './catalog';
+import {
+  type Catalog,
+  findItemsByMatchKeys,
+  type MatchedItem,
+} from './catalog';
 
 /**
  * Returns the item of a code: the exact match, else the only item that the
@@ -14,14 +18,13 @@ export function findMasterItem(
   const exactItem = catalog.itemsByCode.get(code);
   if (exactItem || catalog.itemsByCode.size === 0) return exactItem;
 
-  const { inexactMatches } = catalog;
-  if (!inexactMatches.has(code)) {
-    inexactMatches.set(
-      code,
-      findEquivalentItem(catalog, code) ?? findLabelItem(catalog, code),
-    );
+  let item = catalog.inexactMatches.get(code);
+  if (item === undefined) {
+    item =
+      findEquivalentItem(catalog, code) ?? findLabelItem(catalog, code) ?? null;
+    catalog.inexactMatches.set(code, item);
   }
-  return inexactMatches.get(code);
+  return item ?? undefined;
 }
 
 function findEquivalentItem(
@@ -29,8 +32,9 @@ function findEquivalentItem(
   code: string,
 ): MasterItem | undefined {
   const omitsCheckDigits = catalog.master.metadata?.omitsCheckDigits ?? false;
-  const items = listMatchKeys(code, omitsCheckDigits).flatMap(key =>
-    findItemsByMatchKey(catalog, key),
+  const items = findItemsByMatchKeys(
+    catalog,
+    listMatchKeys(code, omitsCheckDigits),
   );
   return items.every(item => item === items[0]) ? items[0] : undefined;
 }

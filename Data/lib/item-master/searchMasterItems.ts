@@ -1,5 +1,4 @@
 import { cleanText } from '../codes/cleanText';
-import { isNumeric } from '../codes/digits';
 import { hasValidCheckDigit } from '../codes/gtin';
 import type { Page } from '../pages';
 import type { MasterItem } from '../schema';
@@ -48,7 +47,7 @@ export function extractScannedQuery(
   const suffix = text.slice(previousQuery.length);
   const isBarcode =
     suffix.length >= MIN_BARCODE_LENGTH &&
-    ((isNumeric(suffix) && hasValidCheckDigit(suffix)) ||
+    (hasValidCheckDigit(suffix) ||
       findMasterItem(catalog, suffix) !== undefined);
   return isBarcode ? suffix : text;
 }
