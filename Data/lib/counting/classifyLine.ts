@@ -7,13 +7,18 @@ export type LineShape =
   | 'shortNumber'
   /** From 3 digits to the length of a quantity. A quantity or a produce code. */
   | 'longNumber'
+  /** A short subtraction such as 24-3. A quantity, or rarely a code. */
+  | 'subtraction'
   | 'code';
 
 const PRODUCE_CODE_MAX_LENGTH = 5;
 const SIGNED_OR_DECIMAL_NUMBER = /^-?\d*[.,]?\d*$/;
+const SHORT_SUBTRACTION = /^[1-9]\d{0,2}-[1-9]\d?$/;
 const KEYPAD_CHARACTERS = /^[\d.,*+\-/ ]+$/;
 // A hyphen or slash between digits occurs in codes, such as 123-456.
-const ARITHMETIC = /[*+]|^[-/]|[-/]$/;
+const ARITHMETIC = /[*+]|^[-/.,]|[-/]$/;
+// MAX_QUANTITY has 7 digits, and the shortest retail barcode has 8.
+const BARCODE_DIGITS = /\d{8}/;
 
 export function classifyLine(text: string, maxQty: number): LineShape {
   const maxDigitCount = Math.max(
@@ -27,7 +32,13 @@ export function classifyLine(text: string, maxQty: number): LineShape {
   if (text.length <= maxDigitCount + 1 && SIGNED_OR_DECIMAL_NUMBER.test(text)) {
     return 'shortNumber';
   }
+  if (SHORT_SUBTRACTION.test(text)) return 'subtraction';
   return KEYPAD_CHARACTERS.test(text) && ARITHMETIC.test(text)
     ? 'expression'
     : 'code';
+}
+
+/** True when `text` holds something that no quantity keyed on a ten-key pad does. */
+export function hasScannedCode(text: string): boolean {
+  return BARCODE_DIGITS.test(text) || !KEYPAD_CHARACTERS.test(text);
 }

@@ -3,11 +3,12 @@ import { isMasterLoaded } from '../item-master/catalog';
 import { findMasterItem } from '../item-master/findMasterItem';
 import type { Settings } from '../schema';
 import type { CountingState, Prompt, ScannedItem } from './countingState';
-import { acceptEntry, NO_QUANTITY } from './handleQuantity';
+import { acceptEntry } from './handleQuantity';
 import { isQuantityAllowed } from './quantity';
 import {
   chainTransitions,
   type CountingContext,
+  NO_QUANTITY,
   rejectCodes,
   rejectPendingInput,
   type Transition,

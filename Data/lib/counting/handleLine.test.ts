@@ -6,6 +6,7 @@ import { handleLine } from './handleLine';
 
 const OATS = '012345678905';
 const RICE = '012345678912';
+const ZERO_PADDED_CODE = '000000004011';
 const BANANAS = createItem({ code: '4011' });
 const PREVIOUS_ITEM_ON = { isPreviousItemOn: true };
 
@@ -32,15 +33,24 @@ describe('when no quantity is expected', () => {
     },
   );
 
-  it.each(['5', '24', '-3', '1.5', '2,5', '12*8+3', '12*', '5-', '//', '+'])(
-    'rejects %s as a stray quantity',
-    text => {
-      expect(countLines([text])).toMatchObject({
-        counts: [],
-        rejectedTexts: [text],
-      });
-    },
-  );
+  it.each([
+    '5',
+    '24',
+    '-3',
+    '1.5',
+    '2,5',
+    '12*8+3',
+    '24-3',
+    '12*',
+    '5-',
+    '//',
+    '+',
+  ])('rejects %s as a stray quantity', text => {
+    expect(countLines([text])).toMatchObject({
+      counts: [],
+      rejectedTexts: [text],
+    });
+  });
 
   it('hints at Previous item for a stray quantity within the limits', () => {
     expect(countLines([OATS, '24']).reasons).toEqual([
@@ -84,6 +94,7 @@ describe('when an item awaits its quantity', () => {
     ['7', 7],
     ['120', 120],
     ['12*8+3', 99],
+    ['24-3', 21],
   ])('saves %s as quantity %d', (text, quantity) => {
     expect(countLines([OATS, text], settings).entries).toMatchObject([
       { code: OATS, quantity, source: 'scan' },
@@ -120,14 +131,44 @@ describe('when an item awaits its quantity', () => {
       countLines([OATS, line], { ...settings, items: [BANANAS] }).counts,
     ).toEqual([[OATS, 4011]]);
   });
+});
 
-  it('does not give the item the quantity of a code scanned into the quantity field', () => {
-    const line = { text: RICE, origin: 'quantityField' };
-    expect(countLines([OATS, line, '3'], settings)).toMatchObject({
-      counts: [],
-      rejectedTexts: [OATS, RICE, '3'],
-    });
+describe.each([
+  { text: `*${RICE}`, origin: 'scan' },
+  { text: `+${RICE}`, origin: 'scan' },
+  { text: `/${RICE}`, origin: 'scan' },
+  { text: `.${RICE}`, origin: 'scan' },
+  { text: `*${ZERO_PADDED_CODE}`, origin: 'scan' },
+  { text: `+${ZERO_PADDED_CODE}`, origin: 'scan' },
+  { text: RICE, origin: 'quantityField' },
+  { text: ZERO_PADDED_CODE, origin: 'quantityField' },
+  { text: 'SKU42', origin: 'quantityField' },
+])('the misplaced scan $text from $origin', line => {
+  it('is not taken as a quantity', () => {
+    expect(countLines([OATS, PREVIOUS_ITEM_ON, line]).counts).toEqual([
+      [OATS, 1],
+    ]);
   });
+
+  it('keeps the next quantity off the item that was waiting', () => {
+    expect(
+      countLines([OATS, line, '3'], { defaultQtyOne: false }).counts,
+    ).toEqual([]);
+  });
+
+  it.each([
+    ['quantity', [OATS], { defaultQtyOne: false }],
+    ['confirmation', [OATS], { validateMaster: true }],
+    ['quantityOrCode', [OATS, PREVIOUS_ITEM_ON, '120'], {}],
+  ])(
+    'is listed after the input of an open %s prompt',
+    (_kind, inputs, settings) => {
+      expect(countLines([...inputs, line], settings).rejectedTexts).toEqual([
+        inputs.at(-1),
+        line.text,
+      ]);
+    },
+  );
 });
 
 describe('with Previous item on', () => {
@@ -178,9 +219,9 @@ describe('when digits can be a quantity or a code', () => {
     });
   });
 
-  it('asks when Previous item is on', () => {
+  it.each(['120', '24-3'])('asks about %s when Previous item is on', text => {
     expect(
-      countLines([OATS, PREVIOUS_ITEM_ON, '120']).state.prompt,
+      countLines([OATS, PREVIOUS_ITEM_ON, text]).state.prompt,
     ).toMatchObject({ kind: 'quantityOrCode' });
   });
 

@@ -1,6 +1,7 @@
 import { cleanText } from '../codes/cleanText';
 import { findMasterItem } from '../item-master/findMasterItem';
-import { classifyLine } from './classifyLine';
+import type { Settings } from '../schema';
+import { classifyLine, hasScannedCode } from './classifyLine';
 import {
   type CountingState,
   isQuantityExpected,
@@ -9,10 +10,12 @@ import {
 import { handleCode, handleConfirmationCode, openPrompt } from './handleCode';
 import { closeQuestion, COMMANDS, handleCommand } from './handleCommand';
 import { handleQuantity } from './handleQuantity';
+import { describeQuantityRule } from './quantity';
 import {
   type CountingContext,
   rejectCodes,
   rejectInput,
+  rejectMisplacedScan,
   type Transition,
 } from './transition';
 
@@ -35,6 +38,11 @@ export function handleLine(
     return rejectCodes(state, [line.text], 'Set an area and section first');
   }
 
+  const misplacedScanReason = describeMisplacedScan(line, context.settings);
+  if (misplacedScanReason !== null) {
+    return rejectMisplacedScan(state, line.text, misplacedScanReason);
+  }
+
   const commandTransition = handleCommand(state, line.text, context);
   if (commandTransition) return commandTransition;
 
@@ -51,6 +59,18 @@ export function handleLine(
     default:
       return handleQuantityOrCode(state, line, context);
   }
+}
+
+/** Returns null unless the line is a scan in the quantity field or after a key. */
+function describeMisplacedScan(
+  { text, origin }: Line,
+  settings: Settings,
+): string | null {
+  if (!hasScannedCode(text)) return null;
+  if (origin === 'quantityField') return describeQuantityRule(settings);
+  return classifyLine(text, settings.maxQty) === 'expression'
+    ? 'A key was pressed without Enter before the scan'
+    : null;
 }
 
 function handleQuantityOrCode(
@@ -82,22 +102,19 @@ function interpretLine(
   { text, origin }: Line,
   { settings, catalog }: CountingContext,
 ): 'quantity' | 'code' | 'ambiguous' {
-  switch (classifyLine(text, settings.maxQty)) {
-    case 'expression':
-      return 'quantity';
-    case 'shortNumber':
-      if (isQuantityExpected(state)) return 'quantity';
-      return origin === 'manual' || findMasterItem(catalog, text)?.code === text
-        ? 'code'
-        : 'quantity';
-    case 'longNumber':
-      if (!isQuantityExpected(state)) return 'code';
-      return state.isPreviousItemOn || findMasterItem(catalog, text)
-        ? 'ambiguous'
-        : 'quantity';
-    case 'code':
-      return 'code';
+  const shape = classifyLine(text, settings.maxQty);
+  if (shape === 'code') return 'code';
+  if (shape === 'expression') return 'quantity';
+
+  const item = findMasterItem(catalog, text);
+  if (isQuantityExpected(state)) {
+    return shape !== 'shortNumber' && (state.isPreviousItemOn || item)
+      ? 'ambiguous'
+      : 'quantity';
   }
+  return shape === 'longNumber' || origin === 'manual' || item?.code === text
+    ? 'code'
+    : 'quantity';
 }
 
 /**

@@ -11,12 +11,12 @@ import {
 } from '../locations/locationName';
 import type { Location, Settings } from '../schema';
 import { type CountingState, endAmendments } from './countingState';
-import { rejectMisplacedScan } from './handleQuantity';
 import {
   chainTransitions,
   type CountingContext,
   type Outcome,
   rejectInput,
+  rejectMisplacedScan,
   rejectPendingInput,
   type Transition,
 } from './transition';

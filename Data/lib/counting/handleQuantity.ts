@@ -1,19 +1,12 @@
 import type { CountingState, ScannedItem } from './countingState';
 import { describeQuantityRule, parseQuantity } from './quantity';
 import {
-  chainTransitions,
   type CountingContext,
-  rejectCodes,
   rejectInput,
-  rejectPendingInput,
   type Transition,
 } from './transition';
 
 export const NO_LAST_ITEM = 'No previous item. Scan the item first.';
-export const NO_QUANTITY = 'No quantity was entered';
-
-// A scan after a stray key, or into the quantity field. No quantity is so long.
-const SCANNED_CODE = /\d{8}/;
 
 export function acceptEntry(
   state: CountingState,
@@ -67,20 +60,8 @@ export function rejectQuantity(
   text: string,
   reason: string,
 ): Transition {
-  if (SCANNED_CODE.test(text)) return rejectMisplacedScan(state, text, reason);
   // While the prompt stays open, the item can still be counted.
   return state.prompt
     ? rejectInput(state, reason)
     : { state, outcomes: [{ kind: 'rejectScan', reason, text }] };
-}
-
-/** Rejects a scan that did not arrive as a code. It still ends the item before. */
-export function rejectMisplacedScan(
-  state: CountingState,
-  text: string,
-  reason: string,
-): Transition {
-  return chainTransitions(rejectPendingInput(state, NO_QUANTITY), nextState =>
-    rejectCodes(nextState, [text], reason),
-  );
 }

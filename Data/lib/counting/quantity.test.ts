@@ -28,6 +28,10 @@ it.each(['0', '101', '11*10', '2*2-5'])(
   },
 );
 
+it('rejects a zero-padded barcode whose value is within the limits', () => {
+  expect(parseQuantity('00000017', LIMITS)).toBeNull();
+});
+
 it('accepts zero when minQty is 0', () => {
   expect(parseQuantity('0', { minQty: 0, maxQty: 100 })).toBe(0);
 });

@@ -2,7 +2,8 @@ import type { Settings } from '../schema';
 
 export type QuantityLimits = Pick<Settings, 'minQty' | 'maxQty'>;
 
-const EXPRESSION = /^\d+( *[*+-] *\d+)*$/;
+// An operand of 8 digits or more is a barcode, even if zeros pad a small value.
+const EXPRESSION = /^\d{1,7}( *[*+-] *\d{1,7})*$/;
 const SIGNED_TERM = /[+-]?[^+-]+/g;
 
 /**

@@ -1,7 +1,10 @@
 import type { Catalog } from '../item-master/catalog';
 import type { Pages } from '../pages';
 import type { Entry, Location, Settings } from '../schema';
+import { hasScannedCode } from './classifyLine';
 import type { CountingState, ScannedItem } from './countingState';
+
+export const NO_QUANTITY = 'No quantity was entered';
 
 export interface CountingContext {
   settings: Settings;
@@ -18,9 +21,9 @@ export type Outcome =
   | { kind: 'setLocation'; location: Location }
   | { kind: 'requestAttention' }
   | { kind: 'showMessage'; message: string }
-  /** Input that is refused while nothing counted is lost. */
+  /** Input that is rejected while nothing counted is lost. */
   | { kind: 'rejectInput'; reason: string }
-  /** Input that is refused and listed as not counted. */
+  /** Input that is rejected and listed as not counted. */
   | { kind: 'rejectScan'; reason: string; text: string };
 
 export interface Transition {
@@ -59,15 +62,26 @@ export function rejectCodes(
   };
 }
 
+/** Rejects a scan that did not arrive as a code. It still ends the item before. */
+export function rejectMisplacedScan(
+  state: CountingState,
+  text: string,
+  reason: string,
+): Transition {
+  return chainTransitions(rejectPendingInput(state, NO_QUANTITY), nextState =>
+    rejectCodes(nextState, [text], reason),
+  );
+}
+
 /** Rejects the start of a line whose field lost focus before its Enter. */
 export function rejectInterruptedLine(
   state: CountingState,
   text: string,
 ): Transition {
   const reason = 'The scan was interrupted';
-  return state.prompt
+  return state.prompt && !hasScannedCode(text)
     ? rejectInput(state, reason)
-    : rejectCodes(state, [text], reason);
+    : rejectMisplacedScan(state, text, reason);
 }
 
 /** Rejects the input that the open prompt holds, if a prompt is open. */
