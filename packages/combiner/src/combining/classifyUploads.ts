@@ -1,15 +1,11 @@
 import { TRIAL_ENTRY_LIMIT } from '@shelftally/data/licence/trialLimit';
 
 import type { Upload } from '../uploads/parseUpload';
+import { isContinuedAfterRollback } from './clockRollback';
 import { groupIntoCounts } from './groupIntoCounts';
 
 export type UploadStatus =
-  | 'counted'
-  | 'pending'
-  | 'excluded'
-  | 'replaced'
-  | 'overlapsDetailed'
-  | 'truncatedCopy';
+  'counted' | 'pending' | 'excluded' | 'replaced' | 'overlapsDetailed';
 
 export interface ClassifiedUpload {
   upload: Upload;
@@ -32,10 +28,7 @@ export function classifyUploads(
     if (isExcluded(upload.id)) return 'excluded';
     if (!countedUpload) return 'pending';
     if (upload === countedUpload) return 'counted';
-    if (upload.mode !== countedUpload.mode) return 'overlapsDetailed';
-    return upload.exportedAt > countedUpload.exportedAt
-      ? 'truncatedCopy'
-      : 'replaced';
+    return upload.mode === countedUpload.mode ? 'replaced' : 'overlapsDetailed';
   }
 
   // Excluded uploads are grouped too: they still connect the exports of a count.
@@ -53,25 +46,16 @@ export function classifyUploads(
   });
 }
 
-/** `uploads` belong to one count and are sorted newest first. */
+/** `uploads` belong to one count and are sorted by descending `exportedAt`. */
 function selectCountedUpload(uploads: Upload[]): Upload | undefined {
   const detailedUploads = uploads.filter(upload => upload.mode === 'detailed');
-  const completeUpload = detailedUploads.find(
-    upload => !detailedUploads.some(other => isTruncatedCopy(upload, other)),
+  const candidates = detailedUploads.length > 0 ? detailedUploads : uploads;
+  return candidates.find(
+    upload =>
+      !candidates.some(other => isContinuedAfterRollback(upload, other)),
   );
-  return completeUpload ?? uploads[0];
 }
 
 export function hasTrialLength(upload: Upload): boolean {
   return upload.entries.length === TRIAL_ENTRY_LIMIT;
-}
-
-/** Tests whether `upload` is exactly what the trial would export of `other`. */
-function isTruncatedCopy(upload: Upload, other: Upload): boolean {
-  return (
-    hasTrialLength(upload) &&
-    other.entries.length > TRIAL_ENTRY_LIMIT &&
-    JSON.stringify(upload.entries) ===
-      JSON.stringify(other.entries.slice(0, TRIAL_ENTRY_LIMIT))
-  );
 }

@@ -1,5 +1,6 @@
 import { sumQuantities } from '../collections';
 import { type ClassifiedUpload, hasTrialLength } from './classifyUploads';
+import { countClockRollbacks } from './clockRollback';
 import { TRIAL_LENGTH_MESSAGE } from './uploadMessages';
 
 /** Returns the reasons why the total may differ from what the device holds. */
@@ -17,9 +18,13 @@ export function listUploadWarnings({
       'A summarized file has no sections, so a section counted twice cannot be found.',
     );
   }
-  if (status === 'truncatedCopy') {
+  if (
+    status === 'replaced' &&
+    countedUpload &&
+    countClockRollbacks(upload) > countClockRollbacks(countedUpload)
+  ) {
     warnings.push(
-      'This export looks cut by the trial, so the earlier, longer one counts. Exclude that one if its other entries were deleted on purpose.',
+      "The phone's clock was set back, so this may be its last export. If it is, exclude the one that replaced it.",
     );
   }
   if (

@@ -8,7 +8,6 @@ export const UPLOAD_STATUS_MESSAGES: Record<UploadStatus, string> = {
   excluded: 'Excluded by you',
   replaced: 'Replaced by a later export of the same count',
   overlapsDetailed: 'Left out: a detailed export holds the same count',
-  truncatedCopy: `Left out: only the first ${TRIAL_ENTRY_LIMIT} entries of a longer export`,
 };
 
 export const TRIAL_LENGTH_MESSAGE = `Exactly ${TRIAL_ENTRY_LIMIT} entries: possibly cut by the trial`;

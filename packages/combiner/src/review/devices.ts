@@ -59,11 +59,15 @@ function createDeviceRow(
 ): DeviceRow {
   const isPending = uploads.some(upload => upload.status === 'pending');
   const unacceptedStatus = isPending ? 'pending' : 'ignored';
+  // After a clock rollback, a replaced upload can have the largest exportedAt.
+  const currentUploads = uploads.filter(({ status }) => status !== 'replaced');
   return {
     deviceId,
     name: getDeviceName(review, deviceId),
     status: review.deviceNames.has(deviceId) ? 'accepted' : unacceptedStatus,
-    lastExportedAt: Math.max(...uploads.map(upload => upload.exportedAt)),
+    lastExportedAt: Math.max(
+      ...currentUploads.map(upload => upload.exportedAt),
+    ),
     uploads: uploads.toSorted(
       (first, second) => second.exportedAt - first.exportedAt,
     ),

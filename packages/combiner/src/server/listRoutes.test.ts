@@ -119,3 +119,10 @@ it.each([
     { message: expect.stringContaining(expectedText) },
   ]);
 });
+
+it('warns when a clock rollback leaves the order of two exports unknown', async () => {
+  await combiner.sendUpload('d1', 0, [OATS, { ...WINE, quantity: 3 }, UNKNOWN]);
+  expect(await combiner.listRows('warnings')).toMatchObject([
+    { message: expect.stringContaining('clock was set back') },
+  ]);
+});
