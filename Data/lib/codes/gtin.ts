@@ -1,6 +1,7 @@
 import { isNumeric } from './digits';
 
 const ZERO_CHARACTER_CODE = 48;
+const MIN_GTIN_LENGTH = 8;
 
 /** Returns the GS1 check digit of a code's other digits. */
 export function calculateCheckDigit(digits: string): string {
@@ -17,4 +18,8 @@ export function hasValidCheckDigit(code: string): boolean {
   return (
     isNumeric(code) && code.endsWith(calculateCheckDigit(code.slice(0, -1)))
   );
+}
+
+export function isValidGtin(code: string): boolean {
+  return code.length >= MIN_GTIN_LENGTH && hasValidCheckDigit(code);
 }

@@ -1,11 +1,10 @@
 import { isNumeric, stripLeadingZeros } from './digits';
 import { extractGtin } from './gs1';
-import { hasValidCheckDigit } from './gtin';
+import { hasValidCheckDigit, isValidGtin } from './gtin';
 import { expandUpcE, isUpcE, listUpcEForms } from './upcE';
 
 const UPC_E_LENGTH = 8;
 const UPC_A_LENGTH = 12;
-const MIN_GTIN_LENGTH = 8;
 
 /** Removes a code's letter case, leading zeros and GS1 wrapping. */
 export function getMatchKey(code: string): string {
@@ -42,10 +41,6 @@ export function listMatchKeys(
     }
   }
   return forms.map(stripLeadingZeros);
-}
-
-function isValidGtin(digits: string): boolean {
-  return digits.length >= MIN_GTIN_LENGTH && hasValidCheckDigit(digits);
 }
 
 /** Excludes most codes cheaply: a UPC-E padded or expanded to 12 digits has a run of 4 zeros. */

@@ -152,3 +152,24 @@ describe('scale labels', () => {
     ).toBeUndefined();
   });
 });
+
+describe('a barcode listed both with and without its check digit', () => {
+  function findWithPrices(fullCodeCents, shortCodeCents) {
+    const catalog = createTestCatalog(
+      [
+        createItem({ code: '0012345678905', priceCents: fullCodeCents }),
+        createItem({ code: '0001234567890', priceCents: shortCodeCents }),
+      ],
+      { omitsCheckDigits: true },
+    );
+    return findMasterItem(catalog, '012345678905');
+  }
+
+  it('matches the row without it when the prices are equal', () => {
+    expect(findWithPrices(250, 250).code).toBe('0001234567890');
+  });
+
+  it('matches nothing when the prices differ', () => {
+    expect(findWithPrices(250, 299)).toBeUndefined();
+  });
+});

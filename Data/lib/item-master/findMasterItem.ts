@@ -1,3 +1,4 @@
+import { isValidGtin } from '../codes/gtin';
 import { parseScaleLabel, type ScaleLabel } from '../codes/labelPattern';
 import { listMatchKeys } from '../codes/matchKeys';
 import type { MasterItem } from '../schema';
@@ -36,7 +37,15 @@ function findEquivalentItem(
     catalog,
     listMatchKeys(code, omitsCheckDigits),
   );
-  return items.every(item => item === items[0]) ? items[0] : undefined;
+  if (items.every(item => item === items[0])) return items[0];
+
+  // A master that omits check digits can also list a barcode with its check
+  // digit. When the prices are equal, either row gives the correct amount.
+  const isListedTwice =
+    omitsCheckDigits &&
+    isValidGtin(code) &&
+    items.every(item => item.priceCents === items[0]?.priceCents);
+  return isListedTwice ? items.at(-1) : undefined;
 }
 
 function findLabelItem(
