@@ -121,6 +121,13 @@ describe.each(['*24', '--'])('%s leaves the newest entry alone', command => {
     ).toEqual([[OATS, 1]]);
   });
 
+  it('when a restart kept the change of section but not the counting state', () => {
+    const options = { entries: [createEntry()], currentSection: 'S2' };
+    expect(
+      countLines([{ amendableEntryCount: 1 }, command], options).counts,
+    ).toEqual([[OATS, 1]]);
+  });
+
   it('when no scan has been accepted', () => {
     expect(countLines([command], { entries: [createEntry()] }).counts).toEqual([
       [OATS, 1],

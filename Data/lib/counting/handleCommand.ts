@@ -1,7 +1,8 @@
-import { type Pages, takeLastRows } from '../pages';
+import { getLocationKey } from '../locations/locationKey';
+import { takeLastRows } from '../pages';
 import type { Entry } from '../schema';
-import { type CountingState } from './countingState';
-import { advanceSection } from './handleLocation';
+import type { CountingState } from './countingState';
+import { advanceSection, getCurrentLocation } from './handleLocation';
 import {
   acceptEntry,
   getQuantityTarget,
@@ -77,19 +78,27 @@ export function closeQuestion(state: CountingState): CountingState {
 }
 
 function findAmendableEntry(
-  state: CountingState,
-  pages: Pages<Entry>,
+  { amendableEntryCount, lastItem }: CountingState,
+  { settings, pages }: CountingContext,
 ): Entry | undefined {
-  return state.amendableEntryCount > 0 ? takeLastRows(pages, 1)[0] : undefined;
+  const [entry] = takeLastRows(pages, 1);
+  if (!entry || amendableEntryCount === 0) return undefined;
+  // A stored count is stale after a damaged page is skipped, or when the app
+  // stopped between storing a new location and storing the counting state.
+  const isLastItem = !lastItem || lastItem.code === entry.code;
+  const isAtCurrentLocation =
+    getLocationKey(entry) === getLocationKey(getCurrentLocation(settings));
+  return isLastItem && isAtCurrentLocation ? entry : undefined;
 }
 
 function setNewestQuantity(
   state: CountingState,
   text: string,
-  { settings, pages }: CountingContext,
+  context: CountingContext,
 ): Transition {
+  const { settings } = context;
   if (state.prompt) return rejectInput(state, PROMPT_IS_OPEN);
-  const newestEntry = findAmendableEntry(state, pages);
+  const newestEntry = findAmendableEntry(state, context);
   if (!newestEntry) return rejectQuantity(state, text, NO_AMENDABLE_ENTRY);
   const quantity = parseQuantity(text.slice(1), settings);
   if (quantity === null) {
@@ -126,10 +135,10 @@ function addToLastItem(
 
 function removeNewestEntry(
   state: CountingState,
-  { pages }: CountingContext,
+  context: CountingContext,
 ): Transition {
   if (state.prompt) return rejectInput(state, PROMPT_IS_OPEN);
-  const newestEntry = findAmendableEntry(state, pages);
+  const newestEntry = findAmendableEntry(state, context);
   if (!newestEntry) return rejectInput(state, NO_AMENDABLE_ENTRY);
   const nextState: CountingState = {
     ...state,

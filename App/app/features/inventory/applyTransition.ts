@@ -20,11 +20,12 @@ import { addEntry, deleteEntry, editEntry, setCountingState } from './slice';
 /** Keeps a page of rejected QR payloads far below the storage row limit. */
 const MAX_REJECTED_TEXT_LENGTH = 100;
 
-const ENTRY_OUTCOME_KINDS: Outcome['kind'][] = [
+const SUCCESS_OUTCOME_KINDS: Outcome['kind'][] = [
   'addEntry',
   'setQuantity',
   'removeEntry',
   'restoreEntry',
+  'setLocation',
 ];
 
 /**
@@ -50,14 +51,11 @@ export function applyTransition({
       announceNotice(createCountingNotice(outcomes, hasPassedTrialLimit)),
     );
 
-    const hasMoved = kinds.includes('setLocation');
-    const isSaved = await dispatch(
-      commitSlice(hasMoved ? 'settings' : 'inventory'),
-    );
-    if (
-      isSaved &&
-      (hasMoved || kinds.some(kind => ENTRY_OUTCOME_KINDS.includes(kind)))
-    ) {
+    let isSaved = await dispatch(commitSlice('inventory'));
+    if (isSaved && kinds.includes('setLocation')) {
+      isSaved = await dispatch(commitSlice('settings'));
+    }
+    if (isSaved && kinds.some(kind => SUCCESS_OUTCOME_KINDS.includes(kind))) {
       services.scanFeedback.playFeedback('success');
     }
   };

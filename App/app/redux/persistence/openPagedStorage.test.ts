@@ -33,6 +33,12 @@ async function readState(keyValueStore) {
   return storage.getItem('list');
 }
 
+function skipDamage(keyValueStore) {
+  return openStorage(keyValueStore).catch(error =>
+    quarantineDamagedValues(keyValueStore, error.damagedValues),
+  );
+}
+
 function createPages(pageCount) {
   return Array.from({ length: pageCount }, (_, index) => [index]);
 }
@@ -164,19 +170,23 @@ describe('reading', () => {
     it('leaves the intact pages after quarantine', async () => {
       const { keyValueStore } = await createStorage();
       damageValues(keyValueStore.values);
-      await openStorage(keyValueStore).catch(error =>
-        quarantineDamagedValues(keyValueStore, error.damagedValues),
-      );
+      await skipDamage(keyValueStore);
       expect((await readState(keyValueStore)).pages).toEqual(expectedPages);
     });
+  });
+
+  it('keeps the generation of a manifest in which only a field is invalid', async () => {
+    const { keyValueStore, storage } = await createStorage();
+    await storage.setItem('list', { title: 0, pages: [['current']] });
+    keyValueStore.values.set('list/page/0/0', '["stale"]');
+    await skipDamage(keyValueStore);
+    expect((await readState(keyValueStore)).pages).toEqual([['current']]);
   });
 
   it('keeps the text of a quarantined page through cleanup', async () => {
     const { keyValueStore } = await createStorage();
     keyValueStore.values.set('list/page/0/0', '[1,');
-    await openStorage(keyValueStore).catch(error =>
-      quarantineDamagedValues(keyValueStore, error.damagedValues),
-    );
+    await skipDamage(keyValueStore);
     await (await openStorage(keyValueStore)).setItem('list', { pages: [] });
     expect([...keyValueStore.values.values()]).toContain('[1,');
   });

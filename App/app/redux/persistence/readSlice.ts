@@ -57,13 +57,11 @@ export async function readSlice(
   if (manifestText === null && pageKeys.length === 0) {
     return { generation: 0, pages: [], manifestText, fields: {} };
   }
+  const replacementText = manifest
+    ? serializeManifest(manifest.generation, manifest.pageCount, {})
+    : rebuildManifest(pageKeys);
   throw new StorageDamageError([
-    {
-      sliceName,
-      key,
-      text: manifestText,
-      replacementText: rebuildManifest(pageKeys),
-    },
+    { sliceName, key, text: manifestText, replacementText },
   ]);
 }
 
