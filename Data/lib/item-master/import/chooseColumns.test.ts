@@ -93,7 +93,22 @@ describe('column names', () => {
     [
       'a Japanese system',
       '商品名;JANコード;原価;売価',
-      'JANコード;商品名;売価;;;',
+      'JANコード;商品名;売価;;原価;',
+    ],
+    [
+      'a Japanese system with prices before and after tax',
+      '部門名;品番;商品名;商品単価(税抜);商品単価(税込);仕入単価;在庫数',
+      '品番;商品名;商品単価(税込);部門名;仕入単価;在庫数',
+    ],
+    [
+      'PrestaShop',
+      'Product ID;Name *;Price tax excluded;Price tax included;Wholesale price;Reference #;Quantity',
+      'Reference #;Name *;Price tax included;;;Quantity',
+    ],
+    [
+      'a German wholesale system',
+      'Artikelnummer;Steuersatz;Artikeltext1;EKPreis;VKPreis',
+      'Artikelnummer;Artikeltext1;VKPreis;;EKPreis;',
     ],
   ])(
     'recognizes a header in the style of %s',
@@ -124,6 +139,18 @@ describe('the price column', () => {
     ).toEqual({ 1: 1800 });
   });
 
+  it('is not a column of zeros when another has prices', () => {
+    expect(
+      importCsv('SKU,Name,Price,List price\n1,Cap,0.0,6.0').prices,
+    ).toEqual({ 1: 600 });
+  });
+
+  it('is a column of zeros when there is no other', () => {
+    expect(importCsv('SKU,Name,Price,Cost\n1,Cap,0.0,6.0').prices).toEqual({
+      1: 0,
+    });
+  });
+
   it('can be overridden with the cost column', () => {
     const { items } = importCsv('UPC,Name,Cost\n1,Milk,2.49', {
       columns: { price: 2 },
@@ -152,6 +179,15 @@ describe('the code column', () => {
       expect(prices).toEqual({ 96385074: 100, A2: 200 });
     },
   );
+
+  it('does not fall back to the barcode of a case', () => {
+    const { prices } = importCsv([
+      'SKU,Barcode,Case barcode,Name,Price',
+      'A1,96385074,,Milk,1',
+      'A2,,10012345678902,Cola,2',
+    ]);
+    expect(prices).toEqual({ 96385074: 100, A2: 200 });
+  });
 
   it('has no fallback when overridden', () => {
     const { rejectedRows } = importCsv(
@@ -184,11 +220,11 @@ describe('columns without known names', () => {
     });
   });
 
-  it('are listed by number with their first value', () => {
+  it('are listed by number with the values of one row', () => {
     expect(importCsv('1,,2.49\n2,Tea,3').fileColumns).toEqual([
-      { name: 'Column 1', sample: '1' },
+      { name: 'Column 1', sample: '2' },
       { name: 'Column 2', sample: 'Tea' },
-      { name: 'Column 3', sample: '2.49' },
+      { name: 'Column 3', sample: '3' },
     ]);
   });
 });

@@ -11,6 +11,8 @@ import type { Table } from './table';
 const MAIN_FIELDS = ['code', 'description', 'price'] as const;
 const NAMED_FIELDS = [...MAIN_FIELDS, 'department', 'cost', 'onHand'] as const;
 
+const ZERO_PATTERN = /^\D*0+(?:[.,]0+)?\D*$/;
+
 /** Maps each field to a column: by override, then by name, then by position. */
 export function chooseColumns(
   table: Table,
@@ -68,9 +70,11 @@ function rankColumns(table: Table, field: NamedField): number[] {
       field === 'cost' || field === 'onHand'
         ? values.some(isNumberText)
         : values.length > 0;
-    return isUsable
-      ? { index, rank: match.rank, valueCount: values.length }
-      : [];
+    // Some systems export an unused price column as zeros.
+    const isUnused =
+      field === 'price' && values.every(value => ZERO_PATTERN.test(value));
+    const rank = isUnused ? Number.MAX_SAFE_INTEGER : match.rank;
+    return isUsable ? { index, rank, valueCount: values.length } : [];
   });
   return candidates
     .sort((a, b) => a.rank - b.rank || b.valueCount - a.valueCount)

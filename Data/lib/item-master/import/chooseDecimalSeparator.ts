@@ -1,5 +1,6 @@
 import type { BatchJob } from '../../batchJob';
 import { createExcerpt } from './cleanCell';
+import { describeCentPrices } from './describeCentPrices';
 import { describeSplitPrices } from './describeSplitPrices';
 import type { ColumnMapping, DecimalSeparator } from './importOptions';
 import { parseNumber } from './parsePrice';
@@ -38,10 +39,12 @@ export function* chooseDecimalSeparator(
   columns: ColumnMapping,
   override: DecimalSeparator | undefined,
 ): BatchJob<DecimalDecision> {
-  const reason =
+  const splitReason =
     override === '.' ? null : describeSplitPrices(table, columns.price);
-  if (reason) return { decimalSeparator: null, reason };
+  if (splitReason) return { decimalSeparator: null, reason: splitReason };
   if (override) return { decimalSeparator: override };
+  const centsReason = describeCentPrices(table, columns.price);
+  if (centsReason) return { decimalSeparator: null, reason: centsReason };
 
   const prices = createEvidence();
   const otherNumbers = createEvidence();

@@ -31,6 +31,7 @@ const NAME_RULES: NameRule[] = [
       /(purchase|purchasing|buy|buying|supply|supplier|vendor)(unit)?(price|rate)/,
       /^price(buy|purchase|paid|supplier|vendor)/,
       /^(prix|precio|preco|valor|p).*(achat|revient|compra)|^paht$/,
+      /原価$|^(原単価|仕入単価|仕入価格)/,
       // Odoo's technical name for the cost.
       /^standardprice$/,
     ],
@@ -41,12 +42,13 @@ const NAME_RULES: NameRule[] = [
     patterns: [
       /^(unit)?(retail|regular|normal|selling|sell|shelf)(unit)?(price)?$|^price(retail|sell)/,
       /^(pvp|vkbrutto|bruttovk|bruttopreis)$|^(prix|pv|pu).*ttc|preis.*brutto/,
-      /^(retail|selling|sales?)?(price|precio|preco|preis)(in[ck]|co[nm]iva)/,
+      /^(retail|selling|sales?)?(price|precio|preco|preis)(in[ck]|taxinc|co[nm]iva)/,
+      /^税込(販売価格|売価|価格|単価)$|^(販売価格|売価|価格|(商品|販売)?単価)税込$/,
       /^(variant|item|product|default|current|sales|salesunit)?price(rate)?([a-z]{0,2}(usd|eur|gbp|cad|aud|chf))?$/,
       /^(precio|preco|prix|valor|vlr?|pr?)(de|al)?(venta|venda|vente|publico|varejo)|^(verkaufspreis|ladenpreis|vk)/,
-      /^(precio|preco|prix|preis|prezzo|prijs)(eur|chf|r)?$|^(販売価格|売価|価格)$/,
+      /^(precio|preco|prix|preis|prezzo|prijs)(eur|chf|r)?$|^(販売価格|売価|価格)(税抜)?$/,
       /^(retail|regular|selling|sell|sales|public|list)price/,
-      /^(unitprice|einzelpreis|stuckpreis|valor|valorunitario|rate|tarif|pv|pu|単価)$/,
+      /^(unitprice|einzelpreis|stuckpreis|valor|valorunitario|rate|tarif|pv|pu)$|^(商品|販売)?単価(税抜)?$/,
       /^(price|precio|preco|prix|preis|pvp)/,
       /^(saleprice|msrp|rrp|srp|mrp|uvp)$|^wholesale/,
     ],
@@ -58,7 +60,7 @@ const NAME_RULES: NameRule[] = [
     patterns: [
       /onhand|^(qoh|soh|currentquantity|variantinventoryqty)/,
       /^(in|en|current)?stock(qty|quantity|level|actual|atual)?$/,
-      /^(existencias?|estoque(atual)?|(lager|ist|waren)?bestand|inventario|quantiteenstock)$/,
+      /^(existencias?|estoque(atual)?|(lager|ist|waren)?bestand|inventario|quantiteenstock|在庫数?)$|^eninventario/,
       /^(qty|quantity|cantidad|quantidade|qtde?|quantite|qte|menge)$/,
       /^(instock|inventory|available(qty|quantity|stock))|^(qty|quantity)(instock|available)/,
     ],
@@ -68,7 +70,7 @@ const NAME_RULES: NameRule[] = [
   {
     field: 'department',
     patterns: [
-      /^(department|dept|departamento|depto|departement|rayon|abteilung|warengruppe)(name|description)?$/,
+      /^(department|dept|departamento|depto|departement|rayon|abteilung|warengruppe)(name|description)?$|^部門名?$/,
       /^(product|item|reporting|pos|produkt)?(category|categories|categorias?|categorie|kategorie)(name|1)?$/,
       /^(department|dept|categor|warengruppe)/,
       /^(familia|famille|secao|seccion|grupo|rubro|(item|product)?group|artikelgruppe)$/,
@@ -83,13 +85,15 @@ const NAME_RULES: NameRule[] = [
       // Clover's name for the barcode.
       /^productcode$/,
       /^(variant|item|product|custom)?(sku|plu)(code|number|no|id)?$/,
-      /^(item|article|stock|part|lookup|itemlookup)?code$|^商品コード$/,
+      /^(item|article|stock|part|lookup|itemlookup)?code$|^(商品|品番)(コード|cd)$|^品番$/,
       /^(item|product|article|stock|part)(number|num|no|nbr)$|^art(ikel)?(nummer|nr)$/,
-      /^(cod|codigo|code|clave|numero|ref|reference)(de|del|do|du|d)?(articulo|producto|produto|article|produit|item|interno|interne)?$/,
+      /^(cod|codigo|code|clave|numero|ref|reference)(de|del|do|du|d)?(articulo|producto|produto|article|produit|item|interno|interne|no|number)?$/,
       /^(internalreference|defaultcode|referencia(interna)?|internereferenz)$/,
       /^(item|product|system)id$/,
     ],
-    exclusion: /type|format|symbology|image|vendor|supplier|upcharge|upcoming/,
+    // A case's barcode would value the whole case at the price of one unit.
+    exclusion:
+      /type|format|symbology|image|vendor|supplier|upcharge|upcoming|case|[ck]arton|outer|caja|caixa|colis|koll?i/,
   },
   {
     field: 'description',
@@ -98,7 +102,7 @@ const NAME_RULES: NameRule[] = [
       /^(nombre|nome|nom)(de|del|do|du)?(articulo|producto|produto|article|produit|item)?$/,
       /^(artikel|produkt)?(bezeichnung|name)1?$|^(designation|libelle)/,
       /^(item|product|short|sales|pos)?(description|descr?)1?$/,
-      /^(descripcion|descricao|descrizione|designacao|omschrijving)|^(artikel|kurz)?(beschreibung|text)$/,
+      /^(descripcion|descricao|descrizione|designacao|omschrijving)|^(artikel|kurz)?(beschreibung|text)1?$/,
       /^(item|product|article|articulo|producto|produto|produit|artikel|produkt)$/,
       /description/,
     ],

@@ -11,6 +11,9 @@ const NAMED_HEADER_SCORE = 1000;
 // A code has no delimiter, except for grouping commas: `4,006,381,333,931`.
 const ISOLATED_CODE_PATTERN = /^[^\t;|,]*$|^\d{1,3}(?:,\d{3})+$/;
 
+// What remains of `Cola;19;2,49` before a cell that holds only the decimals.
+const INTEGER_PART_PATTERN = /[\t;|][^\t;|]*\d$/;
+
 /** papaparse's own guess reads `1;Cola 0,5l;2,49` as comma-separated. */
 export function detectDelimiter(text: string): string {
   const sample = text
@@ -32,7 +35,14 @@ function scoreDelimiter(lines: string[], delimiter: string): number {
   const isolatedCodeCount = rows.filter(([firstCell = '']) =>
     ISOLATED_CODE_PATTERN.test(firstCell),
   ).length;
-  const numericRowCount = rows.filter(cells => cells.some(isNumberText)).length;
+  const numericRowCount = rows.filter(hasIsolatedNumber).length;
   const headerScore = findNamedHeaderIndex(rows) >= 0 ? NAMED_HEADER_SCORE : 0;
   return headerScore + isolatedCodeCount + numericRowCount;
+}
+
+function hasIsolatedNumber(cells: string[]): boolean {
+  return cells.some(
+    (cell, index) =>
+      isNumberText(cell) && !INTEGER_PART_PATTERN.test(cells[index - 1] ?? ''),
+  );
 }

@@ -37,6 +37,17 @@ describe('file layout', () => {
     ]);
   });
 
+  it.each([';', '\t', '|'])(
+    'does not split at decimal commas between %j when the first cell has a comma',
+    delimiter => {
+      const row = ['Cola 0,5l', '1001', '2,09', '2,49'].join(delimiter);
+      const columns = { code: 1, description: 0, price: 3 };
+      expect(importCsv(row, { columns }).items).toEqual([
+        { code: '1001', description: 'Cola 0,5l', priceCents: 249 },
+      ]);
+    },
+  );
+
   it('does not split at the grouping commas of a code', () => {
     expect(importCsv('4,006,381,333,931|Cola|2,49').prices).toEqual({
       4006381333931: 249,
@@ -157,6 +168,18 @@ describe('codes', () => {
       items: [{ code: '1', description: 'New', priceCents: 200 }],
       duplicateCount: 1,
     });
+  });
+
+  it('lists only the duplicates that change the price', () => {
+    const { ignoredValues } = importCsv(
+      '1,Glue,2\n1,Glue,2\n1,Glue case,21.60',
+    );
+    expect(ignoredValues).toEqual([
+      {
+        line: 3,
+        reason: 'Code 1 is listed again, so its price is 21.60 and not 2.00',
+      },
+    ]);
   });
 });
 

@@ -11,6 +11,8 @@ import { paginateItems } from './paginateItems';
 import { createRowReport, readItems, type RowReport } from './readItems';
 import { describeColumns, type FileColumn, inspectTable } from './table';
 
+export type RequiredChoice = 'code' | 'price' | 'decimalSeparator';
+
 export interface MasterImport extends RowReport {
   pages: Pages<MasterItem>;
   loadedCount: number;
@@ -22,6 +24,8 @@ export interface MasterImport extends RowReport {
    * for the user. Null exactly when `loadedCount` is above zero.
    */
   blockingReason: string | null;
+  /** The choice that `blockingReason` asks for, if any. */
+  missingChoice: RequiredChoice | null;
 }
 
 /**
@@ -48,13 +52,17 @@ export function* parseItemMasterCsv(
     omitsCheckDigits: options.omitsCheckDigits ?? false,
     hasHeader: table.header !== null,
   };
-  const createBlockedImport = (blockingReason: string): MasterImport => ({
+  const createBlockedImport = (
+    blockingReason: string,
+    missingChoice: RequiredChoice | null = null,
+  ): MasterImport => ({
     ...createRowReport(),
     pages: Object.freeze([]),
     loadedCount: 0,
     fileColumns,
     choices,
     blockingReason,
+    missingChoice,
   });
 
   const { code, price } = columns;
@@ -70,10 +78,11 @@ export function* parseItemMasterCsv(
     const fieldName = code === null ? 'code' : 'selling price';
     return createBlockedImport(
       `No ${fieldName} column was found. Choose the column that holds it.`,
+      code === null ? 'code' : 'price',
     );
   }
   if (decision.decimalSeparator === null) {
-    return createBlockedImport(decision.reason);
+    return createBlockedImport(decision.reason, 'decimalSeparator');
   }
 
   const { items, report } = yield* readItems(table, {
@@ -92,6 +101,7 @@ export function* parseItemMasterCsv(
       items.length > 0
         ? null
         : 'No row can be loaded. Check the columns and the rejected rows.',
+    missingChoice: null,
   };
 }
 

@@ -1,7 +1,9 @@
 import type { BatchJob } from '../../batchJob';
+import { formatCents } from '../../money';
 import type { MasterItem } from '../../schema';
 import { createExcerpt } from './cleanCell';
 import { createRowParser, type RowFormat } from './createRowParser';
+import { createVariantCompleter } from './createVariantCompleter';
 import {
   checkForSecondTable,
   isRepeatedHeader,
@@ -28,7 +30,7 @@ export interface RowReport {
   skippedCount: number;
   /** The first 1,000 skipped rows. */
   skippedRows: RowIssue[];
-  /** Unreadable costs and on-hand quantities; their items load without them. */
+  /** Unreadable costs and on-hand quantities, and prices that a duplicate changed. */
   ignoredValueCount: number;
   /** The first 1,000 ignored values. */
   ignoredValues: RowIssue[];
@@ -56,6 +58,7 @@ export function* readItems(
   const { code, price, cost, onHand } = format.columns;
   const shape = inferRowShape(table, code, price);
   const parseRow = createRowParser(format);
+  const completeVariant = createVariantCompleter(table, format.columns);
   const itemsByCode = new Map<string, MasterItem>();
   const report = createRowReport();
   let validCount = 0;
@@ -71,19 +74,23 @@ export function* readItems(
         return;
       }
       if (row.isMultiline) checkMultilineRow(row, shape, table.delimiter);
-      const result = findShapeFault(row, shape) ?? parseRow(row.cells);
+      const result =
+        findShapeFault(row, shape) ?? parseRow(completeVariant(row.cells));
       if (typeof result === 'string') {
         reportInvalidRow(report, row, result, table.header, format);
       } else if (isTotalCode(result.code) && isTotalRow(row, code)) {
         skipRow(report, row, 'Total row');
       } else {
+        const replacedItem = itemsByCode.get(result.code);
+        if (replacedItem)
+          {reportReplacedPrice(report, row, replacedItem, result);}
         itemsByCode.set(result.code, result);
         validCount++;
         if (cost !== null && result.costCents === undefined) {
-          ignoreValue(report, row, cost, 'cost');
+          reportUnreadableValue(report, row, cost, 'cost');
         }
         if (onHand !== null && result.onHandQuantity === undefined) {
-          ignoreValue(report, row, onHand, 'on-hand quantity');
+          reportUnreadableValue(report, row, onHand, 'on-hand quantity');
         }
       }
     });
@@ -110,6 +117,30 @@ function reportInvalidRow(
   }
 }
 
+/** Stores list a unit and its case under one barcode, at different prices. */
+function reportReplacedPrice(
+  report: RowReport,
+  row: Row,
+  replacedItem: MasterItem,
+  { code, priceCents }: MasterItem,
+): void {
+  if (priceCents === replacedItem.priceCents) return;
+  const reason = `Code ${code} is listed again, so its price is ${formatCents(priceCents)} and not ${formatCents(replacedItem.priceCents)}`;
+  ignoreValue(report, row, reason);
+}
+
+function reportUnreadableValue(
+  report: RowReport,
+  row: Row,
+  columnIndex: number,
+  fieldName: string,
+): void {
+  const text = createExcerpt(row.cells[columnIndex]);
+  if (text === '') return;
+  const reason = `The ${fieldName} "${text}" cannot be read, so the item has none`;
+  ignoreValue(report, row, reason);
+}
+
 function rejectRow(report: RowReport, { line }: Row, reason: string): void {
   if (++report.rejectedCount <= MAX_LISTED_ROWS) {
     report.rejectedRows.push({ line, reason });
@@ -122,15 +153,8 @@ function skipRow(report: RowReport, { line }: Row, reason: string): void {
   }
 }
 
-function ignoreValue(
-  report: RowReport,
-  { line, cells }: Row,
-  columnIndex: number,
-  fieldName: string,
-): void {
-  const text = createExcerpt(cells[columnIndex]);
-  if (text !== '' && ++report.ignoredValueCount <= MAX_LISTED_ROWS) {
-    const reason = `The ${fieldName} "${text}" cannot be read, so the item has none`;
+function ignoreValue(report: RowReport, { line }: Row, reason: string): void {
+  if (++report.ignoredValueCount <= MAX_LISTED_ROWS) {
     report.ignoredValues.push({ line, reason });
   }
 }

@@ -58,6 +58,9 @@ describe('the report', () => {
       '',
       'Skipped rows',
       '  Line 1  Title row',
+      '',
+      'Ignored values',
+      '  Line 4  Code 1 is listed again, so its price is 2.50 and not 1.00',
     ]);
   });
 

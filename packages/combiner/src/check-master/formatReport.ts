@@ -4,13 +4,22 @@ import {
   FIELD_LABELS,
   MASTER_FIELDS,
 } from '@shelftally/data/item-master/import/importOptions';
-import type { MasterImport } from '@shelftally/data/item-master/import/parseItemMasterCsv';
+import type {
+  MasterImport,
+  RequiredChoice,
+} from '@shelftally/data/item-master/import/parseItemMasterCsv';
 import type { RowIssue } from '@shelftally/data/item-master/import/readItems';
 import type { FileColumn } from '@shelftally/data/item-master/import/table';
 import { formatCents } from '@shelftally/data/money';
 import { takeFirstRows } from '@shelftally/data/pages';
 
 const PREVIEW_ROW_COUNT = 5;
+
+const OPTION_HINTS: Record<RequiredChoice, string> = {
+  code: "Use --code with a column's name or number.",
+  price: "Use --price with a column's name or number.",
+  decimalSeparator: 'Use --decimal point or --decimal comma.',
+};
 
 export function formatJsonReport(masterImport: MasterImport): string {
   const { pages, rejectedRows, duplicateCount } = masterImport;
@@ -50,22 +59,10 @@ export function formatTextReport(masterImport: MasterImport): string {
 
 /** States why nothing loads, and the option that corrects it. */
 export function formatBlockedImport(masterImport: MasterImport): string {
-  const { blockingReason, choices, fileColumns } = masterImport;
-  const hints = [
-    choices.columns.code === null &&
-      "Use --code with a column's name or number.",
-    choices.columns.price === null &&
-      "Use --price with a column's name or number.",
-    choices.decimalSeparator === null &&
-      'Use --decimal point or --decimal comma.',
-  ];
+  const { blockingReason, missingChoice, fileColumns } = masterImport;
+  const hint = missingChoice ? `\n${OPTION_HINTS[missingChoice]}` : '';
   return joinSections([
-    [
-      blockingReason,
-      ...(fileColumns.some(column => column.sample) ? hints : []),
-    ]
-      .filter(Boolean)
-      .join('\n'),
+    `${blockingReason}${hint}`,
     formatFileColumns(fileColumns),
     formatRejectedRows(masterImport),
   ]);
