@@ -38,7 +38,7 @@ export function describeImportOption(
     case 'encoding':
       return { label: 'Encoding', choices: listEncodingChoices(state) };
     case 'decimalSeparator':
-      return { label: 'Decimals', choices: listDecimalChoices(state) };
+      return { label: 'Decimal separator', choices: listDecimalChoices(state) };
     default:
       return {
         label: FIELD_LABELS[name],

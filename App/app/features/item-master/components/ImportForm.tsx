@@ -32,8 +32,8 @@ export function ImportForm({
     <>
       {errorMessage !== null && (
         <NoticeBanner
-          level="error"
-          title="Not imported"
+          level={requiredOption ? 'attention' : 'error'}
+          title={requiredOption ? 'Your choice is needed' : 'Not imported'}
           message={errorMessage}
         />
       )}
@@ -48,7 +48,9 @@ export function ImportForm({
         )}
         <ActionRow label="Choose another file" onPress={flow.pickFile} />
       </RowGroup>
-      {requiredOption && <OptionChoices name={requiredOption} flow={flow} />}
+      {requiredOption && (
+        <OptionChoices hasHeader name={requiredOption} flow={flow} />
+      )}
       {masterImport && masterImport.fileColumns.length > 0 && (
         <>
           <ImportPreview
@@ -85,9 +87,7 @@ function getRequiredOption({ result, options }: ImportFlow): OptionName | null {
       // A wrongly chosen encoding can decode to text that is then refused.
       return options.encoding ? 'encoding' : null;
     case 'parsed':
-      return result.masterImport.choices.decimalSeparator === null
-        ? 'decimalSeparator'
-        : null;
+      return result.masterImport.missingChoice;
     default:
       return null;
   }

@@ -11,7 +11,8 @@ export function MasterItemRow({ item }: { item: MatchedItem }): ReactElement {
   const details = [
     // A bare department number would read as part of the code beside it.
     department && (isNumeric(department) ? `Dept. ${department}` : department),
-    onHandQuantity !== undefined && `${formatNumber(onHandQuantity)} on hand`,
+    onHandQuantity !== undefined &&
+      `${formatNumber(onHandQuantity)}\u00a0on\u00a0hand`,
     item.label && 'Priced from the label',
   ];
   return (

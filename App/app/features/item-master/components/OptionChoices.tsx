@@ -8,13 +8,19 @@ import type { ImportFlow } from '../hooks/useImportFlow';
 interface Props {
   name: OptionName;
   flow: ImportFlow;
+  hasHeader?: boolean;
   onChoose?: () => void;
 }
 
-export function OptionChoices({ name, flow, onChoose }: Props): ReactElement {
-  const { choices } = describeImportOption(name, flow);
+export function OptionChoices({
+  name,
+  flow,
+  hasHeader,
+  onChoose,
+}: Props): ReactElement {
+  const { label, choices } = describeImportOption(name, flow);
   return (
-    <RowGroup>
+    <RowGroup header={hasHeader ? label : undefined}>
       {choices.map(({ changes, ...rowProps }, index) => (
         <ChoiceRow
           key={index}

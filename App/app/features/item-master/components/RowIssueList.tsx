@@ -14,12 +14,12 @@ export function countRowIssues(report: RowReport): number {
   return report.rejectedCount + report.skippedCount + report.ignoredValueCount;
 }
 
-/** The rows of a file that do not load in full, each with its line and reason. */
+/** The rows of a file that need checking, each with its line and reason. */
 export function RowIssueList({ report, header }: Props): ReactElement {
   const issues = [
     ...report.rejectedRows.map(issue => ({ ...issue, kind: 'Rejected' })),
     ...report.skippedRows.map(issue => ({ ...issue, kind: 'Skipped' })),
-    ...report.ignoredValues.map(issue => ({ ...issue, kind: 'Incomplete' })),
+    ...report.ignoredValues.map(issue => ({ ...issue, kind: 'Loaded' })),
   ];
   const unlistedCount = countRowIssues(report) - issues.length;
   return (

@@ -50,9 +50,10 @@ export function useItemSearch(): ItemSearch {
 
   const matches = useMemo(() => {
     if (query.trim() === '') return null;
-    const scannedItem =
-      isScan && findMasterItem(catalog, normalizeCode(query, { expandUpcE }));
-    return scannedItem ? [scannedItem] : searchMasterItems(catalog, query);
+    const code = normalizeCode(query, { expandUpcE });
+    const item = findMasterItem(catalog, code);
+    if (!item) return searchMasterItems(catalog, query);
+    return isScan ? [item] : searchMasterItems(catalog, code);
   }, [catalog, expandUpcE, isScan, query]);
 
   function changeText(nextText: string): void {

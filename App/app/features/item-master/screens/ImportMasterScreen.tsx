@@ -71,10 +71,10 @@ export function ImportMasterScreen({
       </ScreenLayout>
     );
   }
-  // The key scrolls to the top when the preview replaces the list of encodings.
+  // The key scrolls to the top when a required choice has been made.
   return (
     <ModalLayout
-      key={flow.result?.status}
+      key={masterImport?.missingChoice ?? flow.result?.status}
       title={TITLE}
       onCancel={navigation.goBack}
       confirmAction={{

@@ -74,6 +74,18 @@ describe('the list', () => {
     expect(screen.getByText('Rolled Oats')).toBeOnTheScreen();
   });
 
+  it('finds by a typed UPC-E the item that its expanded scan counts', async () => {
+    const items = [
+      createItem({ code: '042100005264', description: 'Soap' }),
+      createItem({ code: '0042100005264', description: 'Discontinued' }),
+    ];
+    await renderApp({ items, settings: { expandUpcE: true } });
+    await openTab('Item Master');
+    await typeText('Search', '04252614');
+    await advanceTime(SEARCH_DEBOUNCE_MS);
+    expect(screen.getByText('Soap')).toBeOnTheScreen();
+  });
+
   it('says when a scan matches no item', async () => {
     await openItemMaster();
     await sendLines('999');
@@ -162,6 +174,12 @@ describe('the import', () => {
     await openImport(createPickedFile('1001;Tea;1,250\n'));
     await chooseOption('Comma (1.234,50)');
     expect(screen.getByText('1.25')).toBeVisible();
+  });
+
+  it('offers the columns for a file with no known price column', async () => {
+    await openImport(createPickedFile('UPC,Name,Tag\n1001,Tea,1.5\n'));
+    await chooseOption('Tag');
+    expect(screen.getByText('1.50')).toBeVisible();
   });
 
   it('disables Import for a file with no loadable row', async () => {
