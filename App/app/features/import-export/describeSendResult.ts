@@ -1,15 +1,13 @@
+import type { ComponentProps } from 'react';
+
+import type { NoticeBanner } from '@app/components';
 import { formatEntryCount } from '@app/format/counts';
-import type { Level } from '@app/theme/levels';
 
 import type { SendResult } from './thunks';
 
-interface ResultDescription {
-  level: Level;
-  title: string;
-  message?: string;
-}
-
-export function describeSendResult(result: SendResult): ResultDescription {
+export function describeSendResult(
+  result: SendResult,
+): ComponentProps<typeof NoticeBanner> {
   switch (result.status) {
     case 'delivered':
       return result.entryCount > 0
@@ -28,7 +26,7 @@ export function describeSendResult(result: SendResult): ResultDescription {
         level: 'error',
         title: `Computer not reachable at ${result.address}`,
         message:
-          'Check that the computer program is running, that both are on the same Wi-Fi, and that this phone lets Shelftally use the local network.',
+          'Check that the computer program is running, and that this phone is on the same Wi-Fi. On an iPhone, also allow Shelftally in Settings > Privacy & Security > Local Network.',
       };
     case 'httpError':
       return {

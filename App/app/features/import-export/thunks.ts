@@ -16,7 +16,7 @@ import type { UploadResult } from '@app/services/InventoryUploader';
 import { selectExportablePages, selectUploadTarget } from './selectors';
 import { type ExportResult, shareExportFile } from './shareExportFile';
 
-interface ExportOptions extends BatchOptions {
+export interface ExportChoices {
   format: ExportFormat;
   mode: ExportMode;
 }
@@ -29,7 +29,7 @@ export function exportInventory({
   format,
   mode,
   ...batchOptions
-}: ExportOptions): AppThunk<Promise<ExportResult>> {
+}: ExportChoices & BatchOptions): AppThunk<Promise<ExportResult>> {
   return async (dispatch, getState) => {
     const state = getState();
     const result = await dispatch(

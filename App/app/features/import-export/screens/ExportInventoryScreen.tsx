@@ -1,44 +1,49 @@
 import { type ReactElement, useState } from 'react';
 
-import type {
-  ExportFormat,
-  ExportMode,
+import {
+  EXPORT_FORMATS,
+  EXPORT_MODES,
 } from '@shelftally/data/exports/exportOptions';
 
 import {
+  ActionRow,
   EmptyState,
   ModalLayout,
-  NoticeBanner,
   ProgressRow,
   RowGroup,
+  ValueRow,
 } from '@app/components';
 import { selectEntryCount } from '@app/features/inventory/selectors';
+import { formatEntryCount } from '@app/format/counts';
 import { useJob } from '@app/jobs/useJob';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
-import { ExportOptionGroups } from '../components/ExportOptionGroups';
-import { ExportSummary } from '../components/ExportSummary';
+import { ExportOptionGroup } from '../components/ExportOptionGroup';
+import { ExportResultBanner } from '../components/ExportResultBanner';
 import { EMPTY_EXPORT_MESSAGE, type ExportResult } from '../shareExportFile';
-import { exportInventory } from '../thunks';
+import { type ExportChoices, exportInventory } from '../thunks';
 
 const TITLE = 'Export count';
+const DEFAULT_CHOICES: ExportChoices = { format: 'csv', mode: 'detailed' };
 
 export function ExportInventoryScreen({
   navigation,
 }: ScreenProps<'ExportInventory'>): ReactElement {
   const dispatch = useAppDispatch();
   const entryCount = useAppSelector(selectEntryCount);
-  const [format, setFormat] = useState<ExportFormat>('csv');
-  const [mode, setMode] = useState<ExportMode>('detailed');
+  const [choices, setChoices] = useState(DEFAULT_CHOICES);
   const { isRunning, progress, result, startJob, resetJob } =
     useJob<ExportResult>();
   const doneAction = { label: 'Done', onPress: navigation.goBack };
 
+  function changeChoices(changes: Partial<ExportChoices>): void {
+    setChoices({ ...choices, ...changes });
+    resetJob();
+  }
+
   function startExport(): void {
-    startJob(options =>
-      dispatch(exportInventory({ format, mode, ...options })),
-    );
+    startJob(options => dispatch(exportInventory({ ...choices, ...options })));
   }
 
   if (entryCount === 0) {
@@ -60,7 +65,14 @@ export function ExportInventoryScreen({
   if (result?.status === 'shared' || result?.status === 'dismissed') {
     return (
       <ModalLayout title={TITLE} confirmAction={doneAction}>
-        <ExportSummary result={result} onExportAgain={resetJob} />
+        <ExportResultBanner result={result} />
+        <RowGroup footer="The entries stay on this phone.">
+          <ValueRow
+            label="In the file"
+            value={formatEntryCount(result.entryCount)}
+          />
+          <ActionRow label="Export another file" onPress={resetJob} />
+        </RowGroup>
       </ModalLayout>
     );
   }
@@ -70,18 +82,18 @@ export function ExportInventoryScreen({
       onCancel={navigation.goBack}
       confirmAction={{ label: 'Export', onPress: startExport }}
     >
-      {result?.status === 'failed' && (
-        <NoticeBanner
-          level="error"
-          title="Not exported"
-          message={result.message}
-        />
-      )}
-      <ExportOptionGroups
-        format={format}
-        mode={mode}
-        onChangeFormat={setFormat}
-        onChangeMode={setMode}
+      {result && <ExportResultBanner result={result} />}
+      <ExportOptionGroup
+        header="Format"
+        options={EXPORT_FORMATS}
+        selectedOption={choices.format}
+        onSelect={format => changeChoices({ format })}
+      />
+      <ExportOptionGroup
+        header="Mode"
+        options={EXPORT_MODES}
+        selectedOption={choices.mode}
+        onSelect={mode => changeChoices({ mode })}
       />
     </ModalLayout>
   );

@@ -57,8 +57,14 @@ describe('the export', () => {
   it('shows the trial notice when the count was cut', async () => {
     await openImportExport({ entries: createEntries(30) });
     await exportFile();
-    expect(screen.getByText('Exported 25 entries')).toBeVisible();
+    expect(screen.getByText('25 entries')).toBeVisible();
     expect(screen.getByText(TRIAL_NOTICE)).toBeVisible();
+  });
+
+  it('reports no success when the count was cut', async () => {
+    await openImportExport({ entries: createEntries(30) });
+    await exportFile();
+    expect(screen.queryByText('Exported')).toBeNull();
   });
 
   it('reports a failed write', async () => {
@@ -79,6 +85,13 @@ describe('the export', () => {
     await openImportExport({ entries: createEntries(1, { area: 'Backroom' }) });
     await exportFile('ASC');
     expect(screen.getByText(/area "Backroom"/)).toBeVisible();
+  });
+
+  it('clears the refusal when another format is chosen', async () => {
+    await openImportExport({ entries: createEntries(1, { area: 'Backroom' }) });
+    await exportFile('ASC');
+    await fireEvent.press(screen.getByRole('radio', { name: 'CSV' }));
+    expect(screen.queryByText(/area "Backroom"/)).toBeNull();
   });
 
   it('says that an empty inventory has nothing to export', async () => {
@@ -111,6 +124,11 @@ describe('the Wi-Fi send', () => {
   ])('shows "%s"', async (message, result) => {
     await startUpload(result);
     expect(screen.getByText(message)).toBeVisible();
+  });
+
+  it('names the iOS Local Network permission for an unreachable host', async () => {
+    await startUpload({ status: 'unreachable' });
+    expect(screen.getByText(/iPhone.*Local Network/)).toBeVisible();
   });
 
   it('sends an empty inventory as a connection test', async () => {
