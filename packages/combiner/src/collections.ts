@@ -1,4 +1,4 @@
-/** `Map.groupBy`, whose groups are typed as non-empty. */
+/** Like `Map.groupBy`, but the groups are typed as non-empty. */
 export function groupRows<Row, Key>(
   rows: Iterable<Row>,
   getKey: (row: Row) => Key,

@@ -1,14 +1,18 @@
 import { memoizeByReference } from '@shelftally/data/memoizeByReference';
+import type { CountRecord } from '@shelftally/data/schema';
 
 import type { Upload } from '../uploads/parseUpload';
 
 /**
- * A device exports its records in insertion order, so a timestamp less than
- * the one before it shows that the device's clock was set back.
+ * Returns the records after which the device's clock was set back. A device
+ * exports in insertion order, so these are followed by a smaller timestamp.
  */
-export const countClockRollbacks = memoizeByReference(
-  ({ entries, exportedAt }: Upload): number =>
-    countDecreases([...entries.map(record => record.createdAt), exportedAt]),
+export const listClockRollbacks = memoizeByReference(
+  ({ entries, exportedAt }: Upload): CountRecord[] =>
+    entries.filter(
+      ({ createdAt }, index) =>
+        createdAt > (entries[index + 1]?.createdAt ?? exportedAt),
+    ),
 );
 
 /**
@@ -19,7 +23,8 @@ export function isContinuedAfterRollback(
   upload: Upload,
   other: Upload,
 ): boolean {
-  if (countClockRollbacks(upload) > 0 || countClockRollbacks(other) === 0) {
+  const rollbacks = new Set(listClockRollbacks(other));
+  if (rollbacks.size === 0 || listClockRollbacks(upload).length > 0) {
     return false;
   }
   const lastRecord = upload.entries.at(-1);
@@ -27,12 +32,9 @@ export function isContinuedAfterRollback(
     ({ code, createdAt }) =>
       code === lastRecord?.code && createdAt === lastRecord.createdAt,
   );
-  if (index < 0) return false;
-  const timestamps = other.entries.slice(index).map(record => record.createdAt);
-  return countDecreases(timestamps) > 0;
-}
-
-function countDecreases(values: number[]): number {
-  return values.filter((value, index) => value < (values[index - 1] ?? value))
-    .length;
+  // A rollback after the last record of `other` has no record to confirm it.
+  return (
+    index >= 0 &&
+    other.entries.slice(index, -1).some(record => rollbacks.has(record))
+  );
 }

@@ -1,6 +1,6 @@
 import { sumQuantities } from '../collections';
 import { type ClassifiedUpload, hasTrialLength } from './classifyUploads';
-import { countClockRollbacks } from './clockRollback';
+import { listClockRollbacks } from './clockRollback';
 import { TRIAL_LENGTH_MESSAGE } from './uploadMessages';
 
 /** Returns the reasons why the total may differ from what the device holds. */
@@ -21,7 +21,7 @@ export function listUploadWarnings({
   if (
     status === 'replaced' &&
     countedUpload &&
-    countClockRollbacks(upload) > countClockRollbacks(countedUpload)
+    listClockRollbacks(upload).length > listClockRollbacks(countedUpload).length
   ) {
     warnings.push(
       "The phone's clock was set back, so this may be its last export. If it is, exclude the one that replaced it.",
