@@ -11,6 +11,7 @@ import { getDepartmentName } from '@shelftally/data/totals/departmentTotals';
 import { getPricedAmount, type Totals } from '@shelftally/data/totals/totals';
 
 import { listRecordsOldestFirst } from '../combining/combineUploads';
+import { getAreaName } from '../labels';
 import { listDepartments } from '../review/departments';
 import type { Review } from '../review/review';
 import { listAreas, listSections } from '../review/totals';
@@ -24,7 +25,7 @@ const AREA_COLUMN: Column<{ area: string }> = {
   header: 'Area',
   width: 14,
   style: 'text',
-  getValue: row => row.area,
+  getValue: getAreaName,
 };
 
 const LOCATION_COLUMNS: Column<Location>[] = [

@@ -1,4 +1,5 @@
-import { Zip, ZipDeflate } from 'fflate';
+import { constants, deflateRawSync } from 'node:zlib';
+import { Zip, ZipPassThrough } from 'fflate';
 
 import type { BatchJob } from '@shelftally/data/batchJob';
 import { splitIntoPages } from '@shelftally/data/pages';
@@ -15,6 +16,7 @@ import {
 // Excel's limit, less the header row.
 const MAX_ROWS_PER_SHEET = 1_048_575;
 const ROWS_PER_BATCH = 1000;
+const ZIP_DEFLATE_METHOD = 8;
 const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 export interface Column<Row> {
@@ -31,6 +33,18 @@ export interface Sheet {
   xmlChunks: Iterable<string>;
 }
 
+/** Replaces fflate's JavaScript deflate, which is slower than Node's zlib. */
+class ZlibZipEntry extends ZipPassThrough {
+  override compression = ZIP_DEFLATE_METHOD;
+
+  protected override process(chunk: Uint8Array, isFinal: boolean): void {
+    // Z_SYNC_FLUSH ends on a byte boundary, so the chunks form one stream.
+    const finishFlush = isFinal ? constants.Z_FINISH : constants.Z_SYNC_FLUSH;
+    const bytes = deflateRawSync(chunk, { level: 1, finishFlush });
+    this.ondata(null, bytes, isFinal);
+  }
+}
+
 /**
  * Compresses the sheets one batch of rows at a time. Building a large count's
  * sheet in memory, as the workbook libraries do, would block uploads meanwhile.
@@ -43,7 +57,7 @@ export function* formatXlsx(sheets: Sheet[]): BatchJob<Buffer> {
   });
 
   function* addPart(path: string, xmlChunks: Iterable<string>): BatchJob<void> {
-    const part = new ZipDeflate(path, { level: 1 });
+    const part = new ZlibZipEntry(path);
     archive.add(part);
     part.push(Buffer.from(XML_DECLARATION));
     for (const chunk of xmlChunks) {

@@ -1,7 +1,7 @@
 import { getDepartmentName } from '@shelftally/data/totals/departmentTotals';
 import { sumTotals, type Totals } from '@shelftally/data/totals/totals';
 
-import { NO_SECTION_LABEL } from '../labels';
+import { getAreaName } from '../labels';
 import { listDroppedSections, listGaps, listUnknownCodes } from './checks';
 import { listDepartments } from './departments';
 import { listDamagedFiles } from './devices';
@@ -30,7 +30,7 @@ export interface Report {
 export function createReport(review: Review): Report {
   const areas = listAreas(review).map(row => ({
     ...row,
-    name: row.area || NO_SECTION_LABEL,
+    name: getAreaName(row),
   }));
   const departments = listDepartments(review).map(row => ({
     ...row,

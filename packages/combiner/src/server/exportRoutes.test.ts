@@ -18,6 +18,12 @@ beforeEach(async () => {
   ]);
 });
 
+async function downloadSheetXml(sheetNumber) {
+  const response = await combiner.requestApi('exports/workbook');
+  const parts = unzipSync(new Uint8Array(await response.arrayBuffer()));
+  return strFromU8(parts[`xl/worksheets/sheet${sheetNumber}.xml`]);
+}
+
 it.each([
   [
     'csv/detailed',
@@ -85,12 +91,20 @@ it("bounds the report's table without changing its sum", async () => {
   ]);
 });
 
+it('names the area of a summarized export in the workbook', async () => {
+  await combiner.sendAcceptedUpload(
+    'd3',
+    10,
+    [createRecord(CODE, 3)],
+    'summarized',
+  );
+  expect(await downloadSheetXml(1)).toContain('<t>No section</t>');
+});
+
 describe("the workbook's entries", () => {
   let sheetXml;
   beforeEach(async () => {
-    const response = await combiner.requestApi('exports/workbook');
-    const parts = unzipSync(new Uint8Array(await response.arrayBuffer()));
-    sheetXml = strFromU8(parts['xl/worksheets/sheet4.xml']);
+    sheetXml = await downloadSheetXml(4);
   });
 
   it('have codes as text', () => {

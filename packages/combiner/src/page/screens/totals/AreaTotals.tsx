@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { NO_SECTION_LABEL } from '../../../labels';
+import { getAreaName } from '../../../labels';
 import { TOTALS_COLUMNS } from '../../components/columns';
 import { PagedTable } from '../../components/PagedTable';
 import { RowGroup } from '../../components/RowGroup';
@@ -14,7 +14,7 @@ export function AreaTotals(): ReactNode {
         limit={50}
         emptyText="No areas counted yet."
         columns={[
-          { header: 'Area', renderCell: row => row.area || NO_SECTION_LABEL },
+          { header: 'Area', renderCell: getAreaName },
           {
             header: 'Sections',
             kind: 'number',
