@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { cleanText } from '@shelftally/data/codes/cleanText';
 import { InputError } from '@shelftally/data/InputError';
 
 import { getErrorMessage } from './errors';
@@ -24,6 +25,10 @@ export function parseJson<Output>(
 
 function describeParseError(error: unknown): string {
   const issue = error instanceof z.ZodError ? error.issues[0] : undefined;
-  if (!issue) return getErrorMessage(error);
+  if (!issue) {
+    // JSON.parse quotes the input, line breaks and binary data included.
+    const cause = cleanText(getErrorMessage(error));
+    return `it is damaged or another kind of file (${cause})`;
+  }
   return `${z.core.toDotPath(issue.path) || 'the file'} ${issue.message}`;
 }

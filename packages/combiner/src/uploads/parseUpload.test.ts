@@ -89,8 +89,9 @@ it.each([
   [
     'truncated JSON',
     encodeJson(VALID_EXPORT).subarray(0, 60),
-    'Not a Shelftally JSON export',
+    'Not a Shelftally JSON export: it is damaged or another kind of file',
   ],
+  ['a CSV file, in a message of one line', Buffer.from('a,b\n1,2'), /^.+$/],
   [
     'bytes that are not UTF-8',
     Buffer.from('{"deviceId":"é"}', 'latin1'),
