@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 export interface Column<Row> {
   header: string;
-  kind?: 'number' | 'code';
+  kind?: 'number' | 'code' | 'time';
   renderCell: (row: Row) => ReactNode;
 }
 
@@ -13,27 +13,30 @@ interface Props<Row> {
 
 export function DataTable<Row>({ columns, rows }: Props<Row>): ReactNode {
   return (
-    <table>
-      <thead>
-        <tr>
-          {columns.map(({ header, kind }, columnIndex) => (
-            <th key={columnIndex} scope="col" className={kind}>
-              {header}
-            </th>
-          ))}
-        </tr>
-      </thead>
-      <tbody>
-        {rows.map((row, rowIndex) => (
-          <tr key={rowIndex}>
-            {columns.map(({ kind, renderCell }, columnIndex) => (
-              <td key={columnIndex} className={kind}>
-                {renderCell(row)}
-              </td>
+    <div className="table-scroller">
+      {' '}
+      <table>
+        <thead>
+          <tr>
+            {columns.map(({ header, kind }, columnIndex) => (
+              <th key={columnIndex} scope="col" className={kind}>
+                {header}
+              </th>
             ))}
           </tr>
-        ))}
-      </tbody>
-    </table>
+        </thead>
+        <tbody>
+          {rows.map((row, rowIndex) => (
+            <tr key={rowIndex}>
+              {columns.map(({ kind, renderCell }, columnIndex) => (
+                <td key={columnIndex} className={kind}>
+                  {renderCell(row)}
+                </td>
+              ))}
+            </tr>
+          ))}
+        </tbody>
+      </table>
+    </div>
   );
 }

@@ -4,10 +4,17 @@ interface Props {
   label: string;
   value: string;
   error?: Error | null;
+  autoFocus?: boolean;
   onChange: (value: string) => void;
 }
 
-export function TextField({ label, value, error, onChange }: Props): ReactNode {
+export function TextField({
+  label,
+  value,
+  error,
+  autoFocus,
+  onChange,
+}: Props): ReactNode {
   const inputId = useId();
   const errorId = useId();
   return (
@@ -17,6 +24,7 @@ export function TextField({ label, value, error, onChange }: Props): ReactNode {
         id={inputId}
         type="text"
         autoComplete="off"
+        autoFocus={autoFocus}
         spellCheck={false}
         value={value}
         aria-invalid={Boolean(error)}

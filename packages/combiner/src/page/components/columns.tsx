@@ -4,6 +4,7 @@ import type { Totals } from '@shelftally/data/totals/totals';
 import type { EntryRow } from '../../review/entries';
 import {
   formatAmount,
+  formatCount,
   formatMoney,
   formatNumber,
   formatSectionName,
@@ -55,13 +56,13 @@ export const TOTALS_COLUMNS: Column<Totals>[] = [
     kind: 'number',
     renderCell: row => (
       <>
+        {formatAmount(row)}
         {row.unpricedEntryCount > 0 &&
           row.unpricedEntryCount < row.entryCount && (
-            <span className="detail">
-              ({formatNumber(row.unpricedEntryCount)} n/a){' '}
-            </span>
+            <div className="detail">
+              {formatCount(row.unpricedEntryCount, 'entry', 'entries')} n/a
+            </div>
           )}
-        {formatAmount(row)}
       </>
     ),
   },

@@ -19,7 +19,7 @@
 .surface {
   border-radius: var(--radius);
   background: var(--surface);
-  overflow-x: auto;
+  overflow: hidden;
 }
 
 .surface > * {
@@ -66,14 +66,16 @@
   background: color-mix(in srgb, currentColor 9%, var(--surface));
 }
 
-.banner > div,
-.banner a {
+.banner > div {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px 16px;
   color: var(--text);
+  overflow-wrap: anywhere;
 }
 
 .banner a {
-  display: inline-block;
-  margin-left: 12px;
+  color: inherit;
   font-weight: 600;
   text-decoration: underline;
 }
@@ -106,6 +108,10 @@
   font-weight: 600;
 }
 
+.table-scroller {
+  overflow-x: auto;
+}
+
 table {
   width: 100%;
   border-collapse: collapse;
@@ -114,8 +120,16 @@ table {
 
 th,
 td {
-  padding: 10px 16px;
+  padding: 10px min(16px, 1vw);
   text-align: left;
+}
+
+:is(th, td):first-child {
+  padding-left: 16px;
+}
+
+:is(th, td):last-child {
+  padding-right: 16px;
 }
 
 thead th[scope] {
@@ -126,6 +140,7 @@ thead th[scope] {
 }
 
 td {
+  min-width: 6rem;
   border-top: var(--hairline);
 }
 
@@ -137,7 +152,8 @@ td.code {
   text-align: right;
 }
 
-td.number {
+td:is(.number, .time) {
+  min-width: 0;
   white-space: nowrap;
 }
 
@@ -161,6 +177,7 @@ td.number {
 }
 
 .upload > .grow {
+  flex-basis: 16rem;
   padding: 6px 0;
 }
 
@@ -176,6 +193,10 @@ td.number {
 }
 
 .side {
+  display: grid;
+  grid-row: span 4;
+  grid-template: subgrid / minmax(0, 1fr);
+  gap: 0;
   padding: 12px;
   border: 1px solid var(--separator);
   border-radius: var(--radius);

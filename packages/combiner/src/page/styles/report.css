@@ -1,4 +1,4 @@
-/* No line of the report wraps, so its row limit bounds its height to one page. */
+/* Only the title wraps, so the row limit bounds the report to one page. */
 .report {
   padding: 32px;
   border-radius: var(--radius);
@@ -16,6 +16,12 @@
 .report :is(h2, p, td:first-child) {
   overflow: hidden;
   text-overflow: ellipsis;
+}
+
+.report h2 {
+  max-height: 2lh;
+  font-size: 1.25em;
+  white-space: normal;
 }
 
 .report .brand img {
@@ -37,6 +43,11 @@
   display: flex;
   align-items: start;
   gap: 36px;
+}
+
+.report-tables > * {
+  flex: 1;
+  overflow: visible;
 }
 
 .report :is(th, td) {

@@ -18,7 +18,7 @@ export function ConflictSideCard({
   onKeep,
   onAdd,
 }: Props): ReactNode {
-  const title = `${position}. ${side.deviceName}`;
+  const title = `Count ${position}: ${side.deviceName}`;
   return (
     <div
       className={side.isKept ? 'side kept' : 'side'}
@@ -37,14 +37,16 @@ export function ConflictSideCard({
         <dt>Amount</dt>
         <dd>{formatAmount(side)}</dd>
       </dl>
-      <button className="outlined" disabled={isOnlyKeptSide} onClick={onKeep}>
-        Keep only this count
-      </button>
-      {onAdd && (
-        <button className="outlined" onClick={onAdd}>
-          Add this count too
+      <div>
+        <button className="outlined" disabled={isOnlyKeptSide} onClick={onKeep}>
+          Keep only this count
         </button>
-      )}
+        {onAdd && (
+          <button className="outlined" onClick={onAdd}>
+            Add this count too
+          </button>
+        )}
+      </div>{' '}
     </div>
   );
 }

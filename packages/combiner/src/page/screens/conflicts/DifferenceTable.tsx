@@ -12,8 +12,8 @@ export function DifferenceTable({
   conflict: ConflictRow;
 }): ReactNode {
   const quantityColumns = conflict.sides.map(
-    (side, index): Column<DifferenceRow> => ({
-      header: `${index + 1}. ${side.deviceName}`,
+    (_side, index): Column<DifferenceRow> => ({
+      header: `Count ${index + 1}`,
       kind: 'number',
       renderCell: row => formatNumber(row.quantities[index] ?? 0),
     }),

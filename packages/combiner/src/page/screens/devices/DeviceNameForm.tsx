@@ -28,7 +28,14 @@ export function DeviceNameForm({
         mutate({ deviceId, name }, { onSuccess: onSaved });
       }}
     >
-      <TextField label="Name" value={name} error={error} onChange={setName} />
+      <TextField
+        label="Name"
+        value={name}
+        error={error}
+        // A new device's form appears by itself, so it must not take the focus.
+        autoFocus={initialName !== ''}
+        onChange={setName}
+      />
       <button className="primary">{submitLabel}</button>
       {children}
     </form>

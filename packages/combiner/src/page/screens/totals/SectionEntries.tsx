@@ -31,6 +31,7 @@ export function SectionEntries({
           columns={[
             {
               header: 'Time',
+              kind: 'time',
               renderCell: row => formatTimeOfDay(row.createdAt),
             },
             ...ENTRY_COLUMNS,
