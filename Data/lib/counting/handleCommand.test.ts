@@ -88,6 +88,20 @@ describe('-- and ++', () => {
     expect(countLines([OATS, RICE, '--', '+5']).counts).toEqual([[OATS, 1]]);
   });
 
+  it('keeps the last item when one of its repeats is removed', () => {
+    expect(countLines([OATS, '+50', '--', '+5']).counts).toEqual([
+      [OATS, 1],
+      [OATS, 5],
+    ]);
+  });
+
+  it('restores nothing while a prompt is open', () => {
+    expect(
+      countLines([OATS, '2', '--', RICE, '++'], { defaultQtyOne: false })
+        .counts,
+    ).toEqual([]);
+  });
+
   it('restores removed entries in their original order', () => {
     expect(countLines([OATS, RICE, '--', '--', '++', '++']).counts).toEqual([
       [OATS, 1],

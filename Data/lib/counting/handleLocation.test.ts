@@ -1,5 +1,8 @@
 import { countLines } from '../../test/countLines';
 import { createEntry } from '../../test/factories';
+import { DEFAULT_SETTINGS } from '../schema';
+import { INITIAL_COUNTING_STATE } from './countingState';
+import { advanceSection } from './handleLocation';
 
 const OATS = '012345678905';
 
@@ -38,6 +41,14 @@ it('says that a section already has entries', () => {
   expect(
     countLines([{ field: 'section', text: 'S2' }], { entries }).messages,
   ).toEqual(['A1/S2 already has entries']);
+});
+
+it('requests attention when the next section already has entries', () => {
+  const { outcomes } = advanceSection(INITIAL_COUNTING_STATE, {
+    settings: { ...DEFAULT_SETTINGS, currentArea: 'A1', currentSection: 'S1' },
+    pages: [[createEntry({ section: 'S2' })]],
+  });
+  expect(outcomes).toContainEqual({ kind: 'requestAttention' });
 });
 
 it.each(['FREEZER', 'Café'])(

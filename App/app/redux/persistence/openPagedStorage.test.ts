@@ -90,6 +90,17 @@ describe('writing', () => {
     expect(keyValueStore.values.has('list/page/1/0')).toBe(false);
   });
 
+  it('frees the pages of a generation that did not fit', async () => {
+    const { keyValueStore, storage, setMany } = await createStorage();
+    const valuesBefore = new Map(keyValueStore.values);
+    setMany.mockImplementationOnce(async values => {
+      await keyValueStore.setMany(values);
+      setMany.mockRejectedValue(new Error('Simulated full disk'));
+    });
+    await storage.setItem('list', { ...STATE, pages: createPages(45) });
+    expect(keyValueStore.values).toEqual(valuesBefore);
+  });
+
   it('stores the state as it was when it was passed in', async () => {
     const { keyValueStore, storage } = await createStorage();
     const reusedState = { ...STATE, title: 'passed' };
@@ -173,6 +184,13 @@ describe('reading', () => {
       await skipDamage(keyValueStore);
       expect((await readState(keyValueStore)).pages).toEqual(expectedPages);
     });
+  });
+
+  it('rebuilds a lost manifest without the pages of an interrupted generation', async () => {
+    const { keyValueStore } = await createStorage();
+    keyValueStore.values.set('list/page/1/0', '[9]').delete('list/manifest');
+    await skipDamage(keyValueStore);
+    expect((await readState(keyValueStore)).pages).toEqual(STATE.pages);
   });
 
   it('keeps the generation of a manifest in which only a field is invalid', async () => {
