@@ -23,6 +23,7 @@ import {
   appendRow,
   ENTRIES_PER_PAGE,
   type Pages,
+  takeLastRows,
 } from '@shelftally/data/pages';
 import type { Entry } from '@shelftally/data/schema';
 
@@ -102,7 +103,13 @@ export const inventorySlice = createSlice({
 
     /** Dispatched when entries are moved or deleted by touch. */
     endKeypadAmendments: state => {
-      state.counting = endAmendments(state.counting);
+      const { counting, pages } = original(state);
+      const [newestEntry] = takeLastRows(pages, 1);
+      state.counting = endAmendments(counting);
+      // Otherwise `+5` would count an item that the user has just deleted.
+      if (!counting.prompt && newestEntry?.code !== counting.lastItem?.code) {
+        state.counting.lastItem = null;
+      }
     },
 
     setExportedRevision: (state, action: PayloadAction<number>) => {

@@ -107,6 +107,24 @@ it('keeps * off the entry before one that was deleted by touch', async () => {
   expect(listEntries(store)).toMatchObject([{ quantity: 1 }]);
 });
 
+it('rejects + for an item whose entry was deleted by touch', async () => {
+  const { store } = await createTestStore();
+  await scanCode(store, CODE);
+  await store.dispatch(commitEntryDeletion(listEntries(store)[0].id));
+  await scanCode(store, '+5');
+  expect(listEntries(store)).toEqual([]);
+});
+
+it('keeps the last item when an older entry is deleted by touch', async () => {
+  const { store } = await createTestStore({
+    entries: [createEntry({ id: 'older' })],
+  });
+  await scanCode(store, '012345678912');
+  await store.dispatch(commitEntryDeletion('older'));
+  await scanCode(store, '+5');
+  expect(listEntries(store).map(entry => entry.quantity)).toEqual([1, 5]);
+});
+
 it('reports the export as outdated after another scan', async () => {
   const { store } = await createTestStore({ entries: createEntries(2) });
   store.dispatch(setExportedRevision(store.getState().inventory.revision));
@@ -132,4 +150,17 @@ it('deletes the rejected scans and reference figures with the inventory', async 
     rejectedScans: { pages: [] },
     references: { sections: [] },
   });
+});
+
+it('reports Delete as unsaved while the rejected scans cannot be written', async () => {
+  const { store, services } = await createTestStore({
+    settings: { maxLen: 8 },
+  });
+  await scanCode(store, CODE);
+  jest
+    .spyOn(services.keyValueStore, 'setMany')
+    .mockImplementation(async values => {
+      if ('rejectedScans/manifest' in values) throw new Error('Disk full');
+    });
+  expect(await store.dispatch(deleteInventory())).toBe(false);
 });

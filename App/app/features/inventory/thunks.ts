@@ -117,10 +117,14 @@ export function dismissRejectedScans(): AppThunk<Promise<boolean>> {
 
 /** Deletes the entries and what belongs to them; the master and settings stay. */
 export function deleteInventory(): AppThunk<Promise<boolean>> {
-  return dispatch => {
+  return async dispatch => {
     dispatch(deleteAllEntries());
     dispatch(clearRejectedScans());
     dispatch(replaceReferences([]));
-    return dispatch(commitSlice('inventory'));
+    return (
+      (await dispatch(commitSlice('inventory'))) &&
+      (await dispatch(commitSlice('rejectedScans'))) &&
+      (await dispatch(commitSlice('references')))
+    );
   };
 }
