@@ -51,6 +51,14 @@ describe('listComparedSections', () => {
     });
   });
 
+  it('does not compare the amount of a section with no priced entry', () => {
+    const [row] = listComparedSections(
+      [createSection({ amountCents: 0, unpricedEntryCount: 3 })],
+      [createReference({ referenceAmountCents: 800 })],
+    );
+    expect(row.amountComparison).toBeNull();
+  });
+
   it('lists a reference with no entries as an uncompared row, in order', () => {
     const rows = listComparedSections(
       [createSection({ section: 'S10' })],

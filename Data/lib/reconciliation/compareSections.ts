@@ -2,7 +2,11 @@ import { getLocationKey } from '../locations/locationKey';
 import { sortNaturally } from '../locations/sortNaturally';
 import type { SectionReference } from '../schema';
 import type { SectionTotals } from '../totals/sectionTotals';
-import { createEmptyTotals, type Totals } from '../totals/totals';
+import {
+  createEmptyTotals,
+  getPricedAmount,
+  type Totals,
+} from '../totals/totals';
 import type { ReferenceFigures } from './sectionReferences';
 
 /** A counted quantity, or amount in cents, against its reference figure. */
@@ -14,7 +18,7 @@ export interface Comparison {
   unpricedEntryCount: number;
 }
 
-/** Null where there is no reference figure, or no entry to compare it with. */
+/** Null where there is no reference figure, or no counted figure to compare it with. */
 export interface Comparisons {
   quantityComparison: Comparison | null;
   amountComparison: Comparison | null;
@@ -26,22 +30,27 @@ export function compareSection(
   totals: Totals,
   { referenceQuantity, referenceAmountCents }: ReferenceFigures,
 ): Comparisons {
-  const createComparison = (
-    countedValue: number,
-    referenceValue: number | null,
-    unpricedEntryCount: number,
-  ): Comparison | null =>
-    referenceValue === null || totals.entryCount === 0
-      ? null
-      : { countedValue, referenceValue, sectionCount: 1, unpricedEntryCount };
+  if (totals.entryCount === 0) {
+    return { quantityComparison: null, amountComparison: null };
+  }
   return {
     quantityComparison: createComparison(totals.quantity, referenceQuantity, 0),
     amountComparison: createComparison(
-      totals.amountCents,
+      getPricedAmount(totals),
       referenceAmountCents,
       totals.unpricedEntryCount,
     ),
   };
+}
+
+function createComparison(
+  countedValue: number | null,
+  referenceValue: number | null,
+  unpricedEntryCount: number,
+): Comparison | null {
+  return countedValue === null || referenceValue === null
+    ? null
+    : { countedValue, referenceValue, sectionCount: 1, unpricedEntryCount };
 }
 
 /**

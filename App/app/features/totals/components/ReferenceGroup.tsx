@@ -6,7 +6,7 @@ import {
   parseReferenceQuantity,
 } from '@shelftally/data/reconciliation/parseReferenceFigure';
 import type { ReferenceFigures } from '@shelftally/data/reconciliation/sectionReferences';
-import type { Totals } from '@shelftally/data/totals/totals';
+import { getPricedAmount, type Totals } from '@shelftally/data/totals/totals';
 
 import { RowGroup } from '@app/components';
 import { formatAmount } from '@app/format/numbers';
@@ -28,7 +28,14 @@ export function ReferenceGroup({
 }: Props): ReactElement {
   const { referenceQuantity, referenceAmountCents } = figures;
   return (
-    <RowGroup header="Outside company's count">
+    <RowGroup
+      header="Outside company's count"
+      footer={
+        getPricedAmount(totals) === null
+          ? 'The amount is compared once the item master has prices for this section.'
+          : undefined
+      }
+    >
       <ReferenceField
         label="Outside quantity"
         keyboardType="number-pad"
