@@ -10,7 +10,7 @@ import { countRows, type Pages } from '../pages';
 import type { Location } from '../schema';
 
 interface RenamePlan {
-  /** The scope after the rename, spelled as any entries already there are. */
+  /** The scope after the rename, in the spelling of its existing entries. */
   target: LocationScope;
   /** The entries already in `target`, which the renamed entries join. */
   mergedEntryCount: number;

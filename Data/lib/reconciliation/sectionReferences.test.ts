@@ -41,6 +41,16 @@ describe('moveReferences', () => {
     ]);
   });
 
+  it('keeps a figure that only one of two merged sections has', () => {
+    const references = [
+      createReference({ referenceQuantity: 5 }),
+      createReference({ ...S2, referenceAmountCents: 700 }),
+    ];
+    expect(moveReferences(references, S1, S2)).toEqual([
+      { ...S2, referenceQuantity: 5, referenceAmountCents: 700 },
+    ]);
+  });
+
   it('sums the figures of merged sections', () => {
     const references = [
       createReference({ referenceQuantity: 5 }),

@@ -3,7 +3,11 @@ import {
   type Comparison,
   type Comparisons,
 } from '@shelftally/data/reconciliation/compareSections';
-import type { Totals } from '@shelftally/data/totals/totals';
+import {
+  type CostedTotals,
+  getKnownCost,
+} from '@shelftally/data/reconciliation/departmentCosts';
+import { getPricedAmount, type Totals } from '@shelftally/data/totals/totals';
 
 import { formatCount, formatEntryCount } from '@app/format/counts';
 import { formatAmount, formatNumber } from '@app/format/numbers';
@@ -15,6 +19,8 @@ const PERCENT_FORMAT = new Intl.NumberFormat(undefined, {
   style: 'percent',
   maximumFractionDigits: 2,
 });
+/** The smallest ratio that `PERCENT_FORMAT` can show. */
+const MIN_DISPLAYED_RATIO = 0.0001;
 
 export function formatSignedValue(
   value: number,
@@ -34,9 +40,13 @@ function formatDifference(
 ): string {
   const { difference, ratio } = calculateDifference(comparison);
   const text = formatSignedValue(difference, formatValue);
-  return ratio === null
-    ? text
-    : `${text} (${formatSignedValue(ratio, value => PERCENT_FORMAT.format(value))})`;
+  return ratio === null ? text : `${text} (${formatRatio(ratio)})`;
+}
+
+function formatRatio(ratio: number): string {
+  return ratio !== 0 && Math.abs(ratio) < MIN_DISPLAYED_RATIO
+    ? `under ${PERCENT_FORMAT.format(MIN_DISPLAYED_RATIO)}`
+    : formatSignedValue(ratio, value => PERCENT_FORMAT.format(value));
 }
 
 export function getDifferenceColor(difference: number): ColorName {
@@ -53,6 +63,35 @@ export function describeEntryCount({
   return unpricedEntryCount > 0 && unpricedEntryCount < entryCount
     ? `${text}, ${formatNumber(unpricedEntryCount)} n/a`
     : text;
+}
+
+export interface TotalsDescription {
+  detail: string;
+  figures: readonly [string, string];
+}
+
+/** The figures are the quantity and the amount at retail. */
+export function describeTotals(totals: Totals): TotalsDescription {
+  return {
+    detail: describeEntryCount(totals),
+    figures: [
+      formatNumber(totals.quantity),
+      formatAmount(getPricedAmount(totals)),
+    ],
+  };
+}
+
+/** The figures are the amounts at retail and at cost. */
+export function describeCostedTotals(totals: CostedTotals): TotalsDescription {
+  const costCents = getKnownCost(totals);
+  const costNote =
+    costCents !== null && totals.uncostedEntryCount > 0
+      ? `, ${formatNumber(totals.uncostedEntryCount)} with no cost`
+      : '';
+  return {
+    detail: `${formatUnits(totals.quantity)} in ${describeEntryCount(totals)}${costNote}`,
+    figures: [formatAmount(getPricedAmount(totals)), formatAmount(costCents)],
+  };
 }
 
 export interface ComparisonDescription {

@@ -66,6 +66,12 @@ describe('renameLocation', () => {
     expect(selectCurrentLocation(state).section).toBe('S9');
   });
 
+  it('respells a current location that the renamed entries join', async () => {
+    const { store } = await createTestStore({ entries: [createEntry(S2)] });
+    await store.dispatch(renameLocation(S2, 's1'));
+    expect(selectCurrentLocation(store.getState()).section).toBe('s1');
+  });
+
   it('keeps a current location that is outside the scope', async () => {
     const { store } = await createCountedStore();
     await store.dispatch(renameLocation(S2, 'S9'));

@@ -71,13 +71,13 @@ export function renameLocation(
     );
 
     const currentLocation = selectCurrentLocation(state);
-    if (isInScope(currentLocation, scope)) {
-      const { area, section } = resolveLocation(selectEntryPages(getState()), {
-        ...currentLocation,
-        ...target,
-      });
-      dispatch(mergeSettings({ currentArea: area, currentSection: section }));
-    }
+    const { area, section } = resolveLocation(
+      selectEntryPages(getState()),
+      isInScope(currentLocation, scope)
+        ? { ...currentLocation, ...target }
+        : currentLocation,
+    );
+    dispatch(mergeSettings({ currentArea: area, currentSection: section }));
 
     return (
       (await dispatch(commitSlice('inventory'))) &&

@@ -1,4 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
+import { BackHandler } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
 
 import { listOnHandDepartments } from '@shelftally/data/reconciliation/onHandItems';
 import { getDepartmentName } from '@shelftally/data/totals/departmentTotals';
@@ -34,6 +36,20 @@ export function DepartmentPicker({
     useAppSelector(selectItemMaster),
   ).filter(group =>
     getDepartmentName(group).toUpperCase().includes(searchText),
+  );
+
+  // The picker is not a route, so Android's Back would otherwise leave the tab.
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          onClose();
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [onClose]),
   );
 
   function toggleDepartment(department: string): void {

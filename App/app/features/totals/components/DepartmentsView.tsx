@@ -1,32 +1,26 @@
 import type { ReactElement } from 'react';
 
-import {
-  type CostedTotals,
-  getKnownCost,
-  sumDepartmentTotals,
-} from '@shelftally/data/reconciliation/departmentCosts';
+import { sumDepartmentTotals } from '@shelftally/data/reconciliation/departmentCosts';
 import { getDepartmentName } from '@shelftally/data/totals/departmentTotals';
-import { getPricedAmount } from '@shelftally/data/totals/totals';
 
 import { RecordList } from '@app/components';
-import { formatAmount, formatNumber } from '@app/format/numbers';
-import { useFocusedSelector } from '@app/redux/hooks';
+import { selectItemMaster } from '@app/features/item-master/selectors';
+import { useAppSelector, useFocusedSelector } from '@app/redux/hooks';
 
-import { describeEntryCount, formatUnits } from '../describeTotals';
+import { describeCostedTotals, describeTotals } from '../describeTotals';
 import { selectDepartmentTotals } from '../selectors';
 import { NoEntriesState } from './NoEntriesState';
-import {
-  GrandTotalBar,
-  TotalsHeader,
-  TotalsRow,
-  type TotalsRowContent,
-} from './TotalsRow';
-
-const COLUMN_LABELS = ['At retail', 'At cost'] as const;
+import { GrandTotalBar, TotalsHeader, TotalsRow } from './TotalsRow';
 
 export function DepartmentsView(): ReactElement {
   const rows = useFocusedSelector(selectDepartmentTotals);
+  const hasCosts = useAppSelector(selectItemMaster).metadata?.hasCosts;
   if (rows.length === 0) return <NoEntriesState />;
+
+  const columnLabels = hasCosts
+    ? (['At retail', 'At cost'] as const)
+    : (['Quantity', 'At retail'] as const);
+  const describeRow = hasCosts ? describeCostedTotals : describeTotals;
   return (
     <>
       <RecordList
@@ -34,34 +28,18 @@ export function DepartmentsView(): ReactElement {
         getKey={row => JSON.stringify(row.department)}
         renderRow={row => (
           <TotalsRow
-            columnLabels={COLUMN_LABELS}
-            {...createRowContent(getDepartmentName(row), row)}
+            title={getDepartmentName(row)}
+            columnLabels={columnLabels}
+            {...describeRow(row)}
           />
         )}
-        header={
-          <TotalsHeader title="Department" columnLabels={COLUMN_LABELS} />
-        }
+        header={<TotalsHeader title="Department" columnLabels={columnLabels} />}
       />
       <GrandTotalBar
-        columnLabels={COLUMN_LABELS}
-        {...createRowContent('Grand total', sumDepartmentTotals(rows))}
+        title="Grand total"
+        columnLabels={columnLabels}
+        {...describeRow(sumDepartmentTotals(rows))}
       />
     </>
   );
-}
-
-function createRowContent(
-  title: string,
-  totals: CostedTotals,
-): TotalsRowContent {
-  const costCents = getKnownCost(totals);
-  const costNote =
-    costCents !== null && totals.uncostedEntryCount > 0
-      ? `, ${formatNumber(totals.uncostedEntryCount)} with no cost`
-      : '';
-  return {
-    title,
-    detail: `${formatUnits(totals.quantity)} in ${describeEntryCount(totals)}${costNote}`,
-    figures: [formatAmount(getPricedAmount(totals)), formatAmount(costCents)],
-  };
 }

@@ -6,27 +6,22 @@ import {
   getLocationKey,
 } from '@shelftally/data/locations/locationKey';
 import type { ComparedSection } from '@shelftally/data/reconciliation/compareSections';
-import { getPricedAmount, type Totals } from '@shelftally/data/totals/totals';
 
 import {
+  NoticeBanner,
   RecordList,
   RowGroup,
   SummaryTile,
   SummaryTileGroup,
 } from '@app/components';
-import { formatAmount, formatNumber } from '@app/format/numbers';
+import { formatNumber } from '@app/format/numbers';
 import { useFocusedSelector } from '@app/redux/hooks';
 
-import { describeComparisons, describeEntryCount } from '../describeTotals';
+import { describeComparisons, describeTotals } from '../describeTotals';
 import { selectSectionReport } from '../selectors';
 import { DifferenceLine, DifferenceRow } from './DifferenceLine';
 import { NoEntriesState } from './NoEntriesState';
-import {
-  GrandTotalBar,
-  TotalsHeader,
-  TotalsRow,
-  type TotalsRowContent,
-} from './TotalsRow';
+import { GrandTotalBar, TotalsHeader, TotalsRow } from './TotalsRow';
 
 const COLUMN_LABELS = ['Quantity', 'Amount'] as const;
 
@@ -71,11 +66,21 @@ export function SectionsView(): ReactElement {
         getKey={getLocationKey}
         renderRow={row => <SectionRow row={row} />}
         header={header}
+        footer={
+          grandTotal.unpricedEntryCount > 0 && (
+            <NoticeBanner
+              level="info"
+              title="n/a means no price"
+              message="Import an item master that lists those codes to price them. Nothing needs recounting."
+            />
+          )
+        }
       />
       <GrandTotalBar
         hasChevronInset
         columnLabels={COLUMN_LABELS}
-        {...createRowContent('Grand total', grandTotal)}
+        title="Grand total"
+        {...describeTotals(grandTotal)}
       />
     </>
   );
@@ -84,15 +89,16 @@ export function SectionsView(): ReactElement {
 function SectionRow({ row }: { row: ComparedSection }): ReactElement {
   const navigation = useNavigation();
   const { area, section } = row;
-  const content = createRowContent(formatLocation(row), row);
+  const { detail, figures } = describeTotals(row);
   return (
     <TotalsRow
-      {...content}
+      title={formatLocation(row)}
+      figures={figures}
       columnLabels={COLUMN_LABELS}
       detail={
         row.entryCount === 0
           ? 'No entries. Outside count kept for the recount.'
-          : content.detail
+          : detail
       }
       onPress={() => navigation.navigate('Section', { area, section })}
     >
@@ -105,15 +111,4 @@ function SectionRow({ row }: { row: ComparedSection }): ReactElement {
       ))}
     </TotalsRow>
   );
-}
-
-function createRowContent(title: string, totals: Totals): TotalsRowContent {
-  return {
-    title,
-    detail: describeEntryCount(totals),
-    figures: [
-      formatNumber(totals.quantity),
-      formatAmount(getPricedAmount(totals)),
-    ],
-  };
 }

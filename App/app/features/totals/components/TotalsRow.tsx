@@ -7,15 +7,15 @@ import { RowChevron } from '@app/components/Row/RowChevron';
 import { useColors } from '@app/theme/colors';
 import { SIDE_MARGIN } from '@app/theme/metrics';
 
+import type { TotalsDescription } from '../describeTotals';
+
 /** The width that a chevron and its gap take from a row. */
 const CHEVRON_INSET = 18;
 
 type ColumnTexts = readonly [string, string];
 
-export interface TotalsRowContent {
+interface TotalsRowContent extends TotalsDescription {
   title: string;
-  detail: string;
-  figures: ColumnTexts;
 }
 
 interface TableProps {
@@ -42,8 +42,12 @@ export function TotalsHeader({
       <AppText {...textProps} style={styles.title}>
         {title}
       </AppText>
-      {columnLabels.map(label => (
-        <AppText key={label} {...textProps} style={styles.column}>
+      {columnLabels.map((label, index) => (
+        <AppText
+          key={label}
+          {...textProps}
+          style={index > 0 && styles.lastColumn}
+        >
           {label}
         </AppText>
       ))}
@@ -58,7 +62,10 @@ interface RowProps extends TotalsRowContent {
   children?: ReactNode;
 }
 
-/** A title and two figures, which move to their own line rather than being cut. */
+/**
+ * A row of a table with two columns of figures, where a `RecordRow` has one.
+ * Very long figures move to their own line rather than being cut.
+ */
 export function TotalsRow({
   title,
   detail,
@@ -76,7 +83,10 @@ export function TotalsRow({
     <Row onPress={onPress}>
       <View accessible={!onPress} style={styles.content}>
         <View style={styles.line}>
-          <AppText {...textProps} style={styles.title}>
+          <AppText
+            {...textProps}
+            style={[styles.title, !isGrandTotal && styles.multilineTitle]}
+          >
             {title}
           </AppText>
           <View style={[styles.line, styles.figures]}>
@@ -86,7 +96,7 @@ export function TotalsRow({
                 isFigure
                 {...textProps}
                 aria-label={`${label} ${figures[index]}`}
-                style={styles.column}
+                style={index > 0 && styles.lastColumn}
               >
                 {figures[index]}
               </AppText>
@@ -136,11 +146,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    columnGap: 8,
+    columnGap: 14,
   },
   title: { flexGrow: 1, flexShrink: 1 },
+  // The title wraps in the width that the figures leave, down to this basis.
+  multilineTitle: { flexBasis: 88 },
   figures: { flexShrink: 1 },
-  column: { minWidth: 80, textAlign: 'right' },
+  lastColumn: { minWidth: 84, textAlign: 'right' },
   header: { marginHorizontal: SIDE_MARGIN * 2, marginBottom: 8 },
   inset: { paddingRight: CHEVRON_INSET },
   bar: { paddingRight: SIDE_MARGIN, borderTopWidth: StyleSheet.hairlineWidth },

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StackActions } from '@react-navigation/native';
 
+import { isInScope } from '@shelftally/data/entries/editEntries';
 import {
   getAscWarning,
   LOCATION_FIELD_LABELS,
@@ -49,9 +50,11 @@ export function RenameLocationScreen({
   const mergesReferences =
     moveReferences(references, scope, target).length < references.length;
   const isMerge = mergedEntryCount > 0 || mergesReferences;
+  const hasReferences = references.some(
+    reference => isInScope(reference, scope) || isInScope(reference, target),
+  );
 
   function saveName(): void {
-    if (error) return;
     if (newName !== oldName) void dispatch(renameLocation(scope, text));
     // An area's `target` has no section, so it is merged into the route's params.
     navigation.dispatch(StackActions.popTo('Section', target, { merge: true }));
@@ -74,6 +77,7 @@ export function RenameLocationScreen({
             : `Renames section ${oldName} in area ${scope.area} only.`
         }
       >
+        {/* No onSubmit: a stray scan ends in Enter, and must not rename. */}
         <TextFieldRow
           autoFocus
           selectTextOnFocus
@@ -82,10 +86,6 @@ export function RenameLocationScreen({
           value={text}
           error={error}
           onChangeText={setText}
-          onSubmit={() => {
-            // A merge cannot be undone, so Enter does not confirm it.
-            if (!isMerge) saveName();
-          }}
         />
       </RowGroup>
       {mergedEntryCount > 0 && (
@@ -95,11 +95,11 @@ export function RenameLocationScreen({
           message={`Merge moves the entries of ${oldName} into it. This cannot be undone.`}
         />
       )}
-      {mergesReferences && (
+      {isMerge && hasReferences && (
         <NoticeBanner
           level="attention"
-          title="Both have an outside count"
-          message="Merge adds the outside company's figures together."
+          title="Check the outside count afterwards"
+          message="Merged sections get the sum of the outside figures that you typed, even if only one has them."
         />
       )}
       {ascWarning ? (

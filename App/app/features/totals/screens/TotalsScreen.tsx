@@ -22,7 +22,7 @@ type ViewName = 'Sections' | 'Departments' | 'Variance';
 export function TotalsScreen(): ReactElement {
   const { metadata } = useAppSelector(selectItemMaster);
   // The key resets the chosen view and departments, which a new master may lack.
-  return <TotalsViews key={JSON.stringify(metadata)} metadata={metadata} />;
+  return <TotalsViews key={metadata?.importedAt} metadata={metadata} />;
 }
 
 function TotalsViews({

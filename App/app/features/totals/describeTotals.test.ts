@@ -1,0 +1,38 @@
+import { describeComparisons } from './describeTotals';
+
+function describeAmountComparison(overrides) {
+  const [description] = describeComparisons({
+    amountComparison: {
+      countedValue: 100,
+      referenceValue: 100,
+      sectionCount: 1,
+      unpricedEntryCount: 0,
+      ...overrides,
+    },
+  });
+  return description;
+}
+
+describe('describeComparisons', () => {
+  it.each([
+    [1000, 1250, '-2.50 (-20%)'],
+    [1000, 1000, '0.00 (0%)'],
+    [1000, 0, '+10.00'],
+    [10_001, 10_000, '+0.01 (+0.01%)'],
+    [49_999, 50_000, '-0.01 (under 0.01%)'],
+  ])(
+    'describes %i cents against %i as %s',
+    (countedValue, referenceValue, expectedText) => {
+      const { value } = describeAmountComparison({
+        countedValue,
+        referenceValue,
+      });
+      expect(value).toBe(expectedText);
+    },
+  );
+
+  it('marks a comparison with unpriced entries as incomplete', () => {
+    const { warning } = describeAmountComparison({ unpricedEntryCount: 1 });
+    expect(warning).toBe('Incomplete: 1 entry with no price');
+  });
+});
