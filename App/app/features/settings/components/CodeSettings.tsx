@@ -39,16 +39,8 @@ export function CodeSettings(): ReactElement {
       <RowGroup
         footer={`A shorter or longer code is refused; QR codes may need up to ${MAX_CODE_LENGTH} characters.`}
       >
-        <TextFieldRow
-          label="Minimum length"
-          keyboardType="number-pad"
-          {...getFieldProps('minLen')}
-        />
-        <TextFieldRow
-          label="Maximum length"
-          keyboardType="number-pad"
-          {...getFieldProps('maxLen')}
-        />
+        <TextFieldRow keyboardType="number-pad" {...getFieldProps('minLen')} />
+        <TextFieldRow keyboardType="number-pad" {...getFieldProps('maxLen')} />
       </RowGroup>
       <RowGroup footer="When on, an 8-digit code that starts with 0 or 1 is saved in its 12-digit form.">
         <SettingSwitchRow label="Expand UPC-E to UPC-A" name="expandUpcE" />

@@ -28,16 +28,8 @@ export function QuantitySettings(): ReactElement {
         )}
       </RowGroup>
       <RowGroup footer="A quantity outside these limits is refused, and zero needs a minimum of 0.">
-        <TextFieldRow
-          label="Minimum quantity"
-          keyboardType="number-pad"
-          {...getFieldProps('minQty')}
-        />
-        <TextFieldRow
-          label="Maximum quantity"
-          keyboardType="number-pad"
-          {...getFieldProps('maxQty')}
-        />
+        <TextFieldRow keyboardType="number-pad" {...getFieldProps('minQty')} />
+        <TextFieldRow keyboardType="number-pad" {...getFieldProps('maxQty')} />
       </RowGroup>
     </>
   );

@@ -17,18 +17,16 @@ export function WifiSettings(): ReactElement {
       footer={
         isUnlocked
           ? `Type or paste the address that the computer program shows; a blank port means ${DEFAULT_UPLOAD_PORT}.`
-          : 'The trial cannot set a host or send over Wi-Fi.'
+          : 'Unlock Shelftally to set a host and send over Wi-Fi.'
       }
     >
       <TextFieldRow
-        label="Wi-Fi host"
         placeholder={isUnlocked ? 'Name or IP address' : 'Not in the trial'}
         keyboardType="url"
         editable={isUnlocked}
         {...getFieldProps('wifiHost')}
       />
       <TextFieldRow
-        label="Wi-Fi port"
         placeholder={String(DEFAULT_UPLOAD_PORT)}
         keyboardType="number-pad"
         editable={isUnlocked}

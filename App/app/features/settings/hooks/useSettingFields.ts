@@ -1,5 +1,6 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
 
 import { DEFAULT_UPLOAD_PORT } from '@shelftally/data/exports/uploadPort';
 import type { Settings } from '@shelftally/data/schema';
@@ -9,10 +10,20 @@ import {
   type TextSettingName,
 } from '@shelftally/data/settings/parseSettingText';
 
+import { announceNotice } from '@app/features/notices/thunks';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
 import { selectSettings } from '../selectors';
 import { updateSettings } from '../thunks';
+
+const FIELD_LABELS: Record<TextSettingName, string> = {
+  minQty: 'Minimum quantity',
+  maxQty: 'Maximum quantity',
+  minLen: 'Minimum length',
+  maxLen: 'Maximum length',
+  wifiHost: 'Wi-Fi host',
+  wifiPort: 'Wi-Fi port',
+};
 
 /** Unsaved text. It has an `error` once a save has rejected it. */
 interface Draft {
@@ -22,6 +33,7 @@ interface Draft {
 type Drafts = Partial<Record<TextSettingName, Draft>>;
 
 interface SettingFieldProps {
+  label: string;
   value: string;
   error: string | null;
   selectTextOnFocus: boolean;
@@ -43,6 +55,15 @@ export function useSettingFields(): (
   const [drafts, setDrafts] = useState<Drafts>({});
   // The last key, its Enter and the blur can all precede one render.
   const latestDrafts = useRef(drafts);
+
+  // A change of tab hides a field's error, so a toast repeats it.
+  const isScreenFocused = useIsFocused();
+  const rejectedName = TEXT_SETTING_NAMES.find(name => drafts[name]?.error);
+  useEffect(() => {
+    if (isScreenFocused || !rejectedName) return;
+    const messages = [`${FIELD_LABELS[rejectedName]} not saved`];
+    dispatch(announceNotice({ level: 'error', messages }));
+  }, [dispatch, isScreenFocused, rejectedName]);
 
   function setDraft(name: TextSettingName, draft: Draft | undefined): void {
     latestDrafts.current = { ...latestDrafts.current, [name]: draft };
@@ -72,6 +93,7 @@ export function useSettingFields(): (
   return name => {
     const draft = drafts[name];
     return {
+      label: FIELD_LABELS[name],
       value: draft?.text ?? String(settings[name] ?? ''),
       error: draft?.error
         ? `${draft.error}. ${describeSavedValue(name, settings)}`
