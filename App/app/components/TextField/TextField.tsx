@@ -1,4 +1,10 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -27,8 +33,13 @@ export interface TextFieldProps extends Pick<
   label: string;
   value: string;
   onChangeText: (text: string) => void;
-  /** Called on Enter. Without it, Enter blurs the field. */
-  onSubmit?: () => void;
+  /**
+   * Called on Enter; the default blurs the field. `text` can be newer than
+   * `value`, because a scanner's last keys and its Enter can precede one render.
+   */
+  onSubmit?: (text: string) => void;
+  /** Called when the in-app keypad is hidden; the default blurs the field. */
+  onKeypadClose?: () => void;
   onBlur?: () => void;
 }
 
@@ -38,7 +49,9 @@ export function TextField({
   value,
   onChangeText,
   onSubmit,
+  onKeypadClose,
   onBlur,
+  selectTextOnFocus = false,
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -47,8 +60,27 @@ export function TextField({
   const inputRef = useRef<TextInputInstance>(null);
   const [hasFocus, setHasFocus] = useState(false);
   const [isTextSelected, setIsTextSelected] = useState(false);
+  const [selection, setSelection] = useState<TextInputProps['selection']>();
+  const latestText = useRef(value);
+
+  useLayoutEffect(() => {
+    latestText.current = value;
+  });
+
+  // The selection is controlled for one render only, or the caret could not move.
+  useEffect(() => {
+    if (selection) setSelection(undefined);
+  }, [selection]);
+
+  // The native selectTextOnFocus ignores autoFocus on iOS. On Android it
+  // selects again at the next layout, which can follow the first key.
+  function selectText(): void {
+    setIsTextSelected(true);
+    setSelection({ start: 0, end: value.length });
+  }
 
   function changeText(text: string): void {
+    latestText.current = text;
     setIsTextSelected(false);
     onChangeText(text);
   }
@@ -57,13 +89,17 @@ export function TextField({
     inputRef.current?.blur();
   }
 
-  const submitText = onSubmit ?? blurInput;
+  function submitText(): void {
+    if (onSubmit) onSubmit(latestText.current);
+    else blurInput();
+  }
+
   const unselectedText = isTextSelected ? '' : value;
   useKeypad(hasFocus ? 'available' : 'inactive', {
     onCharacter: character => changeText(unselectedText + character),
     onBackspace: () => changeText(unselectedText.slice(0, -1)),
     onEnter: submitText,
-    onClose: blurInput,
+    onClose: onKeypadClose ?? blurInput,
   });
 
   // A field on a hidden tab would keep the focus, and its unsaved text.
@@ -84,10 +120,12 @@ export function TextField({
       {...inputProps}
       value={value}
       onChangeText={changeText}
-      onSubmitEditing={() => submitText()}
+      selection={selection}
+      onPressIn={() => setIsTextSelected(false)}
+      onSubmitEditing={submitText}
       onFocus={() => {
         setHasFocus(true);
-        setIsTextSelected(inputProps.selectTextOnFocus ?? false);
+        if (selectTextOnFocus) selectText();
       }}
       onBlur={() => {
         setHasFocus(false);

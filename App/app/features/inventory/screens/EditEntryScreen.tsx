@@ -1,10 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ComponentProps, type ReactElement, useState } from 'react';
 
-import {
-  describeQuantityRule,
-  parseQuantity,
-} from '@shelftally/data/counting/quantity';
-import { validateLocationName } from '@shelftally/data/locations/locationName';
+import { getAscWarning } from '@shelftally/data/locations/locationName';
 import type { Entry } from '@shelftally/data/schema';
 
 import {
@@ -15,6 +11,7 @@ import {
   TextFieldRow,
 } from '@app/components';
 import { selectCatalog } from '@app/features/item-master/selectors';
+import { announceNotice } from '@app/features/notices/thunks';
 import { selectSettings } from '@app/features/settings/selectors';
 import { formatDateTime } from '@app/format/dates';
 import { formatAmount } from '@app/format/numbers';
@@ -22,6 +19,7 @@ import type { ScreenProps } from '@app/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
 import { describeEntry } from '../describeEntry';
+import { type EntryForm, parseEntryForm } from '../parseEntryForm';
 import { commitEntryDeletion, commitEntryEdit } from '../thunks';
 
 const SOURCE_LABELS: Record<Entry['source'], string> = {
@@ -29,6 +27,8 @@ const SOURCE_LABELS: Record<Entry['source'], string> = {
   manual: 'Typed by hand',
   previous: 'Added to the previous item',
 };
+
+type FieldProps = Omit<ComponentProps<typeof TextFieldRow>, 'label'>;
 
 export function EditEntryScreen({
   navigation,
@@ -41,19 +41,34 @@ export function EditEntryScreen({
     entry,
     useAppSelector(selectCatalog),
   );
-  const [quantityText, setQuantityText] = useState(String(entry.quantity));
-  const [area, setArea] = useState(entry.area);
-  const [section, setSection] = useState(entry.section);
+  const [form, setForm] = useState<EntryForm>({
+    quantity: String(entry.quantity),
+    area: entry.area,
+    section: entry.section,
+  });
+  const { changes, errors } = parseEntryForm(form, settings);
+  const ascWarning =
+    getAscWarning('area', form.area.trim()) ??
+    getAscWarning('section', form.section.trim());
 
-  const quantity = parseQuantity(quantityText, settings);
-  const areaError = validateLocationName('area', area);
-  const sectionError = validateLocationName('section', section);
-  const isValid = quantity !== null && !areaError && !sectionError;
+  function submitForm(submittedForm: EntryForm): void {
+    const submittedChanges = parseEntryForm(submittedForm, settings).changes;
+    if (submittedChanges) {
+      void dispatch(commitEntryEdit(entry.id, submittedChanges));
+      navigation.goBack();
+    } else {
+      // After an accidental tap on an entry, every scan arrives in this form.
+      dispatch(announceNotice({ level: 'error', messages: [] }));
+    }
+  }
 
-  function saveEntry(): void {
-    if (!isValid) return;
-    void dispatch(commitEntryEdit(entry.id, { quantity, area, section }));
-    navigation.goBack();
+  function getFieldProps(field: keyof EntryForm): FieldProps {
+    return {
+      value: form[field],
+      error: errors[field],
+      onChangeText: text => setForm(current => ({ ...current, [field]: text })),
+      onSubmit: text => submitForm({ ...form, [field]: text }),
+    };
   }
 
   function deleteEntry(): void {
@@ -67,8 +82,8 @@ export function EditEntryScreen({
       onCancel={navigation.goBack}
       confirmAction={{
         label: 'Save',
-        isDisabled: !isValid,
-        onPress: saveEntry,
+        isDisabled: !changes,
+        onPress: () => submitForm(form),
       }}
     >
       <RowGroup
@@ -82,32 +97,25 @@ export function EditEntryScreen({
           figureDetail={priceCents === null ? undefined : 'each'}
         />
       </RowGroup>
-      <RowGroup>
+      <RowGroup footer={changes && ascWarning ? ascWarning : undefined}>
         <TextFieldRow
           autoFocus
           selectTextOnFocus
           label="Quantity"
           keyboardType="number-pad"
-          value={quantityText}
-          error={quantity === null ? describeQuantityRule(settings) : null}
-          onChangeText={setQuantityText}
-          onSubmit={saveEntry}
+          {...getFieldProps('quantity')}
         />
         <TextFieldRow
           selectTextOnFocus
           label="Area"
           autoCapitalize="characters"
-          value={area}
-          error={areaError}
-          onChangeText={setArea}
+          {...getFieldProps('area')}
         />
         <TextFieldRow
           selectTextOnFocus
           label="Section"
           autoCapitalize="characters"
-          value={section}
-          error={sectionError}
-          onChangeText={setSection}
+          {...getFieldProps('section')}
         />
       </RowGroup>
       <RowGroup>
