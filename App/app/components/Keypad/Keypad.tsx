@@ -11,7 +11,7 @@ export function Keypad({
   onEnter,
   onClose,
 }: KeypadHandlers): ReactElement {
-  const [showsLetters, setShowsLetters] = useState(false);
+  const [isLetterLayout, setIsLetterLayout] = useState(false);
   const [isLowerCase, setIsLowerCase] = useState(false);
 
   function createCharacterKeys(characters: string): KeypadKeyProps[] {
@@ -41,9 +41,9 @@ export function Keypad({
     onPress: onEnter,
   };
   const layoutKey: KeypadKeyProps = {
-    label: showsLetters ? '123' : 'ABC',
+    label: isLetterLayout ? '123' : 'ABC',
     kind: 'function',
-    onPress: () => setShowsLetters(!showsLetters),
+    onPress: () => setIsLetterLayout(!isLetterLayout),
   };
   const shiftKey: KeypadKeyProps = {
     label: 'Shift',
@@ -83,7 +83,7 @@ export function Keypad({
 
   return (
     <View style={styles.keypad}>
-      {(showsLetters ? letterRows : digitRows).map((keys, rowIndex) => (
+      {(isLetterLayout ? letterRows : digitRows).map((keys, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {keys.map(keyProps => (
             <KeypadKey key={keyProps.label} {...keyProps} />

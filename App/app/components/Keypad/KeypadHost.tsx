@@ -6,12 +6,14 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useColors } from '@app/theme/colors';
-
 import { TextButton } from '../TextButton/TextButton';
 import { Keypad } from './Keypad';
-import { useIsSystemKeyboardVisible } from './useIsSystemKeyboardVisible';
+import { KeypadDock } from './KeypadDock';
 import { KeypadContext, type KeypadTarget } from './useKeypad';
+import { useSystemKeyboardHeight } from './useSystemKeyboardHeight';
+
+// With a hardware keyboard, the system reports its toolbar as a low keyboard.
+const MIN_KEYBOARD_HEIGHT = 120;
 
 /**
  * Shows the in-app keypad under a screen, for whichever field is active. iOS
@@ -22,8 +24,8 @@ export function KeypadHost({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const colors = useColors();
-  const isSystemKeyboardVisible = useIsSystemKeyboardVisible();
+  const isSystemKeyboardVisible =
+    useSystemKeyboardHeight() >= MIN_KEYBOARD_HEIGHT;
   const [target, setTarget] = useState<KeypadTarget | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
 
@@ -34,14 +36,9 @@ export function KeypadHost({
 
   return (
     <KeypadContext value={attachTarget}>
-      {children}
+      <View style={styles.content}>{children}</View>
       {target && !isSystemKeyboardVisible && (
-        <View
-          style={[
-            styles.dock,
-            { backgroundColor: colors.page, borderColor: colors.separator },
-          ]}
-        >
+        <KeypadDock>
           {isExpanded || target.mode === 'open' ? (
             <Keypad
               onCharacter={character =>
@@ -61,12 +58,13 @@ export function KeypadHost({
               onPress={() => setIsExpanded(true)}
             />
           )}
-        </View>
+        </KeypadDock>
       )}
     </KeypadContext>
   );
 }
 
 const styles = StyleSheet.create({
-  dock: { borderTopWidth: StyleSheet.hairlineWidth },
+  // On a short display the content is clipped, so that every key stays visible.
+  content: { flex: 1, overflow: 'hidden' },
 });

@@ -1,13 +1,18 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { AppText, Icon } from '@app/components';
+import {
+  AppText,
+  Icon,
+  useKeypadDockHeight,
+  useSystemKeyboardHeight,
+} from '@app/components';
 import { useAppSelector } from '@app/redux/hooks';
 import { useColors } from '@app/theme/colors';
 import { LEVEL_STYLES } from '@app/theme/levels';
-import { GROUP_RADIUS, SIDE_MARGIN } from '@app/theme/metrics';
+import { CONTROL_SPACING, GROUP_RADIUS, SIDE_MARGIN } from '@app/theme/metrics';
 
 import type { Notice } from '../slice';
 
@@ -18,15 +23,23 @@ const VISIBILITY_MS: Record<Notice['level'], number> = {
   error: 5000,
 };
 
+// React Navigation's value. Its hook works only inside the tab navigator.
+const TAB_BAR_HEIGHT = 49;
+
 // The library's own toast cuts its text to one line.
 const TOAST_CONFIG: ToastConfig = {
   notice: ({ props, isVisible }) => isVisible && <ToastCard notice={props} />,
 };
 
-/** Shows each new notice as a toast. */
+/** Shows each new notice as a toast, above the tab bar and either keyboard. */
 export function NoticeToast(): ReactElement {
   const notice = useAppSelector(state => state.notices.latestNotice);
   const insets = useSafeAreaInsets();
+  const dockHeight = useKeypadDockHeight();
+  // The library's `avoidKeyboard` has no effect on Android.
+  const keyboardHeight = useSystemKeyboardHeight();
+  const bottom =
+    insets.bottom + Math.max(keyboardHeight, TAB_BAR_HEIGHT + dockHeight);
 
   useEffect(() => {
     if (!notice) return;
@@ -38,16 +51,29 @@ export function NoticeToast(): ReactElement {
     AccessibilityInfo.announceForAccessibility(notice.messages.join('. '));
   }, [notice]);
 
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 8} />;
+  return (
+    <View
+      testID="toastBounds"
+      style={[StyleSheet.absoluteFill, styles.bounds, { bottom }]}
+    >
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={CONTROL_SPACING}
+        avoidKeyboard={false}
+      />
+    </View>
+  );
 }
 
 function ToastCard({ notice }: { notice: Notice }): ReactElement {
   const colors = useColors();
   const { color, icon } = LEVEL_STYLES[notice.level];
   return (
-    <View
-      accessible
+    <Pressable
       role="alert"
+      focusable={false}
+      onPress={() => Toast.hide()}
       style={[styles.card, { backgroundColor: colors[color] }]}
     >
       <Icon name={icon} color="onAccent" />
@@ -58,11 +84,12 @@ function ToastCard({ notice }: { notice: Notice }): ReactElement {
           </AppText>
         ))}
       </View>
-    </View>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
+  bounds: { overflow: 'hidden', pointerEvents: 'box-none' },
   card: {
     alignSelf: 'stretch',
     flexDirection: 'row',
@@ -73,7 +100,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 6,
     borderRadius: GROUP_RADIUS,
-    pointerEvents: 'none',
   },
   messages: { flex: 1 },
 });

@@ -1,0 +1,58 @@
+import { DeviceEventEmitter } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  pressButton,
+  renderApp,
+  sendLines,
+} from '../../../../test/renderApp';
+
+const TAB_BAR_HEIGHT = 49;
+
+async function renderErrorToast() {
+  await renderApp({ settings: { minLen: 8 } });
+  await sendLines('1234');
+}
+
+it('is positioned above the tab bar', async () => {
+  await renderErrorToast();
+  expect(screen.getByTestId('toastBounds')).toHaveStyle({
+    bottom: TAB_BAR_HEIGHT,
+  });
+});
+
+it('moves above the system keyboard', async () => {
+  await renderErrorToast();
+  await act(() =>
+    DeviceEventEmitter.emit('keyboardDidShow', {
+      endCoordinates: { height: 300 },
+    }),
+  );
+  expect(screen.getByTestId('toastBounds')).toHaveStyle({ bottom: 300 });
+});
+
+it('moves above the in-app keypad', async () => {
+  await renderErrorToast();
+  await pressButton('Scan');
+  await fireEvent(screen.getByTestId('keypadDock'), 'layout', {
+    nativeEvent: { layout: { height: 200 } },
+  });
+  expect(screen.getByTestId('toastBounds')).toHaveStyle({
+    bottom: TAB_BAR_HEIGHT + 200,
+  });
+});
+
+it('closes when it is pressed', async () => {
+  await renderErrorToast();
+  await fireEvent.press(screen.getByRole('alert'));
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
+
+it('restarts its timeout when the same error repeats', async () => {
+  await renderErrorToast();
+  await advanceTime(4000);
+  await sendLines('1234');
+  await advanceTime(4000);
+  expect(screen.getByRole('alert')).toBeOnTheScreen();
+});
