@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useFixedLayoutScale } from '@app/hooks/useFixedLayoutScale';
 import { useAppSelector } from '@app/redux/hooks';
 import { useColors } from '@app/theme/colors';
-import {
-  FIXED_LAYOUT_FONT_SCALE,
-  GROUP_RADIUS,
-  SIDE_MARGIN,
-} from '@app/theme/metrics';
+import { GROUP_RADIUS, SIDE_MARGIN } from '@app/theme/metrics';
 
 import { selectPrompt } from '../selectors';
 import { NewestEntryPanel } from './NewestEntryPanel';
@@ -21,8 +18,7 @@ const TOTALS_BAR_HEIGHT = 56;
 export function CountDisplay(): ReactElement {
   const colors = useColors();
   const prompt = useAppSelector(selectPrompt);
-  const { fontScale } = useWindowDimensions();
-  const scale = Math.min(Math.max(fontScale, 1), FIXED_LAYOUT_FONT_SCALE);
+  const scale = useFixedLayoutScale();
   return (
     <View style={[styles.card, { backgroundColor: colors.surface }]}>
       <View style={{ height: PANEL_HEIGHT * scale }}>

@@ -1,31 +1,38 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { COMMANDS } from '@shelftally/data/counting/handleCommand';
 import type { ShelfCheckState } from '@shelftally/data/shelf-check/handleShelfCheckLine';
 
 import { RowDivider } from '@app/components';
+import { useFixedLayoutScale } from '@app/hooks/useFixedLayoutScale';
 import { useColors } from '@app/theme/colors';
-import {
-  FIXED_LAYOUT_FONT_SCALE,
-  GROUP_RADIUS,
-  SIDE_MARGIN,
-} from '@app/theme/metrics';
+import { GROUP_RADIUS, SIDE_MARGIN } from '@app/theme/metrics';
 
 import { ResultHeadline } from './ResultHeadline';
 import { ScannedCodeRow } from './ScannedCodeRow';
 
 const PANEL_HEIGHT = 204;
 
+interface Props extends ShelfCheckState {
+  onCancel: () => void;
+}
+
 /** What the user reads at arm's length. Its height is fixed, so a scan moves nothing. */
 export function ResultPanel({
   pendingProductCode,
   results,
-}: ShelfCheckState): ReactElement {
+  onCancel,
+}: Props): ReactElement {
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
-  const scale = Math.min(Math.max(fontScale, 1), FIXED_LAYOUT_FONT_SCALE);
+  const scale = useFixedLayoutScale();
+  const hasPendingProduct = pendingProductCode !== null;
   // Beside a new product, the previous pair's result would be misread.
-  const result = pendingProductCode === null ? results[0] : undefined;
+  const result = hasPendingProduct ? undefined : results[0];
+  const cancelAction = {
+    label: `Cancel (${COMMANDS.cancelPrompt})`,
+    onPress: onCancel,
+  };
   return (
     <View
       style={[
@@ -33,16 +40,17 @@ export function ResultPanel({
         { height: PANEL_HEIGHT * scale, backgroundColor: colors.surface },
       ]}
     >
-      <ResultHeadline
-        result={result}
-        hasPendingProduct={pendingProductCode !== null}
-      />
+      <ResultHeadline result={result} hasPendingProduct={hasPendingProduct} />
       <ScannedCodeRow
         label="Product"
         code={pendingProductCode ?? result?.productCode}
       />
       <RowDivider />
-      <ScannedCodeRow label="Shelf label" code={result?.shelfCode} />
+      <ScannedCodeRow
+        label="Shelf label"
+        code={result?.shelfCode}
+        action={hasPendingProduct ? cancelAction : undefined}
+      />
     </View>
   );
 }

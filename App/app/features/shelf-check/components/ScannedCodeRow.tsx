@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@app/components';
+import { AppText, TextButton, type TextButtonProps } from '@app/components';
 import { describeEntry } from '@app/features/inventory/describeEntry';
 import { selectCatalog } from '@app/features/item-master/selectors';
 import { formatAmount } from '@app/format/numbers';
@@ -17,10 +17,11 @@ const NOT_SCANNED = {
 interface Props {
   label: string;
   code: string | undefined;
+  action?: TextButtonProps;
 }
 
 /** One code of a pair, with its description and price when the master has them. */
-export function ScannedCodeRow({ label, code }: Props): ReactElement {
+export function ScannedCodeRow({ label, code, action }: Props): ReactElement {
   const catalog = useAppSelector(selectCatalog);
   const { name, isUnknown, priceCents } = code
     ? describeEntry({ code, unknown: false }, catalog)
@@ -28,12 +29,12 @@ export function ScannedCodeRow({ label, code }: Props): ReactElement {
   const price = priceCents === null ? null : formatAmount(priceCents);
   const nameColor = isUnknown ? 'amber' : 'text';
   return (
-    <View
-      accessible
-      aria-label={`${label}: ${[name, code, price].filter(Boolean).join(', ')}`}
-      style={styles.row}
-    >
-      <View style={styles.description}>
+    <View style={styles.row}>
+      <View
+        accessible
+        aria-label={`${label}: ${[name, code, price].filter(Boolean).join(', ')}`}
+        style={styles.description}
+      >
         <AppText isCompact variant="footnote" color="secondaryText">
           {label}
           {code && name !== null ? (
@@ -52,10 +53,11 @@ export function ScannedCodeRow({ label, code }: Props): ReactElement {
         </AppText>
       </View>
       {price !== null && (
-        <AppText isCompact isFigure variant="figure">
+        <AppText aria-hidden isCompact isFigure variant="figure">
           {price}
         </AppText>
       )}
+      {action && <TextButton {...action} />}
     </View>
   );
 }

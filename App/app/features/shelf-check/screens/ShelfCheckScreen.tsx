@@ -17,7 +17,6 @@ import type { ScreenProps } from '@app/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { CONTROL_SPACING } from '@app/theme/metrics';
 
-import { NextScanBar } from '../components/NextScanBar';
 import { ResultPanel } from '../components/ResultPanel';
 import { ResultRow } from '../components/ResultRow';
 import { selectShelfCheckState } from '../selectors';
@@ -51,17 +50,14 @@ export function ShelfCheckScreen({
         <ResultPanel
           pendingProductCode={pendingProductCode}
           results={results}
-        />
-        <NextScanBar
-          hasPendingProduct={pendingProductCode !== null}
           onCancel={cancelPair}
         />
         <ScanField
           scanInput={scanInput}
           placeholder={
             pendingProductCode === null
-              ? 'Product barcode'
-              : 'Shelf label barcode'
+              ? 'Scan a product'
+              : 'Scan the shelf label'
           }
           onLine={({ text }) => dispatch(submitShelfCheckLine(text))}
           onInterrupt={() => dispatch(announceInterruptedScan())}
@@ -84,5 +80,5 @@ export function ShelfCheckScreen({
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingVertical: CONTROL_SPACING },
+  controls: { gap: CONTROL_SPACING, paddingVertical: CONTROL_SPACING },
 });
