@@ -17,7 +17,10 @@ import type { ScanInput } from './useScanInput';
 /** How long a new input may take to get the focus before the bar appears. */
 const AUTO_FOCUS_TIMEOUT_MS = 800;
 
-/** `manual` lasts for the first line after the Scan button; `open` follows it. */
+/**
+ * `manual` marks the first line after the Scan button as typed by hand, even on
+ * a ten-key pad. `open` follows it while the in-app keypad stays visible.
+ */
 type KeypadState = 'closed' | 'manual' | 'open';
 
 interface Props {

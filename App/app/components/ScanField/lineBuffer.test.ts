@@ -14,7 +14,7 @@ it('ignores a backspace into a line that was already taken', () => {
   expect(lineBuffer.takeLine()).toBe('34');
 });
 
-it('does not ask to clear the native text during a line', () => {
+it('does not request a clear of the native text during a line', () => {
   const lineBuffer = createLineBuffer();
   lineBuffer.applyNativeText('7'.repeat(300));
   expect(lineBuffer.shouldClearNativeText()).toBe(false);

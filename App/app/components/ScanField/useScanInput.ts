@@ -1,5 +1,5 @@
 import { createRef, type RefObject, useState } from 'react';
-import type { TextInputInstance } from 'react-native';
+import { Keyboard, type TextInputInstance } from 'react-native';
 
 import { createLineBuffer, type LineBuffer } from './lineBuffer';
 
@@ -16,8 +16,15 @@ export function useScanInput(): ScanInput {
     return {
       inputRef,
       lineBuffer: createLineBuffer(),
-      focusScanField: () => inputRef.current?.focus(),
+      focusScanField: () => focusWithoutKeyboard(inputRef.current),
     };
   });
   return scanInput;
+}
+
+function focusWithoutKeyboard(input: TextInputInstance | null): void {
+  if (!input || input.isFocused()) return;
+  // Android's focus() leaves the previous field's on-screen keyboard open.
+  Keyboard.dismiss();
+  input.focus();
 }

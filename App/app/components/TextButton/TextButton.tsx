@@ -14,6 +14,8 @@ export interface TextButtonProps {
   color?: ColorName;
   isBold?: boolean;
   isDisabled?: boolean;
+  /** Keeps a scanner's Enter from pressing the button on Android. */
+  isDestructive?: boolean;
 }
 
 export function TextButton({
@@ -23,6 +25,7 @@ export function TextButton({
   color = 'tint',
   isBold,
   isDisabled,
+  isDestructive,
 }: TextButtonProps): ReactElement {
   const labelColor = isDisabled ? 'secondaryText' : color;
   return (
@@ -30,6 +33,7 @@ export function TextButton({
       role="button"
       aria-label={label}
       disabled={isDisabled}
+      focusable={!isDestructive}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >

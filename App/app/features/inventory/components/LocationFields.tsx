@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
 import { selectCurrentLocation } from '../selectors';
 import { submitLocationName } from '../thunks';
-import { FieldCardRow } from './FieldCard';
+import { FieldCardRow } from './FieldCardRow';
 import { TextFieldCard } from './TextFieldCard';
 
 const FIELDS: LocationField[] = ['area', 'section'];
@@ -32,7 +32,7 @@ export function LocationFields({
           placeholder="Required"
           isHighlighted={location[field] === ''}
           onCommit={text => dispatch(submitLocationName(field, text))}
-          onEnter={scanInput.focusScanField}
+          onDone={scanInput.focusScanField}
         />
       ))}
     </FieldCardRow>

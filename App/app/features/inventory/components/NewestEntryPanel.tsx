@@ -9,6 +9,9 @@ import { useAppSelector, useFocusedSelector } from '@app/redux/hooks';
 import { describeEntry } from '../describeEntry';
 import { selectNewestEntry } from '../selectors';
 
+/** A longer figure at full size would leave no width for the description. */
+const MAX_LARGE_QUANTITY = 9999;
+
 export function NewestEntryPanel(): ReactElement {
   const entry = useFocusedSelector(selectNewestEntry);
   const catalog = useAppSelector(selectCatalog);
@@ -41,17 +44,34 @@ export function NewestEntryPanel(): ReactElement {
           {name ?? entry.code}
         </AppText>
         {name !== null && (
-          <AppText isCompact isCode variant="footnote" color="secondaryText">
-            {priceCents === null
-              ? entry.code
-              : `${entry.code} · ${formatAmount(priceCents)}`}
-          </AppText>
+          <View style={styles.details}>
+            <AppText
+              isCompact
+              isCode
+              variant="footnote"
+              color="secondaryText"
+              ellipsizeMode="middle"
+              style={styles.code}
+            >
+              {entry.code}
+            </AppText>
+            {priceCents !== null && (
+              <AppText
+                isCompact
+                isFigure
+                variant="footnote"
+                style={styles.price}
+              >
+                {formatAmount(priceCents)}
+              </AppText>
+            )}
+          </View>
         )}
       </View>
       <AppText
         isCompact
         isFigure
-        variant={entry.quantity < 10_000 ? 'display' : 'figure'}
+        variant={entry.quantity <= MAX_LARGE_QUANTITY ? 'display' : 'figure'}
       >
         {quantity}
       </AppText>
@@ -69,4 +89,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
   },
   description: { flex: 1, gap: 2 },
+  details: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
+  code: { flexShrink: 1 },
+  price: { flexShrink: 0 },
 });

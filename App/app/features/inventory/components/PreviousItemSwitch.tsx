@@ -1,24 +1,50 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { ToggleSwitch } from '@app/components';
+import { AppText, ToggleSwitch } from '@app/components';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
+import { useColors } from '@app/theme/colors';
+import { GROUP_RADIUS } from '@app/theme/metrics';
 
 import { selectIsPreviousItemOn } from '../selectors';
 import { switchPreviousItem } from '../thunks';
-import { FieldCard } from './FieldCard';
 
 const LABEL = 'Previous item';
 
 export function PreviousItemSwitch(): ReactElement {
+  const colors = useColors();
   const dispatch = useAppDispatch();
   const isOn = useAppSelector(selectIsPreviousItemOn);
   return (
-    <FieldCard label={LABEL}>
+    <View style={[styles.card, { backgroundColor: colors.surface }]}>
+      <AppText
+        isCompact
+        aria-hidden
+        numberOfLines={2}
+        variant="footnote"
+        color="secondaryText"
+        style={styles.label}
+      >
+        {LABEL}
+      </AppText>
       <ToggleSwitch
         label={LABEL}
         isOn={isOn}
         onChange={value => dispatch(switchPreviousItem(value))}
       />
-    </FieldCard>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    flexBasis: '50%',
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 12,
+    borderRadius: GROUP_RADIUS,
+  },
+  label: { flex: 1 },
+});

@@ -27,7 +27,7 @@ export function QuantityField({
       isHighlighted={isExpected}
       keyboardType="number-pad"
       onCommit={text => dispatch(submitLine({ text, origin: 'quantityField' }))}
-      onEnter={focusScanField}
+      onDone={focusScanField}
     />
   );
 }

@@ -48,6 +48,7 @@ export function RejectedScansSummary(): ReactElement | null {
           />
         )}
         <TextButton
+          isDestructive
           label="Dismiss"
           onPress={() => dispatch(dismissRejectedScans())}
         />

@@ -9,7 +9,7 @@ import { useFocusedSelector } from '@app/redux/hooks';
 
 import { selectCurrentSectionTotals } from '../selectors';
 
-/** The most characters of both figures that fit a small phone at full size. */
+/** The most characters of both figures that fit a 360-point display at full size. */
 const MAX_LARGE_FIGURE_LENGTH = 18;
 
 export function SectionTotalsBar(): ReactElement {

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { type KeyboardTypeOptions, StyleSheet } from 'react-native';
+import { type KeyboardTypeOptions, StyleSheet, View } from 'react-native';
 
-import { TextField } from '@app/components';
+import { AppText, TextField } from '@app/components';
 import { useDraftText } from '@app/hooks/useDraftText';
-import { FIXED_LAYOUT_FONT_SCALE } from '@app/theme/metrics';
+import { useColors } from '@app/theme/colors';
+import { FIXED_LAYOUT_FONT_SCALE, GROUP_RADIUS } from '@app/theme/metrics';
 import { TEXT_STYLES } from '@app/theme/typography';
 
-import { FieldCard } from './FieldCard';
+/** The most characters that fit the card at full size on a 360-point display. */
+const MAX_LARGE_TEXT_LENGTH = 9;
 
 interface Props {
   label: string;
@@ -16,9 +18,11 @@ interface Props {
   keyboardType?: KeyboardTypeOptions;
   /** Receives the edited text on Enter, or when the field loses focus. */
   onCommit: (text: string) => void;
-  onEnter: () => void;
+  /** Called after Enter or hiding the keypad, to move the focus on. */
+  onDone: () => void;
 }
 
+/** A half-width card that is one text input, with its label drawn over it. */
 export function TextFieldCard({
   label,
   value,
@@ -26,11 +30,26 @@ export function TextFieldCard({
   isHighlighted,
   keyboardType,
   onCommit,
-  onEnter,
+  onDone,
 }: Props): ReactElement {
+  const colors = useColors();
   const { text, setText, commitText } = useDraftText(value, onCommit);
+
+  function finishEditing(): void {
+    commitText();
+    onDone();
+  }
+
   return (
-    <FieldCard label={label} isHighlighted={isHighlighted}>
+    <View
+      style={[
+        styles.card,
+        {
+          backgroundColor: colors.surface,
+          borderColor: isHighlighted ? colors.tint : colors.surface,
+        },
+      ]}
+    >
       <TextField
         selectTextOnFocus
         autoCapitalize="characters"
@@ -41,16 +60,34 @@ export function TextFieldCard({
         value={text}
         onChangeText={setText}
         onBlur={commitText}
-        onSubmit={() => {
-          commitText();
-          onEnter();
-        }}
-        style={[styles.field, text !== '' && TEXT_STYLES.title]}
+        onSubmit={finishEditing}
+        onKeypadClose={finishEditing}
+        style={[
+          styles.field,
+          text !== '' && TEXT_STYLES.title,
+          text.length > MAX_LARGE_TEXT_LENGTH && TEXT_STYLES.footnote,
+        ]}
       />
-    </FieldCard>
+      <View aria-hidden style={styles.label}>
+        <AppText
+          isCompact
+          variant="detail"
+          color={isHighlighted ? 'tint' : 'secondaryText'}
+        >
+          {label}
+        </AppText>
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { flex: 1, minWidth: 0, paddingRight: 2, textAlign: 'right' },
+  card: {
+    flexBasis: '50%',
+    flexShrink: 1,
+    borderRadius: GROUP_RADIUS,
+    borderWidth: 2,
+  },
+  field: { flex: 1, paddingTop: 16, paddingHorizontal: 10 },
+  label: { position: 'absolute', top: 3, left: 10, pointerEvents: 'none' },
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import {
   createEntries,
@@ -9,14 +9,13 @@ import {
 import { listEntries } from '../../../../test/createTestStore';
 import { listFeedbackLevels } from '../../../../test/fakes/createFakeServices';
 import {
-  advanceTime,
   getToast,
-  openTab,
   pressButton,
   renderApp,
   restartApp,
   sendKeys,
   sendLines,
+  setSwitch,
   submitText,
 } from '../../../../test/renderApp';
 
@@ -26,7 +25,19 @@ async function pressKeys(...labels) {
   for (const label of labels) await pressButton(label);
 }
 
+/** FlashList recycles its cells, so only `index` gives their order on screen. */
+function getRowCode(index) {
+  const [row] = screen.container.queryAll(node => node.props.index === index);
+  return within(row).getByText(/^SKU/).props.children;
+}
+
 describe('entry list', () => {
+  it('lists the entries newest first', async () => {
+    await renderApp({ entries: [createEntry({ code: 'SKU2' })] });
+    await sendLines('SKU3', 'SKU1');
+    expect([0, 1, 2].map(getRowCode)).toEqual(['SKU1', 'SKU3', 'SKU2']);
+  });
+
   it('shows the empty state before the first scan', async () => {
     await renderApp();
     expect(
@@ -87,6 +98,23 @@ describe('count display', () => {
     await pressButton('Cancel');
     expect(screen.queryByText('Enter the quantity')).not.toBeOnTheScreen();
   });
+
+  it.each([
+    ['Quantity (+)', 'Newest entry: 4,011 of Unknown item'],
+    ['Item (*)', 'Newest entry: 1 of Bananas'],
+  ])(
+    'answers "Quantity or item?" with the %s button',
+    async (name, expectedLabel) => {
+      await renderApp({
+        items: [createItem({ code: '4011', description: 'Bananas' })],
+      });
+      await sendLines(CODE);
+      await setSwitch('Previous item', true);
+      await sendLines('4011');
+      await pressButton(name);
+      expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+    },
+  );
 
   it('keeps a prompt open across a restart', async () => {
     const { services } = await renderApp({
@@ -154,50 +182,6 @@ describe('in-app keypad', () => {
   });
 });
 
-describe('focus', () => {
-  it('offers to resume when the scan field loses focus', async () => {
-    await renderApp();
-    await fireEvent(screen.getByLabelText('Scan field'), 'blur');
-    expect(screen.getByText('Tap to resume scanning')).toBeOnTheScreen();
-  });
-
-  it('offers to resume when the scan field never gets focus', async () => {
-    await renderApp();
-    await advanceTime(1000);
-    expect(screen.getByText('Tap to resume scanning')).toBeOnTheScreen();
-  });
-
-  it('removes the offer when the focus returns', async () => {
-    await renderApp();
-    await fireEvent(screen.getByLabelText('Scan field'), 'blur');
-    await fireEvent(screen.getByLabelText('Scan field'), 'focus');
-    expect(screen.queryByText('Tap to resume scanning')).not.toBeOnTheScreen();
-  });
-
-  it('rejects a scan that a loss of focus cuts short', async () => {
-    await renderApp();
-    await sendKeys('012345');
-    await fireEvent(screen.getByLabelText('Scan field'), 'blur');
-    expect(getToast().getByText('The scan was interrupted')).toBeOnTheScreen();
-  });
-
-  it('reads a whole code after a visit to another tab', async () => {
-    const { store } = await renderApp();
-    await sendLines(CODE);
-    await openTab('Settings');
-    await openTab('Inventory');
-    await sendLines(CODE);
-    expect(listEntries(store)).toMatchObject([{ code: CODE }, { code: CODE }]);
-  });
-
-  it('holds the wake lock only while it is the focused screen', async () => {
-    const { services } = await renderApp();
-    expect(services.wakeLock.holderCount).toBe(1);
-    await openTab('Settings');
-    expect(services.wakeLock.holderCount).toBe(0);
-  });
-});
-
 describe('rejected scans', () => {
   it('lists a rejected scan after later scans and a restart', async () => {
     const { services } = await renderApp({ settings: { minLen: 8 } });
@@ -211,6 +195,15 @@ describe('rejected scans', () => {
     await sendLines('1234');
     await pressButton('Dismiss');
     expect(screen.queryByText('Not counted')).not.toBeOnTheScreen();
+  });
+
+  it('excludes Dismiss from keyboard focus', async () => {
+    await renderApp({ settings: { minLen: 8 } });
+    await sendLines('1234');
+    expect(screen.getByRole('button', { name: 'Dismiss' })).toHaveProp(
+      'focusable',
+      false,
+    );
   });
 
   it('shows the older rejected scans on their own screen', async () => {

@@ -8,7 +8,7 @@ import { CONTROL_SPACING } from '@app/theme/metrics';
 
 import { CountDisplay } from '../components/CountDisplay';
 import { EntryList } from '../components/EntryList';
-import { FieldCardRow } from '../components/FieldCard';
+import { FieldCardRow } from '../components/FieldCardRow';
 import { LocationFields } from '../components/LocationFields';
 import { PreviousItemSwitch } from '../components/PreviousItemSwitch';
 import { QuantityField } from '../components/QuantityField';

@@ -26,7 +26,7 @@ export function RejectedScansScreen({
       hasList
       title="Not counted"
       onBack={navigation.goBack}
-      action={{ label: 'Dismiss', onPress: dismissScans }}
+      action={{ label: 'Dismiss', isDestructive: true, onPress: dismissScans }}
     >
       <RecordList
         getRows={limit => takeLastRows(pages, limit)}
