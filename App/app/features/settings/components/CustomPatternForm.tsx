@@ -1,62 +1,82 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 
-import { ActionRow, RowGroup, TextFieldRow } from '@app/components';
+import { LABEL_PATTERN_PRESETS } from '@shelftally/data/codes/labelPattern';
+
+import { ActionRow, RowGroup, TextButton, TextFieldRow } from '@app/components';
 import { announceNotice } from '@app/features/notices/thunks';
-import { useAppDispatch } from '@app/redux/hooks';
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
-import { addLabelPattern } from '../thunks';
-import { LegendRow } from './LegendRow';
+import { selectSettings } from '../selectors';
+import { addLabelPattern, removeLabelPattern } from '../thunks';
+import { CodeRow } from './CodeRow';
 
 export function CustomPatternForm(): ReactElement {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const customPatterns = useAppSelector(selectSettings).labelPatterns.filter(
+    pattern =>
+      LABEL_PATTERN_PRESETS.every(preset => preset.pattern !== pattern),
+  );
   const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
+
+  // Back does not add the text: half a pattern can be valid, and misprice labels.
+  useEffect(() => {
+    if (text.trim() === '') return undefined;
+    return navigation.addListener('beforeRemove', () => {
+      const messages = [`Pattern ${text} was not added`];
+      dispatch(announceNotice({ level: 'attention', messages }));
+    });
+  }, [dispatch, navigation, text]);
 
   function changeText(newText: string): void {
     setText(newText);
     setError(null);
   }
 
-  function submitPattern(): void {
-    const newError = dispatch(addLabelPattern(text));
+  function submitPattern(patternText: string): void {
+    const newError = dispatch(addLabelPattern(patternText));
     setError(newError);
     if (newError !== null) return;
     setText('');
     Keyboard.dismiss();
-    // The list of patterns is scrolled out of view.
-    dispatch(announceNotice({ level: 'info', messages: ['Pattern added'] }));
   }
 
   return (
-    <>
-      <RowGroup
-        header="Custom pattern"
-        footer="Write one character for each digit under the label's barcode."
-      >
-        <TextFieldRow
-          label="Pattern"
-          placeholder="Such as 24IIIIIPPPPPC"
-          autoCapitalize="characters"
-          value={text}
-          error={error}
-          onChangeText={changeText}
-          onSubmit={submitPattern}
+    <RowGroup
+      header="Custom patterns"
+      footer="Write one character for each digit under the label's barcode."
+    >
+      {customPatterns.map(pattern => (
+        <CodeRow
+          key={pattern}
+          label="In use"
+          code={pattern}
+          button={
+            <TextButton
+              label="Remove"
+              color="red"
+              onPress={() => dispatch(removeLabelPattern(pattern))}
+            />
+          }
         />
-        <ActionRow
-          label="Add pattern"
-          isDisabled={text.trim() === ''}
-          onPress={submitPattern}
-        />
-      </RowGroup>
-      <RowGroup header="Legend">
-        <LegendRow symbol="2" meaning="A digit that every label has here" />
-        <LegendRow symbol="I" meaning="Item number" />
-        <LegendRow symbol="P" meaning="Price in cents: 0749 is 7.49" />
-        <LegendRow symbol="W" meaning="Weight in thousandths: 01250 is 1.25" />
-        <LegendRow symbol="X" meaning="Ignored" />
-        <LegendRow symbol="C" meaning="Check digit, always last" />
-      </RowGroup>
-    </>
+      ))}
+      <TextFieldRow
+        label="Pattern"
+        placeholder="Such as 24IIIIIPPPPPC"
+        autoCapitalize="characters"
+        value={text}
+        error={error}
+        onChangeText={changeText}
+        onSubmit={submitPattern}
+      />
+      <ActionRow
+        label="Add pattern"
+        isDisabled={text.trim() === ''}
+        onPress={() => submitPattern(text)}
+      />
+    </RowGroup>
   );
 }

@@ -1,35 +1,27 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { LABEL_PATTERN_PRESETS } from '@shelftally/data/codes/labelPattern';
 
-import { AppText, ChoiceRow, RowGroup } from '@app/components';
-import { useAppDispatch } from '@app/redux/hooks';
-import { SIDE_MARGIN } from '@app/theme/metrics';
+import { ChoiceRow, RowGroup } from '@app/components';
+import { announceNotice } from '@app/features/notices/thunks';
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
+import { selectSettings } from '../selectors';
 import { addLabelPattern, removeLabelPattern } from '../thunks';
 
-interface Props {
-  savedPatterns: readonly string[];
-}
-
-/** The error applies only while the saved patterns are those that caused it. */
-interface Rejection extends Props {
-  pattern: string;
-  error: string;
-}
-
-export function PresetList({ savedPatterns }: Props): ReactElement {
+export function PresetList(): ReactElement {
   const dispatch = useAppDispatch();
-  const [rejection, setRejection] = useState<Rejection | null>(null);
+  const { labelPatterns } = useAppSelector(selectSettings);
 
   function togglePattern(pattern: string): void {
-    if (savedPatterns.includes(pattern)) {
+    if (labelPatterns.includes(pattern)) {
       dispatch(removeLabelPattern(pattern));
       return;
     }
     const error = dispatch(addLabelPattern(pattern));
-    if (error !== null) setRejection({ savedPatterns, pattern, error });
+    if (error !== null) {
+      dispatch(announceNotice({ level: 'error', messages: [error] }));
+    }
   }
 
   return (
@@ -38,31 +30,15 @@ export function PresetList({ savedPatterns }: Props): ReactElement {
       footer="Stores can set their scales differently, so try a real label in the scanner test."
     >
       {LABEL_PATTERN_PRESETS.map(({ name, pattern }) => (
-        <View key={pattern}>
-          <ChoiceRow
-            role="checkbox"
-            label={name}
-            detail={pattern}
-            isSelected={savedPatterns.includes(pattern)}
-            onPress={() => togglePattern(pattern)}
-          />
-          {rejection?.pattern === pattern &&
-            rejection.savedPatterns === savedPatterns && (
-              <AppText
-                role="alert"
-                variant="footnote"
-                color="red"
-                style={styles.error}
-              >
-                {rejection.error}
-              </AppText>
-            )}
-        </View>
+        <ChoiceRow
+          key={pattern}
+          role="checkbox"
+          label={name}
+          detail={pattern}
+          isSelected={labelPatterns.includes(pattern)}
+          onPress={() => togglePattern(pattern)}
+        />
       ))}
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  error: { paddingHorizontal: SIDE_MARGIN, paddingBottom: 10 },
-});

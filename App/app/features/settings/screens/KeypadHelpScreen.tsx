@@ -17,7 +17,7 @@ const KEY_GROUPS: KeyGroup[] = [
   {
     header: 'Quantities',
     footer:
-      'Any quantity can use *, + and -, and multiplication is done first.',
+      'Multiplication is done first. A short subtraction such as 24-3 works too, but a long one such as 500-120 is read as a code.',
     rows: [
       ['24', 'The quantity, when one is asked for or Previous item is on'],
       ['12*8+3', '12 rows of 8, and 3 more: 99'],

@@ -9,9 +9,7 @@ import {
   ScreenLayout,
   useScanInput,
 } from '@app/components';
-import { announceInterruptedScan } from '@app/features/shelf-check/thunks';
 import type { ScreenProps } from '@app/navigation/routes';
-import { useAppDispatch } from '@app/redux/hooks';
 import { SIDE_MARGIN } from '@app/theme/metrics';
 
 import { ReadReport } from '../components/ReadReport';
@@ -21,12 +19,13 @@ import { useUnterminatedLine } from '../hooks/useUnterminatedLine';
 export function ScannerTestScreen({
   navigation,
 }: ScreenProps<'ScannerTest'>): ReactElement {
-  const dispatch = useAppDispatch();
   const scanInput = useScanInput();
   const [read, setRead] = useState<ScannerRead | null>(null);
-  useUnterminatedLine(scanInput, text =>
-    setRead({ text, hasEnterSuffix: false }),
-  );
+  useUnterminatedLine(scanInput, showUnterminatedLine);
+
+  function showUnterminatedLine(text: string): void {
+    setRead({ text, hasEnterSuffix: false });
+  }
 
   return (
     <ScreenLayout title="Scanner test" onBack={navigation.goBack}>
@@ -35,7 +34,8 @@ export function ScannerTestScreen({
           scanInput={scanInput}
           placeholder="Ready"
           onLine={({ text }) => setRead({ text, hasEnterSuffix: true })}
-          onInterrupt={() => dispatch(announceInterruptedScan())}
+          // A Tab suffix moves the focus, which interrupts the line.
+          onInterrupt={showUnterminatedLine}
         />
       </View>
       {read ? (

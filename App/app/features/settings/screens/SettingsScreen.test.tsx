@@ -5,6 +5,7 @@ import { createItem } from '@shelftally/data/test/factories';
 
 import {
   advanceTime,
+  getToast,
   openTab,
   pressButton,
   renderApp,
@@ -50,6 +51,16 @@ describe('counting settings', () => {
     expect(
       screen.getByText('Enter a whole number from 1 to 64. Still using 20.'),
     ).toBeOnTheScreen();
+  });
+
+  it('announces text that is rejected on leaving the tab', async () => {
+    await renderSettings();
+    const field = screen.getByLabelText('Maximum length');
+    await fireEvent.changeText(field, '65');
+    // The mocked input emits no blur event by itself.
+    await fireEvent(field, 'blur');
+    await openTab('Totals');
+    expect(getToast().getByText('Maximum length not saved')).toBeOnTheScreen();
   });
 
   it('saves a rejected minimum once the maximum is raised', async () => {
@@ -134,6 +145,12 @@ describe('scale labels', () => {
     expect(getPatterns()).toEqual(['2IIIIIXPPPPC']);
   });
 
+  it('removes a selected preset', async () => {
+    const getPatterns = await renderLabelPatterns(['2IIIIIXPPPPC']);
+    await pressPreset('United States and Canada, price');
+    expect(getPatterns()).toEqual([]);
+  });
+
   it('explains why an overlapping preset is rejected', async () => {
     await renderLabelPatterns(['20IIIIIIPPPPC']);
     await pressPreset('United Kingdom, price');
@@ -154,7 +171,16 @@ describe('scale labels', () => {
     expect(screen.getByText('Mark the item number with I')).toBeOnTheScreen();
   });
 
-  it('removes a pattern', async () => {
+  it('announces a pattern that is typed but not added on Back', async () => {
+    await renderLabelPatterns();
+    await typeText('Pattern', '24IIIIIPPP');
+    await pressButton('Back');
+    expect(
+      getToast().getByText('Pattern 24IIIIIPPP was not added'),
+    ).toBeOnTheScreen();
+  });
+
+  it('removes a custom pattern', async () => {
     const getPatterns = await renderLabelPatterns(['24IIIIIPPPPPC']);
     await pressButton('Remove');
     expect(getPatterns()).toEqual([]);
@@ -184,6 +210,12 @@ describe('scanner test', () => {
   it('reports hardware keys that no Enter follows', async () => {
     await sendKeys('012345678905');
     await advanceTime(2000);
+    expect(screen.getByText(MISSING_ENTER)).toBeOnTheScreen();
+  });
+
+  it('reports a line that ends in a loss of focus', async () => {
+    await sendKeys('012345678905');
+    await fireEvent(screen.getByLabelText('Scan field'), 'blur');
     expect(screen.getByText(MISSING_ENTER)).toBeOnTheScreen();
   });
 
