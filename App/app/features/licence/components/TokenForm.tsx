@@ -14,10 +14,10 @@ export function TokenForm(): ReactElement {
   const { email, error, isDownloading, changeEmail, startDownload } =
     useTokenDownload();
 
-  function submitForm(): void {
+  function submitForm(text: string): void {
     // The keyboard would cover the progress and the error.
     Keyboard.dismiss();
-    void startDownload();
+    void startDownload(text);
   }
 
   return (
@@ -38,7 +38,7 @@ export function TokenForm(): ReactElement {
       {isDownloading ? (
         <ProgressRow label="Downloading the token…" />
       ) : (
-        <ActionRow label="Download token" onPress={submitForm} />
+        <ActionRow label="Download token" onPress={() => submitForm(email)} />
       )}
     </RowGroup>
   );

@@ -21,7 +21,7 @@ interface TokenDownload {
   error: string | null;
   isDownloading: boolean;
   changeEmail: (email: string) => void;
-  startDownload: () => Promise<void>;
+  startDownload: (email: string) => Promise<void>;
 }
 
 /** Holds the e-mail in component state only, so that it is never stored. */
@@ -30,22 +30,20 @@ export function useTokenDownload(): TokenDownload {
   const [email, setEmail] = useState('');
   const [error, setError] = useState<string | null>(null);
   const [isDownloading, setIsDownloading] = useState(false);
-  // The last key and a repeated Enter can all precede one render.
-  const latestEmail = useRef('');
+  // A repeated Enter can precede the render that disables the field.
   const hasPendingRequest = useRef(false);
 
   function changeEmail(text: string): void {
-    latestEmail.current = text;
     setEmail(text);
     setError(null);
   }
 
-  async function startDownload(): Promise<void> {
+  async function startDownload(text: string): Promise<void> {
     if (hasPendingRequest.current) return;
     hasPendingRequest.current = true;
     setIsDownloading(true);
     setError(null);
-    const outcome = await dispatch(downloadToken(latestEmail.current)).catch(
+    const outcome = await dispatch(downloadToken(text)).catch(
       (): DownloadOutcome => 'failed',
     );
     hasPendingRequest.current = false;
