@@ -1,0 +1,17 @@
+import { createEmptyTotals } from '../totals/totals';
+import { sumDepartmentTotals } from './departmentCosts';
+
+describe('sumDepartmentTotals', () => {
+  it.each(['amountCents', 'costCents', 'uncostedEntryCount'])(
+    'sums %s',
+    fieldName => {
+      const rows = [2, 3].map(value => ({
+        ...createEmptyTotals(),
+        costCents: 0,
+        uncostedEntryCount: 0,
+        [fieldName]: value,
+      }));
+      expect(sumDepartmentTotals(rows)[fieldName]).toBe(5);
+    },
+  );
+});
