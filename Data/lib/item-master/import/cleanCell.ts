@@ -23,14 +23,14 @@ export function removeTextMarker(text: string): string {
   return text.replace(/^="(.*)"$|^'(.*?)'?$/, '$1$2');
 }
 
-/** Also removes number formatting: `96385074.0` and `96,385,074`. */
+/** Also removes number formatting: `4011.0` and `96,385,074`. */
 export function cleanCode(cell: string): string {
   const text = cleanText(
     convertFullwidth(cell).replace(INVISIBLE_CHARACTERS, ''),
   );
   const code = removeTextMarker(text)
     .trim()
-    .replace(/^(\d{8,})[.,]0+$/, '$1');
+    .replace(/^(\d{8,})[.,]0+$|^([1-9]\d*)\.0$/, '$1$2');
   if (!GROUPED_DIGITS_PATTERN.test(code)) return code;
   // An item number can contain points of its own; a barcode cannot.
   const digits = code.replace(/\D/g, '');

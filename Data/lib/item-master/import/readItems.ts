@@ -82,8 +82,9 @@ export function* readItems(
         skipRow(report, row, 'Total row');
       } else {
         const replacedItem = itemsByCode.get(result.code);
-        if (replacedItem)
-          {reportReplacedPrice(report, row, replacedItem, result);}
+        if (replacedItem) {
+          reportReplacedPrice(report, row, replacedItem, result);
+        }
         itemsByCode.set(result.code, result);
         validCount++;
         if (cost !== null && result.costCents === undefined) {
