@@ -25,7 +25,7 @@ interface ExportFileRequest extends BatchOptions {
   formatChunks: (pages: Pages<Entry>, exportedAt: number) => BatchJob<string[]>;
 }
 
-export interface WrittenExport {
+interface WrittenExport {
   status: 'shared' | 'dismissed';
   fileName: string;
   entryCount: number;

@@ -68,7 +68,7 @@ export function ExportInventoryScreen({
         <ExportResultBanner result={result} />
         <RowGroup footer="The entries stay on this phone.">
           <ValueRow
-            label="In the file"
+            label="Included"
             value={formatEntryCount(result.entryCount)}
           />
           <ActionRow label="Export another file" onPress={resetJob} />

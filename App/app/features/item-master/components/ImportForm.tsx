@@ -28,12 +28,13 @@ export function ImportForm({
   const { fileName, isParsing, masterImport } = flow;
   const errorMessage = isParsing ? null : getErrorMessage(flow);
   const requiredOption = getRequiredOption(flow);
+  const isRejected = !requiredOption || flow.result?.status === 'failed';
   return (
     <>
       {errorMessage !== null && (
         <NoticeBanner
-          level={requiredOption ? 'attention' : 'error'}
-          title={requiredOption ? 'Your choice is needed' : 'Not imported'}
+          level={isRejected ? 'error' : 'attention'}
+          title={isRejected ? 'Not imported' : 'Your choice is needed'}
           message={errorMessage}
         />
       )}

@@ -41,7 +41,7 @@ export function ImportOptionGroups({
     <>
       <RowGroup
         header="Columns"
-        footer="Department, cost and on hand add the department and variance views to Totals. Code if empty is for items with no barcode."
+        footer='Department, cost and on hand add the department and variance views to Totals. "Code if empty" is for items with no barcode.'
       >
         {MASTER_FIELDS.map(renderOptionRow)}
       </RowGroup>
