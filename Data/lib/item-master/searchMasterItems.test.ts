@@ -24,6 +24,9 @@ describe('searchMasterItems', () => {
 
   it.each([
     ['CRÈME', 'Crème fraîche'],
+    ['cafe noir', 'Café noir'],
+    ['café', 'CAFE'],
+    ['パン', 'ﾊﾟﾝ'],
     ['weiss', 'Weißbrot'],
     ['ΜΟΥΣ', 'μουσταρδα'],
     ['緑茶', 'おーい緑茶'],

@@ -6,6 +6,7 @@ import type { Catalog, MatchedItem } from './catalog';
 import { findMasterItem } from './findMasterItem';
 
 const MIN_BARCODE_LENGTH = 8;
+const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
 
 // `decodeMasterFile` removes every NUL, so no item contains one.
 const ITEM_SEPARATOR = '\0';
@@ -20,7 +21,7 @@ export function searchMasterItems(
 ): MatchedItem[] {
   const codeMatch = findMasterItem(catalog, cleanText(query));
   // The longest word is usually the most selective, so it is tested first.
-  const words = [...new Set(query.toUpperCase().match(/\S+/g))].sort(
+  const words = [...new Set(foldText(query).match(/\S+/g))].sort(
     (first, second) => second.length - first.length,
   );
   const textMatches: MasterItem[] = [];
@@ -53,14 +54,20 @@ export function extractScannedQuery(
 }
 
 /**
- * Converts a page in one call, which without a JIT is faster than one call per
- * item. Upper case also equates "ß" with "SS", and both forms of Greek sigma.
+ * Removes accents, letter case and character width. Upper case also equates
+ * "ß" with "SS", and both forms of Greek sigma.
  */
+function foldText(text: string): string {
+  return text.normalize('NFKD').replace(COMBINING_ACCENTS, '').toUpperCase();
+}
+
+/** Folds a page in one call, which without a JIT is faster than one per item. */
 function searchPage(page: Page<MasterItem>, words: string[]): MasterItem[] {
-  const pageText = page
-    .map(item => `${item.code} ${item.description} ${item.department ?? ''}`)
-    .join(ITEM_SEPARATOR)
-    .toUpperCase();
+  const pageText = foldText(
+    page
+      .map(item => `${item.code} ${item.description} ${item.department ?? ''}`)
+      .join(ITEM_SEPARATOR),
+  );
   if (!hasAllWords(pageText, words)) return [];
   const itemTexts = pageText.split(ITEM_SEPARATOR);
   return page.filter((_item, index) =>
