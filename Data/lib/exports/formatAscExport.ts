@@ -54,9 +54,9 @@ function describeInvalidValues(values: string[]): string {
   const unlistedCount = values.length - MAX_LISTED_VALUES;
   const suffix = unlistedCount > 0 ? ` and ${unlistedCount} more` : '';
   return (
-    `These do not fit an ASC file: ${listedValues}${suffix}. ` +
+    `An ASC file cannot hold ${listedValues}${suffix}. ` +
     `It holds ${ASC_FIELD_WIDTHS.area} characters for an area or section, ` +
     `${ASC_FIELD_WIDTHS.code} for a code and ${ASC_FIELD_WIDTHS.quantity} for a quantity, ` +
-    'without accents or other alphabets. Change them, or export CSV.'
+    'without accents or other alphabets. Edit the count, or export CSV.'
   );
 }
