@@ -96,6 +96,15 @@ it("reads the master with check-master's options", async () => {
   expect(rows).toEqual([`${LABEL},Ham,2,0.80,1.60`]);
 });
 
+it.each([
+  ['is not UTF-8', Buffer.from('1,Crème,2.00', 'latin1')],
+  ['has no items', 'code,description,price'],
+])('names --master when that file %s', async (_description, content) => {
+  await expect(
+    combineToSummary(firstFile, '--master', createFile('invalid.csv', content)),
+  ).rejects.toThrow(/^--master: /);
+});
+
 it('rejects an invalid label pattern', async () => {
   await expect(
     combineToSummary(firstFile, '--label-pattern', '2?'),

@@ -1,7 +1,10 @@
 import type { Option } from 'commander';
 
 import { InputError } from '@shelftally/data/InputError';
-import { createItemMaster } from '@shelftally/data/item-master/import/parseItemMasterCsv';
+import {
+  createItemMaster,
+  type MasterImport,
+} from '@shelftally/data/item-master/import/parseItemMasterCsv';
 import type { ItemMaster } from '@shelftally/data/schema';
 
 import { createCheckMasterCommand } from '../check-master/createCheckMasterCommand';
@@ -10,6 +13,7 @@ import {
   type CheckOptions,
   importMasterFile,
 } from '../check-master/importMasterFile';
+import { getErrorMessage } from '../errors';
 import { EMPTY_MASTER } from '../storage/masterFile';
 
 export interface MasterOptions extends CheckOptions {
@@ -28,9 +32,9 @@ export function loadMaster(
 ): ItemMaster {
   const filePath = options.master;
   if (filePath === undefined) return EMPTY_MASTER;
-  const masterImport = importMasterFile(filePath, options);
+  const masterImport = importMasterOption(filePath, options);
   if (masterImport.blockingReason !== null) {
-    throw new InputError(`${filePath}: ${formatBlockedImport(masterImport)}`);
+    throw new InputError(`--master: ${formatBlockedImport(masterImport)}`);
   }
   if (masterImport.rejectedCount > 0) {
     printNote(
@@ -38,4 +42,16 @@ export function loadMaster(
     );
   }
   return createItemMaster(masterImport, filePath, Date.now());
+}
+
+/** @throws InputError naming --master, since the command reads several files. */
+function importMasterOption(
+  filePath: string,
+  options: CheckOptions,
+): MasterImport {
+  try {
+    return importMasterFile(filePath, options);
+  } catch (error) {
+    throw new InputError(`--master: ${getErrorMessage(error)}`);
+  }
 }
