@@ -32,7 +32,7 @@ async function openCrewDevice(context, deviceNumber) {
   await device.openTab('Settings');
   await device.submitText(
     'Wi-Fi host',
-    `http://localhost:${combiner.uploadAddress.port}`,
+    `http://127.0.0.1:${combiner.uploadAddress.port}`,
   );
   return device;
 }

@@ -44,6 +44,14 @@ describe('detailed exports', () => {
     expect(getStatuses(uploads)).toEqual(['counted', 'counted']);
   });
 
+  it('distinguishes records with equal createdAt by their code', () => {
+    const uploads = [
+      createUpload('d1', 10, [X]),
+      createUpload('d1', 20, [{ ...X, code: 'Y' }]),
+    ];
+    expect(getStatuses(uploads)).toEqual(['counted', 'counted']);
+  });
+
   it('counts equal records from two devices', () => {
     const uploads = [createUpload('d1', 10, [X]), createUpload('d2', 20, [X])];
     expect(getStatuses(uploads)).toEqual(['counted', 'counted']);
@@ -140,6 +148,14 @@ describe('a clock rollback', () => {
       'replaced',
       'counted',
     ]);
+  });
+
+  it('is not inferred from files that were sorted newest first', () => {
+    const uploads = [
+      createUpload('d1', 10, [Y, X]),
+      createUpload('d1', 20, [createRecord('Z', 15), Y]),
+    ];
+    expect(getStatuses(uploads)).toEqual(['replaced', 'counted']);
   });
 
   it.each([

@@ -7,8 +7,8 @@ import type { Upload } from '../uploads/parseUpload';
 /**
  * Partitions uploads into counts. A count is the exports that one device made
  * between two deletions of its inventory: those connected by shared records,
- * directly or through other exports. Each count is sorted newest first, and
- * the result is independent of the order and repetition of `uploads`.
+ * directly or through other exports. Each count is sorted by descending
+ * `exportedAt`, whatever the order and repetition of `uploads`.
  */
 export const groupIntoCounts = memoizeByReference(
   (uploads: readonly Upload[]): Upload[][] => {

@@ -9,7 +9,7 @@ import { listDamagedFiles, listDevices } from './devices';
 import type { Review } from './review';
 import { listSections } from './totals';
 
-/** What the leader must settle before the count can be exported. */
+/** Exports are rejected while any of these counts is above 0. */
 export interface Blockers {
   pendingDeviceCount: number;
   undecidedConflictCount: number;
@@ -22,7 +22,7 @@ export interface Summary {
   deviceCount: number;
   sectionCount: number;
   conflictCount: number;
-  /** Doubtful uploads, gaps in the numbering and dropped sections. */
+  /** Upload warnings, gaps in the numbering and dropped sections. */
   warningCount: number;
   hasDamagedFiles: boolean;
   blockers: Blockers;

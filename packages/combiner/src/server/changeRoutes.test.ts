@@ -55,13 +55,22 @@ describe('a new device', () => {
   });
 });
 
-it('counts an excluded upload again when it is included', async () => {
-  const [{ uploads }] = await combiner.listRows('devices');
-  const ids = [uploads[0].id];
-  await combiner.putChange('exclusions', { ids, isExcluded: true });
-  expect(await getQuantity()).toBe(0);
-  await combiner.putChange('exclusions', { ids, isExcluded: false });
-  expect(await getQuantity()).toBe(1);
+describe('an excluded upload', () => {
+  let ids;
+  beforeEach(async () => {
+    const [{ uploads }] = await combiner.listRows('devices');
+    ids = [uploads[0].id];
+    await combiner.putChange('exclusions', { ids, isExcluded: true });
+  });
+
+  it('is not counted', async () => {
+    expect(await getQuantity()).toBe(0);
+  });
+
+  it('is counted again when it is included', async () => {
+    await combiner.putChange('exclusions', { ids, isExcluded: false });
+    expect(await getQuantity()).toBe(1);
+  });
 });
 
 it('combines a file added on the page like an upload', async () => {

@@ -1,3 +1,5 @@
+import { START_TIME } from '@shelftally/data/test/factories';
+
 import { createRecord, createRecords } from '../../test/factories';
 import { startTestCombiner } from '../../test/testCombiner';
 
@@ -125,4 +127,25 @@ it('warns when a clock rollback leaves the order of two exports unknown', async 
   expect(await combiner.listRows('warnings')).toMatchObject([
     { message: expect.stringContaining('clock was set back') },
   ]);
+});
+
+it("takes a device's last export time from the counted upload after a clock rollback", async () => {
+  await combiner.sendUpload('d1', 0, [
+    OATS,
+    WINE,
+    UNKNOWN,
+    createRecord('X', -1),
+  ]);
+  expect(await combiner.listRows('devices')).toMatchObject([
+    { lastExportedAt: START_TIME },
+  ]);
+});
+
+it.each([24, 26])('gives no trial warning for %d entries', async entryCount => {
+  await combiner.sendAcceptedUpload(
+    'd2',
+    50,
+    createRecords(entryCount, { area: 'C' }),
+  );
+  expect(await combiner.listRows('warnings')).toEqual([]);
 });
