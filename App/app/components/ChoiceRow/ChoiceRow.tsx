@@ -7,6 +7,8 @@ import { RowLabel } from '../Row/RowLabel';
 interface Props {
   label: string;
   detail?: string;
+  /** Sets the detail in monospace. */
+  isDetailCode?: boolean;
   isSelected: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';
@@ -15,6 +17,7 @@ interface Props {
 export function ChoiceRow({
   label,
   detail,
+  isDetailCode,
   isSelected,
   onPress,
   role = 'radio',
@@ -26,8 +29,11 @@ export function ChoiceRow({
       aria-checked={isSelected}
       onPress={onPress}
     >
-      <RowLabel label={label} detail={detail} />
-      {isSelected && <Icon name="check" />}
+      <RowLabel label={label} detail={detail} isDetailCode={isDetailCode} />
+      {role === 'checkbox' && (
+        <Icon name={isSelected ? 'check-circle' : 'circle-outline'} />
+      )}
+      {role === 'radio' && isSelected && <Icon name="check" />}
     </Row>
   );
 }

@@ -8,15 +8,21 @@ import { AppText } from '../AppText/AppText';
 interface Props {
   label: string;
   detail?: string;
+  isDetailCode?: boolean;
   color?: ColorName;
 }
 
-export function RowLabel({ label, detail, color }: Props): ReactElement {
+export function RowLabel({
+  label,
+  detail,
+  isDetailCode,
+  color,
+}: Props): ReactElement {
   return (
     <View style={styles.label}>
       <AppText color={color}>{label}</AppText>
       {detail ? (
-        <AppText variant="footnote" color="secondaryText">
+        <AppText variant="footnote" isCode={isDetailCode} color="secondaryText">
           {detail}
         </AppText>
       ) : null}

@@ -35,6 +35,7 @@ export function PresetList(): ReactElement {
           role="checkbox"
           label={name}
           detail={pattern}
+          isDetailCode
           isSelected={labelPatterns.includes(pattern)}
           onPress={() => togglePattern(pattern)}
         />

@@ -34,10 +34,16 @@ export function SectionsView(): ReactElement {
   const header = (
     <>
       <SummaryTileGroup>
-        <SummaryTile label="Areas" value={formatNumber(areaCount)} />
-        <SummaryTile label="Sections" value={formatNumber(sectionCount)} />
         <SummaryTile
-          label="Entries"
+          label={areaCount === 1 ? 'Area' : 'Areas'}
+          value={formatNumber(areaCount)}
+        />
+        <SummaryTile
+          label={sectionCount === 1 ? 'Section' : 'Sections'}
+          value={formatNumber(sectionCount)}
+        />
+        <SummaryTile
+          label={grandTotal.entryCount === 1 ? 'Entry' : 'Entries'}
           value={formatNumber(grandTotal.entryCount)}
         />
       </SummaryTileGroup>
