@@ -178,3 +178,9 @@ it('pipes a large report in full for a path relative to INIT_CWD', () => {
   );
   expect(JSON.parse(output).items).toHaveLength(10_000);
 });
+
+it('overrides the check digit detection with --no-check-digits', () => {
+  expect(checkContent('012345678905,Oats,2.50', '--no-check-digits')).toContain(
+    'Codes have no check digit',
+  );
+});

@@ -40,6 +40,8 @@ export function createCheckMasterCommand(
     )
     .option('--header', 'the first row holds column names')
     .option('--no-header', 'the first row is an item')
+    .option('--check-digits', 'barcodes end in their check digit')
+    .option('--no-check-digits', 'barcodes have no check digit')
     .option('--json', 'print the items and the rejected rows as JSON')
     .optionsGroup(
       'Columns, by name or by number from 1 ("none" for no column):',

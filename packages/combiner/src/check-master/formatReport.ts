@@ -10,10 +10,8 @@ import type {
 } from '@shelftally/data/item-master/import/parseItemMasterCsv';
 import type { RowIssue } from '@shelftally/data/item-master/import/readItems';
 import type { FileColumn } from '@shelftally/data/item-master/import/table';
+import { takePreviewItems } from '@shelftally/data/item-master/import/takePreviewItems';
 import { formatCents } from '@shelftally/data/money';
-import { takeFirstRows } from '@shelftally/data/pages';
-
-const PREVIEW_ROW_COUNT = 5;
 
 const OPTION_HINTS: Record<RequiredChoice, string> = {
   code: "Use --code with a column's name or number.",
@@ -32,9 +30,11 @@ export function formatJsonReport(masterImport: MasterImport): string {
 }
 
 export function formatTextReport(masterImport: MasterImport): string {
-  const firstRows = takeFirstRows(masterImport.pages, PREVIEW_ROW_COUNT).map(
-    item => [item.code, item.description, formatCents(item.priceCents)],
-  );
+  const firstRows = takePreviewItems(masterImport.pages).map(item => [
+    item.code,
+    item.description,
+    formatCents(item.priceCents),
+  ]);
   return joinSections([
     formatSection('Read as', describeChoices(masterImport)),
     formatSection('First rows', firstRows),

@@ -37,6 +37,7 @@ export interface CheckOptions extends Partial<Record<MasterField, string>> {
   encoding: MasterEncoding;
   decimal?: keyof typeof SEPARATORS_BY_NAME;
   header?: boolean;
+  checkDigits?: boolean;
 }
 
 export function importMasterFile(
@@ -57,6 +58,8 @@ export function importMasterFile(
       columns,
       decimalSeparator: options.decimal && SEPARATORS_BY_NAME[options.decimal],
       hasHeader: options.header,
+      omitsCheckDigits:
+        options.checkDigits === undefined ? undefined : !options.checkDigits,
     }),
   );
 }

@@ -13,15 +13,13 @@ import {
   type MasterImport,
   parseItemMasterCsv,
 } from '@shelftally/data/item-master/import/parseItemMasterCsv';
-import { takeFirstRows } from '@shelftally/data/pages';
+import { takePreviewItems } from '@shelftally/data/item-master/import/takePreviewItems';
 import type { MasterItem } from '@shelftally/data/schema';
 
 import { parseJson } from '../parseJson';
 import type { CountStore } from '../storage/CountStore';
 import { fileBodySchema } from './changeRoutes';
 import { runInBatches } from './runInBatches';
-
-const PREVIEW_ROW_COUNT = 5;
 
 const masterRequestSchema = z.object({
   fileName: z.string(),
@@ -72,5 +70,5 @@ function importMaster(request: FastifyRequest): Promise<MasterImport> {
 }
 
 function createPreview({ pages, ...report }: MasterImport): MasterPreview {
-  return { ...report, firstItems: takeFirstRows(pages, PREVIEW_ROW_COUNT) };
+  return { ...report, firstItems: takePreviewItems(pages) };
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { MasterImport } from '@shelftally/data/item-master/import/parseItemMasterCsv';
-import { takeFirstRows } from '@shelftally/data/pages';
+import { takePreviewItems } from '@shelftally/data/item-master/import/takePreviewItems';
 
 import { RowGroup, ValueRow } from '@app/components';
 import { formatItemCount } from '@app/format/counts';
@@ -13,8 +13,6 @@ import { ImportCounts } from './ImportCounts';
 import { MasterItemRow } from './MasterItemRow';
 import { countRowIssues } from './RowIssueList';
 
-const PREVIEW_ROW_COUNT = 5;
-
 interface Props {
   masterImport: MasterImport;
   onOpenIssues: () => void;
@@ -25,7 +23,7 @@ export function ImportPreview({
   onOpenIssues,
 }: Props): ReactElement {
   const currentItemCount = useAppSelector(selectItemCount);
-  const items = takeFirstRows(masterImport.pages, PREVIEW_ROW_COUNT);
+  const items = takePreviewItems(masterImport.pages);
   const issueCount = countRowIssues(masterImport);
   return (
     <>

@@ -54,7 +54,7 @@ export function FileChoices({ request, choices, onChange }: Props): ReactNode {
             onChange={decimalSeparator => changeOptions({ decimalSeparator })}
           />
           <CheckboxRow
-            label="The file has a header row"
+            label="File has column names"
             isChecked={options.hasHeader ?? choices.hasHeader}
             onChange={hasHeader => changeOptions({ hasHeader })}
           />
