@@ -64,8 +64,12 @@ export function RecordList<Row>({
             index === rows.length - 1 && styles.lastCell,
           ]}
         >
-          {index > 0 && <RowDivider />}
           {renderRow(item)}
+          {index > 0 && (
+            <View style={styles.divider}>
+              <RowDivider />
+            </View>
+          )}
         </View>
       )}
       onEndReached={() => {
@@ -83,6 +87,9 @@ export function RecordList<Row>({
 
 const styles = StyleSheet.create({
   cell: { marginHorizontal: SIDE_MARGIN, overflow: 'hidden' },
+  // Takes no height, because FlashList ignores a size change of 1 point or less
+  // and would overlap the cell that gains a divider.
+  divider: { position: 'absolute', top: 0, left: 0, right: 0 },
   firstCell: {
     borderTopLeftRadius: GROUP_RADIUS,
     borderTopRightRadius: GROUP_RADIUS,
