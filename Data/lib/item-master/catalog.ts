@@ -89,13 +89,13 @@ const getCodeIndex = memoizeByReference((pages: Pages<MasterItem>) => {
 const getIrregularCodeIndex = memoizeByReference((pages: Pages<MasterItem>) => {
   const itemsByMatchKey = new Map<string, MasterItem[]>();
   for (const page of pages) {
-    for (const item of page) {
-      if (item.code.length < MIN_GS1_LENGTH && isNumeric(item.code)) continue;
+    page.forEach(item => {
+      if (item.code.length < MIN_GS1_LENGTH && isNumeric(item.code)) return;
       const key = getMatchKey(item.code);
       const items = itemsByMatchKey.get(key);
       if (items) items.push(item);
       else itemsByMatchKey.set(key, [item]);
-    }
+    });
   }
   return itemsByMatchKey;
 });

@@ -58,7 +58,7 @@ export function extractScannedQuery(
  * "ß" with "SS", and both forms of Greek sigma.
  */
 function foldText(text: string): string {
-  return text.normalize('NFKD').replace(COMBINING_ACCENTS, '').toUpperCase();
+  return text.toUpperCase().normalize('NFKD').replace(COMBINING_ACCENTS, '');
 }
 
 /** Folds a page in one call, which without a JIT is faster than one per item. */
@@ -69,16 +69,16 @@ function searchPage(page: Page<MasterItem>, words: string[]): MasterItem[] {
       .join(ITEM_SEPARATOR),
   );
   if (!hasAllWords(pageText, words)) return [];
-  const itemTexts = pageText.split(ITEM_SEPARATOR);
-  return page.filter((_item, index) =>
-    hasAllWords(itemTexts[index] ?? '', words),
-  );
+  const [longestWord = ''] = words;
+  const items: MasterItem[] = [];
+  pageText.split(ITEM_SEPARATOR).forEach((itemText, index) => {
+    if (!itemText.includes(longestWord)) return;
+    const item = page[index];
+    if (item && hasAllWords(itemText, words)) items.push(item);
+  });
+  return items;
 }
 
-// An indexed loop allocates no closure or iterator per item.
 function hasAllWords(text: string, words: string[]): boolean {
-  for (let index = 0; index < words.length; index++) {
-    if (!text.includes(words[index] ?? '')) return false;
-  }
-  return true;
+  return words.every(word => text.includes(word));
 }

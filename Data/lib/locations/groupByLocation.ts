@@ -47,10 +47,10 @@ export function findLocationGroups<Row extends Location>(
 ): LocationGroup<Row>[] {
   const key = getLocationKey(location);
   const groups: LocationGroup<Row>[] = [];
-  for (const page of pages) {
+  pages.forEach(page => {
     const group = groupByLocation(page).get(key);
     if (group) groups.push(group);
-  }
+  });
   return groups;
 }
 
