@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { MAX_CODE_LENGTH } from '@shelftally/data/schema';
 
 import { RowGroup, TextFieldRow, ValueRow } from '@app/components';
+import { useStartImport } from '@app/features/item-master/hooks/useStartImport';
 import { selectItemMaster } from '@app/features/item-master/selectors';
 import { formatCount } from '@app/format/counts';
 import { useAppSelector } from '@app/redux/hooks';
@@ -14,6 +15,7 @@ import { SettingSwitchRow } from './SettingSwitchRow';
 
 export function CodeSettings(): ReactElement {
   const navigation = useNavigation();
+  const startImport = useStartImport();
   const { validateMaster, labelPatterns } = useAppSelector(selectSettings);
   const { metadata } = useAppSelector(selectItemMaster);
   const getFieldProps = useSettingFields();
@@ -32,7 +34,7 @@ export function CodeSettings(): ReactElement {
             label="No item master is loaded"
             labelColor="amber"
             detail="Every item needs a second scan until you import one."
-            onPress={() => navigation.navigate('ImportMaster')}
+            onPress={startImport}
           />
         )}
       </RowGroup>

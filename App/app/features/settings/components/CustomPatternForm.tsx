@@ -56,6 +56,7 @@ export function CustomPatternForm(): ReactElement {
           code={pattern}
           button={
             <TextButton
+              isDestructive
               label="Remove"
               color="red"
               onPress={() => dispatch(removeLabelPattern(pattern))}

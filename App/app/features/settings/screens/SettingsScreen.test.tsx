@@ -3,6 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { COMMANDS } from '@shelftally/data/counting/handleCommand';
 import { createItem } from '@shelftally/data/test/factories';
 
+import { createPickedFile } from '@app/features/item-master/test/createPickedFile';
+
 import {
   advanceTime,
   getToast,
@@ -81,6 +83,17 @@ describe('counting settings', () => {
   it('warns when validation is on without a master', async () => {
     await renderSettings({ settings: { validateMaster: true } });
     expect(screen.getByText('No item master is loaded')).toBeOnTheScreen();
+  });
+
+  it('imports a picked file from the missing-master warning', async () => {
+    const { services } = await renderSettings({
+      settings: { validateMaster: true },
+    });
+    services.filePicker.pickFile.mockResolvedValue(
+      createPickedFile('4011,Bananas,0.59\n'),
+    );
+    await pressButton(/^No item master is loaded/);
+    expect(screen.getByText('Bananas')).toBeOnTheScreen();
   });
 
   it('warns when the limits exclude the default quantity', async () => {
@@ -184,6 +197,14 @@ describe('scale labels', () => {
     const getPatterns = await renderLabelPatterns(['24IIIIIPPPPPC']);
     await pressButton('Remove');
     expect(getPatterns()).toEqual([]);
+  });
+
+  it('excludes Remove from keyboard focus', async () => {
+    await renderLabelPatterns(['24IIIIIPPPPPC']);
+    expect(screen.getByRole('button', { name: 'Remove' })).toHaveProp(
+      'focusable',
+      false,
+    );
   });
 });
 
