@@ -10,9 +10,7 @@ export function findDevelopmentSources(
 ): string[] {
   return sourcePaths.filter(sourcePath => {
     const segments = path.relative(rootDirectory, sourcePath).split(path.sep);
-    if (segments.includes('node_modules')) {
-      return false;
-    }
+    if (segments.includes('node_modules')) return false;
     return (
       TEST_FILE_PATTERN.test(sourcePath) ||
       segments.some(segment => DEVELOPMENT_DIRECTORIES.includes(segment))

@@ -14,15 +14,15 @@ export function useDraftText(
 ): DraftText {
   const [draft, setDraft] = useState<string | null>(null);
   // A scanner's last key, its Enter and the blur can all precede one render.
-  const latestDraft = useRef<string | null>(null);
+  const latestDraftRef = useRef<string | null>(null);
 
   function setText(text: string | null): void {
-    latestDraft.current = text;
+    latestDraftRef.current = text;
     setDraft(text);
   }
 
   function commitText(): void {
-    const text = latestDraft.current;
+    const text = latestDraftRef.current;
     setText(null);
     if (text !== null) onCommit(text);
   }

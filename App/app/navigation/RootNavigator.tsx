@@ -22,7 +22,7 @@ import { ShelfCheckScreen } from '@app/features/shelf-check/screens/ShelfCheckSc
 import { ItemLocationsScreen } from '@app/features/totals/screens/ItemLocationsScreen';
 import { RenameLocationScreen } from '@app/features/totals/screens/RenameLocationScreen';
 import { SectionScreen } from '@app/features/totals/screens/SectionScreen';
-import { useColors, useIsDark } from '@app/theme/colors';
+import { useIsDark, useThemeColors } from '@app/theme/colors';
 
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -70,7 +70,7 @@ export function RootNavigator(): ReactElement {
 
 function useNavigationTheme(): Theme {
   const isDark = useIsDark();
-  const colors = useColors();
+  const colors = useThemeColors();
   return useMemo(
     () => ({
       ...(isDark ? DarkTheme : DefaultTheme),

@@ -11,14 +11,14 @@ import { InventoryScreen } from '@app/features/inventory/screens/InventoryScreen
 import { ItemMasterScreen } from '@app/features/item-master/screens/ItemMasterScreen';
 import { SettingsScreen } from '@app/features/settings/screens/SettingsScreen';
 import { TotalsScreen } from '@app/features/totals/screens/TotalsScreen';
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 
 import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   return (
     <Tab.Navigator
       screenOptions={{

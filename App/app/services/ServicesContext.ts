@@ -7,7 +7,9 @@ export const ServicesContext = createContext<Services | null>(null);
 export function useServices(): Services {
   const services = useContext(ServicesContext);
   if (!services) {
-    throw new Error('useServices was called outside ServicesContext');
+    throw new Error(
+      'useServices was called without a ServicesContext provider',
+    );
   }
   return services;
 }

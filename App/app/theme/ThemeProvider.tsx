@@ -6,7 +6,7 @@ import {
   ThemeProvider as PaperThemeProvider,
 } from 'react-native-paper';
 
-import { useColors, useIsDark } from './colors';
+import { useIsDark, useThemeColors } from './colors';
 
 export function ThemeProvider({
   children,
@@ -14,7 +14,7 @@ export function ThemeProvider({
   children: ReactNode;
 }): ReactElement {
   const isDark = useIsDark();
-  const colors = useColors();
+  const colors = useThemeColors();
   const paperTheme = useMemo(() => {
     const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
     return {

@@ -38,6 +38,6 @@ export function useIsDark(): boolean {
   return useColorScheme() === 'dark';
 }
 
-export function useColors(): Colors {
+export function useThemeColors(): Colors {
   return useIsDark() ? DARK_COLORS : LIGHT_COLORS;
 }

@@ -1,4 +1,4 @@
-/** Each level has an icon as well, so that status never rests on colour alone. */
+/** Each level has an icon, so that color is not the only indicator of a status. */
 export const LEVEL_STYLES = {
   info: { color: 'tint', icon: 'information' },
   success: { color: 'green', icon: 'check-circle' },

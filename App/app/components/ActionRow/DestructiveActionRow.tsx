@@ -11,7 +11,7 @@ interface Props {
   onConfirm: () => void;
 }
 
-/** Asks for confirmation inline, because an alert would take a scanner's keys. */
+/** Asks for confirmation inline, because an alert would receive a scanner's keys. */
 export function DestructiveActionRow({
   label,
   question,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { type ColorName, useColors } from '@app/theme/colors';
+import { type ColorName, useThemeColors } from '@app/theme/colors';
 import { FIXED_LAYOUT_FONT_SCALE } from '@app/theme/metrics';
 import {
   MONOSPACE_FONT,
@@ -29,7 +29,7 @@ export function AppText({
   style,
   ...textProps
 }: Props): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   return (
     <Text
       numberOfLines={isCompact ? 1 : undefined}

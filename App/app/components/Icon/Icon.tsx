@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 
-import { type ColorName, useColors } from '@app/theme/colors';
+import { type ColorName, useThemeColors } from '@app/theme/colors';
 
 export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
 
@@ -13,7 +13,7 @@ interface Props {
 
 /** Decorative: the control around it carries the accessibility label. */
 export function Icon({ name, color = 'tint', size = 24 }: Props): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   return (
     <MaterialDesignIcons
       aria-hidden

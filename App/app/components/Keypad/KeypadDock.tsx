@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { DeviceEventEmitter, StyleSheet, View } from 'react-native';
 
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 
 const HEIGHT_EVENT = 'keypadDockHeight';
 
@@ -11,7 +11,7 @@ export function KeypadDock({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   useEffect(() => () => DeviceEventEmitter.emit(HEIGHT_EVENT, 0), []);
   return (
     <View

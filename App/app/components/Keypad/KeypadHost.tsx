@@ -12,7 +12,7 @@ import { KeypadDock } from './KeypadDock';
 import { KeypadContext, type KeypadTarget } from './useKeypad';
 import { useSystemKeyboardHeight } from './useSystemKeyboardHeight';
 
-// With a hardware keyboard, the system reports its toolbar as a low keyboard.
+// With a hardware keyboard, the system reports its toolbar as a short keyboard.
 const MIN_KEYBOARD_HEIGHT = 120;
 
 /**

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 import { GROUP_RADIUS, PRESSED_OPACITY } from '@app/theme/metrics';
 
 import { AppText } from '../AppText/AppText';
@@ -29,7 +29,7 @@ export function KeypadKey({
   kind = 'character',
   span = 1,
 }: KeypadKeyProps): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   const { fill, color, variant } = KEY_APPEARANCES[kind];
   return (
     <Pressable

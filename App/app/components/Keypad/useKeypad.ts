@@ -29,12 +29,15 @@ export const KeypadContext = createContext<
 /** Receives the keys of the screen's in-app keypad, unless `mode` is `inactive`. */
 export function useKeypad(mode: KeypadMode, handlers: KeypadHandlers): void {
   const attachTarget = useContext(KeypadContext);
-  const latestHandlers = useRef(handlers);
+  const latestHandlersRef = useRef(handlers);
   useLayoutEffect(() => {
-    latestHandlers.current = handlers;
+    latestHandlersRef.current = handlers;
   });
   useEffect(() => {
     if (mode === 'inactive') return undefined;
-    return attachTarget?.({ mode, getHandlers: () => latestHandlers.current });
+    return attachTarget?.({
+      mode,
+      getHandlers: () => latestHandlersRef.current,
+    });
   }, [attachTarget, mode]);
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 import { type Level, LEVEL_STYLES } from '@app/theme/levels';
 import { GROUP_RADIUS, ROW_MIN_HEIGHT, SIDE_MARGIN } from '@app/theme/metrics';
 
@@ -22,7 +22,7 @@ export function NoticeBanner({
   message,
   action,
 }: Props): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   const { color, icon } = LEVEL_STYLES[level];
   return (
     <View style={[styles.banner, { backgroundColor: colors.surface }]}>

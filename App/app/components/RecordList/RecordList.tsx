@@ -8,14 +8,14 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 import { CONTROL_SPACING, GROUP_RADIUS, SIDE_MARGIN } from '@app/theme/metrics';
 
 import { RowDivider } from '../RowDivider/RowDivider';
 
 const ROWS_PER_WINDOW = 50;
 
-// Otherwise a new first row stays out of view.
+// By default FlashList keeps the scroll position, which hides a new first row.
 const MAINTAIN_POSITION = { disabled: true };
 
 interface Props<Row> {
@@ -40,7 +40,7 @@ export function RecordList<Row>({
   footer,
   emptyState,
 }: Props<Row>): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   const listRef = useRef<FlashListRef<Row>>(null);
   const [rowLimit, setRowLimit] = useState(ROWS_PER_WINDOW);
   const rows = getRows(rowLimit);

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 import { ROW_MIN_HEIGHT, SIDE_MARGIN } from '@app/theme/metrics';
 
 interface Props extends Pick<
@@ -18,7 +18,7 @@ export function Row({
   children,
   ...pressableProps
 }: Props): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   if (!onPress) return <View style={styles.row}>{children}</View>;
   return (
     <Pressable

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 import { SIDE_MARGIN } from '@app/theme/metrics';
 
 export function RowDivider(): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   return (
     <View style={[styles.divider, { backgroundColor: colors.separator }]} />
   );

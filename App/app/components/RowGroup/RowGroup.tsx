@@ -7,7 +7,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 import { GROUP_RADIUS, GROUP_SPACING, SIDE_MARGIN } from '@app/theme/metrics';
 
 import { AppText } from '../AppText/AppText';
@@ -22,7 +22,7 @@ interface Props {
 
 /** An inset group of rows, with a divider between its direct children. */
 export function RowGroup({ header, footer, children }: Props): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <View style={styles.group}>

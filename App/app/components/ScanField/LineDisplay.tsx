@@ -1,7 +1,7 @@
 import { type ReactElement, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 
 import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
@@ -14,7 +14,7 @@ interface Props {
 
 /** Covers the native input, whose accumulated text is not for display. */
 export function LineDisplay({ lineBuffer, placeholder }: Props): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   const line = useSyncExternalStore(lineBuffer.subscribe, lineBuffer.getLine);
   return (
     <View style={[styles.display, { backgroundColor: colors.surface }]}>

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 import { PRESSED_OPACITY } from '@app/theme/metrics';
 
 import { AppText } from '../AppText/AppText';
 
 export function ResumeBar({ onPress }: { onPress: () => void }): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   return (
     <Pressable
       role="button"

@@ -4,7 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 
 import type { Line } from '@shelftally/data/counting/handleLine';
 
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 import { GROUP_RADIUS, ROW_MIN_HEIGHT, SIDE_MARGIN } from '@app/theme/metrics';
 
 import { useKeypad } from '../Keypad/useKeypad';
@@ -14,7 +14,7 @@ import { ResumeBar } from './ResumeBar';
 import { ScanCapture } from './ScanCapture';
 import type { ScanInput } from './useScanInput';
 
-/** How long a new input may take to get the focus before the bar appears. */
+/** How long a new input may take to get the focus before `ResumeBar` appears. */
 const AUTO_FOCUS_TIMEOUT_MS = 800;
 
 /**
@@ -40,7 +40,7 @@ export function ScanField({
   onInterrupt,
 }: Props): ReactElement {
   const { inputRef, lineBuffer, focusScanField } = scanInput;
-  const colors = useColors();
+  const colors = useThemeColors();
   const isScreenFocused = useIsFocused();
   const [focusState, setFocusState] = useState<'pending' | 'focused' | 'lost'>(
     'pending',

@@ -9,7 +9,7 @@ import {
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
 
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 import { CONTROL_SPACING } from '@app/theme/metrics';
 
 import { KeypadHost } from '../Keypad/KeypadHost';
@@ -33,9 +33,10 @@ export function ScreenFrame({
   hasList,
   children,
 }: Props): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
-  // Android draws edge to edge and needs the padding; on iOS the scroll views adjust their own insets.
+  // Android draws edge to edge and needs the padding. On iOS the scroll views
+  // adjust their own insets.
   return (
     <KeyboardAvoidingView
       behavior="padding"

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorName, useColors } from '@app/theme/colors';
+import { type ColorName, useThemeColors } from '@app/theme/colors';
 import { CONTROL_SPACING, GROUP_RADIUS, SIDE_MARGIN } from '@app/theme/metrics';
 
 import { AppText } from '../AppText/AppText';
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function SummaryTile({ label, value, valueColor }: Props): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   return (
     <View
       accessible
@@ -30,7 +30,7 @@ export function SummaryTile({ label, value, valueColor }: Props): ReactElement {
   );
 }
 
-/** Lays tiles out in a row, and wraps them rather than cutting a figure. */
+/** Lays tiles out in a row, and wraps them rather than truncating a figure. */
 export function SummaryTileGroup({
   children,
 }: {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Switch } from 'react-native';
 
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 
 export interface ToggleSwitchProps {
   label: string;
@@ -14,7 +14,7 @@ export function ToggleSwitch({
   isOn,
   onChange,
 }: ToggleSwitchProps): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   return (
     <Switch
       aria-label={label}

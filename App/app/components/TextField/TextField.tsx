@@ -13,7 +13,7 @@ import {
 } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 import { MIN_TOUCH_SIZE } from '@app/theme/metrics';
 import { TEXT_STYLES } from '@app/theme/typography';
 
@@ -55,16 +55,16 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   const isScreenFocused = useIsFocused();
   const inputRef = useRef<TextInputInstance>(null);
   const [hasFocus, setHasFocus] = useState(false);
   const [isTextSelected, setIsTextSelected] = useState(false);
   const [selection, setSelection] = useState<TextInputProps['selection']>();
-  const latestText = useRef(value);
+  const latestTextRef = useRef(value);
 
   useLayoutEffect(() => {
-    latestText.current = value;
+    latestTextRef.current = value;
   });
 
   // The selection is controlled for one render only, or the caret could not move.
@@ -80,7 +80,7 @@ export function TextField({
   }
 
   function changeText(text: string): void {
-    latestText.current = text;
+    latestTextRef.current = text;
     setIsTextSelected(false);
     onChangeText(text);
   }
@@ -90,7 +90,7 @@ export function TextField({
   }
 
   function submitText(): void {
-    if (onSubmit) onSubmit(latestText.current);
+    if (onSubmit) onSubmit(latestTextRef.current);
     else blurInput();
   }
 

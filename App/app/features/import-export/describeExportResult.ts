@@ -12,8 +12,8 @@ export function describeExportResult(
   if (result.status === 'failed') {
     return { level: 'error', title: 'Not exported', message: result.message };
   }
-  const { status, fileName, isCutByTrial } = result;
-  if (isCutByTrial) {
+  const { status, fileName, isTruncatedByTrial } = result;
+  if (isTruncatedByTrial) {
     return {
       level: 'attention',
       title: TRIAL_NOTICE,

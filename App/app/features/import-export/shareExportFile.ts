@@ -29,7 +29,7 @@ interface WrittenExport {
   status: 'shared' | 'dismissed';
   fileName: string;
   entryCount: number;
-  isCutByTrial: boolean;
+  isTruncatedByTrial: boolean;
 }
 
 export type ExportResult =
@@ -47,7 +47,7 @@ export function shareExportFile({
   return async (_dispatch, getState, { services }) => {
     const pages = selectExportablePages(getState());
     const entryCount = countRows(pages);
-    const isCutByTrial = entryCount < selectEntryCount(getState());
+    const isTruncatedByTrial = entryCount < selectEntryCount(getState());
     if (entryCount === 0) {
       return { status: 'failed', message: EMPTY_EXPORT_MESSAGE };
     }
@@ -65,7 +65,7 @@ export function shareExportFile({
         mimeType: MIME_TYPES[format],
         chunks,
       });
-      return { status, fileName, entryCount, isCutByTrial };
+      return { status, fileName, entryCount, isTruncatedByTrial };
     } catch (error) {
       return {
         status: 'failed',

@@ -48,7 +48,7 @@ export function exportInventory({
           }),
       }),
     );
-    if (result.status === 'shared' && !result.isCutByTrial) {
+    if (result.status === 'shared' && !result.isTruncatedByTrial) {
       dispatch(recordExportedRevision(state.inventory.revision));
     }
     return result;

@@ -71,7 +71,7 @@ export function submitLocationName(
   };
 }
 
-export function switchPreviousItem(
+export function setPreviousItemOn(
   isPreviousItemOn: boolean,
 ): AppThunk<Promise<void>> {
   return (dispatch, getState) => {

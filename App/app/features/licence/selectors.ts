@@ -4,7 +4,7 @@ export function selectDeviceId(state: RootState): string {
   return state.deviceId;
 }
 
-/** A licence that was copied from another device does not count. */
+/** False for a licence whose `deviceId` is another device's. */
 export function selectIsUnlocked(state: RootState): boolean {
   const { record } = state.licence;
   return record?.state === 'unlocked' && record.deviceId === state.deviceId;

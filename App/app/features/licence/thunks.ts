@@ -7,10 +7,9 @@ import type { TokenResult } from '@app/services/LicenceClient';
 import { selectDeviceId } from './selectors';
 import { setLicence } from './slice';
 
-export type DownloadOutcome =
-  TokenResult['status'] | 'offline' | 'invalidEmail';
+export type DownloadStatus = TokenResult['status'] | 'offline' | 'invalidEmail';
 
-// Loose on purpose: only the server knows which addresses have a purchase.
+// Permissive, because only the server knows which addresses have a purchase.
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+$/;
 
 /**
@@ -19,7 +18,7 @@ const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+$/;
  */
 export function downloadToken(
   emailText: string,
-): AppThunk<Promise<DownloadOutcome>> {
+): AppThunk<Promise<DownloadStatus>> {
   return async (dispatch, getState, { services }) => {
     if (await services.networkAccess.isOffline()) return 'offline';
     const email = cleanText(emailText);

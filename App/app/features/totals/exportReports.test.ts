@@ -43,7 +43,7 @@ describe('exportVarianceReport', () => {
       isUnlocked: true,
     });
     expect(rows).toHaveLength(40);
-    expect(result.isCutByTrial).toBe(false);
+    expect(result.isTruncatedByTrial).toBe(false);
   });
 
   it('cuts uncounted items at the trial limit', async () => {
@@ -51,14 +51,14 @@ describe('exportVarianceReport', () => {
       entries: createEntries(2),
     });
     expect(rows).toHaveLength(25);
-    expect(result.isCutByTrial).toBe(true);
+    expect(result.isTruncatedByTrial).toBe(true);
   });
 
   it('reports no cut for a trial file of exactly 25 items', async () => {
     const { result } = await runExport(exportVarianceReport([]), {
       entries: createEntries(25),
     });
-    expect(result.isCutByTrial).toBe(false);
+    expect(result.isTruncatedByTrial).toBe(false);
   });
 
   it('omits an item counted only after the trial limit', async () => {

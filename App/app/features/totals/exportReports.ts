@@ -53,8 +53,8 @@ export function exportVarianceReport(
     );
     // Uncounted items can exceed the trial limit even when the entries do not.
     const hasOmittedRows = !isUnlocked && rows.length > TRIAL_ENTRY_LIMIT;
-    return hasOmittedRows && 'isCutByTrial' in result
-      ? { ...result, isCutByTrial: true }
+    return hasOmittedRows && 'isTruncatedByTrial' in result
+      ? { ...result, isTruncatedByTrial: true }
       : result;
   };
 }

@@ -26,7 +26,7 @@ export type FieldsSchema = z.ZodType<object>;
 
 const versionSchema = z.object({ formatVersion: z.number() });
 
-/** @throws StorageVersionError, StorageDamageError, or the store's own error. */
+/** @throws StorageVersionError, StorageDamageError, or an error of `keyValueStore`. */
 export async function readSlice(
   keyValueStore: KeyValueStore,
   sliceName: string,

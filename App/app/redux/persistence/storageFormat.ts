@@ -4,7 +4,7 @@ import type { Pages } from '@shelftally/data/pages';
 
 export const STORAGE_VERSION = 1;
 
-/** Bounds both the memory of one storage call and its block of the thread. */
+/** Limits the memory of one storage call, and how long it blocks the thread. */
 export const PAGES_PER_CALL = 20;
 
 /** A slice's state. `pages` is stored page by page, the rest in the manifest. */

@@ -8,9 +8,7 @@ export function createHttpInventoryUploader(
 ): InventoryUploader {
   return {
     async uploadInventory({ host, port, json, signal, onProgress }) {
-      if (signal.aborted) {
-        return { status: 'cancelled' };
-      }
+      if (signal.aborted) return { status: 'cancelled' };
       const controller = new AbortController();
       const abortRequest = (): void => controller.abort();
       signal.addEventListener('abort', abortRequest);

@@ -10,12 +10,8 @@ function parseTokenResponse({
   status,
   data,
 }: AxiosResponse<unknown>): TokenResult {
-  if (status === 404) {
-    return { status: 'noPurchase' };
-  }
-  if (status === 409) {
-    return { status: 'boundToOtherDevice' };
-  }
+  if (status === 404) return { status: 'noPurchase' };
+  if (status === 409) return { status: 'boundToOtherDevice' };
   const body = tokenResponseSchema.safeParse(data);
   return status === 200 && body.success
     ? { status: 'granted', token: body.data.token }

@@ -7,8 +7,8 @@ interface RequestTimeout {
 }
 
 /**
- * Aborts `controller` after REQUEST_TIMEOUT_MS. The axios `timeout` option is no
- * substitute: on Android it bounds the whole call and surfaces as ERR_NETWORK.
+ * Aborts `controller` after REQUEST_TIMEOUT_MS. The axios `timeout` option is
+ * unsuitable: on Android it bounds the whole call and surfaces as ERR_NETWORK.
  */
 export function startRequestTimeout(
   controller: AbortController,

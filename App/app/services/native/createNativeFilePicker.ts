@@ -54,9 +54,7 @@ async function readLocalCopy({
   });
   if (localCopy.status === 'error') {
     // On Android `keepLocalCopy` reports an empty file as a failed copy.
-    if (size === 0) {
-      return new Uint8Array();
-    }
+    if (size === 0) return new Uint8Array();
     throw new Error(`Could not copy ${uri}: ${localCopy.copyError}`);
   }
 

@@ -42,9 +42,7 @@ export function createNativeScanFeedback(): ScanFeedback {
   return {
     playFeedback(level) {
       trigger(HAPTIC_TYPES[level], HAPTIC_OPTIONS);
-      if (level !== 'success') {
-        playTone(`${level}.wav`);
-      }
+      if (level !== 'success') playTone(`${level}.wav`);
     },
   };
 }

@@ -13,7 +13,7 @@ import { createNativeNetworkAccess } from './createNativeNetworkAccess';
 import { createNativeScanFeedback } from './createNativeScanFeedback';
 import { createNativeWakeLock } from './createNativeWakeLock';
 
-// This names the SQLite file, so a change orphans every stored inventory.
+// The SQLite file's name. With another one, the app would open an empty database.
 const DATABASE_NAME = 'shelftally';
 
 export function createNativeServices(): Services {

@@ -17,9 +17,7 @@ export function createNativeWakeLock(): WakeLock {
 
       return () => {
         holders.delete(holder);
-        if (holders.size === 0) {
-          deactivateKeepAwake();
-        }
+        if (holders.size === 0) deactivateKeepAwake();
       };
     },
   };

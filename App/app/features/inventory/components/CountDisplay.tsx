@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFixedLayoutScale } from '@app/hooks/useFixedLayoutScale';
 import { useAppSelector } from '@app/redux/hooks';
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 import { GROUP_RADIUS, SIDE_MARGIN } from '@app/theme/metrics';
 
 import { selectPrompt } from '../selectors';
@@ -14,9 +14,12 @@ import { SectionTotalsBar } from './SectionTotalsBar';
 const PANEL_HEIGHT = 88;
 const TOTALS_BAR_HEIGHT = 56;
 
-/** What the auditor reads at arm's length. Its height is fixed, so a prompt moves nothing. */
+/**
+ * The open prompt or the newest entry, over the section's totals. The height is
+ * fixed, so that a prompt does not shift the controls below.
+ */
 export function CountDisplay(): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   const prompt = useAppSelector(selectPrompt);
   const scale = useFixedLayoutScale();
   return (

@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, ToggleSwitch } from '@app/components';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 import { GROUP_RADIUS } from '@app/theme/metrics';
 
 import { selectIsPreviousItemOn } from '../selectors';
-import { switchPreviousItem } from '../thunks';
+import { setPreviousItemOn } from '../thunks';
 
 const LABEL = 'Previous item';
 
 export function PreviousItemSwitch(): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   const dispatch = useAppDispatch();
   const isOn = useAppSelector(selectIsPreviousItemOn);
   return (
@@ -30,7 +30,7 @@ export function PreviousItemSwitch(): ReactElement {
       <ToggleSwitch
         label={LABEL}
         isOn={isOn}
-        onChange={value => dispatch(switchPreviousItem(value))}
+        onChange={value => dispatch(setPreviousItemOn(value))}
       />
     </View>
   );

@@ -11,7 +11,7 @@ import {
 import { AppText, TextButton } from '@app/components';
 import { selectCatalog } from '@app/features/item-master/selectors';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 
 import { describeEntry } from '../describeEntry';
 import { submitLine } from '../thunks';
@@ -25,7 +25,7 @@ interface PromptContent {
 const CANCEL_BUTTON = { label: 'Cancel', command: COMMANDS.cancelPrompt };
 
 export function PromptPanel({ prompt }: { prompt: Prompt }): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   const dispatch = useAppDispatch();
   const { title, lines, buttons } = getPromptContent(
     prompt,

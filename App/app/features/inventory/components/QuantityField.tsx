@@ -7,7 +7,7 @@ import { selectIsQuantityExpected } from '../selectors';
 import { submitLine } from '../thunks';
 import { TextFieldCard } from './TextFieldCard';
 
-/** Mirrors the scan field while a quantity is expected, and can be typed into. */
+/** Shows the scan field's line while a quantity is expected, and can be typed into. */
 export function QuantityField({
   scanInput,
 }: {
@@ -16,13 +16,13 @@ export function QuantityField({
   const { lineBuffer, focusScanField } = scanInput;
   const dispatch = useAppDispatch();
   const isExpected = useAppSelector(selectIsQuantityExpected);
-  const keyedText = useSyncExternalStore(lineBuffer.subscribe, () =>
+  const lineText = useSyncExternalStore(lineBuffer.subscribe, () =>
     isExpected ? lineBuffer.getLine() : '',
   );
   return (
     <TextFieldCard
       label="Quantity"
-      value={keyedText}
+      value={lineText}
       placeholder={isExpected ? '?' : '–'}
       isHighlighted={isExpected}
       keyboardType="number-pad"

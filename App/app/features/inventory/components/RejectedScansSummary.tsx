@@ -7,7 +7,7 @@ import { countRows, takeLastRows } from '@shelftally/data/pages';
 import { AppText, RowDivider, TextButton } from '@app/components';
 import { formatNumber } from '@app/format/numbers';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 import { CONTROL_SPACING, GROUP_RADIUS, SIDE_MARGIN } from '@app/theme/metrics';
 
 import { selectRejectedScanPages } from '../selectors';
@@ -18,7 +18,7 @@ const VISIBLE_SCAN_COUNT = 2;
 
 /** The latest rejected scans, shown until the user dismisses them. */
 export function RejectedScansSummary(): ReactElement | null {
-  const colors = useColors();
+  const colors = useThemeColors();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const pages = useAppSelector(selectRejectedScanPages);

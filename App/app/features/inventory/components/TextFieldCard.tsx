@@ -3,7 +3,7 @@ import { type KeyboardTypeOptions, StyleSheet, View } from 'react-native';
 
 import { AppText, TextField } from '@app/components';
 import { useDraftText } from '@app/hooks/useDraftText';
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 import { FIXED_LAYOUT_FONT_SCALE, GROUP_RADIUS } from '@app/theme/metrics';
 import { TEXT_STYLES } from '@app/theme/typography';
 
@@ -18,7 +18,7 @@ interface Props {
   keyboardType?: KeyboardTypeOptions;
   /** Receives the edited text on Enter, or when the field loses focus. */
   onCommit: (text: string) => void;
-  /** Called after Enter or hiding the keypad, to move the focus on. */
+  /** Called after Enter or hiding the keypad, to move the focus elsewhere. */
   onDone: () => void;
 }
 
@@ -32,7 +32,7 @@ export function TextFieldCard({
   onCommit,
   onDone,
 }: Props): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   const { text, setText, commitText } = useDraftText(value, onCommit);
 
   function finishEditing(): void {

@@ -85,7 +85,7 @@ function getRequiredOption({ result, options }: ImportFlow): OptionName | null {
     case 'wrongEncoding':
       return 'encoding';
     case 'failed':
-      // A wrongly chosen encoding can decode to text that is then refused.
+      // A wrongly chosen encoding can decode to text that is then rejected.
       return options.encoding ? 'encoding' : null;
     case 'parsed':
       return result.masterImport.missingChoice;

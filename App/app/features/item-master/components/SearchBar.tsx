@@ -4,7 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 
 import { Icon, type IconName, TextField, useScanInput } from '@app/components';
 import { ScanCapture } from '@app/components/ScanField/ScanCapture';
-import { type ColorName, useColors } from '@app/theme/colors';
+import { type ColorName, useThemeColors } from '@app/theme/colors';
 import {
   CONTROL_SPACING,
   FIXED_LAYOUT_FONT_SCALE,
@@ -17,7 +17,7 @@ import type { ItemSearch } from '../hooks/useItemSearch';
 
 /** The search field. Until it is tapped, a covered input receives the scans. */
 export function SearchBar({ search }: { search: ItemSearch }): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   const isScreenFocused = useIsFocused();
   const { inputRef, lineBuffer, focusScanField } = useScanInput();
   const [isCapturing, setIsCapturing] = useState(false);
@@ -89,7 +89,7 @@ function IconButton({
   color,
   onPress,
 }: IconButtonProps): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   return (
     <Pressable
       role="button"

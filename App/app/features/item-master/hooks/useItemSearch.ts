@@ -37,7 +37,7 @@ export function useItemSearch(): ItemSearch {
     isScan: false,
   });
   // A scanner's last key and its Enter can both precede one render.
-  const latestText = useRef('');
+  const latestTextRef = useRef('');
 
   useEffect(() => {
     if (text === query) return undefined;
@@ -57,7 +57,7 @@ export function useItemSearch(): ItemSearch {
   }, [catalog, expandUpcE, isScan, query]);
 
   function changeText(nextText: string): void {
-    latestText.current = nextText;
+    latestTextRef.current = nextText;
     setText(nextText);
   }
 
@@ -68,8 +68,12 @@ export function useItemSearch(): ItemSearch {
   }
 
   function submitText(): void {
-    if (latestText.current === query) return;
-    const nextQuery = extractScannedQuery(catalog, query, latestText.current);
+    if (latestTextRef.current === query) return;
+    const nextQuery = extractScannedQuery(
+      catalog,
+      query,
+      latestTextRef.current,
+    );
     changeText(nextQuery);
     setRequest({ query: nextQuery, isScan: false });
   }

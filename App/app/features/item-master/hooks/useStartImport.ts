@@ -19,7 +19,7 @@ export function takePendingFile(): PickedFile | null {
 
 /**
  * Returns a function that opens the picker and then the import modal. In the
- * other order, iOS would refuse the picker during the modal's presentation.
+ * other order, iOS would not present the picker during the modal's transition.
  */
 export function useStartImport(): () => void {
   const dispatch = useAppDispatch();

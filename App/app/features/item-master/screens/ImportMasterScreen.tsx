@@ -31,7 +31,7 @@ export function ImportMasterScreen({
     setSubpage(null);
   }
 
-  // Android's Back button closes a subpage, and cannot hide a save's result.
+  // Android's Back button closes a subpage, and does nothing during a save.
   usePreventRemove(subpage !== null || saveStatus === 'saving', closeSubpage);
 
   if (saveStatus === 'saving') {

@@ -2,11 +2,11 @@ import { useRef, useState } from 'react';
 
 import { useAppDispatch } from '@app/redux/hooks';
 
-import { type DownloadOutcome, downloadToken } from '../thunks';
+import { type DownloadStatus, downloadToken } from '../thunks';
 
 const OFFLINE_MESSAGE = 'Connect to the internet to download the token';
 
-const OUTCOME_ERRORS: Record<DownloadOutcome, string | null> = {
+const STATUS_ERRORS: Record<DownloadStatus, string | null> = {
   granted: null,
   offline: OFFLINE_MESSAGE,
   timedOut: OFFLINE_MESSAGE,
@@ -31,7 +31,7 @@ export function useTokenDownload(): TokenDownload {
   const [error, setError] = useState<string | null>(null);
   const [isDownloading, setIsDownloading] = useState(false);
   // A repeated Enter can precede the render that disables the field.
-  const hasPendingRequest = useRef(false);
+  const hasPendingRequestRef = useRef(false);
 
   function changeEmail(text: string): void {
     setEmail(text);
@@ -39,16 +39,16 @@ export function useTokenDownload(): TokenDownload {
   }
 
   async function startDownload(text: string): Promise<void> {
-    if (hasPendingRequest.current) return;
-    hasPendingRequest.current = true;
+    if (hasPendingRequestRef.current) return;
+    hasPendingRequestRef.current = true;
     setIsDownloading(true);
     setError(null);
-    const outcome = await dispatch(downloadToken(text)).catch(
-      (): DownloadOutcome => 'failed',
+    const status = await dispatch(downloadToken(text)).catch(
+      (): DownloadStatus => 'failed',
     );
-    hasPendingRequest.current = false;
+    hasPendingRequestRef.current = false;
     setIsDownloading(false);
-    setError(OUTCOME_ERRORS[outcome]);
+    setError(STATUS_ERRORS[status]);
   }
 
   return { email, error, isDownloading, changeEmail, startDownload };

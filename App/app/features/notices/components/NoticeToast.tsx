@@ -10,13 +10,13 @@ import {
   useSystemKeyboardHeight,
 } from '@app/components';
 import { useAppSelector } from '@app/redux/hooks';
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 import { LEVEL_STYLES } from '@app/theme/levels';
 import { CONTROL_SPACING, GROUP_RADIUS, SIDE_MARGIN } from '@app/theme/metrics';
 
 import type { Notice } from '../slice';
 
-// After a tone, the auditor needs time to look up from the shelf.
+// Levels with a tone last longer: the user looks at the screen only after it.
 const VISIBILITY_MS: Record<Notice['level'], number> = {
   info: 2500,
   attention: 6000,
@@ -26,7 +26,7 @@ const VISIBILITY_MS: Record<Notice['level'], number> = {
 // React Navigation's value. Its hook works only inside the tab navigator.
 const TAB_BAR_HEIGHT = 49;
 
-// The library's own toast cuts its text to one line.
+// The library's own toast truncates its text to one line.
 const TOAST_CONFIG: ToastConfig = {
   notice: ({ props, isVisible }) => isVisible && <ToastCard notice={props} />,
 };
@@ -67,7 +67,7 @@ export function NoticeToast(): ReactElement {
 }
 
 function ToastCard({ notice }: { notice: Notice }): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   const { color, icon } = LEVEL_STYLES[notice.level];
   return (
     <Pressable

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components';
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 import { GROUP_RADIUS, ROW_MIN_HEIGHT, SIDE_MARGIN } from '@app/theme/metrics';
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 
 /** A key sequence, pattern letter or step number beside its explanation. */
 export function LegendRow({ symbol, meaning, isWide }: Props): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   return (
     <View accessible aria-label={`${symbol}: ${meaning}`} style={styles.row}>
       <View

@@ -54,7 +54,7 @@ export function useSettingFields(): (
   const settings = useAppSelector(selectSettings);
   const [drafts, setDrafts] = useState<Drafts>({});
   // The last key, its Enter and the blur can all precede one render.
-  const latestDrafts = useRef(drafts);
+  const latestDraftsRef = useRef(drafts);
 
   // A change of tab hides a field's error, so a toast repeats it.
   const isScreenFocused = useIsFocused();
@@ -66,12 +66,12 @@ export function useSettingFields(): (
   }, [dispatch, isScreenFocused, rejectedName]);
 
   function setDraft(name: TextSettingName, draft: Draft | undefined): void {
-    latestDrafts.current = { ...latestDrafts.current, [name]: draft };
-    setDrafts(latestDrafts.current);
+    latestDraftsRef.current = { ...latestDraftsRef.current, [name]: draft };
+    setDrafts(latestDraftsRef.current);
   }
 
   function saveDraft(name: TextSettingName): void {
-    const text = latestDrafts.current[name]?.text;
+    const text = latestDraftsRef.current[name]?.text;
     if (text === undefined) return;
     const result = parseSettingText(name, text);
     if ('error' in result) return setDraft(name, { text, ...result });
@@ -86,7 +86,7 @@ export function useSettingFields(): (
   function commitField(name: TextSettingName): void {
     saveDraft(name);
     for (const otherName of TEXT_SETTING_NAMES) {
-      if (latestDrafts.current[otherName]?.error) saveDraft(otherName);
+      if (latestDraftsRef.current[otherName]?.error) saveDraft(otherName);
     }
   }
 

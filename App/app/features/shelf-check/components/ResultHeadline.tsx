@@ -4,10 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import type { ShelfCheckResult } from '@shelftally/data/shelf-check/handleShelfCheckLine';
 
 import { AppText, Icon } from '@app/components';
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 import { SIDE_MARGIN } from '@app/theme/metrics';
 
-import { describeResult, type ResultDescription } from '../describeResult';
+import {
+  describeCheckResult,
+  type ResultDescription,
+} from '../describeCheckResult';
 
 const READY: ResultDescription = {
   title: 'Ready',
@@ -29,9 +32,9 @@ export function ResultHeadline({
   result,
   hasPendingProduct,
 }: Props): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   const prompt = hasPendingProduct ? AWAITING_LABEL : READY;
-  const { title, color, icon } = result ? describeResult(result) : prompt;
+  const { title, color, icon } = result ? describeCheckResult(result) : prompt;
   return (
     <View
       accessible

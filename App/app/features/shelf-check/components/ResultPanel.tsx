@@ -6,7 +6,7 @@ import type { ShelfCheckState } from '@shelftally/data/shelf-check/handleShelfCh
 
 import { RowDivider } from '@app/components';
 import { useFixedLayoutScale } from '@app/hooks/useFixedLayoutScale';
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 import { GROUP_RADIUS, SIDE_MARGIN } from '@app/theme/metrics';
 
 import { ResultHeadline } from './ResultHeadline';
@@ -18,13 +18,16 @@ interface Props extends ShelfCheckState {
   onCancel: () => void;
 }
 
-/** What the user reads at arm's length. Its height is fixed, so a scan moves nothing. */
+/**
+ * The latest result and its two codes. The height is fixed, so that a scan does
+ * not shift the controls below.
+ */
 export function ResultPanel({
   pendingProductCode,
   results,
   onCancel,
 }: Props): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   const scale = useFixedLayoutScale();
   const hasPendingProduct = pendingProductCode !== null;
   // Beside a new product, the previous pair's result would be misread.

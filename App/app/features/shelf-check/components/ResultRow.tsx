@@ -9,7 +9,7 @@ import { formatTime } from '@app/format/dates';
 import { formatAmount } from '@app/format/numbers';
 import { useAppSelector } from '@app/redux/hooks';
 
-import { describeResult } from '../describeResult';
+import { describeCheckResult } from '../describeCheckResult';
 
 export function ResultRow({
   result,
@@ -18,7 +18,7 @@ export function ResultRow({
 }): ReactElement {
   const { productCode, shelfCode, match, at } = result;
   const item = findMasterItem(useAppSelector(selectCatalog), productCode);
-  const { title, color } = describeResult(result);
+  const { title, color } = describeCheckResult(result);
   return (
     <RecordRow
       title={`${title}: ${item?.description || productCode}`}

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components';
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 
 export function LoadingScreen(): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   return (
     <View style={[styles.screen, { backgroundColor: colors.page }]}>
       <ActivityIndicator color={colors.secondaryText} />

@@ -2,17 +2,17 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionRow } from '@app/components';
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 
 type Action = ComponentProps<typeof ActionRow>;
 
-/** Two actions in one row, which leaves more of a small screen to the list. */
+/** Two actions in one row, to save height on a small screen. */
 export function ActionPair({
   actions: [firstAction, secondAction],
 }: {
   actions: [Action, Action];
 }): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   return (
     <View style={styles.pair}>
       <View style={styles.action}>

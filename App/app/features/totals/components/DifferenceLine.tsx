@@ -9,13 +9,13 @@ import type { ComparisonDescription } from '../describeTotals';
 interface Props {
   description: ComparisonDescription;
   variant?: 'detail' | 'footnote';
-  showsBasis?: boolean;
+  isBasisVisible?: boolean;
 }
 
 export function DifferenceLine({
   description: { label, value, color, basis, warning },
   variant = 'footnote',
-  showsBasis,
+  isBasisVisible,
 }: Props): ReactElement {
   return (
     <>
@@ -25,7 +25,7 @@ export function DifferenceLine({
           {value}
         </AppText>
       </View>
-      {showsBasis && (
+      {isBasisVisible && (
         <AppText variant="detail" color="secondaryText">
           {basis}
         </AppText>

@@ -52,7 +52,7 @@ export function SectionsView(): ReactElement {
           {differences.map(description => (
             <DifferenceRow
               key={description.label}
-              showsBasis
+              isBasisVisible
               description={description}
             />
           ))}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@app/components';
 import { Row } from '@app/components/Row/Row';
 import { RowChevron } from '@app/components/Row/RowChevron';
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 import { SIDE_MARGIN } from '@app/theme/metrics';
 
 import type { TotalsDescription } from '../describeTotals';
@@ -64,7 +64,7 @@ interface RowProps extends TotalsRowContent {
 
 /**
  * A row of a table with two columns of figures, where a `RecordRow` has one.
- * Very long figures move to their own line rather than being cut.
+ * Very long figures move to their own line rather than being truncated.
  */
 export function TotalsRow({
   title,
@@ -123,7 +123,7 @@ export function GrandTotalBar({
   hasChevronInset,
   ...rowProps
 }: TableProps & TotalsRowContent): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   return (
     <View
       role="summary"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components';
-import { useColors } from '@app/theme/colors';
+import { useThemeColors } from '@app/theme/colors';
 import {
   CONTROL_SPACING,
   GROUP_RADIUS,
@@ -22,7 +22,7 @@ export function ViewSelector<Name extends string>({
   selectedName,
   onSelect,
 }: Props<Name>): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   return (
     <View
       role="radiogroup"

@@ -47,9 +47,9 @@ export function RenameLocationScreen({
   const { target, mergedEntryCount } = planRename(pages, scope, text);
   const newName = getScopeName(target);
   const ascWarning = error ? null : getAscWarning(field, newName);
-  const mergesReferences =
+  const hasMergedReferences =
     moveReferences(references, scope, target).length < references.length;
-  const isMerge = mergedEntryCount > 0 || mergesReferences;
+  const isMerge = mergedEntryCount > 0 || hasMergedReferences;
   const hasReferences = references.some(
     reference => isInScope(reference, scope) || isInScope(reference, target),
   );

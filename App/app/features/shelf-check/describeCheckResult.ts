@@ -10,7 +10,9 @@ export interface ResultDescription {
   icon: IconName;
 }
 
-export function describeResult({ match }: ShelfCheckResult): ResultDescription {
+export function describeCheckResult({
+  match,
+}: ShelfCheckResult): ResultDescription {
   return match
     ? { title: 'Match', ...LEVEL_STYLES.success }
     : { title: 'Mismatch', ...LEVEL_STYLES.error };
