@@ -4,7 +4,7 @@ import { addEntry } from '@app/features/inventory/slice';
 import { replaceItemMaster } from '@app/features/item-master/slice';
 import { setLicence } from '@app/features/licence/slice';
 import { mergeSettings } from '@app/features/settings/slice';
-import { commitSlice } from '@app/features/storage/thunks';
+import { commitSlices } from '@app/features/storage/thunks';
 import { openAppStore } from '@app/redux/openAppStore';
 
 import { createFakeServices, DEVICE_ID } from './fakes/createFakeServices';
@@ -16,7 +16,6 @@ import { createFakeServices, DEVICE_ID } from './fakes/createFakeServices';
 export async function createTestStore({
   entries = [],
   items = [],
-  masterMetadata = {},
   settings = {},
   isUnlocked = false,
   services: serviceOverrides = {},
@@ -28,7 +27,7 @@ export async function createTestStore({
   store.dispatch(
     mergeSettings({ currentArea: 'A1', currentSection: 'S1', ...settings }),
   );
-  store.dispatch(replaceItemMaster(createMaster(items, masterMetadata)));
+  store.dispatch(replaceItemMaster(createMaster(items)));
   entries.forEach(entry => store.dispatch(addEntry(entry)));
   if (isUnlocked) {
     store.dispatch(
@@ -40,9 +39,9 @@ export async function createTestStore({
       }),
     );
   }
-  for (const sliceName of ['settings', 'itemMaster', 'inventory', 'licence']) {
-    await store.dispatch(commitSlice(sliceName));
-  }
+  await store.dispatch(
+    commitSlices('settings', 'itemMaster', 'inventory', 'licence'),
+  );
   return { services, store };
 }
 

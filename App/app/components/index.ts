@@ -1,19 +1,26 @@
-export { ActionRow } from './ActionRow/ActionRow';
+export { ActionRow, type ActionRowProps } from './ActionRow/ActionRow';
 export { DestructiveActionRow } from './ActionRow/DestructiveActionRow';
 export { AppText } from './AppText/AppText';
 export { ChoiceRow } from './ChoiceRow/ChoiceRow';
+export { CodeRow } from './CodeRow/CodeRow';
 export { EmptyState } from './EmptyState/EmptyState';
 export { Icon, type IconName } from './Icon/Icon';
 export { useKeypadDockHeight } from './Keypad/KeypadDock';
 export { useSystemKeyboardHeight } from './Keypad/useSystemKeyboardHeight';
 export { ModalLayout } from './ModalLayout/ModalLayout';
-export { NoticeBanner } from './NoticeBanner/NoticeBanner';
+export {
+  NoticeBanner,
+  type NoticeBannerProps,
+} from './NoticeBanner/NoticeBanner';
 export { ProgressRow } from './ProgressRow/ProgressRow';
 export { RecordList } from './RecordList/RecordList';
 export { RecordRow } from './RecordRow/RecordRow';
+export { Row } from './Row/Row';
+export { RowChevron } from './Row/RowChevron';
 export { RowDivider } from './RowDivider/RowDivider';
 export { GroupHeader } from './RowGroup/GroupHeader';
 export { RowGroup } from './RowGroup/RowGroup';
+export { ScanCapture } from './ScanField/ScanCapture';
 export { ScanField } from './ScanField/ScanField';
 export { type ScanInput, useScanInput } from './ScanField/useScanInput';
 export { ScreenFrame } from './ScreenLayout/ScreenFrame';
@@ -23,5 +30,8 @@ export { SwitchRow } from './SwitchRow/SwitchRow';
 export { ToggleSwitch } from './SwitchRow/ToggleSwitch';
 export { TextButton, type TextButtonProps } from './TextButton/TextButton';
 export { TextField } from './TextField/TextField';
-export { TextFieldRow } from './TextFieldRow/TextFieldRow';
+export {
+  TextFieldRow,
+  type TextFieldRowProps,
+} from './TextFieldRow/TextFieldRow';
 export { ValueRow } from './ValueRow/ValueRow';

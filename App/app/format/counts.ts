@@ -5,7 +5,7 @@ export function formatCount(
   singular: string,
   plural: string,
 ): string {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${Math.abs(count) === 1 ? singular : plural}`;
 }
 
 export function formatEntryCount(entryCount: number): string {
@@ -14,4 +14,8 @@ export function formatEntryCount(entryCount: number): string {
 
 export function formatItemCount(itemCount: number): string {
   return formatCount(itemCount, 'item', 'items');
+}
+
+export function formatUnitCount(quantity: number): string {
+  return formatCount(quantity, 'unit', 'units');
 }

@@ -14,7 +14,7 @@ import {
 } from '@app/features/inventory/thunks';
 import { selectItemMaster } from '@app/features/item-master/selectors';
 import { replaceItemMaster } from '@app/features/item-master/slice';
-import { commitSlice } from '@app/features/storage/thunks';
+import { commitSlices } from '@app/features/storage/thunks';
 
 import { createTestStore, listEntries } from '../../test/createTestStore';
 import { listFeedbackLevels } from '../../test/fakes/createFakeServices';
@@ -57,7 +57,7 @@ const OPERATIONS = {
         pages: splitIntoPages(items, 1),
       }),
     );
-    return store.dispatch(commitSlice('itemMaster'));
+    return store.dispatch(commitSlices('itemMaster'));
   },
 };
 

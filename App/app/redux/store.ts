@@ -28,6 +28,7 @@ import {
   settingsSlice,
 } from '@app/features/settings/slice';
 import { shelfCheckSlice } from '@app/features/shelf-check/slice';
+import { selectIsSliceSaved } from '@app/features/storage/selectors';
 import { setSliceSaved, storageSlice } from '@app/features/storage/slice';
 import {
   referencesFieldsSchema,
@@ -85,10 +86,7 @@ export async function createAppStore(services: Services): Promise<AppStore> {
     services.keyValueStore,
     PERSISTED_FIELDS_SCHEMAS,
     (sliceName, isSaved) => {
-      const wasSaved = !store
-        .getState()
-        .storage.unsavedSliceNames.includes(sliceName);
-      if (isSaved !== wasSaved) {
+      if (isSaved !== selectIsSliceSaved(store.getState(), sliceName)) {
         store.dispatch(setSliceSaved({ sliceName, isSaved }));
       }
     },

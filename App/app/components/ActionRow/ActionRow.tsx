@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Row } from '../Row/Row';
 import { RowLabel } from '../Row/RowLabel';
 
-interface Props {
+export interface ActionRowProps {
   label: string;
   onPress: () => void;
   isDestructive?: boolean;
@@ -15,7 +15,7 @@ export function ActionRow({
   onPress,
   isDestructive,
   isDisabled,
-}: Props): ReactElement {
+}: ActionRowProps): ReactElement {
   const enabledColor = isDestructive ? 'red' : 'tint';
   // On Android, a scanner's Enter presses whichever focusable button has focus.
   return (

@@ -9,7 +9,7 @@ import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
 import { TextButton, type TextButtonProps } from '../TextButton/TextButton';
 
-interface Props {
+export interface NoticeBannerProps {
   level: Level;
   title: string;
   message?: string;
@@ -21,7 +21,7 @@ export function NoticeBanner({
   title,
   message,
   action,
-}: Props): ReactElement {
+}: NoticeBannerProps): ReactElement {
   const colors = useThemeColors();
   const { color, icon } = LEVEL_STYLES[level];
   return (

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 
@@ -12,10 +12,8 @@ import { TextButton } from '../TextButton/TextButton';
 import { LineDisplay } from './LineDisplay';
 import { ResumeBar } from './ResumeBar';
 import { ScanCapture } from './ScanCapture';
+import { useFocusState } from './useFocusState';
 import type { ScanInput } from './useScanInput';
-
-/** How long a new input may take to get the focus before `ResumeBar` appears. */
-const AUTO_FOCUS_TIMEOUT_MS = 800;
 
 /**
  * `manual` marks the first line after the Scan button as typed by hand, even on
@@ -29,7 +27,7 @@ interface Props {
   /** Called synchronously, possibly several times between two renders. */
   onLine: (line: Line) => void;
   /** Receives a partial line when the field loses focus before its Enter. */
-  onInterrupt?: (text: string) => void;
+  onInterrupt: (text: string) => void;
 }
 
 /** The always-focused field for a scanner, a ten-key pad and the in-app keypad. */
@@ -42,22 +40,8 @@ export function ScanField({
   const { inputRef, lineBuffer, focusScanField } = scanInput;
   const colors = useThemeColors();
   const isScreenFocused = useIsFocused();
-  const [focusState, setFocusState] = useState<'pending' | 'focused' | 'lost'>(
-    'pending',
-  );
+  const [focusState, setFocusState] = useFocusState(isScreenFocused);
   const [keypadState, setKeypadState] = useState<KeypadState>('closed');
-
-  useEffect(() => {
-    if (!isScreenFocused) {
-      setFocusState('pending');
-      return undefined;
-    }
-    const timer = setTimeout(
-      () => setFocusState(state => (state === 'pending' ? 'lost' : state)),
-      AUTO_FOCUS_TIMEOUT_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [isScreenFocused]);
 
   function emitLine(origin: Line['origin']): void {
     const text = lineBuffer.takeLine();
@@ -73,7 +57,7 @@ export function ScanField({
     setFocusState('lost');
     setKeypadState('closed');
     const partialLine = lineBuffer.takeLine();
-    if (partialLine !== '') onInterrupt?.(partialLine);
+    if (partialLine !== '') onInterrupt(partialLine);
   }
 
   useKeypad(keypadState === 'closed' ? 'inactive' : 'open', {

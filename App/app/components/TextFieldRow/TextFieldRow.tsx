@@ -7,11 +7,14 @@ import { AppText } from '../AppText/AppText';
 import { Row } from '../Row/Row';
 import { TextField, type TextFieldProps } from '../TextField/TextField';
 
-interface Props extends TextFieldProps {
+export interface TextFieldRowProps extends TextFieldProps {
   error?: string | null;
 }
 
-export function TextFieldRow({ error, ...fieldProps }: Props): ReactElement {
+export function TextFieldRow({
+  error,
+  ...fieldProps
+}: TextFieldRowProps): ReactElement {
   return (
     <View>
       <Row>

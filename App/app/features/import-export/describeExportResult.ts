@@ -1,14 +1,12 @@
-import type { ComponentProps } from 'react';
-
 import { TRIAL_NOTICE } from '@shelftally/data/licence/trialLimit';
 
-import type { NoticeBanner } from '@app/components';
+import type { NoticeBannerProps } from '@app/components';
 
 import type { ExportResult } from './shareExportFile';
 
 export function describeExportResult(
   result: Exclude<ExportResult, { status: 'cancelled' }>,
-): ComponentProps<typeof NoticeBanner> {
+): NoticeBannerProps {
   if (result.status === 'failed') {
     return { level: 'error', title: 'Not exported', message: result.message };
   }

@@ -1,13 +1,9 @@
-import type { ComponentProps } from 'react';
-
-import type { NoticeBanner } from '@app/components';
+import type { NoticeBannerProps } from '@app/components';
 import { formatEntryCount } from '@app/format/counts';
 
 import type { SendResult } from './thunks';
 
-export function describeSendResult(
-  result: SendResult,
-): ComponentProps<typeof NoticeBanner> {
+export function describeSendResult(result: SendResult): NoticeBannerProps {
   switch (result.status) {
     case 'delivered':
       return result.entryCount > 0

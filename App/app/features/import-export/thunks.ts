@@ -6,6 +6,7 @@ import { formatExport } from '@shelftally/data/exports/formatExport';
 import { formatJsonExport } from '@shelftally/data/exports/formatJsonExport';
 import { countRows } from '@shelftally/data/pages';
 
+import { selectRevision } from '@app/features/inventory/selectors';
 import { setExportedRevision } from '@app/features/inventory/slice';
 import { selectCatalog } from '@app/features/item-master/selectors';
 import { selectDeviceId } from '@app/features/licence/selectors';
@@ -49,7 +50,7 @@ export function exportInventory({
       }),
     );
     if (result.status === 'shared' && !result.isTruncatedByTrial) {
-      dispatch(recordExportedRevision(state.inventory.revision));
+      dispatch(recordExportedRevision(selectRevision(state)));
     }
     return result;
   };
@@ -89,7 +90,7 @@ export function sendInventory({
       });
       const entryCount = countRows(pages);
       if (result.status === 'delivered' && entryCount > 0) {
-        dispatch(recordExportedRevision(state.inventory.revision));
+        dispatch(recordExportedRevision(selectRevision(state)));
       }
       return { ...result, address, entryCount };
     } catch {

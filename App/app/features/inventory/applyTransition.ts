@@ -9,7 +9,7 @@ import type { Location } from '@shelftally/data/schema';
 import { selectIsUnlocked } from '@app/features/licence/selectors';
 import { announceNotice } from '@app/features/notices/thunks';
 import { mergeSettings } from '@app/features/settings/slice';
-import { commitSlice } from '@app/features/storage/thunks';
+import { commitSlices } from '@app/features/storage/thunks';
 import type { AppThunk, RootState } from '@app/redux/store';
 
 import { createCountingNotice } from './createCountingNotice';
@@ -51,10 +51,11 @@ export function applyTransition({
       announceNotice(createCountingNotice(outcomes, hasPassedTrialLimit)),
     );
 
-    let isSaved = await dispatch(commitSlice('inventory'));
-    if (isSaved && kinds.includes('setLocation')) {
-      isSaved = await dispatch(commitSlice('settings'));
-    }
+    const isSaved = await dispatch(
+      kinds.includes('setLocation')
+        ? commitSlices('inventory', 'settings')
+        : commitSlices('inventory'),
+    );
     if (isSaved && kinds.some(kind => SUCCESS_OUTCOME_KINDS.includes(kind))) {
       services.scanFeedback.playFeedback('success');
     }

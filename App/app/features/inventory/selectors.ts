@@ -6,6 +6,7 @@ import {
   type Prompt,
 } from '@shelftally/data/counting/countingState';
 import { getCurrentLocation } from '@shelftally/data/counting/handleLocation';
+import type { CountingContext } from '@shelftally/data/counting/transition';
 import { countRows, type Pages, takeLastRows } from '@shelftally/data/pages';
 import type { Entry, RejectedScan } from '@shelftally/data/schema';
 import { calculateSectionTotals } from '@shelftally/data/totals/sectionTotals';
@@ -38,6 +39,14 @@ export function selectCountingState(state: RootState): CountingState {
   return state.inventory.counting;
 }
 
+export function selectCountingContext(state: RootState): CountingContext {
+  return {
+    settings: selectSettings(state),
+    catalog: selectCatalog(state),
+    pages: selectEntryPages(state),
+  };
+}
+
 export function selectPrompt(state: RootState): Prompt | null {
   return state.inventory.counting.prompt;
 }
@@ -62,6 +71,10 @@ export function selectNewestRejectedScan(
   state: RootState,
 ): RejectedScan | undefined {
   return takeLastRows(state.rejectedScans.pages, 1)[0];
+}
+
+export function selectRevision(state: RootState): number {
+  return state.inventory.revision;
 }
 
 export type ExportStatus = 'never' | 'outdated' | 'current';

@@ -1,38 +1,29 @@
 import { handleLine, type Line } from '@shelftally/data/counting/handleLine';
 import { handleLocationName } from '@shelftally/data/counting/handleLocation';
-import {
-  type CountingContext,
-  rejectInterruptedLine,
-} from '@shelftally/data/counting/transition';
+import { rejectInterruptedLine } from '@shelftally/data/counting/transition';
 import {
   type LocationField,
   resolveLocation,
 } from '@shelftally/data/locations/locationName';
 import type { Entry } from '@shelftally/data/schema';
 
-import { selectCatalog } from '@app/features/item-master/selectors';
-import { selectSettings } from '@app/features/settings/selectors';
-import { commitSlice } from '@app/features/storage/thunks';
+import { commitSlices } from '@app/features/storage/thunks';
 import { replaceReferences } from '@app/features/totals/slice';
-import type { AppThunk, RootState } from '@app/redux/store';
+import type { AppThunk } from '@app/redux/store';
 
 import { applyTransition } from './applyTransition';
 import { clearRejectedScans } from './rejectedScansSlice';
-import { selectCountingState, selectEntryPages } from './selectors';
+import {
+  selectCountingContext,
+  selectCountingState,
+  selectEntryPages,
+} from './selectors';
 import {
   deleteAllEntries,
   deleteEntry,
   editEntry,
   endKeypadAmendments,
 } from './slice';
-
-function selectCountingContext(state: RootState): CountingContext {
-  return {
-    settings: selectSettings(state),
-    catalog: selectCatalog(state),
-    pages: selectEntryPages(state),
-  };
-}
 
 export function submitLine(line: Line): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
@@ -96,7 +87,7 @@ export function commitEntryEdit(
       }),
     );
     dispatch(endKeypadAmendments());
-    return dispatch(commitSlice('inventory'));
+    return dispatch(commitSlices('inventory'));
   };
 }
 
@@ -104,27 +95,23 @@ export function commitEntryDeletion(id: string): AppThunk<Promise<boolean>> {
   return dispatch => {
     dispatch(deleteEntry(id));
     dispatch(endKeypadAmendments());
-    return dispatch(commitSlice('inventory'));
+    return dispatch(commitSlices('inventory'));
   };
 }
 
 export function dismissRejectedScans(): AppThunk<Promise<boolean>> {
   return dispatch => {
     dispatch(clearRejectedScans());
-    return dispatch(commitSlice('rejectedScans'));
+    return dispatch(commitSlices('rejectedScans'));
   };
 }
 
 /** Deletes the entries and what belongs to them; the master and settings stay. */
 export function deleteInventory(): AppThunk<Promise<boolean>> {
-  return async dispatch => {
+  return dispatch => {
     dispatch(deleteAllEntries());
     dispatch(clearRejectedScans());
     dispatch(replaceReferences([]));
-    return (
-      (await dispatch(commitSlice('inventory'))) &&
-      (await dispatch(commitSlice('rejectedScans'))) &&
-      (await dispatch(commitSlice('references')))
-    );
+    return dispatch(commitSlices('inventory', 'rejectedScans', 'references'));
   };
 }

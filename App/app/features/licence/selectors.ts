@@ -1,3 +1,4 @@
+import { selectIsSliceSaved } from '@app/features/storage/selectors';
 import type { RootState } from '@app/redux/store';
 
 export function selectDeviceId(state: RootState): string {
@@ -15,5 +16,5 @@ export function selectUnlockedAt(state: RootState): number | undefined {
 }
 
 export function selectIsLicenceSaved(state: RootState): boolean {
-  return !state.storage.unsavedSliceNames.includes('licence');
+  return selectIsSliceSaved(state, 'licence');
 }

@@ -1,6 +1,6 @@
 import { cleanText } from '@shelftally/data/codes/cleanText';
 
-import { commitSlice } from '@app/features/storage/thunks';
+import { commitSlices } from '@app/features/storage/thunks';
 import type { AppThunk } from '@app/redux/store';
 import type { TokenResult } from '@app/services/LicenceClient';
 
@@ -35,7 +35,7 @@ export function downloadToken(
           unlockedAt: Date.now(),
         }),
       );
-      await dispatch(commitSlice('licence'));
+      await dispatch(commitSlices('licence'));
     }
     return result.status;
   };

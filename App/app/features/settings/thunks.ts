@@ -1,7 +1,7 @@
 import { type Settings, settingsSchema } from '@shelftally/data/schema';
 import { appendLabelPattern } from '@shelftally/data/settings/appendLabelPattern';
 
-import { commitSlice } from '@app/features/storage/thunks';
+import { commitSlices } from '@app/features/storage/thunks';
 import type { AppThunk } from '@app/redux/store';
 
 import { selectSettings } from './selectors';
@@ -19,7 +19,7 @@ export function updateSettings(
     const issue = result.error?.issues[0];
     if (issue) return issue.message;
     dispatch(mergeSettings(changes));
-    void dispatch(commitSlice('settings'));
+    void dispatch(commitSlices('settings'));
     return null;
   };
 }

@@ -1,15 +1,20 @@
 import { announceNotice } from '@app/features/notices/thunks';
 import type { AppThunk, PersistedSliceName } from '@app/redux/store';
 
-/** Resolves to whether the slice is stored, and announces a failure. */
-export function commitSlice(
-  sliceName: PersistedSliceName,
+/**
+ * Resolves to true once every named slice is stored. The first failure is
+ * announced, and resolves to false.
+ */
+export function commitSlices(
+  ...sliceNames: PersistedSliceName[]
 ): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, { waitForCommit }) => {
-    const isSaved = await waitForCommit(sliceName);
-    if (!isSaved) {
-      dispatch(announceNotice({ level: 'error', messages: ['Not saved'] }));
+    for (const sliceName of sliceNames) {
+      if (!(await waitForCommit(sliceName))) {
+        dispatch(announceNotice({ level: 'error', messages: ['Not saved'] }));
+        return false;
+      }
     }
-    return isSaved;
+    return true;
   };
 }

@@ -23,7 +23,7 @@ import {
 } from '@app/features/inventory/slice';
 import { announceNotice } from '@app/features/notices/thunks';
 import { mergeSettings } from '@app/features/settings/slice';
-import { commitSlice } from '@app/features/storage/thunks';
+import { commitSlices } from '@app/features/storage/thunks';
 import type { AppThunk } from '@app/redux/store';
 
 import { selectReferences } from './selectors';
@@ -36,7 +36,7 @@ export function commitReferenceFigures(
   return (dispatch, getState) => {
     const references = selectReferences(getState());
     dispatch(replaceReferences(updateReference(references, location, changes)));
-    return dispatch(commitSlice('references'));
+    return dispatch(commitSlices('references'));
   };
 }
 
@@ -48,7 +48,7 @@ export function renameLocation(
   scope: LocationScope,
   name: string,
 ): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState) => {
+  return (dispatch, getState) => {
     const state = getState();
     const { target, respelledSections } = planRename(
       selectEntryPages(state),
@@ -79,11 +79,7 @@ export function renameLocation(
     );
     dispatch(mergeSettings({ currentArea: area, currentSection: section }));
 
-    return (
-      (await dispatch(commitSlice('inventory'))) &&
-      (await dispatch(commitSlice('references'))) &&
-      (await dispatch(commitSlice('settings')))
-    );
+    return dispatch(commitSlices('inventory', 'references', 'settings'));
   };
 }
 
@@ -98,6 +94,6 @@ export function deleteSection(location: Location): AppThunk<Promise<boolean>> {
         messages: [`Deleted section ${formatLocation(location)}`],
       }),
     );
-    return dispatch(commitSlice('inventory'));
+    return dispatch(commitSlices('inventory'));
   };
 }

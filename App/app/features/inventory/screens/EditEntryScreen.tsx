@@ -1,4 +1,4 @@
-import { type ComponentProps, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { getAscWarning } from '@shelftally/data/locations/locationName';
 import type { Entry } from '@shelftally/data/schema';
@@ -9,6 +9,7 @@ import {
   RecordRow,
   RowGroup,
   TextFieldRow,
+  type TextFieldRowProps,
 } from '@app/components';
 import { selectCatalog } from '@app/features/item-master/selectors';
 import { announceNotice } from '@app/features/notices/thunks';
@@ -28,7 +29,7 @@ const SOURCE_LABELS: Record<Entry['source'], string> = {
   previous: 'Added to the previous item',
 };
 
-type FieldProps = Omit<ComponentProps<typeof TextFieldRow>, 'label'>;
+type FieldProps = Omit<TextFieldRowProps, 'label'>;
 
 export function EditEntryScreen({
   navigation,

@@ -8,10 +8,10 @@ import { formatItemCount } from '@app/format/counts';
 import { formatNumber } from '@app/format/numbers';
 import { useAppSelector } from '@app/redux/hooks';
 
+import { countRowIssues } from '../countRowIssues';
 import { selectItemCount } from '../selectors';
 import { ImportCounts } from './ImportCounts';
 import { MasterItemRow } from './MasterItemRow';
-import { countRowIssues } from './RowIssueList';
 
 interface Props {
   masterImport: MasterImport;

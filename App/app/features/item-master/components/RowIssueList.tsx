@@ -5,13 +5,11 @@ import type { RowReport } from '@shelftally/data/item-master/import/readItems';
 import { EmptyState, RecordList, ValueRow } from '@app/components';
 import { formatNumber } from '@app/format/numbers';
 
+import { countRowIssues } from '../countRowIssues';
+
 interface Props {
   report: RowReport;
   header?: ReactNode;
-}
-
-export function countRowIssues(report: RowReport): number {
-  return report.rejectedCount + report.skippedCount + report.ignoredValueCount;
 }
 
 /** The rows of a file that need checking, each with its line and reason. */

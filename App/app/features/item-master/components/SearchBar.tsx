@@ -1,19 +1,18 @@
 import { type ReactElement, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 
-import { Icon, type IconName, TextField, useScanInput } from '@app/components';
-import { ScanCapture } from '@app/components/ScanField/ScanCapture';
-import { type ColorName, useThemeColors } from '@app/theme/colors';
+import { Icon, ScanCapture, TextField, useScanInput } from '@app/components';
+import { useThemeColors } from '@app/theme/colors';
 import {
   CONTROL_SPACING,
   FIXED_LAYOUT_FONT_SCALE,
   GROUP_RADIUS,
-  MIN_TOUCH_SIZE,
   SIDE_MARGIN,
 } from '@app/theme/metrics';
 
 import type { ItemSearch } from '../hooks/useItemSearch';
+import { IconButton } from './IconButton';
 
 /** The search field. Until it is tapped, a covered input receives the scans. */
 export function SearchBar({ search }: { search: ItemSearch }): ReactElement {
@@ -76,35 +75,6 @@ export function SearchBar({ search }: { search: ItemSearch }): ReactElement {
   );
 }
 
-interface IconButtonProps {
-  label: string;
-  icon: IconName;
-  color: ColorName;
-  onPress: () => void;
-}
-
-function IconButton({
-  label,
-  icon,
-  color,
-  onPress,
-}: IconButtonProps): ReactElement {
-  const colors = useThemeColors();
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={onPress}
-      style={({ pressed }) => [
-        styles.button,
-        { backgroundColor: pressed ? colors.pressedSurface : colors.surface },
-      ]}
-    >
-      <Icon name={icon} color={color} />
-    </Pressable>
-  );
-}
-
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
@@ -116,10 +86,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   field: { flex: 1, minWidth: 0, marginLeft: CONTROL_SPACING },
-  button: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-  },
 });

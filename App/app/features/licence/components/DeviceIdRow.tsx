@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { TextButton } from '@app/components';
+import { CodeRow, TextButton } from '@app/components';
 import { announceNotice } from '@app/features/notices/thunks';
-import { CodeRow } from '@app/features/settings/components/CodeRow';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { useServices } from '@app/services/ServicesContext';
 

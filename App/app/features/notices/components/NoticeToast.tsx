@@ -14,6 +14,7 @@ import { useThemeColors } from '@app/theme/colors';
 import { LEVEL_STYLES } from '@app/theme/levels';
 import { CONTROL_SPACING, GROUP_RADIUS, SIDE_MARGIN } from '@app/theme/metrics';
 
+import { selectLatestNotice } from '../selectors';
 import type { Notice } from '../slice';
 
 // Levels with a tone last longer: the user looks at the screen only after it.
@@ -33,7 +34,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 /** Shows each new notice as a toast, above the tab bar and either keyboard. */
 export function NoticeToast(): ReactElement {
-  const notice = useAppSelector(state => state.notices.latestNotice);
+  const notice = useAppSelector(selectLatestNotice);
   const insets = useSafeAreaInsets();
   const dockHeight = useKeypadDockHeight();
   // The library's `avoidKeyboard` has no effect on Android.

@@ -4,13 +4,18 @@ import { useNavigation } from '@react-navigation/native';
 
 import { LABEL_PATTERN_PRESETS } from '@shelftally/data/codes/labelPattern';
 
-import { ActionRow, RowGroup, TextButton, TextFieldRow } from '@app/components';
+import {
+  ActionRow,
+  CodeRow,
+  RowGroup,
+  TextButton,
+  TextFieldRow,
+} from '@app/components';
 import { announceNotice } from '@app/features/notices/thunks';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
 import { selectSettings } from '../selectors';
 import { addLabelPattern, removeLabelPattern } from '../thunks';
-import { CodeRow } from './CodeRow';
 
 export function CustomPatternForm(): ReactElement {
   const dispatch = useAppDispatch();

@@ -7,7 +7,13 @@ import {
 } from '@shelftally/data/scanner-test/diagnoseRead';
 import { escapeInvisibleCharacters } from '@shelftally/data/scanner-test/escapeInvisibleCharacters';
 
-import { NoticeBanner, RecordRow, RowGroup, ValueRow } from '@app/components';
+import {
+  CodeRow,
+  NoticeBanner,
+  RecordRow,
+  RowGroup,
+  ValueRow,
+} from '@app/components';
 import { selectCatalog } from '@app/features/item-master/selectors';
 import { formatCount } from '@app/format/counts';
 import { formatAmount } from '@app/format/numbers';
@@ -15,7 +21,6 @@ import { useAppSelector } from '@app/redux/hooks';
 
 import { describeReadFault } from '../describeReadFault';
 import { selectSettings } from '../selectors';
-import { CodeRow } from './CodeRow';
 
 export function ReadReport({ read }: { read: ScannerRead }): ReactElement {
   const settings = useAppSelector(selectSettings);

@@ -74,9 +74,15 @@ export function useSettingFields(): (
     const text = latestDraftsRef.current[name]?.text;
     if (text === undefined) return;
     const result = parseSettingText(name, text);
-    if ('error' in result) return setDraft(name, { text, ...result });
+    if ('error' in result) {
+      setDraft(name, { text, error: result.error });
+      return;
+    }
     const error = dispatch(updateSettings(result.changes));
-    if (error !== null) return setDraft(name, { text, error });
+    if (error !== null) {
+      setDraft(name, { text, error });
+      return;
+    }
     // A pasted address also replaces the port's draft.
     for (const savedName of TEXT_SETTING_NAMES) {
       if (savedName in result.changes) setDraft(savedName, undefined);

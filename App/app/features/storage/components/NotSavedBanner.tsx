@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { NoticeBanner } from '@app/components';
 import { useAppSelector } from '@app/redux/hooks';
 
+import { selectHasUnsavedSlices } from '../selectors';
+
 /** Shown for as long as a write keeps failing. */
 export function NotSavedBanner(): ReactElement | null {
-  const hasUnsavedChanges = useAppSelector(
-    state => state.storage.unsavedSliceNames.length > 0,
-  );
-  if (!hasUnsavedChanges) return null;
+  const hasUnsavedSlices = useAppSelector(selectHasUnsavedSlices);
+  if (!hasUnsavedSlices) return null;
   return (
     <NoticeBanner
       level="error"

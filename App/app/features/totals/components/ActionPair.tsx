@@ -1,16 +1,14 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionRow } from '@app/components';
+import { ActionRow, type ActionRowProps } from '@app/components';
 import { useThemeColors } from '@app/theme/colors';
-
-type Action = ComponentProps<typeof ActionRow>;
 
 /** Two actions in one row, to save height on a small screen. */
 export function ActionPair({
   actions: [firstAction, secondAction],
 }: {
-  actions: [Action, Action];
+  actions: [ActionRowProps, ActionRowProps];
 }): ReactElement {
   const colors = useThemeColors();
   return (

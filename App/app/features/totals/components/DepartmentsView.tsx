@@ -10,7 +10,7 @@ import { useAppSelector, useFocusedSelector } from '@app/redux/hooks';
 import { describeCostedTotals, describeTotals } from '../describeTotals';
 import { selectDepartmentTotals } from '../selectors';
 import { NoEntriesState } from './NoEntriesState';
-import { GrandTotalBar, TotalsHeader, TotalsRow } from './TotalsRow';
+import { GrandTotalBar, TotalsHeader, TotalsRow } from './TotalsTable';
 
 export function DepartmentsView(): ReactElement {
   const rows = useFocusedSelector(selectDepartmentTotals);

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@app/components';
 import { SIDE_MARGIN } from '@app/theme/metrics';
 
-import type { ComparisonDescription } from '../describeTotals';
+import type { ComparisonDescription } from '../describeDifferences';
 
 interface Props {
   description: ComparisonDescription;

@@ -11,7 +11,7 @@ import { getPricedAmount, type Totals } from '@shelftally/data/totals/totals';
 import { RowGroup } from '@app/components';
 import { formatAmount } from '@app/format/numbers';
 
-import { describeComparisons } from '../describeTotals';
+import { describeComparisons } from '../describeDifferences';
 import { DifferenceRow } from './DifferenceLine';
 import { ReferenceField } from './ReferenceField';
 

@@ -17,11 +17,12 @@ import {
 import { formatNumber } from '@app/format/numbers';
 import { useFocusedSelector } from '@app/redux/hooks';
 
-import { describeComparisons, describeTotals } from '../describeTotals';
+import { describeComparisons } from '../describeDifferences';
+import { describeTotals } from '../describeTotals';
 import { selectSectionReport } from '../selectors';
 import { DifferenceLine, DifferenceRow } from './DifferenceLine';
 import { NoEntriesState } from './NoEntriesState';
-import { GrandTotalBar, TotalsHeader, TotalsRow } from './TotalsRow';
+import { GrandTotalBar, TotalsHeader, TotalsRow } from './TotalsTable';
 
 const COLUMN_LABELS = ['Quantity', 'Amount'] as const;
 

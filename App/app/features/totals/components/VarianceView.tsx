@@ -5,18 +5,14 @@ import type { VarianceRow } from '@shelftally/data/reconciliation/variance';
 import { takeLargestDifferences } from '@shelftally/data/reconciliation/varianceOrder';
 
 import { EmptyState, RecordList, RecordRow, RowGroup } from '@app/components';
-import { formatItemCount } from '@app/format/counts';
+import { formatItemCount, formatUnitCount } from '@app/format/counts';
 import { formatAmount, formatNumber } from '@app/format/numbers';
 import { useFocusedSelector } from '@app/redux/hooks';
 
-import {
-  describeOmittedEntries,
-  formatSignedValue,
-  formatUnits,
-  getDifferenceColor,
-} from '../describeTotals';
+import { formatSignedValue, getDifferenceColor } from '../describeDifferences';
+import { describeOmittedEntries } from '../describeTotals';
 import { selectVarianceReport } from '../selectors';
-import { GrandTotalBar } from './TotalsRow';
+import { GrandTotalBar } from './TotalsTable';
 
 interface Props {
   /** The departments whose uncounted items are included. */
@@ -57,7 +53,7 @@ export function VarianceView({
         detail={`${formatItemCount(rows.length)} at retail: ${formatAmount(Math.abs(shortageCents))} short, ${formatAmount(overageCents)} over`}
         columnLabels={['Quantity', 'At retail']}
         figures={[
-          formatSignedValue(quantityDifference, formatUnits),
+          formatSignedValue(quantityDifference, formatUnitCount),
           formatSignedValue(shortageCents + overageCents, formatAmount),
         ]}
       />
@@ -79,7 +75,7 @@ function ItemRow({ row }: { row: VarianceRow }): ReactElement {
       detail={`${countText}, book ${formatNumber(onHandQuantity)}`}
       figure={formatSignedValue(row.retailDifferenceCents, formatAmount)}
       figureColor={getDifferenceColor(row.quantityDifference)}
-      figureDetail={formatSignedValue(row.quantityDifference, formatUnits)}
+      figureDetail={formatSignedValue(row.quantityDifference, formatUnitCount)}
       onPress={() => navigation.navigate('ItemLocations', { itemCode: code })}
     />
   );

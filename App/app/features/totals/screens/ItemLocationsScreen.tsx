@@ -25,7 +25,7 @@ import { formatAmount, formatNumber } from '@app/format/numbers';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useFocusedSelector } from '@app/redux/hooks';
 
-import { formatSignedValue, getDifferenceColor } from '../describeTotals';
+import { formatSignedValue, getDifferenceColor } from '../describeDifferences';
 import { selectItemLocations } from '../selectors';
 
 export function ItemLocationsScreen({

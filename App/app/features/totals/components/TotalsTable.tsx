@@ -1,9 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@app/components';
-import { Row } from '@app/components/Row/Row';
-import { RowChevron } from '@app/components/Row/RowChevron';
+import { AppText, Row, RowChevron } from '@app/components';
 import { useThemeColors } from '@app/theme/colors';
 import { SIDE_MARGIN } from '@app/theme/metrics';
 

@@ -1,4 +1,4 @@
-import { describeComparisons } from './describeTotals';
+import { describeComparisons } from './describeDifferences';
 
 function describeAmountComparison(overrides) {
   const [description] = describeComparisons({

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@app/components';
 import { ROW_MIN_HEIGHT, SIDE_MARGIN } from '@app/theme/metrics';
+
+import { AppText } from '../AppText/AppText';
 
 interface Props {
   label: string;

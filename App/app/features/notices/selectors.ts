@@ -1,0 +1,7 @@
+import type { RootState } from '@app/redux/store';
+
+import type { Notice } from './slice';
+
+export function selectLatestNotice(state: RootState): Notice | null {
+  return state.notices.latestNotice;
+}
