@@ -5,12 +5,10 @@ import { InputError } from '@shelftally/data/InputError';
 import {
   checkMasterFileSize,
   decodeMasterFile,
-  type MasterEncoding,
 } from '@shelftally/data/item-master/import/decodeMasterFile';
 import {
   type ImportOptions,
   MASTER_FIELDS,
-  type MasterField,
 } from '@shelftally/data/item-master/import/importOptions';
 import {
   type MasterImport,
@@ -24,25 +22,14 @@ import {
 
 import { getErrorMessage, hasErrorCode } from '../errors';
 import { formatFileColumns } from './formatReport';
-
-const SEPARATORS_BY_NAME = {
-  point: '.',
-  comma: ',',
-  '.': '.',
-  ',': ',',
-} as const;
-
-/** A field's value is a column's name, its number from 1, or "none". */
-export interface CheckOptions extends Partial<Record<MasterField, string>> {
-  encoding: MasterEncoding;
-  decimal?: keyof typeof SEPARATORS_BY_NAME;
-  header?: boolean;
-  checkDigits?: boolean;
-}
+import {
+  type MasterFileOptions,
+  SEPARATORS_BY_NAME,
+} from './masterFileOptions';
 
 export function importMasterFile(
   filePath: string,
-  options: CheckOptions,
+  options: MasterFileOptions,
 ): MasterImport {
   const text = decodeMasterFile(readBytes(filePath), options.encoding);
   const table = runToCompletion(inspectTable(text, options.header));

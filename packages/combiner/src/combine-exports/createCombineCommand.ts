@@ -7,6 +7,10 @@ import { labelPatternListSchema } from '@shelftally/data/codes/labelPattern';
 import { EXPORT_MODES } from '@shelftally/data/exports/exportOptions';
 import { createCatalog } from '@shelftally/data/item-master/catalog';
 
+import {
+  addColumnOptions,
+  addFormatOptions,
+} from '../check-master/masterFileOptions';
 import { CONFLICT_RESOLVERS } from '../combining/conflicts';
 import { resolveArgumentPath } from '../commandLine';
 import { hasErrorCode } from '../errors';
@@ -16,11 +20,7 @@ import {
   formatCombinedExport,
 } from '../exports/formatCombinedExport';
 import { combineFiles, type ConflictPolicy } from './combineFiles';
-import {
-  listImportOptions,
-  loadMaster,
-  type MasterOptions,
-} from './loadMaster';
+import { loadMaster, type MasterOptions } from './loadMaster';
 
 interface CombineCommandOptions extends CombinedExportOptions, MasterOptions {
   onConflict?: ConflictPolicy;
@@ -61,7 +61,8 @@ export function createCombineCommand(
       appendLabelPattern,
     )
     .optionsGroup('Reading the item master:');
-  for (const option of listImportOptions()) command.addOption(option);
+  addFormatOptions(command);
+  addColumnOptions(command);
 
   return command.action(
     async (files: string[], options: CombineCommandOptions) => {

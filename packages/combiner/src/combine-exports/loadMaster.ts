@@ -1,5 +1,3 @@
-import type { Option } from 'commander';
-
 import { InputError } from '@shelftally/data/InputError';
 import {
   createItemMaster,
@@ -7,23 +5,14 @@ import {
 } from '@shelftally/data/item-master/import/parseItemMasterCsv';
 import type { ItemMaster } from '@shelftally/data/schema';
 
-import { createCheckMasterCommand } from '../check-master/createCheckMasterCommand';
 import { formatBlockedImport } from '../check-master/formatReport';
-import {
-  type CheckOptions,
-  importMasterFile,
-} from '../check-master/importMasterFile';
+import { importMasterFile } from '../check-master/importMasterFile';
+import type { MasterFileOptions } from '../check-master/masterFileOptions';
 import { getErrorMessage } from '../errors';
 import { EMPTY_MASTER } from '../storage/masterFile';
 
-export interface MasterOptions extends CheckOptions {
+export interface MasterOptions extends MasterFileOptions {
   master?: string;
-}
-
-/** Returns check-master's options, so that both commands read a file alike. */
-export function listImportOptions(): Option[] {
-  const { options } = createCheckMasterCommand(process.cwd(), console.log);
-  return options.filter(option => option.long !== '--json');
 }
 
 export function loadMaster(
@@ -47,7 +36,7 @@ export function loadMaster(
 /** @throws InputError naming --master, since the command reads several files. */
 function importMasterOption(
   filePath: string,
-  options: CheckOptions,
+  options: MasterFileOptions,
 ): MasterImport {
   try {
     return importMasterFile(filePath, options);

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
+import { setTimeout } from 'node:timers/promises';
 
 import {
   createExport,
@@ -30,6 +31,15 @@ function spawnCommand(fileName, argumentText) {
       env: { ...process.env, INIT_CWD: callerDirectory },
     },
   );
+}
+
+async function waitForResult() {
+  const [stdout, stderr, [exitCode]] = await Promise.all([
+    text(child.stdout),
+    text(child.stderr),
+    once(child, 'exit'),
+  ]);
+  return { stdout, stderr, exitCode };
 }
 
 describe('start-combiner', () => {
@@ -72,12 +82,7 @@ describe('combine-exports', () => {
       writeFileSync(path.join(callerDirectory, `${deviceId}.json`), content);
     }
     spawnCommand('combineExports.ts', `d1.json d2.json ${optionText}`);
-    const [stdout, stderr, [exitCode]] = await Promise.all([
-      text(child.stdout),
-      text(child.stderr),
-      once(child, 'exit'),
-    ]);
-    return { stdout, stderr, exitCode };
+    return waitForResult();
   }
 
   it("writes all of an output that exceeds a pipe's buffer", async () => {
@@ -92,6 +97,51 @@ describe('combine-exports', () => {
     expect(await combineTwoCounts(1, '--format csv --mode detailed')).toEqual({
       stdout: '',
       stderr: expect.stringContaining('A1/S1: '),
+      exitCode: 1,
+    });
+  });
+});
+
+describe('check-master', () => {
+  function spawnCheckMaster(lines) {
+    writeFileSync(path.join(callerDirectory, 'items.csv'), lines.join('\n'));
+    spawnCommand('checkMaster.ts', 'items.csv --json');
+  }
+
+  /** Pauses after each chunk, so that the pipe's buffer fills. */
+  async function readWithBackpressure(stream) {
+    let output = '';
+    for await (const chunk of stream.setEncoding('utf8')) {
+      output += chunk;
+      await setTimeout(50);
+    }
+    return output;
+  }
+
+  it("writes all of a report that exceeds a pipe's buffer", async () => {
+    spawnCheckMaster(
+      Array.from({ length: 10_000 }, (_, index) => `${index},Milk,2.50`),
+    );
+    const { stdout, exitCode } = await waitForResult();
+    expect([exitCode, JSON.parse(stdout).items.length]).toEqual([0, 10_000]);
+  });
+
+  it("writes all of an error that exceeds a pipe's buffer", async () => {
+    // The error lists every column and rejected row, in about 400 kB.
+    const longText = '茶'.repeat(60);
+    spawnCheckMaster([
+      `Code,Name,Price${`,${longText}`.repeat(900)}`,
+      ...Array(1000).fill(`1,Milk,${longText}`),
+    ]);
+    const stderr = await readWithBackpressure(child.stderr);
+    expect(stderr.split('\n').at(-2)).toMatch(/Line 1001 .* is not a number$/);
+  });
+
+  it('exits with 1 and writes no output for a missing file', async () => {
+    spawnCommand('checkMaster.ts', 'absent.csv');
+    expect(await waitForResult()).toEqual({
+      stdout: '',
+      stderr: expect.stringContaining('no such file'),
       exitCode: 1,
     });
   });
