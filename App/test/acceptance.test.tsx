@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import axios from 'axios';
 
 import {
@@ -9,22 +9,23 @@ import {
 
 import { createHttpInventoryUploader } from '@app/services/http/createHttpInventoryUploader';
 
-import { listEntries } from './createTestStore';
 import { FAKE_EMAILS } from './fakes/createFakeLicenceClient';
 import { createFakeServices, getSharedText } from './fakes/createFakeServices';
+import { launchApp, renderApp, restartApp } from './renderApp';
 import {
   advanceTime,
+  getButton,
+  getListRow,
   getToast,
-  launchApp,
   openTab,
   pressButton,
-  renderApp,
-  restartApp,
+  pressRadio,
   sendLines,
   setSwitch,
   submitText,
   typeText,
-} from './renderApp';
+} from './screenHelpers';
+import { listEntries } from './storeHelpers';
 
 const CODE_X = '012345678905';
 const CODE_Y = '012345678912';
@@ -38,8 +39,8 @@ async function changeSetting(changeControl, label, value) {
 async function exportDetailedCsvLines(services) {
   await openTab('Import/Export');
   await pressButton('Export');
-  await fireEvent.press(screen.getByRole('radio', { name: 'CSV' }));
-  await fireEvent.press(screen.getByRole('radio', { name: 'Detailed' }));
+  await pressRadio('CSV');
+  await pressRadio('Detailed');
   await pressButton('Export');
   return getSharedText(services).trimEnd().split('\r\n');
 }
@@ -50,10 +51,7 @@ it('1. saves a scan on a fresh install, at the top of the list', async () => {
   await submitText('Section', 'S1');
   await sendLines(CODE_Y, CODE_X);
 
-  // FlashList recycles its cells, so only `index` gives their order on screen.
-  const topRow = within(
-    screen.container.queryAll(node => node.props.index === 0)[0],
-  );
+  const topRow = getListRow(0);
   expect(topRow.getByText(CODE_X)).toBeOnTheScreen();
   expect(topRow.getByText('1')).toBeOnTheScreen();
 });
@@ -124,12 +122,12 @@ it('7. shows the quantity and amount of a section in Totals', async () => {
     entries: [createEntry({ quantity: 4 })],
   });
   await openTab('Totals');
-  const row = within(screen.getByRole('button', { name: /A1\/S1/ }));
+  const row = within(getButton(/A1\/S1/));
   expect(row.getByLabelText('Quantity 4')).toBeOnTheScreen();
   expect(row.getByLabelText('Amount 10.00')).toBeOnTheScreen();
 });
 
-it('8. cuts a trial export to the 25 oldest entries', async () => {
+it('8. truncates a trial export to the 25 oldest entries', async () => {
   const { services } = await renderApp({ entries: createEntries(30) });
   const lines = await exportDetailedCsvLines(services);
   expect(lines).toHaveLength(1 + 25);
@@ -161,7 +159,7 @@ describe('9. downloading a token', () => {
     expect(screen.getByLabelText('Wi-Fi port')).toBeEnabled();
   });
 
-  it('lifts the export limit', async () => {
+  it('removes the export limit', async () => {
     const services = await renderAndUnlock();
     await pressButton('Back');
     expect(await exportDetailedCsvLines(services)).toHaveLength(1 + 30);
@@ -214,7 +212,7 @@ it('11. shows a red Mismatch for two different codes in Shelf Check', async () =
   await openTab('Settings');
   await pressButton(/^Shelf Check/);
   await sendLines(CODE_X, CODE_Y);
-  expect(screen.getAllByText('Mismatch')[0].parent).toHaveStyle({
+  expect(screen.getByRole('status', { name: 'Mismatch' })).toHaveStyle({
     backgroundColor: '#C9281C',
   });
 });

@@ -44,7 +44,3 @@ export async function createTestStore({
   );
   return { services, store };
 }
-
-export function listEntries(store) {
-  return store.getState().inventory.pages.flat();
-}

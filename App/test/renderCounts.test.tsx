@@ -4,13 +4,8 @@ import { Text, View } from 'react-native';
 
 import { createEntries, createItem } from '@shelftally/data/test/factories';
 
-import {
-  advanceTime,
-  openTab,
-  renderApp,
-  sendKeys,
-  sendLines,
-} from './renderApp';
+import { renderApp } from './renderApp';
+import { advanceTime, openTab, sendKeys, sendLines } from './screenHelpers';
 
 const CODE = '012345678905';
 const ITEMS = [createItem({ department: 'Grocery', onHandQuantity: 5 })];

@@ -16,12 +16,17 @@ import { selectItemMaster } from '@app/features/item-master/selectors';
 import { replaceItemMaster } from '@app/features/item-master/slice';
 import { commitSlices } from '@app/features/storage/thunks';
 
-import { createTestStore, listEntries } from '../../test/createTestStore';
+import { createTestStore } from '../../test/createTestStore';
 import { listFeedbackLevels } from '../../test/fakes/createFakeServices';
+import {
+  dispatchLine,
+  failSliceWrites,
+  listEntries,
+  reopenStore,
+} from '../../test/storeHelpers';
 import { WRITE_RETRY_DELAY_MS } from './persistence/createSliceWriter';
-import { reopenStore, sendLine } from './test/storeHelpers';
 
-function describeContent(store) {
+function serializeContent(store) {
   return JSON.stringify({
     entries: listEntries(store),
     master: selectItemMaster(store.getState()),
@@ -34,7 +39,7 @@ function getEntryId(store, index) {
 }
 
 const OPERATIONS = {
-  scan: (store, value) => sendLine(store, `CODE${value}`),
+  scan: (store, value) => dispatchLine(store, `CODE${value}`),
   edit: (store, value) =>
     store.dispatch(
       commitEntryEdit(getEntryId(store, value), {
@@ -96,16 +101,16 @@ describe('when the app stops', () => {
         });
         const snapshots = recordSnapshots(services.keyValueStore);
         for (const [name, value] of operations) {
-          const contentBefore = describeContent(store);
+          const contentBefore = serializeContent(store);
           await OPERATIONS[name](store, value);
-          const contentAfter = describeContent(store);
+          const contentAfter = serializeContent(store);
           for (const snapshot of snapshots.splice(0)) {
             expect([contentBefore, contentAfter]).toContain(
-              describeContent(await reopenStore(snapshot)),
+              serializeContent(await reopenStore(snapshot)),
             );
           }
           expect(
-            describeContent(await reopenStore(services.keyValueStore.values)),
+            serializeContent(await reopenStore(services.keyValueStore.values)),
           ).toBe(contentAfter);
         }
       },
@@ -188,8 +193,8 @@ describe('when operations overlap with slow and failing writes', () => {
   it('stores the latest state once writes succeed', async () => {
     const property = fc.asyncProperty(stepLists, async steps => {
       const { store, keyValueStore } = await runSteps(steps);
-      expect(describeContent(await reopenStore(keyValueStore.values))).toBe(
-        describeContent(store),
+      expect(serializeContent(await reopenStore(keyValueStore.values))).toBe(
+        serializeContent(store),
       );
     });
     await fc.assert(property, { numRuns: 15 });
@@ -202,13 +207,9 @@ it.each(['inventory', 'settings'])(
     const { store, services } = await createTestStore({
       settings: { defaultQtyOne: false },
     });
-    await sendLine(store, 'PENDING');
-    const { setMany } = services.keyValueStore;
-    services.keyValueStore.setMany = values =>
-      `${sliceName}/manifest` in values
-        ? Promise.reject(new Error('Simulated write failure'))
-        : setMany(values);
-    await sendLine(store, '/');
+    await dispatchLine(store, 'PENDING');
+    failSliceWrites(services.keyValueStore, sliceName);
+    await dispatchLine(store, '/');
     expect(listFeedbackLevels(services)).not.toContain('success');
   },
 );

@@ -2,21 +2,25 @@ import { createEntries } from '@shelftally/data/test/factories';
 
 import { selectIsUnlocked } from '@app/features/licence/selectors';
 
-import { createTestStore, listEntries } from '../../test/createTestStore';
+import { createTestStore } from '../../test/createTestStore';
 import { createFakeKeyValueStore } from '../../test/fakes/createFakeKeyValueStore';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import storageVersion1 from '../../test/fixtures/storage-version-1.json';
+import {
+  dispatchLine,
+  listEntries,
+  reopenStore,
+} from '../../test/storeHelpers';
 import { openAppStore } from './openAppStore';
 import { quarantineDamagedValues } from './persistence/quarantineDamagedValues';
 import { createAppStore } from './store';
-import { reopenStore, sendLine } from './test/storeHelpers';
 
 describe('after continuing without the newest page', () => {
   async function reopenWithoutNewestPage() {
     const { store, services } = await createTestStore({
       entries: createEntries(200),
     });
-    await sendLine(store, 'LOST');
+    await dispatchLine(store, 'LOST');
     const keyValueStore = createFakeKeyValueStore(
       new Map(services.keyValueStore.values).set('inventory/page/0/1', '[{'),
     );
@@ -29,17 +33,17 @@ describe('after continuing without the newest page', () => {
 
   it('keeps later scans through a restart', async () => {
     const { store, keyValueStore } = await reopenWithoutNewestPage();
-    await sendLine(store, 'LATER');
+    await dispatchLine(store, 'LATER');
     expect(
       listEntries(await reopenStore(keyValueStore.values)).slice(199),
     ).toMatchObject([{ code: '100199' }, { code: 'LATER' }]);
   });
 
   it.each(['*24', '--'])(
-    'keeps %s off the entry before the lost ones',
+    'does not apply %s to the newest remaining entry',
     async command => {
       const { store } = await reopenWithoutNewestPage();
-      await sendLine(store, command);
+      await dispatchLine(store, command);
       expect(listEntries(store)[199]).toMatchObject({ quantity: 1 });
     },
   );
@@ -48,7 +52,7 @@ describe('after continuing without the newest page', () => {
 it('reopens after a page of rejected QR payloads', async () => {
   const { store, services } = await createTestStore();
   const payloads = Array(200).fill('語'.repeat(4000));
-  await Promise.all(payloads.map(payload => sendLine(store, payload)));
+  await Promise.all(payloads.map(payload => dispatchLine(store, payload)));
   const reopenedStore = await reopenStore(services.keyValueStore.values);
   expect(reopenedStore.getState().rejectedScans.pages[0]).toHaveLength(200);
 });

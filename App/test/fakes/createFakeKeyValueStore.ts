@@ -5,7 +5,10 @@ const MAX_KEYS_PER_CALL = 500;
  * An in-memory store with Android's limits. `values` is what survives a
  * restart. Set `faults.read` or `faults.write` to make those calls reject.
  */
-export function createFakeKeyValueStore(values = new Map<string, string>()) {
+export function createFakeKeyValueStore(
+  initialValues: Iterable<[string, string]> = [],
+) {
+  const values = new Map(initialValues);
   const faults = { read: false, write: false };
 
   function checkCall(kind: keyof typeof faults, keyCount: number) {

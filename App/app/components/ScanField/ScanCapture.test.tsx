@@ -72,6 +72,7 @@ it('captures 2,000 lines through delayed and coalesced events and dropped comman
   }
 
   expect(lines).toEqual(expectedLines);
+  // The run must include applied clears, dropped clears and coalesced events.
   expect(Math.min(...Object.values(nativeField.statistics))).toBeGreaterThan(
     10,
   );

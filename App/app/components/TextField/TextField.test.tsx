@@ -44,6 +44,7 @@ it('selects its text when the focus event precedes its mount effects', async () 
     useLayoutEffect(() => screen.getByLabelText('Area').props.onFocus(), []);
     return <TextField selectTextOnFocus label="Area" value="A1" />;
   }
+  // The layout effect can use `screen` only after a first render.
   await renderFocusedField();
   await screen.rerender(<AutoFocusedField />);
   expect(listRequestedSelections()).toEqual([{ start: 0, end: 2 }]);

@@ -3,8 +3,9 @@ import { createEntries, createEntry } from '@shelftally/data/test/factories';
 import { selectExportStatus } from '@app/features/inventory/selectors';
 import { addEntry } from '@app/features/inventory/slice';
 
-import { createTestStore, listEntries } from '../../../test/createTestStore';
+import { createTestStore } from '../../../test/createTestStore';
 import { DEVICE_ID } from '../../../test/fakes/createFakeServices';
+import { listEntries } from '../../../test/storeHelpers';
 import { exportInventory, sendInventory } from './thunks';
 
 const DATASET = {
@@ -26,7 +27,7 @@ describe('exportInventory', () => {
     expect(selectExportStatus(store.getState())).toBe('current');
   });
 
-  it('records no revision when the trial cuts the count', async () => {
+  it('records no revision when the trial truncates the count', async () => {
     const { store } = await createTestStore({ ...DATASET, isUnlocked: false });
     await exportCsv(store);
     expect(selectExportStatus(store.getState())).toBe('never');

@@ -6,22 +6,22 @@ import {
 
 import { replaceReferences } from '@app/features/totals/slice';
 
-import { createTestStore, listEntries } from '../../../test/createTestStore';
+import { createTestStore } from '../../../test/createTestStore';
 import { listFeedbackLevels } from '../../../test/fakes/createFakeServices';
+import {
+  dispatchLine,
+  failSliceWrites,
+  listEntries,
+} from '../../../test/storeHelpers';
 import { selectExportStatus } from './selectors';
 import { setExportedRevision } from './slice';
 import {
   commitEntryDeletion,
   commitEntryEdit,
   deleteInventory,
-  submitLine,
 } from './thunks';
 
 const CODE = '012345678905';
-
-function scanCode(store, text) {
-  return store.dispatch(submitLine({ text, origin: 'scan' }));
-}
 
 describe('feedback', () => {
   it('gives no success feedback until the entry is stored', async () => {
@@ -31,7 +31,7 @@ describe('feedback', () => {
       .spyOn(services.keyValueStore, 'setMany')
       .mockReturnValueOnce(new Promise(resolve => (finishWrite = resolve)));
 
-    const scan = scanCode(store, CODE);
+    const scan = dispatchLine(store, CODE);
     await jest.advanceTimersByTimeAsync(1000);
     expect(listFeedbackLevels(services)).toEqual([]);
 
@@ -48,15 +48,20 @@ describe('feedback', () => {
     ],
     ['a prompt', { settings: { defaultQtyOne: false } }, ['attention']],
     ['a rejected code', { settings: { maxLen: 8 } }, ['error']],
+    [
+      'entry 26 of a trial',
+      { entries: createEntries(25) },
+      ['attention', 'success'],
+    ],
     ['entry 27 of a trial', { entries: createEntries(26) }, ['success']],
     [
       'entry 26 when unlocked',
       { entries: createEntries(25), isUnlocked: true },
       ['success'],
     ],
-  ])('signals %s', async (_title, dataset, expectedLevels) => {
+  ])('plays the feedback for %s', async (_title, dataset, expectedLevels) => {
     const { store, services } = await createTestStore(dataset);
-    await scanCode(store, CODE);
+    await dispatchLine(store, CODE);
     expect(listFeedbackLevels(services)).toEqual(expectedLevels);
   });
 
@@ -64,18 +69,18 @@ describe('feedback', () => {
     const { store, services } = await createTestStore({
       settings: { defaultQtyOne: false },
     });
-    await scanCode(store, CODE);
-    await scanCode(store, '012345678912');
+    await dispatchLine(store, CODE);
+    await dispatchLine(store, '012345678912');
     expect(listFeedbackLevels(services)).toEqual(['attention', 'error']);
   });
 });
 
-it('handles each line from the state that the line before left', async () => {
+it('applies lines that are dispatched in one tick in order', async () => {
   const { store } = await createTestStore({
     settings: { defaultQtyOne: false },
   });
   await Promise.all(
-    [CODE, '3', '/', CODE, '4'].map(text => scanCode(store, text)),
+    [CODE, '3', '/', CODE, '4'].map(text => dispatchLine(store, text)),
   );
   expect(listEntries(store)).toMatchObject([
     { section: 'S1', quantity: 3 },
@@ -85,11 +90,11 @@ it('handles each line from the state that the line before left', async () => {
 
 it('gives each entry its own id', async () => {
   const { store } = await createTestStore();
-  await Promise.all([scanCode(store, CODE), scanCode(store, CODE)]);
+  await Promise.all([dispatchLine(store, CODE), dispatchLine(store, CODE)]);
   expect(new Set(listEntries(store).map(entry => entry.id)).size).toBe(2);
 });
 
-it('moves an edited entry into the existing spelling of its section', async () => {
+it('gives an edited entry the existing spelling of its section', async () => {
   const { store } = await createTestStore({
     entries: [createEntry({ section: 'Top' }), createEntry({ id: 'edited' })],
   });
@@ -99,19 +104,19 @@ it('moves an edited entry into the existing spelling of its section', async () =
   expect(listEntries(store)[1]).toMatchObject({ area: 'A1', section: 'Top' });
 });
 
-it('keeps * off the entry before one that was deleted by touch', async () => {
+it('does not apply * to an older entry after the newest is deleted by touch', async () => {
   const { store } = await createTestStore({ entries: [createEntry()] });
-  await scanCode(store, '012345678912');
+  await dispatchLine(store, '012345678912');
   await store.dispatch(commitEntryDeletion(listEntries(store)[1].id));
-  await scanCode(store, '*24');
+  await dispatchLine(store, '*24');
   expect(listEntries(store)).toMatchObject([{ quantity: 1 }]);
 });
 
 it('rejects + for an item whose entry was deleted by touch', async () => {
   const { store } = await createTestStore();
-  await scanCode(store, CODE);
+  await dispatchLine(store, CODE);
   await store.dispatch(commitEntryDeletion(listEntries(store)[0].id));
-  await scanCode(store, '+5');
+  await dispatchLine(store, '+5');
   expect(listEntries(store)).toEqual([]);
 });
 
@@ -119,16 +124,16 @@ it('keeps the last item when an older entry is deleted by touch', async () => {
   const { store } = await createTestStore({
     entries: [createEntry({ id: 'older' })],
   });
-  await scanCode(store, '012345678912');
+  await dispatchLine(store, '012345678912');
   await store.dispatch(commitEntryDeletion('older'));
-  await scanCode(store, '+5');
+  await dispatchLine(store, '+5');
   expect(listEntries(store).map(entry => entry.quantity)).toEqual([1, 5]);
 });
 
 it('reports the export as outdated after another scan', async () => {
   const { store } = await createTestStore({ entries: createEntries(2) });
   store.dispatch(setExportedRevision(store.getState().inventory.revision));
-  await scanCode(store, CODE);
+  await dispatchLine(store, CODE);
   expect(selectExportStatus(store.getState())).toBe('outdated');
 });
 
@@ -144,7 +149,7 @@ it('deletes the rejected scans and reference figures with the inventory', async 
       },
     ]),
   );
-  await scanCode(store, '12');
+  await dispatchLine(store, '12');
   await store.dispatch(deleteInventory());
   expect(store.getState()).toMatchObject({
     rejectedScans: { pages: [] },
@@ -156,11 +161,7 @@ it('reports Delete as unsaved while the rejected scans cannot be written', async
   const { store, services } = await createTestStore({
     settings: { maxLen: 8 },
   });
-  await scanCode(store, CODE);
-  jest
-    .spyOn(services.keyValueStore, 'setMany')
-    .mockImplementation(async values => {
-      if ('rejectedScans/manifest' in values) throw new Error('Disk full');
-    });
+  await dispatchLine(store, CODE);
+  failSliceWrites(services.keyValueStore, 'rejectedScans');
   expect(await store.dispatch(deleteInventory())).toBe(false);
 });

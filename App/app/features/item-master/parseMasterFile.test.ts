@@ -1,7 +1,7 @@
 import { MAX_MASTER_FILE_BYTES } from '@shelftally/data/item-master/import/decodeMasterFile';
 
+import { createPickedFile } from '../../../test/fakes/createPickedFile';
 import { parseMasterFile, UNREADABLE_FILE_MESSAGE } from './parseMasterFile';
-import { createPickedFile } from './test/createPickedFile';
 
 const CSV = '4011,Bananas,0.59\n';
 

@@ -1,12 +1,11 @@
 import { createItem } from '@shelftally/data/test/factories';
 
 import { WRITE_RETRY_DELAY_MS } from '@app/redux/persistence/createSliceWriter';
-import { createAppStore } from '@app/redux/store';
 
 import { createTestStore } from '../../../test/createTestStore';
+import { createPickedFile } from '../../../test/fakes/createPickedFile';
+import { listItems, reopenStore } from '../../../test/storeHelpers';
 import { parseMasterFile } from './parseMasterFile';
-import { selectItemMaster } from './selectors';
-import { createPickedFile } from './test/createPickedFile';
 import { commitMasterImport } from './thunks';
 
 const OLD_ITEM = createItem();
@@ -23,14 +22,10 @@ async function importMaster({ hasWriteFault }) {
   return { services, store, isSaved };
 }
 
-function listItems(store) {
-  return selectItemMaster(store.getState()).pages.flat();
-}
-
 it('stores the new master in place of the old one', async () => {
   const { services, isSaved } = await importMaster({ hasWriteFault: false });
   expect(isSaved).toBe(true);
-  expect(listItems(await createAppStore(services))).toEqual([
+  expect(listItems(await reopenStore(services.keyValueStore.values))).toEqual([
     { code: '4011', description: 'Bananas', priceCents: 59 },
   ]);
 });
@@ -50,5 +45,7 @@ it('does not store a failed import once storage recovers', async () => {
   const { services } = await importMaster({ hasWriteFault: true });
   services.keyValueStore.faults.write = false;
   await jest.advanceTimersByTimeAsync(WRITE_RETRY_DELAY_MS);
-  expect(listItems(await createAppStore(services))).toEqual([OLD_ITEM]);
+  expect(listItems(await reopenStore(services.keyValueStore.values))).toEqual([
+    OLD_ITEM,
+  ]);
 });

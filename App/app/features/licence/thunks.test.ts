@@ -1,4 +1,4 @@
-import { openAppStore } from '@app/redux/openAppStore';
+import { START_TIME } from '@shelftally/data/test/factories';
 
 import { createTestStore } from '../../../test/createTestStore';
 import {
@@ -6,6 +6,7 @@ import {
   FAKE_TOKEN,
 } from '../../../test/fakes/createFakeLicenceClient';
 import { DEVICE_ID } from '../../../test/fakes/createFakeServices';
+import { reopenStore } from '../../../test/storeHelpers';
 import { downloadToken } from './thunks';
 
 describe('downloadToken', () => {
@@ -19,13 +20,14 @@ describe('downloadToken', () => {
 
   it('stores the licence before it resolves', async () => {
     const { services, store } = await createTestStore();
+    jest.setSystemTime(START_TIME);
     await store.dispatch(downloadToken(FAKE_EMAILS.granted));
-    const reopenedStore = await openAppStore(services);
+    const reopenedStore = await reopenStore(services.keyValueStore.values);
     expect(reopenedStore.getState().licence.record).toEqual({
       deviceId: DEVICE_ID,
       state: 'unlocked',
       token: FAKE_TOKEN,
-      unlockedAt: Date.now(),
+      unlockedAt: START_TIME,
     });
   });
 

@@ -5,22 +5,21 @@ import { createEntries } from '@shelftally/data/test/factories';
 
 import { WRITE_RETRY_DELAY_MS } from '@app/redux/persistence/createSliceWriter';
 
-import { createTestStore, listEntries } from '../../../test/createTestStore';
+import { createTestStore } from '../../../test/createTestStore';
 import { createFakeKeyValueStore } from '../../../test/fakes/createFakeKeyValueStore';
 import {
   createFakeServices,
   getSharedText,
   listFeedbackLevels,
 } from '../../../test/fakes/createFakeServices';
+import { launchApp, renderApp, restartApp } from '../../../test/renderApp';
 import {
   advanceTime,
-  launchApp,
   openTab,
   pressButton,
-  renderApp,
-  restartApp,
   sendLines,
-} from '../../../test/renderApp';
+} from '../../../test/screenHelpers';
+import { listEntries } from '../../../test/storeHelpers';
 
 const CODE = '012345678905';
 
@@ -28,9 +27,7 @@ const CODE = '012345678905';
 async function createServicesWithCount() {
   const { services } = await createTestStore({ entries: createEntries(203) });
   return createFakeServices({
-    keyValueStore: createFakeKeyValueStore(
-      new Map(services.keyValueStore.values),
-    ),
+    keyValueStore: createFakeKeyValueStore(services.keyValueStore.values),
   });
 }
 
@@ -142,7 +139,7 @@ describe('a full disk', () => {
   it('still exports the unsaved scan', async () => {
     const services = await scanOnFullDisk();
     await openTab('Import/Export');
-    await pressButton(/^Export/);
+    await pressButton('Export');
     await pressButton('Export');
     expect(getSharedText(services)).toContain(CODE);
   });
@@ -161,6 +158,7 @@ describe('a rendering error', () => {
         }
         return renderText.call(this);
       });
+    // With the space, only the saved entry fails to render, not the scan field.
     await sendLines(`${CODE} `);
     renderSpy.mockRestore();
     return services;

@@ -5,6 +5,7 @@ import {
 } from '@shelftally/data/test/factories';
 
 import { createTestStore } from '../../../test/createTestStore';
+import { getSharedText } from '../../../test/fakes/createFakeServices';
 import { exportDepartmentReport, exportVarianceReport } from './exportReports';
 
 const ITEMS = createEntries(40).map(({ code }) =>
@@ -17,15 +18,14 @@ async function runExport(thunk, dataset) {
     ...dataset,
   });
   const result = await store.dispatch(thunk);
-  const [{ chunks }] = services.fileExporter.shareFile.mock.lastCall;
-  return { result, rows: chunks.join('').split('\r\n').slice(1, -1) };
+  return { result, rows: getSharedText(services).split('\r\n').slice(1, -1) };
 }
 
 describe('exportDepartmentReport', () => {
   it.each([
-    [false, 'Grocery,25,25,62.50,,0,25'],
-    [true, 'Grocery,30,30,75.00,,0,30'],
-  ])('with isUnlocked %s writes %s', async (isUnlocked, expectedRow) => {
+    ['the first 25 entries in trial', false, 'Grocery,25,25,62.50,,0,25'],
+    ['every entry when unlocked', true, 'Grocery,30,30,75.00,,0,30'],
+  ])('totals %s', async (_title, isUnlocked, expectedRow) => {
     const { rows } = await runExport(exportDepartmentReport(), {
       entries: createEntries(30),
       isUnlocked,
@@ -46,7 +46,7 @@ describe('exportVarianceReport', () => {
     expect(result.isTruncatedByTrial).toBe(false);
   });
 
-  it('cuts uncounted items at the trial limit', async () => {
+  it('truncates the uncounted items at the trial limit', async () => {
     const { rows, result } = await runExport(thunk, {
       entries: createEntries(2),
     });
@@ -54,7 +54,7 @@ describe('exportVarianceReport', () => {
     expect(result.isTruncatedByTrial).toBe(true);
   });
 
-  it('reports no cut for a trial file of exactly 25 items', async () => {
+  it('reports no truncation for a trial file of exactly 25 items', async () => {
     const { result } = await runExport(exportVarianceReport([]), {
       entries: createEntries(25),
     });
@@ -73,7 +73,7 @@ describe('exportVarianceReport', () => {
     expect(codes).not.toContain('100001');
   });
 
-  it('writes a note and no difference for an item that the trial cuts', async () => {
+  it('writes a note and no difference for an item whose entries the trial truncates', async () => {
     const { rows } = await runExport(exportVarianceReport([]), {
       entries: createEntries(30, { code: '100000' }),
     });

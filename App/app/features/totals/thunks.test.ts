@@ -6,9 +6,9 @@ import {
   selectCurrentLocation,
 } from '@app/features/inventory/selectors';
 import { setCountingState } from '@app/features/inventory/slice';
-import { openAppStore } from '@app/redux/openAppStore';
 
-import { createTestStore, listEntries } from '../../../test/createTestStore';
+import { createTestStore } from '../../../test/createTestStore';
+import { listEntries, reopenStore } from '../../../test/storeHelpers';
 import { selectReferences } from './selectors';
 import {
   commitReferenceFigures,
@@ -57,9 +57,9 @@ describe('renameLocation', () => {
     const { store, services } = await createCountedStore();
     await store.dispatch(renameLocation(S1, 'S9'));
 
-    const restartedStore = await openAppStore({ ...services });
-    const state = restartedStore.getState();
-    expect(listLocations(restartedStore)[0]).toBe('A1/S9');
+    const reopenedStore = await reopenStore(services.keyValueStore.values);
+    const state = reopenedStore.getState();
+    expect(listLocations(reopenedStore)[0]).toBe('A1/S9');
     expect(selectReferences(state)).toMatchObject([
       { section: 'S9', referenceQuantity: 5 },
     ]);
@@ -72,7 +72,7 @@ describe('renameLocation', () => {
     expect(selectCurrentLocation(store.getState()).section).toBe('s1');
   });
 
-  it('keeps a current location that is outside the scope', async () => {
+  it('keeps a current location that is not in the scope', async () => {
     const { store } = await createCountedStore();
     await store.dispatch(renameLocation(S2, 'S9'));
     expect(selectCurrentLocation(store.getState())).toEqual(S1);

@@ -28,7 +28,7 @@ async function createStorage(state = STATE) {
 
 async function readState(keyValueStore) {
   const storage = await openStorage(
-    createFakeKeyValueStore(new Map(keyValueStore.values)),
+    createFakeKeyValueStore(keyValueStore.values),
   );
   return storage.getItem('list');
 }
@@ -139,9 +139,9 @@ describe('writing', () => {
 
 describe('reading', () => {
   it('rejects a newer format version', async () => {
-    const keyValueStore = createFakeKeyValueStore(
-      new Map([['list/manifest', '{"formatVersion":2}']]),
-    );
+    const keyValueStore = createFakeKeyValueStore([
+      ['list/manifest', '{"formatVersion":2}'],
+    ]);
     await expect(openStorage(keyValueStore)).rejects.toThrow(
       StorageVersionError,
     );

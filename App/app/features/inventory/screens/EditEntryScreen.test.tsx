@@ -2,14 +2,15 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createEntry, START_TIME } from '@shelftally/data/test/factories';
 
-import { listEntries } from '../../../../test/createTestStore';
 import { listFeedbackLevels } from '../../../../test/fakes/createFakeServices';
+import { renderApp } from '../../../../test/renderApp';
 import {
+  getButton,
   pressButton,
-  renderApp,
   submitText,
   typeText,
-} from '../../../../test/renderApp';
+} from '../../../../test/screenHelpers';
+import { listEntries } from '../../../../test/storeHelpers';
 
 const ENTRY = createEntry();
 
@@ -98,8 +99,5 @@ it('deletes the entry only after confirmation', async () => {
 it('excludes the confirming button from keyboard focus', async () => {
   await openEditScreen();
   await pressButton('Delete entry');
-  expect(screen.getByRole('button', { name: 'Yes, delete' })).toHaveProp(
-    'focusable',
-    false,
-  );
+  expect(getButton('Yes, delete')).toHaveProp('focusable', false);
 });

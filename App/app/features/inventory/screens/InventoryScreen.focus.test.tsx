@@ -1,17 +1,18 @@
 import { Keyboard, TextInput } from 'react-native';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { listEntries } from '../../../../test/createTestStore';
+import { renderApp } from '../../../../test/renderApp';
 import {
   advanceTime,
+  blurScanField,
   getToast,
   openTab,
   pressButton,
-  renderApp,
   sendKeys,
   sendLines,
   submitText,
-} from '../../../../test/renderApp';
+} from '../../../../test/screenHelpers';
+import { listEntries } from '../../../../test/storeHelpers';
 
 const CODE = '012345678905';
 
@@ -45,7 +46,7 @@ describe('focus', () => {
 
   it('returns to the scan field from the resume bar', async () => {
     await renderApp();
-    await fireEvent(screen.getByLabelText('Scan field'), 'blur');
+    await blurScanField();
     expect(
       await listFocusRequests(() => pressButton('Tap to resume scanning')),
     ).toEqual(['Scan field']);
@@ -60,7 +61,7 @@ describe('focus', () => {
 
   it('offers to resume when the scan field loses focus', async () => {
     await renderApp();
-    await fireEvent(screen.getByLabelText('Scan field'), 'blur');
+    await blurScanField();
     expect(screen.getByText('Tap to resume scanning')).toBeOnTheScreen();
   });
 
@@ -72,15 +73,15 @@ describe('focus', () => {
 
   it('removes the offer when the focus returns', async () => {
     await renderApp();
-    await fireEvent(screen.getByLabelText('Scan field'), 'blur');
+    await blurScanField();
     await fireEvent(screen.getByLabelText('Scan field'), 'focus');
     expect(screen.queryByText('Tap to resume scanning')).not.toBeOnTheScreen();
   });
 
-  it('rejects a scan that a loss of focus cuts short', async () => {
+  it('rejects a scan that a loss of focus interrupts', async () => {
     await renderApp();
     await sendKeys('012345');
-    await fireEvent(screen.getByLabelText('Scan field'), 'blur');
+    await blurScanField();
     expect(getToast().getByText('The scan was interrupted')).toBeOnTheScreen();
   });
 
@@ -92,11 +93,11 @@ describe('focus', () => {
     await sendLines(CODE);
     expect(listEntries(store)).toMatchObject([{ code: CODE }, { code: CODE }]);
   });
+});
 
-  it('holds the wake lock only while it is the focused screen', async () => {
-    const { services } = await renderApp();
-    expect(services.wakeLock.holderCount).toBe(1);
-    await openTab('Settings');
-    expect(services.wakeLock.holderCount).toBe(0);
-  });
+it('holds the wake lock only while it is the focused screen', async () => {
+  const { services } = await renderApp();
+  expect(services.wakeLock.holderCount).toBe(1);
+  await openTab('Settings');
+  expect(services.wakeLock.holderCount).toBe(0);
 });

@@ -4,15 +4,14 @@ import { START_TIME } from '@shelftally/data/test/factories';
 
 import { FAKE_EMAILS } from '../../../../test/fakes/createFakeLicenceClient';
 import { DEVICE_ID } from '../../../../test/fakes/createFakeServices';
+import { renderApp, restartApp } from '../../../../test/renderApp';
 import {
   advanceTime,
   openTab,
   pressButton,
-  renderApp,
-  restartApp,
   submitText,
   typeText,
-} from '../../../../test/renderApp';
+} from '../../../../test/screenHelpers';
 
 const OFFLINE_MESSAGE = 'Connect to the internet to download the token';
 const FAILURE_MESSAGE = 'Could not download the token. Try again later.';
@@ -100,6 +99,6 @@ describe('UnlockScreen', () => {
     });
     await openUnlock();
     expect(screen.getByText('Trial')).toBeOnTheScreen();
-    expect(screen.queryByText(/^Since/)).toBeNull();
+    expect(screen.queryByText(/^Since/)).not.toBeOnTheScreen();
   });
 });

@@ -1,12 +1,12 @@
 import { DeviceEventEmitter } from 'react-native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { renderApp } from '../../../../test/renderApp';
 import {
   advanceTime,
   pressButton,
-  renderApp,
   sendLines,
-} from '../../../../test/renderApp';
+} from '../../../../test/screenHelpers';
 
 const TAB_BAR_HEIGHT = 49;
 
@@ -46,6 +46,12 @@ it('moves above the in-app keypad', async () => {
 it('closes when it is pressed', async () => {
   await renderErrorToast();
   await fireEvent.press(screen.getByRole('alert'));
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
+
+it('closes after its timeout', async () => {
+  await renderErrorToast();
+  await advanceTime(5000);
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 

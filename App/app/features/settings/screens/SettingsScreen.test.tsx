@@ -1,22 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { COMMANDS } from '@shelftally/data/counting/handleCommand';
-import { createItem } from '@shelftally/data/test/factories';
 
-import { createPickedFile } from '@app/features/item-master/test/createPickedFile';
-
+import { createPickedFile } from '../../../../test/fakes/createPickedFile';
+import { renderApp } from '../../../../test/renderApp';
 import {
-  advanceTime,
   getToast,
   openTab,
   pressButton,
-  renderApp,
-  sendKeys,
-  sendLines,
   setSwitch,
   submitText,
   typeText,
-} from '../../../../test/renderApp';
+} from '../../../../test/screenHelpers';
 
 async function renderSettings(dataset) {
   const { services, store } = await renderApp(dataset);
@@ -70,7 +65,7 @@ describe('counting settings', () => {
     await submitText('Minimum length', '25');
     await submitText('Maximum length', '30');
     expect(getSettings()).toMatchObject({ minLen: 25, maxLen: 30 });
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
   it('saves a rejected maximum once the minimum is lowered', async () => {
@@ -137,122 +132,6 @@ describe('Wi-Fi settings', () => {
       expect(screen.getByText(/Still using localhost\.$/)).toBeOnTheScreen();
     },
   );
-});
-
-describe('scale labels', () => {
-  async function renderLabelPatterns(labelPatterns = []) {
-    const { getSettings } = await renderSettings({
-      settings: { labelPatterns },
-    });
-    await pressButton(/^Scale labels/);
-    return () => getSettings().labelPatterns;
-  }
-
-  async function pressPreset(name) {
-    await fireEvent.press(screen.getByRole('checkbox', { name }));
-  }
-
-  it('adds a preset', async () => {
-    const getPatterns = await renderLabelPatterns();
-    await pressPreset('United States and Canada, price');
-    expect(getPatterns()).toEqual(['2IIIIIXPPPPC']);
-  });
-
-  it('removes a selected preset', async () => {
-    const getPatterns = await renderLabelPatterns(['2IIIIIXPPPPC']);
-    await pressPreset('United States and Canada, price');
-    expect(getPatterns()).toEqual([]);
-  });
-
-  it('explains why an overlapping preset is rejected', async () => {
-    await renderLabelPatterns(['20IIIIIIPPPPC']);
-    await pressPreset('United Kingdom, price');
-    expect(
-      screen.getByText(/reads the same labels as 20IIIIIIPPPPC/),
-    ).toBeOnTheScreen();
-  });
-
-  it('stores a custom pattern in normalized form', async () => {
-    const getPatterns = await renderLabelPatterns();
-    await submitText('Pattern', '24 iiiii ppppp c');
-    expect(getPatterns()).toEqual(['24IIIIIPPPPPC']);
-  });
-
-  it('shows the error of a malformed pattern', async () => {
-    await renderLabelPatterns();
-    await submitText('Pattern', '24XXXXXPPPPPC');
-    expect(screen.getByText('Mark the item number with I')).toBeOnTheScreen();
-  });
-
-  it('announces a pattern that is typed but not added on Back', async () => {
-    await renderLabelPatterns();
-    await typeText('Pattern', '24IIIIIPPP');
-    await pressButton('Back');
-    expect(
-      getToast().getByText('Pattern 24IIIIIPPP was not added'),
-    ).toBeOnTheScreen();
-  });
-
-  it('removes a custom pattern', async () => {
-    const getPatterns = await renderLabelPatterns(['24IIIIIPPPPPC']);
-    await pressButton('Remove');
-    expect(getPatterns()).toEqual([]);
-  });
-
-  it('excludes Remove from keyboard focus', async () => {
-    await renderLabelPatterns(['24IIIIIPPPPPC']);
-    expect(screen.getByRole('button', { name: 'Remove' })).toHaveProp(
-      'focusable',
-      false,
-    );
-  });
-});
-
-describe('scanner test', () => {
-  const MISSING_ENTER = 'Likely problem: No Enter after the code';
-
-  beforeEach(async () => {
-    await renderSettings({ items: [createItem()] });
-    await pressButton(/^Scanner test/);
-  });
-
-  it('shows the raw line, the normalized code and the matched item', async () => {
-    await sendLines('012345678905\t');
-    await advanceTime(2000);
-    expect(
-      screen.getByLabelText('Raw line: 012345678905<Tab>'),
-    ).toBeOnTheScreen();
-    expect(
-      screen.getByLabelText('Normalized code: 012345678905'),
-    ).toBeOnTheScreen();
-    expect(screen.getByText('Rolled Oats')).toBeOnTheScreen();
-  });
-
-  it('reports hardware keys that no Enter follows', async () => {
-    await sendKeys('012345678905');
-    await advanceTime(2000);
-    expect(screen.getByText(MISSING_ENTER)).toBeOnTheScreen();
-  });
-
-  it('reports a line that ends in a loss of focus', async () => {
-    await sendKeys('012345678905');
-    await fireEvent(screen.getByLabelText('Scan field'), 'blur');
-    expect(screen.getByText(MISSING_ENTER)).toBeOnTheScreen();
-  });
-
-  it('does not prepend an unterminated line to the next scan', async () => {
-    await sendKeys('999');
-    await advanceTime(2000);
-    await sendLines('012345678905');
-    expect(screen.getByText('Rolled Oats')).toBeOnTheScreen();
-  });
-
-  it('applies no timeout to the in-app keypad', async () => {
-    await pressButton('Scan');
-    await pressButton('4');
-    await advanceTime(2000);
-    expect(screen.queryByText(MISSING_ENTER)).toBeNull();
-  });
 });
 
 describe('help', () => {

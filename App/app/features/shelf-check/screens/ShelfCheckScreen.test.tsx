@@ -1,18 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createItem } from '@shelftally/data/test/factories';
 
-import { openAppStore } from '@app/redux/openAppStore';
-
-import { listEntries } from '../../../../test/createTestStore';
+import { renderApp } from '../../../../test/renderApp';
 import {
-  advanceTime,
+  blurScanField,
   openTab,
   pressButton,
-  renderApp,
   sendKeys,
   sendLines,
-} from '../../../../test/renderApp';
+} from '../../../../test/screenHelpers';
+import { listEntries } from '../../../../test/storeHelpers';
 
 const CODE = '012345678905';
 const OTHER_CODE = '012345678912';
@@ -33,13 +31,16 @@ describe('ShelfCheckScreen', () => {
   it.each([
     ['Match', '#1B7A36', CODE],
     ['Mismatch', '#C9281C', OTHER_CODE],
-  ])('shows %s on %s', async (name, backgroundColor, shelfCode) => {
-    await renderShelfCheck();
-    await sendLines(CODE, shelfCode);
-    expect(screen.getByRole('status', { name })).toHaveStyle({
-      backgroundColor,
-    });
-  });
+  ])(
+    'shows %s on the background %s',
+    async (name, backgroundColor, shelfCode) => {
+      await renderShelfCheck();
+      await sendLines(CODE, shelfCode);
+      expect(screen.getByRole('status', { name })).toHaveStyle({
+        backgroundColor,
+      });
+    },
+  );
 
   it('shows the description and price of both codes', async () => {
     await renderShelfCheck({
@@ -61,7 +62,7 @@ describe('ShelfCheckScreen', () => {
     await renderShelfCheck();
     await sendLines(CODE, CODE, OTHER_CODE);
     expect(screen.getByText('Scan the shelf label')).toBeOnTheScreen();
-    expect(screen.queryByText('Match')).toBeNull();
+    expect(screen.queryByText('Match')).not.toBeOnTheScreen();
   });
 
   it('discards the pending product on Cancel', async () => {
@@ -89,15 +90,14 @@ describe('ShelfCheckScreen', () => {
   it('announces an interrupted scan', async () => {
     await renderShelfCheck();
     await sendKeys('01234');
-    await fireEvent(screen.getByLabelText('Scan field'), 'blur');
-    await advanceTime(0);
+    await blurScanField();
     expect(screen.getByText('The scan was interrupted')).toBeOnTheScreen();
   });
 
   it('adds no entry to the inventory', async () => {
-    const { services } = await renderShelfCheck();
+    const { store } = await renderShelfCheck();
     await sendLines(CODE, CODE);
-    expect(listEntries(await openAppStore(services))).toEqual([]);
+    expect(listEntries(store)).toEqual([]);
   });
 
   it('holds the wake lock only while it is open', async () => {

@@ -6,14 +6,15 @@ import {
   createItem,
 } from '@shelftally/data/test/factories';
 
-import { listEntries } from '../../../../test/createTestStore';
+import { renderApp } from '../../../../test/renderApp';
 import {
+  getButton,
   openTab,
   pressButton,
-  renderApp,
   submitText,
   typeText,
-} from '../../../../test/renderApp';
+} from '../../../../test/screenHelpers';
+import { listEntries } from '../../../../test/storeHelpers';
 
 async function openSection() {
   const app = await renderApp({
@@ -34,9 +35,7 @@ describe('RenameLocationScreen', () => {
     await pressButton(action);
     await typeText('New name', 'X9');
     await pressButton('Rename');
-    expect(
-      screen.getByRole('button', { name: /Rolled Oats/ }),
-    ).toHaveTextContent(expectedLocation);
+    expect(getButton(/Rolled Oats/)).toHaveTextContent(expectedLocation);
   });
 
   it.each([

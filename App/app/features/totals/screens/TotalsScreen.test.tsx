@@ -1,5 +1,5 @@
 import { BackHandler } from 'react-native';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import {
   createEntries,
@@ -7,17 +7,18 @@ import {
   createItem,
 } from '@shelftally/data/test/factories';
 
-import { createPickedFile } from '@app/features/item-master/test/createPickedFile';
-
-import { listEntries } from '../../../../test/createTestStore';
+import { createPickedFile } from '../../../../test/fakes/createPickedFile';
+import { renderApp } from '../../../../test/renderApp';
 import {
+  getButton,
   openTab,
   pressButton,
-  renderApp,
+  pressRadio,
   setSwitch,
   submitText,
   typeText,
-} from '../../../../test/renderApp';
+} from '../../../../test/screenHelpers';
+import { listEntries } from '../../../../test/storeHelpers';
 
 const ENTRIES = [
   createEntry({ quantity: 4 }),
@@ -53,17 +54,13 @@ async function openSection(name = /A1\/S1/) {
 
 async function openView(name, dataset = {}) {
   await openTotals({ items: ON_HAND_ITEMS, ...dataset });
-  await fireEvent.press(screen.getByRole('radio', { name }));
-}
-
-function getRow(name) {
-  return screen.getByRole('button', { name });
+  await pressRadio(name);
 }
 
 describe('sections view', () => {
   it('shows the empty state before the first entry', async () => {
     await openTotals({ entries: [] });
-    expect(getRow('Start counting')).toBeOnTheScreen();
+    expect(getButton('Start counting')).toBeOnTheScreen();
   });
 
   it.each([
@@ -73,7 +70,7 @@ describe('sections view', () => {
   ])('shows the totals of %s entries', async (_kind, name, texts) => {
     await openTotals();
     for (const text of texts) {
-      expect(within(getRow(name)).getByText(text)).toBeOnTheScreen();
+      expect(within(getButton(name)).getByText(text)).toBeOnTheScreen();
     }
   });
 
@@ -86,7 +83,7 @@ describe('sections view', () => {
 
   it('has no view selector for a master of codes and prices', async () => {
     await openTotals();
-    expect(screen.queryByRole('radio')).toBeNull();
+    expect(screen.queryByRole('radio')).not.toBeOnTheScreen();
   });
 });
 
@@ -133,7 +130,7 @@ describe('reference figures', () => {
     await openSection();
     await submitText('Outside quantity', '5');
     await submitText('Outside quantity', '');
-    expect(screen.queryByText('Quantity difference')).toBeNull();
+    expect(screen.queryByText('Quantity difference')).not.toBeOnTheScreen();
   });
 });
 
@@ -158,7 +155,7 @@ describe('departments view', () => {
 describe('variance view', () => {
   it('lists only counted items by default', async () => {
     await openView('Variance');
-    expect(getRow(/book/)).toHaveTextContent(
+    expect(getButton(/book/)).toHaveTextContent(
       /Counted 6, book 10-10.00-4 units/,
     );
   });
@@ -183,7 +180,7 @@ describe('variance view', () => {
     await pressButton('Import');
     await pressButton('Done');
     await openTab('Totals');
-    expect(getRow(/A1\/S1/)).toBeOnTheScreen();
+    expect(getButton(/A1\/S1/)).toBeOnTheScreen();
   });
 
   it('shows the number of omitted entries', async () => {
@@ -199,8 +196,8 @@ describe('variance view', () => {
     await typeText('Find department', 'prod');
     await pressButton('Select matches');
     await pressButton('Done');
-    expect(getRow(/Uncounted items/)).toHaveTextContent(/1 department/);
-    expect(getRow(/Bananas/)).toHaveTextContent(/Not counted, book 50/);
+    expect(getButton(/Uncounted items/)).toHaveTextContent(/1 department/);
+    expect(getButton(/Bananas/)).toHaveTextContent(/Not counted, book 50/);
   });
 
   it('closes the department picker on the hardware Back button', async () => {
@@ -217,14 +214,14 @@ describe('variance view', () => {
       items: ON_HAND_ITEMS.map(item => ({ ...item, department: undefined })),
     });
     await setSwitch('Include uncounted items', true);
-    expect(getRow(/Bananas/)).toBeOnTheScreen();
+    expect(getButton(/Bananas/)).toBeOnTheScreen();
   });
 
   it('opens the sections where an item was counted', async () => {
     await openView('Variance');
     await pressButton(/Rolled Oats/);
-    expect(within(getRow(/A1\/S1/)).getByText('4')).toBeOnTheScreen();
-    expect(within(getRow(/A1\/S2/)).getByText('2')).toBeOnTheScreen();
+    expect(within(getButton(/A1\/S1/)).getByText('4')).toBeOnTheScreen();
+    expect(within(getButton(/A1\/S2/)).getByText('2')).toBeOnTheScreen();
   });
 });
 

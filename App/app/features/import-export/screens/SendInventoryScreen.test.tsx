@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton } from '../../../../test/screenHelpers';
+import { openImportExport } from '../test/openImportExport';
+
+async function startUpload(firstResult, dataset) {
+  const { services } = await openImportExport({
+    isUnlocked: true,
+    settings: { wifiHost: 'localhost' },
+    ...dataset,
+  });
+  const { uploadInventory } = services.inventoryUploader;
+  uploadInventory.mockResolvedValueOnce(firstResult);
+  await pressButton('Send over Wi-Fi');
+  return uploadInventory;
+}
+
+it.each([
+  ['Sent 2 entries', { status: 'delivered' }],
+  ['Computer not reachable at localhost:8450', { status: 'unreachable' }],
+  [
+    'The computer answered with error 500',
+    { status: 'httpError', statusCode: 500 },
+  ],
+])('shows "%s"', async (message, result) => {
+  await startUpload(result);
+  expect(screen.getByText(message)).toBeVisible();
+});
+
+it('names the iOS Local Network permission for an unreachable host', async () => {
+  await startUpload({ status: 'unreachable' });
+  expect(screen.getByText(/iPhone.*Local Network/)).toBeVisible();
+});
+
+it('sends an empty inventory as a connection test', async () => {
+  await startUpload({ status: 'delivered' }, { entries: [] });
+  expect(screen.getByText('The connection works')).toBeVisible();
+});
+
+it('sends again on Try again', async () => {
+  await startUpload({ status: 'unreachable' });
+  await pressButton('Try again');
+  expect(screen.getByText('Sent 2 entries')).toBeVisible();
+});
+
+it('aborts the upload on Cancel', async () => {
+  const uploadInventory = await startUpload(new Promise(() => {}));
+  await pressButton('Cancel');
+  expect(uploadInventory.mock.lastCall[0].signal.aborted).toBe(true);
+});
