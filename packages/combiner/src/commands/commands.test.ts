@@ -4,6 +4,7 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { setTimeout } from 'node:timers/promises';
+import { buildSync } from 'esbuild';
 
 import {
   createExport,
@@ -103,9 +104,22 @@ describe('combine-exports', () => {
 });
 
 describe('check-master', () => {
-  function spawnCheckMaster(lines) {
+  function writeMasterFile(lines) {
     writeFileSync(path.join(callerDirectory, 'items.csv'), lines.join('\n'));
-    spawnCommand('checkMaster.ts', 'items.csv --json');
+  }
+
+  /** Under tsx, an early exit usually loses none of stderr; in a bundle it does. */
+  function spawnBundledCommand() {
+    buildSync({
+      entryPoints: [path.join(__dirname, 'checkMaster.ts')],
+      outfile: path.join(callerDirectory, 'checkMaster.cjs'),
+      bundle: true,
+      platform: 'node',
+    });
+    child = spawn(process.execPath, ['checkMaster.cjs', 'items.csv'], {
+      cwd: callerDirectory,
+      env: { ...process.env, INIT_CWD: callerDirectory },
+    });
   }
 
   /** Pauses after each chunk, so that the pipe's buffer fills. */
@@ -119,20 +133,24 @@ describe('check-master', () => {
   }
 
   it("writes all of a report that exceeds a pipe's buffer", async () => {
-    spawnCheckMaster(
+    writeMasterFile(
       Array.from({ length: 10_000 }, (_, index) => `${index},Milk,2.50`),
     );
+    spawnCommand('checkMaster.ts', 'items.csv --json');
     const { stdout, exitCode } = await waitForResult();
     expect([exitCode, JSON.parse(stdout).items.length]).toEqual([0, 10_000]);
   });
 
   it("writes all of an error that exceeds a pipe's buffer", async () => {
-    // The error lists every column and rejected row, in about 400 kB.
+    // The error lists each column, its sample and each rejected row: 590 kB.
     const longText = '茶'.repeat(60);
-    spawnCheckMaster([
-      `Code,Name,Price${`,${longText}`.repeat(900)}`,
-      ...Array(1000).fill(`1,Milk,${longText}`),
+    const extraCells = `,${longText}`.repeat(997);
+    writeMasterFile([
+      `Code,Name,Price${extraCells}`,
+      `1,Milk,${longText}${extraCells}`,
+      ...Array(999).fill(`1,Milk,${longText}`),
     ]);
+    spawnBundledCommand();
     const stderr = await readWithBackpressure(child.stderr);
     expect(stderr.split('\n').at(-2)).toMatch(/Line 1001 .* is not a number$/);
   });
