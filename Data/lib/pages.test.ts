@@ -15,6 +15,16 @@ it('starts a page when the last one is full', () => {
   expect(appendRow([[1], [2, 3]], 4, 2)).toEqual([[1], [2, 3], [4]]);
 });
 
+it('keeps the other pages by reference when it appends', () => {
+  const pages = [[1, 2], [3]];
+  expect(appendRow(pages, 4, 2)[0]).toBe(pages[0]);
+});
+
+it('freezes the page list and the page that it appends to', () => {
+  const pages = appendRow([[1]], 2, 2);
+  expect([pages, ...pages].every(Object.isFrozen)).toBe(true);
+});
+
 it('takes the first rows as a flat list would', () => {
   fc.assert(
     fc.property(pagesArbitrary, fc.nat(30), (pages, limit) => {

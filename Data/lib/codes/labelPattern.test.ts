@@ -37,6 +37,18 @@ it('rejects two patterns that read the same label', () => {
   );
 });
 
+it('rejects the EAN-13 form of a listed UPC-A pattern', () => {
+  expect(
+    labelPatternListSchema.safeParse(['2IIIIIXPPPPC', '02IIIIIXPPPPC']).success,
+  ).toBe(false);
+});
+
+it('rejects the UPC-A form of a listed EAN-13 pattern', () => {
+  expect(
+    labelPatternListSchema.safeParse(['02IIIIIXPPPPC', '2IIIIIXPPPPC']).success,
+  ).toBe(false);
+});
+
 it('accepts patterns that differ in prefix or length', () => {
   expect(
     labelPatternListSchema.safeParse([

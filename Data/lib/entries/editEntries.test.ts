@@ -25,6 +25,13 @@ it('updates only the entry with the given id', () => {
   ).toEqual([9, 1, 1, 1]);
 });
 
+it('updates an entry on the last page', () => {
+  const [{ id }] = pages[2];
+  expect(updateEntry(pages, id, { quantity: 9 })[2]).toMatchObject([
+    { id, quantity: 9 },
+  ]);
+});
+
 it('removes an entry without repacking the pages', () => {
   expect(removeEntry(pages, 'first')).toEqual([
     [pages[0][1]],

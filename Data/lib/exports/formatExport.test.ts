@@ -10,7 +10,6 @@ import {
   START_TIME,
 } from '../../test/factories';
 import { runToCompletion } from '../batchJob';
-import { formatExportFileName } from './exportOptions';
 import { formatExport } from './formatExport';
 
 const ENTRIES = [
@@ -31,6 +30,7 @@ function exportText(
     entries = ENTRIES,
     pages = createEntryPages(entries),
     items = [createItem()],
+    deviceId = 'device-1',
   } = {},
 ) {
   const request = {
@@ -38,7 +38,7 @@ function exportText(
     mode,
     pages,
     catalog: createTestCatalog(items),
-    deviceId: 'device-1',
+    deviceId,
     exportedAt: START_TIME,
   };
   return runToCompletion(formatExport(request)).join('');
@@ -86,7 +86,7 @@ describe('CSV', () => {
     ).toMatchObject({ price: '-0.05', amount: '-0.20' });
   });
 
-  it.each(['=1+1', '+A', '-A', '@A', '\r=1'])(
+  it.each(['=1+1', '+A', '-A', '@A', '\t=1', '\r=1'])(
     'prefixes an apostrophe to %j in every text cell',
     text => {
       const entries = [createEntry({ area: text, section: text, code: text })];
@@ -188,6 +188,20 @@ describe('JSON', () => {
     });
   });
 
+  it('keeps the createdAt of the first entry when a later one is summarized', () => {
+    const entries = createEntries(2, { code: '999' });
+    expect(
+      JSON.parse(exportText('json', 'summarized', { entries })).entries,
+    ).toMatchObject([{ createdAt: '2027-01-15T14:30:00.000Z' }]);
+  });
+
+  it('escapes the deviceId', () => {
+    const deviceId = 'device "1"';
+    expect(
+      JSON.parse(exportText('json', 'detailed', { deviceId })).deviceId,
+    ).toBe(deviceId);
+  });
+
   it('stays valid across empty pages', () => {
     const pages = [[], createEntries(2), [], createEntries(1), []];
     expect(
@@ -224,10 +238,14 @@ describe('ASC', () => {
       }),
     ).toThrow(`${field} "${value}"`);
   });
-});
 
-it('names a file by local time and mode', () => {
-  expect(formatExportFileName(START_TIME, 'summarized', 'asc')).toBe(
-    'inventory_20270115_0930_summarized.asc',
-  );
+  it('names the first 10 rejected values and counts the rest', () => {
+    const entries = createEntries(12).map((entry, index) => ({
+      ...entry,
+      area: `FREEZER${index + 1}`,
+    }));
+    expect(() => exportText('asc', 'detailed', { entries })).toThrow(
+      'area "FREEZER10" and 2 more.',
+    );
+  });
 });

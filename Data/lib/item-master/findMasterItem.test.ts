@@ -56,6 +56,10 @@ it('does not read a GTIN with a wrong check digit out of an element string', () 
   expect(findCode(['012345678906'], '0100012345678906')).toBeUndefined();
 });
 
+it('does not expand 7 digits whose check digit is wrong for a UPC-E', () => {
+  expect(findCode(['042100005265'], '4252615')).toBeUndefined();
+});
+
 describe('check digits', () => {
   const options = { omitsCheckDigits: true };
 
@@ -71,14 +75,24 @@ describe('check digits', () => {
     },
   );
 
-  it('keeps the check digit when the master has them', () => {
-    expect(findCode(['0001234567890'], '012345678905')).toBeUndefined();
-  });
+  it.each([
+    ['0001234567890', '012345678905'],
+    ['0004210000526', '04252614'],
+  ])(
+    'does not find %s for %s when the master has them',
+    (masterCode, scannedCode) => {
+      expect(findCode([masterCode], scannedCode)).toBeUndefined();
+    },
+  );
 
   it('keeps a last digit that is no valid check digit', () => {
     expect(
       findCode(['0001234567890'], '012345678906', options),
     ).toBeUndefined();
+  });
+
+  it('finds nothing for a short code with two loose matches at one price', () => {
+    expect(findCode(['04011', '004011'], '4011', options)).toBeUndefined();
   });
 
   it('keeps the last digit of a code shorter than a GTIN', () => {
@@ -136,6 +150,28 @@ describe('scale labels', () => {
       findLabelItem({ code: '212345000000', priceCents: 1299 }, '212345000007')
         .priceCents,
     ).toBe(1299);
+  });
+
+  it('counts a price label as one unit when the master price is 0', () => {
+    expect(
+      findLabelItem({ code: '212345000007', priceCents: 0 }, PRICE_LABEL).label
+        .unitCount,
+    ).toBe(1);
+  });
+
+  it('reads a label of the second pattern', () => {
+    const item = findLabelItem({ code: '212345000007' }, PRICE_LABEL, {
+      labelPatterns: ['28IIIIXWWWWWC', ...labelPatterns],
+    });
+    expect(item.priceCents).toBe(649);
+  });
+
+  it("prefers an item listed under the whole code to the label's item", () => {
+    expect(
+      findCode(['212345000007', `0${PRICE_LABEL}`], PRICE_LABEL, {
+        labelPatterns,
+      }),
+    ).toBe(`0${PRICE_LABEL}`);
   });
 
   it('rejects a label with a wrong check digit', () => {

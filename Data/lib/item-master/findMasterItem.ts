@@ -1,6 +1,6 @@
 import { isValidGtin } from '../codes/gtin';
-import { parseScaleLabel, type ScaleLabel } from '../codes/labelPattern';
 import { listMatchKeys } from '../codes/matchKeys';
+import { parseScaleLabel, type ScaleLabel } from '../codes/parseScaleLabel';
 import type { MasterItem } from '../schema';
 import {
   type Catalog,

@@ -28,3 +28,11 @@ it('matches two codes that find the same master item', () => {
   });
   expect(isSameProduct(catalog, '012345678905', '01234567890')).toBe(true);
 });
+
+it('does not match the codes of two master items', () => {
+  const catalog = createTestCatalog([
+    createItem(),
+    createItem({ code: '012345678912' }),
+  ]);
+  expect(isSameProduct(catalog, '012345678905', '012345678912')).toBe(false);
+});

@@ -66,10 +66,22 @@ describe('extractScannedQuery', () => {
     ['keeps words added to the query', 'oat ', 'oat biscuits', 'oat biscuits'],
     ['keeps a short code added to the query', 'oat ', 'oat 4011', 'oat 4011'],
     ['keeps a code typed in two parts', '0', '012345678905', '012345678905'],
-    ['keeps text that replaced the query', 'milk', '4011', '4011'],
+    [
+      'keeps text that replaced the query',
+      'milk',
+      'soap012345678905',
+      'soap012345678905',
+    ],
   ])('%s', (_title, previousQuery, text, expectedQuery) => {
     expect(extractScannedQuery(catalog, previousQuery, text)).toBe(
       expectedQuery,
+    );
+  });
+
+  it('drops the query before a master code that is not a GTIN', () => {
+    const skuCatalog = createTestCatalog([createItem({ code: 'SKU-1234' })]);
+    expect(extractScannedQuery(skuCatalog, 'milk', 'milkSKU-1234')).toBe(
+      'SKU-1234',
     );
   });
 });

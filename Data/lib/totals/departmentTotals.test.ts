@@ -14,7 +14,7 @@ const catalog = createTestCatalog([
     costCents: 300,
   }),
   createItem({ code: 'CREAM', department: 'Dairy', priceCents: 100 }),
-  createItem({ code: 'ROLL', department: 'Bakery' }),
+  createItem({ code: 'ROLL', department: 'Bakery', costCents: 0 }),
   createItem({ code: 'BAG' }),
 ]);
 
@@ -29,6 +29,10 @@ it('sums a department at retail and at cost', () => {
   expect(listTotals(['MILK', 'CREAM'])).toMatchObject([
     { quantity: 4, amountCents: 1000, costCents: 600, uncostedEntryCount: 1 },
   ]);
+});
+
+it('takes a cost of 0 as known', () => {
+  expect(listTotals(['ROLL'])).toMatchObject([{ uncostedEntryCount: 0 }]);
 });
 
 it('lists the named departments before the unnamed groups', () => {
