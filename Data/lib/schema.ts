@@ -74,6 +74,8 @@ export interface ItemMaster {
   metadata: MasterMetadata | null;
 }
 
+export const EMPTY_ITEM_MASTER: ItemMaster = { pages: [], metadata: null };
+
 export const settingsSchema = z
   .object({
     minQty: createRangeSchema(0, MAX_QUANTITY).default(1),

@@ -1,4 +1,4 @@
-import { hasValidCheckDigit } from './gtin';
+import { hasValidCheckDigit, MAX_GTIN_LENGTH } from './gtin';
 
 /** The application identifier 01 and a 14-digit GTIN. */
 export const MIN_GS1_LENGTH = 16;
@@ -14,5 +14,7 @@ const DIGITAL_LINK = /^https?:\/\/[^?#]*?\/01\/(\d{8}|\d{12,14})(?:[/?#]|$)/i;
 export function extractGtin(code: string): string | null {
   if (code.length < MIN_GS1_LENGTH) return null;
   const gtin = (ELEMENT_STRING.exec(code) ?? DIGITAL_LINK.exec(code))?.[1];
-  return gtin && hasValidCheckDigit(gtin) ? gtin.padStart(14, '0') : null;
+  return gtin && hasValidCheckDigit(gtin)
+    ? gtin.padStart(MAX_GTIN_LENGTH, '0')
+    : null;
 }

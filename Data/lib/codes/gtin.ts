@@ -1,7 +1,9 @@
 import { isNumeric } from './digits';
 
 const ZERO_CHARACTER_CODE = 48;
-const MIN_GTIN_LENGTH = 8;
+
+export const MIN_GTIN_LENGTH = 8;
+export const MAX_GTIN_LENGTH = 14;
 
 /** Returns the GS1 check digit of a code's other digits. */
 export function calculateCheckDigit(digits: string): string {

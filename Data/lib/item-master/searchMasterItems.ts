@@ -1,11 +1,10 @@
 import { cleanText } from '../codes/cleanText';
-import { hasValidCheckDigit } from '../codes/gtin';
+import { hasValidCheckDigit, MIN_GTIN_LENGTH } from '../codes/gtin';
 import type { Page } from '../pages';
 import type { MasterItem } from '../schema';
 import type { Catalog, MatchedItem } from './catalog';
 import { findMasterItem } from './findMasterItem';
 
-const MIN_BARCODE_LENGTH = 8;
 const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
 
 // `decodeMasterFile` removes every NUL, so no item contains one.
@@ -47,7 +46,7 @@ export function extractScannedQuery(
   }
   const suffix = text.slice(previousQuery.length);
   const isBarcode =
-    suffix.length >= MIN_BARCODE_LENGTH &&
+    suffix.length >= MIN_GTIN_LENGTH &&
     (hasValidCheckDigit(suffix) ||
       findMasterItem(catalog, suffix) !== undefined);
   return isBarcode ? suffix : text;

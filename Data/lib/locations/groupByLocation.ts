@@ -1,3 +1,4 @@
+import { memoizeByReference } from '../memoizeByReference';
 import type { Page, Pages } from '../pages';
 import type { Location } from '../schema';
 import { getLocationKey } from './locationKey';
@@ -8,19 +9,8 @@ export interface LocationGroup<Row> extends Location {
 
 type LocationGroups<Row> = ReadonlyMap<string, LocationGroup<Row>>;
 
-const groupsByPage = new WeakMap<Page<Location>, LocationGroups<Location>>();
-
 /** Groups a page's rows by `getLocationKey`. The result is memoized per page. */
-export function groupByLocation<Row extends Location>(
-  page: Page<Row>,
-): LocationGroups<Row> {
-  let groups = groupsByPage.get(page) as LocationGroups<Row> | undefined;
-  if (groups === undefined) {
-    groups = createGroups(page);
-    groupsByPage.set(page, groups);
-  }
-  return groups;
-}
+export const groupByLocation = memoizeByReference(createGroups);
 
 function createGroups<Row extends Location>(
   page: Page<Row>,

@@ -1,3 +1,5 @@
+import { compareText } from '../compareText';
+
 const PADDED_NUMBER_LENGTH = 20;
 
 /**
@@ -10,7 +12,7 @@ export function sortNaturally<Row>(
   getText: (row: Row) => string,
 ): Row[] {
   return Array.from(rows, row => ({ row, key: createSortKey(getText(row)) }))
-    .sort((first, second) => compareKeys(first.key, second.key))
+    .sort((first, second) => compareText(first.key, second.key))
     .map(({ row }) => row);
 }
 
@@ -20,9 +22,4 @@ function createSortKey(text: string): string {
     .replace(/\d+/g, digits => digits.padStart(PADDED_NUMBER_LENGTH, '0'));
   // The original text breaks a tie such as S01 and S1.
   return `${paddedText}\0${text}`;
-}
-
-function compareKeys(first: string, second: string): number {
-  if (first === second) return 0;
-  return first < second ? -1 : 1;
 }

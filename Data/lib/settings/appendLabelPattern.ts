@@ -1,14 +1,13 @@
 import { labelPatternListSchema } from '../codes/labelPattern';
-import type { SettingsChangeResult } from './parseSettingText';
+import type { Settings } from '../schema';
 
 /** Returns the change that adds `text` as a normalized pattern, or the first error. */
 export function appendLabelPattern(
   patterns: readonly string[],
   text: string,
-): SettingsChangeResult {
-  const { data, error } = labelPatternListSchema.safeParse([...patterns, text]);
-  const issue = error?.issues[0];
-  return issue
-    ? { error: issue.message }
-    : { changes: { labelPatterns: data } };
+): { changes: Pick<Settings, 'labelPatterns'> } | { error: string } {
+  const result = labelPatternListSchema.safeParse([...patterns, text]);
+  return result.success
+    ? { changes: { labelPatterns: result.data } }
+    : { error: result.error.issues[0]?.message ?? '' };
 }

@@ -14,8 +14,7 @@ export const TEXT_SETTING_NAMES = [
 ] as const;
 export type TextSettingName = (typeof TEXT_SETTING_NAMES)[number];
 
-export type SettingsChangeResult =
-  { changes: Partial<Settings> } | { error: string };
+type SettingsChangeResult = { changes: Partial<Settings> } | { error: string };
 
 /**
  * Converts a field's text to the changes that it means. Text that is not a

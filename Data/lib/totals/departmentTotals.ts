@@ -13,7 +13,7 @@ export interface DepartmentTotals extends Totals {
   uncostedEntryCount: number;
 }
 
-/** Returns the departments in natural order, then the two unnamed groups. */
+/** Returns one row per department, in the order of `sortDepartments`. */
 export function listDepartmentTotals(
   pages: Pages<CountRecord>,
   catalog: Catalog,
@@ -38,11 +38,18 @@ export function listDepartmentTotals(
       else totals.costCents += record.quantity * item.costCents;
     }
   }
-  const namedRows = [...departments.values()].filter(row => row.department);
-  const unnamedRows = [departments.get(''), departments.get(null)].filter(
-    row => row !== undefined,
-  );
-  return [...sortNaturally(namedRows, getDepartmentName), ...unnamedRows];
+  return sortDepartments([...departments.values()]);
+}
+
+/** Returns the named departments in natural order, then the two unnamed groups. */
+export function sortDepartments<
+  Row extends Pick<DepartmentTotals, 'department'>,
+>(rows: Row[]): Row[] {
+  const sortedRows = sortNaturally(rows, getDepartmentName);
+  return [
+    ...sortedRows.filter(row => row.department),
+    ...sortedRows.filter(row => !row.department),
+  ];
 }
 
 export function getDepartmentName({

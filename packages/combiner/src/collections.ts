@@ -13,11 +13,6 @@ export function groupRows<Row, Key>(
   return groups;
 }
 
-/** Compares by code unit, so that the order is the same in every locale. */
-export function compareText(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
-}
-
 export function sumQuantities(rows: readonly { quantity: number }[]): number {
   return rows.reduce((sum, row) => sum + row.quantity, 0);
 }

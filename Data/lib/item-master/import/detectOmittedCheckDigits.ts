@@ -1,8 +1,7 @@
-import { hasValidCheckDigit } from '../../codes/gtin';
+import { hasValidCheckDigit, MAX_GTIN_LENGTH } from '../../codes/gtin';
 import type { MasterItem } from '../../schema';
 
 const SAMPLE_SIZE = 500;
-const GTIN_LENGTH = 14;
 
 // Leading zeros do not count: a zero-padded PLU never has a check digit.
 const LONG_CODE_PATTERN = /^0*[1-9]\d{8,}$/;
@@ -13,8 +12,8 @@ export function detectOmittedCheckDigits(items: MasterItem[]): boolean {
   const codes: string[] = [];
   for (let index = 0; index < items.length; index += step) {
     const code = items[index]?.code ?? '';
-    if (code.length <= GTIN_LENGTH && LONG_CODE_PATTERN.test(code)) {
-      codes.push(code.padStart(GTIN_LENGTH, '0'));
+    if (code.length <= MAX_GTIN_LENGTH && LONG_CODE_PATTERN.test(code)) {
+      codes.push(code.padStart(MAX_GTIN_LENGTH, '0'));
     }
   }
   const invalidCount = codes.filter(code => !hasValidCheckDigit(code)).length;

@@ -3,9 +3,9 @@ import { pipeline } from 'node:stream/promises';
 import { Command, InvalidArgumentError, Option } from 'commander';
 
 import { runToCompletion } from '@shelftally/data/batchJob';
-import { labelPatternListSchema } from '@shelftally/data/codes/labelPattern';
 import { EXPORT_MODES } from '@shelftally/data/exports/exportOptions';
 import { createCatalog } from '@shelftally/data/item-master/catalog';
+import { appendLabelPattern } from '@shelftally/data/settings/appendLabelPattern';
 
 import {
   addColumnOptions,
@@ -58,7 +58,7 @@ export function createCombineCommand(
     .option(
       '--label-pattern <pattern>',
       'a scale-label pattern; can be repeated',
-      appendLabelPattern,
+      collectLabelPattern,
     )
     .optionsGroup('Reading the item master:');
   addFormatOptions(command);
@@ -80,11 +80,8 @@ export function createCombineCommand(
   );
 }
 
-function appendLabelPattern(
-  pattern: string,
-  patterns: string[] = [],
-): string[] {
-  const result = labelPatternListSchema.safeParse([...patterns, pattern]);
-  if (result.success) return result.data;
-  throw new InvalidArgumentError(result.error.issues[0]?.message ?? '');
+function collectLabelPattern(text: string, patterns: string[] = []): string[] {
+  const result = appendLabelPattern(patterns, text);
+  if ('error' in result) throw new InvalidArgumentError(result.error);
+  return result.changes.labelPatterns;
 }

@@ -3,13 +3,12 @@ import {
   createItemMaster,
   type MasterImport,
 } from '@shelftally/data/item-master/import/parseItemMasterCsv';
-import type { ItemMaster } from '@shelftally/data/schema';
+import { EMPTY_ITEM_MASTER, type ItemMaster } from '@shelftally/data/schema';
 
 import { formatBlockedImport } from '../check-master/formatReport';
 import { importMasterFile } from '../check-master/importMasterFile';
 import type { MasterFileOptions } from '../check-master/masterFileOptions';
 import { getErrorMessage } from '../errors';
-import { EMPTY_MASTER } from '../storage/masterFile';
 
 export interface MasterOptions extends MasterFileOptions {
   master?: string;
@@ -20,7 +19,7 @@ export function loadMaster(
   printNote: (note: string) => void,
 ): ItemMaster {
   const filePath = options.master;
-  if (filePath === undefined) return EMPTY_MASTER;
+  if (filePath === undefined) return EMPTY_ITEM_MASTER;
   const masterImport = importMasterOption(filePath, options);
   if (masterImport.blockingReason !== null) {
     throw new InputError(`--master: ${formatBlockedImport(masterImport)}`);

@@ -1,9 +1,9 @@
+import { compareText } from '@shelftally/data/compareText';
 import type { LocationGroup } from '@shelftally/data/locations/groupByLocation';
 import { getLocationKey } from '@shelftally/data/locations/locationKey';
 import { memoizeByReference } from '@shelftally/data/memoizeByReference';
 import type { CountRecord, Location } from '@shelftally/data/schema';
 
-import { compareText } from '../collections';
 import { hashJson } from '../hashJson';
 import type { Upload } from '../uploads/parseUpload';
 

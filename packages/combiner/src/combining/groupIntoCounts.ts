@@ -1,7 +1,8 @@
+import { compareText } from '@shelftally/data/compareText';
 import { memoizeByReference } from '@shelftally/data/memoizeByReference';
 import type { CountRecord } from '@shelftally/data/schema';
 
-import { compareText, groupRows } from '../collections';
+import { groupRows } from '../collections';
 import type { Upload } from '../uploads/parseUpload';
 
 /**

@@ -1,11 +1,10 @@
 import type { Catalog } from '@shelftally/data/item-master/catalog';
-import { sortNaturally } from '@shelftally/data/locations/sortNaturally';
 import type { Pages } from '@shelftally/data/pages';
 import type { CountRecord } from '@shelftally/data/schema';
 import {
   type DepartmentTotals,
-  getDepartmentName,
   listDepartmentTotals,
+  sortDepartments,
 } from '@shelftally/data/totals/departmentTotals';
 import { sumTotals, type Totals } from '@shelftally/data/totals/totals';
 
@@ -23,7 +22,7 @@ interface CacheEntry {
 
 const cacheByUpload = new WeakMap<Upload, CacheEntry>();
 
-/** Returns the named departments in natural order, then the unnamed groups. */
+/** Returns no rows unless the master has a department column. */
 export function listDepartments({ count, catalog }: Review): DepartmentRow[] {
   if (!catalog.master.metadata?.hasDepartments) return [];
   const sectionCountsByUpload = groupRows(
@@ -38,20 +37,12 @@ export function listDepartments({ count, catalog }: Review): DepartmentRow[] {
         catalog,
       ),
   );
-  const departments = sortNaturally(
+  return sortDepartments(
     Array.from(
       groupRows(subtotals, row => row.department),
-      ([department, rows]) => ({
-        department,
-        ...sumTotals(rows),
-      }),
+      ([department, rows]) => ({ department, ...sumTotals(rows) }),
     ),
-    getDepartmentName,
   );
-  return [
-    ...departments.filter(row => row.department),
-    ...departments.filter(row => !row.department),
-  ];
 }
 
 /** Prices an upload again only when its counted pages or the catalog changed. */

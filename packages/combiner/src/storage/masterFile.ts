@@ -2,6 +2,7 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import {
+  EMPTY_ITEM_MASTER,
   type ItemMaster,
   masterItemSchema,
   masterMetadataSchema,
@@ -13,8 +14,6 @@ import { writeFileDurably } from './writeFileDurably';
 const FILE_NAME = 'master.json';
 const RECOVERY_HINT = 'Delete it, then load the item master again.';
 
-export const EMPTY_MASTER: ItemMaster = { pages: [], metadata: null };
-
 const masterSchema = z.object({
   metadata: masterMetadataSchema,
   pages: z.array(z.array(masterItemSchema)),
@@ -23,7 +22,7 @@ const masterSchema = z.object({
 export async function readMaster(directory: string): Promise<ItemMaster> {
   const filePath = path.join(directory, FILE_NAME);
   const master = await readJsonFile(filePath, masterSchema, RECOVERY_HINT);
-  return master ?? EMPTY_MASTER;
+  return master ?? EMPTY_ITEM_MASTER;
 }
 
 export function writeMaster(
