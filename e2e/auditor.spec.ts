@@ -1,8 +1,7 @@
 import { expect, test } from '@playwright/test';
 
-import { MILK, OATS, openDevice, OTHER_OATS } from './openDevice';
-
-const CHEESE_LABEL = '212345006498';
+import { openDevice } from './openDevice';
+import { CHEESE_LABEL, MILK, OATS, OTHER_OATS } from './sampleMaster';
 
 test('an auditor counts two sections by keystrokes alone and exports them', async ({
   context,

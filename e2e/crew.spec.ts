@@ -2,13 +2,9 @@ import { expect, test } from '@playwright/test';
 
 import { buildPage } from '../packages/combiner/src/buildPage';
 import { startCombiner } from '../packages/combiner/src/server/startCombiner';
-import {
-  downloadCsvRows,
-  MILK,
-  OATS,
-  openDevice,
-  OTHER_OATS,
-} from './openDevice';
+import { downloadCsvRows } from './downloadCsvRows';
+import { openDevice } from './openDevice';
+import { MILK, OATS, OTHER_OATS } from './sampleMaster';
 
 let combiner;
 

@@ -1,24 +1,7 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 import { expect } from '@playwright/test';
-import Papa from 'papaparse';
 
-const SAMPLE_MASTER_PATH = path.join(
-  __dirname,
-  '../dev/sample-item-master.csv',
-);
-
-export const OATS = '012345678905';
-export const OTHER_OATS = '012345678912';
-export const MILK = '012345002014';
-
-/** Clicks a control that downloads a CSV file, and returns the file's rows. */
-export async function downloadCsvRows(control) {
-  const download = control.page().waitForEvent('download');
-  await control.click();
-  const text = await readFile(await (await download).path(), 'utf8');
-  return Papa.parse(text, { header: true, skipEmptyLines: true }).data;
-}
+import { downloadCsvRows } from './downloadCsvRows';
+import { SAMPLE_MASTER_PATH } from './sampleMaster';
 
 /** Opens a previewed device. Each `deviceNumber` has its own device ID. */
 export async function openDevice(context, deviceNumber) {

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
-import { OATS, openDevice } from './openDevice';
+import { openDevice } from './openDevice';
+import { OATS } from './sampleMaster';
 
 test('a purchase lifts the export limit on one device only', async ({
   context,

@@ -55,3 +55,9 @@ export function isQuantityExpected(state: CountingState): boolean {
 export function endAmendments(state: CountingState): CountingState {
   return { ...state, amendableEntryCount: 0, removedEntries: [] };
 }
+
+/** Returns from the quantity-or-code question to the state before it. */
+export function closeQuestion(state: CountingState): CountingState {
+  const item = state.prompt?.item;
+  return { ...state, prompt: item ? { kind: 'quantity', item } : null };
+}

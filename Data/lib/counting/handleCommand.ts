@@ -1,7 +1,7 @@
 import { getLocationKey } from '../locations/locationKey';
 import { takeLastRows } from '../pages';
 import type { Entry } from '../schema';
-import type { CountingState } from './countingState';
+import { closeQuestion, type CountingState } from './countingState';
 import { advanceSection, getCurrentLocation } from './handleLocation';
 import {
   acceptEntry,
@@ -69,12 +69,6 @@ function cancelPrompt(state: CountingState): Transition {
     { state: discardPendingItem(state), outcomes: [] },
     `Cancelled. ${prompt.item.code} was not counted.`,
   );
-}
-
-/** Returns from the quantity-or-code question to the state before it. */
-export function closeQuestion(state: CountingState): CountingState {
-  const item = state.prompt?.item;
-  return { ...state, prompt: item ? { kind: 'quantity', item } : null };
 }
 
 function findAmendableEntry(

@@ -3,12 +3,13 @@ import { findMasterItem } from '../item-master/findMasterItem';
 import type { Settings } from '../schema';
 import { classifyLine, hasScannedCode } from './classifyLine';
 import {
+  closeQuestion,
   type CountingState,
   isQuantityExpected,
   type Prompt,
 } from './countingState';
 import { handleCode, handleConfirmationCode, openPrompt } from './handleCode';
-import { closeQuestion, COMMANDS, handleCommand } from './handleCommand';
+import { COMMANDS, handleCommand } from './handleCommand';
 import { handleQuantity } from './handleQuantity';
 import { describeQuantityRule } from './quantity';
 import {

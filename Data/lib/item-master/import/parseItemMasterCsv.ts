@@ -5,11 +5,12 @@ import type { ItemMaster, MasterItem } from '../../schema';
 import { checkRowLimit } from './checkRowLimit';
 import { chooseColumns } from './chooseColumns';
 import { chooseDecimalSeparator } from './chooseDecimalSeparator';
+import { describeColumns, type FileColumn } from './describeColumns';
 import { detectOmittedCheckDigits } from './detectOmittedCheckDigits';
 import type { ImportChoices, ImportOptions } from './importOptions';
 import { paginateItems } from './paginateItems';
 import { createRowReport, readItems, type RowReport } from './readItems';
-import { describeColumns, type FileColumn, inspectTable } from './table';
+import { inspectTable } from './table';
 
 export type RequiredChoice = 'code' | 'price' | 'decimalSeparator';
 

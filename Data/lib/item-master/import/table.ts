@@ -1,6 +1,6 @@
 import type { BatchJob } from '../../batchJob';
 import { InputError } from '../../InputError';
-import { createExcerpt, isBlankCell } from './cleanCell';
+import { isBlankCell } from './cleanCell';
 import { matchColumnName } from './columnNames';
 import { detectDelimiter } from './detectDelimiter';
 import { findHeader } from './findHeader';
@@ -17,13 +17,6 @@ export interface Table {
   sampleRows: Row[];
   /** The number of cells in a well-formed row. */
   columnCount: number;
-}
-
-export interface FileColumn {
-  /** The header's text, or "Column 3". */
-  name: string;
-  /** One of the column's values; empty when the first rows have none. */
-  sample: string;
 }
 
 /** Code, description and price. */
@@ -94,21 +87,6 @@ function* findLaterCodeRows(table: Table): BatchJob<Row[]> {
     yield 0;
   }
   return laterRows;
-}
-
-export function describeColumns(table: Table): FileColumn[] {
-  // Samples from different rows would show one item with another's price.
-  const completeRows = table.sampleRows.filter(
-    row => !row.cells.slice(0, MIN_COLUMN_COUNT).some(isBlankCell),
-  );
-  const rows = [...completeRows, ...table.sampleRows];
-  return Array.from({ length: table.columnCount }, (_, index) => {
-    const sampleRow = rows.find(row => !isBlankCell(row.cells[index]));
-    return {
-      name: createExcerpt(table.header?.cells[index]) || `Column ${index + 1}`,
-      sample: createExcerpt(sampleRow?.cells[index]),
-    };
-  });
 }
 
 /** A stray delimiter adds a cell, so the lower count wins a tie. */

@@ -1,4 +1,5 @@
 import { cleanText } from '@shelftally/data/codes/cleanText';
+import type { FileColumn } from '@shelftally/data/item-master/import/describeColumns';
 import {
   DECIMAL_SEPARATOR_LABELS,
   FIELD_LABELS,
@@ -9,7 +10,6 @@ import type {
   RequiredChoice,
 } from '@shelftally/data/item-master/import/parseItemMasterCsv';
 import type { RowIssue } from '@shelftally/data/item-master/import/readItems';
-import type { FileColumn } from '@shelftally/data/item-master/import/table';
 import { takePreviewItems } from '@shelftally/data/item-master/import/takePreviewItems';
 import { formatCents } from '@shelftally/data/money';
 

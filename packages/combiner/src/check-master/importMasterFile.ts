@@ -7,6 +7,10 @@ import {
   decodeMasterFile,
 } from '@shelftally/data/item-master/import/decodeMasterFile';
 import {
+  describeColumns,
+  type FileColumn,
+} from '@shelftally/data/item-master/import/describeColumns';
+import {
   type ImportOptions,
   MASTER_FIELDS,
 } from '@shelftally/data/item-master/import/importOptions';
@@ -14,11 +18,7 @@ import {
   type MasterImport,
   parseItemMasterCsv,
 } from '@shelftally/data/item-master/import/parseItemMasterCsv';
-import {
-  describeColumns,
-  type FileColumn,
-  inspectTable,
-} from '@shelftally/data/item-master/import/table';
+import { inspectTable } from '@shelftally/data/item-master/import/table';
 
 import { getErrorMessage, hasErrorCode } from '../errors';
 import { formatFileColumns } from './formatReport';

@@ -1,5 +1,3 @@
-import { TRIAL_ENTRY_LIMIT } from '@shelftally/data/licence/trialLimit';
-
 import type { Upload } from '../uploads/parseUpload';
 import { isContinuedAfterRollback } from './clockRollback';
 import { groupIntoCounts } from './groupIntoCounts';
@@ -54,8 +52,4 @@ function selectCountedUpload(uploads: Upload[]): Upload | undefined {
     upload =>
       !candidates.some(other => isContinuedAfterRollback(upload, other)),
   );
-}
-
-export function hasTrialLength(upload: Upload): boolean {
-  return upload.entries.length === TRIAL_ENTRY_LIMIT;
 }

@@ -1,7 +1,7 @@
 import { sumQuantities } from '../collections';
-import { type ClassifiedUpload, hasTrialLength } from './classifyUploads';
+import type { ClassifiedUpload } from './classifyUploads';
 import { listClockRollbacks } from './clockRollback';
-import { TRIAL_LENGTH_MESSAGE } from './uploadMessages';
+import { hasTrialLength, TRIAL_LENGTH_MESSAGE } from './trialLength';
 
 /** Returns the reasons why the total may differ from what the device holds. */
 export function listUploadWarnings({

@@ -5,9 +5,9 @@ import { sortNaturally } from '@shelftally/data/locations/sortNaturally';
 import { groupRows } from '../collections';
 import {
   type ClassifiedUpload,
-  hasTrialLength,
   type UploadStatus,
 } from '../combining/classifyUploads';
+import { hasTrialLength } from '../combining/trialLength';
 import type { DamagedFile } from '../storage/uploadFiles';
 import { getDeviceName, type Review } from './review';
 

@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { labelPatternListSchema } from '@shelftally/data/codes/labelPattern';
 
@@ -17,6 +17,7 @@ import {
 import type { CountState, CountStore } from '../storage/CountStore';
 import type { Manifest } from '../storage/manifestFile';
 import { MAX_UPLOAD_BYTES } from '../uploads/uploadLimit';
+import { fileBodySchema } from './fileBody';
 
 /** The body of each `PUT /api/NAME`. */
 export interface Changes {
@@ -29,10 +30,6 @@ export interface Changes {
 export interface UploadReceipt {
   entryCount: number;
 }
-
-export const fileBodySchema = z.instanceof(Buffer, {
-  error: 'The body must be the file, as application/octet-stream',
-});
 
 export function addChangeRoutes(
   server: FastifyInstance,

@@ -13,6 +13,7 @@ import { getSummary, type Summary } from '../review/summary';
 import type { ConnectionTest, CountStore } from '../storage/CountStore';
 import { addChangeRoutes } from './changeRoutes';
 import { addExportRoutes } from './exportRoutes';
+import { addFileBodyParser } from './fileBody';
 import { addListRoutes } from './listRoutes';
 import { addMasterRoutes } from './masterRoutes';
 import { addPageFileRoutes, type PageFiles } from './pageFiles';
@@ -41,11 +42,7 @@ export function createPageServer(
 ): FastifyInstance {
   const server = Fastify({ forceCloseConnections: true });
 
-  server.addContentTypeParser(
-    'application/octet-stream',
-    { parseAs: 'buffer' },
-    (_request, body, done) => done(null, body),
-  );
+  addFileBodyParser(server);
 
   server.addHook('onRequest', async (request, reply) => {
     reply.headers(RESPONSE_HEADERS);

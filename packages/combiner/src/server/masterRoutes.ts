@@ -18,7 +18,7 @@ import type { MasterItem } from '@shelftally/data/schema';
 
 import { parseJson } from '../parseJson';
 import type { CountStore } from '../storage/CountStore';
-import { fileBodySchema } from './changeRoutes';
+import { fileBodySchema } from './fileBody';
 import { runInBatches } from './runInBatches';
 
 const masterRequestSchema = z.object({

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { UploadStatus } from '../../../combining/classifyUploads';
-import {
-  TRIAL_LENGTH_MESSAGE,
-  UPLOAD_STATUS_MESSAGES,
-} from '../../../combining/uploadMessages';
+import { TRIAL_LENGTH_MESSAGE } from '../../../combining/trialLength';
+import { UPLOAD_STATUS_MESSAGES } from '../../../combining/uploadMessages';
 import type { UploadRow } from '../../../review/devices';
 import { formatCount, formatTime } from '../../format';
 import { ExclusionButton } from './ExclusionButton';

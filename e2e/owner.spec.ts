@@ -1,6 +1,8 @@
 import { expect, test } from '@playwright/test';
 
-import { downloadCsvRows, MILK, OATS, openDevice } from './openDevice';
+import { downloadCsvRows } from './downloadCsvRows';
+import { openDevice } from './openDevice';
+import { MILK, OATS } from './sampleMaster';
 
 test("an owner compares a recount with the outside company's figures", async ({
   context,
