@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import iconUrl from '../../App/assets/icon.svg';
 import sampleMasterUrl from '../sample-item-master.csv?url';
@@ -28,16 +28,10 @@ export function DevPanel(): ReactElement {
 
       <h2>Barcodes</h2>
       <p>
-        Fill in the two fields at the top of the phone and press Enter. Then
-        click a barcode, or type a code and Enter.
+        Click each field at the top of the phone, type a name and press Enter.
+        Then click a barcode, or type a code and Enter.
       </p>
-      <div className="buttons">
-        {SAMPLE_BARCODES.map(({ label, text }) => (
-          <button key={text} title={text} onClick={() => emulateScan(text)}>
-            {label}
-          </button>
-        ))}
-      </div>
+      <BarcodeButtons />
 
       <h2>Sample master</h2>
       <label>
@@ -83,5 +77,23 @@ export function DevPanel(): ReactElement {
         in another tab. Phones reach the combiner at <code>localhost</code>.
       </p>
     </aside>
+  );
+}
+
+function BarcodeButtons(): ReactElement {
+  const [wasScanIgnored, setWasScanIgnored] = useState(false);
+  return (
+    <div className="buttons" onPointerLeave={() => setWasScanIgnored(false)}>
+      {SAMPLE_BARCODES.map(({ label, text }) => (
+        <button
+          key={text}
+          title={text}
+          onClick={() => setWasScanIgnored(!emulateScan(text))}
+        >
+          {label}
+        </button>
+      ))}
+      <output>{wasScanIgnored && 'This screen ignores scans.'}</output>
+    </div>
   );
 }

@@ -96,3 +96,9 @@ body {
   flex-wrap: wrap;
   gap: 6px;
 }
+
+.panel output {
+  flex-basis: 100%;
+  min-height: 1lh;
+  color: light-dark(#9a5200, #ff9f0a);
+}
