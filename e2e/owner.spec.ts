@@ -4,7 +4,7 @@ import { downloadCsvRows } from './downloadCsvRows';
 import { openDevice } from './openDevice';
 import { MILK, OATS } from './sampleMaster';
 
-test("an owner compares a recount with the outside company's figures", async ({
+test('an owner compares a recount with the reference figures', async ({
   context,
 }) => {
   const device = await openDevice(context, 2);
@@ -22,7 +22,9 @@ test("an owner compares a recount with the outside company's figures", async ({
   await expect(device.getText('+9.50 (+25%)')).toBeVisible();
 });
 
-test('an owner compares one department with the books', async ({ context }) => {
+test('an owner compares one department with its on-hand quantities', async ({
+  context,
+}) => {
   const device = await openDevice(context, 3);
   await device.importSampleMaster();
   await device.setLocation('COOLER', '1');

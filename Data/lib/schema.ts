@@ -109,7 +109,7 @@ export const licenceSchema = z.object({
 });
 export type Licence = z.infer<typeof licenceSchema>;
 
-/** The outside company's figures for one section. */
+/** Another count's figures for one section, to compare this count with. */
 export const sectionReferenceSchema = locationSchema.extend({
   referenceQuantity: z.int().nullable(),
   referenceAmountCents: z.int().nullable(),

@@ -4,10 +4,13 @@ import { handleLocationName } from '../lib/counting/handleLocation';
 import { DEFAULT_SETTINGS } from '../lib/schema';
 import { createEntry, createEntryPages, createTestCatalog } from './factories';
 
+export const OATS = '012345678905';
+export const RICE = '012345678912';
+
 /**
  * Feeds inputs to the counting state machine and applies its outcomes. An
  * input is a scanned text, a `Line`, `{ field, text }` for a location name,
- * or `{ isPreviousItemOn }`.
+ * or a partial `CountingState` to merge.
  */
 export function countLines(
   inputs,
@@ -54,39 +57,49 @@ function handleInput(state, input, context) {
   return { state: { ...state, ...input }, outcomes: [] };
 }
 
-function applyOutcome(
-  result,
-  { kind, item, entry, quantity, location, reason, text, message },
-) {
+function applyOutcome(result, outcome) {
   const { entries, settings } = result;
-  if (kind === 'addEntry') {
-    result.entries = [
-      ...entries,
-      createEntry({
-        ...item,
-        quantity,
-        area: settings.currentArea,
-        section: settings.currentSection,
-      }),
-    ];
+  switch (outcome.kind) {
+    case 'addEntry':
+      result.entries = [
+        ...entries,
+        createEntry({
+          ...outcome.item,
+          quantity: outcome.quantity,
+          area: settings.currentArea,
+          section: settings.currentSection,
+        }),
+      ];
+      break;
+    case 'setQuantity':
+      result.entries = entries.map(entry =>
+        entry === outcome.entry
+          ? { ...entry, quantity: outcome.quantity }
+          : entry,
+      );
+      break;
+    case 'removeEntry':
+      result.entries = entries.filter(entry => entry !== outcome.entry);
+      break;
+    case 'restoreEntry':
+      result.entries = [...entries, outcome.entry];
+      break;
+    case 'setLocation':
+      result.settings = {
+        ...settings,
+        currentArea: outcome.location.area,
+        currentSection: outcome.location.section,
+      };
+      break;
+    case 'rejectInput':
+      result.reasons.push(outcome.reason);
+      break;
+    case 'rejectScan':
+      result.reasons.push(outcome.reason);
+      result.rejectedTexts.push(outcome.text);
+      break;
+    case 'showMessage':
+      result.messages.push(outcome.message);
+      break;
   }
-  if (kind === 'setQuantity') {
-    result.entries = entries.map(other =>
-      other === entry ? { ...entry, quantity } : other,
-    );
-  }
-  if (kind === 'removeEntry') {
-    result.entries = entries.filter(other => other !== entry);
-  }
-  if (kind === 'restoreEntry') result.entries = [...entries, entry];
-  if (location) {
-    result.settings = {
-      ...settings,
-      currentArea: location.area,
-      currentSection: location.section,
-    };
-  }
-  if (reason) result.reasons.push(reason);
-  if (text) result.rejectedTexts.push(text);
-  if (message) result.messages.push(message);
 }

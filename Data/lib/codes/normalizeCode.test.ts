@@ -24,7 +24,7 @@ it.each([
 });
 
 it.each(['24252614', '0425261', '042526145', '0425261A'])(
-  'does not expand %s, which is no UPC-E',
+  'does not expand %s, which is not a UPC-E',
   code => {
     expect(normalizeCode(code, { expandUpcE: true })).toBe(code);
   },

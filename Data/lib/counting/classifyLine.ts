@@ -38,7 +38,7 @@ export function classifyLine(text: string, maxQty: number): LineShape {
     : 'code';
 }
 
-/** True when `text` holds something that no quantity keyed on a ten-key pad does. */
+/** True when `text` has 8 consecutive digits, or a character that a ten-key pad lacks. */
 export function hasScannedCode(text: string): boolean {
   return BARCODE_DIGITS.test(text) || !KEYPAD_CHARACTERS.test(text);
 }

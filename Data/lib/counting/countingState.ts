@@ -29,7 +29,7 @@ export const countingStateSchema = z.object({
   isPreviousItemOn: z.boolean(),
   /**
    * The entries added since the last rejected code or change of location.
-   * The `*` and `--` commands reach only these.
+   * The `*` and `--` commands apply only to these.
    */
   amendableEntryCount: z.int().min(0),
   /** The entries that `--` removed and `++` can restore, latest last. */
@@ -51,7 +51,7 @@ export function isQuantityExpected(state: CountingState): boolean {
     : state.isPreviousItemOn;
 }
 
-/** Ends `*`, `--` and `++` for the entries counted so far. */
+/** Keeps the `*`, `--` and `++` commands from changing the existing entries. */
 export function endAmendments(state: CountingState): CountingState {
   return { ...state, amendableEntryCount: 0, removedEntries: [] };
 }

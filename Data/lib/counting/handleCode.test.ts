@@ -1,7 +1,6 @@
-import { countLines } from '../../test/countLines';
+import { countLines, OATS } from '../../test/countLines';
 import { createItem } from '../../test/factories';
 
-const OATS = '012345678905';
 const items = [createItem()];
 
 it('saves the same code twice as two entries', () => {

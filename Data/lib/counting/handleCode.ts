@@ -14,7 +14,7 @@ import {
   type Transition,
 } from './transition';
 
-export const LENGTH_NOT_ALLOWED = 'Item length not allowed';
+const LENGTH_NOT_ALLOWED = 'Item length not allowed';
 
 export function isLengthAllowed(
   code: string,
@@ -30,11 +30,11 @@ export function handleCode(
   context: CountingContext,
 ): Transition {
   const code = normalizeCode(text, context.settings);
-  const lastItemClosed = chainTransitions(
+  const closingTransition = chainTransitions(
     endPreviousItem(state, code),
     nextState => rejectPendingInput(nextState, NO_QUANTITY),
   );
-  return chainTransitions(lastItemClosed, nextState =>
+  return chainTransitions(closingTransition, nextState =>
     validateCode(nextState, code, source, context),
   );
 }

@@ -1,8 +1,6 @@
-import { countLines } from '../../test/countLines';
+import { countLines, OATS, RICE } from '../../test/countLines';
 import { createEntry } from '../../test/factories';
 
-const OATS = '012345678905';
-const RICE = '012345678912';
 const OVERLONG_CODE = 'X'.repeat(21);
 
 describe('*', () => {
@@ -118,7 +116,7 @@ describe('-- and ++', () => {
   });
 });
 
-describe.each(['*24', '--'])('%s leaves the newest entry alone', command => {
+describe.each(['*24', '--'])('%s does not change the newest entry', command => {
   it.each([
     ['a rejected code', [OVERLONG_CODE]],
     ['a change of section', ['/']],

@@ -77,8 +77,8 @@ function findAmendableEntry(
 ): Entry | undefined {
   const [entry] = takeLastRows(pages, 1);
   if (!entry || amendableEntryCount === 0) return undefined;
-  // A stored count is stale after a damaged page is skipped, or when the app
-  // stopped between storing a new location and storing the counting state.
+  // `amendableEntryCount` is stale after a damaged page is skipped, or when the
+  // app stopped between storing a new location and storing the counting state.
   const isLastItem = !lastItem || lastItem.code === entry.code;
   const isAtCurrentLocation =
     getLocationKey(entry) === getLocationKey(getCurrentLocation(settings));

@@ -1,11 +1,9 @@
 import fc from 'fast-check';
 
-import { countLines } from '../../test/countLines';
+import { countLines, OATS, RICE } from '../../test/countLines';
 import { createItem, createTestCatalog } from '../../test/factories';
 import { handleLine } from './handleLine';
 
-const OATS = '012345678905';
-const RICE = '012345678912';
 const ZERO_PADDED_CODE = '000000004011';
 const BANANAS = createItem({ code: '4011' });
 const PREVIOUS_ITEM_ON = { isPreviousItemOn: true };
@@ -150,7 +148,7 @@ describe.each([
     ]);
   });
 
-  it('keeps the next quantity off the item that was waiting', () => {
+  it('keeps the next quantity from applying to the pending item', () => {
     expect(
       countLines([OATS, line, '3'], { defaultQtyOne: false }).counts,
     ).toEqual([]);

@@ -1,10 +1,8 @@
-import { countLines } from '../../test/countLines';
+import { countLines, OATS } from '../../test/countLines';
 import { createEntry } from '../../test/factories';
 import { DEFAULT_SETTINGS } from '../schema';
 import { INITIAL_COUNTING_STATE } from './countingState';
 import { advanceSection } from './handleLocation';
-
-const OATS = '012345678905';
 
 it.each([
   ['S9', 'S10'],

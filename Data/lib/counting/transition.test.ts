@@ -1,7 +1,6 @@
-import { countLines } from '../../test/countLines';
+import { countLines, OATS } from '../../test/countLines';
 import { rejectInterruptedLine } from './transition';
 
-const OATS = '012345678905';
 const PARTIAL_CODE = '012345678';
 
 describe('rejectInterruptedLine', () => {

@@ -62,7 +62,7 @@ export function rejectCodes(
   };
 }
 
-/** Rejects a scan that did not arrive as a code. It still ends the item before. */
+/** Rejects a scan that did not arrive as a code, and any open prompt's input. */
 export function rejectMisplacedScan(
   state: CountingState,
   text: string,
@@ -101,7 +101,7 @@ function listPendingInput({ prompt }: CountingState): string[] {
 
 /**
  * Closes the prompt without an entry. The auditor may not have noticed, so a
- * later quantity or command must not fall on the item before.
+ * later quantity or command must not apply to the previous item.
  */
 export function discardPendingItem(state: CountingState): CountingState {
   return { ...state, prompt: null, lastItem: null, amendableEntryCount: 0 };

@@ -5,7 +5,7 @@ import type { Pages } from '../pages';
 export function* formatPages<Row>(
   pages: Pages<Row>,
   formatRow: (row: Row) => string,
-  separator: string = '',
+  separator = '',
 ): BatchJob<string[]> {
   const chunks: string[] = [];
   for (const [pageIndex, page] of pages.entries()) {

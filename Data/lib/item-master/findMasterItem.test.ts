@@ -85,7 +85,7 @@ describe('check digits', () => {
     },
   );
 
-  it('keeps a last digit that is no valid check digit', () => {
+  it('keeps a last digit that is not a valid check digit', () => {
     expect(
       findCode(['0001234567890'], '012345678906', options),
     ).toBeUndefined();

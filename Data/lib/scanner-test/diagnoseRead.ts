@@ -26,7 +26,7 @@ export type ReadFault = (typeof READ_FAULTS)[number];
 interface ReadDiagnosis {
   code: string;
   item: MatchedItem | undefined;
-  /** The most likely fault, or null for a good read. */
+  /** The most likely fault, or null for a valid read. */
   fault: ReadFault | null;
 }
 

@@ -1,3 +1,4 @@
+/** Avoids `instanceof Error`, which is false for an error from another realm. */
 function getErrorProperty(error: unknown, name: string): unknown {
   return typeof error === 'object' && error !== null
     ? Reflect.get(error, name)

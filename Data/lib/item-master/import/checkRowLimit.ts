@@ -7,7 +7,7 @@ import type { Table } from './table';
 const MAX_ROW_COUNT = 1_000_000;
 const LINES_PER_BATCH = 100_000;
 
-/** Refuses a table with too many rows before any item is built. */
+/** Throws an `InputError` past MAX_ROW_COUNT rows, before any item is built. */
 export function* checkRowLimit(table: Table): BatchJob<void> {
   // The line count is a cheap upper bound of the row count.
   if ((yield* countLines(table.text)) <= MAX_ROW_COUNT) return;

@@ -77,7 +77,10 @@ function rankColumns(table: Table, field: NamedField): number[] {
     return isUsable ? { index, rank, valueCount: values.length } : [];
   });
   return candidates
-    .sort((a, b) => a.rank - b.rank || b.valueCount - a.valueCount)
+    .sort(
+      (first, second) =>
+        first.rank - second.rank || second.valueCount - first.valueCount,
+    )
     .map(candidate => candidate.index);
 }
 

@@ -54,7 +54,7 @@ export function createRowParser({
     const priceText = cells[columns.price] ?? '';
     const priceCents = parseCents(priceText);
     if (priceCents === null) {
-      return describeBadPrice(priceText, decimalSeparator);
+      return describeInvalidPrice(priceText, decimalSeparator);
     }
 
     const item: MasterItem = {
@@ -86,7 +86,7 @@ function memoizeParser(parse: NumberParser): NumberParser {
   };
 }
 
-function describeBadPrice(
+function describeInvalidPrice(
   cell: string,
   decimalSeparator: DecimalSeparator,
 ): string {

@@ -44,7 +44,7 @@ describe('decodeMasterFile', () => {
     ['xlsx', 'PK\x03\x04\x14'],
     ['xls', '\xd0\xcf\x11\xe0\xa1'],
     ['PDF', '%PDF-1.7'],
-  ])('refuses the %s format', (_name, content) => {
+  ])('rejects the %s format', (_name, content) => {
     expect(() =>
       decodeMasterFile(createBytes(content), 'windows-1252'),
     ).toThrow('Save it as CSV first');

@@ -50,7 +50,7 @@ function isTitle(cells: string[]): boolean {
   return filledCount < 2 || (filledCount === 2 && !hasItemValues(cells));
 }
 
-/** An item with a bad price still has a code, and the reverse. */
+/** Either a code or a number suffices, since the other may be invalid. */
 function hasItemValues(cells: string[]): boolean {
   const firstCell = cells[0]?.trim() ?? '';
   const hasCode = /\d/.test(firstCell) && !firstCell.includes(' ');

@@ -79,7 +79,7 @@ describe('file layout', () => {
     },
   );
 
-  it('refuses an appended table with its price in another column', () => {
+  it('rejects an appended table with its price in another column', () => {
     const lines = [
       'Code,Name,Price,Cost',
       '1,Milk,2,1',
@@ -107,7 +107,7 @@ describe('file layout', () => {
     ',Milk,2.49',
     '7,Milk',
     '7,Milk, 1 l,2.49',
-  ])('rejects the bad first row %j of a headerless file', row => {
+  ])('rejects the invalid first row %j of a headerless file', row => {
     expect(importCsv([row, '2,Tea,3.00'])).toMatchObject({
       loadedCount: 1,
       rejectedRows: [{ line: 1 }],
@@ -210,11 +210,15 @@ describe('large files', () => {
     index => `${index},A product with a long name,1.50`,
   );
 
-  it('are split into frozen pages of 1,000 items', () => {
+  it('are split into pages of 1,000 items', () => {
     const { pages } = importCsv(ROWS);
     expect(pages.map(page => page.length)).toEqual([
       1000, 1000, 1000, 1000, 500,
     ]);
+  });
+
+  it('have frozen pages', () => {
+    const { pages } = importCsv(ROWS);
     expect([pages, ...pages].every(Object.isFrozen)).toBe(true);
   });
 
@@ -249,7 +253,7 @@ describe('large files', () => {
     ['1,000,000 rows', '1,A,1\n'.repeat(1_000_001)],
     ['1,000 columns', '1,'.repeat(1000)],
     ['1,000,000 characters', 'A'.repeat(1_100_000)],
-  ])('are refused past %s', (limit, csv) => {
+  ])('are rejected past %s', (limit, csv) => {
     expect(() => importCsv(csv)).toThrow(limit);
   });
 });
@@ -275,7 +279,7 @@ describe('createItemMaster', () => {
     [HEADER, 'no items'],
     ['1 Milk 2.49', 'only one column'],
     ['1,Milk,call', 'No row can be loaded'],
-  ])('refuses the import of %j', (csv, message) => {
+  ])('rejects the import of %j', (csv, message) => {
     expect(() => createItemMaster(importCsv(csv), 'items.csv', 1000)).toThrow(
       message,
     );

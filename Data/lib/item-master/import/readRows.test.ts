@@ -25,7 +25,7 @@ describe('quotes', () => {
       'the end of a long file',
       createLines(5000, index => `${index},Nail,3.00`),
     ],
-  ])('refuses a quote that stays open until %s', (_name, laterRows) => {
+  ])('rejects a quote that stays open until %s', (_name, laterRows) => {
     expect(() =>
       importCsv(['1,Milk,1.00', '2,"Pipe,2.00', ...laterRows]),
     ).toThrow('Line 2 opens a quote');

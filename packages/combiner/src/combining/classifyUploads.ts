@@ -31,7 +31,7 @@ export function classifyUploads(
 
   // Excluded uploads are grouped too: they still connect the exports of a count.
   return groupIntoCounts(uploads).flatMap(count => {
-    const countedUpload = selectCountedUpload(
+    const countedUpload = chooseCountedUpload(
       count.filter(
         ({ id, deviceId }) => isAccepted(deviceId) && !isExcluded(id),
       ),
@@ -45,7 +45,7 @@ export function classifyUploads(
 }
 
 /** `uploads` belong to one count and are sorted by descending `exportedAt`. */
-function selectCountedUpload(uploads: Upload[]): Upload | undefined {
+function chooseCountedUpload(uploads: Upload[]): Upload | undefined {
   const detailedUploads = uploads.filter(upload => upload.mode === 'detailed');
   const candidates = detailedUploads.length > 0 ? detailedUploads : uploads;
   return candidates.find(

@@ -43,7 +43,7 @@ export function formatTimeRange(start: number, end: number): string {
 export function formatCount(
   count: number,
   singular: string,
-  plural: string = `${singular}s`,
+  plural = `${singular}s`,
 ): string {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }

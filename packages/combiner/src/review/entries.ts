@@ -38,7 +38,7 @@ function createPageRanker(
   getValue: (record: CountRecord) => number,
 ): PageRanker {
   return memoizeByReference(page =>
-    selectLargest(page.map(record => ({ record, value: getValue(record) }))),
+    takeLargestRows(page.map(record => ({ record, value: getValue(record) }))),
   );
 }
 
@@ -60,12 +60,12 @@ function listLargestEntries(review: Review, rankPage: PageRanker): EntryRow[] {
   const candidates = review.count.sectionCounts.flatMap(({ rows, upload }) =>
     rankPage(rows).map(({ record, value }) => ({ record, value, upload })),
   );
-  return selectLargest(candidates).map(({ record, upload }) =>
+  return takeLargestRows(candidates).map(({ record, upload }) =>
     createEntryRow(review, record, upload.deviceId),
   );
 }
 
-function selectLargest<Row extends { value: number }>(rows: Row[]): Row[] {
+function takeLargestRows<Row extends { value: number }>(rows: Row[]): Row[] {
   return rows
     .filter(row => row.value > 0)
     .sort((first, second) => second.value - first.value)

@@ -5,9 +5,13 @@ beforeEach(async () => {
   ({ pageUrl } = await startTestCombiner());
 });
 
-it('serves the page with a policy that allows only its own origin', async () => {
+it('serves index.html at the root', async () => {
   const response = await fetch(pageUrl);
   expect(await response.text()).toBe('<!doctype html>');
+});
+
+it('sends a content security policy that allows only its own origin', async () => {
+  const response = await fetch(pageUrl);
   expect(response.headers.get('Content-Security-Policy')).toBe(
     "default-src 'self'; frame-ancestors 'none'",
   );

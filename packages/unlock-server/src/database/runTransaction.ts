@@ -4,7 +4,7 @@ import { getErrorMessage } from '../getErrorMessage';
 
 const TRANSACTION_TIMEOUT_MS = 3_000;
 
-// The server-side timeouts release the locks of a client that was cut off.
+// The server-side timeouts release the locks of an unreachable client.
 const BEGIN_STATEMENT = `
   BEGIN ISOLATION LEVEL READ COMMITTED;
   SET LOCAL statement_timeout = ${TRANSACTION_TIMEOUT_MS};

@@ -1,11 +1,11 @@
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
-import { fastify, type FastifyInstance, type FastifyRequest } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import type { Pool } from 'pg';
 
 import type { Settings } from '../settings';
+import { addRoutes } from './addRoutes';
 import { handleError, sendError } from './handleError';
 import { logSerializers } from './logSerializers';
-import { registerRoutes } from './registerRoutes';
 
 const MAX_BODY_BYTES = 4096;
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -27,7 +27,7 @@ export async function createServer({
   settings,
   logStream,
 }: ServerOptions): Promise<FastifyInstance> {
-  const server = fastify({
+  const server = Fastify({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustedProxies,
@@ -50,6 +50,6 @@ export async function createServer({
     timeWindow: '1 minute',
     keyGenerator: getRateLimitKey,
   });
-  registerRoutes(server, pool);
+  addRoutes(server, pool);
   return server;
 }

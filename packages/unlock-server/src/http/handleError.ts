@@ -14,11 +14,9 @@ export function sendError(
 }
 
 function getStatusCode(error: FastifyError): number {
-  const { statusCode = 500 } = error;
-  if (error instanceof InputError) {
-    return 400;
-  }
-  return error instanceof TransactionError ? 503 : statusCode;
+  if (error instanceof InputError) return 400;
+  if (error instanceof TransactionError) return 503;
+  return error.statusCode ?? 500;
 }
 
 /** Replaces Fastify's default handler, which logs `error.message`. */

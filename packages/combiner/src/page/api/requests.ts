@@ -32,7 +32,7 @@ export async function postFile<Result>(
   path: string,
   file: File,
 ): Promise<Result> {
-  // A browser refuses to read a file that changed after it was chosen.
+  // A browser cannot read a file that changed after it was chosen.
   const body = await file.arrayBuffer().catch(() => {
     throw new Error('This file has changed or moved. Choose it again.');
   });
@@ -44,7 +44,7 @@ export async function postFile<Result>(
   return response.json();
 }
 
-/** Unlike a plain link, this lets the page show why an export was refused. */
+/** Unlike a plain link, this lets the page show why an export was rejected. */
 export async function downloadFile(path: string): Promise<void> {
   const response = await sendRequest(path);
   const disposition = response.headers.get('Content-Disposition') ?? '';

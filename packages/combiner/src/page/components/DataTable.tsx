@@ -14,7 +14,6 @@ interface Props<Row> {
 export function DataTable<Row>({ columns, rows }: Props<Row>): ReactNode {
   return (
     <div className="table-scroller">
-      {' '}
       <table>
         <thead>
           <tr>

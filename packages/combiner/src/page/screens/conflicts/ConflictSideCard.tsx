@@ -46,7 +46,7 @@ export function ConflictSideCard({
             Add this count too
           </button>
         )}
-      </div>{' '}
+      </div>
     </div>
   );
 }

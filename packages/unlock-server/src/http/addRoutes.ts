@@ -31,7 +31,7 @@ const tokenRequestSchema = z.object(
   { error: 'The body must be a JSON object with email and deviceId' },
 );
 
-export function registerRoutes(server: FastifyInstance, pool: Pool): void {
+export function addRoutes(server: FastifyInstance, pool: Pool): void {
   server.post('/unlock/token', async (request, reply) => {
     const tokenRequest = parseInput(tokenRequestSchema, request.body);
     const result = await issueToken(pool, tokenRequest);
