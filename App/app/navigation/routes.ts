@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { LocationScope } from '@shelftally/data/entries/editEntries';
+import type { LocationScope } from '@shelftally/data/locations/locationScope';
 import type { Entry, Location } from '@shelftally/data/schema';
 
 export type TabRoutes = {

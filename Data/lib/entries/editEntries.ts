@@ -1,20 +1,7 @@
 import { groupByLocation } from '../locations/groupByLocation';
-import { isSameName } from '../locations/locationKey';
+import { isInScope, type LocationScope } from '../locations/locationScope';
 import { freezePages, type Page, type Pages, replacePage } from '../pages';
-import type { Entry, Location } from '../schema';
-
-/** An area, or one section of it. */
-export interface LocationScope {
-  area: string;
-  section?: string;
-}
-
-export function isInScope(location: Location, scope: LocationScope): boolean {
-  return (
-    isSameName(location.area, scope.area) &&
-    (scope.section === undefined || isSameName(location.section, scope.section))
-  );
-}
+import type { Entry } from '../schema';
 
 export function updateEntry(
   pages: Pages<Entry>,

@@ -5,13 +5,13 @@ import type { Catalog } from '../item-master/catalog';
 import { formatCents } from '../money';
 import type { Pages } from '../pages';
 import type { CountRecord } from '../schema';
+import { getKnownCost } from '../totals/departmentCosts';
 import {
   type DepartmentTotals,
   getDepartmentName,
   listDepartmentTotals,
 } from '../totals/departmentTotals';
 import { getPricedAmount } from '../totals/totals';
-import { getKnownCost } from './departmentCosts';
 
 const HEADER =
   'department,entries,quantity,retail,cost,entries_without_price,entries_without_cost\r\n';

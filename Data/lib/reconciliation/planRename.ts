@@ -1,11 +1,16 @@
 import { cleanText } from '../codes/cleanText';
-import { isInScope, type LocationScope } from '../entries/editEntries';
 import {
   groupByLocation,
   type LocationGroup,
 } from '../locations/groupByLocation';
 import { getLocationKey, isSameName } from '../locations/locationKey';
-import { type LocationField, resolveLocation } from '../locations/locationName';
+import { resolveLocation } from '../locations/locationName';
+import {
+  getScopeField,
+  getScopeName,
+  isInScope,
+  type LocationScope,
+} from '../locations/locationScope';
 import { countRows, type Pages } from '../pages';
 import type { Location } from '../schema';
 
@@ -16,14 +21,6 @@ interface RenamePlan {
   mergedEntryCount: number;
   /** The sections of `target` that a merged area spells in another letter case. */
   respelledSections: Location[];
-}
-
-export function getScopeField(scope: LocationScope): LocationField {
-  return scope.section === undefined ? 'area' : 'section';
-}
-
-export function getScopeName(scope: LocationScope): string {
-  return scope.section ?? scope.area;
 }
 
 /** Describes the effect of renaming `scope` to `text`, and changes nothing. */

@@ -1,5 +1,5 @@
-import { isInScope, type LocationScope } from '../entries/editEntries';
 import { getLocationKey } from '../locations/locationKey';
+import { isInScope, type LocationScope } from '../locations/locationScope';
 import type { Location, SectionReference } from '../schema';
 
 export type ReferenceFigures = Omit<SectionReference, keyof Location>;

@@ -13,12 +13,12 @@ import {
   INITIAL_COUNTING_STATE,
 } from '@shelftally/data/counting/countingState';
 import {
-  type LocationScope,
   removeEntriesInScope,
   removeEntry,
   updateEntriesInScope,
   updateEntry,
 } from '@shelftally/data/entries/editEntries';
+import type { LocationScope } from '@shelftally/data/locations/locationScope';
 import {
   appendRow,
   ENTRIES_PER_PAGE,

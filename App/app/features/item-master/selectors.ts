@@ -2,12 +2,10 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { createCatalog } from '@shelftally/data/item-master/catalog';
 import { countRows } from '@shelftally/data/pages';
-import type { ItemMaster } from '@shelftally/data/schema';
+import { EMPTY_ITEM_MASTER, type ItemMaster } from '@shelftally/data/schema';
 
 import { selectSettings } from '@app/features/settings/selectors';
 import type { RootState } from '@app/redux/store';
-
-import { EMPTY_ITEM_MASTER } from './slice';
 
 export const selectItemMaster = createSelector(
   [

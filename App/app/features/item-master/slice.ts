@@ -1,13 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { type ItemMaster, masterMetadataSchema } from '@shelftally/data/schema';
+import {
+  EMPTY_ITEM_MASTER,
+  type ItemMaster,
+  masterMetadataSchema,
+} from '@shelftally/data/schema';
 
 export const itemMasterFieldsSchema = z.object({
   metadata: masterMetadataSchema.nullable().default(null),
 });
-
-export const EMPTY_ITEM_MASTER: ItemMaster = { pages: [], metadata: null };
 
 export const itemMasterSlice = createSlice({
   name: 'itemMaster',

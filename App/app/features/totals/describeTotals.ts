@@ -1,7 +1,7 @@
 import {
   type CostedTotals,
   getKnownCost,
-} from '@shelftally/data/reconciliation/departmentCosts';
+} from '@shelftally/data/totals/departmentCosts';
 import { getPricedAmount, type Totals } from '@shelftally/data/totals/totals';
 
 import { formatEntryCount, formatUnitCount } from '@app/format/counts';

@@ -1,9 +1,9 @@
+import { formatLocation } from '@shelftally/data/locations/locationKey';
+import { resolveLocation } from '@shelftally/data/locations/locationName';
 import {
   isInScope,
   type LocationScope,
-} from '@shelftally/data/entries/editEntries';
-import { formatLocation } from '@shelftally/data/locations/locationKey';
-import { resolveLocation } from '@shelftally/data/locations/locationName';
+} from '@shelftally/data/locations/locationScope';
 import { planRename } from '@shelftally/data/reconciliation/planRename';
 import {
   moveReferences,

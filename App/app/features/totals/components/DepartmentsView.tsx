@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { sumDepartmentTotals } from '@shelftally/data/reconciliation/departmentCosts';
+import { sumDepartmentTotals } from '@shelftally/data/totals/departmentCosts';
 import { getDepartmentName } from '@shelftally/data/totals/departmentTotals';
 
 import { RecordList } from '@app/components';

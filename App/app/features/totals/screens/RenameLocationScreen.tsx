@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StackActions } from '@react-navigation/native';
 
-import { isInScope } from '@shelftally/data/entries/editEntries';
 import {
   getAscWarning,
   LOCATION_FIELD_LABELS,
@@ -10,8 +9,9 @@ import {
 import {
   getScopeField,
   getScopeName,
-  planRename,
-} from '@shelftally/data/reconciliation/planRename';
+  isInScope,
+} from '@shelftally/data/locations/locationScope';
+import { planRename } from '@shelftally/data/reconciliation/planRename';
 import { moveReferences } from '@shelftally/data/reconciliation/sectionReferences';
 
 import {

@@ -1,5 +1,5 @@
-import type { DepartmentTotals } from '../totals/departmentTotals';
-import { sumTotals } from '../totals/totals';
+import type { DepartmentTotals } from './departmentTotals';
+import { sumTotals } from './totals';
 
 export type CostedTotals = Omit<DepartmentTotals, 'department'>;
 

@@ -1,5 +1,5 @@
-import { createEmptyTotals } from '../totals/totals';
 import { sumDepartmentTotals } from './departmentCosts';
+import { createEmptyTotals } from './totals';
 
 describe('sumDepartmentTotals', () => {
   it.each(['amountCents', 'costCents', 'uncostedEntryCount'])(
