@@ -85,7 +85,8 @@ function findAmendableEntry(
   return isLastItem && isAtCurrentLocation ? entry : undefined;
 }
 
-function setNewestQuantity(
+/** `text` is a quantity, with or without the command's `*`. */
+export function setNewestQuantity(
   state: CountingState,
   text: string,
   context: CountingContext,
@@ -94,7 +95,7 @@ function setNewestQuantity(
   if (state.prompt) return rejectInput(state, PROMPT_IS_OPEN);
   const newestEntry = findAmendableEntry(state, context);
   if (!newestEntry) return rejectQuantity(state, text, NO_AMENDABLE_ENTRY);
-  const quantity = parseQuantity(text.slice(1), settings);
+  const quantity = parseQuantity(text.replace(/^\*/, ''), settings);
   if (quantity === null) {
     return rejectQuantity(state, text, describeQuantityRule(settings));
   }

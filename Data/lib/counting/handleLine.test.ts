@@ -293,3 +293,26 @@ it('gives every non-empty line an outcome', () => {
     ),
   );
 });
+
+describe('the quantity field, with no quantity expected', () => {
+  const line = { text: '4', origin: 'quantityField' };
+
+  it('sets the quantity of the newest entry', () => {
+    expect(countLines([OATS, RICE, line]).counts).toEqual([
+      [OATS, 1],
+      [RICE, 4],
+    ]);
+  });
+
+  it('applies the quantity rule', () => {
+    expect(countLines([OATS, line], { maxQty: 3 }).reasons).toEqual([
+      'Quantity must be between 1 and 3',
+    ]);
+  });
+
+  it('changes nothing after a rejected code', () => {
+    expect(countLines([OATS, '1234', line], { minLen: 8 }).counts).toEqual([
+      [OATS, 1],
+    ]);
+  });
+});

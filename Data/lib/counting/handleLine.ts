@@ -9,7 +9,7 @@ import {
   type Prompt,
 } from './countingState';
 import { handleCode, handleConfirmationCode, openPrompt } from './handleCode';
-import { COMMANDS, handleCommand } from './handleCommand';
+import { COMMANDS, handleCommand, setNewestQuantity } from './handleCommand';
 import { handleQuantity } from './handleQuantity';
 import { describeQuantityRule } from './quantity';
 import {
@@ -80,7 +80,12 @@ function handleQuantityOrCode(
   context: CountingContext,
 ): Transition {
   const { text, origin } = line;
-  if (origin === 'quantityField') return handleQuantity(state, text, context);
+  if (origin === 'quantityField') {
+    // Unlike a stray number in the scan field, this is certainly a quantity.
+    return isQuantityExpected(state)
+      ? handleQuantity(state, text, context)
+      : setNewestQuantity(state, text, context);
+  }
 
   switch (interpretLine(state, line, context)) {
     case 'quantity':

@@ -47,7 +47,7 @@ export function handleQuantity(
     return rejectQuantity(
       state,
       text,
-      'No item is waiting for a quantity. Turn on Previous item to add to the last one.',
+      `No item is waiting for a quantity. Key *${quantity} to change the last entry, or turn on Previous item to add to it.`,
     );
   }
   return item
