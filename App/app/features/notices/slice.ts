@@ -18,7 +18,11 @@ export const noticesSlice = createSlice({
     showNotice: (state, action: PayloadAction<Notice>) => {
       state.latestNotice = action.payload;
     },
+
+    dismissErrorNotice: state => {
+      if (state.latestNotice?.level === 'error') state.latestNotice = null;
+    },
   },
 });
 
-export const { showNotice } = noticesSlice.actions;
+export const { dismissErrorNotice, showNotice } = noticesSlice.actions;

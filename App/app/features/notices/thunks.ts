@@ -1,11 +1,16 @@
 import type { AppThunk } from '@app/redux/store';
 
-import { type Notice, showNotice } from './slice';
+import { dismissErrorNotice, type Notice, showNotice } from './slice';
 
-/** Shows the notice's messages in a toast, and plays the tone of its level. */
+/**
+ * Shows the notice's messages in a toast, and plays the tone of its level. With
+ * no messages it hides an earlier error, which would seem to be about this input.
+ */
 export function announceNotice(notice: Notice): AppThunk {
   return (dispatch, _getState, { services }) => {
-    if (notice.messages.length > 0) dispatch(showNotice(notice));
+    dispatch(
+      notice.messages.length > 0 ? showNotice(notice) : dismissErrorNotice(),
+    );
     if (notice.level !== 'info') {
       services.scanFeedback.playFeedback(notice.level);
     }

@@ -1,6 +1,8 @@
 import { DeviceEventEmitter } from 'react-native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { createEntries } from '@shelftally/data/test/factories';
+
 import { renderApp } from '../../../../test/renderApp';
 import {
   advanceTime,
@@ -61,4 +63,16 @@ it('restarts its timeout when the same error repeats', async () => {
   await sendLines('1234');
   await advanceTime(4000);
   expect(screen.getByRole('alert')).toBeOnTheScreen();
+});
+
+it('hides an error when the next scan is accepted', async () => {
+  await renderErrorToast();
+  await sendLines('012345678905');
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
+
+it('keeps the trial notice through the next scan', async () => {
+  await renderApp({ entries: createEntries(25) });
+  await sendLines('012345678905', '012345678905');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Trial/);
 });

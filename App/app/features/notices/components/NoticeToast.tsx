@@ -43,7 +43,10 @@ export function NoticeToast(): ReactElement {
     insets.bottom + Math.max(keyboardHeight, TAB_BAR_HEIGHT + dockHeight);
 
   useEffect(() => {
-    if (!notice) return;
+    if (!notice) {
+      Toast.hide();
+      return;
+    }
     Toast.show({
       type: 'notice',
       props: notice,
