@@ -29,7 +29,7 @@ export { SummaryTile, SummaryTileGroup } from './SummaryTile/SummaryTile';
 export { SwitchRow } from './SwitchRow/SwitchRow';
 export { ToggleSwitch } from './SwitchRow/ToggleSwitch';
 export { TextButton, type TextButtonProps } from './TextButton/TextButton';
-export { TextField } from './TextField/TextField';
+export { TextField, type TextFieldHandle } from './TextField/TextField';
 export {
   TextFieldRow,
   type TextFieldRowProps,

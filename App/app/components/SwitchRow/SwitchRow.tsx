@@ -7,8 +7,9 @@ import { ToggleSwitch, type ToggleSwitchProps } from './ToggleSwitch';
 export function SwitchRow(props: ToggleSwitchProps): ReactElement {
   return (
     <Row>
-      <RowLabel label={props.label} />
-      <ToggleSwitch {...props} />
+      <ToggleSwitch {...props}>
+        <RowLabel label={props.label} />
+      </ToggleSwitch>
     </Row>
   );
 }

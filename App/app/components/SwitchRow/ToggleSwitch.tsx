@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 
 import { useThemeColors } from '@app/theme/colors';
 
@@ -9,19 +9,41 @@ export interface ToggleSwitchProps {
   onChange: (isOn: boolean) => void;
 }
 
+/** A switch after its visible label, `children`. Pressing either toggles it. */
 export function ToggleSwitch({
   label,
   isOn,
   onChange,
-}: ToggleSwitchProps): ReactElement {
+  children,
+}: PropsWithChildren<ToggleSwitchProps>): ReactElement {
   const colors = useThemeColors();
   return (
-    <Switch
-      aria-label={label}
-      value={isOn}
-      onValueChange={onChange}
-      thumbColor={colors.switchThumb}
-      trackColor={{ false: colors.secondaryText, true: colors.tint }}
-    />
+    <>
+      <Pressable
+        aria-hidden
+        accessible={false}
+        focusable={false}
+        onPress={() => onChange(!isOn)}
+        style={styles.label}
+      >
+        {children}
+      </Pressable>
+      <Switch
+        aria-label={label}
+        value={isOn}
+        onValueChange={onChange}
+        thumbColor={colors.switchThumb}
+        trackColor={{ false: colors.secondaryText, true: colors.tint }}
+      />
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  label: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+  },
+});

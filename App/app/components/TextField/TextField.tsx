@@ -1,6 +1,8 @@
 import {
   type ReactElement,
+  type Ref,
   useEffect,
+  useImperativeHandle,
   useLayoutEffect,
   useRef,
   useState,
@@ -19,6 +21,10 @@ import { TEXT_STYLES } from '@app/theme/typography';
 
 import { useKeypad } from '../Keypad/useKeypad';
 
+export interface TextFieldHandle {
+  focus: () => void;
+}
+
 export interface TextFieldProps extends Pick<
   TextInputProps,
   | 'autoCapitalize'
@@ -30,6 +36,7 @@ export interface TextFieldProps extends Pick<
   | 'selectTextOnFocus'
   | 'style'
 > {
+  ref?: Ref<TextFieldHandle>;
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -45,12 +52,14 @@ export interface TextFieldProps extends Pick<
 
 /** A text input that the in-app keypad can also type into. */
 export function TextField({
+  ref,
   label,
   value,
   onChangeText,
   onSubmit,
   onKeypadClose,
   onBlur,
+  editable = true,
   selectTextOnFocus = false,
   style,
   ...inputProps
@@ -62,6 +71,8 @@ export function TextField({
   const [isTextSelected, setIsTextSelected] = useState(false);
   const [selection, setSelection] = useState<TextInputProps['selection']>();
   const latestTextRef = useRef(value);
+
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }));
 
   useLayoutEffect(() => {
     latestTextRef.current = value;
@@ -95,7 +106,7 @@ export function TextField({
   }
 
   const unselectedText = isTextSelected ? '' : value;
-  useKeypad(hasFocus ? 'available' : 'inactive', {
+  useKeypad(hasFocus && editable ? 'available' : 'inactive', {
     onCharacter: character => changeText(unselectedText + character),
     onBackspace: () => changeText(unselectedText.slice(0, -1)),
     onEnter: submitText,
@@ -118,6 +129,7 @@ export function TextField({
       returnKeyType="done"
       submitBehavior="submit"
       {...inputProps}
+      editable={editable}
       value={value}
       onChangeText={changeText}
       selection={selection}
@@ -134,10 +146,7 @@ export function TextField({
       style={[
         TEXT_STYLES.body,
         styles.input,
-        {
-          color:
-            inputProps.editable === false ? colors.secondaryText : colors.text,
-        },
+        { color: editable ? colors.text : colors.secondaryText },
         style,
       ]}
     />

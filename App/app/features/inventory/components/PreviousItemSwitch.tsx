@@ -17,21 +17,22 @@ export function PreviousItemSwitch(): ReactElement {
   const isOn = useAppSelector(selectIsPreviousItemOn);
   return (
     <View style={[styles.card, { backgroundColor: colors.surface }]}>
-      <AppText
-        isCompact
-        aria-hidden
-        numberOfLines={2}
-        variant="footnote"
-        color="secondaryText"
-        style={styles.label}
-      >
-        {LABEL}
-      </AppText>
       <ToggleSwitch
         label={LABEL}
         isOn={isOn}
         onChange={value => dispatch(setPreviousItemOn(value))}
-      />
+      >
+        <AppText
+          isCompact
+          aria-hidden
+          numberOfLines={2}
+          variant="footnote"
+          color="secondaryText"
+          style={styles.label}
+        >
+          {LABEL}
+        </AppText>
+      </ToggleSwitch>
     </View>
   );
 }

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { type KeyboardTypeOptions, StyleSheet, View } from 'react-native';
 
-import { AppText, TextField } from '@app/components';
+import { AppText, TextField, type TextFieldHandle } from '@app/components';
 import { useDraftText } from '@app/hooks/useDraftText';
 import { useThemeColors } from '@app/theme/colors';
 import { FIXED_LAYOUT_FONT_SCALE, GROUP_RADIUS } from '@app/theme/metrics';
@@ -11,6 +11,7 @@ import { TEXT_STYLES } from '@app/theme/typography';
 const MAX_LARGE_TEXT_LENGTH = 9;
 
 interface Props {
+  ref?: Ref<TextFieldHandle>;
   label: string;
   value: string;
   placeholder: string;
@@ -24,6 +25,7 @@ interface Props {
 
 /** A half-width card that is one text input, with its label drawn over it. */
 export function TextFieldCard({
+  ref,
   label,
   value,
   placeholder,
@@ -51,6 +53,7 @@ export function TextFieldCard({
       ]}
     >
       <TextField
+        ref={ref}
         selectTextOnFocus
         autoCapitalize="characters"
         keyboardType={keyboardType}

@@ -35,6 +35,13 @@ describe('focus', () => {
     },
   );
 
+  it('moves from Area to an empty Section', async () => {
+    await renderApp({ settings: { currentSection: '' } });
+    expect(await listFocusRequests(() => submitText('Area', 'A2'))).toEqual([
+      'Section',
+    ]);
+  });
+
   it("returns to the scan field when another field's keypad is hidden", async () => {
     await renderApp();
     await fireEvent(screen.getByLabelText('Area'), 'focus');

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { COMMANDS } from '@shelftally/data/counting/handleCommand';
 
@@ -148,4 +148,19 @@ describe('help', () => {
     await pressButton(/^About/);
     expect(screen.getByText('Version 1.2.3')).toBeOnTheScreen();
   });
+});
+
+it('toggles a switch when its label is pressed', async () => {
+  const { getSettings } = await renderSettings();
+  await fireEvent.press(
+    screen.getByText('Expand UPC-E to UPC-A', { includeHiddenElements: true }),
+  );
+  expect(getSettings().expandUpcE).toBe(true);
+});
+
+it('offers no keypad for the Wi-Fi host in the trial', async () => {
+  await renderSettings();
+  // fireEvent sends no focus event to a field that is not editable.
+  await act(() => screen.getByLabelText('Wi-Fi host').props.onFocus());
+  expect(screen.queryByText('Show keypad')).not.toBeOnTheScreen();
 });
