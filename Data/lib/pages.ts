@@ -68,3 +68,27 @@ export function takeLastRows<Row>(pages: Pages<Row>, limit: number): Row[] {
   }
   return rows;
 }
+
+/** Returns the indexes of the pages that were replaced or appended. */
+export function listChangedIndexes(
+  previousPages: Pages<unknown>,
+  pages: Pages<unknown>,
+): number[] {
+  const changedIndexes: number[] = [];
+  for (let pageIndex = 0; pageIndex < pages.length; pageIndex++) {
+    if (pages[pageIndex] !== previousPages[pageIndex]) {
+      changedIndexes.push(pageIndex);
+    }
+  }
+  return changedIndexes;
+}
+
+export function arePagesIdentical(
+  first: Pages<unknown>,
+  second: Pages<unknown>,
+): boolean {
+  return (
+    first.length === second.length &&
+    listChangedIndexes(first, second).length === 0
+  );
+}

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import {
   type CountingState,
@@ -7,9 +7,15 @@ import {
 } from '@shelftally/data/counting/countingState';
 import { getCurrentLocation } from '@shelftally/data/counting/handleLocation';
 import type { CountingContext } from '@shelftally/data/counting/transition';
-import { countRows, type Pages, takeLastRows } from '@shelftally/data/pages';
+import {
+  arePagesIdentical,
+  countRows,
+  type Pages,
+  takeLastRows,
+} from '@shelftally/data/pages';
 import type { Entry, RejectedScan } from '@shelftally/data/schema';
 import { calculateSectionTotals } from '@shelftally/data/totals/sectionTotals';
+import { sumTotals } from '@shelftally/data/totals/totals';
 
 import { selectCatalog } from '@app/features/item-master/selectors';
 import { selectSettings } from '@app/features/settings/selectors';
@@ -30,9 +36,33 @@ export const selectCurrentLocation = createSelector(
   getCurrentLocation,
 );
 
-export const selectCurrentSectionTotals = createSelector(
-  [selectEntryPages, selectCatalog, selectCurrentLocation],
+/** Every page but the last. A scan changes only the last, so this keeps its reference. */
+const selectEarlierPages = createSelector(
+  [selectEntryPages],
+  pages => pages.slice(0, -1),
+  {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: arePagesIdentical },
+  },
+);
+
+const selectEarlierSectionTotals = createSelector(
+  [selectEarlierPages, selectCatalog, selectCurrentLocation],
   calculateSectionTotals,
+);
+
+export const selectCurrentSectionTotals = createSelector(
+  [
+    selectEarlierSectionTotals,
+    selectEntryPages,
+    selectCatalog,
+    selectCurrentLocation,
+  ],
+  (earlierTotals, pages, catalog, location) =>
+    sumTotals([
+      earlierTotals,
+      calculateSectionTotals(pages.slice(-1), catalog, location),
+    ]),
 );
 
 export function selectCountingState(state: RootState): CountingState {

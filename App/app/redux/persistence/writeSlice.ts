@@ -1,4 +1,4 @@
-import { type Pages, splitIntoPages } from '@shelftally/data/pages';
+import { listChangedIndexes, splitIntoPages } from '@shelftally/data/pages';
 
 import type { KeyValueStore } from '@app/services/KeyValueStore';
 
@@ -61,19 +61,6 @@ export async function writeSlice(
     });
   }
   return { generation, pages, manifestText };
-}
-
-function listChangedIndexes(
-  storedPages: Pages<unknown>,
-  pages: Pages<unknown>,
-): number[] {
-  const changedIndexes: number[] = [];
-  for (let pageIndex = 0; pageIndex < pages.length; pageIndex++) {
-    if (pages[pageIndex] !== storedPages[pageIndex]) {
-      changedIndexes.push(pageIndex);
-    }
-  }
-  return changedIndexes;
 }
 
 /** Removes the pages of every generation but `generation`. Never rejects. */
