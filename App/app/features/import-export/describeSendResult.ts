@@ -1,5 +1,6 @@
+import { formatEntryCount } from '@shelftally/data/format/counts';
+
 import type { NoticeBannerProps } from '@app/components';
-import { formatEntryCount } from '@app/format/counts';
 
 import type { SendResult } from './thunks';
 

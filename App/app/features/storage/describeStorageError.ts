@@ -1,6 +1,6 @@
+import { formatEntryCount } from '@shelftally/data/format/counts';
 import { ENTRIES_PER_PAGE } from '@shelftally/data/pages';
 
-import { formatEntryCount } from '@app/format/counts';
 import {
   type DamagedValue,
   StorageDamageError,

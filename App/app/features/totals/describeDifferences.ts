@@ -1,11 +1,11 @@
+import { formatCount, formatEntryCount } from '@shelftally/data/format/counts';
+import { formatAmount, formatNumber } from '@shelftally/data/format/numbers';
 import {
   calculateDifference,
   type Comparison,
   type Comparisons,
 } from '@shelftally/data/reconciliation/compareSections';
 
-import { formatCount, formatEntryCount } from '@app/format/counts';
-import { formatAmount, formatNumber } from '@app/format/numbers';
 import type { ColorName } from '@app/theme/colors';
 
 type ValueFormatter = (value: number) => string;

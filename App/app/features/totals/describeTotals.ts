@@ -1,11 +1,13 @@
 import {
+  formatEntryCount,
+  formatUnitCount,
+} from '@shelftally/data/format/counts';
+import { formatAmount, formatNumber } from '@shelftally/data/format/numbers';
+import {
   type CostedTotals,
   getKnownCost,
 } from '@shelftally/data/totals/departmentCosts';
 import { getPricedAmount, type Totals } from '@shelftally/data/totals/totals';
-
-import { formatEntryCount, formatUnitCount } from '@app/format/counts';
-import { formatAmount, formatNumber } from '@app/format/numbers';
 
 /** Adds the number of unpriced entries when they are mixed with priced ones. */
 export function describeEntryCount({

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { formatNumber } from '@shelftally/data/format/numbers';
+
 import type { Overview } from '../server/createPageServer';
-import { formatNumber } from './format';
 import iconUrl from './icon.svg';
 import { type Screen, SCREENS } from './screens/screens';
 

@@ -4,6 +4,7 @@ import {
   EXPORT_FORMATS,
   EXPORT_MODES,
 } from '@shelftally/data/exports/exportOptions';
+import { formatEntryCount } from '@shelftally/data/format/counts';
 
 import {
   ActionRow,
@@ -14,7 +15,6 @@ import {
   ValueRow,
 } from '@app/components';
 import { selectEntryCount } from '@app/features/inventory/selectors';
-import { formatEntryCount } from '@app/format/counts';
 import { useJob } from '@app/jobs/useJob';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
+import {
+  formatEntryCount,
+  formatItemCount,
+} from '@shelftally/data/format/counts';
 import { TRIAL_NOTICE } from '@shelftally/data/licence/trialLimit';
 
 import {
@@ -15,7 +19,6 @@ import { selectItemCount } from '@app/features/item-master/selectors';
 import { selectIsUnlocked } from '@app/features/licence/selectors';
 import { ToolLinks } from '@app/features/settings/components/ToolLinks';
 import { NotSavedBanner } from '@app/features/storage/components/NotSavedBanner';
-import { formatEntryCount, formatItemCount } from '@app/format/counts';
 import { useAppSelector, useFocusedSelector } from '@app/redux/hooks';
 
 import { SendGroup } from '../components/SendGroup';

@@ -1,5 +1,7 @@
 import { type ReactElement, useCallback, useEffect } from 'react';
 
+import { formatEntryCount } from '@shelftally/data/format/counts';
+
 import {
   ActionRow,
   ModalLayout,
@@ -9,7 +11,6 @@ import {
   ValueRow,
 } from '@app/components';
 import { selectEntryCount } from '@app/features/inventory/selectors';
-import { formatEntryCount } from '@app/format/counts';
 import { useWakeLock } from '@app/hooks/useWakeLock';
 import { useJob } from '@app/jobs/useJob';
 import type { ScreenProps } from '@app/navigation/routes';

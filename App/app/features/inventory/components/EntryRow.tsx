@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
+import { formatNumber } from '@shelftally/data/format/numbers';
 import { formatLocation } from '@shelftally/data/locations/locationKey';
 import type { Entry } from '@shelftally/data/schema';
 
 import { RecordRow } from '@app/components';
 import { selectCatalog } from '@app/features/item-master/selectors';
 import { formatTime } from '@app/format/dates';
-import { formatNumber } from '@app/format/numbers';
 import { useAppSelector } from '@app/redux/hooks';
 
 import { describeEntry } from '../describeEntry';

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatAmount, formatNumber } from '@shelftally/data/format/numbers';
+
 import { AppText } from '@app/components';
 import { selectCatalog } from '@app/features/item-master/selectors';
-import { formatAmount, formatNumber } from '@app/format/numbers';
 import { useAppSelector, useFocusedSelector } from '@app/redux/hooks';
 
 import { describeEntry } from '../describeEntry';

@@ -2,10 +2,10 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
+import { formatNumber } from '@shelftally/data/format/numbers';
 import { countRows, takeLastRows } from '@shelftally/data/pages';
 
 import { AppText, RowDivider, TextButton } from '@app/components';
-import { formatNumber } from '@app/format/numbers';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { useThemeColors } from '@app/theme/colors';
 import { CONTROL_SPACING, GROUP_RADIUS, SIDE_MARGIN } from '@app/theme/metrics';

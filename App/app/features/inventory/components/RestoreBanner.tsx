@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { COMMANDS } from '@shelftally/data/counting/handleCommand';
+import { formatNumber } from '@shelftally/data/format/numbers';
 
 import { NoticeBanner } from '@app/components';
 import { selectCatalog } from '@app/features/item-master/selectors';
-import { formatNumber } from '@app/format/numbers';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
 import { describeEntry } from '../describeEntry';

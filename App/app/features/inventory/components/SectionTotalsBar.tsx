@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatAmount, formatNumber } from '@shelftally/data/format/numbers';
 import { getPricedAmount } from '@shelftally/data/totals/totals';
 
 import { AppText } from '@app/components';
-import { formatAmount, formatNumber } from '@app/format/numbers';
 import { useFocusedSelector } from '@app/redux/hooks';
 
 import { selectCurrentSectionTotals } from '../selectors';

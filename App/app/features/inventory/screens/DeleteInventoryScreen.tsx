@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
+import { formatEntryCount } from '@shelftally/data/format/counts';
+
 import {
   ActionRow,
   NoticeBanner,
@@ -9,7 +11,6 @@ import {
   ValueRow,
 } from '@app/components';
 import { announceNotice } from '@app/features/notices/thunks';
-import { formatEntryCount } from '@app/format/counts';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 

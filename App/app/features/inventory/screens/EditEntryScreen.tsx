@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { formatAmount } from '@shelftally/data/format/numbers';
 import { getAscWarning } from '@shelftally/data/locations/locationName';
 import type { Entry } from '@shelftally/data/schema';
 
@@ -15,7 +16,6 @@ import { selectCatalog } from '@app/features/item-master/selectors';
 import { announceNotice } from '@app/features/notices/thunks';
 import { selectSettings } from '@app/features/settings/selectors';
 import { formatDateTime } from '@app/format/dates';
-import { formatAmount } from '@app/format/numbers';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 

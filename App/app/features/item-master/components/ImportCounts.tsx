@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { formatNumber } from '@shelftally/data/format/numbers';
 import type { MasterImport } from '@shelftally/data/item-master/import/parseItemMasterCsv';
 
 import { SummaryTile, SummaryTileGroup } from '@app/components';
-import { formatNumber } from '@app/format/numbers';
 
 interface Props {
   masterImport: MasterImport;

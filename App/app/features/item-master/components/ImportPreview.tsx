@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { formatItemCount } from '@shelftally/data/format/counts';
+import { formatNumber } from '@shelftally/data/format/numbers';
 import type { MasterImport } from '@shelftally/data/item-master/import/parseItemMasterCsv';
 import { takePreviewItems } from '@shelftally/data/item-master/import/takePreviewItems';
 
 import { RowGroup, ValueRow } from '@app/components';
-import { formatItemCount } from '@app/format/counts';
-import { formatNumber } from '@app/format/numbers';
 import { useAppSelector } from '@app/redux/hooks';
 
 import { countRowIssues } from '../countRowIssues';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatItemCount } from '@shelftally/data/format/counts';
+import { formatNumber } from '@shelftally/data/format/numbers';
 import { countRows, type Pages, takeFirstRows } from '@shelftally/data/pages';
 import type { MasterItem, MasterMetadata } from '@shelftally/data/schema';
 
 import { AppText, EmptyState, RecordList } from '@app/components';
-import { formatItemCount } from '@app/format/counts';
 import { formatDateTime } from '@app/format/dates';
-import { formatNumber } from '@app/format/numbers';
 import { CONTROL_SPACING, SIDE_MARGIN } from '@app/theme/metrics';
 
 import { useItemSearch } from '../hooks/useItemSearch';

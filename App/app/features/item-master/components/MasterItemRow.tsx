@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { isNumeric } from '@shelftally/data/codes/digits';
+import { formatAmount, formatNumber } from '@shelftally/data/format/numbers';
 import type { MatchedItem } from '@shelftally/data/item-master/catalog';
 
 import { RecordRow } from '@app/components';
-import { formatAmount, formatNumber } from '@app/format/numbers';
 
 export function MasterItemRow({ item }: { item: MatchedItem }): ReactElement {
   const { code, description, department, costCents, onHandQuantity } = item;

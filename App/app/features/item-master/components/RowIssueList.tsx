@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { formatNumber } from '@shelftally/data/format/numbers';
 import type { RowReport } from '@shelftally/data/item-master/import/readItems';
 
 import { EmptyState, RecordList, ValueRow } from '@app/components';
-import { formatNumber } from '@app/format/numbers';
 
 import { countRowIssues } from '../countRowIssues';
 

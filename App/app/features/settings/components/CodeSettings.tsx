@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
+import { formatCount } from '@shelftally/data/format/counts';
 import { MAX_CODE_LENGTH } from '@shelftally/data/schema';
 
 import { RowGroup, TextFieldRow, ValueRow } from '@app/components';
 import { useStartImport } from '@app/features/item-master/hooks/useStartImport';
 import { selectItemMaster } from '@app/features/item-master/selectors';
-import { formatCount } from '@app/format/counts';
 import { useAppSelector } from '@app/redux/hooks';
 
 import { useSettingFields } from '../hooks/useSettingFields';

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { formatCount } from '@shelftally/data/format/counts';
+import { formatAmount } from '@shelftally/data/format/numbers';
 import { isMasterLoaded } from '@shelftally/data/item-master/catalog';
 import {
   diagnoseRead,
@@ -15,8 +17,6 @@ import {
   ValueRow,
 } from '@app/components';
 import { selectCatalog } from '@app/features/item-master/selectors';
-import { formatCount } from '@app/format/counts';
-import { formatAmount } from '@app/format/numbers';
 import { useAppSelector } from '@app/redux/hooks';
 
 import { describeReadFault } from '../describeReadFault';

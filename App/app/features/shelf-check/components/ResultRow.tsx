@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { formatAmount } from '@shelftally/data/format/numbers';
 import { findMasterItem } from '@shelftally/data/item-master/findMasterItem';
 import type { ShelfCheckResult } from '@shelftally/data/shelf-check/handleShelfCheckLine';
 
 import { RecordRow } from '@app/components';
 import { selectCatalog } from '@app/features/item-master/selectors';
 import { formatTime } from '@app/format/dates';
-import { formatAmount } from '@app/format/numbers';
 import { useAppSelector } from '@app/redux/hooks';
 
 import { describeCheckResult } from '../describeCheckResult';

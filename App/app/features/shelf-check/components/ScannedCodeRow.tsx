@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatAmount } from '@shelftally/data/format/numbers';
+
 import { AppText, TextButton, type TextButtonProps } from '@app/components';
 import { describeEntry } from '@app/features/inventory/describeEntry';
 import { selectCatalog } from '@app/features/item-master/selectors';
-import { formatAmount } from '@app/format/numbers';
 import { useAppSelector } from '@app/redux/hooks';
 import { SIDE_MARGIN } from '@app/theme/metrics';
 

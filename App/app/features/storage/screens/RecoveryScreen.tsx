@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 
+import { formatEntryCount } from '@shelftally/data/format/counts';
+
 import {
   ActionRow,
   NoticeBanner,
@@ -11,7 +13,6 @@ import { ExportResultBanner } from '@app/features/import-export/components/Expor
 import type { ExportResult } from '@app/features/import-export/shareExportFile';
 import { exportInventory } from '@app/features/import-export/thunks';
 import { selectEntryCount } from '@app/features/inventory/selectors';
-import { formatEntryCount } from '@app/format/counts';
 import { useJob } from '@app/jobs/useJob';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 

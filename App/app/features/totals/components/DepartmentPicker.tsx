@@ -2,6 +2,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { BackHandler } from 'react-native';
 import { useFocusEffect } from '@react-navigation/native';
 
+import { formatItemCount } from '@shelftally/data/format/counts';
 import { listOnHandDepartments } from '@shelftally/data/reconciliation/onHandItems';
 import { getDepartmentName } from '@shelftally/data/totals/departmentTotals';
 
@@ -14,7 +15,6 @@ import {
   TextFieldRow,
 } from '@app/components';
 import { selectItemMaster } from '@app/features/item-master/selectors';
-import { formatItemCount } from '@app/format/counts';
 import { useAppSelector } from '@app/redux/hooks';
 
 import { ActionPair } from './ActionPair';

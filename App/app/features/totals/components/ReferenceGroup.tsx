@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { formatAmount } from '@shelftally/data/format/numbers';
 import { compareSection } from '@shelftally/data/reconciliation/compareSections';
 import {
   parseReferenceAmount,
@@ -9,7 +10,6 @@ import type { ReferenceFigures } from '@shelftally/data/reconciliation/sectionRe
 import { getPricedAmount, type Totals } from '@shelftally/data/totals/totals';
 
 import { RowGroup } from '@app/components';
-import { formatAmount } from '@app/format/numbers';
 
 import { describeComparisons } from '../describeDifferences';
 import { DifferenceRow } from './DifferenceLine';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
+import { formatNumber } from '@shelftally/data/format/numbers';
 import {
   formatLocation,
   getLocationKey,
@@ -14,7 +15,6 @@ import {
   SummaryTile,
   SummaryTileGroup,
 } from '@app/components';
-import { formatNumber } from '@app/format/numbers';
 import { useFocusedSelector } from '@app/redux/hooks';
 
 import { describeComparisons } from '../describeDifferences';

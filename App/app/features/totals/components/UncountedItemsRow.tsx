@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { formatCount } from '@shelftally/data/format/counts';
+
 import { SwitchRow, ValueRow } from '@app/components';
 import { selectItemMaster } from '@app/features/item-master/selectors';
-import { formatCount } from '@app/format/counts';
 import { useAppSelector } from '@app/redux/hooks';
 
 interface Props {

@@ -1,12 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
+import {
+  formatItemCount,
+  formatUnitCount,
+} from '@shelftally/data/format/counts';
+import { formatAmount, formatNumber } from '@shelftally/data/format/numbers';
 import type { VarianceRow } from '@shelftally/data/reconciliation/variance';
 import { takeLargestDifferences } from '@shelftally/data/reconciliation/varianceOrder';
 
 import { EmptyState, RecordList, RecordRow, RowGroup } from '@app/components';
-import { formatItemCount, formatUnitCount } from '@app/format/counts';
-import { formatAmount, formatNumber } from '@app/format/numbers';
 import { useFocusedSelector } from '@app/redux/hooks';
 
 import { formatSignedValue, getDifferenceColor } from '../describeDifferences';

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { formatEntryCount } from '@shelftally/data/format/counts';
+import { formatAmount, formatNumber } from '@shelftally/data/format/numbers';
 import {
   formatLocation,
   getLocationKey,
@@ -20,8 +22,6 @@ import {
   SummaryTileGroup,
   ValueRow,
 } from '@app/components';
-import { formatEntryCount } from '@app/format/counts';
-import { formatAmount, formatNumber } from '@app/format/numbers';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useFocusedSelector } from '@app/redux/hooks';
 

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StackActions } from '@react-navigation/native';
 
+import { formatEntryCount } from '@shelftally/data/format/counts';
 import {
   getAscWarning,
   LOCATION_FIELD_LABELS,
@@ -21,7 +22,6 @@ import {
   TextFieldRow,
 } from '@app/components';
 import { selectEntryPages } from '@app/features/inventory/selectors';
-import { formatEntryCount } from '@app/format/counts';
 import type { ScreenProps } from '@app/navigation/routes';
 import {
   useAppDispatch,

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { formatEntryCount } from '@shelftally/data/format/counts';
+import { formatAmount, formatNumber } from '@shelftally/data/format/numbers';
 import { formatLocation } from '@shelftally/data/locations/locationKey';
 import {
   findReferenceFigures,
@@ -19,8 +21,6 @@ import {
 } from '@app/components';
 import { EntryRow } from '@app/features/inventory/components/EntryRow';
 import { NotSavedBanner } from '@app/features/storage/components/NotSavedBanner';
-import { formatEntryCount } from '@app/format/counts';
-import { formatAmount, formatNumber } from '@app/format/numbers';
 import type { ScreenProps } from '@app/navigation/routes';
 import {
   useAppDispatch,

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { formatCount } from '@shelftally/data/format/counts';
+
 import { useOverview } from '../api/queries';
-import { formatCount } from '../format';
 import { NoticeBanner } from './NoticeBanner';
 
 export function BlockersBanner(): ReactNode {

@@ -1,6 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 
-import { formatNumber } from '../format';
+import { formatNumber } from '@shelftally/data/format/numbers';
 
 interface Props {
   offset: number;

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { formatNumber } from '@shelftally/data/format/numbers';
+
 import { useOverview } from '../api/queries';
-import { formatAmount, formatNumber } from '../format';
+import { formatTotalsAmount } from '../format';
 import { SummaryTiles } from './SummaryTiles';
 
 export function StoreTotal(): ReactNode {
@@ -12,7 +14,7 @@ export function StoreTotal(): ReactNode {
         Sections: formatNumber(sectionCount),
         Entries: formatNumber(totals.entryCount),
         Quantity: formatNumber(totals.quantity),
-        Amount: formatAmount(totals),
+        Amount: formatTotalsAmount(totals),
       }}
     />
   );

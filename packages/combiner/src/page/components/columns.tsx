@@ -1,14 +1,10 @@
+import { formatCount } from '@shelftally/data/format/counts';
+import { formatAmount, formatNumber } from '@shelftally/data/format/numbers';
 import type { Location } from '@shelftally/data/schema';
 import type { Totals } from '@shelftally/data/totals/totals';
 
 import type { EntryRow } from '../../review/entries';
-import {
-  formatAmount,
-  formatCount,
-  formatMoney,
-  formatNumber,
-  formatSectionName,
-} from '../format';
+import { formatSectionName, formatTotalsAmount } from '../format';
 import type { Column } from './DataTable';
 
 export const SECTION_COLUMN: Column<Location> = {
@@ -56,7 +52,7 @@ export const TOTALS_COLUMNS: Column<Totals>[] = [
     kind: 'number',
     renderCell: row => (
       <>
-        {formatAmount(row)}
+        {formatTotalsAmount(row)}
         {row.unpricedEntryCount > 0 &&
           row.unpricedEntryCount < row.entryCount && (
             <div className="detail">
@@ -76,6 +72,6 @@ export const ENTRY_COLUMNS: Column<EntryRow>[] = [
   {
     header: 'Amount',
     kind: 'number',
-    renderCell: row => formatMoney(row.amountCents),
+    renderCell: row => formatAmount(row.amountCents),
   },
 ];

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { formatNumber } from '@shelftally/data/format/numbers';
+
 import type { SectionGap } from '../../../review/findSectionGaps';
 import { DEVICE_COLUMN, QUANTITY_COLUMN } from '../../components/columns';
 import { PagedTable } from '../../components/PagedTable';
 import { RowGroup } from '../../components/RowGroup';
-import { formatNumber, formatSectionName, formatTime } from '../../format';
+import { formatSectionName, formatTime } from '../../format';
 
 /** The signs that a part of the store is missing from the total. */
 export function CoverageChecks(): ReactNode {

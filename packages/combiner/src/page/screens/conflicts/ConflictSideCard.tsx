@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { formatNumber } from '@shelftally/data/format/numbers';
+
 import type { ConflictSideRow } from '../../../review/conflicts';
-import { formatAmount, formatNumber, formatTime } from '../../format';
+import { formatTime, formatTotalsAmount } from '../../format';
 
 interface Props {
   side: ConflictSideRow;
@@ -35,7 +37,7 @@ export function ConflictSideCard({
         <dt>Quantity</dt>
         <dd>{formatNumber(side.quantity)}</dd>
         <dt>Amount</dt>
-        <dd>{formatAmount(side)}</dd>
+        <dd>{formatTotalsAmount(side)}</dd>
       </dl>
       <div>
         <button className="outlined" disabled={isOnlyKeptSide} onClick={onKeep}>

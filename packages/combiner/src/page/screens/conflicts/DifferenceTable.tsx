@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { formatNumber } from '@shelftally/data/format/numbers';
+
 import type { ConflictRow, DifferenceRow } from '../../../review/conflicts';
 import { CODE_COLUMN, DESCRIPTION_COLUMN } from '../../components/columns';
 import type { Column } from '../../components/DataTable';
 import { PagedTable } from '../../components/PagedTable';
-import { formatNumber } from '../../format';
 
 export function DifferenceTable({
   conflict,

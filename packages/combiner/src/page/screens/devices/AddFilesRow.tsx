@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useMutation } from '@tanstack/react-query';
 
+import { formatCount } from '@shelftally/data/format/counts';
+
 import { getErrorMessage } from '../../../errors';
 import type { UploadReceipt } from '../../../server/changeRoutes';
 import {
@@ -10,7 +12,6 @@ import {
 import { postFile } from '../../api/requests';
 import { FilePickerRow } from '../../components/FilePickerRow';
 import { NoticeBanner } from '../../components/NoticeBanner';
-import { formatCount } from '../../format';
 
 export function AddFilesRow(): ReactNode {
   const { mutate, data, isPending } = useMutation({ mutationFn: addFiles });

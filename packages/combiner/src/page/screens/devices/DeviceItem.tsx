@@ -1,7 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
+import { formatCount } from '@shelftally/data/format/counts';
+
 import type { DeviceRow } from '../../../review/devices';
-import { formatCount, formatTime } from '../../format';
+import { formatTime } from '../../format';
 import { DeviceNameForm } from './DeviceNameForm';
 import { ExclusionButton } from './ExclusionButton';
 import { UploadItem } from './UploadItem';

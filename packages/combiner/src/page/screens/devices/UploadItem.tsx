@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { formatCount } from '@shelftally/data/format/counts';
+
 import type { UploadStatus } from '../../../combining/classifyUploads';
 import { TRIAL_LENGTH_MESSAGE } from '../../../combining/trialLength';
 import { UPLOAD_STATUS_MESSAGES } from '../../../combining/uploadMessages';
 import type { UploadRow } from '../../../review/devices';
-import { formatCount, formatTime } from '../../format';
+import { formatTime } from '../../format';
 import { ExclusionButton } from './ExclusionButton';
 
 const STATUS_TONES: Partial<Record<UploadStatus, string>> = {

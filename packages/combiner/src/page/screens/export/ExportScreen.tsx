@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { formatCount } from '@shelftally/data/format/counts';
+
 import { useOverview } from '../../api/queries';
 import { BlockersBanner } from '../../components/BlockersBanner';
 import { NoticeBanner } from '../../components/NoticeBanner';
-import { formatCount } from '../../format';
 import { DownloadsGroup } from './DownloadsGroup';
 import { ReportPreview } from './ReportPreview';
 

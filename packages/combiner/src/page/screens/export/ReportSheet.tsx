@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 
+import { formatCount } from '@shelftally/data/format/counts';
+import { formatNumber } from '@shelftally/data/format/numbers';
+
 import type { Report, ReportRow } from '../../../review/report';
 import { useOverview } from '../../api/queries';
 import { QUANTITY_COLUMN } from '../../components/columns';
 import { type Column, DataTable } from '../../components/DataTable';
 import { StoreTotal } from '../../components/StoreTotal';
-import {
-  formatAmount,
-  formatCount,
-  formatNumber,
-  formatTimeRange,
-} from '../../format';
+import { formatTimeRange, formatTotalsAmount } from '../../format';
 import iconUrl from '../../icon.svg';
 
 export function ReportSheet({ report }: { report: Report }): ReactNode {
@@ -74,6 +72,6 @@ function createColumns(nameHeader: string): Column<ReportRow>[] {
   return [
     { header: nameHeader, renderCell: row => row.name },
     QUANTITY_COLUMN,
-    { header: 'Amount', kind: 'number', renderCell: formatAmount },
+    { header: 'Amount', kind: 'number', renderCell: formatTotalsAmount },
   ];
 }

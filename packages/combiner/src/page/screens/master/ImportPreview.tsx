@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { formatAmount, formatNumber } from '@shelftally/data/format/numbers';
 import type { MasterItem } from '@shelftally/data/schema';
 
 import type { MasterPreview } from '../../../server/masterRoutes';
@@ -8,7 +9,6 @@ import { type Column, DataTable } from '../../components/DataTable';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { RowGroup } from '../../components/RowGroup';
 import { SummaryTiles } from '../../components/SummaryTiles';
-import { formatMoney, formatNumber } from '../../format';
 
 const ITEM_COLUMNS: Column<MasterItem>[] = [
   CODE_COLUMN,
@@ -17,7 +17,7 @@ const ITEM_COLUMNS: Column<MasterItem>[] = [
   {
     header: 'Price',
     kind: 'number',
-    renderCell: item => formatMoney(item.priceCents),
+    renderCell: item => formatAmount(item.priceCents),
   },
 ];
 

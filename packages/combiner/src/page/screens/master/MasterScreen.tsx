@@ -1,5 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
+import { formatCount } from '@shelftally/data/format/counts';
+import { formatNumber } from '@shelftally/data/format/numbers';
+
 import type { MasterPreview } from '../../../server/masterRoutes';
 import { useOverview } from '../../api/queries';
 import { EmptyState } from '../../components/EmptyState';
@@ -7,7 +10,7 @@ import { FilePickerRow } from '../../components/FilePickerRow';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { RowGroup } from '../../components/RowGroup';
 import { ValueRow } from '../../components/ValueRow';
-import { formatCount, formatNumber, formatTime } from '../../format';
+import { formatTime } from '../../format';
 import { LabelPatternsGroup } from './LabelPatternsGroup';
 import { MasterImportForm } from './MasterImportForm';
 import { RowIssueGroups } from './RowIssueGroups';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { formatNumber } from '@shelftally/data/format/numbers';
 import type {
   RowIssue,
   RowReport,
@@ -7,7 +8,6 @@ import type {
 
 import { type Column, DataTable } from '../../components/DataTable';
 import { RowGroup } from '../../components/RowGroup';
-import { formatNumber } from '../../format';
 
 const ISSUE_COLUMNS: Column<RowIssue>[] = [
   { header: 'Line', renderCell: issue => issue.line },

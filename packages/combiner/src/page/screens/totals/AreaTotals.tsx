@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { formatNumber } from '@shelftally/data/format/numbers';
+
 import { getAreaName } from '../../../labels';
 import { TOTALS_COLUMNS } from '../../components/columns';
 import { PagedTable } from '../../components/PagedTable';
 import { RowGroup } from '../../components/RowGroup';
-import { formatNumber } from '../../format';
 
 export function AreaTotals(): ReactNode {
   return (

@@ -3,7 +3,7 @@ import { formatNumber } from './numbers';
 export function formatCount(
   count: number,
   singular: string,
-  plural: string,
+  plural: string = `${singular}s`,
 ): string {
   return `${formatNumber(count)} ${Math.abs(count) === 1 ? singular : plural}`;
 }
