@@ -23,7 +23,7 @@ export type Location = z.infer<typeof locationSchema>;
 export const entrySchema = locationSchema.extend({
   id: z.string(),
   code: z.string(),
-  quantity: z.int(),
+  quantity: z.number(),
   unknown: z.boolean(),
   source: z.enum(['scan', 'manual', 'previous']),
   createdAt: timestampSchema,
@@ -48,13 +48,39 @@ export type RejectedScan = z.infer<typeof rejectedScanSchema>;
 export const masterItemSchema = z.object({
   code: z.string(),
   description: z.string(),
-  priceCents: z.int(),
+  /** A `Price`, as is `unitCost`. Absent when the item has none. */
+  unitPrice: z.int().optional(),
   department: z.string().optional(),
-  costCents: z.int().optional(),
+  unitCost: z.int().optional(),
   /** Fractional for goods sold by weight; negative when the store oversold. */
   onHandQuantity: z.number().optional(),
+  /** What the item is counted in, such as kg. */
+  unit: z.string().optional(),
+  /** The item's other barcodes and SKUs. */
+  alternateCodes: z.array(z.string()).optional(),
+  /** Set for a carton. `baseCode` is the `code` of an item that is not a pack. */
+  pack: z.object({ baseCode: z.string(), size: z.number() }).optional(),
 });
 export type MasterItem = z.infer<typeof masterItemSchema>;
+
+/** An item that the user described because the master lacks it. It belongs to the count. */
+export const addedItemSchema = masterItemSchema.pick({
+  code: true,
+  description: true,
+  unitPrice: true,
+  department: true,
+});
+export type AddedItem = z.infer<typeof addedItemSchema>;
+
+export const MAX_DEPARTMENT_NUMBER = 9999;
+
+export const departmentSchema = z.object({
+  number: z.int().min(0).max(MAX_DEPARTMENT_NUMBER),
+  name: z.string().min(1),
+  /** Hundredths of a percent of the retail amount. It gives the cost of what has none. */
+  marginBasisPoints: z.int().min(0).max(10_000).optional(),
+});
+export type Department = z.infer<typeof departmentSchema>;
 
 /** The properties that all items of one import share. */
 export const masterMetadataSchema = z.object({
@@ -85,7 +111,10 @@ export const settingsSchema = z
     minLen: createRangeSchema(1, MAX_CODE_LENGTH).default(1),
     maxLen: createRangeSchema(1, MAX_CODE_LENGTH).default(20),
     validateMaster: z.boolean().default(false),
+    allowDecimalQuantities: z.boolean().default(false),
+    playSavedTone: z.boolean().default(true),
     labelPatterns: labelPatternListSchema.default([]),
+    departments: z.array(departmentSchema).default([]),
     wifiHost: z.string().nullable().default(null),
     wifiPort: createRangeSchema(1, 65_535).nullable().default(null),
     currentArea: z.string().default(''),
@@ -111,7 +140,8 @@ export type Licence = z.infer<typeof licenceSchema>;
 
 /** Another count's figures for one section, to compare this count with. */
 export const sectionReferenceSchema = locationSchema.extend({
-  referenceQuantity: z.int().nullable(),
-  referenceAmountCents: z.int().nullable(),
+  referenceQuantity: z.number().nullable(),
+  /** In the ten-thousandths of a `Price`. */
+  referenceAmount: z.int().nullable(),
 });
 export type SectionReference = z.infer<typeof sectionReferenceSchema>;

@@ -1,5 +1,6 @@
-import { createCatalog } from '../lib/item-master/catalog';
+import { createMasterIndex } from '../lib/item-master/masterIndex';
 import { ENTRIES_PER_PAGE, splitIntoPages } from '../lib/pages';
+import { createCatalog } from '../lib/valuation/catalog';
 
 export const START_TIME = Date.UTC(2027, 0, 15, 14, 30, 0);
 
@@ -39,7 +40,7 @@ export function createItem(overrides = {}) {
   return {
     code: '012345678905',
     description: 'Rolled Oats',
-    priceCents: 250,
+    unitPrice: 25_000,
     ...overrides,
   };
 }
@@ -53,7 +54,7 @@ export function createMaster(items, metadataOverrides = {}) {
       importedAt: START_TIME,
       omitsCheckDigits: false,
       hasDepartments: items.some(item => item.department !== undefined),
-      hasCosts: items.some(item => item.costCents !== undefined),
+      hasCosts: items.some(item => item.unitCost !== undefined),
       hasOnHandQuantities: items.some(
         item => item.onHandQuantity !== undefined,
       ),
@@ -64,7 +65,16 @@ export function createMaster(items, metadataOverrides = {}) {
 
 export function createTestCatalog(
   items = [],
-  { labelPatterns = [], ...metadataOverrides } = {},
+  {
+    labelPatterns = [],
+    currencyDecimals,
+    departments,
+    addedItems,
+    ...metadataOverrides
+  } = {},
 ) {
-  return createCatalog(createMaster(items, metadataOverrides), labelPatterns);
+  return createCatalog(
+    createMasterIndex(createMaster(items, metadataOverrides), labelPatterns),
+    { currencyDecimals, departments, addedItems },
+  );
 }

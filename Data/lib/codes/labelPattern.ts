@@ -4,7 +4,7 @@ import { isNumeric } from './digits';
 
 /**
  * The layout of a scale label's barcode. A digit is literal, I is the item,
- * P the price in cents, W the weight in thousandths, X is ignored and C is
+ * P the price in minor units, W the weight in thousandths, X is ignored and C is
  * the check digit.
  */
 export const labelPatternSchema = z

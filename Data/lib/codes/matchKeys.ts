@@ -14,6 +14,12 @@ export function getMatchKey(code: string): string {
     : bareCode.toUpperCase();
 }
 
+/** Returns a key that is equal for all forms of one code, a UPC-E among them. */
+export function getProductKey(code: string): string {
+  const upcA = isUpcE(code) ? expandUpcE(code) : null;
+  return getMatchKey(upcA !== null && hasValidCheckDigit(upcA) ? upcA : code);
+}
+
 /**
  * Returns the `getMatchKey` of every form in which a master may list `code`:
  * itself, its UPC-A and UPC-E and, if `omitsCheckDigits`, each valid GTIN

@@ -5,7 +5,7 @@ export interface ScaleLabel {
   /** The codes under which a master may list the item, most likely first. */
   itemCodes: string[];
   kind: 'price' | 'weight';
-  /** Cents for a price, thousandths for a weight. */
+  /** The currency's minor units for a price, thousandths for a weight. */
   value: number;
 }
 

@@ -1,6 +1,6 @@
 import { normalizeCode } from '../codes/normalizeCode';
-import { isMasterLoaded } from '../item-master/catalog';
 import { findMasterItem } from '../item-master/findMasterItem';
+import { isMasterLoaded } from '../item-master/masterIndex';
 import type { Settings } from '../schema';
 import type { CountingState, Prompt, ScannedItem } from './countingState';
 import { acceptEntry } from './handleQuantity';

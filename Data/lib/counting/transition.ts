@@ -1,6 +1,6 @@
-import type { Catalog } from '../item-master/catalog';
 import type { Pages } from '../pages';
 import type { Entry, Location, Settings } from '../schema';
+import type { Catalog } from '../valuation/catalog';
 import { hasScannedCode } from './classifyLine';
 import type { CountingState, ScannedItem } from './countingState';
 

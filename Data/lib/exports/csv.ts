@@ -1,3 +1,7 @@
+import type { Catalog } from '../valuation/catalog';
+import type { Amount, Price } from '../valuation/money';
+import { formatPlainAmount, formatPlainPrice } from '../valuation/plainFormat';
+
 const BYTE_ORDER_MARK = '\uFEFF';
 const FORMULA_PREFIX = /^[=+\-@\t\r]/;
 const QUOTED_CHARACTERS = /[",\r\n]/;
@@ -22,4 +26,16 @@ export function addByteOrderMark(chunks: string[]): string[] {
   return chunks.some(chunk => NON_ASCII_CHARACTER.test(chunk))
     ? [BYTE_ORDER_MARK, ...chunks]
     : chunks;
+}
+
+/** An amount that is not known is an empty cell. */
+export function formatCsvAmount(
+  amount: Amount | null,
+  { currencyDecimals }: Catalog,
+): string {
+  return amount === null ? '' : formatPlainAmount(amount, currencyDecimals);
+}
+
+export function formatCsvPrice(price: Price | null): string {
+  return price === null ? '' : formatPlainPrice(price);
 }

@@ -1,13 +1,18 @@
 import type { BatchJob } from '../batchJob';
-import type { Catalog } from '../item-master/catalog';
-import { findMasterItem } from '../item-master/findMasterItem';
-import { formatCents } from '../money';
 import type { Pages } from '../pages';
 import type { CountRecord } from '../schema';
-import { calculateEntryAmount } from '../totals/calculateEntryAmount';
-import { addByteOrderMark, formatCsvText } from './csv';
+import type { Catalog } from '../valuation/catalog';
+import { type EntryValue, valueEntry } from '../valuation/valueEntry';
+import {
+  addByteOrderMark,
+  formatCsvAmount,
+  formatCsvPrice,
+  formatCsvText,
+} from './csv';
+import { formatCsvDescription } from './csvNames';
 import { formatPages } from './formatPages';
 import { createLocalTimestampFormatter } from './localTimestamp';
+import type { SummaryRecord } from './summarizeRecords';
 
 const ITEM_HEADER = 'code,description,quantity,price,amount';
 
@@ -19,7 +24,11 @@ export function* formatDetailedCsv(
   const chunks = yield* formatPages(pages, record => {
     const area = formatCsvText(record.area);
     const section = formatCsvText(record.section);
-    const itemCells = formatItemCells(record, catalog);
+    const itemCells = formatItemCells(
+      record,
+      valueEntry(catalog, record),
+      catalog,
+    );
     return `${area},${section},${itemCells},${formatTimestamp(record.createdAt)}\r\n`;
   });
   return addByteOrderMark([
@@ -29,21 +38,23 @@ export function* formatDetailedCsv(
 }
 
 export function* formatSummarizedCsv(
-  pages: Pages<CountRecord>,
+  pages: Pages<SummaryRecord>,
   catalog: Catalog,
 ): BatchJob<string[]> {
   const chunks = yield* formatPages(
     pages,
-    record => `${formatItemCells(record, catalog)}\r\n`,
+    record => `${formatItemCells(record, record, catalog)}\r\n`,
   );
   return addByteOrderMark([`${ITEM_HEADER}\r\n`, ...chunks]);
 }
 
-function formatItemCells(record: CountRecord, catalog: Catalog): string {
-  const item = findMasterItem(catalog, record.code);
-  const amountCents = calculateEntryAmount(record, item);
-  const description = item ? formatCsvText(item.description) : '';
-  const price = item ? formatCents(item.priceCents) : '';
-  const amount = amountCents === null ? '' : formatCents(amountCents);
-  return `${formatCsvText(record.code)},${description},${record.quantity},${price},${amount}`;
+function formatItemCells(
+  { code, quantity }: CountRecord,
+  { product, retailAmount }: Pick<EntryValue, 'product' | 'retailAmount'>,
+  catalog: Catalog,
+): string {
+  const description = formatCsvText(formatCsvDescription(product));
+  const price = formatCsvPrice(product.unitPrice);
+  const amount = formatCsvAmount(retailAmount, catalog);
+  return `${formatCsvText(code)},${description},${quantity},${price},${amount}`;
 }

@@ -82,7 +82,7 @@ describe('CSV', () => {
 
   it('writes a negative price as a number', () => {
     expect(
-      exportCsvRows({ items: [createItem({ priceCents: -5 })] })[0],
+      exportCsvRows({ items: [createItem({ unitPrice: -500 })] })[0],
     ).toMatchObject({ price: '-0.05', amount: '-0.20' });
   });
 
@@ -139,7 +139,11 @@ describe('CSV', () => {
         fc.integer({ min: -9999, max: 999_999 }),
         (fields, description, priceCents) => {
           const items = [
-            createItem({ code: fields.code, description, priceCents }),
+            createItem({
+              code: fields.code,
+              description,
+              unitPrice: priceCents * 100,
+            }),
           ];
           expect(
             exportCsvRows({ entries: [createEntry(fields)], items }),

@@ -1,7 +1,7 @@
 import type { BatchJob } from '../batchJob';
-import type { Catalog } from '../item-master/catalog';
 import type { Pages } from '../pages';
 import type { CountRecord } from '../schema';
+import type { Catalog } from '../valuation/catalog';
 import type { ExportFormat } from './exportOptions';
 import { formatAscExport } from './formatAscExport';
 import { formatDetailedCsv, formatSummarizedCsv } from './formatCsvExport';
@@ -17,18 +17,17 @@ export interface ExportRequest extends JsonExportHeader {
 
 /** Returns the text of an export file as consecutive chunks. */
 export function* formatExport(request: ExportRequest): BatchJob<string[]> {
-  const isDetailed = request.mode === 'detailed';
-  const pages = isDetailed
-    ? request.pages
-    : yield* summarizeRecords(request.pages);
+  const { mode, pages, catalog } = request;
+  const summaryPages =
+    mode === 'summarized' ? yield* summarizeRecords(pages, catalog) : null;
   switch (request.format) {
     case 'csv':
-      return isDetailed
-        ? yield* formatDetailedCsv(pages, request.catalog)
-        : yield* formatSummarizedCsv(pages, request.catalog);
+      return summaryPages
+        ? yield* formatSummarizedCsv(summaryPages, catalog)
+        : yield* formatDetailedCsv(pages, catalog);
     case 'json':
-      return yield* formatJsonExport(pages, request);
+      return yield* formatJsonExport(summaryPages ?? pages, request);
     case 'asc':
-      return yield* formatAscExport(pages);
+      return yield* formatAscExport(summaryPages ?? pages);
   }
 }

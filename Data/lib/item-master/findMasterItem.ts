@@ -2,39 +2,47 @@ import { isValidGtin } from '../codes/gtin';
 import { listMatchKeys } from '../codes/matchKeys';
 import { parseScaleLabel, type ScaleLabel } from '../codes/parseScaleLabel';
 import type { MasterItem } from '../schema';
-import {
-  type Catalog,
-  findItemsByMatchKeys,
-  type MatchedItem,
-} from './catalog';
+import { findItemsByMatchKeys, type MasterIndex } from './masterIndex';
 
-/**
- * Returns the item of a code: the exact match, else the only item that the
- * master lists under another form of the code, else a scale label's item.
- */
+export interface LabelMatch {
+  item: MasterItem;
+  label: ScaleLabel;
+}
+
+/** Returns the item that `code` names, directly or as a scale label. */
 export function findMasterItem(
-  catalog: Catalog,
+  masterIndex: MasterIndex,
   code: string,
-): MatchedItem | undefined {
-  const exactItem = catalog.itemsByCode.get(code);
-  if (exactItem || catalog.itemsByCode.size === 0) return exactItem;
+): MasterItem | undefined {
+  return (
+    findListedItem(masterIndex, code) ?? findLabelMatch(masterIndex, code)?.item
+  );
+}
 
-  let item = catalog.inexactMatches.get(code);
+/** Returns the exact match, else the only item listed under another form of `code`. */
+export function findListedItem(
+  masterIndex: MasterIndex,
+  code: string,
+): MasterItem | undefined {
+  const exactItem = masterIndex.itemsByCode.get(code);
+  if (exactItem || masterIndex.itemsByCode.size === 0) return exactItem;
+
+  let item = masterIndex.inexactMatches.get(code);
   if (item === undefined) {
-    item =
-      findEquivalentItem(catalog, code) ?? findLabelItem(catalog, code) ?? null;
-    catalog.inexactMatches.set(code, item);
+    item = findEquivalentItem(masterIndex, code) ?? null;
+    masterIndex.inexactMatches.set(code, item);
   }
   return item ?? undefined;
 }
 
 function findEquivalentItem(
-  catalog: Catalog,
+  masterIndex: MasterIndex,
   code: string,
 ): MasterItem | undefined {
-  const omitsCheckDigits = catalog.master.metadata?.omitsCheckDigits ?? false;
+  const omitsCheckDigits =
+    masterIndex.master.metadata?.omitsCheckDigits ?? false;
   const items = findItemsByMatchKeys(
-    catalog,
+    masterIndex,
     listMatchKeys(code, omitsCheckDigits),
   );
   if (items.every(item => item === items[0])) return items[0];
@@ -44,46 +52,21 @@ function findEquivalentItem(
   const isListedTwice =
     omitsCheckDigits &&
     isValidGtin(code) &&
-    items.every(item => item.priceCents === items[0]?.priceCents);
+    items.every(item => item.unitPrice === items[0]?.unitPrice);
   return isListedTwice ? items.at(-1) : undefined;
 }
 
-function findLabelItem(
-  catalog: Catalog,
+export function findLabelMatch(
+  masterIndex: MasterIndex,
   code: string,
-): MatchedItem | undefined {
-  for (const pattern of catalog.labelPatterns) {
+): LabelMatch | undefined {
+  for (const pattern of masterIndex.labelPatterns) {
     const label = parseScaleLabel(code, pattern);
     if (!label) continue;
     for (const itemCode of label.itemCodes) {
-      const item =
-        catalog.itemsByCode.get(itemCode) ??
-        findEquivalentItem(catalog, itemCode);
-      if (item) return applyScaleLabel(item, label);
+      const item = findListedItem(masterIndex, itemCode);
+      if (item) return { item, label };
     }
   }
   return undefined;
-}
-
-function applyScaleLabel(item: MasterItem, label: ScaleLabel): MatchedItem {
-  // The item's shelf tag has the same layout, with a value of 0.
-  if (label.value === 0) return item;
-  const unitCount = calculateUnitCount(item, label);
-  return {
-    ...item,
-    priceCents:
-      label.kind === 'price'
-        ? label.value
-        : Math.round((item.priceCents * label.value) / 1000),
-    costCents:
-      item.costCents === undefined
-        ? undefined
-        : Math.round(item.costCents * unitCount),
-    label: { item, unitCount },
-  };
-}
-
-function calculateUnitCount(item: MasterItem, label: ScaleLabel): number {
-  if (label.kind === 'weight') return label.value / 1000;
-  return item.priceCents > 0 ? label.value / item.priceCents : 1;
 }

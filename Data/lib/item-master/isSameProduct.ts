@@ -1,10 +1,10 @@
 import { listMatchKeys } from '../codes/matchKeys';
-import type { Catalog } from './catalog';
 import { findMasterItem } from './findMasterItem';
+import type { MasterIndex } from './masterIndex';
 
 /** True when two codes are forms of one code, or find the same master item. */
 export function isSameProduct(
-  catalog: Catalog,
+  masterIndex: MasterIndex,
   firstCode: string,
   secondCode: string,
 ): boolean {
@@ -13,9 +13,9 @@ export function isSameProduct(
     return true;
   }
 
-  const firstItem = findMasterItem(catalog, firstCode);
+  const firstItem = findMasterItem(masterIndex, firstCode);
   return (
     firstItem !== undefined &&
-    firstItem.code === findMasterItem(catalog, secondCode)?.code
+    firstItem.code === findMasterItem(masterIndex, secondCode)?.code
   );
 }

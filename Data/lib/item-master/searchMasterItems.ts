@@ -2,8 +2,8 @@ import { cleanText } from '../codes/cleanText';
 import { hasValidCheckDigit, MIN_GTIN_LENGTH } from '../codes/gtin';
 import type { Page } from '../pages';
 import type { MasterItem } from '../schema';
-import type { Catalog, MatchedItem } from './catalog';
 import { findMasterItem } from './findMasterItem';
+import type { MasterIndex } from './masterIndex';
 
 const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
 
@@ -15,16 +15,16 @@ const ITEM_SEPARATOR = '\0';
  * description and department together contain each word of `query`.
  */
 export function searchMasterItems(
-  catalog: Catalog,
+  masterIndex: MasterIndex,
   query: string,
-): MatchedItem[] {
-  const codeMatch = findMasterItem(catalog, cleanText(query));
+): MasterItem[] {
+  const codeMatch = findMasterItem(masterIndex, cleanText(query));
   // The longest word is usually the most selective, so it is tested first.
   const words = [...new Set(foldText(query).match(/\S+/g))].sort(
     (first, second) => second.length - first.length,
   );
   const textMatches: MasterItem[] = [];
-  for (const page of catalog.master.pages) {
+  for (const page of masterIndex.master.pages) {
     textMatches.push(...searchPage(page, words));
   }
   return codeMatch
@@ -37,18 +37,18 @@ export function searchMasterItems(
  * `text` when it does not end in one.
  */
 export function extractScannedQuery(
-  catalog: Catalog,
+  masterIndex: MasterIndex,
   previousQuery: string,
   text: string,
 ): string {
-  if (!text.startsWith(previousQuery) || findMasterItem(catalog, text)) {
+  if (!text.startsWith(previousQuery) || findMasterItem(masterIndex, text)) {
     return text;
   }
   const suffix = text.slice(previousQuery.length);
   const isBarcode =
     suffix.length >= MIN_GTIN_LENGTH &&
     (hasValidCheckDigit(suffix) ||
-      findMasterItem(catalog, suffix) !== undefined);
+      findMasterItem(masterIndex, suffix) !== undefined);
   return isBarcode ? suffix : text;
 }
 

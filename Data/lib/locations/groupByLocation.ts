@@ -1,4 +1,5 @@
-import { memoizeByReference } from '../memoizeByReference';
+import { weakMapMemoize } from 'reselect';
+
 import type { Page, Pages } from '../pages';
 import type { Location } from '../schema';
 import { getLocationKey } from './locationKey';
@@ -10,7 +11,7 @@ export interface LocationGroup<Row> extends Location {
 type LocationGroups<Row> = ReadonlyMap<string, LocationGroup<Row>>;
 
 /** Groups a page's rows by `getLocationKey`. The result is memoized per page. */
-export const groupByLocation = memoizeByReference(createGroups);
+export const groupByLocation = weakMapMemoize(createGroups);
 
 function createGroups<Row extends Location>(
   page: Page<Row>,

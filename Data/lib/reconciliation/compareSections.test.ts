@@ -11,7 +11,7 @@ function createSection(overrides = {}) {
     section: 'S1',
     entryCount: 3,
     quantity: 10,
-    amountCents: 2500,
+    retailAmount: 250_000_000n,
     unpricedEntryCount: 0,
     ...overrides,
   };
@@ -19,9 +19,9 @@ function createSection(overrides = {}) {
 
 describe('calculateDifference', () => {
   it.each([
-    [96, 100, { difference: -4, ratio: -0.04 }],
-    [5, 0, { difference: 5, ratio: null }],
-    [-50, -100, { difference: 50, ratio: 0.5 }],
+    [96n, 100n, { difference: -4n, ratio: -0.04 }],
+    [5n, 0n, { difference: 5n, ratio: null }],
+    [-50n, -100n, { difference: 50n, ratio: 0.5 }],
   ])('compares %i with %i', (countedValue, referenceValue, expected) => {
     expect(calculateDifference({ countedValue, referenceValue })).toEqual(
       expected,
@@ -34,7 +34,7 @@ describe('listComparedSections', () => {
     const references = [createReference({ area: 'a1', referenceQuantity: 0 })];
     expect(listComparedSections([createSection()], references)).toMatchObject([
       {
-        quantityComparison: { countedValue: 10, referenceValue: 0 },
+        quantityComparison: { countedValue: 10_000n, referenceValue: 0n },
         amountComparison: null,
       },
     ]);
@@ -43,7 +43,7 @@ describe('listComparedSections', () => {
   it('reports unpriced entries for the amount only', () => {
     const [row] = listComparedSections(
       [createSection({ unpricedEntryCount: 2 })],
-      [createReference({ referenceQuantity: 1, referenceAmountCents: 1 })],
+      [createReference({ referenceQuantity: 1, referenceAmount: 100 })],
     );
     expect(row).toMatchObject({
       quantityComparison: { unpricedEntryCount: 0 },
@@ -53,8 +53,8 @@ describe('listComparedSections', () => {
 
   it('does not compare the amount of a section with no priced entry', () => {
     const [row] = listComparedSections(
-      [createSection({ amountCents: 0, unpricedEntryCount: 3 })],
-      [createReference({ referenceAmountCents: 800 })],
+      [createSection({ retailAmount: 0n, unpricedEntryCount: 3 })],
+      [createReference({ referenceAmount: 80_000 })],
     );
     expect(row.amountComparison).toBeNull();
   });
@@ -78,18 +78,18 @@ describe('calculateOverallComparisons', () => {
       [
         createReference({ referenceQuantity: 9 }),
         createReference({ section: 'S2', referenceQuantity: 12 }),
-        createReference({ section: 'S3', referenceAmountCents: 2000 }),
+        createReference({ section: 'S3', referenceAmount: 200_000 }),
       ],
     );
     expect(calculateOverallComparisons(rows)).toMatchObject({
       quantityComparison: {
-        countedValue: 20,
-        referenceValue: 21,
+        countedValue: 20_000n,
+        referenceValue: 21_000n,
         sectionCount: 2,
       },
       amountComparison: {
-        countedValue: 2500,
-        referenceValue: 2000,
+        countedValue: 250_000_000n,
+        referenceValue: 200_000_000n,
         sectionCount: 1,
       },
     });

@@ -7,12 +7,13 @@ import {
   getPricedAmount,
   type Totals,
 } from '../totals/totals';
+import { convertToAmount, convertToThousandths } from '../valuation/money';
 import type { ReferenceFigures } from './sectionReferences';
 
-/** A counted quantity, or amount in cents, against its reference figure. */
+/** A counted `Amount`, or quantity in thousandths, against its reference figure. */
 export interface Comparison {
-  countedValue: number;
-  referenceValue: number;
+  countedValue: bigint;
+  referenceValue: bigint;
   sectionCount: number;
   /** Entries missing from `countedValue`. Always 0 for a quantity. */
   unpricedEntryCount: number;
@@ -28,24 +29,30 @@ export interface ComparedSection extends SectionTotals, Partial<Comparisons> {}
 
 export function compareSection(
   totals: Totals,
-  { referenceQuantity, referenceAmountCents }: ReferenceFigures,
+  { referenceQuantity, referenceAmount }: ReferenceFigures,
 ): Comparisons {
   if (totals.entryCount === 0) {
     return { quantityComparison: null, amountComparison: null };
   }
   return {
-    quantityComparison: createComparison(totals.quantity, referenceQuantity, 0),
+    quantityComparison: createComparison(
+      convertToThousandths(totals.quantity),
+      referenceQuantity === null
+        ? null
+        : convertToThousandths(referenceQuantity),
+      0,
+    ),
     amountComparison: createComparison(
       getPricedAmount(totals),
-      referenceAmountCents,
+      referenceAmount === null ? null : convertToAmount(referenceAmount),
       totals.unpricedEntryCount,
     ),
   };
 }
 
 function createComparison(
-  countedValue: number | null,
-  referenceValue: number | null,
+  countedValue: bigint | null,
+  referenceValue: bigint | null,
   unpricedEntryCount: number,
 ): Comparison | null {
   return countedValue === null || referenceValue === null
@@ -103,10 +110,13 @@ function sumComparisons(comparisons: Comparison[]): Comparison | null {
 export function calculateDifference({
   countedValue,
   referenceValue,
-}: Comparison): { difference: number; ratio: number | null } {
+}: Comparison): { difference: bigint; ratio: number | null } {
   const difference = countedValue - referenceValue;
   return {
     difference,
-    ratio: referenceValue === 0 ? null : difference / Math.abs(referenceValue),
+    ratio:
+      referenceValue === 0n
+        ? null
+        : Number(difference) / Math.abs(Number(referenceValue)),
   };
 }

@@ -7,7 +7,7 @@ import { runToCompletion } from '../batchJob';
 import { formatDepartmentCsv } from './formatDepartmentCsv';
 
 const catalog = createTestCatalog([
-  createItem({ code: 'OATS', department: 'Grocery', costCents: 160 }),
+  createItem({ code: 'OATS', department: 'Grocery', unitCost: 16_000 }),
   createItem({ code: 'RICE', department: 'Grocery' }),
   createItem({ code: 'TEA', department: '=Thé, café' }),
   createItem({ code: 'BAG' }),

@@ -1,17 +1,19 @@
 import type { BatchJob } from '../batchJob';
-import { addByteOrderMark, formatCsvText } from '../exports/csv';
+import {
+  addByteOrderMark,
+  formatCsvAmount,
+  formatCsvText,
+} from '../exports/csv';
+import { formatCsvDepartment } from '../exports/csvNames';
 import { formatPages } from '../exports/formatPages';
-import type { Catalog } from '../item-master/catalog';
-import { formatCents } from '../money';
 import type { Pages } from '../pages';
 import type { CountRecord } from '../schema';
-import { getKnownCost } from '../totals/departmentCosts';
 import {
   type DepartmentTotals,
-  getDepartmentName,
   listDepartmentTotals,
 } from '../totals/departmentTotals';
-import { getPricedAmount } from '../totals/totals';
+import { getKnownCost, getPricedAmount } from '../totals/totals';
+import type { Catalog } from '../valuation/catalog';
 
 const HEADER =
   'department,entries,quantity,retail,cost,entries_without_price,entries_without_cost\r\n';
@@ -21,19 +23,17 @@ export function* formatDepartmentCsv(
   catalog: Catalog,
 ): BatchJob<string[]> {
   const rows = listDepartmentTotals(pages, catalog);
-  const chunks = yield* formatPages([rows], formatLine);
+  const chunks = yield* formatPages([rows], row => formatLine(row, catalog));
   return addByteOrderMark([HEADER, ...chunks]);
 }
 
-function formatLine(row: DepartmentTotals): string {
-  const amountCells = [getPricedAmount(row), getKnownCost(row)].map(cents =>
-    cents === null ? '' : formatCents(cents),
-  );
+function formatLine(row: DepartmentTotals, catalog: Catalog): string {
   const cells = [
-    formatCsvText(getDepartmentName(row)),
+    formatCsvText(formatCsvDepartment(row.department)),
     row.entryCount,
     row.quantity,
-    ...amountCells,
+    formatCsvAmount(getPricedAmount(row), catalog),
+    formatCsvAmount(getKnownCost(row), catalog),
     row.unpricedEntryCount,
     row.uncostedEntryCount,
   ];

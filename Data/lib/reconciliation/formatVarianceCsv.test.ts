@@ -1,4 +1,8 @@
-import { createEntry, createItem } from '../../test/factories';
+import {
+  createEntry,
+  createItem,
+  createTestCatalog,
+} from '../../test/factories';
 import { runToCompletion } from '../batchJob';
 import { formatVarianceCsv } from './formatVarianceCsv';
 import { calculateRows } from './test/calculateRows';
@@ -8,13 +12,17 @@ function formatFile(items, entries = []) {
     departments: [''],
     labelPatterns: ['2IIIIIXPPPPC'],
   });
-  return runToCompletion(formatVarianceCsv(rows)).join('');
+  return runToCompletion(formatVarianceCsv(rows, createTestCatalog())).join('');
 }
 
 describe('formatVarianceCsv', () => {
   it('writes the largest difference first', () => {
     const items = [
-      createItem({ department: 'Grocery', costCents: 160, onHandQuantity: 3 }),
+      createItem({
+        department: 'Grocery',
+        unitCost: 16_000,
+        onHandQuantity: 3,
+      }),
       createItem({ code: '4011', description: 'Bananas', onHandQuantity: 7.5 }),
     ];
     expect(formatFile(items, [createEntry()]).split('\r\n')).toEqual([
@@ -27,7 +35,11 @@ describe('formatVarianceCsv', () => {
 
   it('rounds the counted quantity of a scale label to thousandths', () => {
     const items = [
-      createItem({ code: '212345000007', priceCents: 1499, onHandQuantity: 0 }),
+      createItem({
+        code: '212345000007',
+        unitPrice: 149_900,
+        onHandQuantity: 0,
+      }),
     ];
     expect(
       formatFile(items, [createEntry({ code: '212345006498' })]),

@@ -1,13 +1,16 @@
 import type { BatchJob } from '../batchJob';
-import { addByteOrderMark, formatCsvText } from '../exports/csv';
-import { formatPages } from '../exports/formatPages';
-import { formatCents } from '../money';
-import { ENTRIES_PER_PAGE, splitIntoPages } from '../pages';
 import {
-  calculateCostDifference,
-  roundQuantity,
-  type VarianceRow,
-} from './variance';
+  addByteOrderMark,
+  formatCsvAmount,
+  formatCsvPrice,
+  formatCsvText,
+} from '../exports/csv';
+import { formatPages } from '../exports/formatPages';
+import { ENTRIES_PER_PAGE, splitIntoPages } from '../pages';
+import type { Catalog } from '../valuation/catalog';
+import { createItemProduct } from '../valuation/findProduct';
+import { roundQuantity } from '../valuation/money';
+import { calculateCostDifference, type VarianceRow } from './variance';
 import { sortByDifference } from './varianceOrder';
 
 const HEADER =
@@ -21,36 +24,37 @@ export interface VarianceCsvRow extends VarianceRow {
 /** Writes one line per row, largest difference first. */
 export function* formatVarianceCsv(
   rows: readonly VarianceCsvRow[],
+  catalog: Catalog,
 ): BatchJob<string[]> {
   const sortedRows = yield* sortByDifference(rows);
   const chunks = yield* formatPages(
     splitIntoPages(sortedRows, ENTRIES_PER_PAGE),
-    formatLine,
+    row => formatLine(row, catalog),
   );
   return addByteOrderMark([HEADER, ...chunks]);
 }
 
-function formatLine(row: VarianceCsvRow): string {
+function formatLine(row: VarianceCsvRow, catalog: Catalog): string {
   const { item } = row;
   const cells = [
     formatCsvText(item.code),
     formatCsvText(item.description),
     formatCsvText(item.department ?? ''),
-    formatCents(item.priceCents),
+    formatCsvPrice(createItemProduct(catalog, item).unitPrice),
     roundQuantity(row.countedQuantity),
     item.onHandQuantity,
-    ...formatResultCells(row),
+    ...formatResultCells(row, catalog),
   ];
   return `${cells.join(',')}\r\n`;
 }
 
-function formatResultCells(row: VarianceCsvRow): string[] {
+function formatResultCells(row: VarianceCsvRow, catalog: Catalog): string[] {
   if (row.isPartial) return ['', '', '', 'Trial: later entries are left out'];
-  const costCents = calculateCostDifference(row);
+
   return [
     String(row.quantityDifference),
-    formatCents(row.retailDifferenceCents),
-    costCents === null ? '' : formatCents(costCents),
+    formatCsvAmount(row.retailDifference, catalog),
+    formatCsvAmount(calculateCostDifference(catalog, row), catalog),
     row.entryCount === 0 ? 'Not counted' : '',
   ];
 }

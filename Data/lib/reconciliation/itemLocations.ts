@@ -1,10 +1,11 @@
-import type { Catalog } from '../item-master/catalog';
 import { findMasterItem } from '../item-master/findMasterItem';
 import { groupByLocation } from '../locations/groupByLocation';
 import { getLocationKey } from '../locations/locationKey';
 import { sortNaturally } from '../locations/sortNaturally';
 import type { Pages } from '../pages';
 import type { CountRecord, Location } from '../schema';
+import type { Catalog } from '../valuation/catalog';
+import { getStockUnits, valueEntry } from '../valuation/valueEntry';
 import { isOnHandItem } from './onHandItems';
 import {
   calculateCountedVariance,
@@ -31,9 +32,12 @@ export function findItemLocations(
 
   const sumRecords = (records: CountRecord[]): VarianceRow =>
     calculateCountedVariance([records], catalog).rowsByItem.get(item) ??
-    createVarianceRow(item, 0, 0);
+    createVarianceRow(catalog, item, 0, 0);
   const itemRecords = pages.flatMap(page =>
-    page.filter(({ code }) => findMasterItem(catalog, code)?.code === itemCode),
+    page.filter(
+      record =>
+        getStockUnits(catalog, valueEntry(catalog, record))?.item === item,
+    ),
   );
   const groups = groupByLocation(itemRecords).values();
   return {

@@ -1,5 +1,6 @@
+import { weakMapMemoize } from 'reselect';
+
 import { sortNaturally } from '../locations/sortNaturally';
-import { memoizeByReference } from '../memoizeByReference';
 import type { ItemMaster, MasterItem } from '../schema';
 
 /** A master item that has an on-hand quantity. */
@@ -18,7 +19,7 @@ export function isOnHandItem(item: MasterItem): item is OnHandItem {
 }
 
 /** Groups the items that have an on-hand quantity, in natural order. */
-export const listOnHandDepartments = memoizeByReference(
+export const listOnHandDepartments = weakMapMemoize(
   (master: ItemMaster): OnHandDepartment[] => {
     const groups = new Map<string, OnHandDepartment>();
     for (const page of master.pages) {

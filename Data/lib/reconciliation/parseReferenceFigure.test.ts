@@ -16,8 +16,8 @@ describe('parseReferenceAmount', () => {
     ['$12', 1200],
     ['-0,07', -7],
     ['0', 0],
-  ])('parses %s as %i cents', (text, value) => {
-    expect(parseReferenceAmount(text)).toEqual({ value });
+  ])('parses %s as %i cents', (text, cents) => {
+    expect(parseReferenceAmount(text)).toEqual({ value: cents * 100 });
   });
 
   it.each(['en-US', 'de-DE', 'fr-FR', 'de-CH', 'en-IN', 'sv-SE'])(
@@ -27,9 +27,9 @@ describe('parseReferenceAmount', () => {
         minimumFractionDigits: 2,
       });
       fc.assert(
-        fc.property(fc.integer({ min: -1e11, max: 1e11 }), value => {
-          expect(parseReferenceAmount(format.format(value / 100))).toEqual({
-            value,
+        fc.property(fc.integer({ min: -1e11, max: 1e11 }), cents => {
+          expect(parseReferenceAmount(format.format(cents / 100))).toEqual({
+            value: cents * 100,
           });
         }),
       );

@@ -15,7 +15,7 @@ export function parseReferenceQuantity(text: string): ParsedFigure {
     : { error: 'Enter a whole number in digits only, such as 1234' };
 }
 
-/** Parses an amount with either decimal separator, and returns it in cents. */
+/** Parses an amount with either decimal separator, and returns it as a `Price`. */
 export function parseReferenceAmount(text: string): ParsedFigure {
   if (text.trim() === '') return { value: null };
   const [value, alternativeValue] = listPossibleValues(text);
@@ -27,7 +27,7 @@ export function parseReferenceAmount(text: string): ParsedFigure {
   }
   const cents = Math.round(value * 100);
   return cents / 100 === value
-    ? { value: cents }
+    ? { value: cents * 100 }
     : { error: 'Enter an amount with up to two decimals' };
 }
 

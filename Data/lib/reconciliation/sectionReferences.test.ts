@@ -8,10 +8,8 @@ describe('updateReference', () => {
   const references = [createReference({ referenceQuantity: 5 })];
 
   it('keeps the figure that is not changed', () => {
-    expect(
-      updateReference(references, S1, { referenceAmountCents: 0 }),
-    ).toEqual([
-      createReference({ referenceQuantity: 5, referenceAmountCents: 0 }),
+    expect(updateReference(references, S1, { referenceAmount: 0 })).toEqual([
+      createReference({ referenceQuantity: 5, referenceAmount: 0 }),
     ]);
   });
 
@@ -44,10 +42,10 @@ describe('moveReferences', () => {
   it('keeps a figure that only one of two merged sections has', () => {
     const references = [
       createReference({ referenceQuantity: 5 }),
-      createReference({ ...S2, referenceAmountCents: 700 }),
+      createReference({ ...S2, referenceAmount: 70_000 }),
     ];
     expect(moveReferences(references, S1, S2)).toEqual([
-      { ...S2, referenceQuantity: 5, referenceAmountCents: 700 },
+      { ...S2, referenceQuantity: 5, referenceAmount: 70_000 },
     ]);
   });
 

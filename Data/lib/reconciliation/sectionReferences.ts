@@ -6,7 +6,7 @@ export type ReferenceFigures = Omit<SectionReference, keyof Location>;
 
 const NO_FIGURES: ReferenceFigures = {
   referenceQuantity: null,
-  referenceAmountCents: null,
+  referenceAmount: null,
 };
 
 export function findReferenceFigures(
@@ -19,9 +19,7 @@ export function findReferenceFigures(
 }
 
 export function hasFigures(figures: ReferenceFigures): boolean {
-  return (
-    figures.referenceQuantity !== null || figures.referenceAmountCents !== null
-  );
+  return figures.referenceQuantity !== null || figures.referenceAmount !== null;
 }
 
 /** Applies `changes` at `location`, and drops a reference left with no figure. */
@@ -74,6 +72,6 @@ function mergeReferences(
   return {
     ...first,
     referenceQuantity: sumFigures('referenceQuantity'),
-    referenceAmountCents: sumFigures('referenceAmountCents'),
+    referenceAmount: sumFigures('referenceAmount'),
   };
 }

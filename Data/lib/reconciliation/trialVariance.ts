@@ -1,7 +1,7 @@
-import type { Catalog } from '../item-master/catalog';
 import { TRIAL_ENTRY_LIMIT } from '../licence/trialLimit';
 import type { Pages } from '../pages';
 import type { CountRecord } from '../schema';
+import type { Catalog } from '../valuation/catalog';
 import type { VarianceCsvRow } from './formatVarianceCsv';
 import { calculateCountedVariance, type VarianceRow } from './variance';
 import { takeLargestDifferences } from './varianceOrder';

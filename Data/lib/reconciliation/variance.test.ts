@@ -11,7 +11,7 @@ const OATS = createItem({ department: 'Grocery', onHandQuantity: 10 });
 describe('counted items', () => {
   it('subtracts the on-hand quantity, in units and at retail', () => {
     expect(calculateRows([OATS], [createEntry({ quantity: 4 })])).toMatchObject(
-      [{ quantityDifference: -6, retailDifferenceCents: -1500 }],
+      [{ quantityDifference: -6, retailDifference: -150_000_000n }],
     );
   });
 
@@ -25,20 +25,20 @@ describe('counted items', () => {
   });
 
   it.each([
-    ['2IIIIIXPPPPC', -1.001, -1300],
-    ['2IIIIIXWWWWC', -0.702, -912],
+    ['2IIIIIXPPPPC', -1.001, -130_000_000n],
+    ['2IIIIIXWWWWC', -0.702, -91_200_000n],
   ])(
     'converts a %s label to the units of its item',
-    (pattern, quantityDifference, retailDifferenceCents) => {
+    (pattern, quantityDifference, retailDifference) => {
       const item = createItem({
         code: '212345000007',
-        priceCents: 1299,
+        unitPrice: 129_900,
         onHandQuantity: 2,
       });
       const entries = [createEntry({ code: '212345006498', quantity: 2 })];
       expect(
         calculateRows([item], entries, { labelPatterns: [pattern] }),
-      ).toMatchObject([{ item, quantityDifference, retailDifferenceCents }]);
+      ).toMatchObject([{ item, quantityDifference, retailDifference }]);
     },
   );
 
@@ -81,8 +81,8 @@ describe('sumVarianceRows', () => {
     );
     expect(sumVarianceRows(rows)).toEqual({
       quantityDifference: -7,
-      shortageCents: -2250,
-      overageCents: 500,
+      shortageAmount: -225_000_000n,
+      overageAmount: 50_000_000n,
     });
   });
 });

@@ -1,8 +1,14 @@
-import type { Catalog } from '../item-master/catalog';
-import { findMasterItem } from '../item-master/findMasterItem';
 import type { Pages } from '../pages';
 import type { CountRecord, MasterItem } from '../schema';
-import { calculateEntryAmount } from '../totals/calculateEntryAmount';
+import type { Catalog } from '../valuation/catalog';
+import { createItemProduct } from '../valuation/findProduct';
+import { type Amount, roundQuantity } from '../valuation/money';
+import {
+  calculateRetailAmount,
+  getStockUnits,
+  valueEntry,
+  valueProduct,
+} from '../valuation/valueEntry';
 import {
   isOnHandItem,
   listOnHandDepartments,
@@ -13,12 +19,12 @@ export interface VarianceRow {
   item: OnHandItem;
   /** 0 for an uncounted item. */
   entryCount: number;
-  /** In the master's units: fractional, and not rounded, after a scale label. */
+  /** In the master's units: fractional, and not rounded, for goods sold by weight. */
   countedQuantity: number;
   /** Counted minus on-hand: negative for a shortage. */
   quantityDifference: number;
-  /** `quantityDifference` at the master's price. */
-  retailDifferenceCents: number;
+  /** `quantityDifference` at the master's price. Null when the item has none. */
+  retailDifference: Amount | null;
 }
 
 interface CountedVariance {
@@ -32,8 +38,8 @@ interface CountedVariance {
 interface VarianceTotals {
   quantityDifference: number;
   /** The sum of the negative retail differences. */
-  shortageCents: number;
-  overageCents: number;
+  shortageAmount: Amount;
+  overageAmount: Amount;
 }
 
 /** Compares each counted item with its on-hand quantity. */
@@ -45,26 +51,23 @@ export function calculateCountedVariance(
   let unknownEntryCount = 0;
   let noOnHandEntryCount = 0;
 
-  function addRecord({ code, quantity }: CountRecord): void {
-    const match = findMasterItem(catalog, code);
-    const label = match?.label;
-    const item = label ? label.item : match;
-    if (!item) {
+  function addRecord(record: CountRecord): void {
+    const units = getStockUnits(catalog, valueEntry(catalog, record));
+    if (!units) {
       unknownEntryCount += 1;
-    } else if (!isOnHandItem(item)) {
+    } else if (!isOnHandItem(units.item)) {
       noOnHandEntryCount += 1;
     } else {
-      const unitCount = label ? quantity * label.unitCount : quantity;
-      const row = rowsByItem.get(item);
+      const { entryCount = 0, countedQuantity = 0 } =
+        rowsByItem.get(units.item) ?? {};
       rowsByItem.set(
-        item,
-        row
-          ? createVarianceRow(
-              item,
-              row.entryCount + 1,
-              row.countedQuantity + unitCount,
-            )
-          : createVarianceRow(item, 1, unitCount),
+        units.item,
+        createVarianceRow(
+          catalog,
+          units.item,
+          entryCount + 1,
+          countedQuantity + units.unitCount,
+        ),
       );
     }
   }
@@ -86,7 +89,9 @@ export function listVarianceRows(
   for (const { department, items } of listOnHandDepartments(catalog.master)) {
     if (!departmentSet.has(department)) continue;
     items.forEach(item => {
-      if (!rowsByItem.has(item)) rows.push(createVarianceRow(item, 0, 0));
+      if (!rowsByItem.has(item)) {
+        rows.push(createVarianceRow(catalog, item, 0, 0));
+      }
     });
   }
   return rows;
@@ -94,53 +99,52 @@ export function listVarianceRows(
 
 export function sumVarianceRows(rows: readonly VarianceRow[]): VarianceTotals {
   let quantityDifference = 0;
-  let shortageCents = 0;
-  let overageCents = 0;
+  let shortageAmount = 0n;
+  let overageAmount = 0n;
   rows.forEach(row => {
-    const cents = row.retailDifferenceCents;
+    const amount = row.retailDifference ?? 0n;
     quantityDifference += row.quantityDifference;
-    if (cents < 0) shortageCents += cents;
-    else overageCents += cents;
+    if (amount < 0n) shortageAmount += amount;
+    else overageAmount += amount;
   });
   return {
     quantityDifference: roundQuantity(quantityDifference),
-    shortageCents,
-    overageCents,
+    shortageAmount,
+    overageAmount,
   };
 }
 
-/** Returns the row's difference at cost in cents, or null when the item has no cost. */
-export function calculateCostDifference(row: VarianceRow): number | null {
-  const { costCents } = row.item;
-  return costCents === undefined
-    ? null
-    : roundToInteger(row.quantityDifference * costCents);
+/** Returns the row's difference at cost, or null when the item has no cost. */
+export function calculateCostDifference(
+  catalog: Catalog,
+  { item, quantityDifference }: VarianceRow,
+): Amount | null {
+  return valueProduct(
+    catalog,
+    createItemProduct(catalog, item),
+    quantityDifference,
+  ).costAmount;
 }
 
 export function createVarianceRow(
+  catalog: Catalog,
   item: OnHandItem,
   entryCount: number,
   countedQuantity: number,
 ): VarianceRow {
-  const quantity = countedQuantity - item.onHandQuantity;
-  const cents = calculateEntryAmount({ quantity }, item) ?? 0;
-  // Few items are sold by weight, and rounding every row is slow with no JIT.
-  const isInteger = Number.isInteger(quantity);
+  const quantityDifference = roundQuantity(
+    countedQuantity - item.onHandQuantity,
+  );
+  const retailDifference = calculateRetailAmount(
+    catalog,
+    createItemProduct(catalog, item),
+    quantityDifference,
+  );
   return {
     item,
     entryCount,
     countedQuantity,
-    quantityDifference: isInteger ? quantity : roundQuantity(quantity),
-    retailDifferenceCents: isInteger ? cents : roundToInteger(cents),
+    quantityDifference,
+    retailDifference,
   };
-}
-
-/** Rounds to thousandths, the precision of a scale label. */
-export function roundQuantity(quantity: number): number {
-  return roundToInteger(quantity * 1000) / 1000;
-}
-
-/** Rounds half away from zero, so a shortage mirrors an overage. Never returns -0. */
-function roundToInteger(value: number): number {
-  return Math.sign(value) * Math.round(Math.abs(value)) + 0;
 }

@@ -4,9 +4,9 @@ import { runToCompletion } from '../batchJob';
 import { sortByDifference, takeLargestDifferences } from './varianceOrder';
 
 function createRows(differences) {
-  return differences.map(([retailDifferenceCents, quantityDifference], id) => ({
+  return differences.map(([retailDifference, quantityDifference], id) => ({
     id,
-    retailDifferenceCents,
+    retailDifference,
     quantityDifference,
   }));
 }

@@ -13,16 +13,16 @@ export function* sortByDifference<Row extends VarianceRow>(
   const buckets = new Map<number, Row[]>();
   for (const page of splitIntoPages(rows, ENTRIES_PER_PAGE)) {
     for (const row of page) {
-      const cents = Math.abs(row.retailDifferenceCents);
-      const bucket = buckets.get(cents);
+      const magnitude = getMagnitude(row);
+      const bucket = buckets.get(magnitude);
       if (bucket) bucket.push(row);
-      else buckets.set(cents, [row]);
+      else buckets.set(magnitude, [row]);
     }
     yield 0;
   }
   const sortedBuckets: Row[][] = [];
-  for (const cents of Float64Array.from(buckets.keys()).sort().reverse()) {
-    sortedBuckets.push(buckets.get(cents)?.sort(compareRows) ?? []);
+  for (const magnitude of Float64Array.from(buckets.keys()).sort().reverse()) {
+    sortedBuckets.push(buckets.get(magnitude)?.sort(compareRows) ?? []);
     yield 0;
   }
   return sortedBuckets.flat();
@@ -37,14 +37,13 @@ export function takeLargestDifferences(
   limit: number,
 ): VarianceRow[] {
   let candidates: VarianceRow[] = [];
-  let minimumCents = 0;
+  let minMagnitude = 0;
   rows.forEach(row => {
-    const cents = row.retailDifferenceCents;
-    if (cents < minimumCents && -cents < minimumCents) return;
+    if (getMagnitude(row) < minMagnitude) return;
     candidates.push(row);
     if (candidates.length === limit * 2) {
       candidates = candidates.sort(compareRows).slice(0, limit);
-      minimumCents = Math.abs(candidates.at(-1)?.retailDifferenceCents ?? 0);
+      minMagnitude = getMagnitude(candidates.at(-1) ?? row);
     }
   });
   return candidates.sort(compareRows).slice(0, limit);
@@ -52,8 +51,12 @@ export function takeLargestDifferences(
 
 function compareRows(first: VarianceRow, second: VarianceRow): number {
   return (
-    Math.abs(second.retailDifferenceCents) -
-      Math.abs(first.retailDifferenceCents) ||
+    getMagnitude(second) - getMagnitude(first) ||
     Math.abs(second.quantityDifference) - Math.abs(first.quantityDifference)
   );
+}
+
+/** The sort key. A number compares faster than a bigint, and is precise enough. */
+function getMagnitude(row: VarianceRow): number {
+  return Math.abs(Number(row.retailDifference));
 }

@@ -21,7 +21,11 @@ describe('diagnoseRead', () => {
         settings: { expandUpcE: true },
         items: [item],
       }),
-    ).toEqual({ code: '042100005264', item, fault: null });
+    ).toEqual({
+      code: '042100005264',
+      product: expect.objectContaining({ item }),
+      fault: null,
+    });
   });
 
   it.each([

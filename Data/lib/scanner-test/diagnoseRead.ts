@@ -5,9 +5,10 @@ import { calculateCheckDigit, hasValidCheckDigit } from '../codes/gtin';
 import { normalizeCode } from '../codes/normalizeCode';
 import { expandUpcE, isUpcE } from '../codes/upcE';
 import { isLengthAllowed } from '../counting/handleCode';
-import type { Catalog, MatchedItem } from '../item-master/catalog';
 import { findMasterItem } from '../item-master/findMasterItem';
 import type { Settings } from '../schema';
+import type { Catalog } from '../valuation/catalog';
+import { findProduct, type Product } from '../valuation/findProduct';
 
 export interface ScannerRead {
   text: string;
@@ -25,7 +26,7 @@ export type ReadFault = (typeof READ_FAULTS)[number];
 
 interface ReadDiagnosis {
   code: string;
-  item: MatchedItem | undefined;
+  product: Product;
   /** The most likely fault, or null for a valid read. */
   fault: ReadFault | null;
 }
@@ -52,13 +53,15 @@ export function diagnoseRead(
   catalog: Catalog,
 ): ReadDiagnosis {
   const code = normalizeCode(text, settings);
-  const item = findMasterItem(catalog, code);
-  if (!hasEnterSuffix) return { code, item, fault: 'missingEnter' };
+  const product = findProduct(catalog, code);
+  if (!hasEnterSuffix) return { code, product, fault: 'missingEnter' };
 
   // A code that finds its item was read correctly, whatever its shape.
-  const contentFault = item ? null : findContentFault(cleanText(text), catalog);
+  const contentFault = product.item
+    ? null
+    : findContentFault(cleanText(text), catalog);
   const lengthFault = isLengthAllowed(code, settings) ? null : 'length';
-  return { code, item, fault: contentFault ?? lengthFault };
+  return { code, product, fault: contentFault ?? lengthFault };
 }
 
 function findContentFault(text: string, catalog: Catalog): ReadFault | null {

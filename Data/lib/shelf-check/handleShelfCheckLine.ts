@@ -1,9 +1,9 @@
 import { normalizeCode } from '../codes/normalizeCode';
 import { classifyLine } from '../counting/classifyLine';
 import { COMMANDS } from '../counting/handleCommand';
-import type { Catalog } from '../item-master/catalog';
 import { isSameProduct } from '../item-master/isSameProduct';
 import type { Settings } from '../schema';
+import type { Catalog } from '../valuation/catalog';
 
 export const MAX_RESULT_COUNT = 20;
 

@@ -4,17 +4,18 @@ import {
   createItem,
   createTestCatalog,
 } from '../../test/factories';
-import { getDepartmentName, listDepartmentTotals } from './departmentTotals';
+import { formatCsvDepartment } from '../exports/csvNames';
+import { listDepartmentTotals } from './departmentTotals';
 
 const catalog = createTestCatalog([
   createItem({
     code: 'MILK',
     department: 'Dairy',
-    priceCents: 400,
-    costCents: 300,
+    unitPrice: 40_000,
+    unitCost: 30_000,
   }),
-  createItem({ code: 'CREAM', department: 'Dairy', priceCents: 100 }),
-  createItem({ code: 'ROLL', department: 'Bakery', costCents: 0 }),
+  createItem({ code: 'CREAM', department: 'Dairy', unitPrice: 10_000 }),
+  createItem({ code: 'ROLL', department: 'Bakery', unitCost: 0 }),
   createItem({ code: 'BAG' }),
 ]);
 
@@ -27,7 +28,12 @@ function listTotals(codes) {
 
 it('sums a department at retail and at cost', () => {
   expect(listTotals(['MILK', 'CREAM'])).toMatchObject([
-    { quantity: 4, amountCents: 1000, costCents: 600, uncostedEntryCount: 1 },
+    {
+      quantity: 4,
+      retailAmount: 100_000_000n,
+      costAmount: 60_000_000n,
+      uncostedEntryCount: 1,
+    },
   ]);
 });
 
@@ -37,6 +43,8 @@ it('takes a cost of 0 as known', () => {
 
 it('lists the named departments before the unnamed groups', () => {
   expect(
-    listTotals(['999', 'BAG', 'MILK', 'ROLL']).map(getDepartmentName),
+    listTotals(['999', 'BAG', 'MILK', 'ROLL']).map(row =>
+      formatCsvDepartment(row.department),
+    ),
   ).toEqual(['Bakery', 'Dairy', 'No department', 'Unknown items']);
 });

@@ -1,16 +1,13 @@
-import type { Catalog } from '../item-master/catalog';
-import { findMasterItem } from '../item-master/findMasterItem';
 import { sortNaturally } from '../locations/sortNaturally';
 import type { Pages } from '../pages';
 import type { CountRecord } from '../schema';
+import type { Catalog } from '../valuation/catalog';
+import type { DepartmentKey } from '../valuation/findProduct';
+import { valueEntry } from '../valuation/valueEntry';
 import { addToTotals, createEmptyTotals, type Totals } from './totals';
 
 export interface DepartmentTotals extends Totals {
-  /** Empty for items with no department; null for codes with no item. */
-  department: string | null;
-  costCents: number;
-  /** Entries with no known cost, which add nothing to `costCents`. */
-  uncostedEntryCount: number;
+  department: DepartmentKey;
 }
 
 /** Returns one row per department, in the order of `sortDepartments`. */
@@ -18,43 +15,32 @@ export function listDepartmentTotals(
   pages: Pages<CountRecord>,
   catalog: Catalog,
 ): DepartmentTotals[] {
-  const departments = new Map<string | null, DepartmentTotals>();
+  const departments = new Map<DepartmentKey, DepartmentTotals>();
   for (const page of pages) {
     for (const record of page) {
-      const item = findMasterItem(catalog, record.code);
-      const department = item ? (item.department ?? '') : null;
+      const value = valueEntry(catalog, record);
+      const { department } = value.product;
       let totals = departments.get(department);
       if (!totals) {
-        totals = {
-          ...createEmptyTotals(),
-          department,
-          costCents: 0,
-          uncostedEntryCount: 0,
-        };
+        totals = { ...createEmptyTotals(), department };
         departments.set(department, totals);
       }
-      addToTotals(totals, record, item);
-      if (item?.costCents === undefined) totals.uncostedEntryCount += 1;
-      else totals.costCents += record.quantity * item.costCents;
+      addToTotals(totals, record.quantity, value);
     }
   }
   return sortDepartments([...departments.values()]);
 }
 
-/** Returns the named departments in natural order, then the two unnamed groups. */
+/** Sorts naturally, with the items of no department and then the unknown items last. */
 export function sortDepartments<
   Row extends Pick<DepartmentTotals, 'department'>,
 >(rows: Row[]): Row[] {
-  const sortedRows = sortNaturally(rows, getDepartmentName);
   return [
-    ...sortedRows.filter(row => row.department),
-    ...sortedRows.filter(row => !row.department),
+    ...sortNaturally(
+      rows.filter(({ department }) => department !== '' && department !== null),
+      ({ department }) => String(department),
+    ),
+    ...rows.filter(({ department }) => department === ''),
+    ...rows.filter(({ department }) => department === null),
   ];
-}
-
-export function getDepartmentName({
-  department,
-}: Pick<DepartmentTotals, 'department'>): string {
-  if (department === null) return 'Unknown items';
-  return department === '' ? 'No department' : department;
 }

@@ -9,7 +9,7 @@ import { formatLocation } from '../locations/locationKey';
 import { calculateSectionTotals, listSectionTotals } from './sectionTotals';
 import { getPricedAmount } from './totals';
 
-const catalog = createTestCatalog([createItem({ priceCents: 250 })]);
+const catalog = createTestCatalog([createItem({ unitPrice: 25_000 })]);
 
 function listTotals(entries) {
   return listSectionTotals(createEntryPages(entries), catalog);
@@ -27,8 +27,10 @@ it('sums priced entries and counts the unpriced ones', () => {
       section: 'S1',
       entryCount: 2,
       quantity: 6,
-      amountCents: 1000,
+      retailAmount: 100_000_000n,
       unpricedEntryCount: 1,
+      costAmount: 0n,
+      uncostedEntryCount: 2,
     },
   ]);
 });
@@ -42,7 +44,7 @@ it('has no amount when no entry is priced', () => {
 it('sums a section that spans pages', () => {
   expect(
     listTotals(createEntries(450, { code: '012345678905' })),
-  ).toMatchObject([{ quantity: 450, amountCents: 112_500 }]);
+  ).toMatchObject([{ quantity: 450, retailAmount: 11_250_000_000n }]);
 });
 
 it('joins locations that differ in letter case', () => {
@@ -73,8 +75,8 @@ it('prices the same pages again with another master', () => {
   const pages = createEntryPages([createEntry({ quantity: 2 })]);
   const location = { area: 'A1', section: 'S1' };
   calculateSectionTotals(pages, catalog, location);
-  const newCatalog = createTestCatalog([createItem({ priceCents: 300 })]);
-  expect(calculateSectionTotals(pages, newCatalog, location).amountCents).toBe(
-    600,
+  const newCatalog = createTestCatalog([createItem({ unitPrice: 30_000 })]);
+  expect(calculateSectionTotals(pages, newCatalog, location).retailAmount).toBe(
+    60_000_000n,
   );
 });

@@ -1,4 +1,5 @@
-import type { Catalog } from '../item-master/catalog';
+import { weakMapMemoize } from 'reselect';
+
 import {
   findLocationGroups,
   groupByLocation,
@@ -6,18 +7,17 @@ import {
 } from '../locations/groupByLocation';
 import { getLocationKey } from '../locations/locationKey';
 import { sortNaturally } from '../locations/sortNaturally';
-import { memoizeByReference } from '../memoizeByReference';
 import type { Pages } from '../pages';
 import type { CountRecord, Location } from '../schema';
+import type { Catalog } from '../valuation/catalog';
 import { calculateTotals, sumTotals, type Totals } from './totals';
 
 export interface SectionTotals extends Location, Totals {}
 
 // Groups are memoized per page, so after a scan only one page is priced again.
-const getGroupCalculator = memoizeByReference((catalog: Catalog) =>
-  memoizeByReference((group: LocationGroup<CountRecord>) =>
+const calculateGroupTotals = weakMapMemoize(
+  (catalog: Catalog, group: LocationGroup<CountRecord>) =>
     calculateTotals(group.rows, catalog),
-  ),
 );
 
 export function calculateSectionTotals(
@@ -25,9 +25,10 @@ export function calculateSectionTotals(
   catalog: Catalog,
   location: Location,
 ): Totals {
-  const calculateGroupTotals = getGroupCalculator(catalog);
   return sumTotals(
-    findLocationGroups(pages, location).map(calculateGroupTotals),
+    findLocationGroups(pages, location).map(group =>
+      calculateGroupTotals(catalog, group),
+    ),
   );
 }
 
@@ -36,12 +37,11 @@ export function listSectionTotals(
   pages: Pages<CountRecord>,
   catalog: Catalog,
 ): SectionTotals[] {
-  const calculateGroupTotals = getGroupCalculator(catalog);
   const sections = new Map<string, SectionTotals>();
   for (const page of pages) {
     for (const [key, group] of groupByLocation(page)) {
       const earlierTotals = sections.get(key);
-      const groupTotals = calculateGroupTotals(group);
+      const groupTotals = calculateGroupTotals(catalog, group);
       sections.set(
         key,
         earlierTotals

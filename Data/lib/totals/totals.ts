@@ -1,31 +1,42 @@
-import type { Catalog } from '../item-master/catalog';
-import { findMasterItem } from '../item-master/findMasterItem';
-import type { CountRecord, MasterItem } from '../schema';
-import { calculateEntryAmount } from './calculateEntryAmount';
+import type { CountRecord } from '../schema';
+import type { Catalog } from '../valuation/catalog';
+import { type Amount, roundQuantity } from '../valuation/money';
+import { type EntryValue, valueEntry } from '../valuation/valueEntry';
 
 export interface Totals {
   entryCount: number;
   quantity: number;
-  amountCents: number;
-  /** Entries with no master item, which add nothing to `amountCents`. */
+  retailAmount: Amount;
+  costAmount: Amount;
+  /** Entries with no price, which add nothing to `retailAmount`. */
   unpricedEntryCount: number;
+  /** Entries with no cost, which add nothing to `costAmount`. */
+  uncostedEntryCount: number;
 }
 
 export function createEmptyTotals(): Totals {
-  return { entryCount: 0, quantity: 0, amountCents: 0, unpricedEntryCount: 0 };
+  return {
+    entryCount: 0,
+    quantity: 0,
+    retailAmount: 0n,
+    costAmount: 0n,
+    unpricedEntryCount: 0,
+    uncostedEntryCount: 0,
+  };
 }
 
-/** Adds one record to `totals`, in place. */
+/** Adds one entry to `totals`, in place. */
 export function addToTotals(
   totals: Totals,
-  record: CountRecord,
-  item: MasterItem | undefined,
+  quantity: number,
+  { retailAmount, costAmount }: EntryValue,
 ): void {
-  const amountCents = calculateEntryAmount(record, item);
   totals.entryCount += 1;
-  totals.quantity += record.quantity;
-  if (amountCents === null) totals.unpricedEntryCount += 1;
-  else totals.amountCents += amountCents;
+  totals.quantity = roundQuantity(totals.quantity + quantity);
+  if (retailAmount === null) totals.unpricedEntryCount += 1;
+  else totals.retailAmount += retailAmount;
+  if (costAmount === null) totals.uncostedEntryCount += 1;
+  else totals.costAmount += costAmount;
 }
 
 export function calculateTotals(
@@ -34,7 +45,7 @@ export function calculateTotals(
 ): Totals {
   const totals = createEmptyTotals();
   for (const record of records) {
-    addToTotals(totals, record, findMasterItem(catalog, record.code));
+    addToTotals(totals, record.quantity, valueEntry(catalog, record));
   }
   return totals;
 }
@@ -43,17 +54,26 @@ export function sumTotals(subtotals: readonly Totals[]): Totals {
   const sum = createEmptyTotals();
   for (const subtotal of subtotals) {
     sum.entryCount += subtotal.entryCount;
-    sum.quantity += subtotal.quantity;
-    sum.amountCents += subtotal.amountCents;
+    sum.quantity = roundQuantity(sum.quantity + subtotal.quantity);
+    sum.retailAmount += subtotal.retailAmount;
+    sum.costAmount += subtotal.costAmount;
     sum.unpricedEntryCount += subtotal.unpricedEntryCount;
+    sum.uncostedEntryCount += subtotal.uncostedEntryCount;
   }
   return sum;
 }
 
-/** Returns the amount in cents, or null when there are only unpriced entries. */
-export function getPricedAmount(totals: Totals): number | null {
-  const { entryCount, unpricedEntryCount, amountCents } = totals;
+/** Returns the retail amount, or null when there are only unpriced entries. */
+export function getPricedAmount(totals: Totals): Amount | null {
+  const { entryCount, unpricedEntryCount, retailAmount } = totals;
   return entryCount > 0 && unpricedEntryCount === entryCount
     ? null
-    : amountCents;
+    : retailAmount;
+}
+
+/** Returns the cost, or null when no entry has one. */
+export function getKnownCost(totals: Totals): Amount | null {
+  return totals.uncostedEntryCount === totals.entryCount
+    ? null
+    : totals.costAmount;
 }

@@ -156,7 +156,7 @@ describe('the price column', () => {
       columns: { price: 2 },
     });
     expect(items).toEqual([
-      { code: '1', description: 'Milk', priceCents: 249 },
+      { code: '1', description: 'Milk', unitPrice: 24_900 },
     ]);
   });
 });
@@ -215,7 +215,7 @@ describe('the code column', () => {
 describe('columns without known names', () => {
   it('are the first three', () => {
     expect(importCsv('Kod,Nazwa,Cena\n1,Mleko,2.49')).toMatchObject({
-      items: [{ code: '1', description: 'Mleko', priceCents: 249 }],
+      items: [{ code: '1', description: 'Mleko', unitPrice: 24_900 }],
       rejectedCount: 0,
     });
   });
@@ -231,11 +231,16 @@ describe('columns without known names', () => {
 
 describe('optional columns', () => {
   const HEADER = 'Code,Name,Price,Department,Cost,On hand';
-  const MILK = { code: '1', description: 'Milk', priceCents: 249 };
+  const MILK = { code: '1', description: 'Milk', unitPrice: 24_900 };
 
   it('load the department, cost and on-hand quantity', () => {
     expect(importCsv([HEADER, '1,Milk,2.49,Dairy,1.80,-2.125']).items).toEqual([
-      { ...MILK, department: 'Dairy', costCents: 180, onHandQuantity: -2.125 },
+      {
+        ...MILK,
+        department: 'Dairy',
+        unitCost: 18_000,
+        onHandQuantity: -2.125,
+      },
     ]);
   });
 

@@ -10,14 +10,14 @@ function importPrices(delimiter, prices, options) {
 describe('the decimal separator', () => {
   it.each([
     [';', ['1.234', '2,49'], 123400],
-    [';', ['1.234', '2.49'], 123],
-    [',', ['1,234', '2,49'], 123],
+    [';', ['1.234', '2.49'], 123.4],
+    [',', ['1,234', '2,49'], 123.4],
     ['\t', ['1,234', '1,234,567'], 123400],
-    ['\t', ['1.234', '0.123'], 123],
+    ['\t', ['1.234', '0.123'], 123.4],
   ])(
     'follows other rows with delimiter %j and prices %j',
-    (delimiter, prices, expectedCents) => {
-      expect(importPrices(delimiter, prices).prices[0]).toBe(expectedCents);
+    (delimiter, prices, expectedPrice) => {
+      expect(importPrices(delimiter, prices).prices[0]).toBe(expectedPrice);
     },
   );
 
@@ -63,16 +63,16 @@ describe('the decimal separator', () => {
 
   it('is taken from the cost column when prices are whole', () => {
     expect(
-      importCsv('Code|Name|Price|Cost\n1|Milk|5|3,25').items[0].costCents,
-    ).toBe(325);
+      importCsv('Code|Name|Price|Cost\n1|Milk|5|3,25').items[0].unitCost,
+    ).toBe(32_500);
   });
 
   it.each([
-    ['.', 123],
+    ['.', 123.4],
     [',', 123400],
-  ])('can be overridden with %j', (decimalSeparator, expectedCents) => {
+  ])('can be overridden with %j', (decimalSeparator, expectedPrice) => {
     expect(importPrices(';', ['1.234'], { decimalSeparator }).prices[0]).toBe(
-      expectedCents,
+      expectedPrice,
     );
   });
 

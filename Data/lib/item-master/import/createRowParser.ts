@@ -6,7 +6,7 @@ import {
   removeTextMarker,
 } from './cleanCell';
 import type { ColumnMapping, DecimalSeparator } from './importOptions';
-import { isNumberText, parseNumber, parsePriceCents } from './parsePrice';
+import { isNumberText, parseNumber, parsePrice } from './parsePrice';
 
 export interface RowFormat {
   columns: ColumnMapping & { code: number; price: number };
@@ -28,8 +28,8 @@ export function createRowParser({
   decimalSeparator,
 }: RowFormat): RowParser {
   const { fallbackCode, description, department, cost, onHand } = columns;
-  const parseCents = memoizeParser(text =>
-    parsePriceCents(removeTextMarker(text), decimalSeparator),
+  const parseCellPrice = memoizeParser(text =>
+    parsePrice(removeTextMarker(text), decimalSeparator),
   );
   const parseQuantity = memoizeParser(text =>
     parseNumber(removeTextMarker(text), decimalSeparator),
@@ -52,21 +52,21 @@ export function createRowParser({
     }
 
     const priceText = cells[columns.price] ?? '';
-    const priceCents = parseCents(priceText);
-    if (priceCents === null) {
+    const unitPrice = parseCellPrice(priceText);
+    if (unitPrice === null) {
       return describeInvalidPrice(priceText, decimalSeparator);
     }
 
     const item: MasterItem = {
       code,
       description: description === null ? '' : cleanLabel(cells[description]),
-      priceCents,
+      unitPrice,
     };
     const departmentName =
       department === null ? '' : cleanLabel(cells[department]);
     if (departmentName !== '') item.department = departmentName;
-    const costCents = cost === null ? null : parseCents(cells[cost] ?? '');
-    if (costCents !== null) item.costCents = costCents;
+    const unitCost = cost === null ? null : parseCellPrice(cells[cost] ?? '');
+    if (unitCost !== null) item.unitCost = unitCost;
     const quantity =
       onHand === null ? null : parseQuantity(cells[onHand] ?? '');
     if (quantity !== null) item.onHandQuantity = quantity;

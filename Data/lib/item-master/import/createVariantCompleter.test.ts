@@ -14,7 +14,7 @@ describe('a variant row', () => {
       code: 'A3',
       description: 'Cap',
       department: 'Hats',
-      priceCents: 900,
+      unitPrice: 90_000,
     });
   });
 

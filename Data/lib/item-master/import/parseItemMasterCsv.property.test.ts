@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
+import { formatCsvPrice } from '../../exports/csv';
 import { InputError } from '../../InputError';
-import { formatCents } from '../../money';
 import { masterItemSchema } from '../../schema';
 import { createLines, importCsv } from './test/importCsv';
 
@@ -16,7 +16,9 @@ const itemArbitrary = fc.record({
   description: createTextArbitrary([...'ab茶 5,;|"\''], 12).map(text =>
     text.trim(),
   ),
-  priceCents: fc.integer({ min: -999, max: 9_999_999 }),
+  unitPrice: fc
+    .integer({ min: -999, max: 9_999_999 })
+    .map(cents => cents * 100),
 });
 const dialectArbitrary = fc.record({
   delimiter: fc.constantFrom(',', ';', '\t', '|'),
@@ -38,7 +40,7 @@ it('reads back the items of any CSV dialect', () => {
         const rows = items.map(item => [
           item.code,
           item.description,
-          formatCents(item.priceCents).replace('.', separator),
+          formatCsvPrice(item.unitPrice).replace('.', separator),
         ]);
         expect(
           importCsv(Papa.unparse([...headerRows, ...rows], dialect)).items,
@@ -96,7 +98,7 @@ it('never loads a wrong price after a stray delimiter or quote', () => {
           ...headerRows,
           ...rows.with(rowIndex, damagedRow),
         ]);
-        expect(items.filter(item => item.priceCents !== 475)).toEqual([]);
+        expect(items.filter(item => item.unitPrice !== 47_500)).toEqual([]);
       },
     ),
     { numRuns: 500 },

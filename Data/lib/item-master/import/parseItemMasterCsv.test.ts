@@ -23,8 +23,8 @@ describe('file layout', () => {
   ])('gives the same items with %s', (_name, csv) => {
     expect(importCsv(csv)).toMatchObject({
       items: [
-        { code: '1', description: 'Milk', priceCents: 249 },
-        { code: '2', description: 'Tea', priceCents: 300 },
+        { code: '1', description: 'Milk', unitPrice: 24_900 },
+        { code: '2', description: 'Tea', unitPrice: 30_000 },
       ],
       rejectedCount: 0,
       blockingReason: null,
@@ -33,7 +33,7 @@ describe('file layout', () => {
 
   it('prefers semicolons when commas split the row equally', () => {
     expect(importCsv('1;Cola 0,5l;2,49').items).toEqual([
-      { code: '1', description: 'Cola 0,5l', priceCents: 249 },
+      { code: '1', description: 'Cola 0,5l', unitPrice: 24_900 },
     ]);
   });
 
@@ -43,7 +43,7 @@ describe('file layout', () => {
       const row = ['Cola 0,5l', '1001', '2,09', '2,49'].join(delimiter);
       const columns = { code: 1, description: 0, price: 3 };
       expect(importCsv(row, { columns }).items).toEqual([
-        { code: '1001', description: 'Cola 0,5l', priceCents: 249 },
+        { code: '1001', description: 'Cola 0,5l', unitPrice: 24_900 },
       ]);
     },
   );
@@ -167,7 +167,7 @@ describe('codes', () => {
 
   it('keeps the last row of a duplicate code', () => {
     expect(importCsv('1,Old,1\n1,New,2')).toMatchObject({
-      items: [{ code: '1', description: 'New', priceCents: 200 }],
+      items: [{ code: '1', description: 'New', unitPrice: 20_000 }],
       duplicateCount: 1,
     });
   });

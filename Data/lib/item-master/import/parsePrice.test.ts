@@ -1,58 +1,58 @@
 import fc from 'fast-check';
 
-import { parseNumber, parsePriceCents } from './parsePrice';
+import { parseNumber, parsePrice } from './parsePrice';
 
-describe('parsePriceCents', () => {
+describe('parsePrice', () => {
   it.each([
-    ['2.49', 249],
-    ['5', 500],
-    ['.99', 99],
-    ['$.99', 99],
-    [' 2.5 ', 250],
-    ['+2.50', 250],
-    ['1,234.50', 123450],
-    ['$5.00', 500],
-    ['US$ 5', 500],
-    ['5.00 USD', 500],
-    ["CHF 1'234.50", 123450],
-    ['Fr. 1’234.–', 123400],
-    ['₹1,23,456.00', 12345600],
-    ['Rs.50', 5000],
-    ['1,280円', 128000],
-    ['￥１２８', 12800],
-    ['($1.50)', -150],
-    ['-$1.50', -150],
-    ['$-1.50', -150],
-    ['1.50-', -150],
-    ['−1.50', -150],
+    ['2.49', 24_900],
+    ['5', 50_000],
+    ['.99', 9_900],
+    ['$.99', 9_900],
+    [' 2.5 ', 25_000],
+    ['+2.50', 25_000],
+    ['1,234.50', 12_345_000],
+    ['$5.00', 50_000],
+    ['US$ 5', 50_000],
+    ['5.00 USD', 50_000],
+    ["CHF 1'234.50", 12_345_000],
+    ['Fr. 1’234.–', 12_340_000],
+    ['₹1,23,456.00', 1_234_560_000],
+    ['Rs.50', 500_000],
+    ['1,280円', 12_800_000],
+    ['￥１２８', 1_280_000],
+    ['($1.50)', -15_000],
+    ['-$1.50', -15_000],
+    ['$-1.50', -15_000],
+    ['1.50-', -15_000],
+    ['−1.50', -15_000],
     ['-0.00', 0],
-  ])('reads %j with a decimal point', (text, expectedCents) => {
-    expect(parsePriceCents(text, '.')).toBe(expectedCents);
+  ])('reads %j with a decimal point', (text, expectedPrice) => {
+    expect(parsePrice(text, '.')).toBe(expectedPrice);
   });
 
   it.each([
-    ['2,49', 249],
-    ['1.234,50', 123450],
-    ['R$ 20,00', 2000],
-    ['5 €', 500],
-    ['1\u00a0234,50\u00a0€', 123450],
-    ['1\u202f234,5', 123450],
-    ['5,-', 500],
-    ['12,90 zł', 1290],
-    ['kr. 1.299', 129900],
-    ['550 FCFA', 55000],
-  ])('reads %j with a decimal comma', (text, expectedCents) => {
-    expect(parsePriceCents(text, ',')).toBe(expectedCents);
+    ['2,49', 24_900],
+    ['1.234,50', 12_345_000],
+    ['R$ 20,00', 200_000],
+    ['5 €', 50_000],
+    ['1\u00a0234,50\u00a0€', 12_345_000],
+    ['1\u202f234,5', 12_345_000],
+    ['5,-', 50_000],
+    ['12,90 zł', 129_000],
+    ['kr. 1.299', 12_990_000],
+    ['550 FCFA', 5_500_000],
+  ])('reads %j with a decimal comma', (text, expectedPrice) => {
+    expect(parsePrice(text, ',')).toBe(expectedPrice);
   });
 
   it.each([
-    ['1.005', 101],
-    ['1.0049', 100],
-    ['2.675', 268],
-    ['0.995', 100],
-    ['-1.005', -101],
-  ])('rounds %s half up', (text, expectedCents) => {
-    expect(parsePriceCents(text, '.')).toBe(expectedCents);
+    ['1.00005', 10_001],
+    ['1.000049', 10_000],
+    ['0.1454', 1454],
+    ['0.99995', 10_000],
+    ['-1.00005', -10_001],
+  ])('rounds %s half up', (text, expectedPrice) => {
+    expect(parsePrice(text, '.')).toBe(expectedPrice);
   });
 
   it.each([
@@ -82,13 +82,13 @@ describe('parsePriceCents', () => {
     '0,123',
     '12,34.5',
   ])('rejects %j with a decimal point', text => {
-    expect(parsePriceCents(text, '.')).toBeNull();
+    expect(parsePrice(text, '.')).toBeNull();
   });
 
   it.each(['2.49', '1,234.50', '0.123', '07.01.2027'])(
     'rejects %j with a decimal comma',
     text => {
-      expect(parsePriceCents(text, ',')).toBeNull();
+      expect(parsePrice(text, ',')).toBeNull();
     },
   );
 
@@ -109,7 +109,7 @@ describe('parsePriceCents', () => {
       });
       fc.assert(
         fc.property(fc.integer(), cents => {
-          expect(parsePriceCents(format(cents / 100), separator)).toBe(cents);
+          expect(parsePrice(format(cents / 100), separator)).toBe(cents * 100);
         }),
       );
     },

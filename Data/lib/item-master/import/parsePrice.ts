@@ -1,3 +1,4 @@
+import { PRICE_DECIMALS } from '../../valuation/money';
 import { convertFullwidth } from './cleanCell';
 import { CURRENCY_PATTERN } from './currencies';
 import { DECIMAL_SEPARATORS, type DecimalSeparator } from './importOptions';
@@ -25,22 +26,23 @@ const MAX_TEXT_LENGTH = 40;
 
 /**
  * Parses an amount of money, with optional grouping, sign and currency, and
- * rounds half up to cents. Returns null for any other text, and for a number
+ * rounds half up to a `Price`. Returns null for any other text, and for a number
  * that is invalid with `decimalSeparator`.
  */
-export function parsePriceCents(
+export function parsePrice(
   text: string,
   decimalSeparator: DecimalSeparator,
 ): number | null {
   const decimal = parseDecimal(text, decimalSeparator);
   if (!decimal) return null;
   // Rounding digits avoids binary error: 1.005 * 100 is 100.49999999999999.
-  const thousandths = decimal.fractionDigits.padEnd(3, '0').slice(0, 3);
-  const cents = Math.round(Number(decimal.integerDigits + thousandths) / 10);
-  return applySign(cents, decimal);
+  const digits = decimal.fractionDigits.padEnd(PRICE_DECIMALS + 1, '0');
+  const carry = digits.charAt(PRICE_DECIMALS) >= '5' ? 1 : 0;
+  const price = Number(decimal.integerDigits + digits.slice(0, PRICE_DECIMALS));
+  return applySign(price + carry, decimal);
 }
 
-/** Parses the same notations as `parsePriceCents`, without rounding. */
+/** Parses the same notations as `parsePrice`, without rounding. */
 export function parseNumber(
   text: string,
   decimalSeparator: DecimalSeparator,

@@ -1,5 +1,5 @@
 import type { BatchJob } from '../../batchJob';
-import { formatCents } from '../../money';
+import { formatCsvPrice } from '../../exports/csv';
 import type { MasterItem } from '../../schema';
 import { createExcerpt } from './cleanCell';
 import { createRowParser, type RowFormat } from './createRowParser';
@@ -87,7 +87,7 @@ export function* readItems(
         }
         itemsByCode.set(result.code, result);
         validCount++;
-        if (cost !== null && result.costCents === undefined) {
+        if (cost !== null && result.unitCost === undefined) {
           reportUnreadableValue(report, row, cost, 'cost');
         }
         if (onHand !== null && result.onHandQuantity === undefined) {
@@ -123,10 +123,10 @@ function reportReplacedPrice(
   report: RowReport,
   row: Row,
   replacedItem: MasterItem,
-  { code, priceCents }: MasterItem,
+  { code, unitPrice }: MasterItem,
 ): void {
-  if (priceCents === replacedItem.priceCents) return;
-  const reason = `Code ${code} is listed again, so its price is ${formatCents(priceCents)} and not ${formatCents(replacedItem.priceCents)}`;
+  if (unitPrice === replacedItem.unitPrice) return;
+  const reason = `Code ${code} is listed again, so its price is ${formatCsvPrice(unitPrice ?? null)} and not ${formatCsvPrice(replacedItem.unitPrice ?? null)}`;
   ignoreValue(report, row, reason);
 }
 

@@ -12,8 +12,8 @@ describe('quotes', () => {
     ['1,"Pipe, steel,\nlong, 6, thin",4.00,0', 'Pipe, steel, long, 6, thin'],
   ])('reads %j and the next row', (row, description) => {
     expect(importCsv([row, '"2","Nail","0.10","0"']).items).toEqual([
-      { code: '1', description, priceCents: 400 },
-      { code: '2', description: 'Nail', priceCents: 10 },
+      { code: '1', description, unitPrice: 40_000 },
+      { code: '2', description: 'Nail', unitPrice: 1000 },
     ]);
   });
 

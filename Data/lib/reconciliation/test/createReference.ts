@@ -3,7 +3,7 @@ export function createReference(overrides = {}) {
     area: 'A1',
     section: 'S1',
     referenceQuantity: null,
-    referenceAmountCents: null,
+    referenceAmount: null,
     ...overrides,
   };
 }

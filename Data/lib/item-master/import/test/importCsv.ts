@@ -18,7 +18,7 @@ export function importCsv(
   const masterImport = runToCompletion(parseItemMasterCsv(text, options));
   const items = masterImport.pages.flat();
   const prices = Object.fromEntries(
-    items.map(item => [item.code, item.priceCents]),
+    items.map(item => [item.code, item.unitPrice / 100]),
   );
   return { ...masterImport, items, prices };
 }

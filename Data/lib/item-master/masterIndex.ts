@@ -1,34 +1,27 @@
+import { weakMapMemoize } from 'reselect';
+
 import { isNumeric } from '../codes/digits';
 import { MIN_GS1_LENGTH } from '../codes/gs1';
 import { getMatchKey } from '../codes/matchKeys';
-import { memoizeByReference } from '../memoizeByReference';
 import type { Pages } from '../pages';
 import type { ItemMaster, MasterItem } from '../schema';
 
-export interface MatchedItem extends MasterItem {
-  /**
-   * Set for a scale label. `priceCents` and `costCents` are then those of the
-   * package, which holds `unitCount` of the master's units of `item`.
-   */
-  label?: { item: MasterItem; unitCount: number };
-}
-
-/** An item master with the label patterns that price it. */
-export interface Catalog {
+/** An item master, indexed by code, with the patterns of its scale labels. */
+export interface MasterIndex {
   master: ItemMaster;
   labelPatterns: readonly string[];
   itemsByCode: ReadonlyMap<string, MasterItem>;
   /** The lengths of the codes that are too short to be GS1 strings. */
   shortCodeLengths: readonly number[];
   hasLongCodes: boolean;
-  /** The cached results of `findMasterItem` for codes with no exact match. */
-  inexactMatches: Map<string, MatchedItem | null>;
+  /** The cached results of `findListedItem` for codes with no exact match. */
+  inexactMatches: Map<string, MasterItem | null>;
 }
 
-export function createCatalog(
+export function createMasterIndex(
   master: ItemMaster,
   labelPatterns: readonly string[],
-): Catalog {
+): MasterIndex {
   return {
     master,
     labelPatterns,
@@ -37,8 +30,8 @@ export function createCatalog(
   };
 }
 
-export function isMasterLoaded(catalog: Catalog): boolean {
-  return catalog.master.metadata !== null;
+export function isMasterLoaded(masterIndex: MasterIndex): boolean {
+  return masterIndex.master.metadata !== null;
 }
 
 /**
@@ -47,29 +40,29 @@ export function isMasterLoaded(catalog: Catalog): boolean {
  * a second index of all items.
  */
 export function findItemsByMatchKeys(
-  catalog: Catalog,
+  masterIndex: MasterIndex,
   keys: string[],
 ): MasterItem[] {
   const items: MasterItem[] = [];
   const hasNumericKeys = isNumeric(keys[0] ?? '');
   keys.forEach(key => {
     if (hasNumericKeys) {
-      catalog.shortCodeLengths.forEach(length => {
+      masterIndex.shortCodeLengths.forEach(length => {
         if (length < key.length) return;
-        const item = catalog.itemsByCode.get(key.padStart(length, '0'));
+        const item = masterIndex.itemsByCode.get(key.padStart(length, '0'));
         if (item) items.push(item);
       });
     }
-    if (!hasNumericKeys || catalog.hasLongCodes) {
+    if (!hasNumericKeys || masterIndex.hasLongCodes) {
       items.push(
-        ...(getIrregularCodeIndex(catalog.master.pages).get(key) ?? []),
+        ...(getIrregularCodeIndex(masterIndex.master.pages).get(key) ?? []),
       );
     }
   });
   return items;
 }
 
-const getCodeIndex = memoizeByReference((pages: Pages<MasterItem>) => {
+const getCodeIndex = weakMapMemoize((pages: Pages<MasterItem>) => {
   const itemsByCode = new Map<string, MasterItem>();
   const codeLengths = new Set<number>();
   for (const page of pages) {
@@ -86,7 +79,7 @@ const getCodeIndex = memoizeByReference((pages: Pages<MasterItem>) => {
 });
 
 /** Indexes, on first use, the codes that have letters or may be GS1 strings. */
-const getIrregularCodeIndex = memoizeByReference((pages: Pages<MasterItem>) => {
+const getIrregularCodeIndex = weakMapMemoize((pages: Pages<MasterItem>) => {
   const itemsByMatchKey = new Map<string, MasterItem[]>();
   for (const page of pages) {
     page.forEach(item => {
@@ -99,3 +92,14 @@ const getIrregularCodeIndex = memoizeByReference((pages: Pages<MasterItem>) => {
   }
   return itemsByMatchKey;
 });
+
+/** Returns the master's department names, keyed by their upper case. */
+export const getMasterDepartments = weakMapMemoize(
+  (master: ItemMaster): ReadonlyMap<string, string> => {
+    const names = new Set<string>();
+    for (const page of master.pages) {
+      page.forEach(({ department }) => department && names.add(department));
+    }
+    return new Map(Array.from(names, name => [name.toUpperCase(), name]));
+  },
+);

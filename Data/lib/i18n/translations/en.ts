@@ -1,0 +1,62 @@
+import checkMasterCommand from './en/checkMasterCommand';
+import combinerCommands from './en/combinerCommands';
+import combinerDevices from './en/combinerDevices';
+import combinerExport from './en/combinerExport';
+import combinerMaster from './en/combinerMaster';
+import combinerPage from './en/combinerPage';
+import combinerReview from './en/combinerReview';
+import common from './en/common';
+import components from './en/components';
+import crew from './en/crew';
+import departments from './en/departments';
+import entryEditing from './en/entryEditing';
+import exporting from './en/exporting';
+import inventory from './en/inventory';
+import itemMaster from './en/itemMaster';
+import keypadHelp from './en/keypadHelp';
+import licence from './en/licence';
+import locations from './en/locations';
+import log from './en/log';
+import masterImport from './en/masterImport';
+import navigation from './en/navigation';
+import notices from './en/notices';
+import posFile from './en/posFile';
+import recovery from './en/recovery';
+import report from './en/report';
+import scannerTest from './en/scannerTest';
+import settings from './en/settings';
+import shelfCheck from './en/shelfCheck';
+import totals from './en/totals';
+
+/** The text catalog: everything that users read, in English. */
+export const en = {
+  checkMasterCommand,
+  combinerCommands,
+  combinerDevices,
+  combinerExport,
+  combinerMaster,
+  combinerPage,
+  combinerReview,
+  common,
+  components,
+  crew,
+  departments,
+  entryEditing,
+  exporting,
+  inventory,
+  itemMaster,
+  keypadHelp,
+  licence,
+  locations,
+  log,
+  masterImport,
+  navigation,
+  notices,
+  posFile,
+  recovery,
+  report,
+  scannerTest,
+  settings,
+  shelfCheck,
+  totals,
+};

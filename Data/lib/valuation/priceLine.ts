@@ -1,0 +1,30 @@
+import { type Price, PRICE_DECIMALS } from './money';
+import { formatPlainPrice } from './plainFormat';
+
+/** A count by price. The entry's code carries both values, as in `D5@2.49`. */
+export interface PriceLine {
+  departmentNumber: number;
+  unitPrice: Price;
+}
+
+const PRICE_LINE_CODE = /^D(\d{1,4})@(\d{1,10})\.(\d{2,4})$/;
+
+export function formatPriceLineCode({
+  departmentNumber,
+  unitPrice,
+}: PriceLine): string {
+  return `D${departmentNumber}@${formatPlainPrice(unitPrice)}`;
+}
+
+/** Returns null when `code` is not the code of a price line. */
+export function parsePriceLineCode(code: string): PriceLine | null {
+  const match = PRICE_LINE_CODE.exec(code);
+  if (!match) return null;
+  const [, departmentDigits, integerDigits, fractionDigits = ''] = match;
+  return {
+    departmentNumber: Number(departmentDigits),
+    unitPrice: Number(
+      integerDigits + fractionDigits.padEnd(PRICE_DECIMALS, '0'),
+    ),
+  };
+}

@@ -1,0 +1,92 @@
+import type { CountRecord, MasterItem } from '../schema';
+import type { Catalog } from './catalog';
+import { findProduct, type Product } from './findProduct';
+import {
+  type Amount,
+  convertToThousandths,
+  multiplyPrice,
+  type Price,
+  roundAmount,
+} from './money';
+
+export interface EntryValue {
+  product: Product;
+  /** The entry's quantity in the item's units. Pass a sum of these to `roundQuantity`. */
+  unitCount: number;
+  /** Rounded once, to the currency's decimals. Null when there is no price. */
+  retailAmount: Amount | null;
+  /** Exact, so that any split of a quantity has the same sum. Null when there is no cost. */
+  costAmount: Amount | null;
+}
+
+const BASIS_POINTS = 10_000n;
+
+/** Values an entry. Every total, view, export and report gets its figures here. */
+export function valueEntry(
+  catalog: Catalog,
+  { code, quantity }: Pick<CountRecord, 'code' | 'quantity'>,
+): EntryValue {
+  return valueProduct(catalog, findProduct(catalog, code), quantity);
+}
+
+export function valueProduct(
+  catalog: Catalog,
+  product: Product,
+  quantity: number,
+): EntryValue {
+  const unitCount = quantity * product.unitCount;
+  const unitCost = product.item?.unitCost;
+  const retailAmount = calculateRetailAmount(catalog, product, quantity);
+  const costAmount =
+    unitCost === undefined
+      ? subtractMargin(catalog, product, retailAmount)
+      : calculateCost(unitCost, product, quantity);
+  return { product, unitCount, retailAmount, costAmount };
+}
+
+export function calculateRetailAmount(
+  { currencyDecimals }: Catalog,
+  { unitPrice }: Product,
+  quantity: number,
+): Amount | null {
+  if (unitPrice === null) return null;
+  const amount = multiplyPrice(unitPrice, quantity);
+  return Number.isInteger(quantity)
+    ? amount
+    : roundAmount(amount, currencyDecimals);
+}
+
+function calculateCost(
+  unitCost: Price,
+  { unitCount }: Product,
+  quantity: number,
+): Amount {
+  if (unitCount === 1) return multiplyPrice(unitCost, quantity);
+  // A labelled package has its own cost, at the full precision of an `Amount`.
+  const packageCost = convertToThousandths(unitCost * unitCount);
+  return (packageCost * convertToThousandths(quantity)) / 1000n;
+}
+
+function subtractMargin(
+  catalog: Catalog,
+  { department }: Product,
+  retailAmount: Amount | null,
+): Amount | null {
+  if (retailAmount === null || typeof department !== 'string') return null;
+  const margin = catalog.marginsByDepartmentName.get(department);
+  return margin === undefined
+    ? null
+    : (retailAmount * (BASIS_POINTS - BigInt(margin))) / BASIS_POINTS;
+}
+
+/** Returns the item and units that the books hold for `value`: a pack counts as its contents. */
+export function getStockUnits(
+  catalog: Catalog,
+  { product: { item }, unitCount }: EntryValue,
+): { item: MasterItem; unitCount: number } | null {
+  if (!item) return null;
+  const baseItem = item.pack && catalog.itemsByCode.get(item.pack.baseCode);
+  return item.pack && baseItem
+    ? { item: baseItem, unitCount: unitCount * item.pack.size }
+    : { item, unitCount };
+}
