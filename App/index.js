@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+
 import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 

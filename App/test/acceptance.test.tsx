@@ -118,7 +118,7 @@ it('6. adds repeated entries for the previous item until another code is scanned
 
 it('7. shows the quantity and amount of a section in Totals', async () => {
   await renderApp({
-    items: [createItem({ priceCents: 250 })],
+    items: [createItem({ unitPrice: 25_000 })],
     entries: [createEntry({ quantity: 4 })],
   });
   await openTab('Totals');

@@ -3,8 +3,8 @@ import { createMaster } from '@shelftally/data/test/factories';
 import { addEntry } from '@app/features/inventory/slice';
 import { replaceItemMaster } from '@app/features/item-master/slice';
 import { setLicence } from '@app/features/licence/slice';
+import { commitSlices } from '@app/features/notices/commitSlices';
 import { mergeSettings } from '@app/features/settings/slice';
-import { commitSlices } from '@app/features/storage/thunks';
 import { openAppStore } from '@app/redux/openAppStore';
 
 import { createFakeServices, DEVICE_ID } from './fakes/createFakeServices';

@@ -9,6 +9,7 @@ import { Icon, type IconName } from '@app/components';
 import { ImportExportScreen } from '@app/features/import-export/screens/ImportExportScreen';
 import { InventoryScreen } from '@app/features/inventory/screens/InventoryScreen';
 import { ItemMasterScreen } from '@app/features/item-master/screens/ItemMasterScreen';
+import { useStartImport } from '@app/features/master-import/hooks/useStartImport';
 import { SettingsScreen } from '@app/features/settings/screens/SettingsScreen';
 import { TotalsScreen } from '@app/features/totals/screens/TotalsScreen';
 import { useThemeColors } from '@app/theme/colors';
@@ -41,7 +42,7 @@ export function TabNavigator(): ReactElement {
       />
       <Tab.Screen
         name="ItemMaster"
-        component={ItemMasterScreen}
+        component={ItemMasterTab}
         options={createTabOptions('Item Master', 'tag-multiple')}
       />
       <Tab.Screen
@@ -56,6 +57,10 @@ export function TabNavigator(): ReactElement {
       />
     </Tab.Navigator>
   );
+}
+
+function ItemMasterTab(): ReactElement {
+  return <ItemMasterScreen onImport={useStartImport()} />;
 }
 
 function createTabOptions(

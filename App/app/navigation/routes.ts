@@ -1,8 +1,17 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { LocationScope } from '@shelftally/data/locations/locationScope';
-import type { Entry, Location } from '@shelftally/data/schema';
+import type { CrewRoutes } from '@app/features/crew/routes';
+import type { DepartmentsRoutes } from '@app/features/departments/routes';
+import type { EntryEditingRoutes } from '@app/features/entry-editing/routes';
+import type { ImportExportRoutes } from '@app/features/import-export/routes';
+import type { InventoryRoutes } from '@app/features/inventory/routes';
+import type { LicenceRoutes } from '@app/features/licence/routes';
+import type { MasterImportRoutes } from '@app/features/master-import/routes';
+import type { ScannerTestRoutes } from '@app/features/scanner-test/routes';
+import type { SettingsRoutes } from '@app/features/settings/routes';
+import type { ShelfCheckRoutes } from '@app/features/shelf-check/routes';
+import type { TotalsRoutes } from '@app/features/totals/routes';
 
 export type TabRoutes = {
   Inventory: undefined;
@@ -14,22 +23,17 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  About: undefined;
-  DeleteInventory: undefined;
-  EditEntry: { entry: Entry };
-  ExportInventory: undefined;
-  ImportMaster: undefined;
-  ItemLocations: { itemCode: string };
-  KeypadHelp: undefined;
-  LabelPatterns: undefined;
-  RejectedScans: undefined;
-  RenameLocation: LocationScope;
-  ScannerTest: undefined;
-  Section: Location;
-  SendInventory: undefined;
-  ShelfCheck: undefined;
-  Unlock: undefined;
-};
+} & CrewRoutes &
+  DepartmentsRoutes &
+  EntryEditingRoutes &
+  ImportExportRoutes &
+  InventoryRoutes &
+  LicenceRoutes &
+  MasterImportRoutes &
+  ScannerTestRoutes &
+  SettingsRoutes &
+  ShelfCheckRoutes &
+  TotalsRoutes;
 
 export type ScreenProps<Name extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, Name>;

@@ -1,14 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-interface StorageState {
+import type { RootState } from './store';
+
+interface CommitStatusState {
   /** The slices whose last write failed. */
   unsavedSliceNames: string[];
 }
 
-const initialState: StorageState = { unsavedSliceNames: [] };
+const initialState: CommitStatusState = { unsavedSliceNames: [] };
 
-export const storageSlice = createSlice({
-  name: 'storage',
+export const commitStatusSlice = createSlice({
+  name: 'commitStatus',
   initialState,
   reducers: {
     setSliceSaved: (
@@ -26,4 +28,16 @@ export const storageSlice = createSlice({
   },
 });
 
-export const { setSliceSaved } = storageSlice.actions;
+export const { setSliceSaved } = commitStatusSlice.actions;
+
+/** False when the slice's last write failed. */
+export function selectIsSliceSaved(
+  state: RootState,
+  sliceName: string,
+): boolean {
+  return !state.commitStatus.unsavedSliceNames.includes(sliceName);
+}
+
+export function selectHasUnsavedSlices(state: RootState): boolean {
+  return state.commitStatus.unsavedSliceNames.length > 0;
+}

@@ -14,7 +14,7 @@ import {
 } from '@app/features/inventory/thunks';
 import { selectItemMaster } from '@app/features/item-master/selectors';
 import { replaceItemMaster } from '@app/features/item-master/slice';
-import { commitSlices } from '@app/features/storage/thunks';
+import { commitSlices } from '@app/features/notices/commitSlices';
 
 import { createTestStore } from '../../test/createTestStore';
 import { listFeedbackLevels } from '../../test/fakes/createFakeServices';

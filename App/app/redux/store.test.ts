@@ -93,6 +93,14 @@ it('opens storage version 1', async () => {
         ],
       ],
       counting: { prompt: { kind: 'confirmation', item: { code: '998' } } },
+      references: [
+        {
+          area: 'A1',
+          section: 'S1',
+          referenceQuantity: 30,
+          referenceAmount: null,
+        },
+      ],
     },
     itemMaster: {
       pages: [
@@ -100,9 +108,9 @@ it('opens storage version 1', async () => {
           {
             code: '012345678905',
             description: 'Rolled Oats',
-            priceCents: 250,
+            unitPrice: 25_000,
             department: 'Grocery',
-            costCents: 160,
+            unitCost: 16_000,
             onHandQuantity: 30,
           },
         ],
@@ -113,16 +121,7 @@ it('opens storage version 1', async () => {
         hasOnHandQuantities: true,
       },
     },
-    references: {
-      sections: [
-        {
-          area: 'A1',
-          section: 'S1',
-          referenceQuantity: 30,
-          referenceAmountCents: null,
-        },
-      ],
-    },
+
     rejectedScans: {
       pages: [[{ text: '60', reason: 'Quantity must be between 1 and 50' }]],
     },

@@ -10,57 +10,55 @@ import {
 import { persistReducer, persistStore } from 'redux-persist';
 
 import {
-  rejectedScansFieldsSchema,
+  addedItemsFormat,
+  addedItemsSlice,
+} from '@app/features/inventory/addedItemsSlice';
+import {
+  rejectedScansFormat,
   rejectedScansSlice,
 } from '@app/features/inventory/rejectedScansSlice';
+import { inventoryFormat, inventorySlice } from '@app/features/inventory/slice';
 import {
-  inventoryFieldsSchema,
-  inventorySlice,
-} from '@app/features/inventory/slice';
-import {
-  itemMasterFieldsSchema,
+  itemMasterFormat,
   itemMasterSlice,
 } from '@app/features/item-master/slice';
-import { licenceFieldsSchema, licenceSlice } from '@app/features/licence/slice';
+import { licenceFormat, licenceSlice } from '@app/features/licence/slice';
 import { noticesSlice } from '@app/features/notices/slice';
-import {
-  settingsFieldsSchema,
-  settingsSlice,
-} from '@app/features/settings/slice';
+import { settingsFormat, settingsSlice } from '@app/features/settings/slice';
 import { shelfCheckSlice } from '@app/features/shelf-check/slice';
-import { selectIsSliceSaved } from '@app/features/storage/selectors';
-import { setSliceSaved, storageSlice } from '@app/features/storage/slice';
-import {
-  referencesFieldsSchema,
-  referencesSlice,
-} from '@app/features/totals/slice';
+import { getErrorLog } from '@app/logger/errorLog';
 import type { Services } from '@app/services/Services';
 
+import {
+  commitStatusSlice,
+  selectIsSliceSaved,
+  setSliceSaved,
+} from './commitStatusSlice';
 import {
   openPagedStorage,
   type PagedStorage,
 } from './persistence/openPagedStorage';
 
-const PERSISTED_FIELDS_SCHEMAS = {
-  inventory: inventoryFieldsSchema,
-  itemMaster: itemMasterFieldsSchema,
-  licence: licenceFieldsSchema,
-  references: referencesFieldsSchema,
-  rejectedScans: rejectedScansFieldsSchema,
-  settings: settingsFieldsSchema,
+const SLICE_FORMATS = {
+  addedItems: addedItemsFormat,
+  inventory: inventoryFormat,
+  itemMaster: itemMasterFormat,
+  licence: licenceFormat,
+  rejectedScans: rejectedScansFormat,
+  settings: settingsFormat,
 };
-export type PersistedSliceName = keyof typeof PERSISTED_FIELDS_SCHEMAS;
+export type PersistedSliceName = keyof typeof SLICE_FORMATS;
 
 export interface RootState {
+  addedItems: ReturnType<typeof addedItemsSlice.reducer>;
   inventory: ReturnType<typeof inventorySlice.reducer>;
   itemMaster: ReturnType<typeof itemMasterSlice.reducer>;
   licence: ReturnType<typeof licenceSlice.reducer>;
-  references: ReturnType<typeof referencesSlice.reducer>;
   rejectedScans: ReturnType<typeof rejectedScansSlice.reducer>;
   settings: ReturnType<typeof settingsSlice.reducer>;
   notices: ReturnType<typeof noticesSlice.reducer>;
   shelfCheck: ReturnType<typeof shelfCheckSlice.reducer>;
-  storage: ReturnType<typeof storageSlice.reducer>;
+  commitStatus: ReturnType<typeof commitStatusSlice.reducer>;
   deviceId: string;
 }
 
@@ -84,11 +82,14 @@ export async function createAppStore(services: Services): Promise<AppStore> {
   const deviceId = await services.deviceInfoProvider.getDeviceId();
   const storage = await openPagedStorage(
     services.keyValueStore,
-    PERSISTED_FIELDS_SCHEMAS,
-    (sliceName, isSaved) => {
-      if (isSaved !== selectIsSliceSaved(store.getState(), sliceName)) {
-        store.dispatch(setSliceSaved({ sliceName, isSaved }));
+    SLICE_FORMATS,
+    (sliceName, result) => {
+      const { isSaved } = result;
+      if (isSaved === selectIsSliceSaved(store.getState(), sliceName)) return;
+      if (!isSaved) {
+        getErrorLog(services).logError(`write ${sliceName}`, result.error);
       }
+      store.dispatch(setSliceSaved({ sliceName, isSaved }));
     },
   );
 
@@ -143,15 +144,15 @@ function createRootReducer(
   }
 
   return combineReducers({
+    addedItems: persistSlice(addedItemsSlice),
     inventory: persistSlice(inventorySlice),
     itemMaster: persistSlice(itemMasterSlice),
     licence: persistSlice(licenceSlice),
-    references: persistSlice(referencesSlice),
     rejectedScans: persistSlice(rejectedScansSlice),
     settings: persistSlice(settingsSlice),
     notices: noticesSlice.reducer,
     shelfCheck: shelfCheckSlice.reducer,
-    storage: storageSlice.reducer,
+    commitStatus: commitStatusSlice.reducer,
     deviceId: () => deviceId,
   });
 }

@@ -8,11 +8,13 @@ import { InputError } from '@shelftally/data/InputError';
 import { countRows, type Pages } from '@shelftally/data/pages';
 import type { Entry } from '@shelftally/data/schema';
 
-import { selectEntryCount } from '@app/features/inventory/selectors';
+import {
+  selectEntryCount,
+  selectExportablePages,
+} from '@app/features/inventory/selectors';
 import { type BatchOptions, runInBatches } from '@app/jobs/runInBatches';
+import { getErrorLog } from '@app/logger/errorLog';
 import type { AppThunk } from '@app/redux/store';
-
-import { selectExportablePages } from './selectors';
 
 export const EMPTY_EXPORT_MESSAGE =
   'Nothing to export. Count some items first.';
@@ -67,6 +69,7 @@ export function shareExportFile({
       });
       return { status, fileName, entryCount, isTruncatedByTrial };
     } catch (error) {
+      getErrorLog(services).logError('export', error);
       return {
         status: 'failed',
         message:

@@ -7,9 +7,9 @@ import { takeFirstRows } from '@shelftally/data/pages';
 import type { Location } from '@shelftally/data/schema';
 
 import { selectIsUnlocked } from '@app/features/licence/selectors';
+import { commitSlices } from '@app/features/notices/commitSlices';
 import { announceNotice } from '@app/features/notices/thunks';
 import { mergeSettings } from '@app/features/settings/slice';
-import { commitSlices } from '@app/features/storage/thunks';
 import type { AppThunk, RootState } from '@app/redux/store';
 
 import { createCountingNotice } from './createCountingNotice';

@@ -8,7 +8,9 @@ import {
 } from '@shelftally/data/pages';
 import type { RejectedScan } from '@shelftally/data/schema';
 
-export const rejectedScansFieldsSchema = z.object({});
+import type { SliceFormat } from '@app/redux/persistence/storageFormat';
+
+export const rejectedScansFormat: SliceFormat = { fieldsSchema: z.object({}) };
 
 interface RejectedScansState {
   /** Oldest first. */

@@ -7,19 +7,42 @@ import {
 } from '@shelftally/data/counting/countingState';
 import { getCurrentLocation } from '@shelftally/data/counting/handleLocation';
 import type { CountingContext } from '@shelftally/data/counting/transition';
+import { applyTrialLimit } from '@shelftally/data/licence/trialLimit';
 import {
   arePagesIdentical,
   countRows,
   type Pages,
   takeLastRows,
 } from '@shelftally/data/pages';
-import type { Entry, RejectedScan } from '@shelftally/data/schema';
+import type {
+  Entry,
+  RejectedScan,
+  SectionReference,
+} from '@shelftally/data/schema';
+import { createRunningTotalsCalculator } from '@shelftally/data/totals/runningTotals';
 import { calculateSectionTotals } from '@shelftally/data/totals/sectionTotals';
 import { sumTotals } from '@shelftally/data/totals/totals';
+import { createCatalog } from '@shelftally/data/valuation/catalog';
 
-import { selectCatalog } from '@app/features/item-master/selectors';
+import { selectMasterIndex } from '@app/features/item-master/selectors';
+import { selectIsUnlocked } from '@app/features/licence/selectors';
 import { selectSettings } from '@app/features/settings/selectors';
 import type { RootState } from '@app/redux/store';
+
+export const selectAddedItems = createSelector(
+  [(state: RootState) => state.addedItems.pages],
+  pages => pages.flat(),
+);
+
+export const selectCatalog = createSelector(
+  [
+    selectMasterIndex,
+    (state: RootState) => selectSettings(state).departments,
+    selectAddedItems,
+  ],
+  (masterIndex, departments, addedItems) =>
+    createCatalog(masterIndex, { departments, addedItems }),
+);
 
 export function selectEntryPages(state: RootState): Pages<Entry> {
   return state.inventory.pages;
@@ -51,18 +74,15 @@ const selectEarlierSectionTotals = createSelector(
   calculateSectionTotals,
 );
 
+const selectRunningTotalsCalculator = createSelector(
+  [selectCatalog, selectCurrentLocation],
+  createRunningTotalsCalculator,
+);
+
 export const selectCurrentSectionTotals = createSelector(
-  [
-    selectEarlierSectionTotals,
-    selectEntryPages,
-    selectCatalog,
-    selectCurrentLocation,
-  ],
-  (earlierTotals, pages, catalog, location) =>
-    sumTotals([
-      earlierTotals,
-      calculateSectionTotals(pages.slice(-1), catalog, location),
-    ]),
+  [selectEarlierSectionTotals, selectEntryPages, selectRunningTotalsCalculator],
+  (earlierTotals, pages, calculateRunningTotals) =>
+    sumTotals([earlierTotals, calculateRunningTotals(pages.at(-1) ?? [])]),
 );
 
 export function selectCountingState(state: RootState): CountingState {
@@ -113,4 +133,18 @@ export function selectExportStatus(state: RootState): ExportStatus {
   const { revision, exportedRevision } = state.inventory;
   if (exportedRevision === null) return 'never';
   return exportedRevision === revision ? 'current' : 'outdated';
+}
+
+/** The entries that may leave the device. Every file and upload starts here. */
+export const selectExportablePages = createSelector(
+  [selectEntryPages, selectIsUnlocked],
+  (pages, isUnlocked) => (isUnlocked ? pages : applyTrialLimit(pages)),
+);
+
+export function selectReferences(state: RootState): SectionReference[] {
+  return state.inventory.references;
+}
+
+export function selectCountedDepartments(state: RootState): string[] {
+  return state.inventory.countedDepartments;
 }

@@ -25,24 +25,36 @@ import {
   type Pages,
   takeLastRows,
 } from '@shelftally/data/pages';
-import type { Entry } from '@shelftally/data/schema';
+import {
+  type Entry,
+  type SectionReference,
+  sectionReferenceSchema,
+} from '@shelftally/data/schema';
 
-export const inventoryFieldsSchema = z.object({
+import type { SliceFormat } from '@app/redux/persistence/storageFormat';
+
+import { upsertAddedItem } from './addedItemsSlice';
+import { migrateInventoryFields } from './migrations';
+
+const fieldsSchema = z.object({
   /** Stored with the entries, so that an open prompt survives a restart. */
   counting: countingStateSchema.default(INITIAL_COUNTING_STATE),
-  /** Incremented by every change to the entries. */
+  /** Incremented by every change to the entries or the added items. */
   revision: z.int().default(0),
   /** The revision that was last exported or sent in full. */
   exportedRevision: z.int().nullable().default(null),
+  references: z.array(sectionReferenceSchema).default([]),
+  /** The departments counted in full, whose uncounted items are therefore missing. */
+  countedDepartments: z.array(z.string()).default([]),
 });
 
-interface InventoryState extends z.infer<typeof inventoryFieldsSchema> {
+interface InventoryState extends z.infer<typeof fieldsSchema> {
   /** Oldest first. */
   pages: Pages<Entry>;
 }
 
 const initialState: InventoryState = {
-  ...inventoryFieldsSchema.parse({}),
+  ...fieldsSchema.parse({}),
   pages: [],
 };
 
@@ -57,6 +69,11 @@ function transformPages(
     revision: state.revision + 1,
   };
 }
+
+export const inventoryFormat: SliceFormat = {
+  fieldsSchema,
+  migrateFields: migrateInventoryFields,
+};
 
 export const inventorySlice = createSlice({
   name: 'inventory',
@@ -92,9 +109,8 @@ export const inventorySlice = createSlice({
     ) => transformPages(state, pages => removeEntriesInScope(pages, scope)),
 
     deleteAllEntries: state => ({
-      ...transformPages(state, () => []),
-      counting: INITIAL_COUNTING_STATE,
-      exportedRevision: null,
+      ...initialState,
+      revision: state.revision + 1,
     }),
 
     setCountingState: (state, action: PayloadAction<CountingState>) => {
@@ -115,6 +131,18 @@ export const inventorySlice = createSlice({
     setExportedRevision: (state, action: PayloadAction<number>) => {
       state.exportedRevision = action.payload;
     },
+    replaceReferences: (state, action: PayloadAction<SectionReference[]>) => {
+      state.references = action.payload;
+    },
+    setCountedDepartments: (state, action: PayloadAction<string[]>) => {
+      state.countedDepartments = action.payload;
+    },
+  },
+  extraReducers: builder => {
+    // A keyed price changes the count, so an earlier export is outdated.
+    builder.addCase(upsertAddedItem, state => {
+      state.revision += 1;
+    });
   },
 });
 
@@ -126,6 +154,8 @@ export const {
   editEntriesInScope,
   editEntry,
   endKeypadAmendments,
+  replaceReferences,
+  setCountedDepartments,
   setCountingState,
   setExportedRevision,
 } = inventorySlice.actions;

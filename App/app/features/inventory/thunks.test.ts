@@ -4,8 +4,6 @@ import {
   createItem,
 } from '@shelftally/data/test/factories';
 
-import { replaceReferences } from '@app/features/totals/slice';
-
 import { createTestStore } from '../../../test/createTestStore';
 import { listFeedbackLevels } from '../../../test/fakes/createFakeServices';
 import {
@@ -14,7 +12,7 @@ import {
   listEntries,
 } from '../../../test/storeHelpers';
 import { selectExportStatus } from './selectors';
-import { setExportedRevision } from './slice';
+import { replaceReferences, setExportedRevision } from './slice';
 import {
   commitEntryDeletion,
   commitEntryEdit,
@@ -145,7 +143,7 @@ it('deletes the rejected scans and reference figures with the inventory', async 
         area: 'A1',
         section: 'S1',
         referenceQuantity: 3,
-        referenceAmountCents: null,
+        referenceAmount: null,
       },
     ]),
   );
@@ -153,7 +151,7 @@ it('deletes the rejected scans and reference figures with the inventory', async 
   await store.dispatch(deleteInventory());
   expect(store.getState()).toMatchObject({
     rejectedScans: { pages: [] },
-    references: { sections: [] },
+    inventory: { references: [] },
   });
 });
 

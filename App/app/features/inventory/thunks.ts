@@ -7,10 +7,10 @@ import {
 } from '@shelftally/data/locations/locationName';
 import type { Entry } from '@shelftally/data/schema';
 
-import { commitSlices } from '@app/features/storage/thunks';
-import { replaceReferences } from '@app/features/totals/slice';
+import { commitSlices } from '@app/features/notices/commitSlices';
 import type { AppThunk } from '@app/redux/store';
 
+import { clearAddedItems } from './addedItemsSlice';
 import { applyTransition } from './applyTransition';
 import { clearRejectedScans } from './rejectedScansSlice';
 import {
@@ -23,6 +23,7 @@ import {
   deleteEntry,
   editEntry,
   endKeypadAmendments,
+  setExportedRevision,
 } from './slice';
 
 export function submitLine(line: Line): AppThunk<Promise<void>> {
@@ -111,7 +112,15 @@ export function deleteInventory(): AppThunk<Promise<boolean>> {
   return dispatch => {
     dispatch(deleteAllEntries());
     dispatch(clearRejectedScans());
-    dispatch(replaceReferences([]));
-    return dispatch(commitSlices('inventory', 'rejectedScans', 'references'));
+    dispatch(clearAddedItems());
+    return dispatch(commitSlices('inventory', 'rejectedScans', 'addedItems'));
+  };
+}
+
+export function recordExportedRevision(revision: number): AppThunk {
+  return (dispatch, _getState, { waitForCommit }) => {
+    dispatch(setExportedRevision(revision));
+    // Not awaited: an export is how a count is recovered when storage fails.
+    void waitForCommit('inventory');
   };
 }

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { createCatalog } from '@shelftally/data/item-master/catalog';
+import { createMasterIndex } from '@shelftally/data/item-master/masterIndex';
 import { countRows } from '@shelftally/data/pages';
 import { EMPTY_ITEM_MASTER, type ItemMaster } from '@shelftally/data/schema';
 
@@ -17,9 +17,9 @@ export const selectItemMaster = createSelector(
     metadata ? { pages, metadata } : EMPTY_ITEM_MASTER,
 );
 
-export const selectCatalog = createSelector(
+export const selectMasterIndex = createSelector(
   [selectItemMaster, (state: RootState) => selectSettings(state).labelPatterns],
-  createCatalog,
+  createMasterIndex,
 );
 
 export const selectItemCount = createSelector([selectItemMaster], master =>

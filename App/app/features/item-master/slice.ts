@@ -1,15 +1,21 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { migrateMasterItem } from '@shelftally/data/item-master/migrateMasterItem';
 import {
   EMPTY_ITEM_MASTER,
   type ItemMaster,
   masterMetadataSchema,
 } from '@shelftally/data/schema';
 
-export const itemMasterFieldsSchema = z.object({
-  metadata: masterMetadataSchema.nullable().default(null),
-});
+import type { SliceFormat } from '@app/redux/persistence/storageFormat';
+
+export const itemMasterFormat: SliceFormat = {
+  fieldsSchema: z.object({
+    metadata: masterMetadataSchema.nullable().default(null),
+  }),
+  migrateRow: migrateMasterItem,
+};
 
 export const itemMasterSlice = createSlice({
   name: 'itemMaster',

@@ -1,4 +1,4 @@
-import { selectIsSliceSaved } from '@app/features/storage/selectors';
+import { selectIsSliceSaved } from '@app/redux/commitStatusSlice';
 import type { RootState } from '@app/redux/store';
 
 export function selectDeviceId(state: RootState): string {

@@ -3,13 +3,17 @@ import { z } from 'zod';
 
 import { type Licence, licenceSchema } from '@shelftally/data/schema';
 
-export const licenceFieldsSchema = z.object({
+import type { SliceFormat } from '@app/redux/persistence/storageFormat';
+
+const fieldsSchema = z.object({
   record: licenceSchema.nullable().default(null),
 });
 
+export const licenceFormat: SliceFormat = { fieldsSchema };
+
 export const licenceSlice = createSlice({
   name: 'licence',
-  initialState: licenceFieldsSchema.parse({}),
+  initialState: fieldsSchema.parse({}),
   reducers: {
     setLicence: (state, action: PayloadAction<Licence>) => {
       state.record = action.payload;

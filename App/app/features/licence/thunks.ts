@@ -1,6 +1,6 @@
 import { cleanText } from '@shelftally/data/codes/cleanText';
 
-import { commitSlices } from '@app/features/storage/thunks';
+import { commitSlices } from '@app/features/notices/commitSlices';
 import type { AppThunk } from '@app/redux/store';
 import type { TokenResult } from '@app/services/LicenceClient';
 

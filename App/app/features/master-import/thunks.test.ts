@@ -26,7 +26,7 @@ it('stores the new master in place of the old one', async () => {
   const { services, isSaved } = await importMaster({ hasWriteFault: false });
   expect(isSaved).toBe(true);
   expect(listItems(await reopenStore(services.keyValueStore.values))).toEqual([
-    { code: '4011', description: 'Bananas', priceCents: 59 },
+    { code: '4011', description: 'Bananas', unitPrice: 5900 },
   ]);
 });
 
@@ -38,7 +38,7 @@ it('restores the old master after a failed write', async () => {
 
 it('leaves no slice unsaved after restoring the old master', async () => {
   const { store } = await importMaster({ hasWriteFault: true });
-  expect(store.getState().storage.unsavedSliceNames).toEqual([]);
+  expect(store.getState().commitStatus.unsavedSliceNames).toEqual([]);
 });
 
 it('does not store a failed import once storage recovers', async () => {

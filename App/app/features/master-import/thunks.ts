@@ -3,10 +3,9 @@ import {
   type MasterImport,
 } from '@shelftally/data/item-master/import/parseItemMasterCsv';
 
+import { selectItemMaster } from '@app/features/item-master/selectors';
+import { replaceItemMaster } from '@app/features/item-master/slice';
 import type { AppThunk } from '@app/redux/store';
-
-import { selectItemMaster } from './selectors';
-import { replaceItemMaster } from './slice';
 
 /** Resolves to true once the new master is stored, or restores the old one. */
 export function commitMasterImport(

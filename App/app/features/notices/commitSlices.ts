@@ -1,5 +1,6 @@
-import { announceNotice } from '@app/features/notices/thunks';
 import type { AppThunk, PersistedSliceName } from '@app/redux/store';
+
+import { announceNotice } from './thunks';
 
 /**
  * Resolves to true once every named slice is stored. The first failure is

@@ -1,8 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { DisplayText } from '@shelftally/data/i18n/message';
+
 export interface Notice {
   level: 'info' | 'attention' | 'error';
-  messages: string[];
+  messages: DisplayText[];
 }
 
 interface NoticesState {

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createEntries } from '@shelftally/data/test/factories';
 
+import { LOG_KEY } from '@app/logger/errorLog';
 import { WRITE_RETRY_DELAY_MS } from '@app/redux/persistence/createSliceWriter';
 
 import { createTestStore } from '../../../test/createTestStore';
@@ -53,7 +54,7 @@ describe.each([
   [
     'a newer format version',
     'Update Shelftally to open this count',
-    ({ values }) => values.set('settings/manifest', '{"formatVersion":2}'),
+    ({ values }) => values.set('settings/manifest', '{"formatVersion":3}'),
   ],
 ])('%s', (_title, expectedMessage, injectFault) => {
   it('shows its own error screen', async () => {
@@ -70,6 +71,7 @@ describe.each([
     await launchApp(services);
     await pressButton('Retry');
     await advanceTime(60_000);
+    services.keyValueStore.values.delete(LOG_KEY);
     expect(services.keyValueStore.values).toEqual(valuesBefore);
   });
 });

@@ -7,15 +7,19 @@ import {
   settingsSchema,
 } from '@shelftally/data/schema';
 
+import type { SliceFormat } from '@app/redux/persistence/storageFormat';
+
 // redux-persist copies each slice's root object on every flush. One level
 // down, `values` keeps its reference, so a scan does not invalidate selectors.
-export const settingsFieldsSchema = z.object({
+const fieldsSchema = z.object({
   values: settingsSchema.default(DEFAULT_SETTINGS),
 });
 
+export const settingsFormat: SliceFormat = { fieldsSchema };
+
 export const settingsSlice = createSlice({
   name: 'settings',
-  initialState: settingsFieldsSchema.parse({}),
+  initialState: fieldsSchema.parse({}),
   reducers: {
     mergeSettings: (state, action: PayloadAction<Partial<Settings>>) => {
       Object.assign(state.values, action.payload);

@@ -1,7 +1,7 @@
 import { type Settings, settingsSchema } from '@shelftally/data/schema';
 import { appendLabelPattern } from '@shelftally/data/settings/appendLabelPattern';
 
-import { commitSlices } from '@app/features/storage/thunks';
+import { commitSlices } from '@app/features/notices/commitSlices';
 import type { AppThunk } from '@app/redux/store';
 
 import { selectSettings } from './selectors';

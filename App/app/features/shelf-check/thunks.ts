@@ -3,7 +3,7 @@ import {
   type ShelfCheckOutcome,
 } from '@shelftally/data/shelf-check/handleShelfCheckLine';
 
-import { selectCatalog } from '@app/features/item-master/selectors';
+import { selectCatalog } from '@app/features/inventory/selectors';
 import type { Notice } from '@app/features/notices/slice';
 import { announceNotice } from '@app/features/notices/thunks';
 import { selectSettings } from '@app/features/settings/selectors';

@@ -1,10 +1,12 @@
+import { convertToAmount } from '@shelftally/data/valuation/money';
+
 import { describeComparisons } from './describeDifferences';
 
 function describeAmountComparison(overrides) {
   const [description] = describeComparisons({
     amountComparison: {
-      countedValue: 100,
-      referenceValue: 100,
+      countedValue: 100n,
+      referenceValue: 100n,
       sectionCount: 1,
       unpricedEntryCount: 0,
       ...overrides,
@@ -22,10 +24,10 @@ describe('describeComparisons', () => {
     [49_999, 50_000, '-0.01 (under 0.01%)'],
   ])(
     'describes %i cents against %i as %s',
-    (countedValue, referenceValue, expectedText) => {
+    (countedCents, referenceCents, expectedText) => {
       const { value } = describeAmountComparison({
-        countedValue,
-        referenceValue,
+        countedValue: convertToAmount(countedCents * 100),
+        referenceValue: convertToAmount(referenceCents * 100),
       });
       expect(value).toBe(expectedText);
     },

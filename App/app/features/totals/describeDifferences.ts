@@ -5,10 +5,14 @@ import {
   type Comparison,
   type Comparisons,
 } from '@shelftally/data/reconciliation/compareSections';
+import {
+  type Amount,
+  convertFromThousandths,
+} from '@shelftally/data/valuation/money';
 
 import type { ColorName } from '@app/theme/colors';
 
-type ValueFormatter = (value: number) => string;
+type ValueFormatter = (value: bigint) => string;
 
 const PERCENT_FORMAT = new Intl.NumberFormat(undefined, {
   style: 'percent',
@@ -17,11 +21,11 @@ const PERCENT_FORMAT = new Intl.NumberFormat(undefined, {
 /** The smallest ratio that `PERCENT_FORMAT` can show. */
 const MIN_DISPLAYED_RATIO = 0.0001;
 
-export function formatSignedValue(
-  value: number,
-  formatValue: ValueFormatter,
+export function formatSignedValue<Value extends number | Amount | null>(
+  value: Value,
+  formatValue: (value: Value) => string,
 ): string {
-  return `${value > 0 ? '+' : ''}${formatValue(value)}`;
+  return `${Number(value) > 0 ? '+' : ''}${formatValue(value)}`;
 }
 
 /** Formats a difference and its percentage, such as `-5 (-4%)`. */
@@ -60,7 +64,9 @@ export function describeComparisons({
   amountComparison,
 }: Partial<Comparisons>): ComparisonDescription[] {
   return [
-    describeComparison('Quantity difference', quantityComparison, formatNumber),
+    describeComparison('Quantity difference', quantityComparison, thousandths =>
+      formatNumber(convertFromThousandths(thousandths)),
+    ),
     describeComparison('Amount difference', amountComparison, formatAmount),
   ].filter(description => description !== null);
 }
@@ -76,7 +82,7 @@ function describeComparison(
   return {
     label,
     value: formatDifference(comparison, formatValue),
-    color: getDifferenceColor(countedValue - referenceValue),
+    color: getDifferenceColor(Number(countedValue - referenceValue)),
     basis: `${formatValue(countedValue)} against ${formatValue(referenceValue)} in ${formatCount(sectionCount, 'section', 'sections')}`,
     warning:
       unpricedEntryCount > 0

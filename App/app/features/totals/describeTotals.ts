@@ -4,10 +4,10 @@ import {
 } from '@shelftally/data/format/counts';
 import { formatAmount, formatNumber } from '@shelftally/data/format/numbers';
 import {
-  type CostedTotals,
   getKnownCost,
-} from '@shelftally/data/totals/departmentCosts';
-import { getPricedAmount, type Totals } from '@shelftally/data/totals/totals';
+  getPricedAmount,
+  type Totals,
+} from '@shelftally/data/totals/totals';
 
 /** Adds the number of unpriced entries when they are mixed with priced ones. */
 export function describeEntryCount({
@@ -37,15 +37,15 @@ export function describeTotals(totals: Totals): TotalsDescription {
 }
 
 /** The figures are the amounts at retail and at cost. */
-export function describeCostedTotals(totals: CostedTotals): TotalsDescription {
-  const costCents = getKnownCost(totals);
+export function describeCostedTotals(totals: Totals): TotalsDescription {
+  const costAmount = getKnownCost(totals);
   const costNote =
-    costCents !== null && totals.uncostedEntryCount > 0
+    costAmount !== null && totals.uncostedEntryCount > 0
       ? `, ${formatNumber(totals.uncostedEntryCount)} with no cost`
       : '';
   return {
     detail: `${formatUnitCount(totals.quantity)} in ${describeEntryCount(totals)}${costNote}`,
-    figures: [formatAmount(getPricedAmount(totals)), formatAmount(costCents)],
+    figures: [formatAmount(getPricedAmount(totals)), formatAmount(costAmount)],
   };
 }
 

@@ -7,7 +7,7 @@ import {
   type ExportResult,
   shareExportFile,
 } from '@app/features/import-export/shareExportFile';
-import { selectCatalog } from '@app/features/item-master/selectors';
+import { selectCatalog } from '@app/features/inventory/selectors';
 import { selectIsUnlocked } from '@app/features/licence/selectors';
 import type { AppThunk } from '@app/redux/store';
 
@@ -48,6 +48,7 @@ export function exportVarianceReport(
             isUnlocked
               ? rows
               : listTrialVarianceRows(rows, pages, selectCatalog(state)),
+            selectCatalog(state),
           ),
       }),
     );

@@ -11,7 +11,7 @@ import {
   listVarianceRows,
   sumVarianceRows,
 } from '@shelftally/data/reconciliation/variance';
-import type { Location, SectionReference } from '@shelftally/data/schema';
+import type { Location } from '@shelftally/data/schema';
 import { listDepartmentTotals } from '@shelftally/data/totals/departmentTotals';
 import {
   calculateSectionTotals,
@@ -19,13 +19,12 @@ import {
 } from '@shelftally/data/totals/sectionTotals';
 import { sumTotals } from '@shelftally/data/totals/totals';
 
-import { selectEntryPages } from '@app/features/inventory/selectors';
-import { selectCatalog } from '@app/features/item-master/selectors';
+import {
+  selectCatalog,
+  selectEntryPages,
+  selectReferences,
+} from '@app/features/inventory/selectors';
 import type { RootState } from '@app/redux/store';
-
-export function selectReferences(state: RootState): SectionReference[] {
-  return state.references.sections;
-}
 
 const selectSectionTotals = createSelector(
   [selectEntryPages, selectCatalog],

@@ -4,12 +4,12 @@ import { createEntry } from '@shelftally/data/test/factories';
 import {
   selectCountingState,
   selectCurrentLocation,
+  selectReferences,
 } from '@app/features/inventory/selectors';
 import { setCountingState } from '@app/features/inventory/slice';
 
 import { createTestStore } from '../../../test/createTestStore';
 import { listEntries, reopenStore } from '../../../test/storeHelpers';
-import { selectReferences } from './selectors';
 import {
   commitReferenceFigures,
   deleteSection,

@@ -15,19 +15,18 @@ import type { Location } from '@shelftally/data/schema';
 import {
   selectCurrentLocation,
   selectEntryPages,
+  selectReferences,
 } from '@app/features/inventory/selectors';
 import {
   deleteEntriesInScope,
   editEntriesInScope,
   endKeypadAmendments,
+  replaceReferences,
 } from '@app/features/inventory/slice';
+import { commitSlices } from '@app/features/notices/commitSlices';
 import { announceNotice } from '@app/features/notices/thunks';
 import { mergeSettings } from '@app/features/settings/slice';
-import { commitSlices } from '@app/features/storage/thunks';
 import type { AppThunk } from '@app/redux/store';
-
-import { selectReferences } from './selectors';
-import { replaceReferences } from './slice';
 
 export function commitReferenceFigures(
   location: Location,
@@ -36,7 +35,7 @@ export function commitReferenceFigures(
   return (dispatch, getState) => {
     const references = selectReferences(getState());
     dispatch(replaceReferences(updateReference(references, location, changes)));
-    return dispatch(commitSlices('references'));
+    return dispatch(commitSlices('inventory'));
   };
 }
 
@@ -79,7 +78,7 @@ export function renameLocation(
     );
     dispatch(mergeSettings({ currentArea: area, currentSection: section }));
 
-    return dispatch(commitSlices('inventory', 'references', 'settings'));
+    return dispatch(commitSlices('inventory', 'settings'));
   };
 }
 

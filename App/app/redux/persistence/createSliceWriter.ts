@@ -5,6 +5,9 @@ import { removeStalePages, writeSlice } from './writeSlice';
 
 export const WRITE_RETRY_DELAY_MS = 3000;
 
+export type WriteResult =
+  { isSaved: true } | { isSaved: false; error: unknown };
+
 export interface SliceWriter {
   writeState(state: SliceState): Promise<boolean>;
   /** Resolves to true once the latest state is stored, or false on failure. */
@@ -19,7 +22,7 @@ export function createSliceWriter(
   keyValueStore: KeyValueStore,
   sliceName: string,
   initialSlice: StoredSlice,
-  onWriteSettled: (isSaved: boolean) => void,
+  onWriteSettled: (result: WriteResult) => void,
 ): SliceWriter {
   let storedSlice = initialSlice;
   let latestState: SliceState | undefined;
@@ -43,7 +46,7 @@ export function createSliceWriter(
     if (!latestState) return true;
 
     const previousGeneration = storedSlice.generation;
-    let isSaved = true;
+    let result: WriteResult = { isSaved: true };
     try {
       storedSlice = await writeSlice(
         keyValueStore,
@@ -51,16 +54,16 @@ export function createSliceWriter(
         storedSlice,
         latestState,
       );
-    } catch {
-      isSaved = false;
+    } catch (error) {
+      result = { isSaved: false, error };
       retryTimer = setTimeout(queueWrite, WRITE_RETRY_DELAY_MS);
     }
     // A failed write can leave part of a generation on a full disk.
-    if (!isSaved || storedSlice.generation !== previousGeneration) {
+    if (!result.isSaved || storedSlice.generation !== previousGeneration) {
       await removeOtherGenerations();
     }
-    onWriteSettled(isSaved);
-    return isSaved;
+    onWriteSettled(result);
+    return result.isSaved;
   }
 
   return {

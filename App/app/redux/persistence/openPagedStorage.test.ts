@@ -6,13 +6,15 @@ import { openPagedStorage } from './openPagedStorage';
 import { quarantineDamagedValues } from './quarantineDamagedValues';
 import { StorageDamageError, StorageVersionError } from './storageErrors';
 
-const SCHEMAS = { list: z.object({ title: z.string().default('') }) };
+const FORMATS = {
+  list: { fieldsSchema: z.object({ title: z.string().default('') }) },
+};
 const STATE = { title: 'saved', pages: [[1, 2], [3]] };
 
 jest.useFakeTimers();
 
 function openStorage(keyValueStore) {
-  return openPagedStorage(keyValueStore, SCHEMAS, jest.fn());
+  return openPagedStorage(keyValueStore, FORMATS, jest.fn());
 }
 
 async function createStorage(state = STATE) {
@@ -140,7 +142,7 @@ describe('writing', () => {
 describe('reading', () => {
   it('rejects a newer format version', async () => {
     const keyValueStore = createFakeKeyValueStore([
-      ['list/manifest', '{"formatVersion":2}'],
+      ['list/manifest', '{"formatVersion":3}'],
     ]);
     await expect(openStorage(keyValueStore)).rejects.toThrow(
       StorageVersionError,

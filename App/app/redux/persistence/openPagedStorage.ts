@@ -2,9 +2,13 @@ import type { Storage } from 'redux-persist';
 
 import type { KeyValueStore } from '@app/services/KeyValueStore';
 
-import { createSliceWriter, type SliceWriter } from './createSliceWriter';
-import { type FieldsSchema, readSlice } from './readSlice';
-import type { SliceState } from './storageFormat';
+import {
+  createSliceWriter,
+  type SliceWriter,
+  type WriteResult,
+} from './createSliceWriter';
+import { readSlice } from './readSlice';
+import type { SliceFormat, SliceState } from './storageFormat';
 
 /** A redux-persist storage engine whose keys are slice names. */
 export interface PagedStorage extends Storage {
@@ -18,28 +22,24 @@ export interface PagedStorage extends Storage {
  */
 export async function openPagedStorage(
   keyValueStore: KeyValueStore,
-  fieldsSchemas: Record<string, FieldsSchema>,
-  onWriteSettled: (sliceName: string, isSaved: boolean) => void,
+  formats: Record<string, SliceFormat>,
+  onWriteSettled: (sliceName: string, result: WriteResult) => void,
 ): Promise<PagedStorage> {
   const slices = await Promise.all(
-    Object.entries(fieldsSchemas).map(async ([sliceName, fieldsSchema]) => ({
+    Object.entries(formats).map(async ([sliceName, format]) => ({
       sliceName,
-      ...(await readSlice(keyValueStore, sliceName, fieldsSchema)),
+      ...(await readSlice(keyValueStore, sliceName, format)),
     })),
   );
 
   const initialStates = new Map<string, SliceState>();
   const writers = new Map<string, SliceWriter>();
-  for (const { sliceName, fields, ...storedSlice } of slices) {
-    const { pages } = storedSlice;
-    initialStates.set(
-      sliceName,
-      pages.length > 0 ? { ...fields, pages } : { ...fields },
-    );
+  for (const { sliceName, state, storedSlice } of slices) {
+    initialStates.set(sliceName, state);
     writers.set(
       sliceName,
-      createSliceWriter(keyValueStore, sliceName, storedSlice, isSaved =>
-        onWriteSettled(sliceName, isSaved),
+      createSliceWriter(keyValueStore, sliceName, storedSlice, result =>
+        onWriteSettled(sliceName, result),
       ),
     );
   }
@@ -48,7 +48,7 @@ export async function openPagedStorage(
     const writer = writers.get(sliceName);
     if (!writer) {
       throw new Error(
-        `Slice ${sliceName} is not in fieldsSchemas, so it was not read`,
+        `Slice ${sliceName} is not in formats, so it was not read`,
       );
     }
     return writer;

@@ -2,7 +2,10 @@ import { z } from 'zod';
 
 import type { Pages } from '@shelftally/data/pages';
 
-export const STORAGE_VERSION = 1;
+import type { KeyValueStore } from '@app/services/KeyValueStore';
+
+export const STORAGE_VERSION = 2;
+export const FIRST_STORAGE_VERSION = 1;
 
 /** Limits the memory of one storage call, and how long it blocks the thread. */
 export const PAGES_PER_CALL = 20;
@@ -13,8 +16,18 @@ export interface SliceState {
   [field: string]: unknown;
 }
 
+/** How one slice is read from storage. */
+export interface SliceFormat {
+  /** Validates the fields other than `pages`. Every field has a default. */
+  fieldsSchema: z.ZodType<object>;
+  /** Converts the validated fields of an earlier version. */
+  migrateFields?(fields: object, keyValueStore: KeyValueStore): Promise<object>;
+  /** Converts a row of an earlier version. A current row must stay unchanged. */
+  migrateRow?(row: unknown): unknown;
+}
+
 export const manifestSchema = z.object({
-  formatVersion: z.literal(STORAGE_VERSION),
+  formatVersion: z.int().min(FIRST_STORAGE_VERSION),
   generation: z.int().min(0),
   pageCount: z.int().min(0),
   fields: z.unknown(),
@@ -32,9 +45,10 @@ export function serializeManifest(
   generation: number,
   pageCount: number,
   fields: object,
+  formatVersion: number = STORAGE_VERSION,
 ): string {
   return JSON.stringify({
-    formatVersion: STORAGE_VERSION,
+    formatVersion,
     generation,
     pageCount,
     fields,

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { openImportExport } from '@app/features/import-export/test/openImportExport';
+
 import { pressButton } from '../../../../test/screenHelpers';
-import { openImportExport } from '../test/openImportExport';
 
 async function startUpload(firstResult, dataset) {
   const { services } = await openImportExport({

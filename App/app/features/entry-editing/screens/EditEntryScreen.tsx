@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { formatAmount } from '@shelftally/data/format/numbers';
+import { formatPrice } from '@shelftally/data/format/numbers';
 import { getAscWarning } from '@shelftally/data/locations/locationName';
 import type { Entry } from '@shelftally/data/schema';
 
@@ -12,16 +12,20 @@ import {
   TextFieldRow,
   type TextFieldRowProps,
 } from '@app/components';
-import { selectCatalog } from '@app/features/item-master/selectors';
+import { describeEntry } from '@app/features/inventory/describeEntry';
+import { selectCatalog } from '@app/features/inventory/selectors';
+import {
+  commitEntryDeletion,
+  commitEntryEdit,
+} from '@app/features/inventory/thunks';
 import { announceNotice } from '@app/features/notices/thunks';
 import { selectSettings } from '@app/features/settings/selectors';
 import { formatDateTime } from '@app/format/dates';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
-import { describeEntry } from '../describeEntry';
 import { type EntryForm, parseEntryForm } from '../parseEntryForm';
-import { commitEntryDeletion, commitEntryEdit } from '../thunks';
 
 const SOURCE_LABELS: Record<Entry['source'], string> = {
   scan: 'Scanned',
@@ -38,9 +42,10 @@ export function EditEntryScreen({
   const { entry } = route.params;
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
-  const { name, isUnknown, priceCents } = describeEntry(
+  const { name, isUnknown, unitPrice } = describeEntry(
     entry,
     useAppSelector(selectCatalog),
+    useLocalizer(),
   );
   const [form, setForm] = useState<EntryForm>({
     quantity: String(entry.quantity),
@@ -94,8 +99,8 @@ export function EditEntryScreen({
           title={name ?? 'Item'}
           titleColor={isUnknown ? 'amber' : 'text'}
           code={entry.code}
-          figure={priceCents === null ? undefined : formatAmount(priceCents)}
-          figureDetail={priceCents === null ? undefined : 'each'}
+          figure={unitPrice === null ? undefined : formatPrice(unitPrice)}
+          figureDetail={unitPrice === null ? undefined : 'each'}
         />
       </RowGroup>
       <RowGroup footer={changes && ascWarning ? ascWarning : undefined}>

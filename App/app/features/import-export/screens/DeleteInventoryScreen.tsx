@@ -10,16 +10,15 @@ import {
   TextFieldRow,
   ValueRow,
 } from '@app/components';
-import { announceNotice } from '@app/features/notices/thunks';
-import type { ScreenProps } from '@app/navigation/routes';
-import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
-
 import {
   type ExportStatus,
   selectEntryCount,
   selectExportStatus,
-} from '../selectors';
-import { deleteInventory } from '../thunks';
+} from '@app/features/inventory/selectors';
+import { deleteInventory } from '@app/features/inventory/thunks';
+import { announceNotice } from '@app/features/notices/thunks';
+import type { ScreenProps } from '@app/navigation/routes';
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
 const CONFIRMATION_WORD = 'DELETE';
 

@@ -13,15 +13,14 @@ import {
   RowGroup,
   ScreenLayout,
 } from '@app/components';
+import { SendGroup } from '@app/features/crew/components/SendGroup';
 import { selectEntryCount } from '@app/features/inventory/selectors';
-import { useStartImport } from '@app/features/item-master/hooks/useStartImport';
 import { selectItemCount } from '@app/features/item-master/selectors';
 import { selectIsUnlocked } from '@app/features/licence/selectors';
+import { useStartImport } from '@app/features/master-import/hooks/useStartImport';
+import { NotSavedBanner } from '@app/features/notices/components/NotSavedBanner';
 import { ToolLinks } from '@app/features/settings/components/ToolLinks';
-import { NotSavedBanner } from '@app/features/storage/components/NotSavedBanner';
 import { useAppSelector, useFocusedSelector } from '@app/redux/hooks';
-
-import { SendGroup } from '../components/SendGroup';
 
 export function ImportExportScreen(): ReactElement {
   const navigation = useNavigation();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { takeLastRows } from '@shelftally/data/pages';
 
 import { EmptyState, RecordList } from '@app/components';
-import { NotSavedBanner } from '@app/features/storage/components/NotSavedBanner';
+import { NotSavedBanner } from '@app/features/notices/components/NotSavedBanner';
 import { useAppSelector, useFocusedSelector } from '@app/redux/hooks';
 
 import {

@@ -6,11 +6,12 @@ import { formatLocation } from '@shelftally/data/locations/locationKey';
 import type { Entry } from '@shelftally/data/schema';
 
 import { RecordRow } from '@app/components';
-import { selectCatalog } from '@app/features/item-master/selectors';
 import { formatTime } from '@app/format/dates';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppSelector } from '@app/redux/hooks';
 
 import { describeEntry } from '../describeEntry';
+import { selectCatalog } from '../selectors';
 
 /** An entry in a list. Tapping it opens Edit. */
 export const EntryRow = memo(function EntryRow({
@@ -22,6 +23,7 @@ export const EntryRow = memo(function EntryRow({
   const { name, isUnknown } = describeEntry(
     entry,
     useAppSelector(selectCatalog),
+    useLocalizer(),
   );
   return (
     <RecordRow

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatAmount, formatNumber } from '@shelftally/data/format/numbers';
+import { formatNumber, formatPrice } from '@shelftally/data/format/numbers';
 
 import { AppText } from '@app/components';
-import { selectCatalog } from '@app/features/item-master/selectors';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppSelector, useFocusedSelector } from '@app/redux/hooks';
 
 import { describeEntry } from '../describeEntry';
-import { selectNewestEntry } from '../selectors';
+import { selectCatalog, selectNewestEntry } from '../selectors';
 
 /** A longer figure at full size would leave no width for the description. */
 const MAX_LARGE_QUANTITY = 9999;
@@ -16,6 +16,7 @@ const MAX_LARGE_QUANTITY = 9999;
 export function NewestEntryPanel(): ReactElement {
   const entry = useFocusedSelector(selectNewestEntry);
   const catalog = useAppSelector(selectCatalog);
+  const localizer = useLocalizer();
   if (!entry) {
     return (
       <View style={styles.panel}>
@@ -26,7 +27,11 @@ export function NewestEntryPanel(): ReactElement {
     );
   }
 
-  const { name, isUnknown, priceCents } = describeEntry(entry, catalog);
+  const { name, isUnknown, unitPrice } = describeEntry(
+    entry,
+    catalog,
+    localizer,
+  );
   const quantity = formatNumber(entry.quantity);
   return (
     <View
@@ -56,14 +61,14 @@ export function NewestEntryPanel(): ReactElement {
             >
               {entry.code}
             </AppText>
-            {priceCents !== null && (
+            {unitPrice !== null && (
               <AppText
                 isCompact
                 isFigure
                 variant="footnote"
                 style={styles.price}
               >
-                {formatAmount(priceCents)}
+                {formatPrice(unitPrice)}
               </AppText>
             )}
           </View>

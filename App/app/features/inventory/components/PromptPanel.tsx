@@ -3,17 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Prompt } from '@shelftally/data/counting/countingState';
 import { COMMANDS } from '@shelftally/data/counting/handleCommand';
-import {
-  type Catalog,
-  isMasterLoaded,
-} from '@shelftally/data/item-master/catalog';
+import type { Localizer } from '@shelftally/data/i18n/localizer';
+import { isMasterLoaded } from '@shelftally/data/item-master/masterIndex';
+import type { Catalog } from '@shelftally/data/valuation/catalog';
 
 import { AppText, TextButton } from '@app/components';
-import { selectCatalog } from '@app/features/item-master/selectors';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { useThemeColors } from '@app/theme/colors';
 
 import { describeEntry } from '../describeEntry';
+import { selectCatalog } from '../selectors';
 import { submitLine } from '../thunks';
 
 interface PromptContent {
@@ -30,6 +30,7 @@ export function PromptPanel({ prompt }: { prompt: Prompt }): ReactElement {
   const { title, lines, buttons } = getPromptContent(
     prompt,
     useAppSelector(selectCatalog),
+    useLocalizer(),
   );
   const backgroundColor =
     prompt.kind === 'quantity' ? colors.tint : colors.amber;
@@ -68,7 +69,11 @@ export function PromptPanel({ prompt }: { prompt: Prompt }): ReactElement {
   );
 }
 
-function getPromptContent(prompt: Prompt, catalog: Catalog): PromptContent {
+function getPromptContent(
+  prompt: Prompt,
+  catalog: Catalog,
+  localizer: Localizer,
+): PromptContent {
   switch (prompt.kind) {
     case 'confirmation':
       return {
@@ -82,7 +87,7 @@ function getPromptContent(prompt: Prompt, catalog: Catalog): PromptContent {
         buttons: [CANCEL_BUTTON],
       };
     case 'quantity': {
-      const { name } = describeEntry(prompt.item, catalog);
+      const { name } = describeEntry(prompt.item, catalog, localizer);
       return {
         title: 'Enter the quantity',
         lines:

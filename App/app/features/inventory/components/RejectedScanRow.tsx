@@ -5,9 +5,10 @@ import { formatLocation } from '@shelftally/data/locations/locationKey';
 import type { RejectedScan } from '@shelftally/data/schema';
 
 import { RecordRow } from '@app/components';
-import { selectCatalog } from '@app/features/item-master/selectors';
 import { formatTime } from '@app/format/dates';
 import { useAppSelector } from '@app/redux/hooks';
+
+import { selectCatalog } from '../selectors';
 
 export function RejectedScanRow({
   scan,

@@ -4,19 +4,20 @@ import { COMMANDS } from '@shelftally/data/counting/handleCommand';
 import { formatNumber } from '@shelftally/data/format/numbers';
 
 import { NoticeBanner } from '@app/components';
-import { selectCatalog } from '@app/features/item-master/selectors';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
 import { describeEntry } from '../describeEntry';
-import { selectRestorableEntry } from '../selectors';
+import { selectCatalog, selectRestorableEntry } from '../selectors';
 import { submitLine } from '../thunks';
 
 export function RestoreBanner(): ReactElement | null {
   const dispatch = useAppDispatch();
   const entry = useAppSelector(selectRestorableEntry);
   const catalog = useAppSelector(selectCatalog);
+  const localizer = useLocalizer();
   if (!entry) return null;
-  const name = describeEntry(entry, catalog).name ?? entry.code;
+  const name = describeEntry(entry, catalog, localizer).name ?? entry.code;
   return (
     <NoticeBanner
       level="info"

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { COMMANDS } from '@shelftally/data/counting/handleCommand';
 
 import { NoticeBanner, RowGroup, ScreenLayout } from '@app/components';
+import { LegendRow } from '@app/features/settings/components/LegendRow';
 import type { ScreenProps } from '@app/navigation/routes';
-
-import { LegendRow } from '../components/LegendRow';
 
 interface KeyGroup {
   header: string;

@@ -2,17 +2,17 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { cleanText } from '@shelftally/data/codes/cleanText';
 import { normalizeCode } from '@shelftally/data/codes/normalizeCode';
-import type { MatchedItem } from '@shelftally/data/item-master/catalog';
 import { findMasterItem } from '@shelftally/data/item-master/findMasterItem';
 import {
   extractScannedQuery,
   searchMasterItems,
 } from '@shelftally/data/item-master/searchMasterItems';
+import type { MasterItem } from '@shelftally/data/schema';
 
 import { selectSettings } from '@app/features/settings/selectors';
 import { useAppSelector } from '@app/redux/hooks';
 
-import { selectCatalog } from '../selectors';
+import { selectMasterIndex } from '../selectors';
 
 export const SEARCH_DEBOUNCE_MS = 250;
 
@@ -21,7 +21,7 @@ export interface ItemSearch {
   text: string;
   query: string;
   /** Null when `query` is blank. */
-  matches: MatchedItem[] | null;
+  matches: MasterItem[] | null;
   changeText: (text: string) => void;
   submitText: () => void;
   /** Searches at once. A code that matches an item shows only that item. */
@@ -29,7 +29,7 @@ export interface ItemSearch {
 }
 
 export function useItemSearch(): ItemSearch {
-  const catalog = useAppSelector(selectCatalog);
+  const masterIndex = useAppSelector(selectMasterIndex);
   const expandUpcE = useAppSelector(state => selectSettings(state).expandUpcE);
   const [text, setText] = useState('');
   const [{ query, isScan }, setRequest] = useState({
@@ -51,10 +51,10 @@ export function useItemSearch(): ItemSearch {
   const matches = useMemo(() => {
     if (query.trim() === '') return null;
     const code = normalizeCode(query, { expandUpcE });
-    const item = findMasterItem(catalog, code);
-    if (!item) return searchMasterItems(catalog, query);
-    return isScan ? [item] : searchMasterItems(catalog, code);
-  }, [catalog, expandUpcE, isScan, query]);
+    const item = findMasterItem(masterIndex, code);
+    if (!item) return searchMasterItems(masterIndex, query);
+    return isScan ? [item] : searchMasterItems(masterIndex, code);
+  }, [masterIndex, expandUpcE, isScan, query]);
 
   function changeText(nextText: string): void {
     latestTextRef.current = nextText;
@@ -70,7 +70,7 @@ export function useItemSearch(): ItemSearch {
   function submitText(): void {
     if (latestTextRef.current === query) return;
     const nextQuery = extractScannedQuery(
-      catalog,
+      masterIndex,
       query,
       latestTextRef.current,
     );

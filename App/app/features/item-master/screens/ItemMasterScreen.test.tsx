@@ -14,8 +14,8 @@ import { SEARCH_DEBOUNCE_MS } from '../hooks/useItemSearch';
 
 const ITEMS = [
   createItem({ department: 'Cereal' }),
-  createItem({ code: '4011', description: 'Bananas', priceCents: 59 }),
-  createItem({ code: '94011', description: 'Plantains', priceCents: 79 }),
+  createItem({ code: '4011', description: 'Bananas', unitPrice: 5900 }),
+  createItem({ code: '94011', description: 'Plantains', unitPrice: 7900 }),
 ];
 
 async function openItemMaster(items = ITEMS) {

@@ -4,12 +4,15 @@ import { EmptyState, ScreenLayout } from '@app/components';
 import { useAppSelector } from '@app/redux/hooks';
 
 import { MasterItemList } from '../components/MasterItemList';
-import { useStartImport } from '../hooks/useStartImport';
 import { selectItemMaster } from '../selectors';
 
-export function ItemMasterScreen(): ReactElement {
+export function ItemMasterScreen({
+  onImport,
+}: {
+  onImport: () => void;
+}): ReactElement {
   const { pages, metadata } = useAppSelector(selectItemMaster);
-  const startImport = useStartImport();
+
   return (
     <ScreenLayout title="Item Master" hasList={metadata !== null}>
       {metadata ? (
@@ -22,7 +25,7 @@ export function ItemMasterScreen(): ReactElement {
       ) : (
         <EmptyState
           message="No item master loaded."
-          action={{ label: 'Import item master', onPress: startImport }}
+          action={{ label: 'Import item master', onPress: onImport }}
         />
       )}
     </ScreenLayout>

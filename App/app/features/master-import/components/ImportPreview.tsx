@@ -6,12 +6,12 @@ import type { MasterImport } from '@shelftally/data/item-master/import/parseItem
 import { takePreviewItems } from '@shelftally/data/item-master/import/takePreviewItems';
 
 import { RowGroup, ValueRow } from '@app/components';
+import { MasterItemRow } from '@app/features/item-master/components/MasterItemRow';
+import { selectItemCount } from '@app/features/item-master/selectors';
 import { useAppSelector } from '@app/redux/hooks';
 
 import { countRowIssues } from '../countRowIssues';
-import { selectItemCount } from '../selectors';
 import { ImportCounts } from './ImportCounts';
-import { MasterItemRow } from './MasterItemRow';
 
 interface Props {
   masterImport: MasterImport;

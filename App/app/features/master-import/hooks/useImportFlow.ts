@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { MasterImport } from '@shelftally/data/item-master/import/parseItemMasterCsv';
 
+import { useFilePicker } from '@app/hooks/useFilePicker';
 import { useJob } from '@app/jobs/useJob';
 import { useAppDispatch } from '@app/redux/hooks';
 import type { PickedFile } from '@app/services/FilePicker';
@@ -13,7 +14,6 @@ import {
   UNREADABLE_FILE_MESSAGE,
 } from '../parseMasterFile';
 import { commitMasterImport } from '../thunks';
-import { useFilePicker } from './useFilePicker';
 import { takePendingFile } from './useStartImport';
 
 type SaveStatus = 'idle' | 'saving' | 'saved' | 'failed';

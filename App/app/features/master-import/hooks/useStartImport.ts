@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { announceNotice } from '@app/features/notices/thunks';
+import { useFilePicker } from '@app/hooks/useFilePicker';
 import { useAppDispatch } from '@app/redux/hooks';
 import type { PickedFile } from '@app/services/FilePicker';
 
 import { UNREADABLE_FILE_MESSAGE } from '../parseMasterFile';
-import { useFilePicker } from './useFilePicker';
 
 // A `PickedFile` is not serializable, so it cannot be a route parameter.
 let pendingFile: PickedFile | null = null;

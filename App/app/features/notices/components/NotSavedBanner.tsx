@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { NoticeBanner } from '@app/components';
+import { selectHasUnsavedSlices } from '@app/redux/commitStatusSlice';
 import { useAppSelector } from '@app/redux/hooks';
-
-import { selectHasUnsavedSlices } from '../selectors';
 
 /** Shown for as long as a write keeps failing. */
 export function NotSavedBanner(): ReactElement | null {

@@ -9,6 +9,7 @@ import {
   useKeypadDockHeight,
   useSystemKeyboardHeight,
 } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppSelector } from '@app/redux/hooks';
 import { useThemeColors } from '@app/theme/colors';
 import { LEVEL_STYLES } from '@app/theme/levels';
@@ -35,6 +36,7 @@ const TOAST_CONFIG: ToastConfig = {
 /** Shows each new notice as a toast, above the tab bar and either keyboard. */
 export function NoticeToast(): ReactElement {
   const notice = useAppSelector(selectLatestNotice);
+  const { formatText } = useLocalizer();
   const insets = useSafeAreaInsets();
   const dockHeight = useKeypadDockHeight();
   // The library's `avoidKeyboard` has no effect on Android.
@@ -52,8 +54,10 @@ export function NoticeToast(): ReactElement {
       props: notice,
       visibilityTime: VISIBILITY_MS[notice.level],
     });
-    AccessibilityInfo.announceForAccessibility(notice.messages.join('. '));
-  }, [notice]);
+    AccessibilityInfo.announceForAccessibility(
+      notice.messages.map(formatText).join('. '),
+    );
+  }, [formatText, notice]);
 
   return (
     <View
@@ -71,6 +75,7 @@ export function NoticeToast(): ReactElement {
 }
 
 function ToastCard({ notice }: { notice: Notice }): ReactElement {
+  const { formatText } = useLocalizer();
   const colors = useThemeColors();
   const { color, icon } = LEVEL_STYLES[notice.level];
   return (
@@ -82,7 +87,7 @@ function ToastCard({ notice }: { notice: Notice }): ReactElement {
     >
       <Icon name={icon} color="onAccent" />
       <View style={styles.messages}>
-        {notice.messages.map(message => (
+        {notice.messages.map(formatText).map(message => (
           <AppText key={message} variant="headline" color="onAccent">
             {message}
           </AppText>

@@ -7,6 +7,7 @@ import {
 } from 'react';
 import { Provider } from 'react-redux';
 
+import { getErrorLog } from '@app/logger/errorLog';
 import { quarantineDamagedValues } from '@app/redux/persistence/quarantineDamagedValues';
 import type { DamagedValue } from '@app/redux/persistence/storageErrors';
 import type { AppStore } from '@app/redux/store';
@@ -41,6 +42,7 @@ export function StoreGate({ openStore, children }: Props): ReactElement {
         );
         setState({ status: 'ready', store: await openStore(services) });
       } catch (error) {
+        getErrorLog(services).logError('open storage', error);
         setState({ status: 'failed', error });
       }
     },

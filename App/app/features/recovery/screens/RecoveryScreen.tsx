@@ -13,10 +13,9 @@ import { ExportResultBanner } from '@app/features/import-export/components/Expor
 import type { ExportResult } from '@app/features/import-export/shareExportFile';
 import { exportInventory } from '@app/features/import-export/thunks';
 import { selectEntryCount } from '@app/features/inventory/selectors';
+import { NotSavedBanner } from '@app/features/notices/components/NotSavedBanner';
 import { useJob } from '@app/jobs/useJob';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
-
-import { NotSavedBanner } from '../components/NotSavedBanner';
 
 /** Replaces the navigator after a rendering error. The store is unaffected. */
 export function RecoveryScreen({

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { formatCount } from '@shelftally/data/format/counts';
-import { formatAmount } from '@shelftally/data/format/numbers';
-import { isMasterLoaded } from '@shelftally/data/item-master/catalog';
+import { formatPrice } from '@shelftally/data/format/numbers';
+import { isMasterLoaded } from '@shelftally/data/item-master/masterIndex';
 import {
   diagnoseRead,
   type ScannerRead,
@@ -16,16 +16,17 @@ import {
   RowGroup,
   ValueRow,
 } from '@app/components';
-import { selectCatalog } from '@app/features/item-master/selectors';
+import { selectCatalog } from '@app/features/inventory/selectors';
+import { selectSettings } from '@app/features/settings/selectors';
 import { useAppSelector } from '@app/redux/hooks';
 
 import { describeReadFault } from '../describeReadFault';
-import { selectSettings } from '../selectors';
 
 export function ReadReport({ read }: { read: ScannerRead }): ReactElement {
   const settings = useAppSelector(selectSettings);
   const catalog = useAppSelector(selectCatalog);
-  const { code, item, fault } = diagnoseRead(read, settings, catalog);
+  const { code, product, fault } = diagnoseRead(read, settings, catalog);
+  const { item } = product;
   const description = fault && describeReadFault(fault, settings);
   return (
     <>
@@ -51,8 +52,8 @@ export function ReadReport({ read }: { read: ScannerRead }): ReactElement {
           <RecordRow
             title={item.description || 'No description'}
             code={item.code}
-            detail={item.label && 'Scale label'}
-            figure={formatAmount(item.priceCents)}
+            detail={product.source === 'scaleLabel' ? 'Scale label' : undefined}
+            figure={formatPrice(product.unitPrice)}
           />
         ) : (
           <ValueRow

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { READ_FAULTS } from '@shelftally/data/scanner-test/diagnoseRead';
 
 import { RowGroup, ValueRow } from '@app/components';
+import { LegendRow } from '@app/features/settings/components/LegendRow';
+import { selectSettings } from '@app/features/settings/selectors';
 import { useAppSelector } from '@app/redux/hooks';
 
 import { describeReadFault } from '../describeReadFault';
-import { selectSettings } from '../selectors';
-import { LegendRow } from './LegendRow';
 
 const PAIRING_STEPS = [
   'Put the scanner in keyboard (HID) mode, with the setup barcode in its manual.',

@@ -5,8 +5,8 @@ import { formatCount } from '@shelftally/data/format/counts';
 import { MAX_CODE_LENGTH } from '@shelftally/data/schema';
 
 import { RowGroup, TextFieldRow, ValueRow } from '@app/components';
-import { useStartImport } from '@app/features/item-master/hooks/useStartImport';
 import { selectItemMaster } from '@app/features/item-master/selectors';
+import { useStartImport } from '@app/features/master-import/hooks/useStartImport';
 import { useAppSelector } from '@app/redux/hooks';
 
 import { useSettingFields } from '../hooks/useSettingFields';

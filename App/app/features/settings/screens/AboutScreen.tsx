@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { AppText, RowGroup, ScreenLayout, ValueRow } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useServices } from '@app/services/ServicesContext';
 import { GROUP_SPACING, SIDE_MARGIN } from '@app/theme/metrics';
@@ -11,6 +12,7 @@ import appIcon from '../../../../assets/icon.png';
 export function AboutScreen({
   navigation,
 }: ScreenProps<'About'>): ReactElement {
+  const { t } = useLocalizer();
   const { deviceInfoProvider } = useServices();
   return (
     <ScreenLayout title="About" onBack={navigation.goBack}>
@@ -35,6 +37,12 @@ export function AboutScreen({
         <ValueRow
           label="Unlocking makes one request"
           detail="It sends the purchase e-mail and the device ID, so that the unlock server can tie the purchase to this phone. The app never stores the e-mail."
+        />
+      </RowGroup>
+      <RowGroup footer={t('log.privacy')}>
+        <ValueRow
+          label={t('log.title')}
+          onPress={() => navigation.navigate('ErrorLog')}
         />
       </RowGroup>
     </ScreenLayout>

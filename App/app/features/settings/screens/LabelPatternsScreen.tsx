@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { NoticeBanner, RowGroup, ScreenLayout } from '@app/components';
-import { NotSavedBanner } from '@app/features/storage/components/NotSavedBanner';
+import { NotSavedBanner } from '@app/features/notices/components/NotSavedBanner';
 import type { ScreenProps } from '@app/navigation/routes';
 
 import { CustomPatternForm } from '../components/CustomPatternForm';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
 import { RowGroup, ScreenLayout, ValueRow } from '@app/components';
-import { NotSavedBanner } from '@app/features/storage/components/NotSavedBanner';
+import { NotSavedBanner } from '@app/features/notices/components/NotSavedBanner';
 
 import { CodeSettings } from '../components/CodeSettings';
 import { QuantitySettings } from '../components/QuantitySettings';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { formatAmount } from '@shelftally/data/format/numbers';
-import { findMasterItem } from '@shelftally/data/item-master/findMasterItem';
+import { formatPrice } from '@shelftally/data/format/numbers';
 import type { ShelfCheckResult } from '@shelftally/data/shelf-check/handleShelfCheckLine';
+import { findProduct } from '@shelftally/data/valuation/findProduct';
 
 import { RecordRow } from '@app/components';
-import { selectCatalog } from '@app/features/item-master/selectors';
+import { selectCatalog } from '@app/features/inventory/selectors';
 import { formatTime } from '@app/format/dates';
 import { useAppSelector } from '@app/redux/hooks';
 
@@ -17,14 +17,17 @@ export function ResultRow({
   result: ShelfCheckResult;
 }): ReactElement {
   const { productCode, shelfCode, match, at } = result;
-  const item = findMasterItem(useAppSelector(selectCatalog), productCode);
+  const { item, unitPrice } = findProduct(
+    useAppSelector(selectCatalog),
+    productCode,
+  );
   const { title, color } = describeCheckResult(result);
   return (
     <RecordRow
       title={`${title}: ${item?.description || productCode}`}
       titleColor={color}
       code={`${productCode} ${match ? '=' : '≠'} ${shelfCode}`}
-      figure={item && formatAmount(item.priceCents)}
+      figure={item && formatPrice(unitPrice)}
       figureDetail={formatTime(at)}
     />
   );

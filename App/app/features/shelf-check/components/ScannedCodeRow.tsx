@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatAmount } from '@shelftally/data/format/numbers';
+import { formatPrice } from '@shelftally/data/format/numbers';
 
 import { AppText, TextButton, type TextButtonProps } from '@app/components';
 import { describeEntry } from '@app/features/inventory/describeEntry';
-import { selectCatalog } from '@app/features/item-master/selectors';
+import { selectCatalog } from '@app/features/inventory/selectors';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppSelector } from '@app/redux/hooks';
 import { SIDE_MARGIN } from '@app/theme/metrics';
 
 const NOT_SCANNED = {
   name: 'Not scanned yet',
   isUnknown: false,
-  priceCents: null,
+  unitPrice: null,
 };
 
 interface Props {
@@ -24,10 +25,11 @@ interface Props {
 /** One code of a pair, with its description and price when the master has them. */
 export function ScannedCodeRow({ label, code, action }: Props): ReactElement {
   const catalog = useAppSelector(selectCatalog);
-  const { name, isUnknown, priceCents } = code
-    ? describeEntry({ code, unknown: false }, catalog)
+  const localizer = useLocalizer();
+  const { name, isUnknown, unitPrice } = code
+    ? describeEntry({ code, unknown: false }, catalog, localizer)
     : NOT_SCANNED;
-  const price = priceCents === null ? null : formatAmount(priceCents);
+  const price = unitPrice === null ? null : formatPrice(unitPrice);
   const nameColor = isUnknown ? 'amber' : 'text';
   return (
     <View style={styles.row}>

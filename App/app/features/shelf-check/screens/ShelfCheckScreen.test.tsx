@@ -46,7 +46,11 @@ describe('ShelfCheckScreen', () => {
     await renderShelfCheck({
       items: [
         createItem(),
-        createItem({ code: OTHER_CODE, description: 'Bran', priceCents: 379 }),
+        createItem({
+          code: OTHER_CODE,
+          description: 'Bran',
+          unitPrice: 37_900,
+        }),
       ],
     });
     await sendLines(CODE, OTHER_CODE);

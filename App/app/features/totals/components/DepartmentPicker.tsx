@@ -3,8 +3,9 @@ import { BackHandler } from 'react-native';
 import { useFocusEffect } from '@react-navigation/native';
 
 import { formatItemCount } from '@shelftally/data/format/counts';
+import { formatText } from '@shelftally/data/format/numbers';
 import { listOnHandDepartments } from '@shelftally/data/reconciliation/onHandItems';
-import { getDepartmentName } from '@shelftally/data/totals/departmentTotals';
+import { describeDepartment } from '@shelftally/data/valuation/describeProduct';
 
 import {
   ChoiceRow,
@@ -35,7 +36,9 @@ export function DepartmentPicker({
   const matches = listOnHandDepartments(
     useAppSelector(selectItemMaster),
   ).filter(group =>
-    getDepartmentName(group).toUpperCase().includes(searchText),
+    formatText(describeDepartment(group.department))
+      .toUpperCase()
+      .includes(searchText),
   );
 
   // The picker is not a route, so Android's Back would otherwise leave the tab.
@@ -101,7 +104,7 @@ export function DepartmentPicker({
         renderRow={group => (
           <ChoiceRow
             role="checkbox"
-            label={getDepartmentName(group)}
+            label={formatText(describeDepartment(group.department))}
             detail={formatItemCount(group.items.length)}
             isSelected={departments.includes(group.department)}
             onPress={() => toggleDepartment(group.department)}

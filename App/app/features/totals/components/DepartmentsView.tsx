@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { sumDepartmentTotals } from '@shelftally/data/totals/departmentCosts';
-import { getDepartmentName } from '@shelftally/data/totals/departmentTotals';
+import { formatText } from '@shelftally/data/format/numbers';
+import { sumTotals } from '@shelftally/data/totals/totals';
+import { describeDepartment } from '@shelftally/data/valuation/describeProduct';
 
 import { RecordList } from '@app/components';
 import { selectItemMaster } from '@app/features/item-master/selectors';
@@ -28,7 +29,7 @@ export function DepartmentsView(): ReactElement {
         getKey={row => JSON.stringify(row.department)}
         renderRow={row => (
           <TotalsRow
-            title={getDepartmentName(row)}
+            title={formatText(describeDepartment(row.department))}
             columnLabels={columnLabels}
             {...describeRow(row)}
           />
@@ -38,7 +39,7 @@ export function DepartmentsView(): ReactElement {
       <GrandTotalBar
         title="Grand total"
         columnLabels={columnLabels}
-        {...describeRow(sumDepartmentTotals(rows))}
+        {...describeRow(sumTotals(rows))}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { formatAmount } from '@shelftally/data/format/numbers';
+import { formatPrice } from '@shelftally/data/format/numbers';
 import { compareSection } from '@shelftally/data/reconciliation/compareSections';
 import {
   parseReferenceAmount,
@@ -26,7 +26,7 @@ export function ReferenceGroup({
   figures,
   onChange,
 }: Props): ReactElement {
-  const { referenceQuantity, referenceAmountCents } = figures;
+  const { referenceQuantity, referenceAmount } = figures;
   return (
     <RowGroup
       header="Outside company's count"
@@ -46,13 +46,9 @@ export function ReferenceGroup({
       <ReferenceField
         label="Outside amount"
         keyboardType="decimal-pad"
-        savedText={
-          referenceAmountCents === null
-            ? ''
-            : formatAmount(referenceAmountCents)
-        }
+        savedText={referenceAmount === null ? '' : formatPrice(referenceAmount)}
         parseText={parseReferenceAmount}
-        onCommit={value => onChange({ referenceAmountCents: value })}
+        onCommit={value => onChange({ referenceAmount: value })}
       />
       {describeComparisons(compareSection(totals, figures)).map(description => (
         <DifferenceRow key={description.label} description={description} />

@@ -30,7 +30,7 @@ export function VarianceView({
 }: Props): ReactElement {
   const { rows, totals, unknownEntryCount, noOnHandEntryCount } =
     useFocusedSelector(state => selectVarianceReport(state, departments));
-  const { quantityDifference, shortageCents, overageCents } = totals;
+  const { quantityDifference, shortageAmount, overageAmount } = totals;
   return (
     <>
       <RecordList
@@ -53,11 +53,11 @@ export function VarianceView({
       />
       <GrandTotalBar
         title="Net difference"
-        detail={`${formatItemCount(rows.length)} at retail: ${formatAmount(Math.abs(shortageCents))} short, ${formatAmount(overageCents)} over`}
+        detail={`${formatItemCount(rows.length)} at retail: ${formatAmount(-shortageAmount)} short, ${formatAmount(overageAmount)} over`}
         columnLabels={['Quantity', 'At retail']}
         figures={[
           formatSignedValue(quantityDifference, formatUnitCount),
-          formatSignedValue(shortageCents + overageCents, formatAmount),
+          formatSignedValue(shortageAmount + overageAmount, formatAmount),
         ]}
       />
     </>
@@ -76,7 +76,7 @@ function ItemRow({ row }: { row: VarianceRow }): ReactElement {
       title={description || code}
       code={code}
       detail={`${countText}, book ${formatNumber(onHandQuantity)}`}
-      figure={formatSignedValue(row.retailDifferenceCents, formatAmount)}
+      figure={formatSignedValue(row.retailDifference, formatAmount)}
       figureColor={getDifferenceColor(row.quantityDifference)}
       figureDetail={formatSignedValue(row.quantityDifference, formatUnitCount)}
       onPress={() => navigation.navigate('ItemLocations', { itemCode: code })}

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { formatEntryCount } from '@shelftally/data/format/counts';
-import { formatAmount, formatNumber } from '@shelftally/data/format/numbers';
+import {
+  formatAmount,
+  formatNumber,
+  formatPrice,
+} from '@shelftally/data/format/numbers';
 import {
   formatLocation,
   getLocationKey,
@@ -22,8 +26,9 @@ import {
   SummaryTileGroup,
   ValueRow,
 } from '@app/components';
+import { selectCatalog } from '@app/features/inventory/selectors';
 import type { ScreenProps } from '@app/navigation/routes';
-import { useFocusedSelector } from '@app/redux/hooks';
+import { useAppSelector, useFocusedSelector } from '@app/redux/hooks';
 
 import { formatSignedValue, getDifferenceColor } from '../describeDifferences';
 import { selectItemLocations } from '../selectors';
@@ -63,7 +68,10 @@ export function ItemLocationsScreen({
 
 function ItemSummary({ row }: { row: VarianceRow }): ReactElement {
   const { item, countedQuantity, quantityDifference } = row;
-  const costDifferenceCents = calculateCostDifference(row);
+  const costDifference = calculateCostDifference(
+    useAppSelector(selectCatalog),
+    row,
+  );
   return (
     <>
       <SummaryTileGroup>
@@ -80,17 +88,17 @@ function ItemSummary({ row }: { row: VarianceRow }): ReactElement {
           title={item.description || item.code}
           code={item.code}
           detail={item.department}
-          figure={formatAmount(item.priceCents)}
+          figure={formatPrice(item.unitPrice ?? null)}
           figureDetail="each"
         />
         <ValueRow
           label="Difference at retail"
-          value={formatSignedValue(row.retailDifferenceCents, formatAmount)}
+          value={formatSignedValue(row.retailDifference, formatAmount)}
         />
-        {costDifferenceCents !== null && (
+        {costDifference !== null && (
           <ValueRow
             label="Difference at cost"
-            value={formatSignedValue(costDifferenceCents, formatAmount)}
+            value={formatSignedValue(costDifference, formatAmount)}
           />
         )}
       </RowGroup>

@@ -21,7 +21,10 @@ import {
   RowGroup,
   TextFieldRow,
 } from '@app/components';
-import { selectEntryPages } from '@app/features/inventory/selectors';
+import {
+  selectEntryPages,
+  selectReferences,
+} from '@app/features/inventory/selectors';
 import type { ScreenProps } from '@app/navigation/routes';
 import {
   useAppDispatch,
@@ -29,7 +32,6 @@ import {
   useFocusedSelector,
 } from '@app/redux/hooks';
 
-import { selectReferences } from '../selectors';
 import { renameLocation } from '../thunks';
 
 export function RenameLocationScreen({

@@ -20,7 +20,8 @@ import {
   SummaryTileGroup,
 } from '@app/components';
 import { EntryRow } from '@app/features/inventory/components/EntryRow';
-import { NotSavedBanner } from '@app/features/storage/components/NotSavedBanner';
+import { selectReferences } from '@app/features/inventory/selectors';
+import { NotSavedBanner } from '@app/features/notices/components/NotSavedBanner';
 import type { ScreenProps } from '@app/navigation/routes';
 import {
   useAppDispatch,
@@ -31,7 +32,7 @@ import {
 import { ActionPair } from '../components/ActionPair';
 import { ReferenceGroup } from '../components/ReferenceGroup';
 import { describeEntryCount } from '../describeTotals';
-import { selectReferences, selectSectionDetails } from '../selectors';
+import { selectSectionDetails } from '../selectors';
 import { commitReferenceFigures, deleteSection } from '../thunks';
 
 export function SectionScreen({

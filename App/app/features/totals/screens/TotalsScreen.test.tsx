@@ -27,7 +27,7 @@ const ENTRIES = [
   createEntry({ section: 'S3', code: '998' }),
 ];
 const ON_HAND_ITEMS = [
-  createItem({ department: 'Grocery', costCents: 160, onHandQuantity: 10 }),
+  createItem({ department: 'Grocery', unitCost: 16_000, onHandQuantity: 10 }),
   createItem({
     code: '4011',
     description: 'Bananas',

@@ -1,0 +1,95 @@
+import { createEntries } from '@shelftally/data/test/factories';
+
+import { selectExportStatus } from '@app/features/inventory/selectors';
+
+import { createTestStore } from '../../../test/createTestStore';
+import { DEVICE_ID } from '../../../test/fakes/createFakeServices';
+import { listEntries } from '../../../test/storeHelpers';
+import { sendInventory } from './thunks';
+
+const DATASET = {
+  entries: createEntries(30),
+  isUnlocked: true,
+  settings: { wifiHost: 'localhost' },
+};
+
+describe('sendInventory', () => {
+  function sendCount(store) {
+    const { signal } = new AbortController();
+    return store.dispatch(sendInventory({ signal, onProgress: () => {} }));
+  }
+
+  function getUploadRequest(services) {
+    return services.inventoryUploader.uploadInventory.mock.lastCall?.[0];
+  }
+
+  it('uploads the detailed JSON export', async () => {
+    const { services, store } = await createTestStore(DATASET);
+    await sendCount(store);
+    expect(JSON.parse(getUploadRequest(services).json)).toMatchObject({
+      deviceId: DEVICE_ID,
+      mode: 'detailed',
+      entries: DATASET.entries.map(({ code }) => ({ code })),
+    });
+  });
+
+  it.each([
+    [null, 8450],
+    [9000, 9000],
+  ])('maps wifiPort %s to port %s', async (wifiPort, port) => {
+    const { services, store } = await createTestStore({
+      ...DATASET,
+      settings: { wifiHost: 'localhost', wifiPort },
+    });
+    await sendCount(store);
+    expect(getUploadRequest(services)).toMatchObject({
+      host: 'localhost',
+      port,
+    });
+  });
+
+  it('uploads while the device reports no connection', async () => {
+    const { services, store } = await createTestStore(DATASET);
+    services.networkAccess.isOffline.mockResolvedValue(true);
+    expect((await sendCount(store)).status).toBe('delivered');
+  });
+
+  it('uploads nothing in trial', async () => {
+    const { services, store } = await createTestStore({
+      ...DATASET,
+      isUnlocked: false,
+    });
+    await sendCount(store);
+    expect(getUploadRequest(services)).toBeUndefined();
+  });
+
+  it('uploads nothing without the local-network permission', async () => {
+    const { services, store } = await createTestStore(DATASET);
+    services.networkAccess.requestLocalNetworkPermission.mockResolvedValue(
+      false,
+    );
+    expect(await sendCount(store)).toEqual({ status: 'permissionDenied' });
+    expect(getUploadRequest(services)).toBeUndefined();
+  });
+
+  it.each([
+    ['delivered', 'current'],
+    ['httpError', 'never'],
+    ['unreachable', 'never'],
+    ['cancelled', 'never'],
+  ])(
+    'maps upload status %s to export status %s',
+    async (status, expectedStatus) => {
+      const { services, store } = await createTestStore(DATASET);
+      services.inventoryUploader.uploadInventory.mockResolvedValue({ status });
+      await sendCount(store);
+      expect(selectExportStatus(store.getState())).toBe(expectedStatus);
+    },
+  );
+
+  it('keeps the entries after a delivery', async () => {
+    const { store } = await createTestStore(DATASET);
+    await sendCount(store);
+    expect(listEntries(store)).toEqual(DATASET.entries);
+  });
+});

@@ -1,0 +1,3 @@
+export type DepartmentsRoutes = Record<never, undefined>;
+
+export const DEPARTMENTS_SCREENS = null;
