@@ -1,6 +1,7 @@
 import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import i18next from 'eslint-plugin-i18next';
 import { importX } from 'eslint-plugin-import-x';
 import jest from 'eslint-plugin-jest';
 import reactHooks from 'eslint-plugin-react-hooks';
@@ -9,6 +10,24 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+
+// A feature imports only those before it. docs/architecture.md shows the order.
+const FEATURE_ORDER = [
+  'notices',
+  'licence',
+  'settings',
+  'item-master',
+  'inventory',
+  'master-import',
+  'entry-editing',
+  'departments',
+  'crew',
+  'import-export',
+  'totals',
+  'shelf-check',
+  'scanner-test',
+  'recovery',
+];
 
 const DEVELOPMENT_CODE = {
   regex: '(^|/)(dev|test|e2e|benchmarks)/',
@@ -39,7 +58,7 @@ const APP = {
   message: 'The app is not a library; share code in Data.',
 };
 const COMPOSITION_ROOT = {
-  regex: '(^@app|\\.\\.)/(App$|navigation/|redux/store$)',
+  regex: '(^@app|\\.\\.)/(App$|navigation/(?!stack$)|redux/store$)',
   allowTypeImports: true,
   message:
     'The store and the navigator import features; import only their types.',
@@ -49,9 +68,24 @@ const FEATURES = {
   message: 'Shared modules do not import features.',
 };
 const NON_DOMAIN_PACKAGES = {
-  regex: '^(?!\\.|zod$|dayjs$|papaparse$|@exodus/bytes/)',
+  regex:
+    '^(?!\\.|zod$|dayjs$|papaparse$|i18next$|reselect$|fflate$|saxen$|@exodus/bytes/)',
   message: 'Data/lib has no React and no I/O.',
 };
+
+// The props and properties that carry text for users.
+const TEXT_NAME =
+  '/^(alt|detail|footer|header|label|message|placeholder|question|title|aria-label|\\w+(Label|Message|Title))$/';
+const TEXT_HOLDER = `:matches(JSXAttribute[name.name=${TEXT_NAME}], Property[key.name=${TEXT_NAME}])`;
+// A capitalized word, or two words. A catalog key is neither.
+const WORDS = '/^[A-Z][a-z]+( |$)|[a-z]{2} [a-z]{2}/';
+const LITERAL_TEXT = [
+  `Literal[value=${WORDS}]`,
+  `TemplateElement[value.raw=${WORDS}]`,
+].map(literal => ({
+  selector: `${TEXT_HOLDER} ${literal}`,
+  message: 'Text that users read comes from the catalog in Data/lib/i18n.',
+}));
 
 function restrictImports(files, patterns) {
   return {
@@ -64,6 +98,21 @@ function restrictImports(files, patterns) {
       ],
     },
   };
+}
+
+function restrictFeatureImports(feature, index) {
+  const allowedFeatures = FEATURE_ORDER.slice(0, index).join('|');
+  return restrictImports(
+    [`App/app/features/${feature}/**`],
+    [
+      DEVICE_LIBRARIES,
+      COMPOSITION_ROOT,
+      {
+        regex: `^@app/features/(?!(${allowedFeatures})/)|^(\\.\\./)+(${FEATURE_ORDER.join('|')})/`,
+        message: `${feature} imports only the features before it in FEATURE_ORDER, through @app.`,
+      },
+    ],
+  );
 }
 
 export default defineConfig(
@@ -147,6 +196,19 @@ export default defineConfig(
     files: ['**/*.test.{ts,tsx}'],
     extends: [jest.configs['flat/recommended']],
   },
+  {
+    files: ['App/app/**/*.tsx', 'packages/combiner/src/page/**/*.tsx'],
+    ignores: TEST_FILES,
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': ['error', { mode: 'jsx-text-only' }],
+    },
+  },
+  {
+    files: ['App/app/**', 'Data/lib/**', 'packages/combiner/src/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, 'Data/lib/i18n/translations/**'],
+    rules: { 'no-restricted-syntax': ['error', ...LITERAL_TEXT] },
+  },
   // For one rule a later entry replaces an earlier one, so the narrowest is last.
   restrictImports(['Data/lib/**'], [APP, NON_DOMAIN_PACKAGES]),
   restrictImports(['packages/*/src/**/*.{ts,tsx}'], [APP]),
@@ -155,10 +217,7 @@ export default defineConfig(
     ['App/app/**'],
     [DEVICE_LIBRARIES, COMPOSITION_ROOT, FEATURES],
   ),
-  restrictImports(
-    ['App/app/features/**'],
-    [DEVICE_LIBRARIES, COMPOSITION_ROOT],
-  ),
+  FEATURE_ORDER.map(restrictFeatureImports),
   restrictImports(['App/app/services/native/**'], [COMPOSITION_ROOT, FEATURES]),
   restrictImports(
     ['App/app/*.tsx', 'App/app/navigation/**', 'App/app/redux/store.ts'],

@@ -24,6 +24,7 @@ const transformIgnorePatterns = [
 function createNodeProject(displayName, directories) {
   const presets = [
     ['@babel/preset-env', { targets: { node: 'current' } }],
+    ['@babel/preset-react', { runtime: 'automatic' }],
     '@babel/preset-typescript',
   ];
   return {
@@ -31,7 +32,7 @@ function createNodeProject(displayName, directories) {
     testMatch: directories.map(
       directory => `<rootDir>/${directory}/**/*.test.ts`,
     ),
-    transform: { '\\.[jt]s$': ['babel-jest', { presets }] },
+    transform: { '\\.(js|tsx?)$': ['babel-jest', { presets }] },
     transformIgnorePatterns,
     moduleNameMapper: { '^@app/(.*)$': '<rootDir>/App/app/$1' },
     setupFiles: [SEED_SETUP_FILE],
@@ -69,6 +70,11 @@ module.exports = {
     createNodeProject('data', ['Data']),
     createNodeProject('unlock-server', ['packages/unlock-server']),
     createNodeProject('combiner', ['packages/combiner']),
+    {
+      ...createNodeProject('page', []),
+      testMatch: ['<rootDir>/packages/combiner/**/*.test.tsx'],
+      testEnvironment: 'jsdom',
+    },
     createNodeProject('http', ['App/app/services/http']),
     createNodeProject('build', [
       'App/test/native-projects',

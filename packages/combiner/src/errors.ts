@@ -1,3 +1,6 @@
+import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
+import { InputError } from '@shelftally/data/InputError';
+
 /** Avoids `instanceof Error`, which is false for an error from another realm. */
 function getErrorProperty(error: unknown, name: string): unknown {
   return typeof error === 'object' && error !== null
@@ -6,6 +9,9 @@ function getErrorProperty(error: unknown, name: string): unknown {
 }
 
 export function getErrorMessage(error: unknown): string {
+  if (error instanceof InputError) {
+    return englishLocalizer.formatText(error.reason);
+  }
   return String(getErrorProperty(error, 'message') ?? error);
 }
 

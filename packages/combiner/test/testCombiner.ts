@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { request } from 'node:http';
 import path from 'node:path';
 
+import { parseApiJson } from '../src/apiJson';
 import { startCombiner } from '../src/server/startCombiner';
 import { createExport, encodeJson } from './factories';
 import { createTemporaryDirectory } from './temporaryDirectory';
@@ -35,7 +36,8 @@ export async function startTestCombiner(overrides = {}) {
 export function createClient(uploadUrl, pageUrl) {
   const requestApi = (apiPath, init) =>
     fetch(`${pageUrl}/api/${apiPath}`, init);
-  const getJson = async apiPath => (await requestApi(apiPath)).json();
+  const getJson = async apiPath =>
+    parseApiJson(await (await requestApi(apiPath)).text());
   const putChange = (name, change) =>
     requestApi(name, {
       method: 'PUT',

@@ -1,4 +1,5 @@
 import { cleanText } from '@shelftally/data/codes/cleanText';
+import { formatCsvPrice } from '@shelftally/data/exports/csv';
 import type { FileColumn } from '@shelftally/data/item-master/import/describeColumns';
 import {
   DECIMAL_SEPARATOR_LABELS,
@@ -11,7 +12,6 @@ import type {
 } from '@shelftally/data/item-master/import/parseItemMasterCsv';
 import type { RowIssue } from '@shelftally/data/item-master/import/readItems';
 import { takePreviewItems } from '@shelftally/data/item-master/import/takePreviewItems';
-import { formatCents } from '@shelftally/data/money';
 
 const OPTION_HINTS: Record<RequiredChoice, string> = {
   code: "Use --code with a column's name or number.",
@@ -21,10 +21,10 @@ const OPTION_HINTS: Record<RequiredChoice, string> = {
 
 export function formatJsonReport(masterImport: MasterImport): string {
   const { pages, rejectedRows, duplicateCount } = masterImport;
-  const items = pages.flat().map(({ code, description, priceCents }) => ({
+  const items = pages.flat().map(({ code, description, unitPrice }) => ({
     code,
     description,
-    price: formatCents(priceCents),
+    price: formatCsvPrice(unitPrice ?? null),
   }));
   return JSON.stringify({ items, rejectedRows, duplicateCount });
 }
@@ -33,7 +33,7 @@ export function formatTextReport(masterImport: MasterImport): string {
   const firstRows = takePreviewItems(masterImport.pages).map(item => [
     item.code,
     item.description,
-    formatCents(item.priceCents),
+    formatCsvPrice(item.unitPrice ?? null),
   ]);
   return joinSections([
     formatSection('Read as', describeChoices(masterImport)),

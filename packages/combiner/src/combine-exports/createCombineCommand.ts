@@ -4,8 +4,9 @@ import { Command, InvalidArgumentError, Option } from 'commander';
 
 import { runToCompletion } from '@shelftally/data/batchJob';
 import { EXPORT_MODES } from '@shelftally/data/exports/exportOptions';
-import { createCatalog } from '@shelftally/data/item-master/catalog';
+import { createMasterIndex } from '@shelftally/data/item-master/masterIndex';
 import { appendLabelPattern } from '@shelftally/data/settings/appendLabelPattern';
+import { createCatalog } from '@shelftally/data/valuation/catalog';
 
 import {
   addColumnOptions,
@@ -67,7 +68,9 @@ export function createCombineCommand(
   return command.action(
     async (files: string[], options: CombineCommandOptions) => {
       const master = loadMaster(options, printNote);
-      const catalog = createCatalog(master, options.labelPattern ?? []);
+      const catalog = createCatalog(
+        createMasterIndex(master, options.labelPattern ?? []),
+      );
       const count = await combineFiles(files, options.onConflict, printNote);
       const chunks = runToCompletion(
         formatCombinedExport(count, catalog, options),

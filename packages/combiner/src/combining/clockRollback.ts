@@ -1,4 +1,5 @@
-import { memoizeByReference } from '@shelftally/data/memoizeByReference';
+import { weakMapMemoize } from 'reselect';
+
 import type { CountRecord } from '@shelftally/data/schema';
 
 import type { Upload } from '../uploads/parseUpload';
@@ -7,7 +8,7 @@ import type { Upload } from '../uploads/parseUpload';
  * Returns the records after which the device's clock was set back. A device
  * exports in insertion order, so these are followed by a smaller timestamp.
  */
-export const listClockRollbacks = memoizeByReference(
+export const listClockRollbacks = weakMapMemoize(
   ({ entries, exportedAt }: Upload): CountRecord[] =>
     entries.filter(
       ({ createdAt }, index) =>

@@ -1,7 +1,8 @@
+import { weakMapMemoize } from 'reselect';
+
 import { compareText } from '@shelftally/data/compareText';
 import type { LocationGroup } from '@shelftally/data/locations/groupByLocation';
 import { getLocationKey } from '@shelftally/data/locations/locationKey';
-import { memoizeByReference } from '@shelftally/data/memoizeByReference';
 import type { CountRecord, Location } from '@shelftally/data/schema';
 
 import { hashJson } from '../hashJson';
@@ -58,7 +59,7 @@ function compareSides(first: ConflictSide, second: ConflictSide): number {
   );
 }
 
-const summarizeRows = memoizeByReference((rows: CountRecord[]) => ({
+const summarizeRows = weakMapMemoize((rows: CountRecord[]) => ({
   digest: hashJson(rows.map(row => [row.code, row.quantity, row.createdAt])),
   lastCountedAt: rows.reduce((max, row) => Math.max(max, row.createdAt), 0),
 }));

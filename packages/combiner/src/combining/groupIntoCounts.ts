@@ -1,5 +1,6 @@
+import { weakMapMemoize } from 'reselect';
+
 import { compareText } from '@shelftally/data/compareText';
-import { memoizeByReference } from '@shelftally/data/memoizeByReference';
 import type { CountRecord } from '@shelftally/data/schema';
 
 import { groupRows } from '../collections';
@@ -11,7 +12,7 @@ import type { Upload } from '../uploads/parseUpload';
  * directly or through other exports. Each count is sorted by descending
  * `exportedAt`, whatever the order and repetition of `uploads`.
  */
-export const groupIntoCounts = memoizeByReference(
+export const groupIntoCounts = weakMapMemoize(
   (uploads: readonly Upload[]): Upload[][] => {
     const uploadsById = new Map(uploads.map(upload => [upload.id, upload]));
     const sortedUploads = [...uploadsById.values()].sort(compareUploads);
@@ -88,7 +89,7 @@ function getRecordInterval(record: CountRecord, upload: Upload): Interval {
   };
 }
 
-const getUploadInterval = memoizeByReference((upload: Upload): Interval => {
+const getUploadInterval = weakMapMemoize((upload: Upload): Interval => {
   const bounds = { start: Infinity, end: -Infinity };
   for (const record of upload.entries) {
     const { start, end } = getRecordInterval(record, upload);

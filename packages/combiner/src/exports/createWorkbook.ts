@@ -1,14 +1,22 @@
 import type { BatchJob } from '@shelftally/data/batchJob';
-import { summarizeRecords } from '@shelftally/data/exports/summarizeRecords';
-import type {
-  Catalog,
-  MatchedItem,
-} from '@shelftally/data/item-master/catalog';
-import { findMasterItem } from '@shelftally/data/item-master/findMasterItem';
+import {
+  summarizeRecords,
+  type SummaryRecord,
+} from '@shelftally/data/exports/summarizeRecords';
+import { formatText } from '@shelftally/data/format/numbers';
 import type { CountRecord, Location } from '@shelftally/data/schema';
-import { calculateEntryAmount } from '@shelftally/data/totals/calculateEntryAmount';
-import { getDepartmentName } from '@shelftally/data/totals/departmentTotals';
 import { getPricedAmount, type Totals } from '@shelftally/data/totals/totals';
+import {
+  describeDepartment,
+  describeProduct,
+} from '@shelftally/data/valuation/describeProduct';
+import {
+  type Amount,
+  convertToAmount,
+  PRICE_DECIMALS,
+} from '@shelftally/data/valuation/money';
+import { formatPlainAmount } from '@shelftally/data/valuation/plainFormat';
+import { valueEntry } from '@shelftally/data/valuation/valueEntry';
 
 import { listRecordsOldestFirst } from '../combining/combineUploads';
 import { getAreaName } from '../labels';
@@ -57,10 +65,28 @@ const TOTALS_COLUMNS: Column<Totals>[] = [
   },
 ];
 
+const ITEM_COLUMNS: Column<SummaryRecord>[] = [
+  { header: 'Code', width: 20, style: 'text', getValue: row => row.code },
+  {
+    header: 'Description',
+    width: 40,
+    style: 'text',
+    getValue: row => formatText(describeProduct(row.product)),
+  },
+  QUANTITY_COLUMN,
+  createMoneyColumn('Price', ({ product: { unitPrice } }) =>
+    unitPrice === null ? null : convertToAmount(unitPrice),
+  ),
+  createMoneyColumn('Amount', row => row.retailAmount),
+];
+
 export function* createWorkbook(review: Review): BatchJob<Buffer> {
   const records = listRecordsOldestFirst(review.count);
-  const itemPages = yield* summarizeRecords([records]);
-  const itemColumns = createItemColumns(review.catalog);
+  const itemPages = yield* summarizeRecords([records], review.catalog);
+  const entryRows = records.map(record => ({
+    ...record,
+    ...valueEntry(review.catalog, record),
+  }));
   return yield* formatXlsx([
     ...createSheets('Areas', listAreas(review), [
       AREA_COLUMN,
@@ -75,49 +101,32 @@ export function* createWorkbook(review: Review): BatchJob<Buffer> {
         header: 'Department',
         width: 28,
         style: 'text',
-        getValue: getDepartmentName,
+        getValue: row => formatText(describeDepartment(row.department)),
       },
       ...TOTALS_COLUMNS,
     ]),
-    ...createSheets('Items', itemPages.flat(), itemColumns),
-    ...createSheets('Entries', records, [
+    ...createSheets('Items', itemPages.flat(), ITEM_COLUMNS),
+    ...createSheets('Entries', entryRows, [
       ...LOCATION_COLUMNS,
-      ...itemColumns,
+      ...ITEM_COLUMNS,
       { header: 'Time', width: 20, style: 'time', getValue: getSerialDate },
     ]),
   ]);
 }
 
-function createItemColumns(catalog: Catalog): Column<CountRecord>[] {
-  const findItem = (row: CountRecord): MatchedItem | undefined =>
-    findMasterItem(catalog, row.code);
-  return [
-    { header: 'Code', width: 20, style: 'text', getValue: row => row.code },
-    {
-      header: 'Description',
-      width: 40,
-      style: 'text',
-      getValue: row => findItem(row)?.description ?? null,
-    },
-    QUANTITY_COLUMN,
-    createMoneyColumn('Price', row => findItem(row)?.priceCents ?? null),
-    createMoneyColumn('Amount', row =>
-      calculateEntryAmount(row, findItem(row)),
-    ),
-  ];
-}
-
 function createMoneyColumn<Row>(
   header: string,
-  getCents: (row: Row) => number | null,
+  getAmount: (row: Row) => Amount | null,
 ): Column<Row> {
   return {
     header,
     width: 16,
     style: 'money',
     getValue: row => {
-      const cents = getCents(row);
-      return cents === null ? null : cents / 100;
+      const amount = getAmount(row);
+      return amount === null
+        ? null
+        : Number(formatPlainAmount(amount, PRICE_DECIMALS));
     },
   };
 }

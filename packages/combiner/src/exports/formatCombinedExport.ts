@@ -1,8 +1,8 @@
 import type { BatchJob } from '@shelftally/data/batchJob';
 import type { ExportMode } from '@shelftally/data/exports/exportOptions';
 import { formatExport } from '@shelftally/data/exports/formatExport';
-import type { Catalog } from '@shelftally/data/item-master/catalog';
 import { ENTRIES_PER_PAGE, splitIntoPages } from '@shelftally/data/pages';
+import type { Catalog } from '@shelftally/data/valuation/catalog';
 
 import {
   type CombinedCount,

@@ -1,8 +1,8 @@
-import { findMasterItem } from '@shelftally/data/item-master/findMasterItem';
 import { getLocationKey } from '@shelftally/data/locations/locationKey';
 import type { Location } from '@shelftally/data/schema';
 import { calculateSectionTotals } from '@shelftally/data/totals/sectionTotals';
 import type { Totals } from '@shelftally/data/totals/totals';
+import { findProduct } from '@shelftally/data/valuation/findProduct';
 
 import type { ConflictOutcome } from '../combining/combineUploads';
 import { getDeviceName, type Review } from './review';
@@ -62,8 +62,8 @@ export function listDifferences(
   for (const [sideIndex, side] of sides.entries()) {
     for (const record of side.rows) {
       // Two scanners can send different forms of one item's code.
-      const item = findMasterItem(catalog, record.code);
-      const code = item && !item.label ? item.code : record.code;
+      const { item, source } = findProduct(catalog, record.code);
+      const code = item && source !== 'scaleLabel' ? item.code : record.code;
       const row = rowsByCode.get(code) ?? {
         code: record.code,
         description: item?.description ?? '',

@@ -1,29 +1,30 @@
-import type { Catalog } from '@shelftally/data/item-master/catalog';
-import type { Pages } from '@shelftally/data/pages';
+import { arePagesIdentical, type Pages } from '@shelftally/data/pages';
 import type { CountRecord } from '@shelftally/data/schema';
 import {
   type DepartmentTotals,
   listDepartmentTotals,
   sortDepartments,
 } from '@shelftally/data/totals/departmentTotals';
-import { sumTotals, type Totals } from '@shelftally/data/totals/totals';
+import { sumTotals } from '@shelftally/data/totals/totals';
+import type { Catalog } from '@shelftally/data/valuation/catalog';
 
 import { groupRows } from '../collections';
 import type { Upload } from '../uploads/parseUpload';
 import type { Review } from './review';
 
-type DepartmentRow = Totals & Pick<DepartmentTotals, 'department'>;
-
 interface CacheEntry {
   catalog: Catalog;
   pages: Pages<CountRecord>;
-  subtotals: DepartmentRow[];
+  subtotals: DepartmentTotals[];
 }
 
 const cacheByUpload = new WeakMap<Upload, CacheEntry>();
 
 /** Returns no rows unless the master has a department column. */
-export function listDepartments({ count, catalog }: Review): DepartmentRow[] {
+export function listDepartments({
+  count,
+  catalog,
+}: Review): DepartmentTotals[] {
   if (!catalog.master.metadata?.hasDepartments) return [];
   const sectionCountsByUpload = groupRows(
     count.sectionCounts,
@@ -50,19 +51,12 @@ function getSubtotals(
   upload: Upload,
   pages: Pages<CountRecord>,
   catalog: Catalog,
-): DepartmentRow[] {
+): DepartmentTotals[] {
   const entry = cacheByUpload.get(upload);
-  if (entry?.catalog === catalog && hasSamePages(entry.pages, pages)) {
+  if (entry?.catalog === catalog && arePagesIdentical(entry.pages, pages)) {
     return entry.subtotals;
   }
   const subtotals = listDepartmentTotals(pages, catalog);
   cacheByUpload.set(upload, { catalog, pages, subtotals });
   return subtotals;
-}
-
-function hasSamePages(first: Pages<unknown>, second: Pages<unknown>): boolean {
-  return (
-    first.length === second.length &&
-    first.every((page, index) => page === second[index])
-  );
 }

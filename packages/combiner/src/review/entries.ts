@@ -1,10 +1,13 @@
-import type { Catalog } from '@shelftally/data/item-master/catalog';
-import { findMasterItem } from '@shelftally/data/item-master/findMasterItem';
+import { weakMapMemoize } from 'reselect';
+
+import { formatText } from '@shelftally/data/format/numbers';
 import { getLocationKey } from '@shelftally/data/locations/locationKey';
-import { memoizeByReference } from '@shelftally/data/memoizeByReference';
 import type { Page } from '@shelftally/data/pages';
 import type { CountRecord, Location } from '@shelftally/data/schema';
-import { calculateEntryAmount } from '@shelftally/data/totals/calculateEntryAmount';
+import type { Catalog } from '@shelftally/data/valuation/catalog';
+import { describeProduct } from '@shelftally/data/valuation/describeProduct';
+import type { Amount } from '@shelftally/data/valuation/money';
+import { valueEntry } from '@shelftally/data/valuation/valueEntry';
 
 import { getDeviceName, type Review } from './review';
 
@@ -13,7 +16,7 @@ const LARGEST_ENTRY_COUNT = 10;
 export interface EntryRow extends CountRecord {
   deviceName: string;
   description: string;
-  amountCents: number | null;
+  retailAmount: Amount | null;
 }
 
 /** Returns a section's entries in the order that they were counted. */
@@ -29,23 +32,19 @@ export function listSectionEntries(
     );
 }
 
-type PageRanker = (
-  page: Page<CountRecord>,
-) => { record: CountRecord; value: number }[];
+type RankFunction = (record: CountRecord, catalog: Catalog) => number;
 
-/** Memoizes each page's largest records, so that only a new upload is ranked. */
-function createPageRanker(
-  getValue: (record: CountRecord) => number,
-): PageRanker {
-  return memoizeByReference(page =>
-    takeLargestRows(page.map(record => ({ record, value: getValue(record) }))),
-  );
-}
+const rankByQuantity: RankFunction = record => record.quantity;
 
-const rankByQuantity = createPageRanker(record => record.quantity);
+const rankByAmount: RankFunction = (record, catalog) =>
+  Math.abs(Number(valueEntry(catalog, record).retailAmount));
 
-const getAmountRanker = memoizeByReference((catalog: Catalog) =>
-  createPageRanker(record => Math.abs(calculateAmount(record, catalog) ?? 0)),
+/** Memoized per page, so that only a new upload is ranked. */
+const rankPage = weakMapMemoize(
+  (getRank: RankFunction, catalog: Catalog, page: Page<CountRecord>) =>
+    takeLargestRows(
+      page.map(record => ({ record, value: getRank(record, catalog) })),
+    ),
 );
 
 export function listLargestQuantities(review: Review): EntryRow[] {
@@ -53,12 +52,12 @@ export function listLargestQuantities(review: Review): EntryRow[] {
 }
 
 export function listLargestAmounts(review: Review): EntryRow[] {
-  return listLargestEntries(review, getAmountRanker(review.catalog));
+  return listLargestEntries(review, rankByAmount);
 }
 
-function listLargestEntries(review: Review, rankPage: PageRanker): EntryRow[] {
+function listLargestEntries(review: Review, getRank: RankFunction): EntryRow[] {
   const candidates = review.count.sectionCounts.flatMap(({ rows, upload }) =>
-    rankPage(rows).map(({ record, value }) => ({ record, value, upload })),
+    rankPage(getRank, review.catalog, rows).map(row => ({ ...row, upload })),
   );
   return takeLargestRows(candidates).map(({ record, upload }) =>
     createEntryRow(review, record, upload.deviceId),
@@ -77,14 +76,11 @@ function createEntryRow(
   record: CountRecord,
   deviceId: string,
 ): EntryRow {
+  const { product, retailAmount } = valueEntry(review.catalog, record);
   return {
     ...record,
     deviceName: getDeviceName(review, deviceId),
-    description: findMasterItem(review.catalog, record.code)?.description ?? '',
-    amountCents: calculateAmount(record, review.catalog),
+    description: formatText(describeProduct(product)),
+    retailAmount,
   };
-}
-
-function calculateAmount(record: CountRecord, catalog: Catalog): number | null {
-  return calculateEntryAmount(record, findMasterItem(catalog, record.code));
 }

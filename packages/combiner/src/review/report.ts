@@ -1,12 +1,14 @@
-import { getDepartmentName } from '@shelftally/data/totals/departmentTotals';
+import { formatText } from '@shelftally/data/format/numbers';
 import { sumTotals, type Totals } from '@shelftally/data/totals/totals';
+import { describeDepartment } from '@shelftally/data/valuation/describeProduct';
 
 import { getAreaName } from '../labels';
-import { listDroppedSections, listGaps, listUnknownCodes } from './checks';
+import { listGaps, listUnknownCodes } from './checks';
 import { listDepartments } from './departments';
 import { listDamagedFiles } from './devices';
 import type { Review } from './review';
 import { listAreas } from './totals';
+import { listDroppedSections } from './uploadChecks';
 
 // Two tables of this length fit side by side on A4 and on Letter.
 const MAX_TABLE_ROWS = 22;
@@ -34,7 +36,7 @@ export function createReport(review: Review): Report {
   }));
   const departments = listDepartments(review).map(row => ({
     ...row,
-    name: getDepartmentName(row),
+    name: formatText(describeDepartment(row.department)),
   }));
   return {
     ...findCountingPeriod(review),
@@ -69,7 +71,7 @@ function mergeSmallestRows(rows: ReportRow[]): ReportRow[] {
   if (rows.length <= MAX_TABLE_ROWS) return rows;
   const sortedRows = rows.toSorted(
     (first, second) =>
-      second.amountCents - first.amountCents ||
+      Number(second.retailAmount - first.retailAmount) ||
       second.quantity - first.quantity,
   );
   const largestRows = sortedRows.slice(0, MAX_TABLE_ROWS - 1);

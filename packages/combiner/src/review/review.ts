@@ -1,14 +1,14 @@
+import { weakMapMemoize } from 'reselect';
+
+import { createMasterIndex } from '@shelftally/data/item-master/masterIndex';
+import type { Department, ItemMaster } from '@shelftally/data/schema';
 import {
   type Catalog,
   createCatalog,
-} from '@shelftally/data/item-master/catalog';
-import { memoizeByReference } from '@shelftally/data/memoizeByReference';
-import type { ItemMaster } from '@shelftally/data/schema';
+} from '@shelftally/data/valuation/catalog';
 
-import {
-  type CombinedCount,
-  combineUploads,
-} from '../combining/combineUploads';
+import { combineStoredUploads } from '../combining/combineStoredUploads';
+import type { CombinedCount } from '../combining/combineUploads';
 import type { CountState } from '../storage/CountStore';
 
 /** A directory's combined count, from which everything on the page derives. */
@@ -20,27 +20,18 @@ export interface Review {
 }
 
 // Totals are memoized per catalog, so it must outlive unrelated changes.
-const getCatalogFactory = memoizeByReference((master: ItemMaster) =>
-  memoizeByReference((labelPatterns: string[]) =>
-    createCatalog(master, labelPatterns),
-  ),
+const getCatalog = weakMapMemoize(
+  (master: ItemMaster, labelPatterns: string[], departments: Department[]) =>
+    createCatalog(createMasterIndex(master, labelPatterns), { departments }),
 );
 
-export const getReview = memoizeByReference((state: CountState): Review => {
-  const { devices, excludedIds, decisions, labelPatterns } = state.manifest;
+export const getReview = weakMapMemoize((state: CountState): Review => {
+  const { devices, labelPatterns, visit } = state.manifest;
   const deviceNames = new Map(
     devices.map(device => [device.deviceId, device.name]),
   );
-  const keptSideIds = new Map(
-    decisions.map(decision => [decision.conflictId, decision.keptSideIds]),
-  );
-  const count = combineUploads(state.uploads, {
-    isAccepted: deviceId => deviceNames.has(deviceId),
-    isExcluded: uploadId => excludedIds.includes(uploadId),
-    resolveConflict: ({ id, sides }) =>
-      sides.filter(side => keptSideIds.get(id)?.includes(side.id)),
-  });
-  const catalog = getCatalogFactory(state.master)(labelPatterns);
+  const count = combineStoredUploads(state);
+  const catalog = getCatalog(state.master, labelPatterns, visit.departments);
   return { state, count, catalog, deviceNames };
 });
 

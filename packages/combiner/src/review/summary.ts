@@ -1,13 +1,15 @@
-import { memoizeByReference } from '@shelftally/data/memoizeByReference';
+import { weakMapMemoize } from 'reselect';
+
 import { countRows } from '@shelftally/data/pages';
 import type { MasterMetadata } from '@shelftally/data/schema';
 import { sumTotals, type Totals } from '@shelftally/data/totals/totals';
 
 import { listUndecidedConflicts } from '../combining/combineUploads';
-import { listDroppedSections, listGaps, listWarnings } from './checks';
+import { listGaps } from './checks';
 import { listDamagedFiles, listDevices } from './devices';
 import type { Review } from './review';
 import { listSections } from './totals';
+import { listDroppedSections, listWarnings } from './uploadChecks';
 
 /** Exports are rejected while any of these counts is above 0. */
 export interface Blockers {
@@ -31,7 +33,7 @@ export interface Summary {
   labelPatterns: string[];
 }
 
-export const getSummary = memoizeByReference((review: Review): Summary => {
+export const getSummary = weakMapMemoize((review: Review): Summary => {
   const { state, count } = review;
   const { metadata, pages } = state.master;
   const sections = listSections(review);

@@ -1,5 +1,6 @@
+import { weakMapMemoize } from 'reselect';
+
 import { formatLocation } from '@shelftally/data/locations/locationKey';
-import { memoizeByReference } from '@shelftally/data/memoizeByReference';
 import {
   listSectionTotals,
   type SectionTotals,
@@ -15,7 +16,7 @@ export interface AreaTotals extends Totals {
   sectionCount: number;
 }
 
-export const listSections = memoizeByReference(({ count, catalog }: Review) =>
+export const listSections = weakMapMemoize(({ count, catalog }: Review) =>
   listSectionTotals(count.pages, catalog),
 );
 

@@ -144,7 +144,9 @@ describe('label patterns', () => {
       createRecord('212345007495', 2, { quantity: 2 }),
     ]);
     await combiner.putChange('label-patterns', ['2IIIIIXPPPPC']);
-    expect((await combiner.getJson('overview')).totals.amountCents).toBe(1498);
+    expect((await combiner.getJson('overview')).totals.retailAmount).toBe(
+      149_800_000n,
+    );
   });
 
   it('rejects an invalid pattern with its reason', async () => {

@@ -8,6 +8,7 @@ import { z } from 'zod';
 
 import { InputError } from '@shelftally/data/InputError';
 
+import { stringifyApiJson } from '../apiJson';
 import { getReview } from '../review/review';
 import { getSummary, type Summary } from '../review/summary';
 import type { ConnectionTest, CountStore } from '../storage/CountStore';
@@ -18,6 +19,7 @@ import { addListRoutes } from './listRoutes';
 import { addMasterRoutes } from './masterRoutes';
 import { addPageFileRoutes, type PageFiles } from './pageFiles';
 import type { UploadAddress } from './uploadAddress';
+import { addUploadFileRoutes } from './uploadFileRoutes';
 
 const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost'];
 
@@ -43,6 +45,7 @@ export function createPageServer(
   const server = Fastify({ forceCloseConnections: true });
 
   addFileBodyParser(server);
+  server.setReplySerializer(stringifyApiJson);
 
   server.addHook('onRequest', async (request, reply) => {
     reply.headers(RESPONSE_HEADERS);
@@ -66,6 +69,7 @@ export function createPageServer(
   }));
   addListRoutes(server, store);
   addChangeRoutes(server, store);
+  addUploadFileRoutes(server, store);
   addMasterRoutes(server, store);
   addExportRoutes(server, store);
   addPageFileRoutes(server, pageFiles);

@@ -20,15 +20,15 @@ it.each([
   [
     'areas',
     [
-      { area: 'A1', sectionCount: 2, quantity: 6, amountCents: 5000 },
+      { area: 'A1', sectionCount: 2, quantity: 6, retailAmount: 500_000_000n },
       { area: 'B', unpricedEntryCount: 1 },
     ],
   ],
   [
     'sections?search=a1/',
     [
-      { section: 'S1', amountCents: 1000 },
-      { section: 'S10', amountCents: 4000 },
+      { section: 'S1', retailAmount: 100_000_000n },
+      { section: 'S10', retailAmount: 400_000_000n },
     ],
   ],
   [
@@ -41,11 +41,20 @@ it.each([
   ],
   [
     'entries?area=a1&section=s1',
-    [{ description: 'Oats', deviceName: 'Phone d1', amountCents: 1000 }],
+    [
+      {
+        description: 'Oats',
+        deviceName: 'Phone d1',
+        retailAmount: 100_000_000n,
+      },
+    ],
   ],
   ['gaps', [{ area: 'A1', firstSection: 'S2', lastSection: 'S9' }]],
   ['unknown-codes', [{ code: '999', area: 'B', quantity: 7 }]],
-  ['largest-amounts', [{ amountCents: 4000 }, { amountCents: 1000 }]],
+  [
+    'largest-amounts',
+    [{ retailAmount: 400_000_000n }, { retailAmount: 100_000_000n }],
+  ],
 ])('lists %s', async (listPath, expectedRows) => {
   expect(await combiner.listRows(listPath)).toMatchObject(expectedRows);
 });

@@ -15,7 +15,7 @@ async function previewMaster(content, overrides) {
 
 it('previews a file without loading it', async () => {
   expect((await previewMaster(MASTER)).firstItems).toMatchObject([
-    { code: '4011', priceCents: 250 },
+    { code: '4011', unitPrice: 25_000 },
   ]);
   expect((await combiner.getJson('overview')).master).toBeNull();
 });
@@ -24,7 +24,7 @@ it('applies a chosen column', async () => {
   const preview = await previewMaster(MASTER, {
     options: { columns: { price: 3 } },
   });
-  expect(preview.firstItems[0].priceCents).toBe(175);
+  expect(preview.firstItems[0].unitPrice).toBe(17_500);
 });
 
 it('asks for the encoding of a file that is not UTF-8', async () => {

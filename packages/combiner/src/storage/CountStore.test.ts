@@ -37,12 +37,12 @@ it('restores the count after a restart', async () => {
   const restarted = await startTestCombiner({ directory: combiner.directory });
   expect(await restarted.getJson('overview')).toMatchObject({
     isExportable: true,
-    totals: { amountCents: 150 },
+    totals: { retailAmount: 15_000_000n },
   });
 });
 
 it.each([
-  ['a newer format version', '{"formatVersion":2}', 'has format version 2'],
+  ['a newer format version', '{"formatVersion":3}', 'has format version 3'],
   ['a damaged count.json', '{"formatVersion":1,', 'The uploads are kept'],
 ])(
   'rejects %s and leaves the directory unchanged',

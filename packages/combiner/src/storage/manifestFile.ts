@@ -4,10 +4,11 @@ import { z } from 'zod';
 import { InputError } from '@shelftally/data/InputError';
 import { locationSchema } from '@shelftally/data/schema';
 
+import { visitSchema } from '../visit/visitSchema';
 import { readJsonFile } from './readJsonFile';
 import { writeFileDurably } from './writeFileDurably';
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 const FILE_NAME = 'count.json';
 const RECOVERY_HINT =
   'Restore it from a copy, or delete it to name the phones and decide the conflicts again. The uploads are kept.';
@@ -15,7 +16,7 @@ const RECOVERY_HINT =
 const versionSchema = z.object({ formatVersion: z.int() });
 
 const manifestSchema = z.object({
-  formatVersion: z.literal(FORMAT_VERSION),
+  formatVersion: z.literal([1, FORMAT_VERSION]).transform(() => FORMAT_VERSION),
   devices: z.array(z.object({ deviceId: z.string(), name: z.string() })),
   excludedIds: z.array(z.string()),
   decisions: z.array(
@@ -25,6 +26,7 @@ const manifestSchema = z.object({
     }),
   ),
   labelPatterns: z.array(z.string()),
+  visit: visitSchema.prefault({}),
 });
 
 /** The directory's format version and the crew leader's choices. */
@@ -36,6 +38,7 @@ const EMPTY_MANIFEST: Manifest = {
   excludedIds: [],
   decisions: [],
   labelPatterns: [],
+  visit: visitSchema.parse({}),
 };
 
 /** Reads the manifest, or creates it in a new directory. */

@@ -2,9 +2,12 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import {
+  migrateMasterItem,
+  version1ItemSchema,
+} from '@shelftally/data/item-master/migrateMasterItem';
+import {
   EMPTY_ITEM_MASTER,
   type ItemMaster,
-  masterItemSchema,
   masterMetadataSchema,
 } from '@shelftally/data/schema';
 
@@ -16,7 +19,7 @@ const RECOVERY_HINT = 'Delete it, then load the item master again.';
 
 const masterSchema = z.object({
   metadata: masterMetadataSchema,
-  pages: z.array(z.array(masterItemSchema)),
+  pages: z.array(z.array(version1ItemSchema.transform(migrateMasterItem))),
 });
 
 export async function readMaster(directory: string): Promise<ItemMaster> {

@@ -1,3 +1,5 @@
+import { parseApiJson } from '../../apiJson';
+
 /** @throws Error with a message for the user. */
 async function sendRequest(
   path: string,
@@ -17,7 +19,7 @@ async function sendRequest(
 
 export async function getJson<Result>(path: string): Promise<Result> {
   const response = await sendRequest(path);
-  return response.json();
+  return parseApiJson(await response.text());
 }
 
 export async function putJson(path: string, body: unknown): Promise<void> {
@@ -41,7 +43,7 @@ export async function postFile<Result>(
     headers: { 'Content-Type': 'application/octet-stream' },
     body,
   });
-  return response.json();
+  return parseApiJson(await response.text());
 }
 
 /** Unlike a plain link, this lets the page show why an export was rejected. */

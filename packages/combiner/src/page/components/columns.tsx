@@ -72,6 +72,6 @@ export const ENTRY_COLUMNS: Column<EntryRow>[] = [
   {
     header: 'Amount',
     kind: 'number',
-    renderCell: row => formatAmount(row.amountCents),
+    renderCell: row => formatAmount(row.retailAmount),
   },
 ];

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { formatAmount, formatNumber } from '@shelftally/data/format/numbers';
+import { formatNumber, formatPrice } from '@shelftally/data/format/numbers';
 import type { MasterItem } from '@shelftally/data/schema';
 
 import type { MasterPreview } from '../../../server/masterRoutes';
@@ -17,7 +17,7 @@ const ITEM_COLUMNS: Column<MasterItem>[] = [
   {
     header: 'Price',
     kind: 'number',
-    renderCell: item => formatAmount(item.priceCents),
+    renderCell: item => formatPrice(item.unitPrice ?? null),
   },
 ];
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { getDepartmentName } from '@shelftally/data/totals/departmentTotals';
+import { formatText } from '@shelftally/data/format/numbers';
+import { describeDepartment } from '@shelftally/data/valuation/describeProduct';
 
 import { useOverview } from '../../api/queries';
 import { TOTALS_COLUMNS } from '../../components/columns';
@@ -20,7 +21,10 @@ export function DepartmentTotals(): ReactNode {
             : 'Load an item master with a department column to see these totals.'
         }
         columns={[
-          { header: 'Department', renderCell: getDepartmentName },
+          {
+            header: 'Department',
+            renderCell: row => formatText(describeDepartment(row.department)),
+          },
           ...TOTALS_COLUMNS,
         ]}
       />
