@@ -1,11 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import type {
-  ListName,
-  ListQuery,
-  ListRow,
-  ListSlice,
-} from '../../server/listRoutes';
+import type { ListQuery } from '../../server/listQuery';
+import type { ListName, ListRow, ListSlice } from '../../server/listRoutes';
 import { useCountQuery } from '../api/queries';
 import { EmptyState } from './EmptyState';
 import { Pagination } from './Pagination';

@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { formatCount } from '@shelftally/data/format/counts';
 
 import { getErrorMessage } from '../../../errors';
-import type { UploadReceipt } from '../../../server/changeRoutes';
+import type { UploadReceipt } from '../../../server/uploadFileRoutes';
 import {
   MAX_UPLOAD_BYTES,
   UPLOAD_LIMIT_MESSAGE,
