@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { labelPatternListSchema } from './codes/labelPattern';
+import { encodeSchemaMessage } from './i18n/schemaMessages';
 import type { Pages } from './pages';
 
 export const MAX_QUANTITY = 9_999_999;
@@ -10,7 +11,7 @@ export const MAX_CODE_LENGTH = 64;
 const timestampSchema = z.int();
 
 function createRangeSchema(min: number, max: number): z.ZodInt {
-  const error = `Enter a whole number from ${min} to ${max}`;
+  const error = encodeSchemaMessage('common.wholeNumberRange', { min, max });
   return z.int({ error }).min(min, { error }).max(max, { error });
 }
 
@@ -121,10 +122,10 @@ export const settingsSchema = z
     currentSection: z.string().default(''),
   })
   .refine(({ minQty, maxQty }) => minQty <= maxQty, {
-    error: 'Minimum quantity cannot be more than maximum quantity',
+    error: encodeSchemaMessage('common.minQtyAboveMax'),
   })
   .refine(({ minLen, maxLen }) => minLen <= maxLen, {
-    error: 'Minimum length cannot be more than maximum length',
+    error: encodeSchemaMessage('common.minLenAboveMax'),
   });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -35,6 +35,8 @@ export default {
   unitCount_other: '{{count, number}} units',
 
   invalidValue: 'This value is not valid',
+  minLenAboveMax: 'Minimum length cannot be more than maximum length',
+  minQtyAboveMax: 'Minimum quantity cannot be more than maximum quantity',
   noDepartment: 'No department',
   noSection: 'No section',
   notAvailable: 'n/a',
@@ -44,4 +46,5 @@ export default {
   trialNotice: 'Trial: exports include the first {{limit}} entries',
   unknownItem: 'Unknown item',
   unknownItems: 'Unknown items',
+  wholeNumberRange: 'Enter a whole number from {{min}} to {{max}}',
 } as const;
