@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   'immer',
   'react-redux',
+  'saxen',
   'standard-navigation',
 ];
 const transformIgnorePatterns = [
