@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { parseNumber, parsePrice } from './parsePrice';
+import { parseNumber, parsePrice } from './parseNumber';
 
 describe('parsePrice', () => {
   it.each([

@@ -1,0 +1,27 @@
+import { cleanText } from '../codes/cleanText';
+
+export interface Row {
+  /** The line of the file on which the row starts, or the sheet's row number. From 1. */
+  line: number;
+  cells: string[];
+  /** The quotes were malformed, so the line was split at every delimiter. */
+  hasStrayQuote?: boolean;
+  isMultiline?: boolean;
+  /** The indexes of a sheet's number cells, whose text has a decimal point in every locale. */
+  numberIndexes?: number[];
+}
+
+export interface RowBatch {
+  rows: Row[];
+  /** The fraction of the table that has been read. */
+  progress: number;
+}
+
+export function isBlankCell(cell: string | undefined): boolean {
+  return !cell?.trim();
+}
+
+/** Control characters count as blank: DOS programs end a file with Ctrl-Z. */
+export function isBlankRow({ cells }: Row): boolean {
+  return cells.every(cell => cleanText(cell) === '');
+}
