@@ -3,6 +3,7 @@ import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
 import { PREVIEW_PORT, UNLOCK_SERVER_PORT } from './ports.mts';
+import { printPdf } from './printPdf.mts';
 import { forwardUpload } from './uploadProxy.mts';
 
 // The UI libraries ship their own browser variants as `.web` files.
@@ -23,9 +24,10 @@ export default defineConfig({
   plugins: [
     react(),
     {
-      name: 'upload-proxy',
+      name: 'stand-in-routes',
       configureServer: server => {
         server.middlewares.use('/upload-proxy', forwardUpload);
+server.middlewares.use('/print-pdf', (request, response, next) => { printPdf(request, response).catch(next); });
       },
     },
   ],

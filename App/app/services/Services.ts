@@ -5,7 +5,9 @@ import type { FilePicker } from './FilePicker';
 import type { InventoryUploader } from './InventoryUploader';
 import type { KeyValueStore } from './KeyValueStore';
 import type { LicenceClient } from './LicenceClient';
+import type { LocaleProvider } from './LocaleProvider';
 import type { NetworkAccess } from './NetworkAccess';
+import type { PdfRenderer } from './PdfRenderer';
 import type { ScanFeedback } from './ScanFeedback';
 import type { WakeLock } from './WakeLock';
 
@@ -18,7 +20,9 @@ export interface Services {
   inventoryUploader: InventoryUploader;
   keyValueStore: KeyValueStore;
   licenceClient: LicenceClient;
+  localeProvider: LocaleProvider;
   networkAccess: NetworkAccess;
+  pdfRenderer: PdfRenderer;
   scanFeedback: ScanFeedback;
   wakeLock: WakeLock;
 }

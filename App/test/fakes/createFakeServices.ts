@@ -10,16 +10,32 @@ export function createFakeServices(overrides = {}) {
       getDeviceId: async () => DEVICE_ID,
       getAppVersion: () => '1.2.3',
     },
-    fileExporter: { shareFile: jest.fn(async () => 'shared') },
+    fileExporter: {
+      shareFile: jest.fn(async (_file, signal) =>
+        signal?.aborted ? 'cancelled' : 'shared',
+      ),
+    },
     filePicker: { pickFile: jest.fn(async () => null) },
     inventoryUploader: {
       uploadInventory: jest.fn(async () => ({ status: 'delivered' })),
     },
     keyValueStore: createFakeKeyValueStore(),
     licenceClient: createFakeLicenceClient(),
+    localeProvider: {
+      getLocale: jest.fn(() => ({
+        languageTags: ['en-US'],
+        regionTag: 'en-US',
+        decimalSeparator: '.',
+        groupingSeparator: ',',
+        currencyCode: 'USD',
+      })),
+    },
     networkAccess: {
       isOffline: jest.fn(async () => false),
       requestLocalNetworkPermission: jest.fn(async () => true),
+    },
+    pdfRenderer: {
+      renderPdf: jest.fn(async () => new Uint8Array(Buffer.from('%PDF-1.4'))),
     },
     scanFeedback: { playFeedback: jest.fn() },
     wakeLock: createFakeWakeLock(),
@@ -44,7 +60,12 @@ export function listFeedbackLevels(services) {
   return services.scanFeedback.playFeedback.mock.calls.map(([level]) => level);
 }
 
-/** Returns the text of the last file that reached the share sheet. */
+/** Returns the content of the last file that reached the share sheet. */
+export function getSharedBytes(services) {
+  const [{ chunks }] = services.fileExporter.shareFile.mock.lastCall;
+  return Buffer.concat(chunks.map(chunk => Buffer.from(chunk)));
+}
+
 export function getSharedText(services) {
-  return services.fileExporter.shareFile.mock.lastCall[0].chunks.join('');
+  return getSharedBytes(services).toString();
 }

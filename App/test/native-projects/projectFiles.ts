@@ -4,7 +4,14 @@ import { XMLParser } from 'fast-xml-parser';
 
 export const APPLICATION_ID = 'com.shelftally.app';
 export const PAGE_COLORS = { light: '#F2F2F6', dark: '#000000' };
-export const TONE_FILE_NAMES = ['attention.wav', 'error.wav'];
+export const TONE_FILE_NAMES = [
+  'attention.wav',
+  'error.wav',
+  'location.wav',
+  'pair_start.wav',
+  'success.wav',
+  'unknown.wav',
+];
 
 /** Every path in these tests is relative to App/. */
 export function resolvePath(...segments) {

@@ -20,9 +20,12 @@ export const browserFilePicker: FilePicker = {
 };
 
 export const browserFileExporter: FileExporter = {
-  shareFile: async ({ name, mimeType, chunks }) => {
+  shareFile: async ({ name, mimeType, chunks }, signal) => {
+    if (signal?.aborted) return 'cancelled';
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([...chunks], { type: mimeType }));
+    link.href = URL.createObjectURL(
+      new Blob(chunks as BlobPart[], { type: mimeType }),
+    );
     link.download = name;
     link.click();
     URL.revokeObjectURL(link.href);

@@ -3,12 +3,14 @@ import axios from 'axios';
 import { createHttpInventoryUploader } from '@app/services/http/createHttpInventoryUploader';
 import { createHttpLicenceClient } from '@app/services/http/createHttpLicenceClient';
 import type { InventoryUploader } from '@app/services/InventoryUploader';
+import type { PdfRequest } from '@app/services/PdfRenderer';
 import type { Services } from '@app/services/Services';
 
 import { version } from '../../../App/package.json';
 import { DEVICE_NUMBER, getSimulation } from '../simulation';
 import { browserFileExporter, browserFilePicker } from './browserFiles';
-import { createBrowserScanFeedback } from './createBrowserScanFeedback';
+import { browserLocaleProvider } from './browserLocaleProvider';
+import { browserScanFeedback } from './browserScanFeedback';
 import { createIndexedDbStore } from './createIndexedDbStore';
 
 export function createPreviewServices(): Services {
@@ -26,11 +28,13 @@ export function createPreviewServices(): Services {
     inventoryUploader: createProxiedUploader(),
     keyValueStore: createIndexedDbStore(deviceId),
     licenceClient: createHttpLicenceClient(location.origin),
+    localeProvider: browserLocaleProvider,
     networkAccess: {
       isOffline: async () => getSimulation().isOffline || !navigator.onLine,
       requestLocalNetworkPermission: async () => true,
     },
-    scanFeedback: createBrowserScanFeedback(),
+    pdfRenderer: { renderPdf },
+    scanFeedback: browserScanFeedback,
     wakeLock: { acquireLock: acquireScreenLock },
   };
 }
@@ -44,6 +48,14 @@ function createProxiedUploader(): InventoryUploader {
     params: { target: config.url },
   }));
   return createHttpInventoryUploader(httpClient);
+}
+
+/** A page cannot print to a file, so the dev server does. */
+async function renderPdf(request: PdfRequest): Promise<Uint8Array> {
+  const { data } = await axios.post<ArrayBuffer>('/print-pdf', request, {
+    responseType: 'arraybuffer',
+  });
+  return new Uint8Array(data);
 }
 
 function acquireScreenLock(): () => void {

@@ -3,21 +3,27 @@ import {
   CachesDirectoryPath,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import Share from 'react-native-share';
 
 import type { FileExporter } from '../FileExporter';
 
+const WRITE_CHUNK_BYTES = 256 * 1024;
+
 export function createNativeFileExporter(): FileExporter {
   return {
-    async shareFile({ name, mimeType, chunks }) {
+    async shareFile({ name, mimeType, chunks }, signal) {
       // The library's Android FileProvider exposes no other private directory.
       // The system evicts the file: a share target can read it after `open`.
       const filePath = `${CachesDirectoryPath}/${name}`;
       // Truncates an earlier file of the same name.
-      await writeFile(filePath, '', 'utf8');
-      for (const chunk of chunks) {
-        await appendFile(filePath, chunk, 'utf8');
+      await writeFile(filePath, '', 'base64');
+      for (const base64 of encodeChunks(chunks)) {
+        if (signal?.aborted) break;
+        await appendFile(filePath, base64, 'base64');
       }
+      if (signal?.aborted) return 'cancelled';
 
       const { success } = await Share.open({
         url: `file://${encodeURI(filePath)}`,
@@ -29,4 +35,17 @@ export function createNativeFileExporter(): FileExporter {
       return success ? 'shared' : 'dismissed';
     },
   };
+}
+
+/** The library encodes text with the `buffer` polyfill, which is 20 times slower on Hermes. */
+function* encodeChunks(
+  chunks: readonly (string | Uint8Array)[],
+): Generator<string> {
+  for (const chunk of chunks) {
+    const bytes =
+      typeof chunk === 'string' ? utf8fromStringLoose(chunk) : chunk;
+    for (let offset = 0; offset < bytes.length; offset += WRITE_CHUNK_BYTES) {
+      yield toBase64(bytes.subarray(offset, offset + WRITE_CHUNK_BYTES));
+    }
+  }
 }

@@ -1,5 +1,4 @@
-import { readFile, unlink } from '@dr.pogodin/react-native-fs';
-import { fromBase64 } from '@exodus/bytes/base64.js';
+import { unlink } from '@dr.pogodin/react-native-fs';
 import {
   type DocumentPickerResponse,
   errorCodes,
@@ -10,6 +9,7 @@ import {
 } from '@react-native-documents/picker';
 
 import type { FilePicker, PickedFile } from '../FilePicker';
+import { readFileBytes } from './readFileBytes';
 
 // A provider's display name can be null or contain a path separator.
 const LOCAL_COPY_NAME = 'import.csv';
@@ -62,8 +62,7 @@ async function readLocalCopy({
     localCopy.localUri.replace('file://', ''),
   );
   try {
-    // The library's own decoders are slow and replace invalid UTF-8 silently.
-    return fromBase64(await readFile(filePath, 'base64'));
+    return await readFileBytes(filePath);
   } finally {
     // Each copy has its own directory. If `unlink` fails, the system evicts it.
     const directoryPath = filePath.slice(0, filePath.lastIndexOf('/'));

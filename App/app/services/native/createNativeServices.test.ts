@@ -6,12 +6,23 @@ import {
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
 import { trigger } from 'react-native-haptic-feedback';
+import { getCountry, getLocales } from 'react-native-localize';
 
 import { createNativeServices } from './createNativeServices';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({}));
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-share', () => ({}));
+jest.mock('react-native-html-to-pdf', () => ({}));
+jest.mock('react-native-localize', () => ({
+  getCountry: jest.fn(),
+  getCurrencies: () => ['EUR', 'GBP'],
+  getLocales: jest.fn(),
+  getNumberFormatSettings: () => ({
+    decimalSeparator: ',',
+    groupingSeparator: '.',
+  }),
+}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest'),
 );
@@ -99,6 +110,32 @@ describe('keyValueStore', () => {
   });
 });
 
+describe('localeProvider', () => {
+  it('takes the formats from a region that differs from the language', () => {
+    getLocales.mockReturnValue([
+      { languageCode: 'en', languageTag: 'en-GB' },
+      { languageCode: 'fr', languageTag: 'fr-FR' },
+    ]);
+    getCountry.mockReturnValue('DE');
+    expect(services.localeProvider.getLocale()).toEqual({
+      languageTags: ['en-GB', 'fr-FR'],
+      regionTag: 'en-DE',
+      decimalSeparator: ',',
+      groupingSeparator: '.',
+      currencyCode: 'EUR',
+    });
+  });
+
+  it('restores the region code of Latin America', () => {
+    getLocales.mockReturnValue([{ languageCode: 'es', languageTag: 'es-UN' }]);
+    getCountry.mockReturnValue('UN');
+    expect(services.localeProvider.getLocale()).toMatchObject({
+      languageTags: ['es-419'],
+      regionTag: 'es-419',
+    });
+  });
+});
+
 describe('networkAccess', () => {
   function requestPermission(apiLevel, status) {
     jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
@@ -165,8 +202,18 @@ describe('scanFeedback', () => {
     return RNSound.play.mock.calls.map(([key]) => key);
   }
 
+  function playSuccessBurst(scanCount) {
+    for (let index = 0; index < scanCount; index += 1) {
+      services.scanFeedback.playFeedback('success');
+    }
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
   it.each([
     ['success', 'impactHeavy'],
+    ['silentSuccess', 'impactHeavy'],
     ['attention', 'notificationWarning'],
     ['error', 'notificationError'],
   ])('triggers the %s haptic in any ringer mode', (level, hapticType) => {
@@ -177,15 +224,47 @@ describe('scanFeedback', () => {
     });
   });
 
-  it('plays no tone for success', () => {
-    services.scanFeedback.playFeedback('success');
+  it('plays no tone for silentSuccess', () => {
+    services.scanFeedback.playFeedback('silentSuccess');
     expect(RNSound.prepare).not.toHaveBeenCalled();
   });
 
-  it.each(['attention', 'error'])('loads the bundled %s tone', level => {
+  it.each([
+    ['success', 'success'],
+    ['unknown', 'unknown'],
+    ['attention', 'attention'],
+    ['error', 'error'],
+    ['location', 'location'],
+    ['pairStart', 'pair_start'],
+  ])('loads the bundled %s tone', (level, resourceName) => {
     expect(startTone(level).fileName).toBe(
-      Platform.select({ android: level, ios: `/Shelftally.app/${level}.wav` }),
+      Platform.select({
+        android: resourceName,
+        ios: `/Shelftally.app/${resourceName}.wav`,
+      }),
     );
+  });
+
+  it('spaces the success tones of scans that share a commit', () => {
+    playSuccessBurst(3);
+    expect(RNSound.prepare).toHaveBeenCalledTimes(1);
+    jest.advanceTimersByTime(200);
+    expect(RNSound.prepare).toHaveBeenCalledTimes(3);
+  });
+
+  it('plays a success tone that is still loading at the next scan', () => {
+    const firstTone = startTone('success');
+    jest.advanceTimersByTime(100);
+    const secondTone = startTone('success');
+    firstTone.finishLoading();
+    secondTone.finishLoading();
+    expect(getPlayedKeys()).toEqual([firstTone.key, secondTone.key]);
+  });
+
+  it('ends the success tones soon after a batch upload', () => {
+    playSuccessBurst(2000);
+    jest.runAllTimers();
+    expect(RNSound.prepare).toHaveBeenCalledTimes(5);
   });
 
   it('restarts a tone that is still playing', () => {

@@ -9,7 +9,9 @@ import { createHttpLicenceClient } from '../http/createHttpLicenceClient';
 import type { Services } from '../Services';
 import { createNativeFileExporter } from './createNativeFileExporter';
 import { createNativeFilePicker } from './createNativeFilePicker';
+import { createNativeLocaleProvider } from './createNativeLocaleProvider';
 import { createNativeNetworkAccess } from './createNativeNetworkAccess';
+import { createNativePdfRenderer } from './createNativePdfRenderer';
 import { createNativeScanFeedback } from './createNativeScanFeedback';
 import { createNativeWakeLock } from './createNativeWakeLock';
 
@@ -25,7 +27,9 @@ export function createNativeServices(): Services {
     inventoryUploader: createHttpInventoryUploader(),
     keyValueStore: createAsyncStorage(DATABASE_NAME),
     licenceClient: createHttpLicenceClient(UNLOCK_SERVER_URL),
+    localeProvider: createNativeLocaleProvider(),
     networkAccess: createNativeNetworkAccess(),
+    pdfRenderer: createNativePdfRenderer(),
     scanFeedback: createNativeScanFeedback(),
     wakeLock: createNativeWakeLock(),
   };

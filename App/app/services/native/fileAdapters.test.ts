@@ -1,14 +1,18 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import { keepLocalCopy, pick, types } from '@react-native-documents/picker';
+import { generatePDF } from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
 
 import { createNativeFileExporter } from './createNativeFileExporter';
 import { createNativeFilePicker } from './createNativeFilePicker';
+import { createNativePdfRenderer } from './createNativePdfRenderer';
+import { readFileBytes } from './readFileBytes';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/app caches',
   appendFile: jest.fn(),
-  readFile: jest.fn(),
+  read: jest.fn(),
+  stat: jest.fn(),
   unlink: jest.fn(),
   writeFile: jest.fn(),
 }));
@@ -20,8 +24,10 @@ jest.mock('@react-native-documents/picker', () => {
     pick: jest.fn(),
   };
 });
+jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
+const LARGE_CONTENT = Buffer.alloc(600_000, 'abcdefg');
 const files = new Map();
 
 beforeEach(() => {
@@ -39,20 +45,27 @@ beforeEach(() => {
       Buffer.concat([existingBytes, Buffer.from(text, encoding)]),
     );
   });
-  fs.readFile.mockImplementation(async (filePath, encoding) =>
-    files.get(filePath).toString(encoding),
+  fs.stat.mockImplementation(async filePath => ({
+    size: files.get(filePath).length,
+  }));
+  fs.read.mockImplementation(async (filePath, length, offset, encoding) =>
+    files.get(filePath).toString(encoding, offset, offset + length),
   );
+  fs.unlink.mockImplementation(async filePath => files.delete(filePath));
 });
 
 describe('createNativeFileExporter', () => {
   const EXPORT_PATH = '/app caches/inventory.csv';
 
-  function shareChunks(chunks) {
-    return createNativeFileExporter().shareFile({
-      name: 'inventory.csv',
-      mimeType: 'text/csv',
-      chunks,
-    });
+  function shareChunks(chunks, signal) {
+    return createNativeFileExporter().shareFile(
+      {
+        name: 'inventory.csv',
+        mimeType: 'text/csv',
+        chunks,
+      },
+      signal,
+    );
   }
 
   beforeEach(() => {
@@ -65,6 +78,28 @@ describe('createNativeFileExporter', () => {
       '\uFEFFcode\r\nCafé\r\n緑茶\r\n',
     );
   });
+
+  it('writes binary chunks unchanged', async () => {
+    await shareChunks(['PK', Uint8Array.of(0x00, 0xff, 0xe9)]);
+    expect(files.get(EXPORT_PATH).toString('hex')).toBe('504b00ffe9');
+  });
+
+  it('splits a large chunk over several writes', async () => {
+    await shareChunks([new Uint8Array(LARGE_CONTENT)]);
+    expect(fs.appendFile).toHaveBeenCalledTimes(3);
+    expect(files.get(EXPORT_PATH).equals(LARGE_CONTENT)).toBe(true);
+  });
+
+  it.each([[['first']], [['first', 'second']]])(
+    'stops without sharing when aborted during the first write of %j',
+    async chunks => {
+      const controller = new AbortController();
+      fs.appendFile.mockImplementation(async () => controller.abort());
+      expect(await shareChunks(chunks, controller.signal)).toBe('cancelled');
+      expect(fs.appendFile).toHaveBeenCalledTimes(1);
+      expect(Share.open).not.toHaveBeenCalled();
+    },
+  );
 
   it('truncates an earlier file of the same name', async () => {
     await shareChunks(['first, longer export']);
@@ -118,7 +153,6 @@ describe('createNativeFilePicker', () => {
   }
 
   beforeEach(() => {
-    fs.unlink.mockResolvedValue(undefined);
     keepLocalCopy.mockImplementation(async ({ files: [{ fileName }] }) => {
       const filePath = `${COPY_DIRECTORY}/${fileName}`;
       files.set(filePath, Buffer.from(WINDOWS_1252_BYTES));
@@ -189,7 +223,7 @@ describe('createNativeFilePicker', () => {
 
   it('removes the local copy after a failed read', async () => {
     const file = await pickFile();
-    fs.readFile.mockRejectedValue(new Error('EIO'));
+    fs.read.mockRejectedValue(new Error('EIO'));
     await expect(file.readBytes()).rejects.toThrow('EIO');
     expect(fs.unlink).toHaveBeenCalledWith(COPY_DIRECTORY);
   });
@@ -198,5 +232,54 @@ describe('createNativeFilePicker', () => {
     const file = await pickFile();
     fs.unlink.mockRejectedValue(new Error('File does not exist'));
     expect([...(await file.readBytes())]).toEqual(WINDOWS_1252_BYTES);
+  });
+});
+
+describe('readFileBytes', () => {
+  it('joins the chunks of a large file', async () => {
+    files.set('/large.csv', LARGE_CONTENT);
+    expect(LARGE_CONTENT.equals(await readFileBytes('/large.csv'))).toBe(true);
+    expect(fs.read).toHaveBeenCalledTimes(3);
+  });
+
+  it('rejects a file that is shorter than its reported size', async () => {
+    files.set('/short.csv', Buffer.from('abc'));
+    fs.stat.mockResolvedValue({ size: 9 });
+    await expect(readFileBytes('/short.csv')).rejects.toThrow('offset 3');
+  });
+});
+
+describe('createNativePdfRenderer', () => {
+  function renderPdf(paperSize) {
+    return createNativePdfRenderer().renderPdf({ html: '<p>1</p>', paperSize });
+  }
+
+  beforeEach(() => {
+    generatePDF.mockImplementation(async () => {
+      files.set('/tmp/report.pdf', Buffer.from('%PDF'));
+      return { filePath: '/tmp/report.pdf' };
+    });
+  });
+
+  it.each([
+    ['a4', 595, 842],
+    ['letter', 612, 792],
+  ])(
+    'prints on white %s paper without margins',
+    async (paperSize, width, height) => {
+      await renderPdf(paperSize);
+      expect(generatePDF.mock.lastCall[0]).toMatchObject({
+        html: '<p>1</p>',
+        width,
+        height,
+        padding: 0,
+        bgColor: '#FFFFFF',
+      });
+    },
+  );
+
+  it('returns the bytes and removes the temporary file', async () => {
+    expect(Buffer.from(await renderPdf('a4')).toString()).toBe('%PDF');
+    expect(files.size).toBe(0);
   });
 });

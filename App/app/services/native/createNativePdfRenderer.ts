@@ -1,0 +1,31 @@
+import { unlink } from '@dr.pogodin/react-native-fs';
+import { generatePDF } from 'react-native-html-to-pdf';
+
+import type { PdfRenderer } from '../PdfRenderer';
+import { readFileBytes } from './readFileBytes';
+
+const PAPER_SIZES_IN_POINTS = {
+  a4: { width: 595, height: 842 },
+  letter: { width: 612, height: 792 },
+};
+
+export function createNativePdfRenderer(): PdfRenderer {
+  return {
+    async renderPdf({ html, paperSize }) {
+      const { filePath } = await generatePDF({
+        html,
+        ...PAPER_SIZES_IN_POINTS[paperSize],
+        // iOS defaults to a 10-point margin, beige paper and no CSS backgrounds.
+        padding: 0,
+        bgColor: '#FFFFFF',
+        shouldPrintBackgrounds: true,
+      });
+      try {
+        return await readFileBytes(filePath);
+      } finally {
+        // If `unlink` fails, the system evicts the temporary file.
+        await unlink(filePath).catch(() => undefined);
+      }
+    },
+  };
+}
