@@ -40,6 +40,19 @@ function createNodeProject(displayName, directories) {
   };
 }
 
+function createPageProject() {
+  const project = createNodeProject('page', []);
+  return {
+    ...project,
+    testMatch: ['<rootDir>/packages/combiner/**/*.test.tsx'],
+    testEnvironment: '<rootDir>/packages/combiner/test/PageEnvironment.js',
+    transform: {
+      ...project.transform,
+      '\\.svg$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+    },
+  };
+}
+
 function createAppProject(platform) {
   return {
     displayName: platform,
@@ -71,11 +84,7 @@ module.exports = {
     createNodeProject('data', ['Data']),
     createNodeProject('unlock-server', ['packages/unlock-server']),
     createNodeProject('combiner', ['packages/combiner']),
-    {
-      ...createNodeProject('page', []),
-      testMatch: ['<rootDir>/packages/combiner/**/*.test.tsx'],
-      testEnvironment: 'jsdom',
-    },
+    createPageProject(),
     createNodeProject('http', ['App/app/services/http']),
     createNodeProject('build', [
       'App/test/native-projects',
