@@ -26,6 +26,11 @@ export function convertMinorUnits(minorUnits: number, decimals: number): Price {
   return minorUnits * 10 ** (PRICE_DECIMALS - decimals);
 }
 
+/** Returns the price that help texts and error messages show as an example. */
+export function getExamplePrice(currencyDecimals: number): Price {
+  return convertMinorUnits(249, currencyDecimals);
+}
+
 export function convertToThousandths(quantity: number): bigint {
   return BigInt(Math.round(quantity * QUANTITY_SCALE));
 }

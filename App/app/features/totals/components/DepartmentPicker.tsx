@@ -15,10 +15,9 @@ import {
   ScreenLayout,
   TextFieldRow,
 } from '@app/components';
+import { ActionPair } from '@app/features/departments/components/ActionPair';
 import { selectItemMaster } from '@app/features/item-master/selectors';
 import { useAppSelector } from '@app/redux/hooks';
-
-import { ActionPair } from './ActionPair';
 
 interface Props {
   departments: readonly string[];

@@ -19,6 +19,7 @@ import {
   SummaryTile,
   SummaryTileGroup,
 } from '@app/components';
+import { ActionPair } from '@app/features/departments/components/ActionPair';
 import { EntryRow } from '@app/features/inventory/components/EntryRow';
 import { selectReferences } from '@app/features/inventory/selectors';
 import { NotSavedBanner } from '@app/features/notices/components/NotSavedBanner';
@@ -29,7 +30,6 @@ import {
   useFocusedSelector,
 } from '@app/redux/hooks';
 
-import { ActionPair } from '../components/ActionPair';
 import { ReferenceGroup } from '../components/ReferenceGroup';
 import { describeEntryCount } from '../describeTotals';
 import { selectSectionDetails } from '../selectors';

@@ -1,1 +1,47 @@
-export default {} as const;
+export default {
+  list: {
+    title: 'Departments',
+    add: 'Add department',
+    addFromMaster_one: 'Add {{count, number}} department from the item master',
+    addFromMaster_other:
+      'Add {{count, number}} departments from the item master',
+    help: 'To count department 5 by price, key //5, then lines such as {{price, price}}*24.',
+    empty:
+      'No departments yet. Add one to give it a name, and a margin for its cost.',
+    margin: '{{ratio, percent}} margin',
+  },
+  form: {
+    newTitle: 'New department',
+    number: 'Number',
+    name: 'Name',
+    margin: 'Margin in %',
+    optional: 'Optional',
+    marginHelp:
+      'The margin is a share of the retail price. It gives the cost of what has none.',
+    remove: 'Remove department',
+    removeQuestion: 'Remove {{name}} from the list?',
+    confirmRemove: 'Yes, remove',
+  },
+  errors: {
+    invalidNumber: 'Enter a whole number from 0 to {{max}}',
+    duplicateNumber: '{{name}} already has this number',
+    numberInUse: 'This department has entries, so it keeps its number',
+    missingName: 'Enter a name',
+    nameTooLong: 'A name can have up to {{max}} characters',
+    duplicateName: 'Department {{number}} already has this name',
+    invalidMargin: 'Enter a percentage from 0 to 100, with up to two decimals',
+  },
+  counted: {
+    title: 'Counted in full',
+    help: 'Choose the departments that you counted in full. Their uncounted items are taken as missing.',
+    find: 'Find department',
+    selectAll: 'Select all',
+    selectMatches: 'Select matches',
+    selectNone: 'Select none',
+    noMatch: 'No department has that name.',
+    hasPriceLines: 'Counted by price, so no item is taken as missing',
+    row: 'Uncounted items',
+    notIncluded: 'Not included',
+    include: 'Include uncounted items',
+  },
+} as const;

@@ -1,0 +1,36 @@
+import { weakMapMemoize } from 'reselect';
+
+import type { Page, Pages } from '../pages';
+import type { CountRecord } from '../schema';
+import type { Catalog } from '../valuation/catalog';
+import { parsePriceLineCode } from '../valuation/priceLine';
+
+type CodedRecord = Pick<CountRecord, 'code'>;
+
+const listPageNumbers = weakMapMemoize((page: Page<CodedRecord>) => {
+  const numbers = new Set<number>();
+  page.forEach(({ code }) => {
+    const priceLine = parsePriceLineCode(code);
+    if (priceLine) numbers.add(priceLine.departmentNumber);
+  });
+  return [...numbers];
+});
+
+/** Returns the department numbers that have price lines. */
+export function listUsedDepartmentNumbers(
+  pages: Pages<CodedRecord>,
+): Set<number> {
+  return new Set(pages.flatMap(page => listPageNumbers(page)));
+}
+
+/** Returns the names of the departments that have price lines. */
+export function listUsedDepartmentNames(
+  pages: Pages<CodedRecord>,
+  { departmentNamesByNumber }: Catalog,
+): Set<string> {
+  return new Set(
+    [...listUsedDepartmentNumbers(pages)].flatMap(
+      number => departmentNamesByNumber.get(number) ?? [],
+    ),
+  );
+}
