@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGES = [
   '@noble',
   '@sayem314',
   '@shopify/flash-list',
+  'content-disposition',
   'immer',
   'react-redux',
   'saxen',
