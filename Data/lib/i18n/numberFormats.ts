@@ -9,6 +9,7 @@ import {
 
 export interface NumberFormats {
   decimalSeparator: string;
+  groupingSeparator: string;
   /** Formats a count or a quantity. */
   formatNumber(value: number): string;
   /** Formats a ratio: 0.125 is 12.5%. */
@@ -46,6 +47,10 @@ export function createNumberFormats(
 
   return {
     decimalSeparator,
+    groupingSeparator: numberFormat
+      .format(1_000_000)
+      .replace(/\d/g, '')
+      .charAt(0),
     formatNumber: value => numberFormat.format(value),
     formatPercent: ratio => percentFormat.format(ratio),
     formatAmount: amount => formatDigits(amount, currencyDecimals),
