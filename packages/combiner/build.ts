@@ -1,4 +1,4 @@
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
 
@@ -6,7 +6,7 @@ import { buildPage } from './src/buildPage';
 
 async function main(): Promise<void> {
   const outputDirectory = path.join(__dirname, 'dist');
-  const pageDirectory = path.join(outputDirectory, 'page');
+
   await rm(outputDirectory, { recursive: true, force: true });
 
   await build({
@@ -24,10 +24,7 @@ async function main(): Promise<void> {
     target: 'node20',
   });
 
-  await mkdir(pageDirectory);
-  for (const [fileName, content] of await buildPage()) {
-    await writeFile(path.join(pageDirectory, fileName), content);
-  }
+  await buildPage(path.join(outputDirectory, 'page'));
 }
 
 void main();

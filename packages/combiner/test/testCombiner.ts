@@ -20,7 +20,7 @@ export async function startTestCombiner(overrides = {}) {
     uploadHost: '127.0.0.1',
     uploadPort: 0,
     pagePort: 0,
-    pageFiles: new Map([['index.html', Buffer.from('<!doctype html>')]]),
+    pageDirectory: path.join(__dirname, 'fixtures/page'),
     ...overrides,
   });
   combiners.push(combiner);

@@ -1,29 +1,16 @@
 import type { ReactNode } from 'react';
+import { type QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { ErrorBoundary } from 'react-error-boundary';
 
-import { OverviewContext, useOverviewPolling } from './api/queries';
-import { ErrorBanner } from './components/NoticeBanner';
-import { SCREENS } from './screens/screens';
-import { Sidebar } from './Sidebar';
-import { useRoute } from './useRoute';
+import { ErrorFallback } from './ErrorFallback';
+import { Shell } from './Shell';
 
-export function App(): ReactNode {
-  const { data: overview, error } = useOverviewPolling();
-  const { screenName } = useRoute();
-  const screen = SCREENS.find(({ name }) => name === screenName) ?? SCREENS[0];
+export function App({ queryClient }: { queryClient: QueryClient }): ReactNode {
   return (
-    <div className="app">
-      <Sidebar currentScreen={screen} overview={overview} />
-      <main key={screen.name}>
-        <div className="content">
-          <h1>{screen.title}</h1>
-          <ErrorBanner error={error} />
-          {overview && (
-            <OverviewContext value={overview}>
-              <screen.Content />
-            </OverviewContext>
-          )}
-        </div>
-      </main>
-    </div>
+    <QueryClientProvider client={queryClient}>
+      <ErrorBoundary FallbackComponent={ErrorFallback}>
+        <Shell />
+      </ErrorBoundary>
+    </QueryClientProvider>
   );
 }

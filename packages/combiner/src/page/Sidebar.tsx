@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { formatNumber } from '@shelftally/data/format/numbers';
-
 import type { Overview } from '../server/createPageServer';
 import iconUrl from './icon.svg';
+import { useLocalizer } from './LocalizerContext';
 import { type Screen, SCREENS } from './screens/screens';
 
 interface Props {
@@ -12,16 +11,17 @@ interface Props {
 }
 
 export function Sidebar({ currentScreen, overview }: Props): ReactNode {
+  const { t, formatNumber } = useLocalizer();
   return (
     <header className="sidebar">
       <div className="brand">
         <img src={iconUrl} alt="" />
         <div>
-          <strong>Shelftally Combiner</strong>
+          <strong>{t('combinerPage.title')}</strong>
           <div className="detail">{overview?.countName}</div>
         </div>
       </div>
-      <nav aria-label="Screens">
+      <nav aria-label={t('combinerPage.sidebar.label')}>
         {SCREENS.map(screen => {
           const badgeCount =
             (overview && screen.getBadgeCount?.(overview)) ?? 0;
@@ -31,11 +31,13 @@ export function Sidebar({ currentScreen, overview }: Props): ReactNode {
               href={`#${screen.name}`}
               aria-current={screen === currentScreen ? 'page' : undefined}
             >
-              {screen.title}
+              {t(`combinerPage.screens.${screen.name}`)}
               {badgeCount > 0 && (
                 <span className="badge">
-                  {formatNumber(badgeCount)}
-                  <span className="visually-hidden"> to look at</span>
+                  <span aria-hidden>{formatNumber(badgeCount)}</span>{' '}
+                  <span className="visually-hidden">
+                    {t('combinerPage.sidebar.badge', { number: badgeCount })}
+                  </span>
                 </span>
               )}
             </a>

@@ -1,5 +1,4 @@
 import { StrictMode } from 'react';
-import { QueryClientProvider } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';
 
 import { createQueryClient } from './api/queries';
@@ -10,8 +9,6 @@ if (!rootElement) throw new Error('index.html has no element with id "root"');
 
 createRoot(rootElement).render(
   <StrictMode>
-    <QueryClientProvider client={createQueryClient()}>
-      <App />
-    </QueryClientProvider>
+    <App queryClient={createQueryClient()} />
   </StrictMode>,
 );

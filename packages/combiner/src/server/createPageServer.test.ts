@@ -7,7 +7,7 @@ beforeEach(async () => {
 
 it('serves index.html at the root', async () => {
   const response = await fetch(pageUrl);
-  expect(await response.text()).toBe('<!doctype html>');
+  expect(await response.text()).toBe('<!doctype html>\n');
 });
 
 it('sends a content security policy that allows only its own origin', async () => {

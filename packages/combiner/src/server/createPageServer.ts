@@ -1,12 +1,6 @@
 import path from 'node:path';
-import Fastify, {
-  type FastifyError,
-  type FastifyInstance,
-  type FastifyRequest,
-} from 'fastify';
-import { z } from 'zod';
-
-import { InputError } from '@shelftally/data/InputError';
+import fastifyStatic from '@fastify/static';
+import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 
 import { stringifyApiJson } from '../apiJson';
 import { getReview } from '../review/review';
@@ -17,7 +11,7 @@ import { addExportRoutes } from './exportRoutes';
 import { addFileBodyParser } from './fileBody';
 import { addListRoutes } from './listRoutes';
 import { addMasterRoutes } from './masterRoutes';
-import { addPageFileRoutes, type PageFiles } from './pageFiles';
+import { sendApiError } from './sendApiError';
 import type { UploadAddress } from './uploadAddress';
 import { addUploadFileRoutes } from './uploadFileRoutes';
 
@@ -39,7 +33,7 @@ export interface Overview extends Summary {
 /** Creates the server of the leader's page and its API, for loopback only. */
 export function createPageServer(
   store: CountStore,
-  pageFiles: PageFiles,
+  pageDirectory: string,
   getUploadAddress: () => UploadAddress,
 ): FastifyInstance {
   const server = Fastify({ forceCloseConnections: true });
@@ -52,14 +46,7 @@ export function createPageServer(
     if (!isTrustedRequest(request)) return reply.code(403).send();
   });
 
-  server.setErrorHandler<FastifyError>((error, _request, reply) => {
-    const statusCode = error instanceof InputError ? 400 : error.statusCode;
-    if (error instanceof z.ZodError) {
-      return reply.code(400).send({ message: error.issues[0]?.message });
-    }
-    if (statusCode === undefined) console.error(error);
-    return reply.code(statusCode ?? 500).send({ message: error.message });
-  });
+  server.setErrorHandler(sendApiError);
 
   server.get('/api/overview', (): Overview => ({
     ...getSummary(getReview(store.state)),
@@ -72,7 +59,10 @@ export function createPageServer(
   addUploadFileRoutes(server, store);
   addMasterRoutes(server, store);
   addExportRoutes(server, store);
-  addPageFileRoutes(server, pageFiles);
+  void server.register(fastifyStatic, {
+    root: pageDirectory,
+    cacheControl: false,
+  });
   return server;
 }
 

@@ -3,7 +3,6 @@ import { Command, InvalidArgumentError } from 'commander';
 import { DEFAULT_UPLOAD_PORT } from '@shelftally/data/exports/uploadPort';
 
 import { resolveArgumentPath } from '../commandLine';
-import type { PageFiles } from './pageFiles';
 import { startCombiner } from './startCombiner';
 import { ALL_INTERFACES, type UploadAddress } from './uploadAddress';
 
@@ -17,7 +16,7 @@ interface StartOptions {
 }
 
 export function createStartCommand(
-  loadPageFiles: () => Promise<PageFiles>,
+  getPageDirectory: () => Promise<string>,
 ): Command {
   return new Command('start-combiner')
     .description("Receive the phones' counts and combine them on a page.")
@@ -45,7 +44,7 @@ export function createStartCommand(
         uploadHost: options.host,
         uploadPort: options.port,
         pagePort: options.pagePort,
-        pageFiles: await loadPageFiles(),
+        pageDirectory: await getPageDirectory(),
       });
       for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
         process.once(signal, () => void combiner.stop());

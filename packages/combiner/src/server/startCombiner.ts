@@ -7,7 +7,6 @@ import { hasErrorCode } from '../errors';
 import { CountStore } from '../storage/CountStore';
 import { createPageServer } from './createPageServer';
 import { createUploadServer } from './createUploadServer';
-import type { PageFiles } from './pageFiles';
 import { resolveUploadAddress, type UploadAddress } from './uploadAddress';
 
 // The page has no sign-in, so its host is not an option.
@@ -19,7 +18,8 @@ export interface CombinerOptions {
   /** For either port, 0 selects a free one. */
   uploadPort: number;
   pagePort: number;
-  pageFiles: PageFiles;
+  /** The output of `buildPage`. */
+  pageDirectory: string;
 }
 
 export interface Combiner {
@@ -70,7 +70,7 @@ export async function startCombiner(
   const getUploadAddress = (): UploadAddress =>
     resolveUploadAddress(options.uploadHost, uploadPort);
   const pagePort = await startServer(
-    createPageServer(store, options.pageFiles, getUploadAddress),
+    createPageServer(store, options.pageDirectory, getUploadAddress),
     { host: PAGE_HOST, port: options.pagePort },
     '--page-port',
   );

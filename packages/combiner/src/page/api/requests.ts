@@ -1,18 +1,20 @@
-import { parseApiJson } from '../../apiJson';
+import { createMessage } from '@shelftally/data/i18n/message';
+import { InputError } from '@shelftally/data/InputError';
 
-/** @throws Error with a message for the user. */
+import { parseApiJson } from '../../apiJson';
+import type { ApiErrorBody } from '../../server/sendApiError';
+
+/** @throws InputError with the server's reason. */
 async function sendRequest(
   path: string,
   init?: RequestInit,
 ): Promise<Response> {
   const response = await fetch(`/api/${path}`, init).catch(() => {
-    throw new Error(
-      'The combiner is not answering. Start it again; everything that it received is saved.',
-    );
+    throw new InputError(createMessage('combinerPage.errors.notAnswering'));
   });
   if (!response.ok) {
-    const { message }: { message: string } = await response.json();
-    throw new Error(message);
+    const { reason } = parseApiJson<ApiErrorBody>(await response.text());
+    throw new InputError(reason);
   }
   return response;
 }
@@ -36,7 +38,7 @@ export async function postFile<Result>(
 ): Promise<Result> {
   // A browser cannot read a file that changed after it was chosen.
   const body = await file.arrayBuffer().catch(() => {
-    throw new Error('This file has changed or moved. Choose it again.');
+    throw new InputError(createMessage('combinerPage.errors.fileChanged'));
   });
   const response = await sendRequest(path, {
     method: 'POST',

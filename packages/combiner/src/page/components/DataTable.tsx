@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
 
+import type { Localizer } from '@shelftally/data/i18n/localizer';
+import type { DisplayText } from '@shelftally/data/i18n/message';
+
+import { useLocalizer } from '../LocalizerContext';
+
 export interface Column<Row> {
-  header: string;
+  header: DisplayText;
   kind?: 'number' | 'code' | 'time';
-  renderCell: (row: Row) => ReactNode;
+  renderCell: (row: Row, localizer: Localizer) => ReactNode;
 }
 
 interface Props<Row> {
@@ -12,6 +17,7 @@ interface Props<Row> {
 }
 
 export function DataTable<Row>({ columns, rows }: Props<Row>): ReactNode {
+  const localizer = useLocalizer();
   return (
     <div className="table-scroller">
       <table>
@@ -19,7 +25,7 @@ export function DataTable<Row>({ columns, rows }: Props<Row>): ReactNode {
           <tr>
             {columns.map(({ header, kind }, columnIndex) => (
               <th key={columnIndex} scope="col" className={kind}>
-                {header}
+                {localizer.formatText(header)}
               </th>
             ))}
           </tr>
@@ -29,7 +35,7 @@ export function DataTable<Row>({ columns, rows }: Props<Row>): ReactNode {
             <tr key={rowIndex}>
               {columns.map(({ kind, renderCell }, columnIndex) => (
                 <td key={columnIndex} className={kind}>
-                  {renderCell(row)}
+                  {renderCell(row, localizer)}
                 </td>
               ))}
             </tr>

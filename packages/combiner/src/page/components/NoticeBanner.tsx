@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { describeError } from '../describeError';
+import { useLocalizer } from '../LocalizerContext';
+
 interface Props {
   tone: 'success' | 'warning' | 'error';
   children: ReactNode;
@@ -17,5 +20,12 @@ export function NoticeBanner({ tone, children }: Props): ReactNode {
 }
 
 export function ErrorBanner({ error }: { error: Error | null }): ReactNode {
-  return error && <NoticeBanner tone="error">{error.message}</NoticeBanner>;
+  const { formatText } = useLocalizer();
+  return (
+    error && (
+      <NoticeBanner tone="error">
+        {formatText(describeError(error))}
+      </NoticeBanner>
+    )
+  );
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import type { ListQuery } from '../../server/listQuery';
 import type { ListName, ListRow, ListSlice } from '../../server/listRoutes';
 import { useCountQuery } from '../api/queries';
+import { useLocalizer } from '../LocalizerContext';
 import { EmptyState } from './EmptyState';
 import { Pagination } from './Pagination';
 
@@ -25,6 +26,7 @@ export function PagedList<Name extends ListName>({
   emptyText,
   children,
 }: Props<Name>): ReactNode {
+  const { t } = useLocalizer();
   const listPath = `lists/${name}?${new URLSearchParams({ ...filter, limit: String(limit) })}`;
   const [position, setPosition] = useState({ listPath, offset: 0 });
   // Another filter starts at the first row.
@@ -36,12 +38,12 @@ export function PagedList<Name extends ListName>({
   if (error) {
     return (
       <EmptyState>
-        This list could not be loaded.{' '}
-        <button onClick={() => void refetch()}>Try again</button>
+        {t('combinerPage.list.failed')}{' '}
+        <button onClick={() => void refetch()}>{t('common.tryAgain')}</button>
       </EmptyState>
     );
   }
-  if (!data) return <EmptyState>Loading…</EmptyState>;
+  if (!data) return <EmptyState>{t('combinerPage.list.loading')}</EmptyState>;
   if (data.rowCount === 0) return <EmptyState>{emptyText}</EmptyState>;
   return (
     <>

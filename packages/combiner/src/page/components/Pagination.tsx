@@ -1,6 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 
-import { formatNumber } from '@shelftally/data/format/numbers';
+import { useLocalizer } from '../LocalizerContext';
 
 interface Props {
   offset: number;
@@ -15,6 +15,7 @@ export function Pagination({
   rowCount,
   onChange,
 }: Props): ReactNode {
+  const { t } = useLocalizer();
   const rowRef = useRef<HTMLDivElement>(null);
   if (rowCount <= limit) return null;
   const end = Math.min(offset + limit, rowCount);
@@ -28,17 +29,20 @@ export function Pagination({
   return (
     <div className="row" ref={rowRef}>
       <span className="grow detail">
-        {formatNumber(offset + 1)}–{formatNumber(end)} of{' '}
-        {formatNumber(rowCount)}
+        {t('combinerPage.list.range', {
+          first: offset + 1,
+          last: end,
+          total: rowCount,
+        })}
       </span>
       <button
         disabled={offset === 0}
         onClick={() => changeOffset(offset - limit)}
       >
-        Previous
+        {t('combinerPage.list.previous')}
       </button>
       <button disabled={end === rowCount} onClick={() => changeOffset(end)}>
-        Next
+        {t('combinerPage.list.next')}
       </button>
     </div>
   );

@@ -1,5 +1,7 @@
 import { type ReactNode, useId } from 'react';
 
+import { useLocalizer } from '../LocalizerContext';
+
 interface Props<Value> {
   label: string;
   /** A value that no option has shows as "Choose…". */
@@ -14,6 +16,7 @@ export function SelectRow<Value>({
   options,
   onChange,
 }: Props<Value>): ReactNode {
+  const { t } = useLocalizer();
   const selectId = useId();
   const selectedIndex = options.findIndex(option => option.value === value);
   return (
@@ -29,7 +32,9 @@ export function SelectRow<Value>({
           if (option) onChange(option.value);
         }}
       >
-        {selectedIndex < 0 && <option value={-1}>Choose…</option>}
+        {selectedIndex < 0 && (
+          <option value={-1}>{t('combinerPage.choose')}</option>
+        )}
         {options.map((option, index) => (
           <option key={index} value={index}>
             {option.label}

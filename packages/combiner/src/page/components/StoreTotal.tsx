@@ -1,20 +1,21 @@
 import type { ReactNode } from 'react';
 
-import { formatNumber } from '@shelftally/data/format/numbers';
+import { getPricedAmount } from '@shelftally/data/totals/totals';
 
 import { useOverview } from '../api/queries';
-import { formatTotalsAmount } from '../format';
+import { useLocalizer } from '../LocalizerContext';
 import { SummaryTiles } from './SummaryTiles';
 
 export function StoreTotal(): ReactNode {
+  const { t, formatAmount, formatNumber } = useLocalizer();
   const { totals, sectionCount } = useOverview();
   return (
     <SummaryTiles
       values={{
-        Sections: formatNumber(sectionCount),
-        Entries: formatNumber(totals.entryCount),
-        Quantity: formatNumber(totals.quantity),
-        Amount: formatTotalsAmount(totals),
+        [t('combinerPage.sections')]: formatNumber(sectionCount),
+        [t('combinerPage.entries')]: formatNumber(totals.entryCount),
+        [t('common.quantity')]: formatNumber(totals.quantity),
+        [t('common.amount')]: formatAmount(getPricedAmount(totals)),
       }}
     />
   );

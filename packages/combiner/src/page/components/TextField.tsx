@@ -1,5 +1,8 @@
 import { type ReactNode, useId } from 'react';
 
+import { describeError } from '../describeError';
+import { useLocalizer } from '../LocalizerContext';
+
 interface Props {
   label: string;
   value: string;
@@ -15,6 +18,7 @@ export function TextField({
   autoFocus,
   onChange,
 }: Props): ReactNode {
+  const { formatText } = useLocalizer();
   const inputId = useId();
   const errorId = useId();
   return (
@@ -33,7 +37,7 @@ export function TextField({
       />
       {error && (
         <span id={errorId} className="detail error" role="alert">
-          {error.message}
+          {formatText(describeError(error))}
         </span>
       )}
     </div>

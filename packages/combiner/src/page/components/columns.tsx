@@ -1,62 +1,63 @@
-import { formatCount } from '@shelftally/data/format/counts';
-import { formatAmount, formatNumber } from '@shelftally/data/format/numbers';
+import { createMessage, type DisplayText } from '@shelftally/data/i18n/message';
 import type { Location } from '@shelftally/data/schema';
-import type { Totals } from '@shelftally/data/totals/totals';
+import { getPricedAmount, type Totals } from '@shelftally/data/totals/totals';
 
+import { describeLocation } from '../../labels';
 import type { EntryRow } from '../../review/entries';
-import { formatSectionName, formatTotalsAmount } from '../format';
 import type { Column } from './DataTable';
 
 export const SECTION_COLUMN: Column<Location> = {
-  header: 'Section',
-  renderCell: ({ area, section }) => (
+  header: createMessage('common.section'),
+  renderCell: ({ area, section }, { formatText }) => (
     <a href={`#totals?${new URLSearchParams({ area, section })}`}>
-      {formatSectionName({ area, section })}
+      {formatText(describeLocation({ area, section }))}
     </a>
   ),
 };
 
 export const CODE_COLUMN: Column<{ code: string }> = {
-  header: 'Code',
+  header: createMessage('common.code'),
   kind: 'code',
   renderCell: row => row.code,
 };
 
-export const DESCRIPTION_COLUMN: Column<{ description: string }> = {
-  header: 'Description',
-  renderCell: row => row.description,
+export const DESCRIPTION_COLUMN: Column<{ description: DisplayText }> = {
+  header: createMessage('common.description'),
+  renderCell: (row, { formatText }) => formatText(row.description),
 };
 
 export const DEVICE_COLUMN: Column<{ deviceName: string }> = {
-  header: 'Phone',
+  header: createMessage('combinerPage.phone'),
   renderCell: row => row.deviceName,
 };
 
 export const ENTRY_COUNT_COLUMN: Column<{ entryCount: number }> = {
-  header: 'Entries',
+  header: createMessage('combinerPage.entries'),
   kind: 'number',
-  renderCell: row => formatNumber(row.entryCount),
+  renderCell: (row, { formatNumber }) => formatNumber(row.entryCount),
 };
 
 export const QUANTITY_COLUMN: Column<{ quantity: number }> = {
-  header: 'Quantity',
+  header: createMessage('common.quantity'),
   kind: 'number',
-  renderCell: row => formatNumber(row.quantity),
+  renderCell: (row, { formatNumber }) => formatNumber(row.quantity),
 };
 
 export const TOTALS_COLUMNS: Column<Totals>[] = [
   ENTRY_COUNT_COLUMN,
   QUANTITY_COLUMN,
   {
-    header: 'Amount',
+    header: createMessage('common.amount'),
     kind: 'number',
-    renderCell: row => (
+    renderCell: (row, { t, formatAmount }) => (
       <>
-        {formatTotalsAmount(row)}
+        {formatAmount(getPricedAmount(row))}
         {row.unpricedEntryCount > 0 &&
           row.unpricedEntryCount < row.entryCount && (
             <div className="detail">
-              {formatCount(row.unpricedEntryCount, 'entry', 'entries')} n/a
+              {t('combinerPage.unpricedEntries', {
+                count: row.unpricedEntryCount,
+              })}
             </div>
           )}
       </>
@@ -70,8 +71,8 @@ export const ENTRY_COLUMNS: Column<EntryRow>[] = [
   DESCRIPTION_COLUMN,
   QUANTITY_COLUMN,
   {
-    header: 'Amount',
+    header: createMessage('common.amount'),
     kind: 'number',
-    renderCell: row => formatAmount(row.retailAmount),
+    renderCell: (row, { formatAmount }) => formatAmount(row.retailAmount),
   },
 ];

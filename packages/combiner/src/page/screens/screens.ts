@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { en } from '@shelftally/data/i18n/translations/en';
+
 import type { Summary } from '../../review/summary';
 import { ChecksScreen } from './checks/ChecksScreen';
 import { ConflictsScreen } from './conflicts/ConflictsScreen';
@@ -9,8 +11,7 @@ import { MasterScreen } from './master/MasterScreen';
 import { TotalsScreen } from './totals/TotalsScreen';
 
 export interface Screen {
-  name: string;
-  title: string;
+  name: keyof typeof en.combinerPage.screens;
   Content: ComponentType;
   getBadgeCount?: (summary: Summary) => number;
 }
@@ -19,24 +20,21 @@ export interface Screen {
 export const SCREENS: [Screen, ...Screen[]] = [
   {
     name: 'phones',
-    title: 'Phones',
     Content: DevicesScreen,
     getBadgeCount: ({ blockers }) =>
       blockers.pendingDeviceCount + blockers.damagedFileCount,
   },
   {
     name: 'conflicts',
-    title: 'Conflicts',
     Content: ConflictsScreen,
     getBadgeCount: ({ blockers }) => blockers.undecidedConflictCount,
   },
-  { name: 'totals', title: 'Totals', Content: TotalsScreen },
+  { name: 'totals', Content: TotalsScreen },
   {
     name: 'checks',
-    title: 'Before you leave',
     Content: ChecksScreen,
     getBadgeCount: ({ warningCount }) => warningCount,
   },
-  { name: 'item-master', title: 'Item master', Content: MasterScreen },
-  { name: 'export', title: 'Export', Content: ExportScreen },
+  { name: 'item-master', Content: MasterScreen },
+  { name: 'export', Content: ExportScreen },
 ];

@@ -1,0 +1,45 @@
+import {
+  cleanup,
+  configure,
+  render,
+  screen,
+  within,
+} from '@testing-library/react';
+import userEvent from '@testing-library/user-event';
+
+import { createQueryClient } from '../src/page/api/queries';
+import { App } from '../src/page/App';
+
+// The page polls once a second, and a change waits for the disk.
+configure({ asyncUtilTimeout: 10_000 });
+
+let queryClient;
+
+afterEach(() => {
+  cleanup();
+  queryClient?.clear();
+});
+
+/** Opens the page of a `startTestCombiner` at a route such as `totals?by=area`. */
+export function renderPage({ pageUrl }, route = '') {
+  globalThis.jsdom.reconfigure({ url: `${pageUrl}/#${route}` });
+  queryClient = createQueryClient();
+  // A garbage collection timer would keep Jest's process alive.
+  queryClient.setQueryDefaults([], { gcTime: Infinity });
+  queryClient.getDefaultOptions().mutations.gcTime = Infinity;
+  render(<App queryClient={queryClient} />);
+  return userEvent.setup();
+}
+
+/** Resolves with the queries of the `RowGroup` that has `title`. */
+export async function findGroup(title) {
+  return within(await screen.findByRole('region', { name: title }));
+}
+
+/** Resolves with the cell texts of each body row in a group's table. */
+export async function findTableRows(groupTitle) {
+  const table = await (await findGroup(groupTitle)).findByRole('table');
+  return Array.from(table.tBodies[0].rows, row =>
+    Array.from(row.cells, cell => cell.textContent),
+  );
+}
