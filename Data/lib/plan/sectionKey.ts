@@ -1,0 +1,22 @@
+import { stripLeadingZeros } from '../codes/digits';
+import type { Location } from '../schema';
+
+const NUMBERS = /\d+/g;
+const SEPARATORS = /[\s._-]/g;
+
+/**
+ * Returns a key that ignores letter case, leading zeros and separators, so that
+ * "Aisle 01" equals "aisle1". Numbers stay distinct: "1-2" is not "12".
+ */
+export function getNameKey(name: string): string {
+  return name
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(NUMBERS, digits => `#${stripLeadingZeros(digits)}`)
+    .replace(SEPARATORS, '');
+}
+
+/** Returns a key that is equal for the spellings of one section. */
+export function getSectionKey({ area, section }: Location): string {
+  return `${getNameKey(area)}\n${getNameKey(section)}`;
+}
