@@ -6,9 +6,19 @@ import { expandUpcE, isUpcE, listUpcEForms } from './upcE';
 const UPC_E_LENGTH = 8;
 const UPC_A_LENGTH = 12;
 
-/** Removes a code's letter case, leading zeros and GS1 wrapping. */
+const SYMBOLOGY_IDENTIFIER = /^\][A-Za-z]\d(?=.)/;
+
+/** Returns the GTIN of a GS1 code, or `code` without a scanner's prefix such as `]E0`. */
+export function unwrapCode(code: string): string {
+  return (
+    extractGtin(code) ??
+    (code[0] === ']' ? code.replace(SYMBOLOGY_IDENTIFIER, '') : code)
+  );
+}
+
+/** Applies `unwrapCode`, and removes letter case and leading zeros. */
 export function getMatchKey(code: string): string {
-  const bareCode = extractGtin(code) ?? code;
+  const bareCode = unwrapCode(code);
   return isNumeric(bareCode)
     ? stripLeadingZeros(bareCode)
     : bareCode.toUpperCase();
@@ -29,7 +39,7 @@ export function listMatchKeys(
   code: string,
   omitsCheckDigits: boolean,
 ): string[] {
-  const bareCode = extractGtin(code) ?? code;
+  const bareCode = unwrapCode(code);
   if (!isNumeric(bareCode)) return [getMatchKey(bareCode)];
 
   const forms = [bareCode];

@@ -1,5 +1,9 @@
 import { createItem, createTestCatalog } from '../../test/factories';
-import { findMasterItem } from './findMasterItem';
+import {
+  findMasterItem,
+  findUniqueCode,
+  isListedTwice,
+} from './findMasterItem';
 
 function findCode(masterCodes, scannedCode, options = {}) {
   const catalog = createTestCatalog(
@@ -26,6 +30,23 @@ it.each([
     '012345678905',
     'https://example.com/p/01/012345678905/10/L7?x=1',
   ],
+  ["a scanner's prefix", '4006381333931', ']E04006381333931'],
+  ["a scanner's prefix on a SKU", 'AB-100', ']C0ab-100'],
+  ['a 2-digit add-on after a UPC-A', '012345678905', '01234567890507'],
+  ['a 5-digit add-on after a UPC-A', '12345678905', '01234567890500511'],
+  ['a 2-digit add-on after an EAN-13', '4006381333931', '400638133393107'],
+  ['a prefix and an add-on', '9780306406157', ']E3978030640615751299'],
+  ['a listed ISBN-10', '0306406152', '9780306406157'],
+  ['a listed ISBN-10 and an add-on', '0306406152', '978030640615751299'],
+  ['a listed ISBN-10 without its zero', '306406152', '9780306406157'],
+  ['a listed ISBN-10 that ends in X', '080442957x', '9780804429573'],
+  ['a typed ISBN-10', '9780804429573', '080442957X'],
+  ['hyphens in an ISBN-10', '0-306-40615-2', '9780306406157'],
+  ['hyphens in an ISBN-13', '978-0306406157', '9780306406157'],
+  ['a 4-4-2 NDC', '01234567890', '312345678906'],
+  ['a 5-3-2 NDC', '12345067890', '312345678906'],
+  ['a 5-4-1 NDC', '12345678900', '312345678906'],
+  ['hyphens in an NDC', '12345-0678-90', '0100312345678906'],
   ['a listed element string', '(01)00012345678905', '012345678905'],
   [
     'a Digital Link to a listed UPC-E',
@@ -45,12 +66,30 @@ it('prefers the exact match', () => {
 it.each([
   [['12345678905', '0012345678905'], '012345678905'],
   [['sku-a', 'Sku-A'], 'SKU-A'],
+  [['12345067890', '12345678900'], '312345678906'],
 ])(
   'finds nothing when both of %j match loosely',
   (masterCodes, scannedCode) => {
     expect(findCode(masterCodes, scannedCode)).toBeUndefined();
   },
 );
+
+it.each([
+  ['an add-on after a wrong check digit', '012345678906', '01234567890607'],
+  ['an add-on of 3 digits', '4006381333931', '4006381333931123'],
+  ['the start of a padded item number', '406', '00000000040612'],
+  ['an ISBN-10 with a wrong check digit', '9780306406157', '0306406153'],
+  ['a 979 ISBN, which has no ISBN-10', '0306406152', '9790306406156'],
+  ['a short item number inside a drug UPC', '4011', '300000040113'],
+])('finds nothing for %s', (_title, masterCode, scannedCode) => {
+  expect(findCode([masterCode], scannedCode)).toBeUndefined();
+});
+
+it('prefers an item listed with its add-on', () => {
+  expect(findCode(['012345678905', '1234567890507'], '01234567890507')).toBe(
+    '1234567890507',
+  );
+});
 
 it('does not read a GTIN with a wrong check digit out of an element string', () => {
   expect(findCode(['012345678906'], '0100012345678906')).toBeUndefined();
@@ -170,7 +209,85 @@ describe('a barcode listed both with and without its check digit', () => {
     expect(findWithPrices(250, 250).code).toBe('0001234567890');
   });
 
+  it('matches the priced row when the other has a price of 0', () => {
+    expect(findWithPrices(250, 0).code).toBe('0012345678905');
+  });
+
   it('matches nothing when the prices differ', () => {
     expect(findWithPrices(250, 299)).toBeUndefined();
+  });
+});
+
+describe('alternate codes', () => {
+  const CASE = createItem({
+    alternateCodes: ['4006381333931', 'CASE-1', 'SHARED'],
+  });
+  const CABLE = createItem({
+    code: 'CABLE-1',
+    alternateCodes: ['SHARED', 'PLUG'],
+  });
+  const PLUG = createItem({ code: 'PLUG' });
+  const catalog = createTestCatalog([CASE, CABLE, PLUG]);
+
+  it.each(['012345678905', '4006381333931', '04006381333931', 'case-1'])(
+    'finds the item by %s',
+    code => {
+      expect(findMasterItem(catalog, code)).toBe(CASE);
+    },
+  );
+
+  it.each(['SHARED', 'shared', 'PLUG'])(
+    'reports the shared code %s as listed twice',
+    code => {
+      expect(findMasterItem(catalog, code)).toBeUndefined();
+      expect(isListedTwice(catalog, code)).toBe(true);
+    },
+  );
+
+  it.each(['CASE-1', '999'])('does not report %s as listed twice', code => {
+    expect(isListedTwice(catalog, code)).toBe(false);
+  });
+
+  it('picks neither of two items at one price when the master omits check digits', () => {
+    const items = ['A', 'B'].map(code =>
+      createItem({ code, alternateCodes: ['01234567890'] }),
+    );
+    expect(
+      isListedTwice(
+        createTestCatalog(items, { omitsCheckDigits: true }),
+        '012345678905',
+      ),
+    ).toBe(true);
+  });
+
+  it('finds an item that lists two forms of one barcode', () => {
+    const item = createItem({ alternateCodes: ['12345678905'] });
+    expect(findMasterItem(createTestCatalog([item]), '0012345678905')).toBe(
+      item,
+    );
+  });
+
+  it('has no unique code for an item whose only code is shared', () => {
+    expect(findUniqueCode(catalog, CABLE)).toBe('CABLE-1');
+    expect(findUniqueCode(catalog, PLUG)).toBeUndefined();
+  });
+});
+
+describe('a blank row', () => {
+  const BLANK = createItem({ description: '', unitPrice: 0 });
+  const PRICED = createItem({ code: '0012345678905' });
+
+  it.each(['012345678905', '12345678905'])(
+    'yields to the priced row for %s',
+    code => {
+      expect(findMasterItem(createTestCatalog([BLANK, PRICED]), code)).toBe(
+        PRICED,
+      );
+    },
+  );
+
+  it('matches exactly when every row is blank', () => {
+    const catalog = createTestCatalog([BLANK, { ...BLANK, code: PRICED.code }]);
+    expect(findMasterItem(catalog, BLANK.code)).toBe(BLANK);
   });
 });

@@ -1,5 +1,4 @@
-import { DECIMAL_SEPARATORS } from '../item-master/import/importOptions';
-import { parseNumber } from '../item-master/import/parsePrice';
+import { DECIMAL_SEPARATORS, parseNumber } from '../tables/parseNumber';
 
 /** A null `value` is a cleared figure. `error` is written for the user. */
 export type ParsedFigure = { value: number | null } | { error: string };

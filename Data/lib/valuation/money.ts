@@ -21,6 +21,11 @@ export function convertToAmount(price: Price): Amount {
   return multiplyPrice(price, 1);
 }
 
+/** Rounds to PRICE_DECIMALS. */
+export function convertToPrice(amount: Amount): Price {
+  return Number(roundAmount(amount, PRICE_DECIMALS) / BigInt(QUANTITY_SCALE));
+}
+
 /** Converts a whole number of minor units, such as cents for 2 `decimals`. */
 export function convertMinorUnits(minorUnits: number, decimals: number): Price {
   return minorUnits * 10 ** (PRICE_DECIMALS - decimals);

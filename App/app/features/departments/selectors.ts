@@ -9,7 +9,7 @@ import {
   listUsedDepartmentNames,
   listUsedDepartmentNumbers,
 } from '@shelftally/data/departments/usedDepartments';
-import { countItemsByDepartment } from '@shelftally/data/item-master/masterDepartments';
+import { countItemsByDepartment } from '@shelftally/data/item-master/masterIndex';
 import { sortDepartments } from '@shelftally/data/totals/departmentTotals';
 
 import {
