@@ -9,9 +9,12 @@ import { Icon, type IconName } from '@app/components';
 import { ImportExportScreen } from '@app/features/import-export/screens/ImportExportScreen';
 import { InventoryScreen } from '@app/features/inventory/screens/InventoryScreen';
 import { ItemMasterScreen } from '@app/features/item-master/screens/ItemMasterScreen';
+import { selectItemMaster } from '@app/features/item-master/selectors';
 import { useStartImport } from '@app/features/master-import/hooks/useStartImport';
 import { SettingsScreen } from '@app/features/settings/screens/SettingsScreen';
 import { TotalsScreen } from '@app/features/totals/screens/TotalsScreen';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
+import { useAppSelector } from '@app/redux/hooks';
 import { useThemeColors } from '@app/theme/colors';
 
 import type { TabRoutes } from './routes';
@@ -19,6 +22,7 @@ import type { TabRoutes } from './routes';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactElement {
+  const { t } = useLocalizer();
   const colors = useThemeColors();
   return (
     <Tab.Navigator
@@ -33,27 +37,30 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen
         name="Inventory"
         component={InventoryScreen}
-        options={createTabOptions('Inventory', 'barcode-scan')}
+        options={createTabOptions(t('navigation.inventory'), 'barcode-scan')}
       />
       <Tab.Screen
         name="Totals"
         component={TotalsScreen}
-        options={createTabOptions('Totals', 'sigma')}
+        options={createTabOptions(t('navigation.totals'), 'sigma')}
       />
       <Tab.Screen
         name="ItemMaster"
         component={ItemMasterTab}
-        options={createTabOptions('Item Master', 'tag-multiple')}
+        options={createTabOptions(t('navigation.itemMaster'), 'tag-multiple')}
       />
       <Tab.Screen
         name="ImportExport"
         component={ImportExportScreen}
-        options={createTabOptions('Import/Export', 'swap-vertical-bold')}
+        options={createTabOptions(
+          t('navigation.importExport'),
+          'swap-vertical-bold',
+        )}
       />
       <Tab.Screen
         name="Settings"
-        component={SettingsScreen}
-        options={createTabOptions('Settings', 'cog')}
+        component={SettingsTab}
+        options={createTabOptions(t('navigation.settings'), 'cog')}
       />
     </Tab.Navigator>
   );
@@ -61,6 +68,13 @@ export function TabNavigator(): ReactElement {
 
 function ItemMasterTab(): ReactElement {
   return <ItemMasterScreen onImport={useStartImport()} />;
+}
+
+function SettingsTab(): ReactElement {
+  const hasMaster = useAppSelector(
+    state => selectItemMaster(state).metadata !== null,
+  );
+  return <SettingsScreen hasMaster={hasMaster} onImport={useStartImport()} />;
 }
 
 function createTabOptions(

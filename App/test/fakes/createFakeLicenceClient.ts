@@ -3,7 +3,7 @@ export const FAKE_EMAILS = {
   granted: 'buyer@example.test',
   noPurchase: 'nobody@example.test',
   boundToOtherDevice: 'bound@example.test',
-  timedOut: 'timeout@example.test',
+  offline: 'offline@example.test',
   failed: 'failure@example.test',
 };
 
@@ -15,7 +15,10 @@ export function createFakeLicenceClient() {
       const status =
         Object.keys(FAKE_EMAILS).find(key => FAKE_EMAILS[key] === email) ??
         'noPurchase';
-      return status === 'granted' ? { status, token: FAKE_TOKEN } : { status };
+      if (status === 'granted') return { status, token: FAKE_TOKEN };
+      return status === 'offline' || status === 'failed'
+        ? { status, cause: 'Simulated failure' }
+        : { status };
     }),
   };
 }

@@ -1,15 +1,14 @@
+import { englishLocalizer } from '../i18n/englishLocalizer';
+import { decodeSchemaMessage } from '../i18n/schemaMessages';
 import {
   LABEL_PATTERN_PRESETS,
   labelPatternListSchema,
   labelPatternSchema,
 } from './labelPattern';
 
-it.each(LABEL_PATTERN_PRESETS)(
-  'accepts the preset for $name',
-  ({ pattern }) => {
-    expect(labelPatternSchema.parse(pattern)).toBe(pattern);
-  },
-);
+it.each(LABEL_PATTERN_PRESETS)('accepts the preset $pattern', ({ pattern }) => {
+  expect(labelPatternSchema.parse(pattern)).toBe(pattern);
+});
 
 it('normalizes letter case and spaces', () => {
   expect(labelPatternSchema.parse(' 2 iiiii x pppp c ')).toBe('2IIIIIXPPPPC');
@@ -32,7 +31,7 @@ it('rejects two patterns that read the same label', () => {
     '20IIIIIXPPPPC',
     '2IIIIIIWWWWWC',
   ]);
-  expect(error.issues[0].message).toContain(
+  expect(englishLocalizer.formatText(decodeSchemaMessage(error))).toContain(
     'reads the same labels as 20IIIIIXPPPPC',
   );
 });

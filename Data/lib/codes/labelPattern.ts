@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { createMessage, type Message } from '../i18n/message';
+import { encodeSchemaMessage } from '../i18n/schemaMessages';
 import { isNumeric } from './digits';
 
 /**
@@ -10,32 +12,43 @@ import { isNumeric } from './digits';
 export const labelPatternSchema = z
   .string()
   .overwrite(text => text.replace(/\s/g, '').toUpperCase())
-  .regex(/^[\dIPWXC]*$/, 'Use only digits and the letters I, P, W, X and C')
+  .regex(
+    /^[\dIPWXC]*$/,
+    encodeSchemaMessage('settings.labelPatterns.errors.characters'),
+  )
   .regex(
     /^.{8,20}$/,
-    'A pattern has one character for each digit of the barcode, 8 to 20 in all',
+    encodeSchemaMessage('settings.labelPatterns.errors.length'),
   )
-  .regex(/^\d/, 'Start with the digits that every label starts with, such as 2')
-  .regex(/I/, 'Mark the item number with I')
+  .regex(/^\d/, encodeSchemaMessage('settings.labelPatterns.errors.prefix'))
+  .regex(/I/, encodeSchemaMessage('settings.labelPatterns.errors.item'))
   .regex(
     /^[^PW]*(P{1,9}|W{1,9})[^PW]*$/,
-    'Mark either the price with P or the weight with W, in one run of up to 9',
+    encodeSchemaMessage('settings.labelPatterns.errors.value'),
   )
-  .regex(/^[^C]*C?$/, 'C can only be the last character');
+  .regex(
+    /^[^C]*C?$/,
+    encodeSchemaMessage('settings.labelPatterns.errors.checkDigit'),
+  );
+
+const PRESET_PATTERNS = [
+  ['northAmericaPrice', '2IIIIIXPPPPC'],
+  ['denmarkPrice', '21IIIIPPPPPPC'],
+  ['denmarkWeight', '27IIIIIWWWWWC'],
+  ['finlandNorwayWeight', '23IIIIIIWWWWC'],
+  ['germanyPrice', '22IIIIXPPPPPC'],
+  ['germanyWeight', '28IIIIXWWWWWC'],
+  ['swedenPrice', '20IIIIIIPPPPC'],
+  ['unitedKingdomPrice', '20IIIIIXPPPPC'],
+] as const;
 
 export const LABEL_PATTERN_PRESETS: readonly {
-  name: string;
+  name: Message;
   pattern: string;
-}[] = [
-  { name: 'United States and Canada, price', pattern: '2IIIIIXPPPPC' },
-  { name: 'Denmark, price', pattern: '21IIIIPPPPPPC' },
-  { name: 'Denmark, weight', pattern: '27IIIIIWWWWWC' },
-  { name: 'Finland and Norway, weight', pattern: '23IIIIIIWWWWC' },
-  { name: 'Germany, price', pattern: '22IIIIXPPPPPC' },
-  { name: 'Germany, weight', pattern: '28IIIIXWWWWWC' },
-  { name: 'Sweden, price', pattern: '20IIIIIIPPPPC' },
-  { name: 'United Kingdom, price', pattern: '20IIIIIXPPPPC' },
-];
+}[] = PRESET_PATTERNS.map(([id, pattern]) => ({
+  name: createMessage(`settings.labelPatterns.presets.${id}`),
+  pattern,
+}));
 
 /** True when one barcode could be a label of both patterns. */
 function arePatternsOverlapping(first: string, second: string): boolean {
@@ -59,7 +72,10 @@ export const labelPatternListSchema = z
         .find(other => arePatternsOverlapping(other, pattern));
       if (earlierPattern) {
         context.addIssue(
-          `${pattern} reads the same labels as ${earlierPattern}. Keep only one of them.`,
+          encodeSchemaMessage('settings.labelPatterns.errors.overlap', {
+            pattern,
+            earlierPattern,
+          }),
         );
       }
     });

@@ -47,6 +47,7 @@ describe('diagnoseRead', () => {
     ['keyboardLayout', 'é+ěščřžýáíéř'],
     ['keyboardLayout', 'ö123456789ö5'],
     ['keyboardLayout', ')!@#$%^&*()%'],
+    ['numLock', ''],
     ['symbologyPrefix', ']E00012345678905'],
     ['symbologyPrefix', 'A012345678905'],
     ['checkDigit', '012345678906'],

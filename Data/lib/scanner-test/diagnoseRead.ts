@@ -17,6 +17,7 @@ export interface ScannerRead {
 
 export const READ_FAULTS = [
   'missingEnter',
+  'numLock',
   'keyboardLayout',
   'symbologyPrefix',
   'checkDigit',
@@ -55,6 +56,8 @@ export function diagnoseRead(
   const code = normalizeCode(text, settings);
   const product = findProduct(catalog, code);
   if (!hasEnterSuffix) return { code, product, fault: 'missingEnter' };
+  // With Num Lock off, the digit keys of a ten-key pad are cursor keys.
+  if (text === '') return { code, product, fault: 'numLock' };
 
   // A code that finds its item was read correctly, whatever its shape.
   const contentFault = product.item

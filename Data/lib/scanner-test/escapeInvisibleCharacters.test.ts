@@ -1,3 +1,4 @@
+import { englishLocalizer } from '../i18n/englishLocalizer';
 import { escapeInvisibleCharacters } from './escapeInvisibleCharacters';
 
 describe('escapeInvisibleCharacters', () => {
@@ -7,6 +8,8 @@ describe('escapeInvisibleCharacters', () => {
     ['\u200b12', '<200B>12'],
     ['緑茶-é', '緑茶-é'],
   ])('formats %j as %s', (text, expectedText) => {
-    expect(escapeInvisibleCharacters(text)).toBe(expectedText);
+    expect(escapeInvisibleCharacters(text, englishLocalizer)).toBe(
+      expectedText,
+    );
   });
 });

@@ -1,10 +1,18 @@
+import type { Localizer } from '../i18n/localizer';
+
 const INVISIBLE_CHARACTERS = /[\p{Cc}\p{Cf}\s]/gu;
-const KEY_NAMES: Record<string, string> = { ' ': 'Space', '\t': 'Tab' };
 
 /** Replaces each invisible character with its key name or hex code, as in `<Tab>` or `<1D>`. */
-export function escapeInvisibleCharacters(text: string): string {
+export function escapeInvisibleCharacters(
+  text: string,
+  { t }: Localizer,
+): string {
+  const keyNames: Record<string, string> = {
+    ' ': t('scannerTest.report.spaceKey'),
+    '\t': t('scannerTest.report.tabKey'),
+  };
   return text.replace(INVISIBLE_CHARACTERS, character => {
     const hexCode = character.charCodeAt(0).toString(16).toUpperCase();
-    return `<${KEY_NAMES[character] ?? hexCode.padStart(2, '0')}>`;
+    return `<${keyNames[character] ?? hexCode.padStart(2, '0')}>`;
   });
 }

@@ -1,4 +1,7 @@
+import { englishLocalizer } from '../i18n/englishLocalizer';
 import { appendLabelPattern } from './appendLabelPattern';
+
+const { formatText } = englishLocalizer;
 
 describe('appendLabelPattern', () => {
   it('appends the normalized pattern', () => {
@@ -8,12 +11,14 @@ describe('appendLabelPattern', () => {
   });
 
   it('returns the first error of a malformed pattern', () => {
-    expect(appendLabelPattern([], '2Z').error).toMatch(/^Use only digits/);
+    expect(formatText(appendLabelPattern([], '2Z').error)).toMatch(
+      /^Use only digits/,
+    );
   });
 
   it('rejects a pattern that overlaps a saved one', () => {
     expect(
-      appendLabelPattern(['20IIIIIIPPPPC'], '20IIIIIXPPPPC').error,
+      formatText(appendLabelPattern(['20IIIIIIPPPPC'], '20IIIIIXPPPPC').error),
     ).toMatch(/reads the same labels as 20IIIIIIPPPPC/);
   });
 });

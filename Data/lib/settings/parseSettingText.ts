@@ -1,5 +1,6 @@
 import { cleanText } from '../codes/cleanText';
 import { isNumeric } from '../codes/digits';
+import type { Message } from '../i18n/message';
 import type { Settings } from '../schema';
 import { parseWifiAddress } from './parseWifiAddress';
 
@@ -14,7 +15,7 @@ export const TEXT_SETTING_NAMES = [
 ] as const;
 export type TextSettingName = (typeof TEXT_SETTING_NAMES)[number];
 
-type SettingsChangeResult = { changes: Partial<Settings> } | { error: string };
+type SettingsChangeResult = { changes: Partial<Settings> } | { error: Message };
 
 /**
  * Converts a field's text to the changes that it means. Text that is not a

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 
+import { englishLocalizer } from '../i18n/englishLocalizer';
 import { parseWifiAddress } from './parseWifiAddress';
+
+const { formatText } = englishLocalizer;
 
 describe('parseWifiAddress', () => {
   it.each([
@@ -26,7 +29,7 @@ describe('parseWifiAddress', () => {
     ['office.local:70000', /70000 is not a valid port/],
     ['office.local:0', /0 is not a valid port/],
   ])('names the unsupported part of %s', (text, expectedError) => {
-    expect(parseWifiAddress(text).error).toMatch(expectedError);
+    expect(formatText(parseWifiAddress(text).error)).toMatch(expectedError);
   });
 
   it.each([
@@ -47,7 +50,9 @@ describe('parseWifiAddress', () => {
     '[::1',
     'office\\upload',
   ])('rejects %s as neither a host name nor an address', text => {
-    expect(parseWifiAddress(text).error).toMatch(/host name or an IP address/);
+    expect(formatText(parseWifiAddress(text).error)).toMatch(
+      /host name or an IP address/,
+    );
   });
 
   it('accepts only hosts that a URL parser reads unchanged', () => {

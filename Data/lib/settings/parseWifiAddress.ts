@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
+import { createMessage, type Message } from '../i18n/message';
 import { settingsSchema } from '../schema';
 
 type WifiAddressResult =
-  { host: string; port: number | null } | { error: string };
+  { host: string; port: number | null } | { error: Message };
 
 const SCHEME = /^[a-z][a-z\d+.-]*:\/\//i;
 const HTTP_SCHEME = /^http:\/\//i;
@@ -17,27 +18,29 @@ const NUMERIC_LAST_LABEL = /(?:^|\.)(?:\d+|0x[\da-f]*)\.?$/i;
  */
 export function parseWifiAddress(text: string): WifiAddressResult {
   if (SCHEME.test(text) && !HTTP_SCHEME.test(text)) {
-    return { error: 'Wi-Fi send works with http:// addresses only' };
+    return { error: createMessage('settings.wifi.errors.scheme') };
   }
   const authority = text.replace(HTTP_SCHEME, '').replace(/\/$/, '');
   if (authority.includes('@')) {
-    return { error: 'Leave out the user name and password' };
+    return { error: createMessage('settings.wifi.errors.credentials') };
   }
   if (/[/?#]/.test(authority)) {
-    return { error: 'Leave out everything after the host and port' };
+    return { error: createMessage('settings.wifi.errors.path') };
   }
   if (isIpv6Address(authority)) return { host: `[${authority}]`, port: null };
 
   const [, host = '', portDigits] = HOST_AND_PORT.exec(authority) ?? [];
   if (!isValidHost(host)) {
-    return {
-      error: 'Enter a host name or an IP address, such as 192.168.1.20',
-    };
+    return { error: createMessage('settings.wifi.errors.host') };
   }
   const port = portDigits === undefined ? null : Number(portDigits);
   return settingsSchema.shape.wifiPort.safeParse(port).success
     ? { host, port }
-    : { error: `${portDigits} is not a valid port` };
+    : {
+        error: createMessage('settings.wifi.errors.port', {
+          port: String(portDigits),
+        }),
+      };
 }
 
 function isValidHost(host: string): boolean {

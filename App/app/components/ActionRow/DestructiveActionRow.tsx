@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
+import { useLocalizer } from '@app/i18n/LocalizerContext';
+
 import { RowDivider } from '../RowDivider/RowDivider';
 import { ValueRow } from '../ValueRow/ValueRow';
 import { ActionRow } from './ActionRow';
@@ -18,6 +20,7 @@ export function DestructiveActionRow({
   confirmLabel,
   onConfirm,
 }: Props): ReactElement {
+  const { t } = useLocalizer();
   const [isConfirming, setIsConfirming] = useState(false);
   if (!isConfirming) {
     return (
@@ -34,7 +37,10 @@ export function DestructiveActionRow({
       <RowDivider />
       <ActionRow isDestructive label={confirmLabel} onPress={onConfirm} />
       <RowDivider />
-      <ActionRow label="No, go back" onPress={() => setIsConfirming(false)} />
+      <ActionRow
+        label={t('components.declineConfirmation')}
+        onPress={() => setIsConfirming(false)}
+      />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { ROW_MIN_HEIGHT, SIDE_MARGIN } from '@app/theme/metrics';
 
 import { AppText } from '../AppText/AppText';
@@ -13,9 +14,14 @@ interface Props {
 
 /** A caption over a monospace value of any length, which is never truncated. */
 export function CodeRow({ label, code, button }: Props): ReactElement {
+  const { t } = useLocalizer();
   return (
     <View style={styles.row}>
-      <View accessible aria-label={`${label}: ${code}`} style={styles.text}>
+      <View
+        accessible
+        aria-label={t('components.labelledValue', { label, value: code })}
+        style={styles.text}
+      >
         <AppText variant="footnote" color="secondaryText">
           {label}
         </AppText>

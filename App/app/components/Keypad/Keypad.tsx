@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLocalizer } from '@app/i18n/LocalizerContext';
+
 import { KeypadKey, type KeypadKeyProps } from './KeypadKey';
 import type { KeypadHandlers } from './useKeypad';
 
@@ -11,6 +13,7 @@ export function Keypad({
   onEnter,
   onClose,
 }: KeypadHandlers): ReactElement {
+  const { t } = useLocalizer();
   const [isLetterLayout, setIsLetterLayout] = useState(false);
   const [isLowerCase, setIsLowerCase] = useState(false);
 
@@ -24,19 +27,19 @@ export function Keypad({
   }
 
   const backspaceKey: KeypadKeyProps = {
-    label: 'Backspace',
+    label: t('components.keypad.backspace'),
     icon: 'backspace-outline',
     kind: 'function',
     onPress: onBackspace,
   };
   const closeKey: KeypadKeyProps = {
-    label: 'Hide keypad',
+    label: t('components.keypad.hide'),
     icon: 'keyboard-close',
     kind: 'function',
     onPress: onClose,
   };
   const enterKey: KeypadKeyProps = {
-    label: 'Enter',
+    label: t('components.keypad.enter'),
     kind: 'primary',
     onPress: onEnter,
   };
@@ -46,13 +49,13 @@ export function Keypad({
     onPress: () => setIsLetterLayout(!isLetterLayout),
   };
   const shiftKey: KeypadKeyProps = {
-    label: 'Shift',
+    label: t('components.keypad.shift'),
     icon: 'apple-keyboard-shift',
     kind: 'function',
     onPress: () => setIsLowerCase(!isLowerCase),
   };
   const spaceKey: KeypadKeyProps = {
-    label: 'Space',
+    label: t('components.keypad.space'),
     icon: 'keyboard-space',
     span: 3,
     onPress: () => onCharacter(' '),

@@ -6,6 +6,8 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLocalizer } from '@app/i18n/LocalizerContext';
+
 import { TextButton } from '../TextButton/TextButton';
 import { Keypad } from './Keypad';
 import { KeypadDock } from './KeypadDock';
@@ -24,6 +26,7 @@ export function KeypadHost({
 }: {
   children: ReactNode;
 }): ReactElement {
+  const { t } = useLocalizer();
   const isSystemKeyboardVisible =
     useSystemKeyboardHeight() >= MIN_KEYBOARD_HEIGHT;
   const [target, setTarget] = useState<KeypadTarget | null>(null);
@@ -53,7 +56,7 @@ export function KeypadHost({
             />
           ) : (
             <TextButton
-              label="Show keypad"
+              label={t('components.keypad.show')}
               icon="dialpad"
               onPress={() => setIsExpanded(true)}
             />

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useLocalizer } from '@app/i18n/LocalizerContext';
+
 import { NavigationBar } from '../ScreenLayout/NavigationBar';
 import { type ScreenBodyProps, ScreenFrame } from '../ScreenLayout/ScreenFrame';
 import { TextButton, type TextButtonProps } from '../TextButton/TextButton';
@@ -18,10 +20,13 @@ export function ModalLayout({
   confirmAction,
   ...bodyProps
 }: Props): ReactElement {
+  const { t } = useLocalizer();
   const header = (
     <NavigationBar
       title={title}
-      leftButton={onCancel && <TextButton label="Cancel" onPress={onCancel} />}
+      leftButton={
+        onCancel && <TextButton label={t('common.cancel')} onPress={onCancel} />
+      }
       rightButton={confirmAction && <TextButton isBold {...confirmAction} />}
     />
   );

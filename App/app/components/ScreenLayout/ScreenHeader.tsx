@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Appbar } from 'react-native-paper';
 
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { SIDE_MARGIN } from '@app/theme/metrics';
 
 import { AppText } from '../AppText/AppText';
@@ -21,6 +22,7 @@ export function ScreenHeader({
   onBack,
   action,
 }: ScreenHeaderProps): ReactElement {
+  const { t } = useLocalizer();
   const actionButton = action && <TextButton {...action} />;
   if (Platform.OS === 'android') {
     return (
@@ -28,7 +30,7 @@ export function ScreenHeader({
         {onBack && (
           <Appbar.Action
             isLeading
-            accessibilityLabel="Back"
+            accessibilityLabel={t('common.back')}
             icon={BackArrow}
             onPress={() => onBack()}
           />
@@ -40,7 +42,11 @@ export function ScreenHeader({
   }
   if (onBack) {
     const backButton = (
-      <TextButton label="Back" icon="chevron-left" onPress={onBack} />
+      <TextButton
+        label={t('common.back')}
+        icon="chevron-left"
+        onPress={onBack}
+      />
     );
     return (
       <NavigationBar

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { type ColorName, useThemeColors } from '@app/theme/colors';
 import { CONTROL_SPACING, GROUP_RADIUS, SIDE_MARGIN } from '@app/theme/metrics';
 
@@ -13,11 +14,12 @@ interface Props {
 }
 
 export function SummaryTile({ label, value, valueColor }: Props): ReactElement {
+  const { t } = useLocalizer();
   const colors = useThemeColors();
   return (
     <View
       accessible
-      aria-label={`${label}: ${value}`}
+      aria-label={t('components.labelledValue', { label, value })}
       style={[styles.tile, { backgroundColor: colors.surface }]}
     >
       <AppText isFigure variant="title" color={valueColor}>

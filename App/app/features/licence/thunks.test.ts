@@ -1,5 +1,7 @@
 import { START_TIME } from '@shelftally/data/test/factories';
 
+import { getErrorLog } from '@app/logger/errorLog';
+
 import { createTestStore } from '../../../test/createTestStore';
 import {
   FAKE_EMAILS,
@@ -38,6 +40,14 @@ describe('downloadToken', () => {
       'offline',
     );
     expect(services.licenceClient.requestToken).not.toHaveBeenCalled();
+  });
+
+  it('logs the cause of a failed request', async () => {
+    const { services, store } = await createTestStore();
+    await store.dispatch(downloadToken(FAKE_EMAILS.failed));
+    expect(await getErrorLog(services).readRecords()).toMatchObject([
+      { operation: 'download token', error: 'Simulated failure' },
+    ]);
   });
 
   it.each(['', 'buyer', 'buyer@', '012345678905'])(

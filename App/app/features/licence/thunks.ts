@@ -1,13 +1,14 @@
 import { cleanText } from '@shelftally/data/codes/cleanText';
 
 import { commitSlices } from '@app/features/notices/commitSlices';
+import { getErrorLog } from '@app/logger/errorLog';
 import type { AppThunk } from '@app/redux/store';
 import type { TokenResult } from '@app/services/LicenceClient';
 
 import { selectDeviceId } from './selectors';
 import { setLicence } from './slice';
 
-export type DownloadStatus = TokenResult['status'] | 'offline' | 'invalidEmail';
+export type DownloadStatus = TokenResult['status'] | 'invalidEmail';
 
 // Permissive, because only the server knows which addresses have a purchase.
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+$/;
@@ -36,6 +37,8 @@ export function downloadToken(
         }),
       );
       await dispatch(commitSlices('licence'));
+    } else if ('cause' in result) {
+      getErrorLog(services).logError('download token', result.cause);
     }
     return result.status;
   };

@@ -1,3 +1,5 @@
+import { createMessage } from '@shelftally/data/i18n/message';
+
 import type { AppThunk, PersistedSliceName } from '@app/redux/store';
 
 import { announceNotice } from './thunks';
@@ -12,7 +14,12 @@ export function commitSlices(
   return async (dispatch, _getState, { waitForCommit }) => {
     for (const sliceName of sliceNames) {
       if (!(await waitForCommit(sliceName))) {
-        dispatch(announceNotice({ level: 'error', messages: ['Not saved'] }));
+        dispatch(
+          announceNotice({
+            level: 'error',
+            messages: [createMessage('notices.notSaved')],
+          }),
+        );
         return false;
       }
     }

@@ -1,3 +1,5 @@
+import type { Message } from '@shelftally/data/i18n/message';
+import { decodeSchemaMessage } from '@shelftally/data/i18n/schemaMessages';
 import { type Settings, settingsSchema } from '@shelftally/data/schema';
 import { appendLabelPattern } from '@shelftally/data/settings/appendLabelPattern';
 
@@ -10,14 +12,13 @@ import { mergeSettings } from './slice';
 /** Saves `changes` and returns null, or saves nothing and returns the reason. */
 export function updateSettings(
   changes: Partial<Settings>,
-): AppThunk<string | null> {
+): AppThunk<Message | null> {
   return (dispatch, getState) => {
     const result = settingsSchema.safeParse({
       ...selectSettings(getState()),
       ...changes,
     });
-    const issue = result.error?.issues[0];
-    if (issue) return issue.message;
+    if (!result.success) return decodeSchemaMessage(result.error);
     dispatch(mergeSettings(changes));
     void dispatch(commitSlices('settings'));
     return null;
@@ -25,7 +26,7 @@ export function updateSettings(
 }
 
 /** Saves `text` as a normalized pattern and returns null, or returns the reason. */
-export function addLabelPattern(text: string): AppThunk<string | null> {
+export function addLabelPattern(text: string): AppThunk<Message | null> {
   return (dispatch, getState) => {
     const { labelPatterns } = selectSettings(getState());
     const result = appendLabelPattern(labelPatterns, text);

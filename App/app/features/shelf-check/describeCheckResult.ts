@@ -1,3 +1,4 @@
+import { createMessage, type Message } from '@shelftally/data/i18n/message';
 import type { ShelfCheckResult } from '@shelftally/data/shelf-check/handleShelfCheckLine';
 
 import type { IconName } from '@app/components';
@@ -5,7 +6,7 @@ import type { ColorName } from '@app/theme/colors';
 import { LEVEL_STYLES } from '@app/theme/levels';
 
 export interface ResultDescription {
-  title: string;
+  title: Message;
   color: ColorName;
   icon: IconName;
 }
@@ -14,6 +15,6 @@ export function describeCheckResult({
   match,
 }: ShelfCheckResult): ResultDescription {
   return match
-    ? { title: 'Match', ...LEVEL_STYLES.success }
-    : { title: 'Mismatch', ...LEVEL_STYLES.error };
+    ? { title: createMessage('shelfCheck.match'), ...LEVEL_STYLES.success }
+    : { title: createMessage('shelfCheck.mismatch'), ...LEVEL_STYLES.error };
 }

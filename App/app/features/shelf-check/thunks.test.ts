@@ -34,7 +34,7 @@ describe('submitShelfCheckLine', () => {
     const { store } = await submitLines('--');
     expect(store.getState().notices.latestNotice).toEqual({
       level: 'error',
-      messages: ['That is not a barcode'],
+      messages: [{ code: 'shelfCheck.notices.notCode' }],
     });
   });
 

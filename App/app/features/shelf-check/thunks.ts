@@ -1,3 +1,4 @@
+import { createMessage } from '@shelftally/data/i18n/message';
 import {
   handleShelfCheckLine,
   type ShelfCheckOutcome,
@@ -15,9 +16,18 @@ import { setShelfCheckState } from './slice';
 const OUTCOME_NOTICES: Partial<Record<ShelfCheckOutcome, Notice>> = {
   // The panel shows a mismatch, so it has a tone and no toast.
   mismatch: { level: 'error', messages: [] },
-  cancelled: { level: 'info', messages: ['Cancelled. Scan a product.'] },
-  nothingToCancel: { level: 'error', messages: ['There is no scan to cancel'] },
-  notCode: { level: 'error', messages: ['That is not a barcode'] },
+  cancelled: {
+    level: 'info',
+    messages: [createMessage('shelfCheck.notices.cancelled')],
+  },
+  nothingToCancel: {
+    level: 'error',
+    messages: [createMessage('shelfCheck.notices.nothingToCancel')],
+  },
+  notCode: {
+    level: 'error',
+    messages: [createMessage('shelfCheck.notices.notCode')],
+  },
 };
 
 export function submitShelfCheckLine(text: string): AppThunk {
@@ -43,6 +53,9 @@ export function submitShelfCheckLine(text: string): AppThunk {
 export function announceInterruptedScan(): AppThunk {
   return announceNotice({
     level: 'error',
-    messages: ['The scan was interrupted', 'Scan it again'],
+    messages: [
+      createMessage('shelfCheck.notices.interrupted'),
+      createMessage('shelfCheck.notices.scanAgain'),
+    ],
   });
 }

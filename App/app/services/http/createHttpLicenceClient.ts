@@ -15,7 +15,10 @@ function parseTokenResponse({
   const body = tokenResponseSchema.safeParse(data);
   return status === 200 && body.success
     ? { status: 'granted', token: body.data.token }
-    : { status: 'failed' };
+    : {
+        status: 'failed',
+        cause: status >= 500 ? 'Server error' : 'Unexpected response',
+      };
 }
 
 export function createHttpLicenceClient(serverUrl: string): LicenceClient {
@@ -38,9 +41,11 @@ export function createHttpLicenceClient(serverUrl: string): LicenceClient {
             { signal: controller.signal },
           ),
         );
-      } catch {
-        // The error holds the request body, and so the e-mail: it is not logged.
-        return { status: controller.signal.aborted ? 'timedOut' : 'failed' };
+      } catch (error) {
+        // A Wi-Fi without internet counts as connected, and fails the name lookup.
+        // React Native reports that like any other network error.
+        // The error object holds the e-mail, so only its text is returned.
+        return { status: 'offline', cause: String(error) };
       } finally {
         timeout.clear();
       }

@@ -7,10 +7,12 @@ import {
   RowGroup,
   TextFieldRow,
 } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 
 import { useTokenDownload } from '../hooks/useTokenDownload';
 
 export function TokenForm(): ReactElement {
+  const { t } = useLocalizer();
   const { email, error, isDownloading, changeEmail, startDownload } =
     useTokenDownload();
 
@@ -22,23 +24,26 @@ export function TokenForm(): ReactElement {
 
   return (
     <RowGroup
-      header="Purchase e-mail"
-      footer="The e-mail is sent once with the device ID, and is never stored on this phone."
+      header={t('licence.form.header')}
+      footer={t('licence.form.footer')}
     >
       <TextFieldRow
-        label="E-mail"
-        placeholder="Required"
+        label={t('licence.form.email')}
+        placeholder={t('licence.form.placeholder')}
         keyboardType="email-address"
         editable={!isDownloading}
         value={email}
-        error={error}
+        error={error && t(`licence.errors.${error}`)}
         onChangeText={changeEmail}
         onSubmit={submitForm}
       />
       {isDownloading ? (
-        <ProgressRow label="Downloading the token…" />
+        <ProgressRow label={t('licence.form.downloading')} />
       ) : (
-        <ActionRow label="Download token" onPress={() => submitForm(email)} />
+        <ActionRow
+          label={t('licence.form.download')}
+          onPress={() => submitForm(email)}
+        />
       )}
     </RowGroup>
   );

@@ -1,24 +1,16 @@
 import { useRef, useState } from 'react';
 
+import { getErrorLog } from '@app/logger/errorLog';
 import { useAppDispatch } from '@app/redux/hooks';
+import { useServices } from '@app/services/ServicesContext';
 
 import { type DownloadStatus, downloadToken } from '../thunks';
 
-const OFFLINE_MESSAGE = 'Connect to the internet to download the token';
-
-const STATUS_ERRORS: Record<DownloadStatus, string | null> = {
-  granted: null,
-  offline: OFFLINE_MESSAGE,
-  timedOut: OFFLINE_MESSAGE,
-  invalidEmail: 'Enter the full e-mail address of the purchase',
-  noPurchase: 'No purchase found for this e-mail',
-  boundToOtherDevice: 'Token is bound to another device',
-  failed: 'Could not download the token. Try again later.',
-};
+type DownloadError = Exclude<DownloadStatus, 'granted'>;
 
 interface TokenDownload {
   email: string;
-  error: string | null;
+  error: DownloadError | null;
   isDownloading: boolean;
   changeEmail: (email: string) => void;
   startDownload: (email: string) => Promise<void>;
@@ -27,8 +19,9 @@ interface TokenDownload {
 /** Holds the e-mail in component state only, so that it is never stored. */
 export function useTokenDownload(): TokenDownload {
   const dispatch = useAppDispatch();
+  const services = useServices();
   const [email, setEmail] = useState('');
-  const [error, setError] = useState<string | null>(null);
+  const [error, setError] = useState<DownloadError | null>(null);
   const [isDownloading, setIsDownloading] = useState(false);
   // A repeated Enter can precede the render that disables the field.
   const hasPendingRequestRef = useRef(false);
@@ -44,11 +37,14 @@ export function useTokenDownload(): TokenDownload {
     setIsDownloading(true);
     setError(null);
     const status = await dispatch(downloadToken(text)).catch(
-      (): DownloadStatus => 'failed',
+      (downloadError): DownloadStatus => {
+        getErrorLog(services).logError('download token', downloadError);
+        return 'failed';
+      },
     );
     hasPendingRequestRef.current = false;
     setIsDownloading(false);
-    setError(STATUS_ERRORS[status]);
+    setError(status === 'granted' ? null : status);
   }
 
   return { email, error, isDownloading, changeEmail, startDownload };

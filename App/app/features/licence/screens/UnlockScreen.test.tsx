@@ -44,13 +44,13 @@ describe('UnlockScreen', () => {
     jest.setSystemTime(START_TIME);
     await requestToken(FAKE_EMAILS.granted);
     expect(screen.getByText('Unlocked')).toBeOnTheScreen();
-    expect(screen.getByText('Since 15 Jan 2027, 09:30')).toBeOnTheScreen();
+    expect(screen.getByText('Since Jan 15, 2027, 9:30 AM')).toBeOnTheScreen();
   });
 
   it.each([
     ['noPurchase', 'No purchase found for this e-mail'],
     ['boundToOtherDevice', 'Token is bound to another device'],
-    ['timedOut', OFFLINE_MESSAGE],
+    ['offline', OFFLINE_MESSAGE],
     ['failed', FAILURE_MESSAGE],
   ])('stays in trial with the message for %s', async (status, message) => {
     await renderUnlock();

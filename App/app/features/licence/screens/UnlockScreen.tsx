@@ -8,7 +8,7 @@ import {
   ScreenLayout,
   ValueRow,
 } from '@app/components';
-import { formatDateTime } from '@app/format/dates';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppSelector } from '@app/redux/hooks';
 
@@ -23,38 +23,49 @@ import {
 export function UnlockScreen({
   navigation,
 }: ScreenProps<'Unlock'>): ReactElement {
+  const { t } = useLocalizer();
   const isUnlocked = useAppSelector(selectIsUnlocked);
   const unlockedAt = useAppSelector(selectUnlockedAt);
   return (
-    <ScreenLayout title="Unlock" onBack={navigation.goBack}>
+    <ScreenLayout title={t('licence.title')} onBack={navigation.goBack}>
       {isUnlocked && <UnlockedBanner />}
       <RowGroup>
         <ValueRow
-          label="Licence"
+          label={t('licence.licence')}
           detail={
             unlockedAt === undefined
               ? undefined
-              : `Since ${formatDateTime(unlockedAt)}`
+              : t('licence.unlockedSince', { unlockedAt })
           }
-          value={isUnlocked ? 'Unlocked' : 'Trial'}
+          value={isUnlocked ? t('licence.unlocked') : t('licence.trial')}
           valueColor={isUnlocked ? 'green' : 'amber'}
         />
         <DeviceIdRow />
       </RowGroup>
       {!isUnlocked && <TokenForm />}
       <RowGroup
-        header={isUnlocked ? 'On this phone' : 'Limits that unlocking removes'}
-        footer="A token is tied to one phone for that phone's life, and cannot be moved to another."
+        header={
+          isUnlocked
+            ? t('licence.limits.unlockedHeader')
+            : t('licence.limits.trialHeader')
+        }
+        footer={t('licence.limits.footer')}
       >
         <ValueRow
-          label="Exports"
+          label={t('licence.limits.exports')}
           value={
-            isUnlocked ? 'All entries' : `First ${TRIAL_ENTRY_LIMIT} entries`
+            isUnlocked
+              ? t('licence.limits.allEntries')
+              : t('licence.limits.firstEntries', { limit: TRIAL_ENTRY_LIMIT })
           }
         />
         <ValueRow
-          label="Wi-Fi send"
-          value={isUnlocked ? 'Available' : 'Not available'}
+          label={t('licence.limits.wifiSend')}
+          value={
+            isUnlocked
+              ? t('licence.limits.available')
+              : t('licence.limits.notAvailable')
+          }
         />
       </RowGroup>
     </ScreenLayout>
@@ -62,14 +73,15 @@ export function UnlockScreen({
 }
 
 function UnlockedBanner(): ReactElement {
+  const { t } = useLocalizer();
   const isLicenceSaved = useAppSelector(selectIsLicenceSaved);
   return isLicenceSaved ? (
-    <NoticeBanner level="success" title="This phone is unlocked" />
+    <NoticeBanner level="success" title={t('licence.unlockedBanner')} />
   ) : (
     <NoticeBanner
       level="error"
-      title="The token is not saved yet"
-      message="The phone's storage may be full. Free some space, and saving resumes by itself. If the app returns to Trial, download the token again with the same e-mail."
+      title={t('licence.tokenNotSaved')}
+      message={t('licence.tokenNotSavedAdvice')}
     />
   );
 }

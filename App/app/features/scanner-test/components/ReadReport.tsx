@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { formatCount } from '@shelftally/data/format/counts';
-import { formatPrice } from '@shelftally/data/format/numbers';
 import { isMasterLoaded } from '@shelftally/data/item-master/masterIndex';
 import {
   diagnoseRead,
@@ -18,41 +16,51 @@ import {
 } from '@app/components';
 import { selectCatalog } from '@app/features/inventory/selectors';
 import { selectSettings } from '@app/features/settings/selectors';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppSelector } from '@app/redux/hooks';
 
 import { describeReadFault } from '../describeReadFault';
 
 export function ReadReport({ read }: { read: ScannerRead }): ReactElement {
+  const localizer = useLocalizer();
+  const { t, formatPrice } = localizer;
   const settings = useAppSelector(selectSettings);
   const catalog = useAppSelector(selectCatalog);
   const { code, product, fault } = diagnoseRead(read, settings, catalog);
   const { item } = product;
-  const description = fault && describeReadFault(fault, settings);
+  const description = fault && describeReadFault(fault, settings, localizer);
+  const rawLine = escapeInvisibleCharacters(read.text, localizer);
   return (
     <>
       {description ? (
         <NoticeBanner
           level="attention"
-          title={`Likely problem: ${description.title}`}
+          title={t('scannerTest.report.likelyFault', {
+            fault: description.title,
+          })}
           message={description.advice}
         />
       ) : (
-        <NoticeBanner level="success" title="This read looks good" />
+        <NoticeBanner level="success" title={t('scannerTest.report.good')} />
       )}
       <RowGroup>
-        <CodeRow label="Raw line" code={escapeInvisibleCharacters(read.text)} />
-        <CodeRow label="Normalized code" code={code} />
+        <CodeRow label={t('scannerTest.report.rawLine')} code={rawLine} />
+        <CodeRow label={t('scannerTest.report.normalizedCode')} code={code} />
         <ValueRow
-          label="Length"
-          value={formatCount(code.length, 'character', 'characters')}
+          label={t('scannerTest.report.length')}
+          value={t('scannerTest.report.characterCount', { count: code.length })}
         />
       </RowGroup>
-      <RowGroup header="Matched item">
+      <RowGroup header={t('scannerTest.report.matchedItem')}>
         {item ? (
           <RecordRow
-            title={item.description || 'No description'}
+            title={item.description || t('scannerTest.report.noDescription')}
             code={item.code}
-            detail={product.source === 'scaleLabel' ? 'Scale label' : undefined}
+            detail={
+              product.source === 'scaleLabel'
+                ? t('scannerTest.report.scaleLabel')
+                : undefined
+            }
             figure={formatPrice(product.unitPrice)}
           />
         ) : (
@@ -60,8 +68,8 @@ export function ReadReport({ read }: { read: ScannerRead }): ReactElement {
             labelColor="secondaryText"
             label={
               isMasterLoaded(catalog)
-                ? 'Not in the item master'
-                : 'No item master is loaded'
+                ? t('scannerTest.report.notInMaster')
+                : t('scannerTest.report.noMaster')
             }
           />
         )}

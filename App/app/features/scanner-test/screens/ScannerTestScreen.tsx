@@ -9,6 +9,7 @@ import {
   ScreenLayout,
   useScanInput,
 } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import type { ScreenProps } from '@app/navigation/routes';
 import { SIDE_MARGIN } from '@app/theme/metrics';
 
@@ -19,6 +20,7 @@ import { useUnterminatedLine } from '../hooks/useUnterminatedLine';
 export function ScannerTestScreen({
   navigation,
 }: ScreenProps<'ScannerTest'>): ReactElement {
+  const { t } = useLocalizer();
   const scanInput = useScanInput();
   const [read, setRead] = useState<ScannerRead | null>(null);
   useUnterminatedLine(scanInput, showUnterminatedLine);
@@ -28,11 +30,11 @@ export function ScannerTestScreen({
   }
 
   return (
-    <ScreenLayout title="Scanner test" onBack={navigation.goBack}>
+    <ScreenLayout title={t('scannerTest.title')} onBack={navigation.goBack}>
       <View style={styles.scanField}>
         <ScanField
           scanInput={scanInput}
-          placeholder="Ready"
+          placeholder={t('scannerTest.ready')}
           onLine={({ text }) => setRead({ text, hasEnterSuffix: true })}
           // A Tab suffix moves the focus, which interrupts the line.
           onInterrupt={showUnterminatedLine}
@@ -43,8 +45,8 @@ export function ScannerTestScreen({
       ) : (
         <NoticeBanner
           level="info"
-          title="Scan any barcode"
-          message="You will see exactly what the scanner sent. Nothing is counted here."
+          title={t('scannerTest.introTitle')}
+          message={t('scannerTest.intro')}
         />
       )}
       <ScannerGuide />

@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import { LABEL_PATTERN_PRESETS } from '@shelftally/data/codes/labelPattern';
+import { createMessage, type Message } from '@shelftally/data/i18n/message';
 
 import {
   ActionRow,
@@ -12,12 +13,14 @@ import {
   TextFieldRow,
 } from '@app/components';
 import { announceNotice } from '@app/features/notices/thunks';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
 import { selectSettings } from '../selectors';
 import { addLabelPattern, removeLabelPattern } from '../thunks';
 
 export function CustomPatternForm(): ReactElement {
+  const { t, formatText } = useLocalizer();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const customPatterns = useAppSelector(selectSettings).labelPatterns.filter(
@@ -25,13 +28,17 @@ export function CustomPatternForm(): ReactElement {
       LABEL_PATTERN_PRESETS.every(preset => preset.pattern !== pattern),
   );
   const [text, setText] = useState('');
-  const [error, setError] = useState<string | null>(null);
+  const [error, setError] = useState<Message | null>(null);
 
   // Back does not add the text: half a pattern can be valid, and misprice labels.
   useEffect(() => {
     if (text.trim() === '') return undefined;
     return navigation.addListener('beforeRemove', () => {
-      const messages = [`Pattern ${text} was not added`];
+      const messages = [
+        createMessage('settings.labelPatterns.custom.notAdded', {
+          pattern: text,
+        }),
+      ];
       dispatch(announceNotice({ level: 'attention', messages }));
     });
   }, [dispatch, navigation, text]);
@@ -51,18 +58,18 @@ export function CustomPatternForm(): ReactElement {
 
   return (
     <RowGroup
-      header="Custom patterns"
-      footer="Write one character for each digit under the label's barcode."
+      header={t('settings.labelPatterns.custom.header')}
+      footer={t('settings.labelPatterns.custom.footer')}
     >
       {customPatterns.map(pattern => (
         <CodeRow
           key={pattern}
-          label="In use"
+          label={t('settings.labelPatterns.custom.inUse')}
           code={pattern}
           button={
             <TextButton
               isDestructive
-              label="Remove"
+              label={t('common.remove')}
               color="red"
               onPress={() => dispatch(removeLabelPattern(pattern))}
             />
@@ -70,16 +77,16 @@ export function CustomPatternForm(): ReactElement {
         />
       ))}
       <TextFieldRow
-        label="Pattern"
-        placeholder="Such as 24IIIIIPPPPPC"
+        label={t('settings.labelPatterns.custom.pattern')}
+        placeholder={t('settings.labelPatterns.custom.placeholder')}
         autoCapitalize="characters"
         value={text}
-        error={error}
+        error={error && formatText(error)}
         onChangeText={changeText}
         onSubmit={submitPattern}
       />
       <ActionRow
-        label="Add pattern"
+        label={t('settings.labelPatterns.custom.add')}
         isDisabled={text.trim() === ''}
         onPress={() => submitPattern(text)}
       />

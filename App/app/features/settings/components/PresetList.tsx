@@ -4,12 +4,14 @@ import { LABEL_PATTERN_PRESETS } from '@shelftally/data/codes/labelPattern';
 
 import { ChoiceRow, RowGroup } from '@app/components';
 import { announceNotice } from '@app/features/notices/thunks';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
 import { selectSettings } from '../selectors';
 import { addLabelPattern, removeLabelPattern } from '../thunks';
 
 export function PresetList(): ReactElement {
+  const { t, formatText } = useLocalizer();
   const dispatch = useAppDispatch();
   const { labelPatterns } = useAppSelector(selectSettings);
 
@@ -26,14 +28,14 @@ export function PresetList(): ReactElement {
 
   return (
     <RowGroup
-      header="Presets"
-      footer="Stores can set their scales differently, so try a real label in the scanner test."
+      header={t('settings.labelPatterns.presetsHeader')}
+      footer={t('settings.labelPatterns.presetsFooter')}
     >
       {LABEL_PATTERN_PRESETS.map(({ name, pattern }) => (
         <ChoiceRow
           key={pattern}
           role="checkbox"
-          label={name}
+          label={formatText(name)}
           detail={pattern}
           isDetailCode
           isSelected={labelPatterns.includes(pattern)}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { isQuantityAllowed } from '@shelftally/data/counting/quantity';
 
 import { RowGroup, TextFieldRow, ValueRow } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppSelector } from '@app/redux/hooks';
 
 import { useSettingFields } from '../hooks/useSettingFields';
@@ -10,24 +11,25 @@ import { selectSettings } from '../selectors';
 import { SettingSwitchRow } from './SettingSwitchRow';
 
 export function QuantitySettings(): ReactElement {
+  const { t } = useLocalizer();
   const settings = useAppSelector(selectSettings);
   const getFieldProps = useSettingFields();
   return (
     <>
       <RowGroup
-        header="Quantities"
-        footer="When on, each scan counts one unit at once, without asking for a quantity."
+        header={t('settings.quantities.header')}
+        footer={t('settings.quantities.defaultFooter')}
       >
-        <SettingSwitchRow label="Default quantity of 1" name="defaultQtyOne" />
+        <SettingSwitchRow name="defaultQtyOne" />
         {settings.defaultQtyOne && !isQuantityAllowed(1, settings) && (
           <ValueRow
-            label="1 is outside the quantity limits"
+            label={t('settings.quantities.defaultOutOfRange')}
             labelColor="amber"
-            detail="Each scan will ask for its quantity."
+            detail={t('settings.quantities.defaultOutOfRangeDetail')}
           />
         )}
       </RowGroup>
-      <RowGroup footer="A quantity outside these limits is refused, and zero needs a minimum of 0.">
+      <RowGroup footer={t('settings.quantities.limitsFooter')}>
         <TextFieldRow keyboardType="number-pad" {...getFieldProps('minQty')} />
         <TextFieldRow keyboardType="number-pad" {...getFieldProps('maxQty')} />
       </RowGroup>

@@ -4,24 +4,30 @@ import { DEFAULT_UPLOAD_PORT } from '@shelftally/data/exports/uploadPort';
 
 import { RowGroup, TextFieldRow } from '@app/components';
 import { selectIsUnlocked } from '@app/features/licence/selectors';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppSelector } from '@app/redux/hooks';
 
 import { useSettingFields } from '../hooks/useSettingFields';
 
 export function WifiSettings(): ReactElement {
+  const { t } = useLocalizer();
   const isUnlocked = useAppSelector(selectIsUnlocked);
   const getFieldProps = useSettingFields();
   return (
     <RowGroup
-      header="Computer"
+      header={t('settings.wifi.header')}
       footer={
         isUnlocked
-          ? `Type or paste the address that the computer program shows; a blank port means ${DEFAULT_UPLOAD_PORT}.`
-          : 'Unlock Shelftally to set a host and send over Wi-Fi.'
+          ? t('settings.wifi.footer', { port: DEFAULT_UPLOAD_PORT })
+          : t('settings.wifi.trialFooter')
       }
     >
       <TextFieldRow
-        placeholder={isUnlocked ? 'Name or IP address' : 'Not in the trial'}
+        placeholder={
+          isUnlocked
+            ? t('settings.wifi.hostPlaceholder')
+            : t('settings.wifi.trialPlaceholder')
+        }
         keyboardType="url"
         editable={isUnlocked}
         {...getFieldProps('wifiHost')}

@@ -3,6 +3,8 @@ import { Keyboard } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 
 import { DEFAULT_UPLOAD_PORT } from '@shelftally/data/exports/uploadPort';
+import type { Localizer } from '@shelftally/data/i18n/localizer';
+import { createMessage, type Message } from '@shelftally/data/i18n/message';
 import type { Settings } from '@shelftally/data/schema';
 import {
   parseSettingText,
@@ -11,24 +13,16 @@ import {
 } from '@shelftally/data/settings/parseSettingText';
 
 import { announceNotice } from '@app/features/notices/thunks';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
 import { selectSettings } from '../selectors';
 import { updateSettings } from '../thunks';
 
-const FIELD_LABELS: Record<TextSettingName, string> = {
-  minQty: 'Minimum quantity',
-  maxQty: 'Maximum quantity',
-  minLen: 'Minimum length',
-  maxLen: 'Maximum length',
-  wifiHost: 'Wi-Fi host',
-  wifiPort: 'Wi-Fi port',
-};
-
 /** Unsaved text. It has an `error` once a save has rejected it. */
 interface Draft {
   text: string;
-  error?: string;
+  error?: Message;
 }
 type Drafts = Partial<Record<TextSettingName, Draft>>;
 
@@ -50,6 +44,7 @@ interface SettingFieldProps {
 export function useSettingFields(): (
   name: TextSettingName,
 ) => SettingFieldProps {
+  const localizer = useLocalizer();
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
   const [drafts, setDrafts] = useState<Drafts>({});
@@ -61,7 +56,10 @@ export function useSettingFields(): (
   const rejectedName = TEXT_SETTING_NAMES.find(name => drafts[name]?.error);
   useEffect(() => {
     if (isScreenFocused || !rejectedName) return;
-    const messages = [`${FIELD_LABELS[rejectedName]} not saved`];
+    const label = createMessage(`settings.fields.${rejectedName}`);
+    const messages = [
+      createMessage('settings.rejectedField.notSaved', { label }),
+    ];
     dispatch(announceNotice({ level: 'error', messages }));
   }, [dispatch, isScreenFocused, rejectedName]);
 
@@ -99,10 +97,10 @@ export function useSettingFields(): (
   return name => {
     const draft = drafts[name];
     return {
-      label: FIELD_LABELS[name],
+      label: localizer.t(`settings.fields.${name}`),
       value: draft?.text ?? String(settings[name] ?? ''),
       error: draft?.error
-        ? `${draft.error}. ${describeSavedValue(name, settings)}`
+        ? describeRejection(draft.error, name, settings, localizer)
         : null,
       selectTextOnFocus: true,
       onChangeText: text => setDraft(name, { text }),
@@ -115,10 +113,17 @@ export function useSettingFields(): (
   };
 }
 
-function describeSavedValue(name: TextSettingName, settings: Settings): string {
+function describeRejection(
+  reason: Message,
+  name: TextSettingName,
+  settings: Settings,
+  { t }: Localizer,
+): string {
   const value =
     name === 'wifiPort'
       ? (settings.wifiPort ?? DEFAULT_UPLOAD_PORT)
       : settings[name];
-  return value === null ? 'No host is set.' : `Still using ${value}.`;
+  return value === null
+    ? t('settings.rejectedField.withoutHost', { reason })
+    : t('settings.rejectedField.withSavedValue', { reason, value });
 }

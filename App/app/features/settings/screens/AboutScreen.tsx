@@ -15,28 +15,34 @@ export function AboutScreen({
   const { t } = useLocalizer();
   const { deviceInfoProvider } = useServices();
   return (
-    <ScreenLayout title="About" onBack={navigation.goBack}>
+    <ScreenLayout title={t('settings.about.title')} onBack={navigation.goBack}>
       <View style={styles.identity}>
-        <Image alt="Shelftally icon" source={appIcon} style={styles.icon} />
+        <Image
+          alt={t('settings.about.icon')}
+          source={appIcon}
+          style={styles.icon}
+        />
         <AppText role="heading" variant="figure">
-          Shelftally
+          {t('common.appName')}
         </AppText>
         <AppText color="secondaryText">
-          {`Version ${deviceInfoProvider.getAppVersion()}`}
+          {t('settings.about.version', {
+            version: deviceInfoProvider.getAppVersion(),
+          })}
         </AppText>
       </View>
-      <RowGroup header="Privacy">
+      <RowGroup header={t('settings.about.privacy')}>
         <ValueRow
-          label="No user data is collected"
-          detail="There are no accounts, adverts or analytics."
+          label={t('settings.about.noCollection')}
+          detail={t('settings.about.noCollectionDetail')}
         />
         <ValueRow
-          label="Your count stays on this phone"
-          detail="It leaves only when you share an export, or send it over Wi-Fi to the host that you set."
+          label={t('settings.about.localCount')}
+          detail={t('settings.about.localCountDetail')}
         />
         <ValueRow
-          label="Unlocking makes one request"
-          detail="It sends the purchase e-mail and the device ID, so that the unlock server can tie the purchase to this phone. The app never stores the e-mail."
+          label={t('settings.about.unlockRequest')}
+          detail={t('settings.about.unlockRequestDetail')}
         />
       </RowGroup>
       <RowGroup footer={t('log.privacy')}>

@@ -24,14 +24,11 @@ export function ErrorLogScreen({
   }, [services]);
 
   function shareLog(): void {
-    shareErrorLog(services).catch(() =>
-      dispatch(
-        announceNotice({
-          level: 'error',
-          messages: [createMessage('log.shareFailed')],
-        }),
-      ),
-    );
+    shareErrorLog(services).catch(error => {
+      getErrorLog(services).logError('share log', error);
+      const messages = [createMessage('log.shareFailed')];
+      dispatch(announceNotice({ level: 'error', messages }));
+    });
   }
 
   return (

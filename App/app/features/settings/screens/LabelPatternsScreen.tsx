@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { NoticeBanner, RowGroup, ScreenLayout } from '@app/components';
 import { NotSavedBanner } from '@app/features/notices/components/NotSavedBanner';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import type { ScreenProps } from '@app/navigation/routes';
 
 import { CustomPatternForm } from '../components/CustomPatternForm';
@@ -11,23 +12,45 @@ import { PresetList } from '../components/PresetList';
 export function LabelPatternsScreen({
   navigation,
 }: ScreenProps<'LabelPatterns'>): ReactElement {
+  const { t } = useLocalizer();
   return (
-    <ScreenLayout title="Scale labels" onBack={navigation.goBack}>
+    <ScreenLayout
+      title={t('settings.labelPatterns.title')}
+      onBack={navigation.goBack}
+    >
       <NotSavedBanner />
       <NoticeBanner
         level="info"
-        title="Choose the store's label patterns"
-        message="Without one, a scale label is an unknown item. With one, it finds the master item that has its code with zeros for the price or weight."
+        title={t('settings.labelPatterns.introTitle')}
+        message={t('settings.labelPatterns.intro')}
       />
       <PresetList />
       <CustomPatternForm />
-      <RowGroup header="Legend">
-        <LegendRow symbol="2" meaning="A digit that every label has here" />
-        <LegendRow symbol="I" meaning="Item number" />
-        <LegendRow symbol="P" meaning="Price in cents: 0749 is 7.49" />
-        <LegendRow symbol="W" meaning="Weight in thousandths: 01250 is 1.25" />
-        <LegendRow symbol="X" meaning="Ignored" />
-        <LegendRow symbol="C" meaning="Check digit, always last" />
+      <RowGroup header={t('settings.labelPatterns.legend.header')}>
+        <LegendRow
+          symbol="2"
+          meaning={t('settings.labelPatterns.legend.digit')}
+        />
+        <LegendRow
+          symbol="I"
+          meaning={t('settings.labelPatterns.legend.item')}
+        />
+        <LegendRow
+          symbol="P"
+          meaning={t('settings.labelPatterns.legend.price')}
+        />
+        <LegendRow
+          symbol="W"
+          meaning={t('settings.labelPatterns.legend.weight')}
+        />
+        <LegendRow
+          symbol="X"
+          meaning={t('settings.labelPatterns.legend.ignored')}
+        />
+        <LegendRow
+          symbol="C"
+          meaning={t('settings.labelPatterns.legend.checkDigit')}
+        />
       </RowGroup>
     </ScreenLayout>
   );

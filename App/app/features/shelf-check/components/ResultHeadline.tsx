@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { createMessage } from '@shelftally/data/i18n/message';
 import type { ShelfCheckResult } from '@shelftally/data/shelf-check/handleShelfCheckLine';
 
 import { AppText, Icon } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useThemeColors } from '@app/theme/colors';
 import { SIDE_MARGIN } from '@app/theme/metrics';
 
@@ -13,12 +15,12 @@ import {
 } from '../describeCheckResult';
 
 const READY: ResultDescription = {
-  title: 'Ready',
+  title: createMessage('shelfCheck.ready'),
   color: 'secondaryText',
   icon: 'barcode-scan',
 };
 const AWAITING_LABEL: ResultDescription = {
-  title: 'Now the shelf label',
+  title: createMessage('shelfCheck.awaitingLabel'),
   color: 'tint',
   icon: 'tag-outline',
 };
@@ -32,6 +34,7 @@ export function ResultHeadline({
   result,
   hasPendingProduct,
 }: Props): ReactElement {
+  const { formatText } = useLocalizer();
   const colors = useThemeColors();
   const prompt = hasPendingProduct ? AWAITING_LABEL : READY;
   const { title, color, icon } = result ? describeCheckResult(result) : prompt;
@@ -39,7 +42,7 @@ export function ResultHeadline({
     <View
       accessible
       role="status"
-      aria-label={title}
+      aria-label={formatText(title)}
       aria-live="assertive"
       style={[styles.headline, { backgroundColor: colors[color] }]}
     >
@@ -51,7 +54,7 @@ export function ResultHeadline({
         color="onAccent"
         style={styles.title}
       >
-        {title}
+        {formatText(title)}
       </AppText>
     </View>
   );

@@ -6,6 +6,7 @@ import type { ShelfCheckState } from '@shelftally/data/shelf-check/handleShelfCh
 
 import { RowDivider } from '@app/components';
 import { useFixedLayoutScale } from '@app/hooks/useFixedLayoutScale';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useThemeColors } from '@app/theme/colors';
 import { GROUP_RADIUS, SIDE_MARGIN } from '@app/theme/metrics';
 
@@ -27,13 +28,14 @@ export function ResultPanel({
   results,
   onCancel,
 }: Props): ReactElement {
+  const { t } = useLocalizer();
   const colors = useThemeColors();
   const scale = useFixedLayoutScale();
   const hasPendingProduct = pendingProductCode !== null;
   // Beside a new product, the previous pair's result would be misread.
   const result = hasPendingProduct ? undefined : results[0];
   const cancelAction = {
-    label: `Cancel (${COMMANDS.cancelPrompt})`,
+    label: t('shelfCheck.cancel', { keys: COMMANDS.cancelPrompt }),
     onPress: onCancel,
   };
   return (
@@ -45,12 +47,12 @@ export function ResultPanel({
     >
       <ResultHeadline result={result} hasPendingProduct={hasPendingProduct} />
       <ScannedCodeRow
-        label="Product"
+        label={t('shelfCheck.product')}
         code={pendingProductCode ?? result?.productCode}
       />
       <RowDivider />
       <ScannedCodeRow
-        label="Shelf label"
+        label={t('shelfCheck.shelfLabel')}
         code={result?.shelfCode}
         action={hasPendingProduct ? cancelAction : undefined}
       />

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { formatPrice } from '@shelftally/data/format/numbers';
 import type { ShelfCheckResult } from '@shelftally/data/shelf-check/handleShelfCheckLine';
 import { findProduct } from '@shelftally/data/valuation/findProduct';
 
 import { RecordRow } from '@app/components';
 import { selectCatalog } from '@app/features/inventory/selectors';
-import { formatTime } from '@app/format/dates';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppSelector } from '@app/redux/hooks';
 
 import { describeCheckResult } from '../describeCheckResult';
@@ -16,6 +15,7 @@ export function ResultRow({
 }: {
   result: ShelfCheckResult;
 }): ReactElement {
+  const { t, formatPrice, formatTime } = useLocalizer();
   const { productCode, shelfCode, match, at } = result;
   const { item, unitPrice } = findProduct(
     useAppSelector(selectCatalog),
@@ -24,7 +24,10 @@ export function ResultRow({
   const { title, color } = describeCheckResult(result);
   return (
     <RecordRow
-      title={`${title}: ${item?.description || productCode}`}
+      title={t('components.labelledValue', {
+        label: title,
+        value: item?.description || productCode,
+      })}
       titleColor={color}
       code={`${productCode} ${match ? '=' : '≠'} ${shelfCode}`}
       figure={item && formatPrice(unitPrice)}

@@ -1,20 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatPrice } from '@shelftally/data/format/numbers';
-
 import { AppText, TextButton, type TextButtonProps } from '@app/components';
 import { describeEntry } from '@app/features/inventory/describeEntry';
 import { selectCatalog } from '@app/features/inventory/selectors';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppSelector } from '@app/redux/hooks';
 import { SIDE_MARGIN } from '@app/theme/metrics';
-
-const NOT_SCANNED = {
-  name: 'Not scanned yet',
-  isUnknown: false,
-  unitPrice: null,
-};
 
 interface Props {
   label: string;
@@ -26,16 +18,20 @@ interface Props {
 export function ScannedCodeRow({ label, code, action }: Props): ReactElement {
   const catalog = useAppSelector(selectCatalog);
   const localizer = useLocalizer();
+  const { t, formatPrice } = localizer;
   const { name, isUnknown, unitPrice } = code
     ? describeEntry({ code, unknown: false }, catalog, localizer)
-    : NOT_SCANNED;
+    : { name: t('shelfCheck.notScanned'), isUnknown: false, unitPrice: null };
   const price = unitPrice === null ? null : formatPrice(unitPrice);
   const nameColor = isUnknown ? 'amber' : 'text';
   return (
     <View style={styles.row}>
       <View
         accessible
-        aria-label={`${label}: ${[name, code, price].filter(Boolean).join(', ')}`}
+        aria-label={t('components.labelledValue', {
+          label,
+          value: [name, code, price].filter(Boolean).join(', '),
+        })}
         style={styles.description}
       >
         <AppText isCompact variant="footnote" color="secondaryText">

@@ -13,6 +13,7 @@ import {
   useScanInput,
 } from '@app/components';
 import { useWakeLock } from '@app/hooks/useWakeLock';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { CONTROL_SPACING } from '@app/theme/metrics';
@@ -26,6 +27,7 @@ import { announceInterruptedScan, submitShelfCheckLine } from '../thunks';
 export function ShelfCheckScreen({
   navigation,
 }: ScreenProps<'ShelfCheck'>): ReactElement {
+  const { t } = useLocalizer();
   const dispatch = useAppDispatch();
   const scanInput = useScanInput();
   const { pendingProductCode, results } = useAppSelector(selectShelfCheckState);
@@ -45,7 +47,11 @@ export function ShelfCheckScreen({
   }
 
   return (
-    <ScreenLayout hasList title="Shelf Check" onBack={navigation.goBack}>
+    <ScreenLayout
+      hasList
+      title={t('shelfCheck.title')}
+      onBack={navigation.goBack}
+    >
       <View style={styles.controls}>
         <ResultPanel
           pendingProductCode={pendingProductCode}
@@ -56,8 +62,8 @@ export function ShelfCheckScreen({
           scanInput={scanInput}
           placeholder={
             pendingProductCode === null
-              ? 'Scan a product'
-              : 'Scan the shelf label'
+              ? t('shelfCheck.scanProduct')
+              : t('shelfCheck.scanLabel')
           }
           onLine={({ text }) => dispatch(submitShelfCheckLine(text))}
           onInterrupt={() => dispatch(announceInterruptedScan())}
@@ -68,10 +74,14 @@ export function ShelfCheckScreen({
         getKey={result => String(result.id)}
         renderRow={result => <ResultRow result={result} />}
         scrollResetKey={results[0]?.id}
-        header={results.length > 0 && <GroupHeader title="Recent results" />}
+        header={
+          results.length > 0 && (
+            <GroupHeader title={t('shelfCheck.recentResults')} />
+          )
+        }
         emptyState={
           <EmptyState
-            message={`Scan a product, then its shelf label. The last ${MAX_RESULT_COUNT} results stay here until the app closes. Nothing is counted.`}
+            message={t('shelfCheck.empty', { limit: MAX_RESULT_COUNT })}
           />
         }
       />

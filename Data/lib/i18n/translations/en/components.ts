@@ -1,1 +1,16 @@
-export default {} as const;
+export default {
+  declineConfirmation: 'No, go back',
+  labelledValue: '{{label}}: {{value}}',
+  rejectedScan: {
+    title: 'Not counted: {{text}}',
+    advice: 'Scans count only on Inventory.',
+  },
+  keypad: {
+    show: 'Show keypad',
+    hide: 'Hide keypad',
+    backspace: 'Backspace',
+    enter: 'Enter',
+    shift: 'Shift',
+    space: 'Space',
+  },
+} as const;

@@ -1,1 +1,7 @@
-export default {} as const;
+export default {
+  inventory: 'Inventory',
+  totals: 'Totals',
+  itemMaster: 'Item Master',
+  importExport: 'Import/Export',
+  settings: 'Settings',
+} as const;
