@@ -9,6 +9,7 @@ it.each([
   ['a1/s1', 'A1/S1'],
   ['A/01', 'A/1'],
   ['A/00', 'A/0'],
+  ['Café/1', 'CAFE/1'],
   ['Aisle 1/2', 'Aisle1/2'],
   ['Back room/S-2', 'Backroom/S2'],
 ])('equates %s with %s', (first, second) => {

@@ -2,18 +2,18 @@ import { stripLeadingZeros } from '../codes/digits';
 import type { Location } from '../schema';
 
 const NUMBERS = /\d+/g;
-const SEPARATORS = /[\s._-]/g;
+const ACCENTS_AND_SEPARATORS = /[\u0300-\u036f\s._-]/g;
 
 /**
- * Returns a key that ignores letter case, leading zeros and separators, so that
- * "Aisle 01" equals "aisle1". Numbers stay distinct: "1-2" is not "12".
+ * Returns a key that ignores letter case, accents, leading zeros and separators,
+ * so that "Aisle 01" equals "aisle1". Numbers stay distinct: "1-2" is not "12".
  */
 export function getNameKey(name: string): string {
   return name
-    .normalize('NFKC')
+    .normalize('NFKD')
     .toUpperCase()
     .replace(NUMBERS, digits => `#${stripLeadingZeros(digits)}`)
-    .replace(SEPARATORS, '');
+    .replace(ACCENTS_AND_SEPARATORS, '');
 }
 
 /** Returns a key that is equal for the spellings of one section. */
