@@ -26,6 +26,7 @@ import report from './en/report';
 import scannerTest from './en/scannerTest';
 import settings from './en/settings';
 import shelfCheck from './en/shelfCheck';
+import startCommand from './en/startCommand';
 import totals from './en/totals';
 
 /** The text catalog: everything that users read, in English. */
@@ -58,5 +59,6 @@ export const en = {
   scannerTest,
   settings,
   shelfCheck,
+  startCommand,
   totals,
 };
