@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import iconUrl from '../../App/assets/icon.svg';
 import sampleMasterUrl from '../sample-item-master.csv?url';
@@ -53,10 +53,17 @@ export function DevPanel(): ReactElement {
       </p>
 
       <h2>Test purchases</h2>
+      <p>Click an e-mail to copy it.</p>
       {TEST_PURCHASES.map(({ email, quantity }) => (
-        <label key={email}>
-          <input readOnly value={email} /> for {quantity}
-        </label>
+        <p key={email}>
+          <button
+            title="Copy"
+            onClick={() => navigator.clipboard.writeText(email)}
+          >
+            {email}
+          </button>{' '}
+          for {quantity}
+        </p>
       ))}
 
       <h2>Phone {DEVICE_NUMBER}</h2>
@@ -81,19 +88,13 @@ export function DevPanel(): ReactElement {
 }
 
 function BarcodeButtons(): ReactElement {
-  const [wasScanIgnored, setWasScanIgnored] = useState(false);
   return (
-    <div className="buttons" onPointerLeave={() => setWasScanIgnored(false)}>
+    <div className="buttons">
       {SAMPLE_BARCODES.map(({ label, text }) => (
-        <button
-          key={text}
-          title={text}
-          onClick={() => setWasScanIgnored(!emulateScan(text))}
-        >
+        <button key={text} title={text} onClick={() => emulateScan(text)}>
           {label}
         </button>
       ))}
-      <output>{wasScanIgnored && 'This screen ignores scans.'}</output>
     </div>
   );
 }

@@ -21,20 +21,18 @@ export function emulateDeviceInput(): void {
 }
 
 /**
- * Sends `text` and Enter to the scan field. Unlike a scanner, it focuses that
- * field first, which commits any field being edited. Returns false when the
- * current screen has no scan field.
+ * Sends `text` and Enter to the focused input. Unlike a scanner, it first focuses
+ * the screen's scan field if there is one, which commits any field being edited.
  */
-export function emulateScan(text: string): boolean {
-  const scanField = document.querySelector(SCAN_FIELD_SELECTOR);
-  if (!isTextInput(scanField)) return false;
-  scanField.focus();
-  scanField.setSelectionRange(scanField.value.length, scanField.value.length);
+export function emulateScan(text: string): void {
+  document.querySelector<HTMLElement>(SCAN_FIELD_SELECTOR)?.focus();
+  // Created first, so that its timestamp excludes the render of `text`.
+  const enterEvent = new KeyboardEvent('keydown', {
+    key: 'Enter',
+    bubbles: true,
+  });
   document.execCommand('insertText', false, text);
-  scanField.dispatchEvent(
-    new KeyboardEvent('keydown', { key: 'Enter', bubbles: true }),
-  );
-  return true;
+  document.activeElement?.dispatchEvent(enterEvent);
 }
 
 function isTextInput(target: EventTarget | null): target is HTMLInputElement {

@@ -1,11 +1,17 @@
 export { ActionRow, type ActionRowProps } from './ActionRow/ActionRow';
 export { DestructiveActionRow } from './ActionRow/DestructiveActionRow';
 export { AppText } from './AppText/AppText';
+export {
+  BottomBar,
+  BottomBarProvider,
+  useBottomBarHeight,
+} from './BottomBar/BottomBar';
 export { ChoiceRow } from './ChoiceRow/ChoiceRow';
 export { CodeRow } from './CodeRow/CodeRow';
+export { DoubleTapGuard } from './DoubleTapGuard/DoubleTapGuard';
+export { useGuardedPress } from './DoubleTapGuard/useGuardedPress';
 export { EmptyState } from './EmptyState/EmptyState';
 export { Icon, type IconName } from './Icon/Icon';
-export { useKeypadDockHeight } from './Keypad/KeypadDock';
 export { useSystemKeyboardHeight } from './Keypad/useSystemKeyboardHeight';
 export { ModalLayout } from './ModalLayout/ModalLayout';
 export {
@@ -23,6 +29,7 @@ export { RowGroup } from './RowGroup/RowGroup';
 export { ScanCapture } from './ScanField/ScanCapture';
 export { ScanField } from './ScanField/ScanField';
 export { type ScanInput, useScanInput } from './ScanField/useScanInput';
+export { StrayScanContext } from './ScanRouter/StrayScanContext';
 export { ScreenFrame } from './ScreenLayout/ScreenFrame';
 export { ScreenLayout } from './ScreenLayout/ScreenLayout';
 export { SummaryTile, SummaryTileGroup } from './SummaryTile/SummaryTile';

@@ -11,11 +11,13 @@ import { InventoryScreen } from '@app/features/inventory/screens/InventoryScreen
 import { ItemMasterScreen } from '@app/features/item-master/screens/ItemMasterScreen';
 import { selectItemMaster } from '@app/features/item-master/selectors';
 import { useStartImport } from '@app/features/master-import/hooks/useStartImport';
+import { dismissNotice } from '@app/features/notices/slice';
 import { SettingsScreen } from '@app/features/settings/screens/SettingsScreen';
 import { TotalsScreen } from '@app/features/totals/screens/TotalsScreen';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
-import { useAppSelector } from '@app/redux/hooks';
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { useThemeColors } from '@app/theme/colors';
+import { MIN_TOUCH_SIZE } from '@app/theme/metrics';
 
 import type { TabRoutes } from './routes';
 
@@ -24,14 +26,17 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator(): ReactElement {
   const { t } = useLocalizer();
   const colors = useThemeColors();
+  const dispatch = useAppDispatch();
   return (
     <Tab.Navigator
+      // A notice that leaving a tab causes comes after this event, and so is shown.
+      screenListeners={{ tabPress: () => dispatch(dismissNotice()) }}
       screenOptions={{
         headerShown: false,
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: styles.label,
+        tabBarItemStyle: styles.tab,
       }}
     >
       <Tab.Screen
@@ -91,6 +96,12 @@ function createTabOptions(
 }
 
 const styles = StyleSheet.create({
-  // "Import/Export" needs the tab's padding on a 360-point screen.
-  label: { marginHorizontal: -5, maxWidth: 80 },
+  // Equal widths are too narrow for the longest label on a 320-point screen.
+  tab: {
+    flex: 0,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 'auto',
+    minWidth: MIN_TOUCH_SIZE,
+  },
 });

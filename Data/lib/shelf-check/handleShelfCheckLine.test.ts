@@ -93,7 +93,7 @@ describe('handleShelfCheckLine', () => {
     expect(handleLines(['-']).outcome).toBe('nothingToCancel');
   });
 
-  it.each(['--', '/', '+', '*24'])(
+  it.each(['--', '/', '+', '*24', '5', '12'])(
     'keeps the pending product after the keys %s',
     keys => {
       expect(handleLines([CODE, keys])).toEqual({
@@ -102,6 +102,10 @@ describe('handleShelfCheckLine', () => {
       });
     },
   );
+
+  it.each(['240', '4011'])('accepts the short code %s', code => {
+    expect(handleLines([code, code]).outcome).toBe('match');
+  });
 
   it('ignores a blank line inside a pair', () => {
     expect(handleLines([CODE, ' \n', CODE]).outcome).toBe('match');

@@ -57,8 +57,9 @@ export function handleShelfCheckLine(
       ? { state, outcome: 'nothingToCancel' }
       : { state: { pendingProductCode: null, results }, outcome: 'cancelled' };
   }
-  // Taken as a code, a stray operator key would shift every later pair.
-  if (classifyLine(code, settings.maxQty) === 'expression') {
+  // Taken as a code, a stray key would shift every later pair.
+  const shape = classifyLine(code, settings.maxQty);
+  if (shape === 'expression' || shape === 'shortNumber') {
     return { state, outcome: 'notCode' };
   }
   if (pendingProductCode === null) {

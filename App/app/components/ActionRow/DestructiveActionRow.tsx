@@ -35,7 +35,14 @@ export function DestructiveActionRow({
     <>
       <ValueRow label={question} />
       <RowDivider />
-      <ActionRow isDestructive label={confirmLabel} onPress={onConfirm} />
+      <ActionRow
+        isDestructive
+        label={confirmLabel}
+        onPress={() => {
+          setIsConfirming(false);
+          onConfirm();
+        }}
+      />
       <RowDivider />
       <ActionRow
         label={t('components.declineConfirmation')}

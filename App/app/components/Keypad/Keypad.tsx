@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocalizer } from '@app/i18n/LocalizerContext';
+import { MIN_TOUCH_SIZE } from '@app/theme/metrics';
 
 import { KeypadKey, type KeypadKeyProps } from './KeypadKey';
 import type { KeypadHandlers } from './useKeypad';
@@ -13,7 +14,7 @@ export function Keypad({
   onEnter,
   onClose,
 }: KeypadHandlers): ReactElement {
-  const { t } = useLocalizer();
+  const { t, decimalSeparator } = useLocalizer();
   const [isLetterLayout, setIsLetterLayout] = useState(false);
   const [isLowerCase, setIsLowerCase] = useState(false);
 
@@ -57,37 +58,48 @@ export function Keypad({
   const spaceKey: KeypadKeyProps = {
     label: t('components.keypad.space'),
     icon: 'keyboard-space',
-    span: 3,
     onPress: () => onCharacter(' '),
   };
 
+  // An IP address needs the point in every region.
+  const separators = decimalSeparator === '.' ? '.' : `.${decimalSeparator}`;
   const digitRows = [
     [...createCharacterKeys('789/'), backspaceKey],
     [...createCharacterKeys('456*'), layoutKey],
     [...createCharacterKeys('123-'), closeKey],
     [
-      { label: '0', span: 2, onPress: () => onCharacter('0') },
-      ...createCharacterKeys('.+'),
+      {
+        label: '0',
+        span: 3 - separators.length,
+        onPress: () => onCharacter('0'),
+      },
+      ...createCharacterKeys(`${separators}+`),
       enterKey,
     ],
   ];
-  const letterRows = [
-    createCharacterKeys('QWERTYUIOP'),
-    createCharacterKeys('ASDFGHJKL@'),
-    [shiftKey, ...createCharacterKeys('ZXCVBNM_'), backspaceKey],
+  // Seven columns keep each key 44 points wide on a 320-point screen.
+  const letterRows: KeypadKeyProps[][] = [
+    createCharacterKeys('ABCDEFG'),
+    createCharacterKeys('HIJKLMN'),
+    createCharacterKeys('OPQRSTU'),
+    [...createCharacterKeys('VWXYZ@'), backspaceKey],
     [
-      { ...layoutKey, span: 2 },
-      { ...closeKey, span: 2 },
+      layoutKey,
+      closeKey,
+      shiftKey,
       spaceKey,
-      ...createCharacterKeys('.'),
-      { ...enterKey, span: 2 },
+      ...createCharacterKeys('_.'),
+      { ...enterKey, icon: 'keyboard-return' },
     ],
   ];
 
   return (
     <View style={styles.keypad}>
       {(isLetterLayout ? letterRows : digitRows).map((keys, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
+        <View
+          key={rowIndex}
+          style={[styles.row, isLetterLayout && styles.letterRow]}
+        >
           {keys.map(keyProps => (
             <KeypadKey key={keyProps.label} {...keyProps} />
           ))}
@@ -99,5 +111,6 @@ export function Keypad({
 
 const styles = StyleSheet.create({
   keypad: { padding: 4 },
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', height: 48 },
+  letterRow: { height: MIN_TOUCH_SIZE },
 });

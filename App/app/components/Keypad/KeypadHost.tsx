@@ -8,9 +8,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLocalizer } from '@app/i18n/LocalizerContext';
 
+import { BottomBar } from '../BottomBar/BottomBar';
 import { TextButton } from '../TextButton/TextButton';
 import { Keypad } from './Keypad';
-import { KeypadDock } from './KeypadDock';
 import { KeypadContext, type KeypadTarget } from './useKeypad';
 import { useSystemKeyboardHeight } from './useSystemKeyboardHeight';
 
@@ -41,7 +41,7 @@ export function KeypadHost({
     <KeypadContext value={attachTarget}>
       <View style={styles.content}>{children}</View>
       {target && !isSystemKeyboardVisible && (
-        <KeypadDock>
+        <BottomBar testID="keypadDock">
           {isExpanded || target.mode === 'open' ? (
             <Keypad
               onCharacter={character =>
@@ -61,7 +61,7 @@ export function KeypadHost({
               onPress={() => setIsExpanded(true)}
             />
           )}
-        </KeypadDock>
+        </BottomBar>
       )}
     </KeypadContext>
   );

@@ -22,6 +22,7 @@ export interface KeypadKeyProps {
   span?: number;
 }
 
+/** Its press is not guarded, because a double tap is how 11 is keyed. */
 export function KeypadKey({
   label,
   onPress,
@@ -36,17 +37,18 @@ export function KeypadKey({
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      style={({ pressed }) => [
-        styles.key,
-        { flex: span },
-        pressed && styles.pressed,
-      ]}
+      style={({ pressed }) => [{ flex: span }, pressed && styles.pressed]}
     >
       <View style={[styles.face, { backgroundColor: colors[fill] }]}>
         {icon ? (
           <Icon name={icon} color={color} size={22} />
         ) : (
-          <AppText isCompact variant={variant} color={color}>
+          <AppText
+            isCompact
+            adjustsFontSizeToFit
+            variant={variant}
+            color={color}
+          >
             {label}
           </AppText>
         )}
@@ -56,7 +58,6 @@ export function KeypadKey({
 }
 
 const styles = StyleSheet.create({
-  key: { height: 48 },
   face: {
     flex: 1,
     alignItems: 'center',

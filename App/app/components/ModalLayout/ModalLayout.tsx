@@ -1,7 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { useLocalizer } from '@app/i18n/LocalizerContext';
 
+import { NoticeBanner } from '../NoticeBanner/NoticeBanner';
+import { StrayScanContext } from '../ScanRouter/StrayScanContext';
 import { NavigationBar } from '../ScreenLayout/NavigationBar';
 import { type ScreenBodyProps, ScreenFrame } from '../ScreenLayout/ScreenFrame';
 import { TextButton, type TextButtonProps } from '../TextButton/TextButton';
@@ -21,14 +24,41 @@ export function ModalLayout({
   ...bodyProps
 }: Props): ReactElement {
   const { t } = useLocalizer();
+  const rejectScan = useContext(StrayScanContext);
+  const [rejectedText, setRejectedText] = useState<string | null>(null);
+
+  function handleStrayScan(text: string): void {
+    rejectScan(text);
+    if (Platform.OS === 'ios') setRejectedText(text);
+  }
+
   const header = (
-    <NavigationBar
-      title={title}
-      leftButton={
-        onCancel && <TextButton label={t('common.cancel')} onPress={onCancel} />
-      }
-      rightButton={confirmAction && <TextButton isBold {...confirmAction} />}
-    />
+    <>
+      <NavigationBar
+        title={title}
+        leftButton={
+          onCancel && (
+            <TextButton label={t('common.cancel')} onPress={onCancel} />
+          )
+        }
+        rightButton={confirmAction && <TextButton isBold {...confirmAction} />}
+      />
+      {rejectedText !== null && (
+        <NoticeBanner
+          level="error"
+          title={t('components.rejectedScan.title', { text: rejectedText })}
+          message={t('components.rejectedScan.advice')}
+          action={{
+            label: t('common.dismiss'),
+            onPress: () => setRejectedText(null),
+          }}
+        />
+      )}
+    </>
   );
-  return <ScreenFrame header={header} {...bodyProps} />;
+  return (
+    <StrayScanContext value={handleStrayScan}>
+      <ScreenFrame header={header} {...bodyProps} />
+    </StrayScanContext>
+  );
 }

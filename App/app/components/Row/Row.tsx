@@ -4,6 +4,8 @@ import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 import { useThemeColors } from '@app/theme/colors';
 import { ROW_MIN_HEIGHT, SIDE_MARGIN } from '@app/theme/metrics';
 
+import { useGuardedPress } from '../DoubleTapGuard/useGuardedPress';
+
 interface Props extends Pick<
   PressableProps,
   'role' | 'aria-label' | 'aria-checked' | 'disabled' | 'focusable'
@@ -19,12 +21,13 @@ export function Row({
   ...pressableProps
 }: Props): ReactElement {
   const colors = useThemeColors();
+  const handlePress = useGuardedPress(onPress);
   if (!onPress) return <View style={styles.row}>{children}</View>;
   return (
     <Pressable
       role="button"
       {...pressableProps}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.row,
         pressed && { backgroundColor: colors.pressedSurface },

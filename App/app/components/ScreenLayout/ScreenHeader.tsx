@@ -6,6 +6,7 @@ import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { SIDE_MARGIN } from '@app/theme/metrics';
 
 import { AppText } from '../AppText/AppText';
+import { useGuardedPress } from '../DoubleTapGuard/useGuardedPress';
 import { Icon } from '../Icon/Icon';
 import { TextButton, type TextButtonProps } from '../TextButton/TextButton';
 import { NavigationBar } from './NavigationBar';
@@ -23,6 +24,7 @@ export function ScreenHeader({
   action,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useLocalizer();
+  const handleBack = useGuardedPress(onBack);
   const actionButton = action && <TextButton {...action} />;
   if (Platform.OS === 'android') {
     return (
@@ -32,7 +34,7 @@ export function ScreenHeader({
             isLeading
             accessibilityLabel={t('common.back')}
             icon={BackArrow}
-            onPress={() => onBack()}
+            onPress={handleBack}
           />
         )}
         <Appbar.Content title={title} />

@@ -5,6 +5,7 @@ import type { ColorName } from '@app/theme/colors';
 import { MIN_TOUCH_SIZE, PRESSED_OPACITY } from '@app/theme/metrics';
 
 import { AppText } from '../AppText/AppText';
+import { useGuardedPress } from '../DoubleTapGuard/useGuardedPress';
 import { Icon, type IconName } from '../Icon/Icon';
 
 export interface TextButtonProps {
@@ -27,6 +28,7 @@ export function TextButton({
   isDisabled,
   isDestructive,
 }: TextButtonProps): ReactElement {
+  const handlePress = useGuardedPress(onPress);
   const labelColor = isDisabled ? 'secondaryText' : color;
   return (
     <Pressable
@@ -34,7 +36,7 @@ export function TextButton({
       aria-label={label}
       disabled={isDisabled}
       focusable={!isDestructive}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
       {icon && <Icon name={icon} color={labelColor} />}

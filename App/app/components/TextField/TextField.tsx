@@ -3,7 +3,6 @@ import {
   type Ref,
   useEffect,
   useImperativeHandle,
-  useLayoutEffect,
   useRef,
   useState,
 } from 'react';
@@ -20,6 +19,10 @@ import { MIN_TOUCH_SIZE } from '@app/theme/metrics';
 import { TEXT_STYLES } from '@app/theme/typography';
 
 import { useKeypad } from '../Keypad/useKeypad';
+import { useFocusClaim } from '../ScanRouter/useFocusClaim';
+import { useScanHandler } from '../ScanRouter/useScanHandler';
+import { useFieldText } from './useFieldText';
+import { useKeyFilter } from './useKeyFilter';
 
 export interface TextFieldHandle {
   focus: () => void;
@@ -47,10 +50,18 @@ export interface TextFieldProps extends Pick<
   onSubmit?: (text: string) => void;
   /** Called when the in-app keypad is hidden; the default blurs the field. */
   onKeypadClose?: () => void;
-  onBlur?: () => void;
+  /** `text` can be newer than `value`, as in `onSubmit`. */
+  onBlur?: (text: string) => void;
+  /** Receives the scans into this field, and those made while no field has the focus. */
+  onScan?: (text: string) => void;
+  /** Treats a scan as typed text, for a field that validates it by itself. */
+  acceptsScans?: boolean;
 }
 
-/** A text input that the in-app keypad can also type into. */
+/**
+ * A text input that the in-app keypad can also type into. By default, a scan
+ * is rejected and leaves the text as it was.
+ */
 export function TextField({
   ref,
   label,
@@ -59,6 +70,9 @@ export function TextField({
   onSubmit,
   onKeypadClose,
   onBlur,
+  onScan,
+  acceptsScans = false,
+  autoFocus = false,
   editable = true,
   selectTextOnFocus = false,
   style,
@@ -67,55 +81,40 @@ export function TextField({
   const colors = useThemeColors();
   const isScreenFocused = useIsFocused();
   const inputRef = useRef<TextInputInstance>(null);
-  const [hasFocus, setHasFocus] = useState(false);
-  const [isTextSelected, setIsTextSelected] = useState(false);
-  const [selection, setSelection] = useState<TextInputProps['selection']>();
-  const latestTextRef = useRef(value);
+  const [hasFocus, setHasFocus] = useState(autoFocus);
+  const fieldText = useFieldText(value, onChangeText);
+  const { changeText, getText, getUnselectedText } = fieldText;
+  const { handleChange, endLine } = useKeyFilter(fieldText, {
+    acceptsScans,
+    onScan,
+    onSubmit: submitText,
+  });
+  useFocusClaim(hasFocus && editable);
+  useScanHandler(onScan);
 
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }));
-
-  useLayoutEffect(() => {
-    latestTextRef.current = value;
-  });
-
-  // The selection is controlled for one render only, or the caret could not move.
-  useEffect(() => {
-    if (selection) setSelection(undefined);
-  }, [selection]);
-
-  // The native selectTextOnFocus ignores autoFocus on iOS. On Android it
-  // selects again at the next layout, which can follow the first key.
-  function selectText(): void {
-    setIsTextSelected(true);
-    setSelection({ start: 0, end: value.length });
-  }
-
-  function changeText(text: string): void {
-    latestTextRef.current = text;
-    setIsTextSelected(false);
-    onChangeText(text);
-  }
 
   function blurInput(): void {
     inputRef.current?.blur();
   }
 
   function submitText(): void {
-    if (onSubmit) onSubmit(latestTextRef.current);
+    if (onSubmit) onSubmit(getText());
     else blurInput();
   }
 
-  const unselectedText = isTextSelected ? '' : value;
   useKeypad(hasFocus && editable ? 'available' : 'inactive', {
-    onCharacter: character => changeText(unselectedText + character),
-    onBackspace: () => changeText(unselectedText.slice(0, -1)),
+    onCharacter: character => changeText(getUnselectedText() + character),
+    onBackspace: () => changeText(getUnselectedText().slice(0, -1)),
     onEnter: submitText,
     onClose: onKeypadClose ?? blurInput,
   });
 
   // A field on a hidden tab would keep the focus, and its unsaved text.
   useEffect(() => {
-    if (!isScreenFocused) inputRef.current?.blur();
+    if (isScreenFocused) return;
+    inputRef.current?.blur();
+    setHasFocus(false);
   }, [isScreenFocused]);
 
   return (
@@ -129,19 +128,23 @@ export function TextField({
       returnKeyType="done"
       submitBehavior="submit"
       {...inputProps}
+      autoFocus={autoFocus}
       editable={editable}
       value={value}
-      onChangeText={changeText}
-      selection={selection}
-      onPressIn={() => setIsTextSelected(false)}
-      onSubmitEditing={submitText}
+      onChange={handleChange}
+      selection={fieldText.selection}
+      onPressIn={fieldText.forgetSelection}
+      onSubmitEditing={event => endLine('enter', event)}
       onFocus={() => {
         setHasFocus(true);
-        if (selectTextOnFocus) selectText();
+        // The native selectTextOnFocus ignores autoFocus on iOS. On Android it
+        // selects again at the next layout, which can follow the first key.
+        if (selectTextOnFocus) fieldText.selectText();
       }}
-      onBlur={() => {
+      onBlur={event => {
         setHasFocus(false);
-        onBlur?.();
+        endLine('blur', event);
+        onBlur?.(getText());
       }}
       style={[
         TEXT_STYLES.body,

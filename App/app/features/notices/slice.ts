@@ -21,10 +21,15 @@ export const noticesSlice = createSlice({
       state.latestNotice = action.payload;
     },
 
+    dismissNotice: state => {
+      state.latestNotice = null;
+    },
+
     dismissErrorNotice: state => {
       if (state.latestNotice?.level === 'error') state.latestNotice = null;
     },
   },
 });
 
-export const { dismissErrorNotice, showNotice } = noticesSlice.actions;
+export const { dismissErrorNotice, dismissNotice, showNotice } =
+  noticesSlice.actions;

@@ -20,14 +20,33 @@ describe('submitShelfCheckLine', () => {
     });
   });
 
-  it('plays the success haptic on a match', async () => {
+  it('plays one tone for the product and another for a match', async () => {
     const { services } = await submitLines(CODE, CODE);
-    expect(listFeedbackLevels(services)).toEqual(['success']);
+    expect(listFeedbackLevels(services)).toEqual(['pairStart', 'success']);
   });
 
   it('plays the error tone on a mismatch', async () => {
     const { services } = await submitLines(CODE, OTHER_CODE);
-    expect(listFeedbackLevels(services)).toEqual(['error']);
+    expect(listFeedbackLevels(services)).toEqual(['pairStart', 'error']);
+  });
+
+  it('plays the product tone for the label that follows a double scan', async () => {
+    const { services } = await submitLines(CODE, CODE, OTHER_CODE);
+    expect(listFeedbackLevels(services).at(-1)).toBe('pairStart');
+  });
+
+  it('keeps the pair after a stray digit', async () => {
+    const { services } = await submitLines(CODE, '5', CODE);
+    expect(listFeedbackLevels(services)).toEqual([
+      'pairStart',
+      'error',
+      'success',
+    ]);
+  });
+
+  it('hides an error when the next scan is accepted', async () => {
+    const { store } = await submitLines('5', CODE);
+    expect(store.getState().notices.latestNotice).toBeNull();
   });
 
   it('announces a line that is not a code', async () => {

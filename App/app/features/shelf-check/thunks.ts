@@ -5,7 +5,7 @@ import {
 } from '@shelftally/data/shelf-check/handleShelfCheckLine';
 
 import { selectCatalog } from '@app/features/inventory/selectors';
-import type { Notice } from '@app/features/notices/slice';
+import { dismissErrorNotice, type Notice } from '@app/features/notices/slice';
 import { announceNotice } from '@app/features/notices/thunks';
 import { selectSettings } from '@app/features/settings/selectors';
 import type { AppThunk } from '@app/redux/store';
@@ -46,7 +46,13 @@ export function submitShelfCheckLine(text: string): AppThunk {
 
     const notice = OUTCOME_NOTICES[outcome];
     if (notice) dispatch(announceNotice(notice));
-    if (outcome === 'match') services.scanFeedback.playFeedback('success');
+    if (outcome === 'productScanned' || outcome === 'match') {
+      dispatch(dismissErrorNotice());
+      // The first scan's own tone tells the user when the pairs are out of step.
+      services.scanFeedback.playFeedback(
+        outcome === 'match' ? 'success' : 'pairStart',
+      );
+    }
   };
 }
 

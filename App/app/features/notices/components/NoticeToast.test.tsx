@@ -6,6 +6,7 @@ import { createEntries } from '@shelftally/data/test/factories';
 import { renderApp } from '../../../../test/renderApp';
 import {
   advanceTime,
+  openTab,
   pressButton,
   sendLines,
 } from '../../../../test/screenHelpers';
@@ -48,6 +49,12 @@ it('moves above the in-app keypad', async () => {
 it('closes when it is pressed', async () => {
   await renderErrorToast();
   await fireEvent.press(screen.getByRole('alert'));
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
+
+it('closes when another tab opens', async () => {
+  await renderErrorToast();
+  await openTab('Totals');
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 

@@ -6,7 +6,8 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import {
   AppText,
   Icon,
-  useKeypadDockHeight,
+  useBottomBarHeight,
+  useGuardedPress,
   useSystemKeyboardHeight,
 } from '@app/components';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
@@ -30,33 +31,33 @@ const TAB_BAR_HEIGHT = 49;
 
 // The library's own toast truncates its text to one line.
 const TOAST_CONFIG: ToastConfig = {
-  notice: ({ props, isVisible }) => isVisible && <ToastCard notice={props} />,
+  notice: ({ props, isVisible }) => isVisible && <ToastCard {...props} />,
 };
 
-/** Shows each new notice as a toast, above the tab bar and either keyboard. */
+/** Shows each new notice as a toast, above the bottom bars and the keyboard. */
 export function NoticeToast(): ReactElement {
   const notice = useAppSelector(selectLatestNotice);
   const { formatText } = useLocalizer();
   const insets = useSafeAreaInsets();
-  const dockHeight = useKeypadDockHeight();
+  const barHeight = useBottomBarHeight();
   // The library's `avoidKeyboard` has no effect on Android.
   const keyboardHeight = useSystemKeyboardHeight();
   const bottom =
-    insets.bottom + Math.max(keyboardHeight, TAB_BAR_HEIGHT + dockHeight);
+    insets.bottom + Math.max(keyboardHeight, TAB_BAR_HEIGHT + barHeight);
 
   useEffect(() => {
     if (!notice) {
       Toast.hide();
       return;
     }
+    // The library passes `props` to JSON.stringify, which throws on an Amount.
+    const lines = notice.messages.map(formatText);
     Toast.show({
       type: 'notice',
-      props: notice,
+      props: { level: notice.level, lines },
       visibilityTime: VISIBILITY_MS[notice.level],
     });
-    AccessibilityInfo.announceForAccessibility(
-      notice.messages.map(formatText).join('. '),
-    );
+    AccessibilityInfo.announceForAccessibility(lines.join('. '));
   }, [formatText, notice]);
 
   return (
@@ -74,22 +75,28 @@ export function NoticeToast(): ReactElement {
   );
 }
 
-function ToastCard({ notice }: { notice: Notice }): ReactElement {
-  const { formatText } = useLocalizer();
+function ToastCard({
+  level,
+  lines,
+}: {
+  level: Notice['level'];
+  lines: string[];
+}): ReactElement {
+  const handlePress = useGuardedPress(() => Toast.hide());
   const colors = useThemeColors();
-  const { color, icon } = LEVEL_STYLES[notice.level];
+  const { color, icon } = LEVEL_STYLES[level];
   return (
     <Pressable
       role="alert"
       focusable={false}
-      onPress={() => Toast.hide()}
+      onPress={handlePress}
       style={[styles.card, { backgroundColor: colors[color] }]}
     >
       <Icon name={icon} color="onAccent" />
       <View style={styles.messages}>
-        {notice.messages.map(formatText).map(message => (
-          <AppText key={message} variant="headline" color="onAccent">
-            {message}
+        {lines.map(line => (
+          <AppText key={line} variant="headline" color="onAccent">
+            {line}
           </AppText>
         ))}
       </View>

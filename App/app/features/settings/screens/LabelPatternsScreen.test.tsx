@@ -13,7 +13,7 @@ import {
 async function renderLabelPatterns(labelPatterns = []) {
   const { store } = await renderApp({ settings: { labelPatterns } });
   await openTab('Settings');
-  await pressButton('More rules');
+  await pressButton(/^More rules/);
   await pressButton(/^Scale labels/);
   return () => store.getState().settings.values.labelPatterns;
 }

@@ -5,6 +5,7 @@ import { COMMANDS } from '@shelftally/data/counting/handleCommand';
 import { createPickedFile } from '../../../../test/fakes/createPickedFile';
 import { renderApp } from '../../../../test/renderApp';
 import {
+  fireFieldEvent,
   getToast,
   openTab,
   pressButton,
@@ -24,6 +25,7 @@ describe('counting settings', () => {
     ['Default quantity of 1', 'defaultQtyOne', false],
     ['Expand UPC-E to UPC-A', 'expandUpcE', true],
     ['Validate against item master', 'validateMaster', true],
+    ['Sound when saved', 'playSavedTone', false],
   ])('saves the switch "%s" as %s', async (label, name, isOn) => {
     const { getSettings } = await renderSettings();
     await setSwitch(label, isOn);
@@ -36,7 +38,10 @@ describe('counting settings', () => {
       const { getSettings } = await renderSettings();
       await typeText('Maximum quantity', '50');
       expect(getSettings().maxQty).toBe(9999);
-      await fireEvent(screen.getByLabelText('Maximum quantity'), eventName);
+      await fireFieldEvent(
+        screen.getByLabelText('Maximum quantity'),
+        eventName,
+      );
       expect(getSettings().maxQty).toBe(50);
     },
   );
@@ -53,9 +58,9 @@ describe('counting settings', () => {
   it('announces text that is rejected on leaving the tab', async () => {
     await renderSettings();
     const field = screen.getByLabelText('Maximum length');
-    await fireEvent.changeText(field, '65');
+    await typeText('Maximum length', '65');
     // The mocked input emits no blur event by itself.
-    await fireEvent(field, 'blur');
+    await fireFieldEvent(field, 'blur');
     await openTab('Totals');
     expect(getToast().getByText('Maximum length not saved')).toBeOnTheScreen();
   });
@@ -103,6 +108,24 @@ describe('counting settings', () => {
     services.keyValueStore.faults.write = true;
     await setSwitch('Expand UPC-E to UPC-A', true);
     expect(screen.getByText(/storage may be full/)).toBeOnTheScreen();
+  });
+});
+
+describe('more rules', () => {
+  it('saves the decimal quantities switch', async () => {
+    const { getSettings } = await renderSettings();
+    await pressButton(/^More rules/);
+    await setSwitch('Decimal quantities', true);
+    expect(getSettings().allowDecimalQuantities).toBe(true);
+  });
+
+  it('opens the departments', async () => {
+    await renderSettings({
+      settings: { departments: [{ number: 5, name: 'Candy' }] },
+    });
+    await pressButton(/^More rules/);
+    await pressButton(/^Departments/);
+    expect(screen.getByText(/Candy/)).toBeOnTheScreen();
   });
 });
 
