@@ -43,6 +43,8 @@ const DEVICE_LIBRARIES = {
     '@sayem314/react-native-keep-awake',
     'react-native-device-info',
     'react-native-haptic-feedback',
+    'react-native-html-to-pdf',
+    'react-native-localize',
     'react-native-share',
     'react-native-sound',
     '**/services/native/*',

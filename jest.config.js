@@ -63,6 +63,7 @@ function createAppProject(platform) {
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
     testPathIgnorePatterns: [
       '/services/http/',
+      '/test/native-host/',
       '/test/native-projects/',
       '/scripts/',
     ],
@@ -92,6 +93,8 @@ module.exports = {
       'App/scripts',
       'dev',
     ]),
+    // Needs `npm run bundle` first, so `npm test` leaves it out.
+    createNodeProject('bundles', ['App/test/native-host']),
     createAppProject('ios'),
     createAppProject('android'),
   ],
