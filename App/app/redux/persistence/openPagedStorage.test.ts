@@ -3,8 +3,9 @@ import { z } from 'zod';
 import { createFakeKeyValueStore } from '../../../test/fakes/createFakeKeyValueStore';
 import { WRITE_RETRY_DELAY_MS } from './createSliceWriter';
 import { openPagedStorage } from './openPagedStorage';
-import { quarantineDamagedValues } from './quarantineDamagedValues';
+import { openRepairedStore } from './openRepairedStore';
 import { StorageDamageError, StorageVersionError } from './storageErrors';
+import { serializeManifest } from './storageFormat';
 
 const FORMATS = {
   list: { fieldsSchema: z.object({ title: z.string().default('') }) },
@@ -37,7 +38,7 @@ async function readState(keyValueStore) {
 
 function skipDamage(keyValueStore) {
   return openStorage(keyValueStore).catch(error =>
-    quarantineDamagedValues(keyValueStore, error.damagedValues),
+    openRepairedStore(keyValueStore, error.damagedValues),
   );
 }
 
@@ -209,5 +210,87 @@ describe('reading', () => {
     await skipDamage(keyValueStore);
     await (await openStorage(keyValueStore)).setItem('list', { pages: [] });
     expect([...keyValueStore.values.values()]).toContain('[1,');
+  });
+});
+
+describe('row validation', () => {
+  function openValidatedStorage(keyValueStore, formatOverrides = {}) {
+    const format = {
+      ...FORMATS.list,
+      isValidRow: Number.isInteger,
+      ...formatOverrides,
+    };
+    return openPagedStorage(keyValueStore, { list: format }, jest.fn());
+  }
+
+  async function openWithoutDamage(keyValueStore, formatOverrides) {
+    const { damagedValues } = await openValidatedStorage(
+      keyValueStore,
+      formatOverrides,
+    ).catch(error => error);
+    return openValidatedStorage(
+      await openRepairedStore(keyValueStore, damagedValues),
+      formatOverrides,
+    );
+  }
+
+  it('reports the number of invalid rows', async () => {
+    const { keyValueStore } = await createStorage({ pages: [[1, null, 'x']] });
+    await expect(openValidatedStorage(keyValueStore)).rejects.toMatchObject({
+      damagedValues: [{ invalidRowCount: 2 }],
+    });
+  });
+
+  it('keeps the valid rows of the same page', async () => {
+    const { keyValueStore } = await createStorage({ pages: [[1, null, 2]] });
+    await openWithoutDamage(keyValueStore);
+    expect((await readState(keyValueStore)).pages).toEqual([[1, 2]]);
+  });
+
+  it('skips a version 1 row whose migration throws', async () => {
+    const keyValueStore = createFakeKeyValueStore([
+      ['list/manifest', serializeManifest(0, 1, {}, 1)],
+      ['list/page/0/0', '[{"value":7},null]'],
+    ]);
+    const storage = await openWithoutDamage(keyValueStore, {
+      migrateRow: row => row.value,
+    });
+    expect((await storage.getItem('list')).pages).toEqual([[7]]);
+  });
+
+  it('opens without the invalid row on a full disk', async () => {
+    const { keyValueStore } = await createStorage({ pages: [[1, null]] });
+    keyValueStore.faults.write = true;
+    const storage = await openWithoutDamage(keyValueStore);
+    expect((await storage.getItem('list')).pages).toEqual([[1]]);
+  });
+
+  it('copies the damaged page before the first write after a full disk', async () => {
+    const { keyValueStore } = await createStorage({ pages: [[1, null]] });
+    keyValueStore.faults.write = true;
+    const storage = await openWithoutDamage(keyValueStore);
+    keyValueStore.faults.write = false;
+    await storage.setItem('list', { pages: [[1, 2]] });
+    expect([...keyValueStore.values.values()]).toContain('[1,null]');
+    expect((await readState(keyValueStore)).pages).toEqual([[1, 2]]);
+  });
+
+  describe('an unreadable page', () => {
+    const OVERSIZED_STATE = { pages: [['x'.repeat(3_000_000)]] };
+
+    it('can be skipped in a replaceable slice', async () => {
+      const { keyValueStore } = await createStorage(OVERSIZED_STATE);
+      const storage = await openWithoutDamage(keyValueStore, {
+        isReplaceable: true,
+      });
+      expect((await storage.getItem('list')).pages).toEqual([[]]);
+    });
+
+    it('stays a read error in any other slice', async () => {
+      const { keyValueStore } = await createStorage(OVERSIZED_STATE);
+      await expect(openValidatedStorage(keyValueStore)).rejects.toThrow(
+        'CursorWindow',
+      );
+    });
   });
 });

@@ -1,26 +1,18 @@
 import { z } from 'zod';
 
-import {
-  freezePages,
-  type Page,
-  type Pages,
-  splitIntoPages,
-} from '@shelftally/data/pages';
+import type { Pages } from '@shelftally/data/pages';
 
 import type { KeyValueStore } from '@app/services/KeyValueStore';
 
-import {
-  type DamagedValue,
-  StorageDamageError,
-  StorageVersionError,
-} from './storageErrors';
+import { readPages } from './readPages';
+import { StorageDamageError, StorageVersionError } from './storageErrors';
 import {
   FIRST_STORAGE_VERSION,
   getManifestKey,
   getPageKey,
   manifestSchema,
   type PageKey,
-  PAGES_PER_CALL,
+  parseJson,
   parsePageKeys,
   serializeManifest,
   type SliceFormat,
@@ -61,9 +53,13 @@ export async function readSlice(
     const pageKeys = Array.from({ length: pageCount }, (_, pageIndex) =>
       getPageKey(sliceName, generation, pageIndex),
     );
-    const pages = await readPages(keyValueStore, sliceName, pageKeys);
+    const isOutdated = manifest.formatVersion < STORAGE_VERSION;
+    const pages = await readPages(keyValueStore, sliceName, pageKeys, {
+      ...format,
+      migrateRow: isOutdated ? format.migrateRow : undefined,
+    });
     const storedSlice = { generation, pages, manifestText };
-    return manifest.formatVersion < STORAGE_VERSION
+    return isOutdated
       ? migrateSlice(keyValueStore, format, storedSlice, fields)
       : { state: createState(fields, pages), storedSlice };
   }
@@ -100,42 +96,18 @@ async function migrateSlice(
 ): Promise<OpenedSlice> {
   const fields =
     (await migrateFields?.(storedFields, keyValueStore)) ?? storedFields;
-  if (!migrateRow) {
-    return { state: createState(fields, storedSlice.pages), storedSlice };
-  }
-  const pages = freezePages(
-    storedSlice.pages.map(page => page.map(migrateRow)),
-  );
-  // Pages are compared by reference, so empty ones stand for the stored rows and free them.
+  const { pages } = storedSlice;
   return {
     state: createState(fields, pages),
-    storedSlice: { ...storedSlice, pages: pages.map(() => []) },
+    // Pages are compared by reference, so empty ones make the write include every migrated page.
+    storedSlice: migrateRow
+      ? { ...storedSlice, pages: pages.map(() => []) }
+      : storedSlice,
   };
 }
 
 function createState(fields: object, pages: Pages<unknown>): SliceState {
   return pages.length > 0 ? { ...fields, pages } : { ...fields };
-}
-
-async function readPages(
-  keyValueStore: KeyValueStore,
-  sliceName: string,
-  pageKeys: string[],
-): Promise<StoredSlice['pages']> {
-  const pages: Page<unknown>[] = [];
-  const damagedValues: DamagedValue[] = [];
-  for (const keys of splitIntoPages(pageKeys, PAGES_PER_CALL)) {
-    const texts = await keyValueStore.getMany([...keys]);
-    for (const key of keys) {
-      const text = texts[key] ?? null;
-      // Validating each row with zod would make the start five times slower.
-      const page = parseJson(text);
-      if (Array.isArray(page)) pages.push(page);
-      else damagedValues.push({ sliceName, key, text, replacementText: '[]' });
-    }
-  }
-  if (damagedValues.length > 0) throw new StorageDamageError(damagedValues);
-  return freezePages(pages);
 }
 
 /**
@@ -154,13 +126,4 @@ function rebuildManifest(pageKeys: PageKey[]): string {
     {},
     FIRST_STORAGE_VERSION,
   );
-}
-
-/** Returns undefined when `text` is missing or is not JSON. */
-function parseJson(text: string | null): unknown {
-  try {
-    return text === null ? undefined : JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }

@@ -11,10 +11,12 @@ export class StorageVersionError extends Error {
 export interface DamagedValue {
   sliceName: string;
   key: string;
-  /** Null when the key is missing. */
+  /** Null when the key is missing or unreadable. */
   text: string | null;
   /** The value with which the slice opens without the damaged part. */
   replacementText: string;
+  /** Set when the page is readable and `replacementText` keeps its other rows. */
+  invalidRowCount?: number;
 }
 
 export class StorageDamageError extends Error {

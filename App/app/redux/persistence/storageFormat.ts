@@ -24,6 +24,10 @@ export interface SliceFormat {
   migrateFields?(fields: object, keyValueStore: KeyValueStore): Promise<object>;
   /** Converts a row of an earlier version. A current row must stay unchanged. */
   migrateRow?(row: unknown): unknown;
+  /** Checks a row, after `migrateRow`. It runs on every row at every start. */
+  isValidRow?(row: unknown): boolean;
+  /** True when the user can import the rows again. A failed read is then damage that can be skipped. */
+  isReplaceable?: boolean;
 }
 
 export const manifestSchema = z.object({
@@ -85,4 +89,13 @@ export function parsePageKeys(sliceName: string, keys: string[]): PageKey[] {
         pageIndex: Number(pageIndex),
       };
     });
+}
+
+/** Returns undefined when `text` is missing or is not JSON. */
+export function parseJson(text: string | null): unknown {
+  try {
+    return text === null ? undefined : JSON.parse(text);
+  } catch {
+    return undefined;
+  }
 }
