@@ -107,6 +107,12 @@ describe('MainActivity.kt', () => {
     expect(source).toContain(`getMainComponentName(): String = "${appName}"`);
   });
 
+  it("dispatches a ten-key pad's Enter as the main Enter", () => {
+    expect(source).toMatch(
+      /dispatchKeyEvent.*KEYCODE_NUMPAD_ENTER.*KeyEvent\.KEYCODE_ENTER/s,
+    );
+  });
+
   it('sets the fragment factory before restoring state', () => {
     expect(source).toMatch(
       /fragmentFactory = RNScreensFragmentFactory\(\).*super\.onCreate/s,

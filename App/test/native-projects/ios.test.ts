@@ -24,6 +24,21 @@ function parseAsset(assetName) {
   );
 }
 
+describe('PrivacyInfo.xcprivacy', () => {
+  it('declares what an unlock sends, as linked to the user and not for tracking', () => {
+    const manifest = plist.parse(
+      readText(`${TARGET_DIRECTORY}/PrivacyInfo.xcprivacy`),
+    );
+    expect(manifest.NSPrivacyCollectedDataTypes).toMatchObject(
+      ['EmailAddress', 'DeviceID'].map(name => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${name}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+      })),
+    );
+  });
+});
+
 describe('Info.plist', () => {
   const info = plist.parse(readText(`${TARGET_DIRECTORY}/Info.plist`));
   const transportSecurity = info.NSAppTransportSecurity;
