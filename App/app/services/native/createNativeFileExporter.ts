@@ -4,7 +4,6 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import Share from 'react-native-share';
 
 import type { FileExporter } from '../FileExporter';
@@ -41,9 +40,9 @@ export function createNativeFileExporter(): FileExporter {
 function* encodeChunks(
   chunks: readonly (string | Uint8Array)[],
 ): Generator<string> {
+  const encoder = new TextEncoder();
   for (const chunk of chunks) {
-    const bytes =
-      typeof chunk === 'string' ? utf8fromStringLoose(chunk) : chunk;
+    const bytes = typeof chunk === 'string' ? encoder.encode(chunk) : chunk;
     for (let offset = 0; offset < bytes.length; offset += WRITE_CHUNK_BYTES) {
       yield toBase64(bytes.subarray(offset, offset + WRITE_CHUNK_BYTES));
     }
