@@ -38,6 +38,9 @@ import {
   openPagedStorage,
   type PagedStorage,
 } from './persistence/openPagedStorage';
+import { openRepairedStore } from './persistence/openRepairedStore';
+import type { DamagedValue } from './persistence/storageErrors';
+import { getManifestKey } from './persistence/storageFormat';
 
 const SLICE_FORMATS = {
   addedItems: addedItemsFormat,
@@ -77,11 +80,17 @@ export type AppThunk<Result = void> = ThunkAction<
 export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
-/** Resolves to a rehydrated store. Rejects, having written nothing, when a read fails. */
-export async function createAppStore(services: Services): Promise<AppStore> {
+/**
+ * Resolves to a rehydrated store. Rejects when a read fails, or finds damage
+ * other than `skippedValues`, which the user has agreed to continue without.
+ */
+export async function createAppStore(
+  services: Services,
+  skippedValues: DamagedValue[] = [],
+): Promise<AppStore> {
   const deviceId = await services.deviceInfoProvider.getDeviceId();
   const storage = await openPagedStorage(
-    services.keyValueStore,
+    await openRepairedStore(services.keyValueStore, skippedValues),
     SLICE_FORMATS,
     (sliceName, result) => {
       const { isSaved } = result;
@@ -120,7 +129,19 @@ export async function createAppStore(services: Services): Promise<AppStore> {
   });
   // A fresh install gets its manifests before any page.
   await persistor.flush();
+  await removeVersion1References(services, storage);
   return store;
+}
+
+/** The key is the only copy of the figures until the migrated inventory is stored. */
+async function removeVersion1References(
+  services: Services,
+  storage: PagedStorage,
+): Promise<void> {
+  if (!(await storage.waitForCommit('inventory'))) return;
+  await services.keyValueStore
+    .removeMany([getManifestKey('references')])
+    .catch(error => getErrorLog(services).logError('remove references', error));
 }
 
 function createRootReducer(
