@@ -17,6 +17,8 @@ export async function openDevice(context, deviceNumber) {
 
   async function submitText(label, text) {
     await getControl('textbox', label).fill(text);
+    // An immediate Enter marks the text as a scan.
+    await page.waitForTimeout(300);
     await page.keyboard.press('Enter');
   }
 
