@@ -82,8 +82,7 @@ body {
   margin-bottom: 4px;
 }
 
-.panel button,
-.panel input[readonly] {
+.panel button {
   padding: 6px 10px;
   border: 1px solid light-dark(#c7c7c9, #55555a);
   border-radius: 8px;
@@ -97,8 +96,4 @@ body {
   gap: 6px;
 }
 
-.panel output {
-  flex-basis: 100%;
-  min-height: 1lh;
-  color: light-dark(#9a5200, #ff9f0a);
-}
+

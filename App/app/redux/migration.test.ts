@@ -73,7 +73,12 @@ it('stores the migrated rows', async () => {
   expect([...keyValueStore.values.values()].join()).not.toContain('priceCents');
 });
 
-describe.each([...Array(16).keys()])(
+it('removes the references key after storing its figures', async () => {
+  const { keyValueStore } = await migratePartly(Infinity);
+  expect(keyValueStore.values.has('references/manifest')).toBe(false);
+});
+
+describe.each([...Array(18).keys()])(
   'when storage fails after %i calls',
   callCount => {
     it('opens with the whole content', async () => {

@@ -1,5 +1,6 @@
 import type { Services } from '@app/services/Services';
 
+import type { DamagedValue } from './persistence/storageErrors';
 import { type AppStore, createAppStore } from './store';
 
 const storesByServices = new WeakMap<Services, Promise<AppStore>>();
@@ -9,8 +10,12 @@ const storesByServices = new WeakMap<Services, Promise<AppStore>>();
  * JavaScript runtime when it recreates the activity, and a second store would
  * write over the first. A failed attempt is not cached.
  */
-export async function openAppStore(services: Services): Promise<AppStore> {
-  const store = storesByServices.get(services) ?? createAppStore(services);
+export async function openAppStore(
+  services: Services,
+  skippedValues?: DamagedValue[],
+): Promise<AppStore> {
+  const store =
+    storesByServices.get(services) ?? createAppStore(services, skippedValues);
   storesByServices.set(services, store);
   try {
     return await store;

@@ -1,4 +1,4 @@
-import { formatEntryCount } from '@shelftally/data/format/counts';
+import type { Localizer } from '@shelftally/data/i18n/localizer';
 import { ENTRIES_PER_PAGE } from '@shelftally/data/pages';
 
 import {
@@ -8,46 +8,64 @@ import {
 } from '@app/redux/persistence/storageErrors';
 import { getManifestKey } from '@app/redux/persistence/storageFormat';
 
-export function describeStorageError(error: unknown): {
-  title: string;
-  message: string;
-} {
+export function describeStorageError(
+  error: unknown,
+  { t }: Localizer,
+): { title: string; message: string } {
   if (error instanceof StorageVersionError) {
     return {
-      title: 'Update Shelftally to open this count',
-      message: 'A newer version of the app saved it. Nothing has been changed.',
+      title: t('recovery.storageError.newerVersionTitle'),
+      message: t('recovery.storageError.newerVersion'),
     };
   }
   if (error instanceof StorageDamageError) {
     return {
-      title: 'Part of the saved data is damaged',
-      message: 'Nothing has been changed.',
+      title: t('recovery.storageError.damageTitle'),
+      message: t('recovery.storageError.damage'),
     };
   }
   return {
-    title: 'Could not read the saved count',
-    message:
-      'Nothing has been changed. Retry, or restart the phone and open Shelftally again.',
+    title: t('recovery.storageError.readFailureTitle'),
+    message: t('recovery.storageError.readFailure'),
   };
 }
 
 /** Says what the user loses by continuing. The values are all of one slice. */
-export function describeDamage(damagedValues: DamagedValue[]): string {
-  const [firstValue] = damagedValues;
-  switch (firstValue?.sliceName) {
+export function describeDamage(
+  damagedValues: DamagedValue[],
+  localizer: Localizer,
+): string {
+  const sliceName = damagedValues[0]?.sliceName;
+  switch (sliceName) {
     case 'inventory':
-      return firstValue.key === getManifestKey('inventory')
-        ? 'The entries on this phone are kept. Check Totals afterwards.'
-        : `Up to ${formatEntryCount(damagedValues.length * ENTRIES_PER_PAGE)} will be missing. Check Totals for sections to count again.`;
+      return describeInventoryDamage(damagedValues, localizer);
+    case 'addedItems':
     case 'itemMaster':
-      return 'Your count is whole. Import the item master again afterwards, or prices will be missing.';
     case 'licence':
-      return 'Your count is whole. Download your token again afterwards; it costs nothing.';
     case 'references':
-      return "Your count is whole. The outside company's figures will need typing again.";
+    case 'rejectedScans':
     case 'settings':
-      return 'Your count is whole. Settings will return to their defaults.';
+      return localizer.t(`recovery.damage.${sliceName}`);
     default:
-      return 'Your count is whole. The Not counted list may be incomplete.';
+      return localizer.t('recovery.damage.otherData');
   }
+}
+
+function describeInventoryDamage(
+  damagedValues: DamagedValue[],
+  { t }: Localizer,
+): string {
+  if (damagedValues[0]?.key === getManifestKey('inventory')) {
+    return t('recovery.damage.inventoryFields');
+  }
+  const entryCount = damagedValues.reduce(
+    (total, { invalidRowCount = ENTRIES_PER_PAGE }) => total + invalidRowCount,
+    0,
+  );
+  const isExact = damagedValues.every(
+    ({ invalidRowCount }) => invalidRowCount !== undefined,
+  );
+  return isExact
+    ? t('recovery.damage.entries', { count: entryCount })
+    : t('recovery.damage.entryPages', { limit: entryCount });
 }

@@ -8,7 +8,6 @@ import {
 import { Provider } from 'react-redux';
 
 import { getErrorLog } from '@app/logger/errorLog';
-import { quarantineDamagedValues } from '@app/redux/persistence/quarantineDamagedValues';
 import type { DamagedValue } from '@app/redux/persistence/storageErrors';
 import type { AppStore } from '@app/redux/store';
 import type { Services } from '@app/services/Services';
@@ -20,10 +19,13 @@ import { StorageErrorScreen } from '../screens/StorageErrorScreen';
 type GateState =
   | { status: 'loading' }
   | { status: 'ready'; store: AppStore }
-  | { status: 'failed'; error: unknown };
+  | { status: 'failed'; error: unknown; skippedValues: DamagedValue[] };
 
 interface Props {
-  openStore: (services: Services) => Promise<AppStore>;
+  openStore: (
+    services: Services,
+    skippedValues: DamagedValue[],
+  ) => Promise<AppStore>;
   children: ReactNode;
 }
 
@@ -33,17 +35,16 @@ export function StoreGate({ openStore, children }: Props): ReactElement {
   const [state, setState] = useState<GateState>({ status: 'loading' });
 
   const loadStore = useCallback(
-    async (valuesToQuarantine: DamagedValue[]) => {
+    async (skippedValues: DamagedValue[]) => {
       setState({ status: 'loading' });
       try {
-        await quarantineDamagedValues(
-          services.keyValueStore,
-          valuesToQuarantine,
-        );
-        setState({ status: 'ready', store: await openStore(services) });
+        setState({
+          status: 'ready',
+          store: await openStore(services, skippedValues),
+        });
       } catch (error) {
         getErrorLog(services).logError('open storage', error);
-        setState({ status: 'failed', error });
+        setState({ status: 'failed', error, skippedValues });
       }
     },
     [openStore, services],
@@ -60,8 +61,10 @@ export function StoreGate({ openStore, children }: Props): ReactElement {
       return (
         <StorageErrorScreen
           error={state.error}
-          onRetry={() => loadStore([])}
-          onSkipDamage={loadStore}
+          onRetry={() => loadStore(state.skippedValues)}
+          onSkipDamage={damagedValues =>
+            loadStore([...state.skippedValues, ...damagedValues])
+          }
         />
       );
     case 'ready':

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 
-import { formatEntryCount } from '@shelftally/data/format/counts';
+import { EMPTY_ITEM_MASTER } from '@shelftally/data/schema';
 
 import {
   ActionRow,
+  DestructiveActionRow,
   NoticeBanner,
   RowGroup,
   ScreenLayout,
@@ -13,17 +14,24 @@ import { ExportResultBanner } from '@app/features/import-export/components/Expor
 import type { ExportResult } from '@app/features/import-export/shareExportFile';
 import { exportInventory } from '@app/features/import-export/thunks';
 import { selectEntryCount } from '@app/features/inventory/selectors';
+import { selectItemCount } from '@app/features/item-master/selectors';
+import { replaceItemMaster } from '@app/features/item-master/slice';
 import { NotSavedBanner } from '@app/features/notices/components/NotSavedBanner';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useJob } from '@app/jobs/useJob';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
+
+import { ShareLogGroup } from '../components/ShareLogGroup';
 
 /** Replaces the navigator after a rendering error. The store is unaffected. */
 export function RecoveryScreen({
   error,
   resetErrorBoundary,
 }: FallbackProps): ReactElement {
+  const { t } = useLocalizer();
   const dispatch = useAppDispatch();
   const entryCount = useAppSelector(selectEntryCount);
+  const hasMaster = useAppSelector(selectItemCount) > 0;
   const { isRunning, result, startJob, resetJob } = useJob<ExportResult>();
 
   function startExport(): void {
@@ -32,26 +40,46 @@ export function RecoveryScreen({
     );
   }
 
+  function removeMaster(): void {
+    dispatch(replaceItemMaster(EMPTY_ITEM_MASTER));
+    resetErrorBoundary();
+  }
+
   return (
-    <ScreenLayout title="Shelftally">
+    <ScreenLayout title={t('common.appName')}>
       <NoticeBanner
         level="error"
-        title="This screen stopped working"
-        message={`Your count of ${formatEntryCount(entryCount)} is intact. Scans are not counted until you go back.`}
+        title={t('recovery.renderError.title')}
+        message={t('recovery.renderError.message', { count: entryCount })}
       />
       <NotSavedBanner />
       {result && <ExportResultBanner result={result} onDismiss={resetJob} />}
-      <RowGroup footer={`For support: ${String(error)}`}>
+      <RowGroup>
         <ActionRow
-          label="Back to counting"
+          label={t('recovery.renderError.backToCounting')}
           onPress={() => resetErrorBoundary()}
         />
         <ActionRow
-          label="Export the count as CSV"
+          label={t('recovery.renderError.exportCsv')}
           isDisabled={isRunning}
           onPress={startExport}
         />
       </RowGroup>
+      {hasMaster && (
+        <RowGroup footer={t('recovery.renderError.removeMasterHint')}>
+          <DestructiveActionRow
+            label={t('recovery.renderError.removeMaster')}
+            question={t('recovery.renderError.removeMasterQuestion')}
+            confirmLabel={t('common.remove')}
+            onConfirm={removeMaster}
+          />
+        </RowGroup>
+      )}
+      <ShareLogGroup
+        footer={t('recovery.renderError.supportDetails', {
+          details: String(error),
+        })}
+      />
     </ScreenLayout>
   );
 }

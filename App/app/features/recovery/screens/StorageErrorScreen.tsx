@@ -7,11 +7,13 @@ import {
   RowGroup,
   ScreenLayout,
 } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import {
   type DamagedValue,
   StorageDamageError,
 } from '@app/redux/persistence/storageErrors';
 
+import { ShareLogGroup } from '../components/ShareLogGroup';
 import { describeDamage, describeStorageError } from '../describeStorageError';
 
 interface Props {
@@ -25,22 +27,25 @@ export function StorageErrorScreen({
   onRetry,
   onSkipDamage,
 }: Props): ReactElement {
+  const localizer = useLocalizer();
+  const { t } = localizer;
   return (
-    <ScreenLayout title="Shelftally">
-      <NoticeBanner level="error" {...describeStorageError(error)} />
+    <ScreenLayout title={t('common.appName')}>
+      <NoticeBanner level="error" {...describeStorageError(error, localizer)} />
       <RowGroup>
-        <ActionRow label="Retry" onPress={onRetry} />
+        <ActionRow label={t('recovery.storageError.retry')} onPress={onRetry} />
       </RowGroup>
       {error instanceof StorageDamageError && (
-        <RowGroup footer={describeDamage(error.damagedValues)}>
+        <RowGroup footer={describeDamage(error.damagedValues, localizer)}>
           <DestructiveActionRow
-            label="Continue without the damaged part"
-            question="Everything else is kept. Continue?"
-            confirmLabel="Continue"
+            label={t('recovery.storageError.skipDamage')}
+            question={t('recovery.storageError.skipQuestion')}
+            confirmLabel={t('recovery.storageError.confirmSkip')}
             onConfirm={() => onSkipDamage(error.damagedValues)}
           />
         </RowGroup>
       )}
+      <ShareLogGroup />
     </ScreenLayout>
   );
 }
