@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { entrySchema } from '../schema';
+import { lineSchema } from './line';
 
 const scannedItemSchema = entrySchema.pick({
   code: true,
@@ -34,16 +35,29 @@ export const countingStateSchema = z.object({
   amendableEntryCount: z.int().min(0),
   /** The entries that `--` removed and `++` can restore, latest last. */
   removedEntries: z.array(entrySchema),
+  /** How many of the newest entries are unamended automatic 1s of `lastItem`. */
+  automaticEntryCount: z.int().min(0).default(0),
+  /** The department of keyed price lines. Null while not counting by price. */
+  priceDepartmentNumber: z.int().nullable().default(null),
+  /** A line rejected as keys joined to a scan. If it arrives again, it is a code. */
+  suspectedText: z.string().nullable().default(null),
+  /** Set while "Is this a new count?" is open. `heldLine` runs after the answer. */
+  newCountQuestion: z
+    .object({ heldLine: lineSchema.nullable() })
+    .nullable()
+    .default(null),
+  /** The `idleExportTime` for which that question was answered with No. */
+  continuedExportTime: z.int().nullable().default(null),
 });
 export type CountingState = z.infer<typeof countingStateSchema>;
 
-export const INITIAL_COUNTING_STATE: CountingState = {
+export const INITIAL_COUNTING_STATE: CountingState = countingStateSchema.parse({
   prompt: null,
   lastItem: null,
   isPreviousItemOn: false,
   amendableEntryCount: 0,
   removedEntries: [],
-};
+});
 
 export function isQuantityExpected(state: CountingState): boolean {
   return state.prompt
@@ -53,11 +67,38 @@ export function isQuantityExpected(state: CountingState): boolean {
 
 /** Keeps the `*`, `--` and `++` commands from changing the existing entries. */
 export function endAmendments(state: CountingState): CountingState {
-  return { ...state, amendableEntryCount: 0, removedEntries: [] };
+  return {
+    ...state,
+    amendableEntryCount: 0,
+    automaticEntryCount: 0,
+    removedEntries: [],
+  };
 }
 
 /** Returns from the quantity-or-code question to the state before it. */
 export function closeQuestion(state: CountingState): CountingState {
   const item = state.prompt?.item;
   return { ...state, prompt: item ? { kind: 'quantity', item } : null };
+}
+
+/**
+ * Closes the prompt without an entry. The auditor may not have noticed, so a
+ * later quantity or command must not apply to the previous item.
+ */
+export function discardPendingItem(state: CountingState): CountingState {
+  return {
+    ...state,
+    prompt: null,
+    lastItem: null,
+    amendableEntryCount: 0,
+    automaticEntryCount: 0,
+  };
+}
+
+/** Returns `automaticEntryCount` as it is after one more automatic 1 of `code`. */
+export function getNextAutomaticEntryCount(
+  state: CountingState,
+  code: string,
+): number {
+  return state.lastItem?.code === code ? state.automaticEntryCount + 1 : 1;
 }

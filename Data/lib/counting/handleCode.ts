@@ -1,20 +1,24 @@
 import { normalizeCode } from '../codes/normalizeCode';
-import { findMasterItem } from '../item-master/findMasterItem';
+import { createMessage } from '../i18n/message';
 import { isMasterLoaded } from '../item-master/masterIndex';
 import type { Settings } from '../schema';
-import type { CountingState, Prompt, ScannedItem } from './countingState';
-import { acceptEntry } from './handleQuantity';
-import { isQuantityAllowed } from './quantity';
+import { findProduct } from '../valuation/findProduct';
 import {
+  type CountingState,
+  getNextAutomaticEntryCount,
+  type ScannedItem,
+} from './countingState';
+import { acceptEntry } from './handleQuantity';
+import type { Line } from './line';
+import { isQuantityAllowed } from './quantity';
+import { rejectCode, rejectLine, rejectPendingInput } from './rejectLine';
+import {
+  appendMessage,
   chainTransitions,
   type CountingContext,
-  NO_QUANTITY,
-  rejectCodes,
-  rejectPendingInput,
+  openPrompt,
   type Transition,
 } from './transition';
-
-const LENGTH_NOT_ALLOWED = 'Item length not allowed';
 
 export function isLengthAllowed(
   code: string,
@@ -25,17 +29,21 @@ export function isLengthAllowed(
 
 export function handleCode(
   state: CountingState,
-  text: string,
-  source: ScannedItem['source'],
+  { text, origin }: Line,
   context: CountingContext,
 ): Transition {
   const code = normalizeCode(text, context.settings);
+  const { prompt } = state;
+  // A second scan of the item that awaits its quantity loses nothing.
+  if (prompt?.kind === 'quantity' && prompt.item.code === code) {
+    return openPrompt(state, prompt);
+  }
   const closingTransition = chainTransitions(
     endPreviousItem(state, code),
-    nextState => rejectPendingInput(nextState, NO_QUANTITY),
+    rejectPendingInput,
   );
   return chainTransitions(closingTransition, nextState =>
-    validateCode(nextState, code, source, context),
+    validateCode(nextState, code, origin, context),
   );
 }
 
@@ -43,19 +51,27 @@ export function handleConfirmationCode(
   state: CountingState,
   item: ScannedItem,
   text: string,
-  { settings }: CountingContext,
+  context: CountingContext,
 ): Transition {
-  const confirmationCode = normalizeCode(text, settings);
-  return confirmationCode === item.code
-    ? acceptItem(state, item, settings)
-    : rejectCodes(state, [item.code, confirmationCode], 'Codes do not match');
-}
-
-export function openPrompt(state: CountingState, prompt: Prompt): Transition {
-  return {
-    state: { ...state, prompt },
-    outcomes: [{ kind: 'requestAttention' }],
-  };
+  const confirmationCode = normalizeCode(text, context.settings);
+  if (confirmationCode !== item.code) {
+    const reason = { kind: 'codesDoNotMatch' } as const;
+    return chainTransitions(rejectCode(state, item.code, reason), nextState =>
+      rejectLine(nextState, confirmationCode, reason, context),
+    );
+  }
+  const transition = acceptItem(state, item, context.settings);
+  const count = transition.state.automaticEntryCount;
+  // An auditor who scans each unit once gets only every second unit counted.
+  return count < 2
+    ? transition
+    : appendMessage(
+        transition,
+        createMessage('inventory.notices.confirmedAgain', {
+          count,
+          code: item.code,
+        }),
+      );
 }
 
 function endPreviousItem(state: CountingState, code: string): Transition {
@@ -66,34 +82,39 @@ function endPreviousItem(state: CountingState, code: string): Transition {
   ) {
     return { state, outcomes: [] };
   }
-  return {
-    state: { ...state, isPreviousItemOn: false },
-    outcomes: [{ kind: 'showMessage', message: 'Previous item is off' }],
-  };
+  return appendMessage(
+    { state: { ...state, isPreviousItemOn: false }, outcomes: [] },
+    createMessage('inventory.notices.previousItemOff'),
+  );
 }
 
 function validateCode(
   state: CountingState,
   code: string,
-  source: ScannedItem['source'],
+  origin: Line['origin'],
   { settings, catalog }: CountingContext,
 ): Transition {
-  if (!isLengthAllowed(code, settings)) {
-    return rejectCodes(state, [code], LENGTH_NOT_ALLOWED);
+  const productSource = findProduct(catalog, code).source;
+  const isUnlisted =
+    productSource === 'unknown' || productSource === 'addedItem';
+  const item: ScannedItem = {
+    code,
+    source: origin === 'scan' ? 'scan' : 'manual',
+    unknown: isUnlisted && (settings.validateMaster || isMasterLoaded(catalog)),
+  };
+  // The code rules catch misreads, which a code chosen from a list cannot have.
+  if (origin === 'itemMaster') return requestQuantity(state, item);
+  if (productSource !== 'priceLine' && !isLengthAllowed(code, settings)) {
+    return rejectCode(state, code, { kind: 'lengthNotAllowed' });
   }
-  if (findMasterItem(catalog, code)) {
-    return acceptItem(state, { code, source, unknown: false }, settings);
-  }
-  return settings.validateMaster
-    ? openPrompt(state, {
-        kind: 'confirmation',
-        item: { code, source, unknown: true },
-      })
-    : acceptItem(
-        state,
-        { code, source, unknown: isMasterLoaded(catalog) },
-        settings,
-      );
+  return productSource === 'unknown' && settings.validateMaster
+    ? openPrompt(state, { kind: 'confirmation', item })
+    : acceptItem(state, item, settings);
+}
+
+/** True when a scan saves an entry of 1 without asking for its quantity. */
+export function isQuantityAutomatic(settings: Settings): boolean {
+  return settings.defaultQtyOne && isQuantityAllowed(1, settings);
 }
 
 function acceptItem(
@@ -101,7 +122,17 @@ function acceptItem(
   item: ScannedItem,
   settings: Settings,
 ): Transition {
-  return settings.defaultQtyOne && isQuantityAllowed(1, settings)
-    ? acceptEntry(state, item, 1)
-    : openPrompt({ ...state, lastItem: item }, { kind: 'quantity', item });
+  return isQuantityAutomatic(settings)
+    ? acceptEntry(state, item, 1, getNextAutomaticEntryCount(state, item.code))
+    : requestQuantity(state, item);
+}
+
+export function requestQuantity(
+  state: CountingState,
+  item: ScannedItem,
+): Transition {
+  return openPrompt(
+    { ...state, lastItem: item, automaticEntryCount: 0 },
+    { kind: 'quantity', item },
+  );
 }

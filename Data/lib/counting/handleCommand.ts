@@ -1,19 +1,22 @@
-import { getLocationKey } from '../locations/locationKey';
-import { takeLastRows } from '../pages';
-import type { Entry } from '../schema';
-import { closeQuestion, type CountingState } from './countingState';
-import { advanceSection, getCurrentLocation } from './handleLocation';
+import { createMessage } from '../i18n/message';
+import { parsePriceLineCode } from '../valuation/priceLine';
 import {
-  acceptEntry,
-  getQuantityTarget,
-  NO_LAST_ITEM,
-  rejectQuantity,
+  closeQuestion,
+  type CountingState,
+  discardPendingItem,
+  getNextAutomaticEntryCount,
+} from './countingState';
+import { isQuantityAutomatic } from './handleCode';
+import { advanceSection, handleLocationTag } from './handleLocation';
+import { priceNewestItem, setPriceDepartment } from './handlePrice';
+import {
+  addToLastItem,
+  findAmendableEntry,
+  setNewestQuantity,
 } from './handleQuantity';
-import { describeQuantityRule, parseQuantity } from './quantity';
 import {
   appendMessage,
   type CountingContext,
-  discardPendingItem,
   rejectInput,
   type Transition,
 } from './transition';
@@ -24,15 +27,13 @@ export const COMMANDS = {
   removeNewestEntry: '--',
   restoreEntry: '++',
   nextSection: '/',
+  /** Starts counting by price when a department's number follows, and otherwise ends it. */
+  priceDepartment: '//',
   answerQuantity: '+',
   answerCode: '*',
 };
 
-const QUANTITY_COMMAND = /^[*+][\d.,*+\- ]+$/;
-const PROMPT_IS_OPEN =
-  'Answer the prompt first, or cancel it with the minus key';
-const NO_AMENDABLE_ENTRY =
-  'Scan an item first. To change an earlier entry, tap it.';
+const COMMAND_WITH_ARGUMENT = /^(\*\*|\/\/|[*+])([\d.,*+\- ]+)$/;
 
 /** Returns null when `text` is not a command. */
 export function handleCommand(
@@ -46,85 +47,42 @@ export function handleCommand(
     case COMMANDS.removeNewestEntry:
       return removeNewestEntry(state, context);
     case COMMANDS.restoreEntry:
-      return restoreEntry(state);
+      return restoreEntry(state, context);
     case COMMANDS.nextSection:
       return advanceSection(state, context);
+    case COMMANDS.priceDepartment:
+      return setPriceDepartment(state, '', context);
   }
-  if (!QUANTITY_COMMAND.test(text)) return null;
-  return text.startsWith('*')
-    ? setNewestQuantity(state, text, context)
-    : addToLastItem(state, text, context);
+  const [, prefix, argument = ''] = COMMAND_WITH_ARGUMENT.exec(text) ?? [];
+  switch (prefix) {
+    case '*':
+      return setNewestQuantity(state, argument, context);
+    case '+':
+      return addToLastItem(state, argument, context);
+    case '**':
+      return priceNewestItem(state, argument, context);
+    case COMMANDS.priceDepartment:
+      return setPriceDepartment(state, argument, context);
+  }
+  return text.startsWith('/') && !context.catalog.itemsByCode.has(text)
+    ? handleLocationTag(state, text, context)
+    : null;
 }
 
 function cancelPrompt(state: CountingState): Transition {
   const { prompt } = state;
-  if (!prompt) return rejectInput(state, 'There is no prompt to cancel');
-  if (prompt.kind === 'quantityOrCode') {
-    return appendMessage(
-      { state: closeQuestion(state), outcomes: [] },
-      `Cancelled. ${prompt.digits} was not counted.`,
-    );
+  if (!prompt) {
+    return rejectInput(state, createMessage('inventory.errors.noPrompt'));
   }
-  return appendMessage(
-    { state: discardPendingItem(state), outcomes: [] },
-    `Cancelled. ${prompt.item.code} was not counted.`,
-  );
-}
-
-function findAmendableEntry(
-  { amendableEntryCount, lastItem }: CountingState,
-  { settings, pages }: CountingContext,
-): Entry | undefined {
-  const [entry] = takeLastRows(pages, 1);
-  if (!entry || amendableEntryCount === 0) return undefined;
-  // `amendableEntryCount` is stale after a damaged page is skipped, or when the
-  // app stopped between storing a new location and storing the counting state.
-  const isLastItem = !lastItem || lastItem.code === entry.code;
-  const isAtCurrentLocation =
-    getLocationKey(entry) === getLocationKey(getCurrentLocation(settings));
-  return isLastItem && isAtCurrentLocation ? entry : undefined;
-}
-
-/** `text` is a quantity, with or without the command's `*`. */
-export function setNewestQuantity(
-  state: CountingState,
-  text: string,
-  context: CountingContext,
-): Transition {
-  const { settings } = context;
-  if (state.prompt) return rejectInput(state, PROMPT_IS_OPEN);
-  const newestEntry = findAmendableEntry(state, context);
-  if (!newestEntry) return rejectQuantity(state, text, NO_AMENDABLE_ENTRY);
-  const quantity = parseQuantity(text.replace(/^\*/, ''), settings);
-  if (quantity === null) {
-    return rejectQuantity(state, text, describeQuantityRule(settings));
-  }
+  const isQuestion = prompt.kind === 'quantityOrCode';
   return appendMessage(
     {
-      state,
-      outcomes: [{ kind: 'setQuantity', entry: newestEntry, quantity }],
+      state: isQuestion ? closeQuestion(state) : discardPendingItem(state),
+      outcomes: [],
     },
-    `Quantity of ${newestEntry.code} changed from ${newestEntry.quantity} to ${quantity}`,
-  );
-}
-
-function addToLastItem(
-  state: CountingState,
-  text: string,
-  { settings }: CountingContext,
-): Transition {
-  if (state.prompt && state.prompt.kind !== 'quantity') {
-    return rejectInput(state, PROMPT_IS_OPEN);
-  }
-  const item = getQuantityTarget(state);
-  if (!item) return rejectQuantity(state, text, NO_LAST_ITEM);
-  const quantity = parseQuantity(text.slice(1), settings);
-  if (quantity === null) {
-    return rejectQuantity(state, text, describeQuantityRule(settings));
-  }
-  return appendMessage(
-    acceptEntry(state, item, quantity),
-    `Added ${quantity} of ${item.code}`,
+    createMessage('inventory.notices.cancelled', {
+      text: isQuestion ? prompt.digits : prompt.item.code,
+    }),
   );
 }
 
@@ -132,38 +90,56 @@ function removeNewestEntry(
   state: CountingState,
   context: CountingContext,
 ): Transition {
-  if (state.prompt) return rejectInput(state, PROMPT_IS_OPEN);
-  const newestEntry = findAmendableEntry(state, context);
-  if (!newestEntry) return rejectInput(state, NO_AMENDABLE_ENTRY);
-  const nextState: CountingState = {
-    ...state,
-    // A removed scan is no longer the last item; a removed repeat leaves it.
-    lastItem: newestEntry.source === 'previous' ? state.lastItem : null,
-    amendableEntryCount: state.amendableEntryCount - 1,
-    removedEntries: [...state.removedEntries, newestEntry],
-  };
-  return appendMessage(
-    {
-      state: nextState,
-      outcomes: [{ kind: 'removeEntry', entry: newestEntry }],
+  if (state.prompt) {
+    return rejectInput(state, createMessage('inventory.errors.promptIsOpen'));
+  }
+  const entry = findAmendableEntry(state, context);
+  if (!entry) {
+    return rejectInput(
+      state,
+      createMessage('inventory.errors.noAmendableEntry'),
+    );
+  }
+  return {
+    state: {
+      ...state,
+      // A removed scan is no longer the last item; a removed repeat leaves it.
+      lastItem: entry.source === 'previous' ? state.lastItem : null,
+      amendableEntryCount: state.amendableEntryCount - 1,
+      automaticEntryCount: 0,
+      removedEntries: [...state.removedEntries, entry],
     },
-    `Removed ${newestEntry.quantity} of ${newestEntry.code}`,
-  );
+    outcomes: [{ kind: 'removeEntry', entry }],
+  };
 }
 
-function restoreEntry(state: CountingState): Transition {
-  if (state.prompt) return rejectInput(state, PROMPT_IS_OPEN);
+function restoreEntry(
+  state: CountingState,
+  { settings }: CountingContext,
+): Transition {
+  if (state.prompt) {
+    return rejectInput(state, createMessage('inventory.errors.promptIsOpen'));
+  }
   const entry = state.removedEntries.at(-1);
-  if (!entry) return rejectInput(state, 'There is no removed entry to restore');
-  const { code, unknown, source } = entry;
-  const nextState: CountingState = {
-    ...state,
-    lastItem: { code, unknown, source },
-    amendableEntryCount: state.amendableEntryCount + 1,
-    removedEntries: state.removedEntries.slice(0, -1),
+  if (!entry) {
+    return rejectInput(state, createMessage('inventory.errors.noRemovedEntry'));
+  }
+  const { code, unknown, source, quantity } = entry;
+  const isAutomatic =
+    quantity === 1 &&
+    source !== 'previous' &&
+    isQuantityAutomatic(settings) &&
+    !parsePriceLineCode(code);
+  return {
+    state: {
+      ...state,
+      lastItem: { code, unknown, source },
+      amendableEntryCount: state.amendableEntryCount + 1,
+      automaticEntryCount: isAutomatic
+        ? getNextAutomaticEntryCount(state, code)
+        : 0,
+      removedEntries: state.removedEntries.slice(0, -1),
+    },
+    outcomes: [{ kind: 'restoreEntry', entry }],
   };
-  return appendMessage(
-    { state: nextState, outcomes: [{ kind: 'restoreEntry', entry }] },
-    `Restored ${entry.quantity} of ${code}`,
-  );
 }

@@ -1,149 +1,98 @@
 import { cleanText } from '../codes/cleanText';
-import { findMasterItem } from '../item-master/findMasterItem';
-import type { Settings } from '../schema';
-import { classifyLine, hasScannedCode } from './classifyLine';
-import {
-  closeQuestion,
-  type CountingState,
-  isQuantityExpected,
-  type Prompt,
-} from './countingState';
-import { handleCode, handleConfirmationCode, openPrompt } from './handleCode';
-import { COMMANDS, handleCommand, setNewestQuantity } from './handleCommand';
-import { handleQuantity } from './handleQuantity';
-import { describeQuantityRule } from './quantity';
-import {
-  type CountingContext,
-  rejectCodes,
-  rejectInput,
-  rejectMisplacedScan,
-  type Transition,
-} from './transition';
+import { type CountingState, INITIAL_COUNTING_STATE } from './countingState';
+import { COMMANDS } from './handleCommand';
+import type { Line } from './line';
+import { holdLine, isNewCountQuestionDue } from './newCountQuestion';
+import { rejectLine } from './rejectLine';
+import { routeLine } from './routeLine';
+import type { CountingContext, Outcome, Transition } from './transition';
 
-/** The text before one Enter. The scanner and the ten-key pad are both `scan`. */
-export interface Line {
-  text: string;
-  origin: 'scan' | 'manual' | 'quantityField';
-}
+// iOS's smart punctuation can turn two hyphens into a dash.
+const SMART_DASH = /^[\u2013\u2014]$/;
 
-/** Decides what a line means: a command, a confirmation, a quantity or a code. */
+const COUNT_CHANGING_KINDS: Outcome['kind'][] = [
+  'addEntry',
+  'setQuantity',
+  'removeEntry',
+  'restoreEntry',
+  'upsertAddedItem',
+];
+
+/** The counting state machine: returns the next state, and what the app must do. */
 export function handleLine(
   state: CountingState,
   rawLine: Line,
   context: CountingContext,
 ): Transition {
-  const line = { ...rawLine, text: cleanText(rawLine.text) };
-  const { currentArea, currentSection } = context.settings;
+  const line = cleanLine(rawLine);
   if (line.text === '') return { state, outcomes: [] };
-  if (currentArea === '' || currentSection === '') {
-    return rejectCodes(state, [line.text], 'Set an area and section first');
+
+  const { newCountQuestion } = state;
+  if (newCountQuestion && line.text === COMMANDS.cancelPrompt) {
+    const nextState = {
+      ...state,
+      newCountQuestion: null,
+      continuedExportTime: context.idleExportTime,
+    };
+    return runHeldLine(nextState, newCountQuestion.heldLine, context);
+  }
+  if (newCountQuestion?.heldLine) {
+    return rejectLine(
+      state,
+      line.text,
+      { kind: 'newCountUnanswered' },
+      context,
+    );
   }
 
-  const misplacedScanReason = describeMisplacedScan(line, context.settings);
-  if (misplacedScanReason !== null) {
-    return rejectMisplacedScan(state, line.text, misplacedScanReason);
-  }
-
-  const commandTransition = handleCommand(state, line.text, context);
-  if (commandTransition) return commandTransition;
-
-  switch (state.prompt?.kind) {
-    case 'confirmation':
-      return handleConfirmationCode(
-        state,
-        state.prompt.item,
-        line.text,
-        context,
-      );
-    case 'quantityOrCode':
-      return handleAnswer(state, state.prompt.digits, line, context);
-    default:
-      return handleQuantityOrCode(state, line, context);
-  }
+  const transition = routeLine(state, line, context);
+  return isNewCountQuestionDue(state, context) &&
+    isCountingStep(state, transition)
+    ? holdLine(state, line)
+    : transition;
 }
 
-/** Returns null unless the line is a scan in the quantity field or after a key. */
-function describeMisplacedScan(
-  { text, origin }: Line,
-  settings: Settings,
-): string | null {
-  if (!hasScannedCode(text)) return null;
-  if (origin === 'quantityField') return describeQuantityRule(settings);
-  return classifyLine(text, settings.maxQty) === 'expression'
-    ? 'A key was pressed without Enter before the scan'
-    : null;
-}
-
-function handleQuantityOrCode(
-  state: CountingState,
-  line: Line,
+/** Starts the count that follows Delete, with the line that the new-count question holds. */
+export function startNewCount(
+  { newCountQuestion, priceDepartmentNumber, suspectedText }: CountingState,
   context: CountingContext,
 ): Transition {
-  const { text, origin } = line;
-  if (origin === 'quantityField') {
-    // Unlike a stray number in the scan field, this is certainly a quantity.
-    return isQuantityExpected(state)
-      ? handleQuantity(state, text, context)
-      : setNewestQuantity(state, text, context);
-  }
-
-  switch (interpretLine(state, line, context)) {
-    case 'quantity':
-      return handleQuantity(state, text, context);
-    case 'code':
-      return handleCode(state, text, origin, context);
-    case 'ambiguous': {
-      const prompt: Prompt = {
-        kind: 'quantityOrCode',
-        digits: text,
-        item: state.prompt?.item ?? null,
-      };
-      return openPrompt(state, prompt);
-    }
-  }
+  const heldLine = newCountQuestion?.heldLine ?? null;
+  // These two fields decide what the held line means.
+  const state = heldLine
+    ? { ...INITIAL_COUNTING_STATE, priceDepartmentNumber, suspectedText }
+    : INITIAL_COUNTING_STATE;
+  return runHeldLine(state, heldLine, context);
 }
 
-function interpretLine(
+function runHeldLine(
   state: CountingState,
-  { text, origin }: Line,
-  { settings, catalog }: CountingContext,
-): 'quantity' | 'code' | 'ambiguous' {
-  const shape = classifyLine(text, settings.maxQty);
-  if (shape === 'code') return 'code';
-  if (shape === 'expression') return 'quantity';
-
-  const item = findMasterItem(catalog, text);
-  if (isQuantityExpected(state)) {
-    return shape !== 'shortNumber' && (state.isPreviousItemOn || item)
-      ? 'ambiguous'
-      : 'quantity';
-  }
-  return shape === 'longNumber' || origin === 'manual' || item?.code === text
-    ? 'code'
-    : 'quantity';
-}
-
-/**
- * The answers are operator keys, because an auditor who missed the question
- * types another number next, and that number must not answer it.
- */
-function handleAnswer(
-  state: CountingState,
-  digits: string,
-  line: Line,
+  heldLine: Line | null,
   context: CountingContext,
 ): Transition {
-  const source = line.origin === 'scan' ? 'scan' : 'manual';
-  if (line.text === COMMANDS.answerQuantity) {
-    return handleQuantity(closeQuestion(state), digits, context);
-  }
-  if (line.text === COMMANDS.answerCode) {
-    return handleCode(closeQuestion(state), digits, source, context);
-  }
-  return classifyLine(line.text, context.settings.maxQty) === 'code'
-    ? handleCode(state, line.text, source, context)
-    : rejectInput(
-        state,
-        `First answer for ${digits}: + for a quantity, * for an item`,
-      );
+  return heldLine
+    ? routeLine(state, heldLine, context)
+    : { state, outcomes: [] };
+}
+
+function cleanLine(line: Line): Line {
+  const text = cleanText(line.text).replace(
+    SMART_DASH,
+    COMMANDS.removeNewestEntry,
+  );
+  // `keyIntervals` holds only while each character keeps its index.
+  return line.text.startsWith(text)
+    ? { ...line, text }
+    : { text, origin: line.origin };
+}
+
+/** True when `transition` changes the count, or opens a prompt that will. */
+function isCountingStep(
+  { prompt }: CountingState,
+  { state, outcomes }: Transition,
+): boolean {
+  return (
+    (state.prompt !== null && state.prompt !== prompt) ||
+    outcomes.some(outcome => COUNT_CHANGING_KINDS.includes(outcome.kind))
+  );
 }

@@ -1,28 +1,50 @@
 import { cleanText } from '../codes/cleanText';
+import { createMessage } from '../i18n/message';
 import { findLocationGroups } from '../locations/groupByLocation';
 import { formatLocation, getLocationKey } from '../locations/locationKey';
 import {
   getAscWarning,
   getNextSection,
   isScannedProduct,
+  LOCATION_FIELDS,
   type LocationField,
   resolveLocation,
   validateLocationName,
 } from '../locations/locationName';
 import type { Location, Settings } from '../schema';
+import { hasScannedCode } from './classifyLine';
 import { type CountingState, endAmendments } from './countingState';
+import { rejectHeldLine } from './newCountQuestion';
+import { describeRejectionReason } from './rejectedScan';
+import { rejectMisplacedScan, rejectPendingInput } from './rejectLine';
 import {
   chainTransitions,
   type CountingContext,
+  createWarningOutcomes,
   type Outcome,
   rejectInput,
-  rejectMisplacedScan,
-  rejectPendingInput,
   type Transition,
 } from './transition';
 
+// No name in a tag has an operator, which would be the next line after a forgotten Enter.
+const LOCATION_TAG = /^\/([^/*+]+)\/([^/*+]+)$/;
+/** Sections are often numbered like short item codes, such as 205 or 4011. */
+const MIN_AMBIGUOUS_CODE_LENGTH = 4;
+const MIN_CERTAIN_CODE_LENGTH = 6;
+
 export function getCurrentLocation(settings: Settings): Location {
   return { area: settings.currentArea, section: settings.currentSection };
+}
+
+export function hasCurrentLocation({
+  currentArea,
+  currentSection,
+}: Settings): boolean {
+  return currentArea !== '' && currentSection !== '';
+}
+
+export function isLocationTag(text: string): boolean {
+  return LOCATION_TAG.test(cleanText(text));
 }
 
 /** Handles the text submitted in the Area or Section field, which may be empty. */
@@ -30,66 +52,111 @@ export function handleLocationName(
   state: CountingState,
   field: LocationField,
   text: string,
-  { settings, pages }: CountingContext,
+  context: CountingContext,
 ): Transition {
   const name = cleanText(text);
-  const error = name === '' ? null : validateLocationName(field, name);
-  if (error !== null) {
-    return isScannedProduct(name)
-      ? rejectMisplacedScan(state, name, error)
-      : rejectInput(state, error);
-  }
+  if (isLocationTag(name)) return handleLocationTag(state, name, context);
 
-  const currentLocation = getCurrentLocation(settings);
-  const location = resolveLocation(pages, {
-    ...currentLocation,
-    [field]: name,
-  });
-  const outcomes: Outcome[] = [{ kind: 'setLocation', location }];
-  if (getLocationKey(location) === getLocationKey(currentLocation)) {
-    return { state, outcomes };
-  }
-
-  if (findLocationGroups(pages, location).length > 0) {
-    const message = `${formatLocation(location)} already has entries`;
-    outcomes.push(
-      { kind: 'showMessage', message },
-      { kind: 'requestAttention' },
+  const isItemCode = context.catalog.itemsByCode.has(name);
+  if (
+    isScannedProduct(name) ||
+    (isItemCode && name.length >= MIN_CERTAIN_CODE_LENGTH)
+  ) {
+    return rejectMisplacedScan(
+      state,
+      name,
+      { kind: 'productInLocationField', field },
+      context,
     );
   }
-  const ascWarning = getAscWarning(field, name);
-  if (ascWarning !== null) {
-    outcomes.push({ kind: 'showMessage', message: ascWarning });
-  }
+  const error = name === '' ? null : validateLocationName(field, name);
+  if (error) return rejectInput(state, error);
 
-  return chainTransitions(
-    rejectPendingInput(state, `The ${field} changed first`),
-    nextState => ({
-      state: endAmendments(nextState),
-      outcomes,
-    }),
-  );
+  const transition = changeLocation(state, { [field]: name }, context);
+  if (isItemCode && name.length >= MIN_AMBIGUOUS_CODE_LENGTH) {
+    transition.outcomes.push(
+      ...createWarningOutcomes(
+        createMessage(`locations.${field}.isItemCode`, { name }),
+      ),
+    );
+  }
+  return transition;
+}
+
+/** Handles `/2/205`, keyed or scanned, and any other line that starts with a slash. */
+export function handleLocationTag(
+  state: CountingState,
+  text: string,
+  context: CountingContext,
+): Transition {
+  const [, area = '', section = ''] = LOCATION_TAG.exec(text) ?? [];
+  if (isScannedProduct(text) || (area === '' && hasScannedCode(text))) {
+    return rejectMisplacedScan(state, text, { kind: 'missingEnter' }, context);
+  }
+  const error =
+    area === ''
+      ? createMessage('locations.invalidTag')
+      : (validateLocationName('area', area) ??
+        validateLocationName('section', section));
+  return error
+    ? rejectInput(state, error)
+    : changeLocation(state, { area, section }, context);
 }
 
 export function advanceSection(
   state: CountingState,
   context: CountingContext,
 ): Transition {
+  if (!hasCurrentLocation(context.settings)) {
+    return rejectInput(state, describeRejectionReason({ kind: 'noLocation' }));
+  }
   const { currentSection } = context.settings;
   const section = getNextSection(currentSection);
-  if (section === null || validateLocationName('section', section) !== null) {
-    return rejectInput(
-      state,
-      `Section ${currentSection} has no next number. Type the next section.`,
+  return section === null || validateLocationName('section', section)
+    ? rejectInput(
+        state,
+        createMessage('locations.noNextSection', { name: currentSection }),
+      )
+    : changeLocation(state, { section }, context);
+}
+
+function changeLocation(
+  state: CountingState,
+  changes: Partial<Location>,
+  context: CountingContext,
+): Transition {
+  const { settings, pages } = context;
+  const currentLocation = getCurrentLocation(settings);
+  const location = resolveLocation(pages, { ...currentLocation, ...changes });
+  const outcomes: Outcome[] = [{ kind: 'setLocation', location }];
+  if (getLocationKey(location) === getLocationKey(currentLocation)) {
+    return { state, outcomes };
+  }
+
+  if (findLocationGroups(pages, location).length > 0) {
+    outcomes.push(
+      ...createWarningOutcomes(
+        createMessage('locations.hasEntries', {
+          location: formatLocation(location),
+        }),
+      ),
     );
   }
-  return chainTransitions(
-    {
-      state,
-      outcomes: [
-        { kind: 'showMessage', message: `Now counting section ${section}` },
-      ],
-    },
-    nextState => handleLocationName(nextState, 'section', section, context),
+  for (const field of LOCATION_FIELDS) {
+    const message = field in changes && getAscWarning(field, location[field]);
+    if (message) outcomes.push({ kind: 'showMessage', message });
+  }
+
+  const closingTransition = chainTransitions(
+    rejectHeldLine(state, context),
+    nextState =>
+      rejectPendingInput(nextState, {
+        kind: 'locationChanged',
+        field: 'section' in changes ? 'section' : 'area',
+      }),
   );
+  return chainTransitions(closingTransition, nextState => ({
+    state: endAmendments(nextState),
+    outcomes,
+  }));
 }

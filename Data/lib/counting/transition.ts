@@ -1,15 +1,18 @@
+import type { Message } from '../i18n/message';
 import type { Pages } from '../pages';
-import type { Entry, Location, Settings } from '../schema';
+import type { AddedItem, Entry, Location, Settings } from '../schema';
 import type { Catalog } from '../valuation/catalog';
-import { hasScannedCode } from './classifyLine';
-import type { CountingState, ScannedItem } from './countingState';
-
-export const NO_QUANTITY = 'No quantity was entered';
+import type { CountingState, Prompt, ScannedItem } from './countingState';
+import type { RejectedInput } from './rejectedScan';
 
 export interface CountingContext {
   settings: Settings;
   catalog: Catalog;
   pages: Pages<Entry>;
+  /** The region's thousands separator. */
+  groupingSeparator: string;
+  /** The result of `getIdleExportTime`. */
+  idleExportTime: number | null;
 }
 
 /** What the app must do as the result of a line. */
@@ -18,13 +21,15 @@ export type Outcome =
   | { kind: 'setQuantity'; entry: Entry; quantity: number }
   | { kind: 'removeEntry'; entry: Entry }
   | { kind: 'restoreEntry'; entry: Entry }
+  | { kind: 'upsertAddedItem'; item: AddedItem }
   | { kind: 'setLocation'; location: Location }
+  | { kind: 'setPriceDepartment' }
   | { kind: 'requestAttention' }
-  | { kind: 'showMessage'; message: string }
-  /** Input that is rejected while nothing counted is lost. */
-  | { kind: 'rejectInput'; reason: string }
+  | { kind: 'showMessage'; message: Message }
+  /** Input that is rejected while nothing is missing from the count. */
+  | { kind: 'rejectInput'; message: Message }
   /** Input that is rejected and listed as not counted. */
-  | { kind: 'rejectScan'; reason: string; text: string };
+  | { kind: 'rejectScan'; input: RejectedInput };
 
 export interface Transition {
   state: CountingState;
@@ -42,67 +47,33 @@ export function chainTransitions(
 
 export function appendMessage(
   { state, outcomes }: Transition,
-  message: string,
+  message: Message,
 ): Transition {
   return { state, outcomes: [...outcomes, { kind: 'showMessage', message }] };
 }
 
-export function rejectInput(state: CountingState, reason: string): Transition {
-  return { state, outcomes: [{ kind: 'rejectInput', reason }] };
-}
-
-export function rejectCodes(
-  state: CountingState,
-  codes: string[],
-  reason: string,
-): Transition {
+export function openPrompt(state: CountingState, prompt: Prompt): Transition {
   return {
-    state: discardPendingItem(state),
-    outcomes: codes.map(text => ({ kind: 'rejectScan', reason, text })),
+    state: { ...state, prompt },
+    outcomes: [{ kind: 'requestAttention' }],
   };
 }
 
-/** Rejects a scan that did not arrive as a code, and any open prompt's input. */
-export function rejectMisplacedScan(
+export function rejectInput(
   state: CountingState,
-  text: string,
-  reason: string,
+  message: Message,
 ): Transition {
-  return chainTransitions(rejectPendingInput(state, NO_QUANTITY), nextState =>
-    rejectCodes(nextState, [text], reason),
-  );
+  return { state, outcomes: [{ kind: 'rejectInput', message }] };
 }
 
-/** Rejects the start of a line whose field lost focus before its Enter. */
-export function rejectInterruptedLine(
+export function rejectScan(
   state: CountingState,
-  text: string,
+  input: RejectedInput,
 ): Transition {
-  const reason = 'The scan was interrupted';
-  return state.prompt && !hasScannedCode(text)
-    ? rejectInput(state, reason)
-    : rejectMisplacedScan(state, text, reason);
+  return { state, outcomes: [{ kind: 'rejectScan', input }] };
 }
 
-/** Rejects the input that the open prompt holds, if a prompt is open. */
-export function rejectPendingInput(
-  state: CountingState,
-  reason: string,
-): Transition {
-  return state.prompt
-    ? rejectCodes(state, listPendingInput(state), reason)
-    : { state, outcomes: [] };
-}
-
-function listPendingInput({ prompt }: CountingState): string[] {
-  const digits = prompt?.kind === 'quantityOrCode' ? prompt.digits : undefined;
-  return [prompt?.item?.code, digits].filter(text => text !== undefined);
-}
-
-/**
- * Closes the prompt without an entry. The auditor may not have noticed, so a
- * later quantity or command must not apply to the previous item.
- */
-export function discardPendingItem(state: CountingState): CountingState {
-  return { ...state, prompt: null, lastItem: null, amendableEntryCount: 0 };
+/** For input that is accepted, but is probably not what the auditor meant. */
+export function createWarningOutcomes(message: Message): Outcome[] {
+  return [{ kind: 'showMessage', message }, { kind: 'requestAttention' }];
 }

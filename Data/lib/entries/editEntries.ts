@@ -3,6 +3,10 @@ import { isInScope, type LocationScope } from '../locations/locationScope';
 import { freezePages, type Page, type Pages, replacePage } from '../pages';
 import type { Entry } from '../schema';
 
+export function findEntry(pages: Pages<Entry>, id: string): Entry | undefined {
+  return pages[findPageIndex(pages, id)]?.find(entry => entry.id === id);
+}
+
 export function updateEntry(
   pages: Pages<Entry>,
   id: string,
@@ -47,14 +51,18 @@ function transformPageOfEntry(
   id: string,
   transformPage: PageTransform,
 ): Pages<Entry> {
-  // Most edits are to recent entries, so the search runs backwards.
-  for (let pageIndex = pages.length - 1; pageIndex >= 0; pageIndex--) {
-    const page = pages[pageIndex];
-    if (page?.some(entry => entry.id === id)) {
-      return replacePage(pages, pageIndex, transformPage(page));
-    }
+  const pageIndex = findPageIndex(pages, id);
+  const page = pages[pageIndex];
+  return page ? replacePage(pages, pageIndex, transformPage(page)) : pages;
+}
+
+/** Returns -1 when no entry has `id`. Most edits are to recent entries, so the search runs backwards. */
+function findPageIndex(pages: Pages<Entry>, id: string): number {
+  let pageIndex = pages.length - 1;
+  while (pageIndex >= 0 && !pages[pageIndex]?.some(entry => entry.id === id)) {
+    pageIndex -= 1;
   }
-  return pages;
+  return pageIndex;
 }
 
 function transformPagesInScope(

@@ -1,5 +1,6 @@
 import { cleanText } from '../codes/cleanText';
 import { isValidAscValue } from '../exports/formatAscExport';
+import { createMessage, type Message } from '../i18n/message';
 import type { Pages } from '../pages';
 import type { Location } from '../schema';
 import { groupByLocation } from './groupByLocation';
@@ -7,10 +8,7 @@ import { isSameName } from './locationKey';
 
 export type LocationField = keyof Location;
 
-export const LOCATION_FIELD_LABELS: Record<LocationField, string> = {
-  area: 'Area',
-  section: 'Section',
-};
+export const LOCATION_FIELDS: LocationField[] = ['area', 'section'];
 
 const MAX_NAME_LENGTH = 30;
 const SCANNED_PRODUCT_SUFFIX = /\d{8}$/;
@@ -20,13 +18,16 @@ const TRAILING_NUMBER = /\d+$/;
 export function validateLocationName(
   field: LocationField,
   text: string,
-): string | null {
+): Message | null {
   const name = cleanText(text);
-  const label = LOCATION_FIELD_LABELS[field];
-  if (name === '') return `${label} is required`;
-  if (isScannedProduct(name)) return `A product was scanned into ${label}`;
+  if (name === '') return createMessage(`locations.${field}.required`);
+  if (isScannedProduct(name)) {
+    return createMessage(`locations.${field}.productScanned`);
+  }
   if (name.length > MAX_NAME_LENGTH) {
-    return `${label} can have up to ${MAX_NAME_LENGTH} characters`;
+    return createMessage(`locations.${field}.tooLong`, {
+      maxLength: MAX_NAME_LENGTH,
+    });
   }
   return null;
 }
@@ -39,10 +40,10 @@ export function isScannedProduct(name: string): boolean {
 export function getAscWarning(
   field: LocationField,
   name: string,
-): string | null {
+): Message | null {
   return isValidAscValue(field, name)
     ? null
-    : `${LOCATION_FIELD_LABELS[field]} ${name} will not fit an ASC export`;
+    : createMessage(`locations.${field}.exceedsAsc`, { name });
 }
 
 /** Increments a name's trailing number; returns null when it has none. */

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useThemeColors } from '@app/theme/colors';
 import { PRESSED_OPACITY } from '@app/theme/metrics';
 
@@ -8,6 +9,7 @@ import { AppText } from '../AppText/AppText';
 
 export function ResumeBar({ onPress }: { onPress: () => void }): ReactElement {
   const colors = useThemeColors();
+  const { t } = useLocalizer();
   return (
     <Pressable
       role="button"
@@ -25,7 +27,7 @@ export function ResumeBar({ onPress }: { onPress: () => void }): ReactElement {
         variant="headline"
         color="onAccent"
       >
-        Tap to resume scanning
+        {t('inventory.scanField.resume')}
       </AppText>
     </Pressable>
   );

@@ -3,6 +3,7 @@ import {
   type RefObject,
   useEffect,
   useEffectEvent,
+  useState,
   useSyncExternalStore,
 } from 'react';
 import {
@@ -12,11 +13,17 @@ import {
   type TextInputInstance,
 } from 'react-native';
 
+import { useLocalizer } from '@app/i18n/LocalizerContext';
+
+import { useFocusClaim } from '../ScanRouter/useFocusClaim';
 import type { LineBuffer } from './lineBuffer';
 
 interface Props {
   inputRef: RefObject<TextInputInstance | null>;
   lineBuffer: LineBuffer;
+  /** The accessibility label, for a screen that also has a `ScanField`. */
+  label?: string;
+  /** Called at each Enter or line break, to take the line, which may be empty. */
   onEnter: () => void;
   onFocus: () => void;
   /** Also called on unmount. */
@@ -27,10 +34,16 @@ interface Props {
 export function ScanCapture({
   inputRef,
   lineBuffer,
+  label,
   onEnter,
   onFocus,
   onBlur,
 }: Props): ReactElement {
+  const { t } = useLocalizer();
+  // True at first, because of `autoFocus`.
+  const [hasFocus, setHasFocus] = useState(true);
+  useFocusClaim(hasFocus);
+
   const lengthToClear = useSyncExternalStore(lineBuffer.subscribe, () =>
     lineBuffer.shouldClearNativeText() ? lineBuffer.getNativeLength() : 0,
   );
@@ -48,7 +61,7 @@ export function ScanCapture({
   return (
     <TextInput
       ref={inputRef}
-      aria-label="Scan field"
+      aria-label={label ?? t('inventory.scanField.label')}
       autoFocus
       caretHidden
       contextMenuHidden
@@ -63,9 +76,9 @@ export function ScanCapture({
       }
       showSoftInputOnFocus={false}
       submitBehavior="submit"
-      onChangeText={lineBuffer.applyNativeText}
+      onChangeText={text => lineBuffer.applyNativeText(text, onEnter)}
       onSubmitEditing={({ nativeEvent }) => {
-        lineBuffer.applyNativeText(nativeEvent.text);
+        lineBuffer.applyNativeText(nativeEvent.text, onEnter);
         onEnter();
       }}
       onSelectionChange={({ nativeEvent }) => {
@@ -75,8 +88,14 @@ export function ScanCapture({
           inputRef.current?.setSelection(end, end);
         }
       }}
-      onFocus={onFocus}
-      onBlur={onBlur}
+      onFocus={() => {
+        setHasFocus(true);
+        onFocus();
+      }}
+      onBlur={() => {
+        setHasFocus(false);
+        onBlur();
+      }}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -2,8 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 
-import type { Line } from '@shelftally/data/counting/handleLine';
+import type { Line } from '@shelftally/data/counting/line';
 
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useThemeColors } from '@app/theme/colors';
 import { GROUP_RADIUS, ROW_MIN_HEIGHT, SIDE_MARGIN } from '@app/theme/metrics';
 
@@ -28,6 +29,8 @@ interface Props {
   onLine: (line: Line) => void;
   /** Receives a partial line when the field loses focus before its Enter. */
   onInterrupt: (text: string) => void;
+  /** Called for a hardware Enter that ends no text. */
+  onEmptyLine?: () => void;
 }
 
 /** The always-focused field for a scanner, a ten-key pad and the in-app keypad. */
@@ -36,19 +39,23 @@ export function ScanField({
   placeholder,
   onLine,
   onInterrupt,
+  onEmptyLine,
 }: Props): ReactElement {
   const { inputRef, lineBuffer, focusScanField } = scanInput;
   const colors = useThemeColors();
+  const { t } = useLocalizer();
   const isScreenFocused = useIsFocused();
   const [focusState, setFocusState] = useFocusState(isScreenFocused);
   const [keypadState, setKeypadState] = useState<KeypadState>('closed');
 
   function emitLine(origin: Line['origin']): void {
+    const keyIntervals = lineBuffer.getKeyIntervals();
     const text = lineBuffer.takeLine();
-    if (text !== '') onLine({ text, origin });
+    if (text !== '') onLine({ text, origin, keyIntervals });
   }
 
   function handleHardwareEnter(): void {
+    if (lineBuffer.getLine() === '') onEmptyLine?.();
     emitLine(keypadState === 'manual' ? 'manual' : 'scan');
     setKeypadState('closed');
   }
@@ -93,7 +100,7 @@ export function ScanField({
       <View style={[styles.button, { borderColor: colors.separator }]}>
         <TextButton
           isBold
-          label="Scan"
+          label={t('inventory.scanField.scan')}
           icon="dialpad"
           onPress={() => {
             focusScanField();

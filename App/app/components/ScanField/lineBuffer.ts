@@ -3,6 +3,9 @@ const MAX_NATIVE_TEXT_LENGTH = 256;
 // Change events can coalesce, so a shorter prefix could also be new text.
 const COMPARED_PREFIX_LENGTH = 128;
 
+// Up to Android 10, the ten-key pad's Enter inserts a line break and submits nothing.
+const LINE_BREAK = /[\r\n]/;
+
 /**
  * The line being typed, kept in JavaScript.
  *
@@ -16,7 +19,10 @@ export interface LineBuffer {
   setLine: (line: string) => void;
   /** Returns the line and empties it. */
   takeLine: () => string;
-  applyNativeText: (text: string) => void;
+  /** Returns the milliseconds before each character of the line. */
+  getKeyIntervals: () => number[];
+  /** Calls `onLineBreak`, which takes the line, at each line break in the new text. */
+  applyNativeText: (text: string, onLineBreak: () => void) => void;
   /** Called when a new, empty native field replaces the old one. */
   resetNativeText: () => void;
   getNativeLength: () => number;
@@ -28,13 +34,17 @@ export function createLineBuffer(): LineBuffer {
   const listeners = new Set<() => void>();
   let line = '';
   let nativeText = '';
+  /** When each character of `line` arrived. */
+  const keyTimes: number[] = [];
 
   function setLine(nextLine: string): void {
+    keyTimes.length = nextLine.length;
+    keyTimes.fill(Date.now(), line.length);
     line = nextLine;
     listeners.forEach(listener => listener());
   }
 
-  function applyNativeText(text: string): void {
+  function applyNativeText(text: string, onLineBreak: () => void): void {
     const wasCleared =
       nativeText.length > MAX_NATIVE_TEXT_LENGTH &&
       !text.startsWith(nativeText.slice(0, COMPARED_PREFIX_LENGTH));
@@ -42,10 +52,14 @@ export function createLineBuffer(): LineBuffer {
     const prefixLength = getCommonPrefixLength(previousText, text);
     const deletedCount = previousText.length - prefixLength;
     nativeText = text;
-    setLine(
-      line.slice(0, Math.max(0, line.length - deletedCount)) +
-        text.slice(prefixLength),
-    );
+    const [firstPart, ...laterLines] = text
+      .slice(prefixLength)
+      .split(LINE_BREAK);
+    setLine(line.slice(0, Math.max(0, line.length - deletedCount)) + firstPart);
+    for (const laterLine of laterLines) {
+      onLineBreak();
+      setLine(laterLine);
+    }
   }
 
   return {
@@ -60,6 +74,8 @@ export function createLineBuffer(): LineBuffer {
       setLine('');
       return completedLine;
     },
+    getKeyIntervals: () =>
+      keyTimes.map((time, index) => time - (keyTimes[index - 1] ?? time)),
     applyNativeText,
     resetNativeText: () => {
       nativeText = '';

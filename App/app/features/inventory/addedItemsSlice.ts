@@ -10,9 +10,13 @@ import {
 } from '@shelftally/data/pages';
 import type { AddedItem } from '@shelftally/data/schema';
 
+import { isMasterItem } from '@app/redux/persistence/rowPredicates';
 import type { SliceFormat } from '@app/redux/persistence/storageFormat';
 
-export const addedItemsFormat: SliceFormat = { fieldsSchema: z.object({}) };
+export const addedItemsFormat: SliceFormat = {
+  fieldsSchema: z.object({}),
+  isValidRow: isMasterItem,
+};
 
 interface AddedItemsState {
   /** No two items have the same `getProductKey`. */

@@ -1,63 +1,84 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import uuid from 'react-native-uuid';
 
-import type { Outcome, Transition } from '@shelftally/data/counting/transition';
-import { TRIAL_ENTRY_LIMIT } from '@shelftally/data/licence/trialLimit';
-import { takeFirstRows } from '@shelftally/data/pages';
-import type { Location } from '@shelftally/data/schema';
+import type { CountingState } from '@shelftally/data/counting/countingState';
+import { findResolvedScans } from '@shelftally/data/counting/findResolvedScans';
+import { getIdleExportTime } from '@shelftally/data/counting/newCountQuestion';
+import type { RejectedInput } from '@shelftally/data/counting/rejectedScan';
+import type {
+  CountingContext,
+  Outcome,
+  Transition,
+} from '@shelftally/data/counting/transition';
+import type { Entry, Location } from '@shelftally/data/schema';
 
-import { selectIsUnlocked } from '@app/features/licence/selectors';
-import { commitSlices } from '@app/features/notices/commitSlices';
-import { announceNotice } from '@app/features/notices/thunks';
+import { selectSettings } from '@app/features/settings/selectors';
 import { mergeSettings } from '@app/features/settings/slice';
-import type { AppThunk, RootState } from '@app/redux/store';
+import type { AppThunk } from '@app/redux/store';
 
-import { createCountingNotice } from './createCountingNotice';
-import { addRejectedScan } from './rejectedScansSlice';
-import { selectCurrentLocation, selectEntryPages } from './selectors';
+import { upsertAddedItem } from './addedItemsSlice';
+import { announceOutcomes } from './announceOutcomes';
+import { addRejectedScan, removeRejectedScans } from './rejectedScansSlice';
+import {
+  selectCatalog,
+  selectCountingState,
+  selectCurrentExportTime,
+  selectCurrentLocation,
+  selectEntryPages,
+} from './selectors';
 import { addEntry, deleteEntry, editEntry, setCountingState } from './slice';
 
 /** Keeps a page of rejected QR payloads far below the storage row limit. */
 const MAX_REJECTED_TEXT_LENGTH = 100;
 
-const SUCCESS_OUTCOME_KINDS: Outcome['kind'][] = [
-  'addEntry',
-  'setQuantity',
-  'removeEntry',
-  'restoreEntry',
-  'setLocation',
-];
-
 /**
- * Applies a transition to the store synchronously, so that the next line sees
- * it. The success feedback waits until the change is stored.
+ * Runs one step of the counting state machine. The store changes synchronously,
+ * so that the next line sees the result. Resolves once the change is stored.
  */
-export function applyTransition({
-  state,
-  outcomes,
-}: Transition): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services }) => {
-    const location = selectCurrentLocation(getState());
+export function applyTransition(
+  getTransition: (state: CountingState, context: CountingContext) => Transition,
+): AppThunk<Promise<void>> {
+  return (dispatch, getState, { services }) => {
+    const rootState = getState();
+    const location = selectCurrentLocation(rootState);
+    const { state, outcomes } = getTransition(selectCountingState(rootState), {
+      settings: selectSettings(rootState),
+      catalog: selectCatalog(rootState),
+      pages: selectEntryPages(rootState),
+      groupingSeparator: services.localeProvider.getLocale().groupingSeparator,
+      idleExportTime: getIdleExportTime(
+        selectCurrentExportTime(rootState),
+        Date.now(),
+      ),
+    });
+
     dispatch(setCountingState(state));
     for (const outcome of outcomes) {
       const action = createOutcomeAction(outcome, location);
       if (action) dispatch(action);
+      if (outcome.kind === 'addEntry') {
+        dispatch(removeResolvedScans({ code: outcome.item.code, ...location }));
+      } else if (outcome.kind === 'setQuantity') {
+        dispatch(removeResolvedScans(outcome.entry));
+      }
     }
+    return dispatch(announceOutcomes(outcomes));
+  };
+}
 
-    const kinds = outcomes.map(outcome => outcome.kind);
-    const hasPassedTrialLimit =
-      kinds.includes('addEntry') && isFirstEntryOverTrialLimit(getState());
-    dispatch(
-      announceNotice(createCountingNotice(outcomes, hasPassedTrialLimit)),
+/** Removes the rows under Not counted that `entry` makes up for. */
+export function removeResolvedScans(
+  entry: Pick<Entry, 'code' | 'area' | 'section'>,
+): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const scans = findResolvedScans(
+      state.rejectedScans.pages,
+      entry,
+      selectCatalog(state),
     );
-
-    const isSaved = await dispatch(
-      kinds.includes('setLocation')
-        ? commitSlices('inventory', 'settings')
-        : commitSlices('inventory'),
-    );
-    if (isSaved && kinds.some(kind => SUCCESS_OUTCOME_KINDS.includes(kind))) {
-      services.scanFeedback.playFeedback('success');
+    if (scans.length > 0) {
+      dispatch(removeRejectedScans(scans.map(scan => scan.id)));
     }
   };
 }
@@ -86,6 +107,8 @@ function createOutcomeAction(
       return deleteEntry(outcome.entry.id);
     case 'restoreEntry':
       return addEntry(outcome.entry);
+    case 'upsertAddedItem':
+      return upsertAddedItem(outcome.item);
     case 'setLocation':
       return mergeSettings({
         currentArea: outcome.location.area,
@@ -94,11 +117,11 @@ function createOutcomeAction(
     case 'rejectScan':
       return addRejectedScan({
         id: uuid.v4(),
-        text: outcome.text.slice(0, MAX_REJECTED_TEXT_LENGTH),
-        reason: outcome.reason,
+        ...truncateInput(outcome.input),
         ...location,
         createdAt: now,
       });
+    case 'setPriceDepartment':
     case 'rejectInput':
     case 'requestAttention':
     case 'showMessage':
@@ -106,13 +129,20 @@ function createOutcomeAction(
   }
 }
 
-function isFirstEntryOverTrialLimit(state: RootState): boolean {
-  // Reading a bounded prefix keeps the cost independent of the entry count.
-  const firstEntries = takeFirstRows(
-    selectEntryPages(state),
-    TRIAL_ENTRY_LIMIT + 2,
-  );
-  return (
-    firstEntries.length === TRIAL_ENTRY_LIMIT + 1 && !selectIsUnlocked(state)
-  );
+function truncateInput({
+  text,
+  subject,
+  reason,
+}: RejectedInput): RejectedInput {
+  return {
+    text: text.slice(0, MAX_REJECTED_TEXT_LENGTH),
+    subject:
+      subject.kind === 'item'
+        ? {
+            kind: 'item',
+            code: subject.code.slice(0, MAX_REJECTED_TEXT_LENGTH),
+          }
+        : subject,
+    reason,
+  };
 }

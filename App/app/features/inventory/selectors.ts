@@ -6,7 +6,7 @@ import {
   type Prompt,
 } from '@shelftally/data/counting/countingState';
 import { getCurrentLocation } from '@shelftally/data/counting/handleLocation';
-import type { CountingContext } from '@shelftally/data/counting/transition';
+import type { RejectedScan } from '@shelftally/data/counting/rejectedScan';
 import { applyTrialLimit } from '@shelftally/data/licence/trialLimit';
 import {
   arePagesIdentical,
@@ -14,11 +14,7 @@ import {
   type Pages,
   takeLastRows,
 } from '@shelftally/data/pages';
-import type {
-  Entry,
-  RejectedScan,
-  SectionReference,
-} from '@shelftally/data/schema';
+import type { Entry, SectionReference } from '@shelftally/data/schema';
 import { createRunningTotalsCalculator } from '@shelftally/data/totals/runningTotals';
 import { calculateSectionTotals } from '@shelftally/data/totals/sectionTotals';
 import { sumTotals } from '@shelftally/data/totals/totals';
@@ -49,6 +45,14 @@ export function selectEntryPages(state: RootState): Pages<Entry> {
 }
 
 export const selectEntryCount = createSelector([selectEntryPages], countRows);
+
+/** Returns the function that lists the newest `limit` entries, newest first. */
+export const selectNewestEntriesGetter = createSelector(
+  [selectEntryPages],
+  pages =>
+    (limit: number): Entry[] =>
+      takeLastRows(pages, limit),
+);
 
 export function selectNewestEntry(state: RootState): Entry | undefined {
   return takeLastRows(state.inventory.pages, 1)[0];
@@ -89,12 +93,18 @@ export function selectCountingState(state: RootState): CountingState {
   return state.inventory.counting;
 }
 
-export function selectCountingContext(state: RootState): CountingContext {
-  return {
-    settings: selectSettings(state),
-    catalog: selectCatalog(state),
-    pages: selectEntryPages(state),
-  };
+export function selectPriceDepartmentNumber(state: RootState): number | null {
+  return state.inventory.counting.priceDepartmentNumber;
+}
+
+export function selectNewCountQuestion(
+  state: RootState,
+): CountingState['newCountQuestion'] {
+  return state.inventory.counting.newCountQuestion;
+}
+
+export function selectIsNewCountQuestionOpen(state: RootState): boolean {
+  return selectNewCountQuestion(state) !== null;
 }
 
 export function selectPrompt(state: RootState): Prompt | null {
@@ -113,14 +123,20 @@ export function selectRestorableEntry(state: RootState): Entry | undefined {
   return state.inventory.counting.removedEntries.at(-1);
 }
 
-export function selectRejectedScanPages(state: RootState): Pages<RejectedScan> {
-  return state.rejectedScans.pages;
-}
+const NO_PAGES: Pages<RejectedScan> = [];
 
-export function selectNewestRejectedScan(
-  state: RootState,
-): RejectedScan | undefined {
-  return takeLastRows(state.rejectedScans.pages, 1)[0];
+/** The rows under Not counted, newest first. */
+export const selectRejectedScans = createSelector(
+  [
+    ({ rejectedScans }: RootState) =>
+      rejectedScans.isDismissed ? NO_PAGES : rejectedScans.pages,
+  ],
+  pages => pages.flat().reverse(),
+);
+
+/** How many rows an Undo of "Dismiss all" would bring back. */
+export function selectDismissedScanCount({ rejectedScans }: RootState): number {
+  return rejectedScans.isDismissed ? countRows(rejectedScans.pages) : 0;
 }
 
 export function selectRevision(state: RootState): number {
@@ -133,6 +149,31 @@ export function selectExportStatus(state: RootState): ExportStatus {
   const { revision, exportedRevision } = state.inventory;
   if (exportedRevision === null) return 'never';
   return exportedRevision === revision ? 'current' : 'outdated';
+}
+
+/** When the count was last exported or sent in full, even if it has changed since. */
+export function selectFullExportTime(state: RootState): number | null {
+  const { fullExportTime, exportedRevision } = state.inventory;
+  if (fullExportTime !== null || exportedRevision === null) {
+    return fullExportTime;
+  }
+  // Storage version 1 did not keep the time. The newest entry's is the nearest.
+  return selectNewestEntry(state)?.createdAt ?? null;
+}
+
+/** Like `selectFullExportTime`, but null when the count is empty or has changed since. */
+export function selectCurrentExportTime(state: RootState): number | null {
+  return selectExportStatus(state) === 'current' && selectNewestEntry(state)
+    ? selectFullExportTime(state)
+    : null;
+}
+
+export function selectLastExportedAt(state: RootState): number | null {
+  return state.inventory.lastExportedAt;
+}
+
+export function selectVisitId(state: RootState): string | null {
+  return state.inventory.visitId;
 }
 
 /** The entries that may leave the device. Every file and upload starts here. */

@@ -25,12 +25,15 @@ import {
   type Pages,
   takeLastRows,
 } from '@shelftally/data/pages';
+import { moveReferences } from '@shelftally/data/reconciliation/sectionReferences';
 import {
   type Entry,
+  type Location,
   type SectionReference,
   sectionReferenceSchema,
 } from '@shelftally/data/schema';
 
+import { isEntry } from '@app/redux/persistence/rowPredicates';
 import type { SliceFormat } from '@app/redux/persistence/storageFormat';
 
 import { upsertAddedItem } from './addedItemsSlice';
@@ -43,6 +46,12 @@ const fieldsSchema = z.object({
   revision: z.int().default(0),
   /** The revision that was last exported or sent in full. */
   exportedRevision: z.int().nullable().default(null),
+  /** When `exportedRevision` was first exported or sent in full. */
+  fullExportTime: z.int().nullable().default(null),
+  /** The latest `exportedAt` of any file or upload of this count. */
+  lastExportedAt: z.int().nullable().default(null),
+  /** The combiner's visit that last received this count. */
+  visitId: z.string().nullable().default(null),
   references: z.array(sectionReferenceSchema).default([]),
   /** The departments counted in full, whose uncounted items are therefore missing. */
   countedDepartments: z.array(z.string()).default([]),
@@ -70,9 +79,34 @@ function transformPages(
   };
 }
 
+/** Follows every change by touch, so that no key amends an entry that the user has left behind. */
+function finishTouchChange(state: InventoryState): InventoryState {
+  const { counting, pages } = state;
+  const [newestEntry] = takeLastRows(pages, 1);
+  // Otherwise `+5` would count an item that the user has just deleted.
+  const isLastItemGone =
+    !counting.prompt && newestEntry?.code !== counting.lastItem?.code;
+  return {
+    ...state,
+    counting: {
+      ...endAmendments(counting),
+      lastItem: isLastItemGone ? null : counting.lastItem,
+    },
+  };
+}
+
+interface ScopeRename {
+  scope: LocationScope;
+  target: LocationScope;
+  /** Sections that the rename merges, in the spelling that each keeps. */
+  respelledSections: Location[];
+  updatedAt: number;
+}
+
 export const inventoryFormat: SliceFormat = {
   fieldsSchema,
   migrateFields: migrateInventoryFields,
+  isValidRow: isEntry,
 };
 
 export const inventorySlice = createSlice({
@@ -103,10 +137,28 @@ export const inventorySlice = createSlice({
         updateEntriesInScope(pages, payload.scope, payload.changes),
       ),
 
+    renameScope: (state, { payload }: PayloadAction<ScopeRename>) => {
+      const { scope, target, respelledSections, updatedAt } = payload;
+      const nextState = transformPages(state, pages =>
+        respelledSections.reduce(
+          (nextPages, location) =>
+            updateEntriesInScope(nextPages, location, location),
+          updateEntriesInScope(pages, scope, { ...target, updatedAt }),
+        ),
+      );
+      return finishTouchChange({
+        ...nextState,
+        references: moveReferences(nextState.references, scope, target),
+      });
+    },
+
     deleteEntriesInScope: (
       state,
       { payload: scope }: PayloadAction<LocationScope>,
-    ) => transformPages(state, pages => removeEntriesInScope(pages, scope)),
+    ) =>
+      finishTouchChange(
+        transformPages(state, pages => removeEntriesInScope(pages, scope)),
+      ),
 
     deleteAllEntries: state => ({
       ...initialState,
@@ -118,18 +170,21 @@ export const inventorySlice = createSlice({
     },
 
     /** Dispatched when entries are moved or deleted by touch. */
-    endKeypadAmendments: state => {
-      const { counting, pages } = original(state);
-      const [newestEntry] = takeLastRows(pages, 1);
-      state.counting = endAmendments(counting);
-      // Otherwise `+5` would count an item that the user has just deleted.
-      if (!counting.prompt && newestEntry?.code !== counting.lastItem?.code) {
-        state.counting.lastItem = null;
-      }
-    },
+    endKeypadAmendments: state => finishTouchChange(original(state)),
 
-    setExportedRevision: (state, action: PayloadAction<number>) => {
-      state.exportedRevision = action.payload;
+    recordFullExport: (
+      state,
+      { payload }: PayloadAction<{ revision: number; time: number }>,
+    ) => {
+      if (state.exportedRevision === payload.revision) return;
+      state.exportedRevision = payload.revision;
+      state.fullExportTime = payload.time;
+    },
+    setLastExportedAt: (state, action: PayloadAction<number>) => {
+      state.lastExportedAt = action.payload;
+    },
+    setVisitId: (state, action: PayloadAction<string>) => {
+      state.visitId = action.payload;
     },
     replaceReferences: (state, action: PayloadAction<SectionReference[]>) => {
       state.references = action.payload;
@@ -154,8 +209,11 @@ export const {
   editEntriesInScope,
   editEntry,
   endKeypadAmendments,
+  recordFullExport,
+  renameScope,
   replaceReferences,
   setCountedDepartments,
   setCountingState,
-  setExportedRevision,
+  setLastExportedAt,
+  setVisitId,
 } = inventorySlice.actions;

@@ -6,8 +6,10 @@ import { useAppSelector } from '@app/redux/hooks';
 import { useThemeColors } from '@app/theme/colors';
 import { GROUP_RADIUS, SIDE_MARGIN } from '@app/theme/metrics';
 
-import { selectPrompt } from '../selectors';
+import { selectIsNewCountQuestionOpen, selectPrompt } from '../selectors';
+import { NewCountPanel } from './NewCountPanel';
 import { NewestEntryPanel } from './NewestEntryPanel';
+import { PriceDepartmentBar } from './PriceDepartmentBar';
 import { PromptPanel } from './PromptPanel';
 import { SectionTotalsBar } from './SectionTotalsBar';
 
@@ -20,12 +22,13 @@ const TOTALS_BAR_HEIGHT = 56;
  */
 export function CountDisplay(): ReactElement {
   const colors = useThemeColors();
-  const prompt = useAppSelector(selectPrompt);
+
   const scale = useFixedLayoutScale();
   return (
     <View style={[styles.card, { backgroundColor: colors.surface }]}>
+      <PriceDepartmentBar />
       <View style={{ height: PANEL_HEIGHT * scale }}>
-        {prompt ? <PromptPanel prompt={prompt} /> : <NewestEntryPanel />}
+        <CurrentPanel />
       </View>
       <View
         style={[
@@ -37,6 +40,13 @@ export function CountDisplay(): ReactElement {
       </View>
     </View>
   );
+}
+
+function CurrentPanel(): ReactElement {
+  const isNewCountQuestionOpen = useAppSelector(selectIsNewCountQuestionOpen);
+  const prompt = useAppSelector(selectPrompt);
+  if (isNewCountQuestionOpen) return <NewCountPanel />;
+  return prompt ? <PromptPanel prompt={prompt} /> : <NewestEntryPanel />;
 }
 
 const styles = StyleSheet.create({

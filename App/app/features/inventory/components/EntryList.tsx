@@ -1,27 +1,24 @@
 import type { ReactElement } from 'react';
 
-import { takeLastRows } from '@shelftally/data/pages';
-
 import { EmptyState, RecordList } from '@app/components';
 import { NotSavedBanner } from '@app/features/notices/components/NotSavedBanner';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppSelector, useFocusedSelector } from '@app/redux/hooks';
 
-import {
-  selectEntryPages,
-  selectNewestEntry,
-  selectNewestRejectedScan,
-} from '../selectors';
+import { selectNewestEntriesGetter, selectRejectedScans } from '../selectors';
+import { DismissedScansBanner } from './DismissedScansBanner';
 import { EntryRow } from './EntryRow';
 import { RejectedScansSummary } from './RejectedScansSummary';
 import { RestoreBanner } from './RestoreBanner';
 
 export function EntryList(): ReactElement {
-  const pages = useFocusedSelector(selectEntryPages);
-  const newestEntry = useFocusedSelector(selectNewestEntry);
-  const newestRejectedScan = useAppSelector(selectNewestRejectedScan);
+  const { t } = useLocalizer();
+  const getNewestEntries = useFocusedSelector(selectNewestEntriesGetter);
+  const [newestEntry] = getNewestEntries(1);
+  const [newestRejectedScan] = useAppSelector(selectRejectedScans);
   return (
     <RecordList
-      getRows={limit => takeLastRows(pages, limit)}
+      getRows={getNewestEntries}
       getKey={entry => entry.id}
       renderRow={entry => <EntryRow entry={entry} />}
       scrollResetKey={`${newestEntry?.id} ${newestRejectedScan?.id}`}
@@ -29,12 +26,11 @@ export function EntryList(): ReactElement {
         <>
           <NotSavedBanner />
           <RestoreBanner />
+          <DismissedScansBanner />
           <RejectedScansSummary />
         </>
       }
-      emptyState={
-        <EmptyState message="No items counted yet. Set an area and section, then scan." />
-      }
+      emptyState={<EmptyState message={t('inventory.screen.emptyList')} />}
     />
   );
 }

@@ -1,51 +1,61 @@
 import { type ReactElement, useRef } from 'react';
-
-import {
-  LOCATION_FIELD_LABELS,
-  type LocationField,
-} from '@shelftally/data/locations/locationName';
+import { useNavigation } from '@react-navigation/native';
 
 import type { ScanInput, TextFieldHandle } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
 import { selectCurrentLocation } from '../selectors';
-import { submitLocationName } from '../thunks';
+import { submitArea, submitLocationName } from '../thunks';
 import { FieldCardRow } from './FieldCardRow';
-import { TextFieldCard } from './TextFieldCard';
+import { type FinishTrigger, TextFieldCard } from './TextFieldCard';
 
-const FIELDS: LocationField[] = ['area', 'section'];
-
+/** Area leads on to Section, so that a section typed next is not counted as an item. */
 export function LocationFields({
-  scanInput,
+  scanInput: { focusScanField },
 }: {
   scanInput: ScanInput;
 }): ReactElement {
   const dispatch = useAppDispatch();
-  const location = useAppSelector(selectCurrentLocation);
+  const navigation = useNavigation();
+  const { t } = useLocalizer();
+  const { area, section } = useAppSelector(selectCurrentLocation);
   const sectionFieldRef = useRef<TextFieldHandle>(null);
 
-  function focusNextField(field: LocationField): void {
-    if (field === 'area' && location.section === '') {
-      sectionFieldRef.current?.focus();
-    } else {
-      scanInput.focusScanField();
+  function finishArea(text: string | null, trigger: FinishTrigger): void {
+    const result = text === null ? 'unchanged' : dispatch(submitArea(text));
+    if (
+      result === 'changed' ||
+      (result === 'unchanged' && trigger === 'enter')
+    ) {
+      if (navigation.isFocused()) sectionFieldRef.current?.focus();
+    } else if (trigger !== 'blur') {
+      focusScanField();
     }
+  }
+
+  function finishSection(text: string | null, trigger: FinishTrigger): void {
+    if (text !== null) void dispatch(submitLocationName('section', text));
+    if (trigger !== 'blur') focusScanField();
   }
 
   return (
     <FieldCardRow>
-      {FIELDS.map(field => (
-        <TextFieldCard
-          key={field}
-          ref={field === 'section' ? sectionFieldRef : undefined}
-          label={LOCATION_FIELD_LABELS[field]}
-          value={location[field]}
-          placeholder="Required"
-          isHighlighted={location[field] === ''}
-          onCommit={text => dispatch(submitLocationName(field, text))}
-          onDone={() => focusNextField(field)}
-        />
-      ))}
+      <TextFieldCard
+        label={t('common.area')}
+        value={area}
+        placeholder={t('inventory.screen.required')}
+        isHighlighted={area === ''}
+        onFinish={finishArea}
+      />
+      <TextFieldCard
+        ref={sectionFieldRef}
+        label={t('common.section')}
+        value={section}
+        placeholder={t('inventory.screen.required')}
+        isHighlighted={section === ''}
+        onFinish={finishSection}
+      />
     </FieldCardRow>
   );
 }

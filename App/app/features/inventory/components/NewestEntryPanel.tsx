@@ -1,33 +1,32 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatNumber, formatPrice } from '@shelftally/data/format/numbers';
-
 import { AppText } from '@app/components';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppSelector, useFocusedSelector } from '@app/redux/hooks';
 
-import { describeEntry } from '../describeEntry';
+import { describeEntry, formatQuantity } from '../describeEntry';
 import { selectCatalog, selectNewestEntry } from '../selectors';
 
 /** A longer figure at full size would leave no width for the description. */
-const MAX_LARGE_QUANTITY = 9999;
+const MAX_LARGE_QUANTITY_LENGTH = 5;
 
 export function NewestEntryPanel(): ReactElement {
   const entry = useFocusedSelector(selectNewestEntry);
   const catalog = useAppSelector(selectCatalog);
   const localizer = useLocalizer();
+  const { t, formatNumber, formatPrice } = localizer;
   if (!entry) {
     return (
       <View style={styles.panel}>
         <AppText isCompact color="secondaryText">
-          The last item counted shows here
+          {t('inventory.panel.empty')}
         </AppText>
       </View>
     );
   }
 
-  const { name, isUnknown, unitPrice } = describeEntry(
+  const { name, isUnknown, unit, unitPrice } = describeEntry(
     entry,
     catalog,
     localizer,
@@ -36,7 +35,11 @@ export function NewestEntryPanel(): ReactElement {
   return (
     <View
       accessible
-      aria-label={`Newest entry: ${quantity} of ${name ?? entry.code}`}
+      aria-live="polite"
+      aria-label={t('inventory.panel.newestEntry', {
+        quantity: formatQuantity(entry.quantity, unit, localizer),
+        name: name ?? entry.code,
+      })}
       style={styles.panel}
     >
       <View style={styles.description}>
@@ -74,13 +77,27 @@ export function NewestEntryPanel(): ReactElement {
           </View>
         )}
       </View>
-      <AppText
-        isCompact
-        isFigure
-        variant={entry.quantity <= MAX_LARGE_QUANTITY ? 'display' : 'figure'}
-      >
-        {quantity}
-      </AppText>
+      <View style={styles.quantity}>
+        <AppText
+          isCompact
+          isFigure
+          variant={
+            quantity.length <= MAX_LARGE_QUANTITY_LENGTH ? 'display' : 'figure'
+          }
+        >
+          {quantity}
+        </AppText>
+        {unit !== null && (
+          <AppText
+            isCompact
+            variant="headline"
+            color="secondaryText"
+            style={styles.unit}
+          >
+            {unit}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }
@@ -98,4 +115,6 @@ const styles = StyleSheet.create({
   details: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
   code: { flexShrink: 1 },
   price: { flexShrink: 0 },
+  quantity: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
+  unit: { maxWidth: 64 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, ToggleSwitch } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { useThemeColors } from '@app/theme/colors';
 import { GROUP_RADIUS } from '@app/theme/metrics';
@@ -9,16 +10,15 @@ import { GROUP_RADIUS } from '@app/theme/metrics';
 import { selectIsPreviousItemOn } from '../selectors';
 import { setPreviousItemOn } from '../thunks';
 
-const LABEL = 'Previous item';
-
 export function PreviousItemSwitch(): ReactElement {
   const colors = useThemeColors();
   const dispatch = useAppDispatch();
+  const label = useLocalizer().t('inventory.screen.previousItem');
   const isOn = useAppSelector(selectIsPreviousItemOn);
   return (
     <View style={[styles.card, { backgroundColor: colors.surface }]}>
       <ToggleSwitch
-        label={LABEL}
+        label={label}
         isOn={isOn}
         onChange={value => dispatch(setPreviousItemOn(value))}
       >
@@ -30,7 +30,7 @@ export function PreviousItemSwitch(): ReactElement {
           color="secondaryText"
           style={styles.label}
         >
-          {LABEL}
+          {label}
         </AppText>
       </ToggleSwitch>
     </View>

@@ -1,6 +1,8 @@
 import { type ReactElement, useSyncExternalStore } from 'react';
 
 import type { ScanInput } from '@app/components';
+import { selectSettings } from '@app/features/settings/selectors';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
 import { selectIsQuantityExpected } from '../selectors';
@@ -15,19 +17,27 @@ export function QuantityField({
 }): ReactElement {
   const { lineBuffer, focusScanField } = scanInput;
   const dispatch = useAppDispatch();
+  const { t } = useLocalizer();
+  const allowsDecimals = useAppSelector(
+    state => selectSettings(state).allowDecimalQuantities,
+  );
   const isExpected = useAppSelector(selectIsQuantityExpected);
   const lineText = useSyncExternalStore(lineBuffer.subscribe, () =>
     isExpected ? lineBuffer.getLine() : '',
   );
   return (
     <TextFieldCard
-      label="Quantity"
+      label={t('common.quantity')}
       value={lineText}
       placeholder={isExpected ? '?' : '–'}
       isHighlighted={isExpected}
-      keyboardType="number-pad"
-      onCommit={text => dispatch(submitLine({ text, origin: 'quantityField' }))}
-      onDone={focusScanField}
+      keyboardType={allowsDecimals ? 'decimal-pad' : 'number-pad'}
+      onFinish={(text, trigger) => {
+        if (text !== null) {
+          void dispatch(submitLine({ text, origin: 'quantityField' }));
+        }
+        if (trigger !== 'blur') focusScanField();
+      }}
     />
   );
 }

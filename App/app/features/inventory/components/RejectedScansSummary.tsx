@@ -1,29 +1,25 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
-import { formatNumber } from '@shelftally/data/format/numbers';
-import { countRows, takeLastRows } from '@shelftally/data/pages';
-
 import { AppText, RowDivider, TextButton } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { useThemeColors } from '@app/theme/colors';
 import { CONTROL_SPACING, GROUP_RADIUS, SIDE_MARGIN } from '@app/theme/metrics';
 
-import { selectRejectedScanPages } from '../selectors';
-import { dismissRejectedScans } from '../thunks';
+import { selectRejectedScans } from '../selectors';
 import { RejectedScanRow } from './RejectedScanRow';
 
-const VISIBLE_SCAN_COUNT = 2;
-
-/** The latest rejected scans, shown until the user dismisses them. */
+/** The newest rejected scan. The others are one tap away, which leaves room for the entries. */
 export function RejectedScansSummary(): ReactElement | null {
   const colors = useThemeColors();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const pages = useAppSelector(selectRejectedScanPages);
-  const scanCount = countRows(pages);
-  if (scanCount === 0) return null;
+  const { t } = useLocalizer();
+  const scans = useAppSelector(selectRejectedScans);
+  const [newestScan] = scans;
+  if (!newestScan) return null;
   return (
     <View
       style={[
@@ -39,26 +35,17 @@ export function RejectedScansSummary(): ReactElement | null {
           color="red"
           style={styles.title}
         >
-          Not counted
+          {t('inventory.notCounted.title')}
         </AppText>
-        {scanCount > VISIBLE_SCAN_COUNT && (
+        {scans.length > 1 && (
           <TextButton
-            label={`All ${formatNumber(scanCount)}`}
+            label={t('inventory.notCounted.all', { rowCount: scans.length })}
             onPress={() => navigation.navigate('RejectedScans')}
           />
         )}
-        <TextButton
-          isDestructive
-          label="Dismiss"
-          onPress={() => dispatch(dismissRejectedScans())}
-        />
       </View>
-      {takeLastRows(pages, VISIBLE_SCAN_COUNT).map(scan => (
-        <Fragment key={scan.id}>
-          <RowDivider />
-          <RejectedScanRow scan={scan} />
-        </Fragment>
-      ))}
+      <RowDivider />
+      <RejectedScanRow scan={newestScan} />
     </View>
   );
 }
@@ -73,6 +60,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    minHeight: 36,
     paddingLeft: SIDE_MARGIN,
     paddingRight: 8,
   },

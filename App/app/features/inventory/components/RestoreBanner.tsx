@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { COMMANDS } from '@shelftally/data/counting/handleCommand';
-import { formatNumber } from '@shelftally/data/format/numbers';
 
 import { NoticeBanner } from '@app/components';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
@@ -9,26 +8,27 @@ import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
 import { describeEntry } from '../describeEntry';
 import { selectCatalog, selectRestorableEntry } from '../selectors';
-import { submitLine } from '../thunks';
+import { submitCommand } from '../thunks';
 
 export function RestoreBanner(): ReactElement | null {
   const dispatch = useAppDispatch();
   const entry = useAppSelector(selectRestorableEntry);
   const catalog = useAppSelector(selectCatalog);
   const localizer = useLocalizer();
+  const { t } = localizer;
   if (!entry) return null;
   const name = describeEntry(entry, catalog, localizer).name ?? entry.code;
   return (
     <NoticeBanner
       level="info"
-      title="Entry removed"
-      message={`${formatNumber(entry.quantity)} × ${name}. Key ${COMMANDS.restoreEntry} to restore it.`}
+      title={t('inventory.removedEntry.title')}
+      message={t('inventory.removedEntry.message', {
+        quantity: entry.quantity,
+        name,
+      })}
       action={{
-        label: 'Restore',
-        onPress: () =>
-          dispatch(
-            submitLine({ text: COMMANDS.restoreEntry, origin: 'manual' }),
-          ),
+        label: t('inventory.removedEntry.restore'),
+        onPress: () => dispatch(submitCommand(COMMANDS.restoreEntry)),
       }}
     />
   );

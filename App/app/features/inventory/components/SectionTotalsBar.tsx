@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatAmount, formatNumber } from '@shelftally/data/format/numbers';
 import { getPricedAmount } from '@shelftally/data/totals/totals';
 
 import { AppText } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useFocusedSelector } from '@app/redux/hooks';
 
 import { selectCurrentSectionTotals } from '../selectors';
@@ -13,6 +13,7 @@ import { selectCurrentSectionTotals } from '../selectors';
 const MAX_LARGE_FIGURE_LENGTH = 18;
 
 export function SectionTotalsBar(): ReactElement {
+  const { t, formatAmount, formatNumber } = useLocalizer();
   const totals = useFocusedSelector(selectCurrentSectionTotals);
   const quantity = formatNumber(totals.quantity);
   const amount = formatAmount(getPricedAmount(totals));
@@ -23,12 +24,15 @@ export function SectionTotalsBar(): ReactElement {
   return (
     <View
       accessible
-      aria-label={`Running total: ${quantity} units, amount ${amount}`}
+      aria-label={t('inventory.panel.runningTotal', {
+        count: totals.quantity,
+        amount,
+      })}
       style={styles.bar}
     >
       <View>
         <AppText isCompact variant="detail" color="secondaryText">
-          Units in this section
+          {t('inventory.panel.sectionUnits')}
         </AppText>
         <AppText isCompact isFigure variant={variant}>
           {quantity}
@@ -36,7 +40,7 @@ export function SectionTotalsBar(): ReactElement {
       </View>
       <View style={styles.amount}>
         <AppText isCompact variant="detail" color="secondaryText">
-          Amount
+          {t('common.amount')}
         </AppText>
         <AppText isCompact isFigure adjustsFontSizeToFit variant={variant}>
           {amount}

@@ -1,14 +1,15 @@
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useRef, useState } from 'react';
 import { type KeyboardTypeOptions, StyleSheet, View } from 'react-native';
 
 import { AppText, TextField, type TextFieldHandle } from '@app/components';
-import { useDraftText } from '@app/hooks/useDraftText';
 import { useThemeColors } from '@app/theme/colors';
 import { FIXED_LAYOUT_FONT_SCALE, GROUP_RADIUS } from '@app/theme/metrics';
 import { TEXT_STYLES } from '@app/theme/typography';
 
 /** The most characters that fit the card at full size on a 360-point display. */
 const MAX_LARGE_TEXT_LENGTH = 9;
+
+export type FinishTrigger = 'enter' | 'keypadClose' | 'blur';
 
 interface Props {
   ref?: Ref<TextFieldHandle>;
@@ -17,10 +18,8 @@ interface Props {
   placeholder: string;
   isHighlighted: boolean;
   keyboardType?: KeyboardTypeOptions;
-  /** Receives the edited text on Enter, or when the field loses focus. */
-  onCommit: (text: string) => void;
-  /** Called after Enter or hiding the keypad, to move the focus elsewhere. */
-  onDone: () => void;
+  /** Called when editing ends. `text` is null when it was not edited. */
+  onFinish: (text: string | null, trigger: FinishTrigger) => void;
 }
 
 /** A half-width card that is one text input, with its label drawn over it. */
@@ -31,15 +30,23 @@ export function TextFieldCard({
   placeholder,
   isHighlighted,
   keyboardType,
-  onCommit,
-  onDone,
+  onFinish,
 }: Props): ReactElement {
   const colors = useThemeColors();
-  const { text, setText, commitText } = useDraftText(value, onCommit);
+  const [draft, setDraft] = useState<string | null>(null);
+  // A scanner's last key, its Enter and the blur can all precede one render.
+  const latestDraftRef = useRef<string | null>(null);
+  const text = draft ?? value;
 
-  function finishEditing(): void {
-    commitText();
-    onDone();
+  function setText(nextDraft: string | null): void {
+    latestDraftRef.current = nextDraft;
+    setDraft(nextDraft);
+  }
+
+  function finishEditing(trigger: FinishTrigger): void {
+    const editedText = latestDraftRef.current;
+    setText(null);
+    onFinish(editedText, trigger);
   }
 
   return (
@@ -54,6 +61,7 @@ export function TextFieldCard({
     >
       <TextField
         ref={ref}
+        acceptsScans
         selectTextOnFocus
         autoCapitalize="characters"
         keyboardType={keyboardType}
@@ -62,9 +70,9 @@ export function TextFieldCard({
         placeholder={placeholder}
         value={text}
         onChangeText={setText}
-        onBlur={commitText}
-        onSubmit={finishEditing}
-        onKeypadClose={finishEditing}
+        onBlur={() => finishEditing('blur')}
+        onSubmit={() => finishEditing('enter')}
+        onKeypadClose={() => finishEditing('keypadClose')}
         style={[
           styles.field,
           text !== '' && TEXT_STYLES.title,

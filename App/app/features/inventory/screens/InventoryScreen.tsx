@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ScanField, ScreenFrame, useScanInput } from '@app/components';
+import { ScreenFrame, useScanInput } from '@app/components';
 import { useWakeLock } from '@app/hooks/useWakeLock';
-import { useAppDispatch } from '@app/redux/hooks';
 import { CONTROL_SPACING } from '@app/theme/metrics';
 
 import { CountDisplay } from '../components/CountDisplay';
+import { CountingScanField } from '../components/CountingScanField';
 import { EntryList } from '../components/EntryList';
 import { FieldCardRow } from '../components/FieldCardRow';
 import { LocationFields } from '../components/LocationFields';
 import { PreviousItemSwitch } from '../components/PreviousItemSwitch';
 import { QuantityField } from '../components/QuantityField';
-import { submitInterruptedLine, submitLine } from '../thunks';
 
 export function InventoryScreen(): ReactElement {
-  const dispatch = useAppDispatch();
   const scanInput = useScanInput();
   useWakeLock();
 
@@ -23,12 +21,7 @@ export function InventoryScreen(): ReactElement {
     <View style={styles.controls}>
       <LocationFields scanInput={scanInput} />
       <CountDisplay />
-      <ScanField
-        scanInput={scanInput}
-        placeholder="Ready"
-        onLine={line => dispatch(submitLine(line))}
-        onInterrupt={text => dispatch(submitInterruptedLine(text))}
-      />
+      <CountingScanField scanInput={scanInput} />
       <FieldCardRow>
         <QuantityField scanInput={scanInput} />
         <PreviousItemSwitch />

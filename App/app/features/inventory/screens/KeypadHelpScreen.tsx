@@ -1,10 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { COMMANDS } from '@shelftally/data/counting/handleCommand';
+import { getExamplePrice } from '@shelftally/data/counting/keyedPrice';
+import type { Localizer } from '@shelftally/data/i18n/localizer';
 
 import { NoticeBanner, RowGroup, ScreenLayout } from '@app/components';
 import { LegendRow } from '@app/features/settings/components/LegendRow';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import type { ScreenProps } from '@app/navigation/routes';
+import { useAppSelector } from '@app/redux/hooks';
+
+import { selectCatalog } from '../selectors';
 
 interface KeyGroup {
   header: string;
@@ -12,58 +18,79 @@ interface KeyGroup {
   rows: [keys: string, meaning: string][];
 }
 
-const KEY_GROUPS: KeyGroup[] = [
-  {
-    header: 'Quantities',
-    footer:
-      'Multiplication is done first. A short subtraction such as 24-3 works too, but a long one such as 500-120 is read as a code.',
-    rows: [
-      ['24', 'The quantity, when one is asked for or Previous item is on'],
-      ['12*8+3', '12 rows of 8, and 3 more: 99'],
-      ['+5', 'Adds another entry of 5 for the last item'],
-    ],
-  },
-  {
-    header: 'Corrections',
-    footer:
-      'After a refused code, an edit or a change of area or section, these keys are refused until the next item is counted.',
-    rows: [
-      ['*24', "Changes the newest entry's quantity to 24"],
-      [COMMANDS.removeNewestEntry, 'Removes the newest entry'],
-      [COMMANDS.restoreEntry, 'Restores the entry just removed'],
-    ],
-  },
-  {
-    header: 'Sections',
-    footer: 'The section name must end in a number.',
-    rows: [[COMMANDS.nextSection, 'Next section: S9 to S10, 0104 to 0105']],
-  },
-  {
-    header: 'Prompts',
-    footer:
-      '“Quantity or item?” appears when a number such as 4011 could be a quantity or a produce code.',
-    rows: [
-      [
-        COMMANDS.cancelPrompt,
-        'Cancels the open prompt, or the product just scanned in Shelf Check',
+function listKeyGroups(
+  { t, formatNumber }: Localizer,
+  price: string,
+): KeyGroup[] {
+  return [
+    {
+      header: t('keypadHelp.quantities.header'),
+      footer: t('keypadHelp.quantities.footer'),
+      rows: [
+        ['24', t('keypadHelp.quantities.number')],
+        ['12*8+3', t('keypadHelp.quantities.expression')],
+        [formatNumber(12.5), t('keypadHelp.quantities.fraction')],
+        ['+5', t('keypadHelp.quantities.add')],
       ],
-      [COMMANDS.answerQuantity, 'Answers “Quantity or item?” with quantity'],
-      [COMMANDS.answerCode, 'Answers “Quantity or item?” with item'],
-    ],
-  },
-];
+    },
+    {
+      header: t('keypadHelp.corrections.header'),
+      footer: t('keypadHelp.corrections.footer'),
+      rows: [
+        ['*24', t('keypadHelp.corrections.setQuantity')],
+        [`**${price}`, t('keypadHelp.corrections.setPrice')],
+        [COMMANDS.removeNewestEntry, t('keypadHelp.corrections.remove')],
+        [COMMANDS.restoreEntry, t('keypadHelp.corrections.restore')],
+      ],
+    },
+    {
+      header: t('keypadHelp.prices.header'),
+      footer: t('keypadHelp.prices.footer'),
+      rows: [
+        [`${COMMANDS.priceDepartment}5`, t('keypadHelp.prices.start')],
+        [`${price}*24`, t('keypadHelp.prices.line')],
+        [`${price}*`, t('keypadHelp.prices.priceAlone')],
+        [COMMANDS.priceDepartment, t('keypadHelp.prices.stop')],
+      ],
+    },
+    {
+      header: t('keypadHelp.sections.header'),
+      footer: t('keypadHelp.sections.footer'),
+      rows: [
+        [COMMANDS.nextSection, t('keypadHelp.sections.next')],
+        ['/2/205', t('keypadHelp.sections.goTo')],
+      ],
+    },
+    {
+      header: t('keypadHelp.prompts.header'),
+      footer: t('keypadHelp.prompts.footer'),
+      rows: [
+        [COMMANDS.cancelPrompt, t('keypadHelp.prompts.cancel')],
+        [COMMANDS.answerQuantity, t('keypadHelp.prompts.answerQuantity')],
+        [COMMANDS.answerCode, t('keypadHelp.prompts.answerItem')],
+      ],
+    },
+  ];
+}
 
 export function KeypadHelpScreen({
   navigation,
 }: ScreenProps<'KeypadHelp'>): ReactElement {
+  const localizer = useLocalizer();
+  const { t, formatPrice } = localizer;
+  const { currencyDecimals } = useAppSelector(selectCatalog);
+  const keyGroups = listKeyGroups(
+    localizer,
+    formatPrice(getExamplePrice(currencyDecimals)),
+  );
   return (
-    <ScreenLayout title="Keypad help" onBack={navigation.goBack}>
+    <ScreenLayout title={t('keypadHelp.title')} onBack={navigation.goBack}>
       <NoticeBanner
         level="info"
-        title="Type the keys, then press Enter"
-        message="They work on Inventory, from a ten-key pad with Num Lock on or from the Scan button's keypad."
+        title={t('keypadHelp.intro.title')}
+        message={t('keypadHelp.intro.message')}
       />
-      {KEY_GROUPS.map(({ header, footer, rows }) => (
+      {keyGroups.map(({ header, footer, rows }) => (
         <RowGroup key={header} header={header} footer={footer}>
           {rows.map(([keys, meaning]) => (
             <LegendRow key={keys} isWide symbol={keys} meaning={meaning} />

@@ -1,37 +1,39 @@
 import type { ReactElement } from 'react';
 
-import { takeLastRows } from '@shelftally/data/pages';
-
-import { RecordList, ScreenLayout } from '@app/components';
+import { EmptyState, RecordList, ScreenLayout } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
+import { DismissedScansBanner } from '../components/DismissedScansBanner';
 import { RejectedScanRow } from '../components/RejectedScanRow';
-import { selectRejectedScanPages } from '../selectors';
-import { dismissRejectedScans } from '../thunks';
+import { selectRejectedScans } from '../selectors';
+import { commitRejectedScansDismissed } from '../thunks';
 
 export function RejectedScansScreen({
   navigation,
 }: ScreenProps<'RejectedScans'>): ReactElement {
   const dispatch = useAppDispatch();
-  const pages = useAppSelector(selectRejectedScanPages);
-
-  function dismissScans(): void {
-    void dispatch(dismissRejectedScans());
-    navigation.goBack();
-  }
-
+  const { t } = useLocalizer();
+  const scans = useAppSelector(selectRejectedScans);
   return (
     <ScreenLayout
       hasList
-      title="Not counted"
+      title={t('inventory.notCounted.title')}
       onBack={navigation.goBack}
-      action={{ label: 'Dismiss', isDestructive: true, onPress: dismissScans }}
+      action={{
+        label: t('inventory.notCounted.dismissAll'),
+        isDestructive: true,
+        isDisabled: scans.length === 0,
+        onPress: () => dispatch(commitRejectedScansDismissed(true)),
+      }}
     >
       <RecordList
-        getRows={limit => takeLastRows(pages, limit)}
+        getRows={limit => scans.slice(0, limit)}
         getKey={scan => scan.id}
         renderRow={scan => <RejectedScanRow scan={scan} />}
+        header={<DismissedScansBanner />}
+        emptyState={<EmptyState message={t('inventory.notCounted.empty')} />}
       />
     </ScreenLayout>
   );

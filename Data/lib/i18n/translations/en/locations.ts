@@ -1,1 +1,22 @@
-export default {} as const;
+export default {
+  area: {
+    changedFirst: 'The area changed first',
+    exceedsAsc: 'Area {{name}} will not fit an ASC export',
+    isItemCode: 'The area is now {{name}}, which is also the code of an item',
+    productScanned: 'A product was scanned into Area',
+    required: 'Area is required',
+    tooLong: 'Area can have up to {{maxLength}} characters',
+  },
+  section: {
+    changedFirst: 'The section changed first',
+    exceedsAsc: 'Section {{name}} will not fit an ASC export',
+    isItemCode:
+      'The section is now {{name}}, which is also the code of an item',
+    productScanned: 'A product was scanned into Section',
+    required: 'Section is required',
+    tooLong: 'Section can have up to {{maxLength}} characters',
+  },
+  hasEntries: '{{location}} already has entries',
+  invalidTag: 'To go to a section, key its area and section, as in /2/205',
+  noNextSection: 'Section {{name}} has no next number. Type the next section.',
+} as const;

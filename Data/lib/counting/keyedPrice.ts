@@ -1,0 +1,53 @@
+import { type Price, PRICE_DECIMALS } from '../valuation/money';
+
+export const PRICE_ERROR_CAUSES = [
+  'noSeparator',
+  'tooManyDecimals',
+  'malformed',
+] as const;
+type PriceErrorCause = (typeof PRICE_ERROR_CAUSES)[number];
+
+const KEYED_PRICE = /^(?=.*\d)(\d{0,7})(?:[.,](\d*))?$/;
+const PRICE_LINE = /^([\d.,]+)\*(.*)$/;
+const EXAMPLE_PRICE = 24_900;
+
+/** Parses a price with either separator. It needs one unless `currencyDecimals` is 0. */
+export function parseKeyedPrice(
+  text: string,
+  currencyDecimals: number,
+): { unitPrice: Price } | { cause: PriceErrorCause } {
+  const match = KEYED_PRICE.exec(text);
+  if (!match) return { cause: 'malformed' };
+  const [, integerDigits = '', fractionDigits] = match;
+  if (fractionDigits === undefined && currencyDecimals > 0) {
+    return { cause: 'noSeparator' };
+  }
+  const fraction = fractionDigits ?? '';
+  return fraction.length > currencyDecimals
+    ? { cause: 'tooManyDecimals' }
+    : {
+        unitPrice: Number(integerDigits + fraction.padEnd(PRICE_DECIMALS, '0')),
+      };
+}
+
+/** Splits `2.49*12*3` at its first `*`. Returns null when no number precedes one. */
+export function splitPriceLine(
+  text: string,
+): { priceText: string; quantityText: string } | null {
+  const [, priceText, quantityText = ''] = PRICE_LINE.exec(text) ?? [];
+  return priceText === undefined ? null : { priceText, quantityText };
+}
+
+/** True when `text` is a valid price followed by `*`. */
+export function isShapedLikePriceLine(
+  text: string,
+  currencyDecimals: number,
+): boolean {
+  const priceText = splitPriceLine(text)?.priceText ?? '';
+  return 'unitPrice' in parseKeyedPrice(priceText, currencyDecimals);
+}
+
+/** The price that help texts show: 2.49, or 249 in a currency without decimals. */
+export function getExamplePrice(currencyDecimals: number): Price {
+  return currencyDecimals === 0 ? EXAMPLE_PRICE * 100 : EXAMPLE_PRICE;
+}

@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+/** The text before one Enter. */
+export const lineSchema = z.object({
+  text: z.string(),
+  /**
+   * The scanner and the ten-key pad are both `scan`. `manual` is the Scan
+   * button's keypad, and `itemMaster` a code chosen in Item Master.
+   */
+  origin: z.enum(['scan', 'manual', 'quantityField', 'itemMaster']),
+  /** Milliseconds before each character; 0 when it shared an event with the previous one. */
+  keyIntervals: z.array(z.number()).optional(),
+});
+export type Line = z.infer<typeof lineSchema>;

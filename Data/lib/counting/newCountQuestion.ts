@@ -1,0 +1,53 @@
+import type { CountingState } from './countingState';
+import type { Line } from './line';
+import { rejectLine } from './rejectLine';
+import type { CountingContext, Transition } from './transition';
+
+/** Longer than a meal break, and shorter than the way to the day's next store and its setup. */
+export const IDLE_EXPORT_MS = 2 * 60 * 60 * 1000;
+
+/**
+ * Returns `exportTime`, when the count as it stands was exported in full, if
+ * the count has been left for hours since. Otherwise returns null.
+ */
+export function getIdleExportTime(
+  exportTime: number | null,
+  now: number,
+): number | null {
+  return exportTime !== null && now - exportTime >= IDLE_EXPORT_MS
+    ? exportTime
+    : null;
+}
+
+export function isNewCountQuestionDue(
+  { newCountQuestion, continuedExportTime }: CountingState,
+  { idleExportTime }: CountingContext,
+): boolean {
+  return (
+    newCountQuestion !== null ||
+    (idleExportTime !== null && idleExportTime !== continuedExportTime)
+  );
+}
+
+/** Opens the question, and keeps `line` until the answer. */
+export function holdLine(state: CountingState, line: Line): Transition {
+  return {
+    state: { ...state, newCountQuestion: { heldLine: line } },
+    outcomes: [{ kind: 'requestAttention' }],
+  };
+}
+
+/** Lists the held line, which must not be counted into another section. */
+export function rejectHeldLine(
+  state: CountingState,
+  context: CountingContext,
+): Transition {
+  const heldLine = state.newCountQuestion?.heldLine;
+  if (!heldLine) return { state, outcomes: [] };
+  return rejectLine(
+    { ...state, newCountQuestion: { heldLine: null } },
+    heldLine.text,
+    { kind: 'newCountUnanswered' },
+    context,
+  );
+}

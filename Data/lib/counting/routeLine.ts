@@ -1,0 +1,177 @@
+import { createMessage } from '../i18n/message';
+import { classifyLine, hasScannedCode } from './classifyLine';
+import {
+  closeQuestion,
+  type CountingState,
+  discardPendingItem,
+  isQuantityExpected,
+} from './countingState';
+import { findScanAfterKeys } from './findScanAfterKeys';
+import { handleCode, handleConfirmationCode } from './handleCode';
+import { COMMANDS, handleCommand } from './handleCommand';
+import { hasCurrentLocation, isLocationTag } from './handleLocation';
+import { handlePriceLine } from './handlePrice';
+import {
+  getQuantityRules,
+  handleQuantity,
+  setNewestQuantity,
+} from './handleQuantity';
+import { interpretLine } from './interpretLine';
+import type { Line } from './line';
+import { parseQuantity } from './quantity';
+import {
+  rejectCode,
+  rejectLine,
+  rejectMisplacedScan,
+  rejectPendingInput,
+} from './rejectLine';
+import {
+  appendMessage,
+  chainTransitions,
+  type CountingContext,
+  openPrompt,
+  rejectInput,
+  rejectScan,
+  type Transition,
+} from './transition';
+
+/** Passes a cleaned line to its handler: a command, an answer, a quantity, a price line or a code. */
+export function routeLine(
+  state: CountingState,
+  line: Line,
+  context: CountingContext,
+): Transition {
+  const { text, origin } = line;
+  if (!hasCurrentLocation(context.settings) && !text.startsWith('/')) {
+    return rejectLine(state, text, { kind: 'noLocation' }, context);
+  }
+  if (origin === 'itemMaster') return handleCode(state, line, context);
+
+  const transition =
+    handleMisplacedScan(state, line, context) ??
+    handleCommand(state, text, context);
+  if (transition) return transition;
+
+  switch (state.prompt?.kind) {
+    case 'confirmation':
+      return handleConfirmationCode(state, state.prompt.item, text, context);
+    case 'quantityOrCode':
+      return handleAnswer(state, state.prompt.digits, line, context);
+    default:
+      return handleValue(state, line, context);
+  }
+}
+
+/** Returns null unless the line is a scan in the Quantity field, or one that follows keys. */
+function handleMisplacedScan(
+  state: CountingState,
+  line: Line,
+  context: CountingContext,
+): Transition | null {
+  const { text, origin } = line;
+  if (
+    origin === 'quantityField' &&
+    hasScannedCode(text) &&
+    !isLocationTag(text)
+  ) {
+    const result = parseQuantity(text, getQuantityRules(context));
+    if ('error' in result) {
+      return rejectMisplacedScan(
+        state,
+        text,
+        { kind: 'invalidQuantity', error: result.error },
+        context,
+      );
+    }
+  }
+
+  const reason = { kind: 'missingEnter' } as const;
+  const scan = findScanAfterKeys(line, context.catalog);
+  // The same text twice, with no pause in it, is a code that only resembles keys before a scan.
+  if (scan && (scan.isAfterPause || text !== state.suspectedText)) {
+    return chainTransitions(rejectPendingInput(state), nextState =>
+      rejectScan(
+        { ...discardPendingItem(nextState), suspectedText: text },
+        { text, reason, subject: { kind: 'item', code: scan.code } },
+      ),
+    );
+  }
+  return hasScannedCode(text) &&
+    classifyLine(text, context.settings.maxQty) === 'expression'
+    ? rejectMisplacedScan(state, text, reason, context)
+    : null;
+}
+
+function handleValue(
+  state: CountingState,
+  line: Line,
+  context: CountingContext,
+): Transition {
+  const { text } = line;
+  const { priceDepartmentNumber } = state;
+  switch (interpretLine(state, line, context)) {
+    case 'quantity':
+      return line.origin === 'quantityField'
+        ? handleExplicitQuantity(state, text, context)
+        : handleQuantity(state, text, context);
+    case 'code':
+      return handleCode(state, line, context);
+    case 'quantityOrCode':
+      return openPrompt(state, {
+        kind: 'quantityOrCode',
+        digits: text,
+        item: state.prompt?.item ?? null,
+      });
+    case 'unknownDecimal':
+      return rejectCode(state, text, { kind: 'decimalNumber' });
+    case 'priceLine':
+      if (priceDepartmentNumber === null) {
+        return rejectLine(state, text, { kind: 'noPriceDepartment' }, context);
+      }
+      return isQuantityExpected(state)
+        ? appendMessage(
+            rejectLine(state, text, { kind: 'quantityExpected' }, context),
+            createMessage('inventory.notices.explicitQuantityHint', { text }),
+          )
+        : handlePriceLine(state, text, priceDepartmentNumber, context);
+  }
+}
+
+/** Handles a number that the user has called a quantity, by its field or by an answer. */
+function handleExplicitQuantity(
+  state: CountingState,
+  text: string,
+  context: CountingContext,
+): Transition {
+  return isQuantityExpected(state)
+    ? handleQuantity(state, text, context)
+    : setNewestQuantity(state, text, context);
+}
+
+/**
+ * The answers are operator keys, because an auditor who missed the question
+ * types another number next, and that number must not answer it.
+ */
+function handleAnswer(
+  state: CountingState,
+  digits: string,
+  line: Line,
+  context: CountingContext,
+): Transition {
+  if (line.text === COMMANDS.answerQuantity) {
+    return handleExplicitQuantity(closeQuestion(state), digits, context);
+  }
+  if (line.text === COMMANDS.answerCode) {
+    return handleCode(
+      closeQuestion(state),
+      { text: digits, origin: line.origin },
+      context,
+    );
+  }
+  return classifyLine(line.text, context.settings.maxQty) === 'code'
+    ? handleCode(state, line, context)
+    : rejectInput(
+        state,
+        createMessage('inventory.errors.answerFirst', { digits }),
+      );
+}
