@@ -38,14 +38,6 @@ export type CountRecord = Pick<
   'area' | 'section' | 'code' | 'quantity' | 'createdAt'
 >;
 
-export const rejectedScanSchema = locationSchema.extend({
-  id: z.string(),
-  text: z.string(),
-  reason: z.string(),
-  createdAt: timestampSchema,
-});
-export type RejectedScan = z.infer<typeof rejectedScanSchema>;
-
 export const masterItemSchema = z.object({
   code: z.string(),
   description: z.string(),
