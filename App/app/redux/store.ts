@@ -10,6 +10,10 @@ import {
 import { persistReducer, persistStore } from 'redux-persist';
 
 import {
+  exportOptionsFormat,
+  exportOptionsSlice,
+} from '@app/features/import-export/slice';
+import {
   addedItemsFormat,
   addedItemsSlice,
 } from '@app/features/inventory/addedItemsSlice';
@@ -44,6 +48,7 @@ import { getManifestKey } from './persistence/storageFormat';
 
 const SLICE_FORMATS = {
   addedItems: addedItemsFormat,
+  exportOptions: exportOptionsFormat,
   inventory: inventoryFormat,
   itemMaster: itemMasterFormat,
   licence: licenceFormat,
@@ -54,6 +59,7 @@ export type PersistedSliceName = keyof typeof SLICE_FORMATS;
 
 export interface RootState {
   addedItems: ReturnType<typeof addedItemsSlice.reducer>;
+  exportOptions: ReturnType<typeof exportOptionsSlice.reducer>;
   inventory: ReturnType<typeof inventorySlice.reducer>;
   itemMaster: ReturnType<typeof itemMasterSlice.reducer>;
   licence: ReturnType<typeof licenceSlice.reducer>;
@@ -166,6 +172,7 @@ function createRootReducer(
 
   return combineReducers({
     addedItems: persistSlice(addedItemsSlice),
+    exportOptions: persistSlice(exportOptionsSlice),
     inventory: persistSlice(inventorySlice),
     itemMaster: persistSlice(itemMasterSlice),
     licence: persistSlice(licenceSlice),
