@@ -13,12 +13,14 @@ import {
   DoubleTapGuard,
   StrayScanContext,
 } from './components';
+import { rejectStrayScan } from './features/inventory/thunks';
 import { NoticeToast } from './features/notices/components/NoticeToast';
 import { StoreGate } from './features/recovery/components/StoreGate';
 import { RecoveryScreen } from './features/recovery/screens/RecoveryScreen';
 import { LocalizerContext } from './i18n/LocalizerContext';
 import { getErrorLog } from './logger/errorLog';
 import { RootNavigator } from './navigation/RootNavigator';
+import { useAppDispatch } from './redux/hooks';
 import { openAppStore } from './redux/openAppStore';
 import type { Services } from './services/Services';
 import { ServicesContext, useServices } from './services/ServicesContext';
@@ -53,6 +55,7 @@ export function App({ services }: { services: Services }): ReactElement {
 
 function AppContent(): ReactElement {
   const services = useServices();
+  const dispatch = useAppDispatch();
 
   function reportRenderError(error: unknown): void {
     getErrorLog(services).logError('render', error);
@@ -60,7 +63,7 @@ function AppContent(): ReactElement {
   }
 
   return (
-    <>
+    <StrayScanContext value={text => dispatch(rejectStrayScan(text))}>
       <ErrorBoundary
         FallbackComponent={RecoveryScreen}
         onError={reportRenderError}
@@ -68,6 +71,6 @@ function AppContent(): ReactElement {
         <RootNavigator />
       </ErrorBoundary>
       <NoticeToast />
-    </>
+    </StrayScanContext>
   );
 }

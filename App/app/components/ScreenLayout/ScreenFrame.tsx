@@ -13,6 +13,7 @@ import { useThemeColors } from '@app/theme/colors';
 import { CONTROL_SPACING } from '@app/theme/metrics';
 
 import { KeypadHost } from '../Keypad/KeypadHost';
+import { ScanRouter } from '../ScanRouter/ScanRouter';
 
 const TAB_EDGES: Edge[] = ['top', 'left', 'right'];
 const ALL_EDGES: Edge[] = [...TAB_EDGES, 'bottom'];
@@ -27,7 +28,7 @@ interface Props extends ScreenBodyProps {
   header: ReactNode;
 }
 
-/** The safe area, keyboard handling and in-app keypad of every screen. */
+/** The safe area, keyboard handling, scan routing and in-app keypad of every screen. */
 export function ScreenFrame({
   header,
   hasList,
@@ -44,20 +45,22 @@ export function ScreenFrame({
       style={[styles.fill, { backgroundColor: colors.page }]}
     >
       <SafeAreaView edges={isTab ? TAB_EDGES : ALL_EDGES} style={styles.fill}>
-        <KeypadHost>
-          {header}
-          {hasList ? (
-            <View style={styles.fill}>{children}</View>
-          ) : (
-            <ScrollView
-              automaticallyAdjustKeyboardInsets
-              keyboardShouldPersistTaps="always"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          )}
-        </KeypadHost>
+        <ScanRouter>
+          <KeypadHost>
+            {header}
+            {hasList ? (
+              <View style={styles.fill}>{children}</View>
+            ) : (
+              <ScrollView
+                automaticallyAdjustKeyboardInsets
+                keyboardShouldPersistTaps="always"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+          </KeypadHost>
+        </ScanRouter>
       </SafeAreaView>
     </KeyboardAvoidingView>
   );

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 
+import type { Localizer } from '@shelftally/data/i18n/localizer';
+import { isListedTwice } from '@shelftally/data/item-master/findMasterItem';
 import { isMasterLoaded } from '@shelftally/data/item-master/masterIndex';
 import {
   diagnoseRead,
   type ScannerRead,
 } from '@shelftally/data/scanner-test/diagnoseRead';
 import { escapeInvisibleCharacters } from '@shelftally/data/scanner-test/escapeInvisibleCharacters';
+import type { Catalog } from '@shelftally/data/valuation/catalog';
 
 import {
   CodeRow,
@@ -66,14 +69,21 @@ export function ReadReport({ read }: { read: ScannerRead }): ReactElement {
         ) : (
           <ValueRow
             labelColor="secondaryText"
-            label={
-              isMasterLoaded(catalog)
-                ? t('scannerTest.report.notInMaster')
-                : t('scannerTest.report.noMaster')
-            }
+            label={describeMissingItem(catalog, code, localizer)}
           />
         )}
       </RowGroup>
     </>
   );
+}
+
+function describeMissingItem(
+  catalog: Catalog,
+  code: string,
+  { t }: Localizer,
+): string {
+  if (!isMasterLoaded(catalog)) return t('scannerTest.report.noMaster');
+  return isListedTwice(catalog, code)
+    ? t('itemMaster.listedTwice')
+    : t('scannerTest.report.notInMaster');
 }

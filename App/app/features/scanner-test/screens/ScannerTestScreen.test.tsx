@@ -57,3 +57,13 @@ it('applies no timeout to the in-app keypad', async () => {
   await advanceTime(2000);
   expect(screen.queryByText(MISSING_ENTER)).not.toBeOnTheScreen();
 });
+
+it('names Num Lock for an Enter without digits', async () => {
+  await sendLines('');
+  expect(screen.getByText('Likely problem: Num Lock is off')).toBeOnTheScreen();
+});
+
+it('keeps a read whose suffix is two Enter keys', async () => {
+  await sendLines('012345678905', '');
+  expect(screen.getByText('This read looks good')).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ScannerRead } from '@shelftally/data/scanner-test/diagnoseRead';
@@ -17,13 +17,25 @@ import { ReadReport } from '../components/ReadReport';
 import { ScannerGuide } from '../components/ScannerGuide';
 import { useUnterminatedLine } from '../hooks/useUnterminatedLine';
 
+// A scanner that ends a code with CR and LF sends an empty line within this time.
+const SUFFIX_TIMEOUT_MS = 300;
+
 export function ScannerTestScreen({
   navigation,
 }: ScreenProps<'ScannerTest'>): ReactElement {
   const { t } = useLocalizer();
   const scanInput = useScanInput();
   const [read, setRead] = useState<ScannerRead | null>(null);
+  const lineTimeRef = useRef(0);
   useUnterminatedLine(scanInput, showUnterminatedLine);
+
+  function showLine(text: string): void {
+    if (text === '' && Date.now() - lineTimeRef.current < SUFFIX_TIMEOUT_MS) {
+      return;
+    }
+    lineTimeRef.current = Date.now();
+    setRead({ text, hasEnterSuffix: true });
+  }
 
   function showUnterminatedLine(text: string): void {
     setRead({ text, hasEnterSuffix: false });
@@ -35,7 +47,8 @@ export function ScannerTestScreen({
         <ScanField
           scanInput={scanInput}
           placeholder={t('scannerTest.ready')}
-          onLine={({ text }) => setRead({ text, hasEnterSuffix: true })}
+          onLine={({ text }) => showLine(text)}
+          onEmptyLine={() => showLine('')}
           // A Tab suffix moves the focus, which interrupts the line.
           onInterrupt={showUnterminatedLine}
         />
