@@ -61,45 +61,47 @@ function listRejectedTexts(store) {
     .map(scan => scan.text);
 }
 
+/** Scans `code` on the current screen, and resolves to what became of it. */
+async function getScanOutcome({ services, store }, code) {
+  services.scanFeedback.playFeedback.mockClear();
+  await scanOnScreen(code);
+  if (listRejectedTexts(store).includes(code)) {
+    return listFeedbackLevels(services).includes('error')
+      ? 'rejected'
+      : 'silent';
+  }
+  const isShown =
+    screen.queryAllByText(code).length > 0 || screen.queryByDisplayValue(code);
+  return isShown ? 'used' : 'lost';
+}
+
 it('uses a scan, or rejects and lists it, on every route', async () => {
-  const { services, store } = await renderApp({
-    entries: [ENTRY],
-    items: [createItem()],
-  });
+  const app = await renderApp({ entries: [ENTRY], items: [createItem()] });
   const { routeNames, routes } = mockNavigationRef.getRootState();
-  const tabNames = routes[0].state.routeNames;
-  const scanningRoutes = [];
+  const destinations = [
+    ...routes[0].state.routeNames.map(name => ['Tabs', { screen: name }]),
+    ...routeNames.filter(name => name !== 'Tabs').map(name => [name]),
+  ];
 
-  for (const name of [
-    ...tabNames,
-    ...routeNames.filter(name => name !== 'Tabs'),
-  ]) {
-    if (tabNames.includes(name)) await openRoute('Tabs', { screen: name });
-    else await openRoute(name);
-    expect(mockNavigationRef.getCurrentRoute()?.name).toBe(name);
-
-    services.scanFeedback.playFeedback.mockClear();
-    const code = `#${name}`.slice(0, 20);
-    await scanOnScreen(code);
-    const isRejected =
-      listRejectedTexts(store).includes(code) &&
-      listFeedbackLevels(services).includes('error');
-    if (!isRejected) {
-      const isShown = JSON.stringify(screen.toJSON(), [
-        'children',
-        'props',
-        'value',
-      ]).includes(code);
-      scanningRoutes.push(isShown ? name : `${name} lost the scan`);
-    }
+  const outcomes = {};
+  for (const [index, destination] of destinations.entries()) {
+    await openRoute(...destination);
+    const { name } = mockNavigationRef.getCurrentRoute();
+    outcomes[name] = await getScanOutcome(app, `SKU-${index}`);
   }
 
-  expect(scanningRoutes).toEqual([
-    'Inventory',
-    'ItemMaster',
-    'ScannerTest',
-    'ShelfCheck',
-  ]);
+  expect(outcomes).toEqual({
+    ...Object.fromEntries(
+      destinations.map(([name, params]) => [
+        params?.screen ?? name,
+        'rejected',
+      ]),
+    ),
+    Inventory: 'used',
+    ItemMaster: 'used',
+    ScannerTest: 'used',
+    ShelfCheck: 'used',
+  });
 });
 
 it('takes the focus back after the hidden input loses it', async () => {
