@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-/** The text before one Enter. */
 export const lineSchema = z.object({
   text: z.string(),
   /**
@@ -8,7 +7,10 @@ export const lineSchema = z.object({
    * button's keypad, and `itemMaster` a code chosen in Item Master.
    */
   origin: z.enum(['scan', 'manual', 'quantityField', 'itemMaster']),
-  /** Milliseconds before each character; 0 when it shared an event with the previous one. */
-  keyIntervals: z.array(z.number()).optional(),
 });
-export type Line = z.infer<typeof lineSchema>;
+
+/** The text before one Enter. */
+export interface Line extends z.infer<typeof lineSchema> {
+  /** Milliseconds before each character; 0 when it shared an event with the previous one. */
+  keyIntervals?: number[];
+}

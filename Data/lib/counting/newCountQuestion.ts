@@ -29,10 +29,13 @@ export function isNewCountQuestionDue(
   );
 }
 
-/** Opens the question, and keeps `line` until the answer. */
-export function holdLine(state: CountingState, line: Line): Transition {
+/** Opens the question, and keeps the line until the answer. */
+export function holdLine(
+  state: CountingState,
+  { text, origin }: Line,
+): Transition {
   return {
-    state: { ...state, newCountQuestion: { heldLine: line } },
+    state: { ...state, newCountQuestion: { heldLine: { text, origin } } },
     outcomes: [{ kind: 'requestAttention' }],
   };
 }

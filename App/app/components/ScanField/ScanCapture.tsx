@@ -76,9 +76,16 @@ export function ScanCapture({
       }
       showSoftInputOnFocus={false}
       submitBehavior="submit"
-      onChangeText={text => lineBuffer.applyNativeText(text, onEnter)}
-      onSubmitEditing={({ nativeEvent }) => {
-        lineBuffer.applyNativeText(nativeEvent.text, onEnter);
+      onChangeText={text =>
+        text.length !== lineBuffer.getNativeLength() &&
+        lineBuffer.applyNativeText(text, 0, onEnter)
+      }
+      // `timeStamp` is the native event's, which a busy JavaScript thread does not delay.
+      onChange={({ nativeEvent, timeStamp }) =>
+        lineBuffer.applyNativeText(nativeEvent.text, timeStamp, onEnter)
+      }
+      onSubmitEditing={({ nativeEvent, timeStamp }) => {
+        lineBuffer.applyNativeText(nativeEvent.text, timeStamp, onEnter);
         onEnter();
       }}
       onSelectionChange={({ nativeEvent }) => {

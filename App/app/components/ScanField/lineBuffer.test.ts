@@ -1,21 +1,50 @@
 import { createLineBuffer } from './lineBuffer';
 
+/** Applies each native text, and returns the lines that line breaks ended. */
+function applyTexts(lineBuffer, texts) {
+  const lines = [];
+  for (const text of texts) {
+    lineBuffer.applyNativeText(text, 0, () =>
+      lines.push(lineBuffer.takeLine()),
+    );
+  }
+  return lines;
+}
+
 it('applies a backspace to the line in progress', () => {
   const lineBuffer = createLineBuffer();
-  ['12', '129', '12', '123'].forEach(lineBuffer.applyNativeText);
+  applyTexts(lineBuffer, ['12', '129', '12', '123']);
   expect(lineBuffer.takeLine()).toBe('123');
 });
 
 it('ignores a backspace into a line that was already taken', () => {
   const lineBuffer = createLineBuffer();
-  lineBuffer.applyNativeText('123');
+  applyTexts(lineBuffer, ['123']);
   lineBuffer.takeLine();
-  ['12', '123', '1234'].forEach(lineBuffer.applyNativeText);
+  applyTexts(lineBuffer, ['12', '123', '1234']);
   expect(lineBuffer.takeLine()).toBe('34');
 });
 
 it('does not request a clear of the native text during a line', () => {
   const lineBuffer = createLineBuffer();
-  lineBuffer.applyNativeText('7'.repeat(300));
+  applyTexts(lineBuffer, ['7'.repeat(300)]);
   expect(lineBuffer.shouldClearNativeText()).toBe(false);
+});
+
+it.each(['\n', '\r', '\r\n'])('ends a line once at each %j', lineBreak => {
+  const lineBuffer = createLineBuffer();
+  const text = ['24', '4011', '01'].join(lineBreak);
+  expect(applyTexts(lineBuffer, ['2', text, `${text}2`])).toEqual([
+    '24',
+    '4011',
+  ]);
+  expect(lineBuffer.getLine()).toBe('012');
+});
+
+it('gives the time since the previous event to the first key of each event', () => {
+  const lineBuffer = createLineBuffer();
+  lineBuffer.applyNativeText('5', 100, jest.fn());
+  lineBuffer.applyNativeText('5012', 700, jest.fn());
+  lineBuffer.applyNativeText('50123', 710, jest.fn());
+  expect(lineBuffer.getKeyIntervals()).toEqual([100, 600, 0, 0, 10]);
 });

@@ -4,7 +4,10 @@ const MAX_NATIVE_TEXT_LENGTH = 256;
 const COMPARED_PREFIX_LENGTH = 128;
 
 // Up to Android 10, the ten-key pad's Enter inserts a line break and submits nothing.
-const LINE_BREAK = /[\r\n]/;
+const LINE_BREAK = /\r\n?|\n/;
+
+// A key of the in-app keypad has no native time, and is never part of a scan.
+const TOUCH_KEY_INTERVAL_MS = 1000;
 
 /**
  * The line being typed, kept in JavaScript.
@@ -16,13 +19,18 @@ const LINE_BREAK = /[\r\n]/;
 export interface LineBuffer {
   subscribe: (listener: () => void) => () => void;
   getLine: () => string;
+  /** Applies a key of the in-app keypad, or empties the line. */
   setLine: (line: string) => void;
   /** Returns the line and empties it. */
   takeLine: () => string;
   /** Returns the milliseconds before each character of the line. */
   getKeyIntervals: () => number[];
   /** Calls `onLineBreak`, which takes the line, at each line break in the new text. */
-  applyNativeText: (text: string, onLineBreak: () => void) => void;
+  applyNativeText: (
+    text: string,
+    timestamp: number,
+    onLineBreak: () => void,
+  ) => void;
   /** Called when a new, empty native field replaces the old one. */
   resetNativeText: () => void;
   getNativeLength: () => number;
@@ -34,17 +42,32 @@ export function createLineBuffer(): LineBuffer {
   const listeners = new Set<() => void>();
   let line = '';
   let nativeText = '';
-  /** When each character of `line` arrived. */
-  const keyTimes: number[] = [];
+  const keyIntervals: number[] = [];
+  let lastTimestamp = 0;
 
-  function setLine(nextLine: string): void {
-    keyTimes.length = nextLine.length;
-    keyTimes.fill(Date.now(), line.length);
-    line = nextLine;
+  function updateLine(
+    keptLength: number,
+    keys: string,
+    intervalMs: number,
+  ): void {
+    line = line.slice(0, keptLength) + keys;
+    keyIntervals.length = keptLength;
+    for (let index = 0; index < keys.length; index++) {
+      keyIntervals.push(index === 0 ? intervalMs : 0);
+    }
     listeners.forEach(listener => listener());
   }
 
-  function applyNativeText(text: string, onLineBreak: () => void): void {
+  function setLine(nextLine: string): void {
+    const keptLength = getCommonPrefixLength(line, nextLine);
+    updateLine(keptLength, nextLine.slice(keptLength), TOUCH_KEY_INTERVAL_MS);
+  }
+
+  function applyNativeText(
+    text: string,
+    timestamp: number,
+    onLineBreak: () => void,
+  ): void {
     const wasCleared =
       nativeText.length > MAX_NATIVE_TEXT_LENGTH &&
       !text.startsWith(nativeText.slice(0, COMPARED_PREFIX_LENGTH));
@@ -52,13 +75,18 @@ export function createLineBuffer(): LineBuffer {
     const prefixLength = getCommonPrefixLength(previousText, text);
     const deletedCount = previousText.length - prefixLength;
     nativeText = text;
-    const [firstPart, ...laterLines] = text
+    const [keys = '', ...laterLines] = text
       .slice(prefixLength)
       .split(LINE_BREAK);
-    setLine(line.slice(0, Math.max(0, line.length - deletedCount)) + firstPart);
+    updateLine(
+      Math.max(0, line.length - deletedCount),
+      keys,
+      timestamp - lastTimestamp,
+    );
+    lastTimestamp = timestamp;
     for (const laterLine of laterLines) {
       onLineBreak();
-      setLine(laterLine);
+      updateLine(0, laterLine, 0);
     }
   }
 
@@ -74,8 +102,7 @@ export function createLineBuffer(): LineBuffer {
       setLine('');
       return completedLine;
     },
-    getKeyIntervals: () =>
-      keyTimes.map((time, index) => time - (keyTimes[index - 1] ?? time)),
+    getKeyIntervals: () => [...keyIntervals],
     applyNativeText,
     resetNativeText: () => {
       nativeText = '';
