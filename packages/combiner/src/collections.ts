@@ -1,3 +1,5 @@
+import { roundQuantity } from '@shelftally/data/valuation/money';
+
 /** Like `Map.groupBy`, but the groups are typed as non-empty. */
 export function groupRows<Row, Key>(
   rows: Iterable<Row>,
@@ -14,5 +16,5 @@ export function groupRows<Row, Key>(
 }
 
 export function sumQuantities(rows: readonly { quantity: number }[]): number {
-  return rows.reduce((sum, row) => sum + row.quantity, 0);
+  return rows.reduce((sum, row) => roundQuantity(sum + row.quantity), 0);
 }

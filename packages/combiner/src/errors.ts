@@ -1,4 +1,5 @@
 import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
+import type { DisplayText } from '@shelftally/data/i18n/message';
 import { InputError } from '@shelftally/data/InputError';
 
 /** Avoids `instanceof Error`, which is false for an error from another realm. */
@@ -8,11 +9,14 @@ function getErrorProperty(error: unknown, name: string): unknown {
     : undefined;
 }
 
-export function getErrorMessage(error: unknown): string {
-  if (error instanceof InputError) {
-    return englishLocalizer.formatText(error.reason);
-  }
+export function getErrorReason(error: unknown): DisplayText {
+  if (error instanceof InputError) return error.reason;
   return String(getErrorProperty(error, 'message') ?? error);
+}
+
+/** Returns English text, for the commands and the upload port. */
+export function getErrorMessage(error: unknown): string {
+  return englishLocalizer.formatText(getErrorReason(error));
 }
 
 /** `code` is a system error code, such as ENOENT. */

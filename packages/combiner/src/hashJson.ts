@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 /**
- * Stored exclusions and decisions refer to these hashes, so a change to a
+ * Stored exclusions, answers and decisions refer to these hashes, so a change to a
  * caller's `value` is a change to the directory format.
  */
 export function hashJson(value: unknown): string {

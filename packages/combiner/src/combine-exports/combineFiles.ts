@@ -1,73 +1,174 @@
+import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
+import {
+  createMessage,
+  type DisplayText,
+  type Message,
+} from '@shelftally/data/i18n/message';
 import { InputError } from '@shelftally/data/InputError';
 import { formatLocation } from '@shelftally/data/locations/locationKey';
 
 import {
+  answerByPolicy,
+  type AnswerPolicy,
   type CombinedCount,
+  type CombineOptions,
   combineUploads,
+  findUploadStatus,
+  listOpenQuestions,
   listUndecidedConflicts,
 } from '../combining/combineUploads';
 import { type Conflict, CONFLICT_RESOLVERS } from '../combining/conflicts';
+import {
+  addUpload,
+  type DeviceCount,
+  hasUpload,
+  isEmptyCount,
+} from '../combining/deviceCounts';
 import { listUploadWarnings } from '../combining/listUploadWarnings';
-import { UPLOAD_STATUS_MESSAGES } from '../combining/uploadMessages';
+import type { Question } from '../combining/questions';
+import { mergeTimeRanges } from '../combining/segments';
 import { resolveArgumentPath } from '../commandLine';
-import { getErrorMessage } from '../errors';
-import type { Upload } from '../uploads/parseUpload';
+import { getErrorReason } from '../errors';
+import { parseUpload } from '../uploads/parseUpload';
 import { readUploadFile } from '../uploads/readUploadFile';
+import type { ReceivedUpload } from '../uploads/receivedUpload';
 
-export type ConflictPolicy = keyof typeof CONFLICT_RESOLVERS;
+const { t, formatText } = englishLocalizer;
 
-/** @throws InputError naming the conflicts, when there are any and no `policy`. */
+export const ANSWER_CHOICES = ['keep', 'omit'] as const;
+type AnswerChoice = (typeof ANSWER_CHOICES)[number];
+
+export interface PolicyOptions {
+  onConflict?: keyof typeof CONFLICT_RESOLVERS;
+  onGap?: AnswerChoice;
+  onCleared?: AnswerChoice;
+  onNewerSummary?: AnswerChoice;
+}
+
+/** @throws InputError naming the questions or conflicts that `options` do not settle. */
 export async function combineFiles(
   files: string[],
-  policy: ConflictPolicy | undefined,
+  options: PolicyOptions,
   printNote: (note: string) => void,
 ): Promise<CombinedCount> {
-  const fileNames = new Map<Upload, string>();
-  for (const file of files) fileNames.set(await readArgumentFile(file), file);
-
-  const count = combineUploads([...fileNames.keys()], {
+  let counts: DeviceCount[] = [];
+  for (const file of files) {
+    const upload = await readArgumentFile(file);
+    if (!hasUpload(counts, upload.id)) counts = addUpload(counts, upload);
+  }
+  const combineOptions: CombineOptions = {
     isAccepted: () => true,
     isExcluded: () => false,
-    resolveConflict: policy ? CONFLICT_RESOLVERS[policy] : () => [],
-  });
+    answers: [],
+    resolveConflict: options.onConflict
+      ? CONFLICT_RESOLVERS[options.onConflict]
+      : () => [],
+  };
+  const answers = answerByPolicy(
+    counts,
+    combineOptions,
+    getAnswerPolicy(options),
+  );
+  const count = combineUploads(counts, { ...combineOptions, answers });
 
-  for (const classifiedUpload of count.uploads) {
-    const { upload, status } = classifiedUpload;
-    const notes = listUploadWarnings(classifiedUpload);
-    if (status !== 'counted') {
-      notes.unshift(`${UPLOAD_STATUS_MESSAGES[status]}.`);
-    }
-    for (const note of notes) printNote(`${fileNames.get(upload)}: ${note}`);
-  }
-
+  const questions = listOpenQuestions(count);
+  if (questions.length > 0) throw new InputError(describeQuestions(questions));
+  for (const note of listNotes(counts, count)) printNote(formatText(note));
   const conflicts = listUndecidedConflicts(count);
-  if (conflicts.length > 0) {
-    throw new InputError(describeConflicts(conflicts, fileNames));
-  }
+  if (conflicts.length > 0) throw new InputError(describeConflicts(conflicts));
   return count;
 }
 
-async function readArgumentFile(file: string): Promise<Upload> {
+function getAnswerPolicy({
+  onGap,
+  onCleared,
+  onNewerSummary,
+}: PolicyOptions): AnswerPolicy {
+  return {
+    beforeGap: onGap && onGap === 'keep',
+    cleared: onCleared && onCleared === 'keep',
+    newerSummary: onNewerSummary && onNewerSummary === 'keep',
+  };
+}
+
+async function readArgumentFile(fileName: string): Promise<ReceivedUpload> {
   try {
-    return await readUploadFile(resolveArgumentPath(file));
+    const bytes = await readUploadFile(resolveArgumentPath(fileName));
+    // With one `receivedAt`, the order of the arguments changes nothing.
+    return { ...parseUpload(bytes), fileName, source: 'file', receivedAt: 0 };
   } catch (error) {
-    throw new InputError(`${file}: ${getErrorMessage(error)}`);
+    throw new InputError(describeFile(fileName, getErrorReason(error)));
   }
 }
 
-function describeConflicts(
-  conflicts: Conflict[],
-  fileNames: ReadonlyMap<Upload, string>,
-): string {
+/** Names each file and each segment that is not in the output, then the warnings. */
+function listNotes(counts: DeviceCount[], count: CombinedCount): Message[] {
+  const omittedFiles = counts
+    .filter(deviceCount => !isEmptyCount(deviceCount))
+    .flatMap(({ headers }) => headers)
+    .flatMap(({ id, fileName }) => {
+      const status = findUploadStatus(count, id);
+      return status === 'replaced' || status === 'overlapsDetailed'
+        ? describeFile(
+            fileName,
+            createMessage(`combinerCommands.notes.${status}`),
+          )
+        : [];
+    });
+  const omittedSegments = count.questions
+    .filter(({ isKept }) => !isKept)
+    .map(question =>
+      describeFile(
+        question.upload.fileName,
+        createMessage('combinerCommands.notes.omitted', {
+          entries: describeEntries(question),
+        }),
+      ),
+    );
+  const warnings = count.uploads.flatMap(classifiedUpload =>
+    listUploadWarnings(classifiedUpload).map(warning =>
+      describeFile(classifiedUpload.upload.fileName, warning),
+    ),
+  );
+  return [...omittedFiles, ...omittedSegments, ...warnings];
+}
+
+function describeFile(fileName: string, note: DisplayText): Message {
+  return createMessage('combinerCommands.fileNote', { fileName, note });
+}
+
+function describeEntries({ segments }: Question): Message {
+  return createMessage('combinerCommands.entryRange', {
+    count: segments.reduce((sum, { entries }) => sum + entries.length, 0),
+    ...mergeTimeRanges(segments),
+  });
+}
+
+function describeQuestions(questions: Question[]): Message {
+  const lines = questions.map(question => {
+    const { kind, upload } = question;
+    return t('combinerCommands.questionLine', {
+      fileName: upload.fileName,
+      deviceId: upload.deviceId,
+      entries: describeEntries(question),
+      question: createMessage(
+        `combinerCommands.questions.${kind === 'unordered' ? 'cleared' : kind}`,
+      ),
+    });
+  });
+  return createMessage('combinerCommands.openQuestions', {
+    lines: lines.join('\n'),
+  });
+}
+
+function describeConflicts(conflicts: Conflict[]): Message {
   const lines = conflicts.map(conflict => {
     const sides = conflict.sides.map(
-      ({ upload }) => `${fileNames.get(upload)} (${upload.deviceId})`,
+      ({ upload }) => `${upload.fileName} (${upload.deviceId})`,
     );
     return `  ${formatLocation(conflict)}: ${sides.join(', ')}`;
   });
-  return [
-    'These sections are in more than one count:',
-    ...lines,
-    'Use --on-conflict add to add the counts, or --on-conflict latest to keep the one counted last.',
-  ].join('\n');
+  return createMessage('combinerCommands.conflicts', {
+    lines: lines.join('\n'),
+  });
 }

@@ -9,6 +9,7 @@ import {
   encodeJson,
 } from '../../test/factories';
 import { createTemporaryDirectory } from '../../test/temporaryDirectory';
+import { getErrorMessage } from '../errors';
 import { createCombineCommand } from './createCombineCommand';
 
 const directory = createTemporaryDirectory();
@@ -35,7 +36,10 @@ async function combineToSummary(...commandArguments) {
     .parseAsync(
       [...commandArguments, '--format', 'csv', '--mode', 'summarized'],
       { from: 'user' },
-    );
+    )
+    .catch(error => {
+      throw new Error(getErrorMessage(error));
+    });
   return { rows: String(output.read()).split('\r\n').slice(1, -1), notes };
 }
 
@@ -136,4 +140,50 @@ it('notes an export of exactly 25 entries', async () => {
     createExportFile('d3', 50, createRecords(25)),
   );
   expect(notes).toEqual([expect.stringContaining('possibly cut by the trial')]);
+});
+
+const X = createRecord('X', 1, { quantity: 10 });
+const Y = createRecord('Y', 15, { section: 'S2' });
+
+describe.each([
+  [
+    '--on-gap',
+    [createExportFile('gap', 10, [createRecord('Y', -1440), X])],
+    ['Y,,1,,', 'X,,10,,'],
+    ['X,,10,,'],
+  ],
+  [
+    '--on-cleared',
+    [createExportFile('clear', 20, [Y]), createExportFile('clear', 10, [X])],
+    ['X,,10,,', 'Y,,1,,'],
+    ['Y,,1,,'],
+  ],
+  [
+    '--on-newer-summary',
+    [
+      createExportFile('summary', 10, [X]),
+      createExportFile('summary', 20, [X, Y], 'summarized'),
+    ],
+    ['X,,10,,', 'Y,,1,,'],
+    ['X,,10,,'],
+  ],
+])('%s', (option, files, keptRows, omittedRows) => {
+  it('is named when it is needed', async () => {
+    await expect(combineToSummary(...files)).rejects.toThrow(
+      `Use ${option} keep or ${option} omit.`,
+    );
+  });
+
+  it('keeps the entries in question', async () => {
+    expect((await combineToSummary(...files, option, 'keep')).rows).toEqual(
+      keptRows,
+    );
+  });
+
+  it('omits them, and notes their date', async () => {
+    expect(await combineToSummary(...files, option, 'omit')).toEqual({
+      rows: omittedRows,
+      notes: [expect.stringMatching(/json: Left out: .+ Jan 1\d, 2027/)],
+    });
+  });
 });

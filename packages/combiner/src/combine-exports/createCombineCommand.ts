@@ -4,6 +4,7 @@ import { Command, InvalidArgumentError, Option } from 'commander';
 
 import { runToCompletion } from '@shelftally/data/batchJob';
 import { EXPORT_MODES } from '@shelftally/data/exports/exportOptions';
+import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
 import { createMasterIndex } from '@shelftally/data/item-master/masterIndex';
 import { appendLabelPattern } from '@shelftally/data/settings/appendLabelPattern';
 import { createCatalog } from '@shelftally/data/valuation/catalog';
@@ -20,11 +21,17 @@ import {
   type CombinedExportOptions,
   formatCombinedExport,
 } from '../exports/formatCombinedExport';
-import { combineFiles, type ConflictPolicy } from './combineFiles';
+import {
+  ANSWER_CHOICES,
+  combineFiles,
+  type PolicyOptions,
+} from './combineFiles';
 import { loadMaster, type MasterOptions } from './loadMaster';
 
-interface CombineCommandOptions extends CombinedExportOptions, MasterOptions {
-  onConflict?: ConflictPolicy;
+const { t, formatText } = englishLocalizer;
+
+interface CombineCommandOptions
+  extends CombinedExportOptions, MasterOptions, PolicyOptions {
   labelPattern?: string[];
 }
 
@@ -33,35 +40,52 @@ export function createCombineCommand(
   printNote: (note: string) => void,
 ): Command {
   const command = new Command('combine-exports')
-    .description("Combine the phones' JSON exports and print the result.")
-    .argument('<files...>', 'the JSON exports, in any order')
+    .description(t('combinerCommands.help.description'))
+    .argument('<files...>', t('combinerCommands.help.files'))
     .addOption(
-      new Option('--format <format>', 'the output format')
+      new Option('--format <format>', t('combinerCommands.help.format'))
         .choices(COMBINED_FORMATS)
         .makeOptionMandatory(),
     )
     .addOption(
-      new Option('--mode <mode>', 'one row per entry, or per code')
+      new Option('--mode <mode>', t('combinerCommands.help.mode'))
         .choices(EXPORT_MODES)
         .makeOptionMandatory(),
     )
     .addOption(
       new Option(
         '--on-conflict <policy>',
-        'add all counts of a section, or keep the one counted last',
+        t('combinerCommands.help.onConflict'),
       ).choices(Object.keys(CONFLICT_RESOLVERS)),
+    )
+    .addOption(
+      new Option('--on-gap <answer>', t('combinerCommands.help.onGap')).choices(
+        ANSWER_CHOICES,
+      ),
+    )
+    .addOption(
+      new Option(
+        '--on-cleared <answer>',
+        t('combinerCommands.help.onCleared'),
+      ).choices(ANSWER_CHOICES),
+    )
+    .addOption(
+      new Option(
+        '--on-newer-summary <answer>',
+        t('combinerCommands.help.onNewerSummary'),
+      ).choices(ANSWER_CHOICES),
     )
     .option(
       '--master <file>',
-      'the item master, for descriptions and prices',
+      t('combinerCommands.help.master'),
       resolveArgumentPath,
     )
     .option(
       '--label-pattern <pattern>',
-      'a scale-label pattern; can be repeated',
+      t('combinerCommands.help.labelPattern'),
       collectLabelPattern,
     )
-    .optionsGroup('Reading the item master:');
+    .optionsGroup(t('combinerCommands.help.masterGroup'));
   addFormatOptions(command);
   addColumnOptions(command);
 
@@ -71,7 +95,7 @@ export function createCombineCommand(
       const catalog = createCatalog(
         createMasterIndex(master, options.labelPattern ?? []),
       );
-      const count = await combineFiles(files, options.onConflict, printNote);
+      const count = await combineFiles(files, options, printNote);
       const chunks = runToCompletion(
         formatCombinedExport(count, catalog, options),
       );
@@ -85,6 +109,8 @@ export function createCombineCommand(
 
 function collectLabelPattern(text: string, patterns: string[] = []): string[] {
   const result = appendLabelPattern(patterns, text);
-  if ('error' in result) throw new InvalidArgumentError(result.error);
+  if ('error' in result) {
+    throw new InvalidArgumentError(formatText(result.error));
+  }
   return result.changes.labelPatterns;
 }

@@ -1,20 +1,37 @@
+import { getSectionKey } from '@shelftally/data/plan/sectionKey';
+
 import type { CountState } from '../storage/CountStore';
-import { type CombinedCount, combineUploads } from './combineUploads';
+import { hasExclusion, type Manifest } from '../storage/manifestFile';
+import {
+  type CombinedCount,
+  type CombineOptions,
+  combineUploads,
+} from './combineUploads';
+import { applyDecision } from './decisions';
 
 /** Combines a directory's uploads by the leader's stored choices. */
 export function combineStoredUploads({
   manifest,
-  uploads,
-}: CountState): CombinedCount {
-  const { devices, excludedIds, decisions } = manifest;
-  const keptSideIds = new Map(
-    decisions.map(decision => [decision.conflictId, decision.keptSideIds]),
+  counts,
+}: Pick<CountState, 'manifest' | 'counts'>): CombinedCount {
+  return combineUploads(counts, getCombineOptions(manifest));
+}
+
+export function getCombineOptions(manifest: Manifest): CombineOptions {
+  const { devices, answers, decisions } = manifest;
+  const decisionsByKey = new Map(
+    decisions.map(decision => [getSectionKey(decision), decision]),
   );
-  return combineUploads(uploads, {
+  return {
     isAccepted: deviceId =>
       devices.some(device => device.deviceId === deviceId),
-    isExcluded: uploadId => excludedIds.includes(uploadId),
-    resolveConflict: ({ id, sides }) =>
-      sides.filter(side => keptSideIds.get(id)?.includes(side.id)),
-  });
+    isExcluded: ({ id, deviceId }) =>
+      hasExclusion(manifest, 'count', id) ||
+      hasExclusion(manifest, 'device', deviceId),
+    answers,
+    resolveConflict(conflict) {
+      const decision = decisionsByKey.get(getSectionKey(conflict));
+      return decision ? applyDecision(conflict, decision) : [];
+    },
+  };
 }

@@ -1,25 +1,38 @@
-import { groupByLocation } from '@shelftally/data/locations/groupByLocation';
+import { compareText } from '@shelftally/data/compareText';
 import { getLocationKey } from '@shelftally/data/locations/locationKey';
 import { sortNaturally } from '@shelftally/data/locations/sortNaturally';
 import type { Pages } from '@shelftally/data/pages';
+import { getSectionKey } from '@shelftally/data/plan/sectionKey';
 import type { CountRecord } from '@shelftally/data/schema';
 
 import { groupRows } from '../collections';
-import type { Upload } from '../uploads/parseUpload';
-import {
-  type ClassifiedUpload,
-  classifyUploads,
-  type UploadFilter,
-} from './classifyUploads';
+import { compareUploads } from '../uploads/receivedUpload';
+import { chooseEntries, type CountOutcome } from './chooseEntries';
 import {
   type Conflict,
   type ConflictResolver,
   type ConflictSide,
   createConflict,
-  type SectionCount,
 } from './conflicts';
+import { type DeviceCount, isEmptyCount } from './deviceCounts';
+import {
+  type Answer,
+  createAnswer,
+  type Question,
+  type QuestionKind,
+} from './questions';
+import { listSectionCounts, type SectionCount } from './sectionCounts';
+import {
+  type ClassifiedUpload,
+  getUploadStatus,
+  type UploadStatus,
+} from './uploadStatus';
 
-export interface CombineOptions extends UploadFilter {
+/** The leader's choices. */
+export interface CombineOptions {
+  isAccepted: (deviceId: string) => boolean;
+  isExcluded: (count: DeviceCount) => boolean;
+  answers: readonly Answer[];
   resolveConflict: ConflictResolver;
 }
 
@@ -29,78 +42,128 @@ export interface ConflictOutcome extends Conflict {
 }
 
 export interface CombinedCount {
+  /** By device, then oldest count first, as is `questions`. */
   uploads: ClassifiedUpload[];
+  questions: Question[];
   /** In natural order of area and section. */
   conflicts: ConflictOutcome[];
-  /** What the store total consists of. Undecided sections are omitted. */
+  /** What the store total consists of. It omits undecided sections and held-back entries. */
   sectionCounts: SectionCount[];
-  /**
-   * The rows of `sectionCounts`. A page keeps its identity between calls, so
-   * the totals memoized for it stay valid.
-   */
+  /** The rows of `sectionCounts`. Memoize by page: an unchanged one keeps its identity. */
   pages: Pages<CountRecord>;
 }
 
-/** The result is independent of the order and repetition of `uploads`. */
 export function combineUploads(
-  uploads: readonly Upload[],
-  options: CombineOptions,
+  counts: readonly DeviceCount[],
+  { isAccepted, isExcluded, answers, resolveConflict }: CombineOptions,
 ): CombinedCount {
-  const classifiedUploads = classifyUploads(uploads, options);
-  const sectionCountsByKey = groupRows(
-    listCountedUploads(classifiedUploads).flatMap(listSectionCounts),
-    getLocationKey,
+  const sortedCounts = counts
+    .filter(count => !isEmptyCount(count))
+    .sort(
+      (first, second) =>
+        compareText(first.deviceId, second.deviceId) ||
+        compareUploads(second.latestUploads[0], first.latestUploads[0]),
+    );
+  const outcomes = chooseEntries(
+    sortedCounts.filter(
+      count => isAccepted(count.deviceId) && !isExcluded(count),
+    ),
+    counts,
+    answers,
   );
+  const uploads = sortedCounts.flatMap(count => {
+    const outcome = outcomes.find(candidate => candidate.count === count);
+    const omittedStatus = isExcluded(count) ? 'excluded' : 'pending';
+    return count.latestUploads.map((upload): ClassifiedUpload => ({
+      count,
+      upload,
+      status: outcome ? getUploadStatus(upload, outcome) : omittedStatus,
+    }));
+  });
+  return {
+    uploads,
+    questions: outcomes.flatMap(outcome => outcome.questions),
+    ...combineSections(outcomes, resolveConflict),
+  };
+}
 
+function combineSections(
+  outcomes: CountOutcome[],
+  resolveConflict: ConflictResolver,
+): Pick<CombinedCount, 'conflicts' | 'sectionCounts' | 'pages'> {
+  const candidatesByKey = groupRows(
+    outcomes.flatMap(({ count, upload, segments }) =>
+      listSectionCounts(upload, segments).map(sectionCount => ({
+        countId: count.id,
+        sectionCount,
+      })),
+    ),
+    ({ sectionCount }) => getSectionKey(sectionCount),
+  );
   const sectionCounts: SectionCount[] = [];
   const conflicts: ConflictOutcome[] = [];
-  for (const candidates of sectionCountsByKey.values()) {
-    const hasSection = candidates[0].upload.mode === 'detailed';
-    if (hasSection && candidates.length > 1) {
+  for (const candidates of candidatesByKey.values()) {
+    const [{ countId, sectionCount }] = candidates;
+    const hasSection = sectionCount.upload.mode === 'detailed';
+    if (hasSection && candidates.some(other => other.countId !== countId)) {
       const conflict = createConflict(candidates);
-      const keptSides = options.resolveConflict(conflict);
+      const keptSides = resolveConflict(conflict);
       conflicts.push({ ...conflict, keptSides });
       sectionCounts.push(...keptSides);
     } else {
-      sectionCounts.push(...candidates);
+      sectionCounts.push(...candidates.map(other => other.sectionCount));
     }
   }
   return {
-    uploads: classifiedUploads,
     conflicts: sortNaturally(conflicts, getLocationKey),
     sectionCounts,
-    pages: sectionCounts.map(sectionCount => sectionCount.rows),
+    pages: sectionCounts.map(({ rows }) => rows),
   };
+}
+
+/** Whether to keep the entries of each kind of question. */
+export type AnswerPolicy = Partial<Record<QuestionKind, boolean>>;
+
+/** Answers the open questions by `policy`, and those that the answers raise. */
+export function answerByPolicy(
+  counts: readonly DeviceCount[],
+  options: CombineOptions,
+  policy: AnswerPolicy,
+): Answer[] {
+  const addedAnswers = listOpenQuestions(
+    combineUploads(counts, options),
+  ).flatMap(question => {
+    const isKept = policy[question.kind];
+    return isKept === undefined ? [] : createAnswer(question, isKept);
+  });
+  const answers = [...options.answers, ...addedAnswers];
+  return addedAnswers.length === 0
+    ? answers
+    : answerByPolicy(counts, { ...options, answers }, policy);
+}
+
+export function findUploadStatus(
+  { uploads }: CombinedCount,
+  uploadId: string,
+): UploadStatus {
+  return (
+    uploads.find(({ upload }) => upload.id === uploadId)?.status ?? 'replaced'
+  );
+}
+
+export function listOpenQuestions(count: CombinedCount): Question[] {
+  return count.questions.filter(question => question.isKept === null);
 }
 
 export function listUndecidedConflicts(count: CombinedCount): Conflict[] {
   return count.conflicts.filter(conflict => conflict.keptSides.length === 0);
 }
 
-/** Records with equal `createdAt` keep the order that they had on the device. */
-export function listRecordsOldestFirst(count: CombinedCount): CountRecord[] {
-  const omittedRecords = new Set(
-    count.conflicts
-      .flatMap(({ sides, keptSides }) =>
-        sides.filter(side => !keptSides.includes(side)),
-      )
-      .flatMap(side => side.rows),
-  );
-  return listCountedUploads(count.uploads)
-    .flatMap(upload => upload.entries)
-    .filter(record => !omittedRecords.has(record))
+/** A section's records with equal `createdAt` keep the order that they had on the device. */
+export function listRecordsOldestFirst({
+  pages,
+}: Pick<CombinedCount, 'pages'>): CountRecord[] {
+  return pages
+    .flat()
     .sort((first, second) => first.createdAt - second.createdAt);
-}
-
-function listCountedUploads(uploads: ClassifiedUpload[]): Upload[] {
-  return uploads
-    .filter(({ status }) => status === 'counted')
-    .map(({ upload }) => upload);
-}
-
-function listSectionCounts(upload: Upload): SectionCount[] {
-  return Array.from(groupByLocation(upload.entries).values(), group => ({
-    ...group,
-    upload,
-  }));
 }

@@ -1,29 +1,22 @@
 import { weakMapMemoize } from 'reselect';
 
-import { compareText } from '@shelftally/data/compareText';
-import type { LocationGroup } from '@shelftally/data/locations/groupByLocation';
 import { getLocationKey } from '@shelftally/data/locations/locationKey';
 import type { CountRecord, Location } from '@shelftally/data/schema';
 
 import { hashJson } from '../hashJson';
-import type { Upload } from '../uploads/parseUpload';
+import type { SectionCount } from './sectionCounts';
+import { mergeTimeRanges, type TimeRange } from './segments';
 
-/** The records that one count holds for one section. */
-export interface SectionCount extends LocationGroup<CountRecord> {
-  upload: Upload;
-}
-
-export interface ConflictSide extends SectionCount {
-  /** Changes with the section's records, and not with the rest of the upload. */
+export interface ConflictSide extends SectionCount, TimeRange {
+  /** Identifies the count and the section, whatever their entries. */
   id: string;
-  lastCountedAt: number;
 }
 
-/** A section that two or more counts hold. */
+/** A section that two or more counts hold, in any spelling. */
 export interface Conflict extends Location {
   /** Changes when a side changes, appears or disappears. */
   id: string;
-  /** Sorted by `lastCountedAt`, oldest first. */
+  /** In the order of the counts, which no new or edited entry changes. */
   sides: ConflictSide[];
 }
 
@@ -31,35 +24,39 @@ export interface Conflict extends Location {
 export type ConflictResolver = (conflict: Conflict) => ConflictSide[];
 
 export const CONFLICT_RESOLVERS = {
-  add: conflict => conflict.sides,
-  latest: conflict => conflict.sides.slice(-1),
+  add: ({ sides }) => sides,
+  latest: ({ sides }) =>
+    sides
+      .toSorted(
+        (first, second) =>
+          first.endTime - second.endTime ||
+          first.upload.exportedAt - second.upload.exportedAt,
+      )
+      .slice(-1),
 } satisfies Record<string, ConflictResolver>;
 
+export interface ConflictCandidate {
+  countId: string;
+  sectionCount: SectionCount;
+}
+
 export function createConflict(
-  sectionCounts: [SectionCount, ...SectionCount[]],
+  candidates: [ConflictCandidate, ...ConflictCandidate[]],
 ): Conflict {
-  const [{ area, section }] = sectionCounts;
-  const sides = sectionCounts.map(createSide).sort(compareSides);
-  const sideIds = sides.map(side => side.id).sort();
-  const id = hashJson([getLocationKey({ area, section }), sideIds]);
+  const { area, section } = candidates[0].sectionCount;
+  const sides = candidates.map(({ countId, sectionCount }) => ({
+    ...sectionCount,
+    ...getTimeRange(sectionCount.rows),
+    id: hashJson([countId, getLocationKey(sectionCount)]),
+  }));
+  const id = hashJson(sides.map(side => [side.id, hashRows(side.rows)]));
   return { id, area, section, sides };
 }
 
-function createSide(sectionCount: SectionCount): ConflictSide {
-  const { digest, lastCountedAt } = summarizeRows(sectionCount.rows);
-  const id = hashJson([sectionCount.upload.deviceId, digest]);
-  return { ...sectionCount, id, lastCountedAt };
-}
+const hashRows = weakMapMemoize((rows: CountRecord[]) => hashJson(rows));
 
-function compareSides(first: ConflictSide, second: ConflictSide): number {
-  return (
-    first.lastCountedAt - second.lastCountedAt ||
-    first.upload.exportedAt - second.upload.exportedAt ||
-    compareText(first.id, second.id)
-  );
-}
-
-const summarizeRows = weakMapMemoize((rows: CountRecord[]) => ({
-  digest: hashJson(rows.map(row => [row.code, row.quantity, row.createdAt])),
-  lastCountedAt: rows.reduce((max, row) => Math.max(max, row.createdAt), 0),
-}));
+const getTimeRange = weakMapMemoize((rows: CountRecord[]) =>
+  mergeTimeRanges(
+    rows.map(({ createdAt }) => ({ startTime: createdAt, endTime: createdAt })),
+  ),
+);

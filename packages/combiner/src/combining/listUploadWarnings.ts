@@ -1,41 +1,34 @@
-import { sumQuantities } from '../collections';
-import type { ClassifiedUpload } from './classifyUploads';
-import { listClockRollbacks } from './clockRollback';
-import { hasTrialLength, TRIAL_LENGTH_MESSAGE } from './trialLength';
+import { createMessage, type Message } from '@shelftally/data/i18n/message';
+import { TRIAL_ENTRY_LIMIT } from '@shelftally/data/licence/trialLimit';
 
-/** Returns the reasons why the total may differ from what the device holds. */
+import { type ClassifiedUpload, isCounted } from './uploadStatus';
+
+/** Returns the reasons why a counted upload may differ from what the device holds. */
 export function listUploadWarnings({
+  count,
   upload,
   status,
-  countedUpload,
-}: ClassifiedUpload): string[] {
-  const warnings: string[] = [];
-  if (status === 'counted' && hasTrialLength(upload)) {
-    warnings.push(`${TRIAL_LENGTH_MESSAGE}.`);
-  }
-  if (status === 'counted' && upload.mode === 'summarized') {
+}: ClassifiedUpload): Message[] {
+  if (!isCounted(status)) return [];
+  const warnings: Message[] = [];
+  if (upload.entries.length === TRIAL_ENTRY_LIMIT) {
     warnings.push(
-      'A summarized file has no sections, so a section counted twice cannot be found.',
+      createMessage('combinerDevices.warnings.trialLength', {
+        limit: TRIAL_ENTRY_LIMIT,
+      }),
     );
   }
-  if (
-    status === 'replaced' &&
-    countedUpload &&
-    listClockRollbacks(upload).length > listClockRollbacks(countedUpload).length
-  ) {
-    warnings.push(
-      "The phone's clock was set back, so this may be its last export. If it is, exclude the one that replaced it.",
-    );
+  if (upload.mode === 'summarized') {
+    warnings.push(createMessage('combinerDevices.warnings.noSections'));
   }
-  if (
-    status === 'overlapsDetailed' &&
-    countedUpload &&
-    upload.exportedAt > countedUpload.exportedAt &&
-    sumQuantities(upload.entries) !== sumQuantities(countedUpload.entries)
-  ) {
-    warnings.push(
-      'This summary shows that the count changed after its last detailed export. Send the detailed count again.',
-    );
+  const hasLateUpload = count.headers.some(
+    ({ mode, source, receivedAt }) =>
+      mode === upload.mode &&
+      source === 'network' &&
+      receivedAt > upload.receivedAt,
+  );
+  if (hasLateUpload) {
+    warnings.push(createMessage('combinerDevices.warnings.lateUpload'));
   }
   return warnings;
 }

@@ -1,13 +1,17 @@
-import { getLocationKey } from '@shelftally/data/locations/locationKey';
+import { getProductKey } from '@shelftally/data/codes/matchKeys';
+import type { DisplayText } from '@shelftally/data/i18n/message';
+import { getSectionKey } from '@shelftally/data/plan/sectionKey';
 import type { Location } from '@shelftally/data/schema';
 import { calculateSectionTotals } from '@shelftally/data/totals/sectionTotals';
 import type { Totals } from '@shelftally/data/totals/totals';
+import { describeProduct } from '@shelftally/data/valuation/describeProduct';
 import { findProduct } from '@shelftally/data/valuation/findProduct';
+import { roundQuantity } from '@shelftally/data/valuation/money';
 
 import type { ConflictOutcome } from '../combining/combineUploads';
 import { getDeviceName, type Review } from './review';
 
-export interface ConflictSideRow extends Totals {
+export interface ConflictSideRow extends Location, Totals {
   id: string;
   deviceName: string;
   lastCountedAt: number;
@@ -23,18 +27,18 @@ export interface ConflictRow extends Location {
 
 export interface DifferenceRow {
   code: string;
-  description: string;
+  description: DisplayText;
   /** One per side, in the conflict's order. */
   quantities: number[];
 }
 
 export function listConflicts(review: Review): ConflictRow[] {
   const decidedKeys = new Set(
-    review.state.manifest.decisions.map(getLocationKey),
+    review.state.manifest.decisions.map(getSectionKey),
   );
   function getStatus(conflict: ConflictOutcome): ConflictRow['status'] {
     if (conflict.keptSides.length > 0) return 'decided';
-    return decidedKeys.has(getLocationKey(conflict)) ? 'changed' : 'undecided';
+    return decidedKeys.has(getSectionKey(conflict)) ? 'changed' : 'undecided';
   }
   return review.count.conflicts.map(conflict => ({
     id: conflict.id,
@@ -43,8 +47,10 @@ export function listConflicts(review: Review): ConflictRow[] {
     status: getStatus(conflict),
     sides: conflict.sides.map(side => ({
       id: side.id,
-      deviceName: getDeviceName(review, side.upload.deviceId),
-      lastCountedAt: side.lastCountedAt,
+      deviceName: getDeviceName(review, side.deviceId),
+      area: side.area,
+      section: side.section,
+      lastCountedAt: side.endTime,
       isKept: conflict.keptSides.includes(side),
       ...calculateSectionTotals([side.rows], review.catalog, side),
     })),
@@ -62,15 +68,20 @@ export function listDifferences(
   for (const [sideIndex, side] of sides.entries()) {
     for (const record of side.rows) {
       // Two scanners can send different forms of one item's code.
-      const { item, source } = findProduct(catalog, record.code);
-      const code = item && source !== 'scaleLabel' ? item.code : record.code;
+      const product = findProduct(catalog, record.code);
+      const { item, source } = product;
+      const code =
+        item && source !== 'scaleLabel'
+          ? item.code
+          : getProductKey(record.code);
       const row = rowsByCode.get(code) ?? {
         code: record.code,
-        description: item?.description ?? '',
+        description: describeProduct(product),
         quantities: sides.map(() => 0),
       };
-      row.quantities[sideIndex] =
-        (row.quantities[sideIndex] ?? 0) + record.quantity;
+      row.quantities[sideIndex] = roundQuantity(
+        (row.quantities[sideIndex] ?? 0) + record.quantity,
+      );
       rowsByCode.set(code, row);
     }
   }

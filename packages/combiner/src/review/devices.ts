@@ -1,33 +1,35 @@
 import type { ExportMode } from '@shelftally/data/exports/exportOptions';
+import type { Message } from '@shelftally/data/i18n/message';
 import { groupByLocation } from '@shelftally/data/locations/groupByLocation';
 import { sortNaturally } from '@shelftally/data/locations/sortNaturally';
 
 import { groupRows } from '../collections';
-import {
-  type ClassifiedUpload,
-  type UploadStatus,
-} from '../combining/classifyUploads';
-import { hasTrialLength } from '../combining/trialLength';
+import { getLastReceivedAt } from '../combining/deviceCounts';
+import { listUploadWarnings } from '../combining/listUploadWarnings';
+import type { ClassifiedUpload, UploadStatus } from '../combining/uploadStatus';
+import { hasExclusion } from '../storage/manifestFile';
 import type { DamagedFile } from '../storage/uploadFiles';
 import { getDeviceName, type Review } from './review';
 
+const DEVICE_STATUSES = ['pending', 'accepted', 'excluded'] as const;
+
+/** The latest upload of one count, in one mode. */
 export interface UploadRow {
-  id: string;
+  countId: string;
   exportedAt: number;
   mode: ExportMode;
   status: UploadStatus;
   entryCount: number;
   sectionCount: number;
-  hasTrialLength: boolean;
+  warnings: Message[];
 }
 
 export interface DeviceRow {
   deviceId: string;
   name: string;
-  /** An ignored device is not accepted, and all its uploads are excluded. */
-  status: 'accepted' | 'pending' | 'ignored';
-  lastExportedAt: number;
-  /** Newest first. */
+  status: (typeof DEVICE_STATUSES)[number];
+  lastReceivedAt: number;
+  /** Oldest count first. */
   uploads: UploadRow[];
 }
 
@@ -35,61 +37,67 @@ export interface DamagedFileRow extends DamagedFile {
   isExcluded: boolean;
 }
 
-/** Returns the pending devices first, then the accepted, then the ignored. */
+export interface FailedSaveRow {
+  deviceId: string;
+  deviceName: string;
+  exportedAt: number;
+}
+
+/** Returns the devices that have sent entries, in the order of DEVICE_STATUSES. */
 export function listDevices(review: Review): DeviceRow[] {
   const uploadsByDevice = groupRows(
     review.count.uploads,
     ({ upload }) => upload.deviceId,
   );
   const devices = sortNaturally(
-    Array.from(uploadsByDevice, ([deviceId, uploads]) =>
-      createDeviceRow(review, deviceId, uploads.map(createUploadRow)),
-    ),
+    Array.from(uploadsByDevice, ([deviceId, uploads]) => ({
+      deviceId,
+      name: getDeviceName(review, deviceId),
+      status: getDeviceStatus(review, deviceId),
+      lastReceivedAt: getLastReceivedAt(review.state.counts, deviceId),
+      uploads: uploads.map(createUploadRow),
+    })),
     device => device.name,
   );
-  return ['pending', 'accepted', 'ignored'].flatMap(status =>
+  return DEVICE_STATUSES.flatMap(status =>
     devices.filter(device => device.status === status),
   );
 }
 
-function createDeviceRow(
-  review: Review,
+function getDeviceStatus(
+  { state: { manifest } }: Review,
   deviceId: string,
-  uploads: UploadRow[],
-): DeviceRow {
-  const isPending = uploads.some(upload => upload.status === 'pending');
-  const unacceptedStatus = isPending ? 'pending' : 'ignored';
-  // After a clock rollback, a replaced upload can have the largest exportedAt.
-  const currentUploads = uploads.filter(({ status }) => status !== 'replaced');
-  return {
-    deviceId,
-    name: getDeviceName(review, deviceId),
-    status: review.deviceNames.has(deviceId) ? 'accepted' : unacceptedStatus,
-    lastExportedAt: Math.max(
-      ...currentUploads.map(upload => upload.exportedAt),
-    ),
-    uploads: uploads.toSorted(
-      (first, second) => second.exportedAt - first.exportedAt,
-    ),
-  };
+): DeviceRow['status'] {
+  if (hasExclusion(manifest, 'device', deviceId)) return 'excluded';
+  return manifest.devices.some(device => device.deviceId === deviceId)
+    ? 'accepted'
+    : 'pending';
 }
 
-function createUploadRow({ upload, status }: ClassifiedUpload): UploadRow {
-  const { id, exportedAt, mode, entries } = upload;
+function createUploadRow(classifiedUpload: ClassifiedUpload): UploadRow {
+  const { count, upload, status } = classifiedUpload;
+  const { exportedAt, mode, entries } = upload;
   return {
-    id,
+    countId: count.id,
     exportedAt,
     mode,
     status,
     entryCount: entries.length,
     sectionCount: mode === 'detailed' ? groupByLocation(entries).size : 0,
-    hasTrialLength: hasTrialLength(upload),
+    warnings: listUploadWarnings(classifiedUpload),
   };
 }
 
 export function listDamagedFiles({ state }: Review): DamagedFileRow[] {
   return state.damagedFiles.map(file => ({
     ...file,
-    isExcluded: state.manifest.excludedIds.includes(file.fileName),
+    isExcluded: hasExclusion(state.manifest, 'file', file.fileName),
   }));
+}
+
+export function listFailedSaves(review: Review): FailedSaveRow[] {
+  const { manifest } = review.state;
+  return manifest.failedSaves
+    .filter(({ deviceId }) => !hasExclusion(manifest, 'device', deviceId))
+    .map(row => ({ ...row, deviceName: getDeviceName(review, row.deviceId) }));
 }

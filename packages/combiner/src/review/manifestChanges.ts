@@ -1,13 +1,15 @@
 import { z } from 'zod';
 
+import { createMessage } from '@shelftally/data/i18n/message';
+import { encodeSchemaMessage } from '@shelftally/data/i18n/schemaMessages';
 import { InputError } from '@shelftally/data/InputError';
-import {
-  getLocationKey,
-  isSameName,
-} from '@shelftally/data/locations/locationKey';
+import { isSameName } from '@shelftally/data/locations/locationKey';
+import { getSectionKey } from '@shelftally/data/plan/sectionKey';
 
+import { createDecision } from '../combining/decisions';
+import { createAnswer } from '../combining/questions';
 import type { CountState } from '../storage/CountStore';
-import type { Manifest } from '../storage/manifestFile';
+import { exclusionSchema, type Manifest } from '../storage/manifestFile';
 import { getReview } from './review';
 
 const MAX_DEVICE_NAME_LENGTH = 40;
@@ -17,67 +19,109 @@ export const deviceChangeSchema = z.object({
   name: z
     .string()
     .trim()
-    .min(1, 'Enter a name for this phone')
+    .min(1, encodeSchemaMessage('combinerDevices.changes.nameRequired'))
     .max(
       MAX_DEVICE_NAME_LENGTH,
-      `A name can have up to ${MAX_DEVICE_NAME_LENGTH} characters`,
+      encodeSchemaMessage('combinerDevices.changes.nameTooLong', {
+        limit: MAX_DEVICE_NAME_LENGTH,
+      }),
     ),
 });
-export type DeviceChange = z.infer<typeof deviceChangeSchema>;
 
-export const exclusionChangeSchema = z.object({
-  /** Upload IDs, or the names of damaged files. */
-  ids: z.array(z.string()),
+export const exclusionChangeSchema = exclusionSchema.extend({
   isExcluded: z.boolean(),
 });
-export type ExclusionChange = z.infer<typeof exclusionChangeSchema>;
+
+export const answerChangeSchema = z.object({
+  questionIds: z.array(z.string()),
+  isKept: z.boolean(),
+});
 
 export const decisionChangeSchema = z.object({
   conflictId: z.string(),
-  keptSideIds: z.array(z.string()).min(1, 'Keep at least one count'),
+  keptSideIds: z.array(z.string()).min(1),
 });
-export type DecisionChange = z.infer<typeof decisionChangeSchema>;
+
+export const failedSaveChangeSchema = z.object({ deviceId: z.string() });
 
 /** Accepts a device, or renames an accepted one. */
 export function nameDevice(
-  { manifest, uploads }: CountState,
-  { deviceId, name }: DeviceChange,
+  { manifest, counts }: CountState,
+  { deviceId, name }: z.infer<typeof deviceChangeSchema>,
 ): Manifest {
-  if (!uploads.some(upload => upload.deviceId === deviceId)) {
-    throw new InputError('This phone has not sent a count');
+  if (!counts.some(count => count.deviceId === deviceId)) {
+    throw new InputError(createMessage('combinerDevices.changes.unknownPhone'));
   }
   const others = manifest.devices.filter(other => other.deviceId !== deviceId);
   if (others.some(other => isSameName(other.name, name))) {
-    throw new InputError(`Another phone is already named ${name}`);
+    throw new InputError(
+      createMessage('combinerDevices.changes.nameTaken', { name }),
+    );
   }
   return { ...manifest, devices: [...others, { deviceId, name }] };
 }
 
 export function setExclusion(
   { manifest }: CountState,
-  { ids, isExcluded }: ExclusionChange,
+  { kind, id, isExcluded }: z.infer<typeof exclusionChangeSchema>,
 ): Manifest {
-  const otherIds = manifest.excludedIds.filter(id => !ids.includes(id));
-  const excludedIds = isExcluded ? [...otherIds, ...ids] : otherIds;
-  return { ...manifest, excludedIds };
+  const others = manifest.exclusions.filter(
+    other => other.kind !== kind || other.id !== id,
+  );
+  return {
+    ...manifest,
+    exclusions: isExcluded ? [...others, { kind, id }] : others,
+  };
+}
+
+export function answerQuestions(
+  state: CountState,
+  { questionIds, isKept }: z.infer<typeof answerChangeSchema>,
+): Manifest {
+  const questions = getReview(state).count.questions.filter(({ id }) =>
+    questionIds.includes(id),
+  );
+  if (questions.length < questionIds.length) {
+    throw new InputError(
+      createMessage('combinerDevices.changes.questionChanged'),
+    );
+  }
+  const answers = [
+    ...state.manifest.answers.filter(
+      ({ questionId }) => !questionIds.includes(questionId),
+    ),
+    ...questions.map(question => createAnswer(question, isKept)),
+  ];
+  return { ...state.manifest, answers };
 }
 
 export function decideConflict(
   state: CountState,
-  { conflictId, keptSideIds }: DecisionChange,
+  { conflictId, keptSideIds }: z.infer<typeof decisionChangeSchema>,
 ): Manifest {
   const { conflicts } = getReview(state).count;
   const conflict = conflicts.find(({ id }) => id === conflictId);
   const sideIds = new Set(conflict?.sides.map(side => side.id));
   if (!conflict || !keptSideIds.every(sideId => sideIds.has(sideId))) {
-    throw new InputError('This section has just changed. Compare it again.');
+    throw new InputError(
+      createMessage('combinerDevices.changes.sectionChanged'),
+    );
   }
-  const { area, section } = conflict;
-  const otherDecisions = state.manifest.decisions.filter(
-    decision => getLocationKey(decision) !== getLocationKey(conflict),
+  const decisions = [
+    ...state.manifest.decisions.filter(
+      decision => getSectionKey(decision) !== getSectionKey(conflict),
+    ),
+    createDecision(conflict, keptSideIds),
+  ];
+  return { ...state.manifest, decisions };
+}
+
+export function dismissFailedSave(
+  { manifest }: CountState,
+  { deviceId }: z.infer<typeof failedSaveChangeSchema>,
+): Manifest {
+  const failedSaves = manifest.failedSaves.filter(
+    other => other.deviceId !== deviceId,
   );
-  return {
-    ...state.manifest,
-    decisions: [...otherDecisions, { area, section, conflictId, keptSideIds }],
-  };
+  return { ...manifest, failedSaves };
 }

@@ -4,9 +4,17 @@ import { countRows } from '@shelftally/data/pages';
 import type { MasterMetadata } from '@shelftally/data/schema';
 import { sumTotals, type Totals } from '@shelftally/data/totals/totals';
 
-import { listUndecidedConflicts } from '../combining/combineUploads';
+import {
+  listOpenQuestions,
+  listUndecidedConflicts,
+} from '../combining/combineUploads';
 import { listGaps } from './checks';
-import { listDamagedFiles, listDevices } from './devices';
+import {
+  type FailedSaveRow,
+  listDamagedFiles,
+  listDevices,
+  listFailedSaves,
+} from './devices';
 import type { Review } from './review';
 import { listSections } from './totals';
 import { listDroppedSections, listWarnings } from './uploadChecks';
@@ -14,7 +22,9 @@ import { listDroppedSections, listWarnings } from './uploadChecks';
 /** Exports are rejected while any of these counts is above 0. */
 export interface Blockers {
   pendingDeviceCount: number;
+  openQuestionCount: number;
   undecidedConflictCount: number;
+  failedSaveCount: number;
   damagedFileCount: number;
 }
 
@@ -26,7 +36,9 @@ export interface Summary {
   conflictCount: number;
   /** Upload warnings, gaps in the numbering and dropped sections. */
   warningCount: number;
+  hasQuestions: boolean;
   hasDamagedFiles: boolean;
+  failedSaves: FailedSaveRow[];
   blockers: Blockers;
   isExportable: boolean;
   master: (MasterMetadata & { itemCount: number }) | null;
@@ -38,7 +50,7 @@ export const getSummary = weakMapMemoize((review: Review): Summary => {
   const { metadata, pages } = state.master;
   const sections = listSections(review);
   const blockers = countBlockers(review);
-  const deviceIds = count.sectionCounts.map(({ upload }) => upload.deviceId);
+  const deviceIds = count.sectionCounts.map(({ deviceId }) => deviceId);
   return {
     revision: state.revision,
     totals: sumTotals(sections),
@@ -49,7 +61,9 @@ export const getSummary = weakMapMemoize((review: Review): Summary => {
       listWarnings(review).length +
       listGaps(review).length +
       listDroppedSections(review).length,
+    hasQuestions: count.questions.length > 0,
     hasDamagedFiles: state.damagedFiles.length > 0,
+    failedSaves: listFailedSaves(review),
     blockers,
     isExportable:
       sections.length > 0 &&
@@ -64,7 +78,9 @@ function countBlockers(review: Review): Blockers {
   const damagedFiles = listDamagedFiles(review);
   return {
     pendingDeviceCount: devices.filter(row => row.status === 'pending').length,
+    openQuestionCount: listOpenQuestions(review.count).length,
     undecidedConflictCount: listUndecidedConflicts(review.count).length,
+    failedSaveCount: listFailedSaves(review).length,
     damagedFileCount: damagedFiles.filter(row => !row.isExcluded).length,
   };
 }

@@ -1,16 +1,22 @@
-import { groupByLocation } from '@shelftally/data/locations/groupByLocation';
+import type { Message } from '@shelftally/data/i18n/message';
+import {
+  groupByLocation,
+  type LocationGroup,
+} from '@shelftally/data/locations/groupByLocation';
 import { getLocationKey } from '@shelftally/data/locations/locationKey';
 import { sortNaturally } from '@shelftally/data/locations/sortNaturally';
 import type { Location } from '@shelftally/data/schema';
 
 import { sumQuantities } from '../collections';
+import type { DroppedRecord } from '../combining/deviceCounts';
 import { listUploadWarnings } from '../combining/listUploadWarnings';
+import { isCounted } from '../combining/uploadStatus';
 import { getDeviceName, type Review } from './review';
 
 export interface WarningRow {
   deviceName: string;
   exportedAt: number;
-  message: string;
+  message: Message;
 }
 
 /** The figures are those of the last export that held the section. */
@@ -32,21 +38,33 @@ export function listWarnings(review: Review): WarningRow[] {
 
 /** Returns the sections of replaced uploads that their replacement lacks. */
 export function listDroppedSections(review: Review): DroppedSectionRow[] {
-  const rowsByKey = new Map<string, DroppedSectionRow>();
-  for (const { upload, status, countedUpload } of review.count.uploads) {
-    if (status !== 'replaced' || !countedUpload) continue;
-    const countedGroups = groupByLocation(countedUpload.entries);
-    for (const [locationKey, group] of groupByLocation(upload.entries)) {
-      const rowKey = countedUpload.id + locationKey;
-      if (countedGroups.has(locationKey) || rowsByKey.has(rowKey)) continue;
-      rowsByKey.set(rowKey, {
-        area: group.area,
-        section: group.section,
-        deviceName: getDeviceName(review, upload.deviceId),
-        exportedAt: upload.exportedAt,
-        quantity: sumQuantities(group.rows),
-      });
-    }
-  }
-  return sortNaturally(rowsByKey.values(), getLocationKey);
+  const rows = review.count.uploads
+    .filter(
+      ({ upload, status }) => isCounted(status) && upload.mode === 'detailed',
+    )
+    .flatMap(({ count, upload }) =>
+      [...groupByLocation(count.droppedRecords)]
+        .filter(([key]) => !groupByLocation(upload.entries).has(key))
+        .map(([, group]) =>
+          createDroppedSectionRow(
+            group,
+            getDeviceName(review, upload.deviceId),
+          ),
+        ),
+    );
+  return sortNaturally(rows, getLocationKey);
+}
+
+function createDroppedSectionRow(
+  { area, section, rows }: LocationGroup<DroppedRecord>,
+  deviceName: string,
+): DroppedSectionRow {
+  const exportedAt = rows.reduce(
+    (time, row) => Math.max(time, row.exportedAt),
+    -Infinity,
+  );
+  const quantity = sumQuantities(
+    rows.filter(row => row.exportedAt === exportedAt),
+  );
+  return { area, section, deviceName, exportedAt, quantity };
 }

@@ -1,7 +1,13 @@
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 
+import {
+  EXPECTED_VISIT_HEADER,
+  type UploadReceipt,
+  type VisitInfo,
+} from '@shelftally/data/crew/uploadApi';
 import { InputError } from '@shelftally/data/InputError';
 
+import { getErrorMessage } from '../errors';
 import type { CountStore } from '../storage/CountStore';
 import { MAX_UPLOAD_BYTES } from '../uploads/uploadLimit';
 
@@ -10,7 +16,8 @@ const REQUEST_TIMEOUT_MS = 10 * 60_000;
 
 /**
  * Creates the server that is open to the store's network. A response depends
- * only on its own request, so it reveals nothing about the count.
+ * only on its own request and the opaque `visitId`, so it reveals nothing about
+ * the count.
  */
 export function createUploadServer(store: CountStore): FastifyInstance {
   const server = Fastify({
@@ -30,17 +37,33 @@ export function createUploadServer(store: CountStore): FastifyInstance {
   server.addHook('onRequest', async (request, reply) => {
     if (request.headers.origin !== undefined) return reply.code(403).send();
     if (request.is404) return reply.code(404).send();
+    // The next visit answers at the same address.
+    reply.header('Cache-Control', 'no-store');
   });
 
+  server.get('/visit', (): VisitInfo => ({
+    visitId: store.state.manifest.visitId,
+  }));
+
   server.post<{ Body?: Buffer }>('/', async (request, reply) => {
-    await store.addUpload(request.body ?? new Uint8Array());
-    return reply.send();
+    const { visitId } = store.state.manifest;
+    if ((request.headers[EXPECTED_VISIT_HEADER] ?? visitId) !== visitId) {
+      return reply.code(409).send({ visitId } satisfies VisitInfo);
+    }
+    const { upload } = await store.addUpload(
+      request.body ?? Buffer.alloc(0),
+      'network',
+    );
+    return {
+      visitId,
+      entryCount: upload.entries.length,
+    } satisfies UploadReceipt;
   });
 
   server.setErrorHandler<FastifyError>((error, _request, reply) => {
     const statusCode = error.statusCode ?? 500;
     if (error instanceof InputError) {
-      return reply.code(400).send({ message: error.message });
+      return reply.code(400).send({ message: getErrorMessage(error) });
     }
     if (statusCode === 500) console.error('An upload was not saved:', error);
     return reply.code(statusCode).send();

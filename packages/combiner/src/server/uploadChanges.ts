@@ -1,8 +1,12 @@
 import {
+  answerChangeSchema,
+  answerQuestions,
   decideConflict,
   decisionChangeSchema,
   deviceChangeSchema,
+  dismissFailedSave,
   exclusionChangeSchema,
+  failedSaveChangeSchema,
   nameDevice,
   setExclusion,
 } from '../review/manifestChanges';
@@ -12,5 +16,7 @@ import { defineChange } from './defineChange';
 export const UPLOAD_CHANGES = {
   devices: defineChange(deviceChangeSchema, nameDevice),
   exclusions: defineChange(exclusionChangeSchema, setExclusion),
+  answers: defineChange(answerChangeSchema, answerQuestions),
   decisions: defineChange(decisionChangeSchema, decideConflict),
+  'failed-saves': defineChange(failedSaveChangeSchema, dismissFailedSave),
 };

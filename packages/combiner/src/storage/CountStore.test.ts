@@ -1,9 +1,12 @@
 import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
+
 import { createRecord } from '../../test/factories';
 import { createTemporaryDirectory } from '../../test/temporaryDirectory';
 import { startTestCombiner } from '../../test/testCombiner';
+import { getErrorMessage } from '../errors';
 
 function copyFixture(files = {}) {
   const directory = createTemporaryDirectory();
@@ -48,9 +51,9 @@ it.each([
   'rejects %s and leaves the directory unchanged',
   async (_description, content, expectedMessage) => {
     const directory = copyFixture({ 'count.json': content });
-    await expect(startTestCombiner({ directory })).rejects.toThrow(
-      expectedMessage,
-    );
+    expect(
+      await startTestCombiner({ directory }).catch(getErrorMessage),
+    ).toMatch(expectedMessage);
     expect(readFileSync(path.join(directory, 'count.json'), 'utf8')).toBe(
       content,
     );
@@ -78,18 +81,18 @@ describe('a damaged upload file', () => {
   });
 
   it('is listed with its reason', async () => {
-    expect(await combiner.listRows('damaged-files')).toMatchObject([
-      {
-        fileName: 'damaged.json',
-        reason: expect.stringContaining('Not a Shelftally JSON export'),
-      },
-    ]);
+    const [{ fileName, reason }] = await combiner.listRows('damaged-files');
+    expect(fileName).toBe('damaged.json');
+    expect(englishLocalizer.formatText(reason)).toMatch(
+      'Not a Shelftally JSON export',
+    );
   });
 
   it('blocks exports until it is excluded', async () => {
     expect((await combiner.getJson('overview')).isExportable).toBe(false);
     await combiner.putChange('exclusions', {
-      ids: ['damaged.json'],
+      kind: 'file',
+      id: 'damaged.json',
       isExcluded: true,
     });
     expect((await combiner.getJson('overview')).isExportable).toBe(true);

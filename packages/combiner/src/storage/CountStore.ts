@@ -3,21 +3,19 @@ import { mkdir } from 'node:fs/promises';
 
 import type { ItemMaster } from '@shelftally/data/schema';
 
+import { hasUpload } from '../combining/deviceCounts';
 import { parseUpload, type Upload } from '../uploads/parseUpload';
+import type { Arrival } from '../uploads/receivedUpload';
 import { lockDirectory } from './lockDirectory';
-import { type Manifest, openManifest, writeManifest } from './manifestFile';
+import { type Manifest, writeManifestFile } from './manifestFile';
 import { readMaster, writeMaster } from './masterFile';
-import {
-  openUploadFiles,
-  type UploadFiles,
-  writeUploadFile,
-} from './uploadFiles';
+import { type DirectoryContent, openDirectory } from './openDirectory';
+import { addFailedSave, storeUpload } from './storeUpload';
 
 /** An immutable snapshot of a count directory. */
-export interface CountState extends UploadFiles {
+export interface CountState extends DirectoryContent {
   /** Differs after every change, and after a restart. */
   revision: string;
-  manifest: Manifest;
   master: ItemMaster;
 }
 
@@ -33,6 +31,7 @@ export class CountStore {
   #state: CountState;
   #releaseLock: () => Promise<void>;
   #writeQueue: Promise<unknown> = Promise.resolve();
+  #hasUnwrittenFailure = false;
 
   private constructor(
     directory: string,
@@ -51,9 +50,9 @@ export class CountStore {
     try {
       const state = {
         revision: randomUUID(),
-        manifest: await openManifest(directory),
+
         master: await readMaster(directory),
-        ...(await openUploadFiles(directory)),
+        ...(await openDirectory(directory)),
       };
       return new CountStore(directory, state, releaseLock);
     } catch (error) {
@@ -66,25 +65,38 @@ export class CountStore {
     return this.#state;
   }
 
-  /** An upload without entries is a connection test, and is not stored. */
-  async addUpload(bytes: Uint8Array): Promise<Upload> {
+  /** Resolves once the upload is on disk. A duplicate is not stored again. */
+  async addUpload(
+    bytes: Buffer,
+    source: Arrival['source'],
+  ): Promise<{ upload: Upload; isDuplicate: boolean }> {
     const upload = parseUpload(bytes);
-    if (upload.entries.length === 0) {
+    let isDuplicate = false;
+    await this.#commitChange(async state => {
+      isDuplicate = hasUpload(state.counts, upload.id);
+      if (isDuplicate) return {};
+      try {
+        return await storeUpload(this.directory, state, {
+          upload,
+          bytes,
+          source,
+        });
+      } catch (error) {
+        await this.#recordFailedSave(upload);
+        throw error;
+      }
+    });
+    if (source === 'network' && upload.entries.length === 0) {
       const { deviceId } = upload;
       this.lastConnectionTest = { deviceId, receivedAt: Date.now() };
-      return upload;
     }
-    await this.#commitChange(async ({ uploads }) => {
-      await writeUploadFile(this.directory, bytes);
-      return { uploads: [...uploads, upload] };
-    });
-    return upload;
+    return { upload, isDuplicate };
   }
 
   updateManifest(getManifest: (state: CountState) => Manifest): Promise<void> {
     return this.#commitChange(async state => {
       const manifest = getManifest(state);
-      await writeManifest(this.directory, manifest);
+      await writeManifestFile(this.directory, manifest, state.counts);
       return { manifest };
     });
   }
@@ -98,7 +110,23 @@ export class CountStore {
 
   async close(): Promise<void> {
     await this.#writeQueue;
+    if (this.#hasUnwrittenFailure) await this.#tryWriteManifest();
     await this.#releaseLock();
+  }
+
+  /** Unlike any other change, this applies even when the disk refuses it too. */
+  async #recordFailedSave(upload: Upload): Promise<void> {
+    const manifest = addFailedSave(this.#state.manifest, upload);
+    this.#state = { ...this.#state, manifest, revision: randomUUID() };
+    await this.#tryWriteManifest();
+  }
+
+  async #tryWriteManifest(): Promise<void> {
+    const { manifest, counts } = this.#state;
+    const [{ status }] = await Promise.allSettled([
+      writeManifestFile(this.directory, manifest, counts),
+    ]);
+    this.#hasUnwrittenFailure = status === 'rejected';
   }
 
   /** Runs changes one at a time, so that each starts from the latest state. */

@@ -1,6 +1,7 @@
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { createMessage } from '@shelftally/data/i18n/message';
 import { InputError } from '@shelftally/data/InputError';
 
 import { hasErrorCode } from '../errors';
@@ -24,8 +25,11 @@ export async function lockDirectory(
   const ownerPid = Number(await readFile(lockPath, 'utf8'));
   if (isProcessRunning(ownerPid)) {
     throw new InputError(
-      `Another combiner (process ${ownerPid}) has ${directory} open. ` +
-        `Stop it first. If none is running, delete ${lockPath}.`,
+      createMessage('combinerDevices.directory.locked', {
+        ownerPid,
+        directory,
+        lockPath,
+      }),
     );
   }
   await releaseLock();

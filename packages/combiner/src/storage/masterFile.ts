@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { z } from 'zod';
 
+import { createMessage } from '@shelftally/data/i18n/message';
 import {
   migrateMasterItem,
   version1ItemSchema,
@@ -15,7 +16,7 @@ import { readJsonFile } from './readJsonFile';
 import { writeFileDurably } from './writeFileDurably';
 
 const FILE_NAME = 'master.json';
-const RECOVERY_HINT = 'Delete it, then load the item master again.';
+const RECOVERY_HINT = createMessage('combinerDevices.directory.masterHint');
 
 const masterSchema = z.object({
   metadata: masterMetadataSchema,

@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import type { z } from 'zod';
 
+import { createMessage, type Message } from '@shelftally/data/i18n/message';
 import { InputError } from '@shelftally/data/InputError';
 
-import { getErrorMessage, hasErrorCode } from '../errors';
+import { getErrorReason, hasErrorCode } from '../errors';
 import { parseJson } from '../parseJson';
 
 /**
@@ -14,14 +15,18 @@ import { parseJson } from '../parseJson';
 export async function readJsonFile<Output>(
   filePath: string,
   schema: z.ZodType<Output>,
-  recoveryHint: string,
+  recoveryHint: Message,
 ): Promise<Output | undefined> {
   try {
-    return parseJson(await readFile(filePath), schema, 'a combiner file');
+    return parseJson(await readFile(filePath), schema);
   } catch (error) {
     if (hasErrorCode(error, 'ENOENT')) return undefined;
     throw new InputError(
-      `Cannot read ${filePath}. ${getErrorMessage(error)}\n${recoveryHint}`,
+      createMessage('combinerDevices.directory.unreadable', {
+        filePath,
+        reason: getErrorReason(error),
+        recoveryHint,
+      }),
     );
   }
 }

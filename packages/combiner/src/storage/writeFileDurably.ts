@@ -1,16 +1,22 @@
-import { open, rename, writeFile } from 'node:fs/promises';
+import { open, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 /**
- * Resolves when the whole content is on disk under `filePath`. After a crash
- * or on a full disk, `filePath` is unchanged and a `.tmp` file may remain.
+ * Resolves when the whole content is on disk under `filePath`. After a crash,
+ * `filePath` is unchanged and a `.tmp` file may remain.
  */
 export async function writeFileDurably(
   filePath: string,
   content: Uint8Array | string,
 ): Promise<void> {
   const temporaryPath = `${filePath}.tmp`;
-  await writeFile(temporaryPath, content, { flush: true });
+  try {
+    await writeFile(temporaryPath, content, { flush: true });
+  } catch (error) {
+    // On a full disk, the partial file would take the last free space.
+    await rm(temporaryPath, { force: true });
+    throw error;
+  }
   await rename(temporaryPath, filePath);
   // Windows cannot flush a directory.
   if (process.platform !== 'win32') {

@@ -5,9 +5,11 @@ import { createTestCatalog, START_TIME } from '@shelftally/data/test/factories';
 import {
   createExport,
   createRecord,
+  createRecords,
   createUpload,
   encodeJson,
 } from '../../test/factories';
+import { getErrorMessage } from '../errors';
 import { parseUpload } from './parseUpload';
 
 const VALID_EXPORT = createExport('d1', 5, [createRecord('X', 0)]);
@@ -18,6 +20,20 @@ const EXPECTED_RECORD = {
   quantity: 1,
   createdAt: START_TIME,
 };
+
+function getRejection(bytes) {
+  try {
+    parseUpload(bytes);
+  } catch (error) {
+    return getErrorMessage(error);
+  }
+}
+
+function createBody(entriesText) {
+  return Buffer.from(
+    JSON.stringify(createExport('d1', 5, [])).replace('[]', `[${entriesText}]`),
+  );
+}
 
 it.each([
   ['detailed', EXPECTED_RECORD],
@@ -40,6 +56,19 @@ it.each([
 
 it.each([
   ['a byte order mark', `\uFEFF${JSON.stringify(VALID_EXPORT)}`],
+  ['its entries first', JSON.stringify({ entries: [], ...VALID_EXPORT })],
+  [
+    'other fields',
+    JSON.stringify({
+      note: 'entries',
+      tags: [{ entries: [1] }],
+      ...VALID_EXPORT,
+    }),
+  ],
+  [
+    'an escaped key',
+    JSON.stringify(VALID_EXPORT).replace('entries', '\\u0065ntries'),
+  ],
   [
     'indentation and CRLF',
     JSON.stringify(VALID_EXPORT, null, '\t').replaceAll('\n', '\r\n'),
@@ -50,6 +79,25 @@ it.each([
   );
 });
 
+it('parses the entries of many batches, whatever their codes contain', () => {
+  const records = createRecords(3000, { code: '],"[{\\é倉' });
+  expect(createUpload('d1', 5, records).entries).toEqual(
+    records.map(record => ({
+      ...record,
+      createdAt: Date.parse(record.createdAt),
+    })),
+  );
+});
+
+it.each([0.001, 1.005, 12.5, 9_999_998.999])(
+  'accepts the quantity %d',
+  quantity => {
+    expect(
+      createUpload('d1', 5, [createRecord('X', 0, { quantity })]).entries,
+    ).toMatchObject([{ quantity }]);
+  },
+);
+
 it('converts a timestamp with an offset', () => {
   const record = createRecord('X', 0, {
     createdAt: '2027-01-15T09:30:00-05:00',
@@ -58,8 +106,8 @@ it('converts a timestamp with an offset', () => {
 });
 
 it.each([
-  [{ quantity: 1.5 }, 'entries[0].quantity must be a whole number'],
-  [{ quantity: '3' }, 'entries[0].quantity must be a whole number'],
+  [{ quantity: 1.2345 }, 'entries[0].quantity must have at most 3 decimals'],
+  [{ quantity: '3' }, 'entries[0].quantity must be a number'],
   [{ quantity: -1 }, 'entries[0].quantity must not be negative'],
   [{ quantity: 10_000_000 }, 'entries[0].quantity must be at most 9999999'],
   [{ code: 12345 }, 'entries[0].code must be text in quotes'],
@@ -74,9 +122,10 @@ it.each([
     'entries[0].createdAt must be a time',
   ],
 ])('rejects a record with %j', (overrides, expectedMessage) => {
-  expect(() =>
-    createUpload('d1', 5, [createRecord('X', 0, overrides)]),
-  ).toThrow(expectedMessage);
+  const bytes = encodeJson(
+    createExport('d1', 5, [createRecord('X', 0, overrides)]),
+  );
+  expect(getRejection(bytes)).toMatch(expectedMessage);
 });
 
 it.each([
@@ -91,12 +140,37 @@ it.each([
     encodeJson(VALID_EXPORT).subarray(0, 60),
     'Not a Shelftally JSON export: it is damaged or another kind of file',
   ],
-  ['a CSV file, in a message of one line', Buffer.from('a,b\n1,2'), /^.+$/],
+  ['a CSV file', Buffer.from('a,b\n1,2'), 'export JSON on the phone'],
+  [
+    'two exports in one file',
+    Buffer.from(JSON.stringify(VALID_EXPORT).repeat(2)),
+    'damaged',
+  ],
+  [
+    'a fault in a later batch',
+    encodeJson(createExport('d1', 5, [...createRecords(2000), null])),
+    'entries[2000] must have area',
+  ],
+  [
+    'two million empty entries',
+    createBody(`${'{},'.repeat(2_000_000)}{}`),
+    'entries[0].area must be text',
+  ],
+  [
+    'deep nesting',
+    createBody('['.repeat(100_000) + ']'.repeat(100_000)),
+    'damaged',
+  ],
+  [
+    'an entry of over 1 MB',
+    createBody(`{"extra":[${'{},'.repeat(400_000)}{}]}`),
+    'damaged',
+  ],
   [
     'bytes that are not UTF-8',
     Buffer.from('{"deviceId":"é"}', 'latin1'),
-    'utf-8',
+    'not UTF-8',
   ],
 ])('rejects %s', (_description, bytes, expectedMessage) => {
-  expect(() => parseUpload(bytes)).toThrow(expectedMessage);
+  expect(getRejection(bytes)).toMatch(expectedMessage);
 });

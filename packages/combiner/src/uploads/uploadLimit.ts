@@ -1,4 +1,16 @@
+import { createMessage } from '@shelftally/data/i18n/message';
+import { InputError } from '@shelftally/data/InputError';
+
 const MAX_UPLOAD_MEGABYTES = 64;
 
 export const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024;
-export const UPLOAD_LIMIT_MESSAGE = `An export can be at most ${MAX_UPLOAD_MEGABYTES} MB.`;
+
+/** @throws InputError when `byteCount` exceeds MAX_UPLOAD_BYTES. */
+export function checkUploadSize(byteCount: number): void {
+  if (byteCount <= MAX_UPLOAD_BYTES) return;
+  throw new InputError(
+    createMessage('combinerDevices.invalid.tooLarge', {
+      limit: MAX_UPLOAD_MEGABYTES,
+    }),
+  );
+}

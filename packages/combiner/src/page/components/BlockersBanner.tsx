@@ -1,41 +1,35 @@
 import type { ReactNode } from 'react';
 
-import { formatCount } from '@shelftally/data/format/counts';
-
 import { useOverview } from '../api/queries';
+import { useLocalizer } from '../LocalizerContext';
 import { NoticeBanner } from './NoticeBanner';
 
+const BLOCKER_LINKS = [
+  ['pendingDeviceCount', '#phones'],
+  ['openQuestionCount', '#phones'],
+  ['undecidedConflictCount', '#conflicts'],
+  ['damagedFileCount', '#phones'],
+] as const;
+
 export function BlockersBanner(): ReactNode {
-  const { blockers } = useOverview();
-  const tasks = [
-    {
-      verb: 'Accept',
-      noun: 'phone',
-      count: blockers.pendingDeviceCount,
-      href: '#phones',
-    },
-    {
-      verb: 'Decide',
-      noun: 'conflict',
-      count: blockers.undecidedConflictCount,
-      href: '#conflicts',
-    },
-    {
-      verb: 'Check',
-      noun: 'damaged file',
-      count: blockers.damagedFileCount,
-      href: '#phones',
-    },
-  ].filter(({ count }) => count > 0);
-  if (tasks.length === 0) return null;
+  const { t } = useLocalizer();
+  const { blockers, failedSaves } = useOverview();
+  if (Object.values(blockers).every(count => count === 0)) return null;
   return (
     <NoticeBanner tone="warning">
-      The total is incomplete, and exports wait for you.
-      {tasks.map(({ verb, noun, count, href }) => (
-        <a key={noun} href={href}>
-          {verb} {formatCount(count, noun)}
+      {t('combinerDevices.blockers.title')}
+      {failedSaves.map(({ deviceId, deviceName }) => (
+        <a key={deviceId} href="#phones">
+          {t('combinerDevices.blockers.failedSave', { name: deviceName })}
         </a>
       ))}
+      {BLOCKER_LINKS.filter(([name]) => blockers[name] > 0).map(
+        ([name, href]) => (
+          <a key={name} href={href}>
+            {t(`combinerDevices.blockers.${name}`, { count: blockers[name] })}
+          </a>
+        ),
+      )}
     </NoticeBanner>
   );
 }

@@ -1,24 +1,21 @@
-import type { MouseEvent, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { formatLocation } from '@shelftally/data/locations/locationKey';
 
 import type { ConflictRow } from '../../../review/conflicts';
 import { useChange } from '../../api/queries';
 import { ErrorBanner } from '../../components/NoticeBanner';
+import { useLocalizer } from '../../LocalizerContext';
+import { stopRepeatedClick } from '../devices/stopRepeatedClick';
 import { ConflictSideCard } from './ConflictSideCard';
 import { DifferenceTable } from './DifferenceTable';
-
-// A decided conflict leaves the list, so the second click of a double click
-// would decide the next one.
-function stopRepeatedClick(event: MouseEvent): void {
-  if (event.detail > 1) event.stopPropagation();
-}
 
 export function ConflictItem({
   conflict,
 }: {
   conflict: ConflictRow;
 }): ReactNode {
+  const { t } = useLocalizer();
   const { mutate, error } = useChange('decisions');
   const { id, sides, status } = conflict;
   const keptSideIds = sides.filter(side => side.isKept).map(side => side.id);
@@ -34,7 +31,7 @@ export function ConflictItem({
           <h3>{formatLocation(conflict)}</h3>
           {status === 'changed' && (
             <div className="detail warning">
-              A count changed after your decision. Decide again.
+              {t('combinerDevices.conflicts.changed')}
             </div>
           )}
         </div>
@@ -43,7 +40,9 @@ export function ConflictItem({
           disabled={keptSideIds.length === sides.length}
           onClick={() => keepSides(sides.map(side => side.id))}
         >
-          {sides.length === 2 ? 'Add both' : `Add all ${sides.length}`}
+          {sides.length === 2
+            ? t('combinerDevices.conflicts.addBoth')
+            : t('combinerDevices.conflicts.addAll', { total: sides.length })}
         </button>
       </div>
       <ErrorBanner error={error} />
@@ -64,7 +63,7 @@ export function ConflictItem({
         ))}
       </div>
       <details open={status !== 'decided'}>
-        <summary>Items that differ</summary>
+        <summary>{t('combinerDevices.conflicts.differences')}</summary>
         <DifferenceTable conflict={conflict} />
       </details>
     </article>

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { formatNumber } from '@shelftally/data/format/numbers';
+import { formatLocation } from '@shelftally/data/locations/locationKey';
+import { getPricedAmount } from '@shelftally/data/totals/totals';
 
 import type { ConflictSideRow } from '../../../review/conflicts';
-import { formatTime, formatTotalsAmount } from '../../format';
+import { useLocalizer } from '../../LocalizerContext';
 
 interface Props {
   side: ConflictSideRow;
@@ -20,7 +21,12 @@ export function ConflictSideCard({
   onKeep,
   onAdd,
 }: Props): ReactNode {
-  const title = `Count ${position}: ${side.deviceName}`;
+  const { t, formatNumber, formatAmount } = useLocalizer();
+  const { deviceName, lastCountedAt } = side;
+  const title = t('combinerDevices.conflicts.sideTitle', {
+    position,
+    deviceName,
+  });
   return (
     <div
       className={side.isKept ? 'side kept' : 'side'}
@@ -28,24 +34,34 @@ export function ConflictSideCard({
       aria-label={title}
     >
       <h4>
-        {title} {side.isKept && <span className="success">✓ Counted</span>}
+        {title}{' '}
+        {side.isKept && (
+          <span className="success">
+            {t('combinerDevices.conflicts.counted')}
+          </span>
+        )}
       </h4>
-      <div className="detail">Last entry {formatTime(side.lastCountedAt)}</div>
+      <div className="detail">
+        {t('combinerDevices.conflicts.sideDetail', {
+          location: formatLocation(side),
+          lastCountedAt,
+        })}
+      </div>
       <dl>
-        <dt>Entries</dt>
+        <dt>{t('combinerPage.entries')}</dt>
         <dd>{formatNumber(side.entryCount)}</dd>
-        <dt>Quantity</dt>
+        <dt>{t('common.quantity')}</dt>
         <dd>{formatNumber(side.quantity)}</dd>
-        <dt>Amount</dt>
-        <dd>{formatTotalsAmount(side)}</dd>
+        <dt>{t('common.amount')}</dt>
+        <dd>{formatAmount(getPricedAmount(side))}</dd>
       </dl>
       <div>
         <button className="outlined" disabled={isOnlyKeptSide} onClick={onKeep}>
-          Keep only this count
+          {t('combinerDevices.conflicts.keepOnly')}
         </button>
         {onAdd && (
           <button className="outlined" onClick={onAdd}>
-            Add this count too
+            {t('combinerDevices.conflicts.addToo')}
           </button>
         )}
       </div>

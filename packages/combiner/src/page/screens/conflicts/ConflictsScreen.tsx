@@ -1,30 +1,34 @@
 import type { ReactNode } from 'react';
 
+import { getLocationKey } from '@shelftally/data/locations/locationKey';
+
 import type { ConflictRow } from '../../../review/conflicts';
 import { PagedList } from '../../components/PagedList';
 import { RowGroup } from '../../components/RowGroup';
+import { useLocalizer } from '../../LocalizerContext';
 import { ConflictItem } from './ConflictItem';
 
 export function ConflictsScreen(): ReactNode {
+  const { t } = useLocalizer();
   return (
     <>
       <RowGroup
-        title="To decide"
-        footer="Keep one count when a section was recounted. Add them when people shared the section. Until you decide, it is not in the total."
+        title={t('combinerDevices.conflicts.undecidedTitle')}
+        footer={t('combinerDevices.conflicts.undecidedFooter')}
       >
         <PagedList
           name="undecided-conflicts"
           limit={5}
-          emptyText="Nothing to decide. A section appears here when two counts hold it."
+          emptyText={t('combinerDevices.conflicts.undecidedEmpty')}
         >
           {renderConflicts}
         </PagedList>
       </RowGroup>
-      <RowGroup title="Decided">
+      <RowGroup title={t('combinerDevices.conflicts.decidedTitle')}>
         <PagedList
           name="decided-conflicts"
           limit={5}
-          emptyText="No decisions yet."
+          emptyText={t('combinerDevices.conflicts.decidedEmpty')}
         >
           {renderConflicts}
         </PagedList>
@@ -35,6 +39,6 @@ export function ConflictsScreen(): ReactNode {
 
 function renderConflicts(conflicts: ConflictRow[]): ReactNode {
   return conflicts.map(conflict => (
-    <ConflictItem key={conflict.id} conflict={conflict} />
+    <ConflictItem key={getLocationKey(conflict)} conflict={conflict} />
   ));
 }

@@ -1,57 +1,60 @@
 import type { ReactNode } from 'react';
 import { useMutation } from '@tanstack/react-query';
 
-import { formatCount } from '@shelftally/data/format/counts';
+import type { DisplayText } from '@shelftally/data/i18n/message';
 
-import { getErrorMessage } from '../../../errors';
-import type { UploadReceipt } from '../../../server/uploadFileRoutes';
-import {
-  MAX_UPLOAD_BYTES,
-  UPLOAD_LIMIT_MESSAGE,
-} from '../../../uploads/uploadLimit';
+import type { AddedFile } from '../../../server/uploadFileRoutes';
+import { checkUploadSize } from '../../../uploads/uploadLimit';
 import { postFile } from '../../api/requests';
 import { FilePickerRow } from '../../components/FilePickerRow';
 import { NoticeBanner } from '../../components/NoticeBanner';
+import { describeError } from '../../describeError';
+import { useLocalizer } from '../../LocalizerContext';
+import { AddedFileBanner } from './AddedFileBanner';
+
+type FileResult = { fileName: string } & (
+  { file: AddedFile } | { reason: DisplayText }
+);
 
 export function AddFilesRow(): ReactNode {
+  const { t } = useLocalizer();
   const { mutate, data, isPending } = useMutation({ mutationFn: addFiles });
   return (
     <>
       <FilePickerRow
-        label={isPending ? 'Adding…' : 'Add JSON files…'}
+        label={
+          isPending
+            ? t('combinerDevices.addFiles.adding')
+            : t('combinerDevices.addFiles.action')
+        }
         isMultiple
         onPick={mutate}
       />
-      {data && data.addedCount > 0 && (
-        <NoticeBanner tone="success">
-          Added {formatCount(data.addedCount, 'file')}.
-        </NoticeBanner>
+      {data?.map((result, index) =>
+        'file' in result ? (
+          <AddedFileBanner key={index} {...result} />
+        ) : (
+          <NoticeBanner key={index} tone="error">
+            {t('combinerDevices.addFiles.failed', result)}
+          </NoticeBanner>
+        ),
       )}
-      {data?.errorMessages.map(message => (
-        <NoticeBanner key={message} tone="error">
-          {message}
-        </NoticeBanner>
-      ))}
     </>
   );
 }
 
-async function addFiles(
-  files: File[],
-): Promise<{ addedCount: number; errorMessages: string[] }> {
-  const errorMessages: string[] = [];
+async function addFiles(files: File[]): Promise<FileResult[]> {
+  const results: FileResult[] = [];
   for (const file of files) {
-    await addFile(file).catch((error: unknown) =>
-      errorMessages.push(
-        `${file.name} was not added. ${getErrorMessage(error)}`,
-      ),
-    );
+    try {
+      checkUploadSize(file.size);
+      results.push({
+        fileName: file.name,
+        file: await postFile<AddedFile>('uploads', file),
+      });
+    } catch (error) {
+      results.push({ fileName: file.name, reason: describeError(error) });
+    }
   }
-  return { addedCount: files.length - errorMessages.length, errorMessages };
-}
-
-async function addFile(file: File): Promise<void> {
-  if (file.size > MAX_UPLOAD_BYTES) throw new Error(UPLOAD_LIMIT_MESSAGE);
-  const { entryCount } = await postFile<UploadReceipt>('uploads', file);
-  if (entryCount === 0) throw new Error('It has no entries.');
+  return results;
 }

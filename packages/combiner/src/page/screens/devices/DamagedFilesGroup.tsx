@@ -3,30 +3,38 @@ import type { ReactNode } from 'react';
 import { useOverview } from '../../api/queries';
 import { PagedList } from '../../components/PagedList';
 import { RowGroup } from '../../components/RowGroup';
+import { useLocalizer } from '../../LocalizerContext';
 import { ExclusionButton } from './ExclusionButton';
 
 export function DamagedFilesGroup(): ReactNode {
+  const { t, formatText } = useLocalizer();
   if (!useOverview().hasDamagedFiles) return null;
   return (
     <RowGroup
-      title="Damaged files"
-      footer="These uploads cannot be read, so they are not counted. Have the phones send again, then exclude each file."
+      title={t('combinerDevices.damagedFiles.title')}
+      footer={t('combinerDevices.damagedFiles.footer')}
     >
-      <PagedList name="damaged-files" limit={10} emptyText="No damaged files.">
+      <PagedList
+        name="damaged-files"
+        limit={10}
+        emptyText={t('combinerDevices.damagedFiles.empty')}
+      >
         {files =>
           files.map(({ fileName, reason, isExcluded }) => (
             <div key={fileName} className="row">
               <div className="grow">
                 <div className="code">{fileName}</div>
                 <div className={isExcluded ? 'detail' : 'detail error'}>
-                  {isExcluded && 'Excluded by you. '}
-                  {reason}
+                  {isExcluded
+                    ? t('combinerDevices.damagedFiles.excluded', { reason })
+                    : formatText(reason)}
                 </div>
               </div>
               <ExclusionButton
-                ids={[fileName]}
+                kind="file"
+                id={fileName}
                 isExcluded={isExcluded}
-                subject={fileName}
+                name={fileName}
               />
             </div>
           ))

@@ -1,79 +1,83 @@
 import { type ReactNode, useState } from 'react';
 
-import { formatCount } from '@shelftally/data/format/counts';
-
 import type { DeviceRow } from '../../../review/devices';
-import { formatTime } from '../../format';
+import { useLocalizer } from '../../LocalizerContext';
 import { DeviceNameForm } from './DeviceNameForm';
 import { ExclusionButton } from './ExclusionButton';
 import { UploadItem } from './UploadItem';
 
 export function DeviceItem({ device }: { device: DeviceRow }): ReactNode {
+  const { t } = useLocalizer();
   const [isRenaming, setIsRenaming] = useState(false);
   const { deviceId, name, status, uploads } = device;
+  const hasName = name !== deviceId;
   const title = {
     accepted: name,
-    pending: 'New phone',
-    ignored: 'Excluded phone',
+    pending: t('combinerDevices.phones.newPhone'),
+    excluded: hasName ? name : t('combinerDevices.phones.excludedPhone'),
   }[status];
-  const currentUploads = uploads.filter(row => row.status !== 'replaced');
-  const replacedUploads = uploads.filter(row => row.status === 'replaced');
+  const exclusionButton = (
+    <ExclusionButton
+      kind="device"
+      id={deviceId}
+      name={name}
+      isExcluded={status === 'excluded'}
+    />
+  );
   return (
     <article className="device" aria-label={name}>
       <div className="row">
         <div className="grow">
           <h3>{title}</h3>
           <div className="detail">
-            {deviceId} · last upload {formatTime(device.lastExportedAt)}
+            {t('combinerDevices.phones.lastUpload', {
+              deviceId,
+              receivedAt: device.lastReceivedAt,
+            })}
           </div>
         </div>
         {status === 'pending' && (
           <DeviceNameForm
             deviceId={deviceId}
-            initialName=""
-            submitLabel="Accept"
+            initialName={hasName ? name : ''}
+            submitLabel={t('combinerDevices.phones.accept')}
           >
-            <ExclusionButton
-              ids={uploads.map(upload => upload.id)}
-              isExcluded={false}
-              subject={`phone ${deviceId}`}
-            />
+            {exclusionButton}
           </DeviceNameForm>
         )}
         {status === 'accepted' && !isRenaming && (
           <button
-            aria-label={`Rename ${name}`}
+            aria-label={t('combinerDevices.phones.renameLabel', { name })}
             onClick={() => setIsRenaming(true)}
           >
-            Rename
+            {t('combinerDevices.phones.rename')}
           </button>
         )}
+        {status !== 'pending' && !isRenaming && exclusionButton}
         {isRenaming && (
           <DeviceNameForm
             deviceId={deviceId}
             initialName={name}
-            submitLabel="Save"
+            submitLabel={t('common.save')}
+            autoFocus
             onSaved={() => setIsRenaming(false)}
           >
             <button type="button" onClick={() => setIsRenaming(false)}>
-              Cancel
+              {t('common.cancel')}
             </button>
           </DeviceNameForm>
         )}
       </div>
-      {currentUploads.map(upload => (
-        <UploadItem key={upload.id} upload={upload} />
+      {uploads.map((upload, index) => (
+        <UploadItem
+          key={upload.countId + upload.mode}
+          upload={upload}
+          canExclude={
+            status === 'accepted' &&
+            upload.countId !== uploads[index - 1]?.countId
+          }
+        />
       ))}
-      {replacedUploads.length > 0 && (
-        <details>
-          <summary>
-            {formatCount(replacedUploads.length, 'earlier upload')}
-          </summary>
-          {replacedUploads.map(upload => (
-            <UploadItem key={upload.id} upload={upload} />
-          ))}
-        </details>
-      )}
     </article>
   );
 }

@@ -2,11 +2,13 @@ import { type ReactNode, useState } from 'react';
 
 import { useChange } from '../../api/queries';
 import { TextField } from '../../components/TextField';
+import { useLocalizer } from '../../LocalizerContext';
 
 interface Props {
   deviceId: string;
   initialName: string;
   submitLabel: string;
+  autoFocus?: boolean;
   onSaved?: () => void;
   /** The alternative to submitting. */
   children: ReactNode;
@@ -16,9 +18,11 @@ export function DeviceNameForm({
   deviceId,
   initialName,
   submitLabel,
+  autoFocus,
   onSaved,
   children,
 }: Props): ReactNode {
+  const { t } = useLocalizer();
   const [name, setName] = useState(initialName);
   const { mutate, error } = useChange('devices');
   return (
@@ -29,11 +33,10 @@ export function DeviceNameForm({
       }}
     >
       <TextField
-        label="Name"
+        label={t('combinerDevices.phones.name')}
         value={name}
         error={error}
-        // A new device's form appears by itself, so it must not take the focus.
-        autoFocus={initialName !== ''}
+        autoFocus={autoFocus}
         onChange={setName}
       />
       <button className="primary">{submitLabel}</button>

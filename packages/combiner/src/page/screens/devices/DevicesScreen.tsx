@@ -4,22 +4,29 @@ import { BlockersBanner } from '../../components/BlockersBanner';
 import { PagedList } from '../../components/PagedList';
 import { RowGroup } from '../../components/RowGroup';
 import { StoreTotal } from '../../components/StoreTotal';
+import { useLocalizer } from '../../LocalizerContext';
 import { DamagedFilesGroup } from './DamagedFilesGroup';
 import { DeviceItem } from './DeviceItem';
+import { FailedSavesGroup } from './FailedSavesGroup';
+import { QuestionsGroup } from './QuestionsGroup';
 import { ReceiveGroup } from './ReceiveGroup';
+import { stopRepeatedClick } from './stopRepeatedClick';
 
 export function DevicesScreen(): ReactNode {
+  const { t } = useLocalizer();
   return (
-    <>
+    <div onClickCapture={stopRepeatedClick}>
       <BlockersBanner />
       <StoreTotal />
+      <FailedSavesGroup />
+      <QuestionsGroup />
       <DamagedFilesGroup />
       <ReceiveGroup />
-      <RowGroup title="Received">
+      <RowGroup title={t('combinerDevices.phones.title')}>
         <PagedList
           name="devices"
           limit={50}
-          emptyText="No counts yet. A phone appears here as soon as it sends."
+          emptyText={t('combinerDevices.phones.empty')}
         >
           {devices =>
             devices.map(device => (
@@ -28,6 +35,6 @@ export function DevicesScreen(): ReactNode {
           }
         </PagedList>
       </RowGroup>
-    </>
+    </div>
   );
 }

@@ -1,35 +1,44 @@
 import type { ReactNode } from 'react';
 
+import type { Exclusion } from '../../../storage/manifestFile';
 import { useChange } from '../../api/queries';
+import { describeError } from '../../describeError';
+import { useLocalizer } from '../../LocalizerContext';
 
-interface Props {
-  ids: string[];
+interface Props extends Exclusion {
+  /** Identifies the subject in the button's accessible name. */
+  name: string;
   isExcluded: boolean;
-  /** Completes the button's accessible name. */
-  subject: string;
 }
 
 export function ExclusionButton({
-  ids,
+  kind,
+  id,
+  name,
   isExcluded,
-  subject,
 }: Props): ReactNode {
+  const { t, formatText } = useLocalizer();
   const { mutate, error } = useChange('exclusions');
-  const action = isExcluded ? 'Include' : 'Exclude';
   return (
     <>
       {error && (
         <span className="detail error" role="alert">
-          {error.message}
+          {formatText(describeError(error))}
         </span>
       )}
       <button
         type="button"
         className={isExcluded ? undefined : 'error'}
-        aria-label={`${action} ${subject}`}
-        onClick={() => mutate({ ids, isExcluded: !isExcluded })}
+        aria-label={
+          isExcluded
+            ? t(`combinerDevices.includeLabel.${kind}`, { name })
+            : t(`combinerDevices.excludeLabel.${kind}`, { name })
+        }
+        onClick={() => mutate({ kind, id, isExcluded: !isExcluded })}
       >
-        {action}
+        {isExcluded
+          ? t(`combinerDevices.include.${kind}`)
+          : t(`combinerDevices.exclude.${kind}`)}
       </button>
     </>
   );

@@ -3,32 +3,38 @@ import type { ReactNode } from 'react';
 import { useOverview } from '../../api/queries';
 import { RowGroup } from '../../components/RowGroup';
 import { ValueRow } from '../../components/ValueRow';
-import { formatTime } from '../../format';
+import { useLocalizer } from '../../LocalizerContext';
 import { AddFilesRow } from './AddFilesRow';
 
 export function ReceiveGroup(): ReactNode {
+  const { t } = useLocalizer();
   const { uploadAddress, lastConnectionTest } = useOverview();
   const { hosts, port } = uploadAddress;
   return (
     <RowGroup
-      title="Receive counts"
-      footer="Enter the host and port in each phone's Settings, then tap Send over Wi-Fi. Sending again never doubles a count."
+      title={t('combinerDevices.receive.title')}
+      footer={t('combinerDevices.receive.footer')}
     >
-      <ValueRow label="Host">
+      <ValueRow label={t('combinerDevices.receive.host')}>
         {hosts.length > 0 ? (
-          <span className="address">{hosts.join(' or ')}</span>
+          <div className="address number">
+            {hosts.map(host => (
+              <div key={host}>{host}</div>
+            ))}
+          </div>
         ) : (
-          <span className="warning">Join the same Wi-Fi as the phones</span>
+          <span className="warning">
+            {t('combinerDevices.receive.noNetwork')}
+          </span>
         )}
       </ValueRow>
-      <ValueRow label="Port">
+      <ValueRow label={t('combinerDevices.receive.port')}>
         <span className="address">{port}</span>
       </ValueRow>
       {lastConnectionTest && (
-        <ValueRow label="Last connection test">
+        <ValueRow label={t('combinerDevices.receive.lastConnectionTest')}>
           <span className="secondary">
-            {lastConnectionTest.deviceId} ·{' '}
-            {formatTime(lastConnectionTest.receivedAt)}
+            {t('combinerDevices.receive.connectionTest', lastConnectionTest)}
           </span>
         </ValueRow>
       )}

@@ -1,41 +1,52 @@
 import type { ReactNode } from 'react';
 
-import { formatCount } from '@shelftally/data/format/counts';
-
-import type { UploadStatus } from '../../../combining/classifyUploads';
-import { TRIAL_LENGTH_MESSAGE } from '../../../combining/trialLength';
-import { UPLOAD_STATUS_MESSAGES } from '../../../combining/uploadMessages';
+import type { UploadStatus } from '../../../combining/uploadStatus';
 import type { UploadRow } from '../../../review/devices';
-import { formatTime } from '../../format';
+import { useLocalizer } from '../../LocalizerContext';
 import { ExclusionButton } from './ExclusionButton';
 
 const STATUS_TONES: Partial<Record<UploadStatus, string>> = {
   counted: 'success',
+  partlyCounted: 'success',
+  heldBack: 'warning',
   pending: 'warning',
 };
 
-export function UploadItem({ upload }: { upload: UploadRow }): ReactNode {
-  const { id, status, mode } = upload;
-  const time = formatTime(upload.exportedAt);
+interface Props {
+  upload: UploadRow;
+  canExclude: boolean;
+}
+
+export function UploadItem({ upload, canExclude }: Props): ReactNode {
+  const { t, formatText, formatDateTime } = useLocalizer();
+  const { countId, exportedAt, status, mode, warnings } = upload;
+  const entries = t('common.entryCount', { count: upload.entryCount });
+  const sections = t('common.sectionCount', { count: upload.sectionCount });
   return (
     <div className="upload">
       <div className="grow">
-        {time} · {formatCount(upload.entryCount, 'entry', 'entries')} ·{' '}
-        {mode === 'summarized'
-          ? 'summarized, no sections'
-          : formatCount(upload.sectionCount, 'section')}
-        {upload.hasTrialLength && (
-          <div className="warning">{TRIAL_LENGTH_MESSAGE}</div>
-        )}
+        {mode === 'detailed'
+          ? t('combinerDevices.phones.detailed', {
+              exportedAt,
+              entries,
+              sections,
+            })
+          : t('combinerDevices.phones.summarized', { exportedAt, entries })}
+        {warnings.map(warning => (
+          <div key={warning.code} className="warning">
+            {formatText(warning)}
+          </div>
+        ))}
       </div>
       <span className={STATUS_TONES[status] ?? 'secondary'}>
-        {UPLOAD_STATUS_MESSAGES[status]}
+        {t(`combinerDevices.status.${status}`)}
       </span>
-      {status !== 'pending' && (
+      {canExclude && (
         <ExclusionButton
-          ids={[id]}
+          kind="count"
+          id={countId}
+          name={formatDateTime(exportedAt)}
           isExcluded={status === 'excluded'}
-          subject={`upload of ${time}`}
         />
       )}
     </div>

@@ -1,0 +1,158 @@
+import type { CountRecord } from '@shelftally/data/schema';
+
+import {
+  compareHeaders,
+  compareUploads,
+  getUploadHeader,
+  type ReceivedUpload,
+  type UploadHeader,
+} from '../uploads/receivedUpload';
+import { diffRecords, hasSharedRecord } from './compareRecords';
+
+export interface DroppedRecord extends CountRecord {
+  /** That of the last upload that held the record at this location. */
+  exportedAt: number;
+}
+
+/**
+ * The uploads that one device made between two deletions of its inventory:
+ * those connected by shared records. A device's empty uploads are one count.
+ * Its size in memory is independent of the number of uploads.
+ */
+export interface DeviceCount {
+  /** The ID of the upload that started it. */
+  id: string;
+  deviceId: string;
+  /** Newest first. */
+  headers: UploadHeader[];
+  /** The newest upload of each mode, newest first. */
+  latestUploads: [ReceivedUpload, ...ReceivedUpload[]];
+  /** The records of earlier detailed uploads that were deleted or moved. */
+  droppedRecords: readonly DroppedRecord[];
+}
+
+export function hasUpload(
+  counts: readonly DeviceCount[],
+  uploadId: string,
+): boolean {
+  return counts.some(({ headers }) =>
+    headers.some(({ id }) => id === uploadId),
+  );
+}
+
+export function getLastReceivedAt(
+  counts: readonly DeviceCount[],
+  deviceId: string,
+): number {
+  return counts
+    .filter(count => count.deviceId === deviceId)
+    .flatMap(count => count.headers)
+    .reduce((time, header) => Math.max(time, header.receivedAt), 0);
+}
+
+export function isEmptyCount({ latestUploads }: DeviceCount): boolean {
+  return latestUploads[0].entries.length === 0;
+}
+
+/** Adds `upload` to the count that it continues, or starts a new count. */
+export function addUpload(
+  counts: readonly DeviceCount[],
+  upload: ReceivedUpload,
+): DeviceCount[] {
+  const relatedCounts = counts.filter(count => isPartOfCount(upload, count));
+  return [
+    ...counts.filter(count => !relatedCounts.includes(count)),
+    mergeCounts(relatedCounts, upload),
+  ];
+}
+
+function isPartOfCount(upload: ReceivedUpload, count: DeviceCount): boolean {
+  if (upload.deviceId !== count.deviceId) return false;
+  if (upload.entries.length === 0) return isEmptyCount(count);
+  return (
+    count.latestUploads.some(other => hasSharedRecord(upload, other)) ||
+    hasSharedRecord(upload, { mode: 'detailed', entries: count.droppedRecords })
+  );
+}
+
+/** There are several `counts` when a late upload shows that they are one. */
+export function mergeCounts(
+  counts: readonly DeviceCount[],
+  upload: ReceivedUpload,
+): DeviceCount {
+  const [newestCount, ...otherCounts] = counts.toSorted((first, second) =>
+    compareUploads(first.latestUploads[0], second.latestUploads[0]),
+  );
+  const uploadCount: DeviceCount = {
+    id: upload.id,
+    deviceId: upload.deviceId,
+    headers: [getUploadHeader(upload)],
+    latestUploads: [upload],
+    droppedRecords: [],
+  };
+  return newestCount
+    ? [...otherCounts, uploadCount].reduce(absorbCount, newestCount)
+    : uploadCount;
+}
+
+function absorbCount(count: DeviceCount, other: DeviceCount): DeviceCount {
+  return other.latestUploads.reduce(applyUpload, {
+    ...count,
+    headers: [...count.headers, ...other.headers].sort(compareHeaders),
+    droppedRecords: addDroppedRecords(
+      count.droppedRecords,
+      other.droppedRecords,
+    ),
+  });
+}
+
+function applyUpload(count: DeviceCount, upload: ReceivedUpload): DeviceCount {
+  const current = count.latestUploads.find(({ mode }) => mode === upload.mode);
+  if (!current) return setLatestUpload(count, upload);
+
+  const isNewer = compareUploads(upload, current) < 0;
+  const [earlier, later] = isNewer ? [current, upload] : [upload, current];
+  const { laterRecords, missingRecords } = diffRecords(
+    earlier.entries,
+    later.entries,
+  );
+  const { mode, exportedAt } = earlier;
+  const droppedRecords = addDroppedRecords(
+    count.droppedRecords,
+    mode === 'detailed'
+      ? missingRecords.map(record => ({ ...record, exportedAt }))
+      : [],
+  );
+  return setLatestUpload(
+    { ...count, droppedRecords },
+    isNewer ? { ...upload, entries: laterRecords } : current,
+  );
+}
+
+function setLatestUpload(
+  count: DeviceCount,
+  upload: ReceivedUpload,
+): DeviceCount {
+  const latestUploads: DeviceCount['latestUploads'] = [
+    upload,
+    ...count.latestUploads.filter(({ mode }) => mode !== upload.mode),
+  ];
+  return { ...count, latestUploads: latestUploads.sort(compareUploads) };
+}
+
+/** Keeps the last exported version of each record. */
+function addDroppedRecords(
+  records: readonly DroppedRecord[],
+  addedRecords: readonly DroppedRecord[],
+): readonly DroppedRecord[] {
+  if (addedRecords.length === 0) return records;
+  const recordsByKey = new Map(
+    [...records, ...addedRecords]
+      .sort((first, second) => first.exportedAt - second.exportedAt)
+      .map(record => [
+        [record.area, record.section, record.createdAt, record.code].join('\n'),
+        record,
+      ]),
+  );
+  return [...recordsByKey.values()];
+}

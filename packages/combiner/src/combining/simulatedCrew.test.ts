@@ -1,0 +1,79 @@
+import { getQuantity } from '../../test/combineAll';
+import { simulateCrew } from '../../test/simulateCrew';
+import { createTemporaryDirectory } from '../../test/temporaryDirectory';
+import { answerQuestions, decideConflict } from '../review/manifestChanges';
+import { CountStore } from '../storage/CountStore';
+import { combineStoredUploads } from './combineStoredUploads';
+import { listOpenQuestions, listUndecidedConflicts } from './combineUploads';
+
+const NIGHT_COUNT = Number(process.env.SIMULATED_NIGHTS ?? 8);
+const SEEDS = Array.from({ length: NIGHT_COUNT }, (_, seed) => seed);
+
+/** Answers until nothing is open. Resolves with the number of answers. */
+async function answerTruthfully(store, { isStale }) {
+  for (let answerCount = 0; ; answerCount++) {
+    const count = combineStoredUploads(store.state);
+    const [question] = listOpenQuestions(count);
+    const [conflict] = listUndecidedConflicts(count);
+    if (question) {
+      const { id, upload, segments } = question;
+      const isKept = segments.some(({ entries }) =>
+        entries.some(record => !isStale(upload.deviceId, record)),
+      );
+      await store.updateManifest(state =>
+        answerQuestions(state, { questionIds: [id], isKept }),
+      );
+    } else if (conflict) {
+      const sides = /^shared/i.test(conflict.section)
+        ? conflict.sides
+        : conflict.sides.slice(-1);
+      const keptSideIds = sides.map(side => side.id);
+      await store.updateManifest(state =>
+        decideConflict(state, { conflictId: conflict.id, keptSideIds }),
+      );
+    } else {
+      return answerCount;
+    }
+  }
+}
+
+/** The leader also answers during the night, and restarts the combiner. */
+async function runNight(night) {
+  const directory = createTemporaryDirectory();
+  let store = await CountStore.open(directory);
+  await store.updateManifest(({ manifest }) => ({
+    ...manifest,
+    devices: night.deviceIds.map(deviceId => ({ deviceId, name: deviceId })),
+  }));
+  let answerCount = 0;
+  for (const [index, { bytes, source }] of night.arrivals.entries()) {
+    await store.addUpload(bytes, source);
+    if (index % 7 === 3) answerCount += await answerTruthfully(store, night);
+    if (index % 20 === 19) {
+      await store.close();
+      store = await CountStore.open(directory);
+    }
+  }
+  answerCount += await answerTruthfully(store, night);
+  await store.close();
+  return {
+    answerCount,
+    quantity: getQuantity(combineStoredUploads(store.state)),
+  };
+}
+
+it.each(SEEDS)(
+  'totals the shelves on night %i, with input errors',
+  async seed => {
+    const night = simulateCrew(seed, true);
+    expect((await runNight(night)).quantity).toBe(night.shelfQuantity);
+  },
+);
+
+it.each(SEEDS)('asks nothing on night %i, without input errors', async seed => {
+  const night = simulateCrew(seed, false);
+  expect(await runNight(night)).toEqual({
+    answerCount: 0,
+    quantity: night.shelfQuantity,
+  });
+});

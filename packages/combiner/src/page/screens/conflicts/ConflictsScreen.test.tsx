@@ -1,0 +1,46 @@
+import { screen, within } from '@testing-library/react';
+
+import { createRecord } from '../../../../test/factories';
+import {
+  findGroup,
+  findTableRows,
+  renderPage,
+} from '../../../../test/renderPage';
+import { startTestCombiner } from '../../../../test/testCombiner';
+
+let combiner;
+let user;
+beforeEach(async () => {
+  combiner = await startTestCombiner();
+  await combiner.sendAcceptedUpload('d1', 10, [
+    createRecord('D5@2.49', 1, { section: '01', quantity: 9 }),
+  ]);
+  await combiner.sendAcceptedUpload('d2', 10, [
+    createRecord('D5@2.49', 2, { section: '1', quantity: 10 }),
+  ]);
+  user = renderPage(combiner, 'conflicts');
+});
+
+async function getQuantityOnceDecided() {
+  await (await findGroup('Decided')).findByRole('article');
+  return (await combiner.getJson('overview')).totals.quantity;
+}
+
+it('lists the items that differ', async () => {
+  expect(await findTableRows('To decide')).toEqual([
+    ['D5@2.49', 'Department 5 at 2.49', '9', '10'],
+  ]);
+});
+
+it('keeps one count of a section', async () => {
+  const side = await screen.findByRole('group', { name: 'Count 2: Phone d2' });
+  await user.click(
+    within(side).getByRole('button', { name: 'Keep only this count' }),
+  );
+  expect(await getQuantityOnceDecided()).toBe(10);
+});
+
+it('adds both counts of a section', async () => {
+  await user.click(await screen.findByRole('button', { name: 'Add both' }));
+  expect(await getQuantityOnceDecided()).toBe(19);
+});

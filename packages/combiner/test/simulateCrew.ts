@@ -1,0 +1,214 @@
+import { START_TIME } from '@shelftally/data/test/factories';
+
+import { groupRows, sumQuantities } from '../src/collections';
+import { encodeJson } from './factories';
+
+const HOUR_MS = 3_600_000;
+const CLOCK_SHIFTS_MS = [1, 5, 30, 9000].flatMap(hours => [
+  hours * HOUR_MS,
+  -hours * HOUR_MS,
+]);
+const STEP_COUNT = 40;
+
+/**
+ * Simulates one night. Returns the uploads in their order of arrival, the
+ * quantity on the shelves, and a test for the entries that are not on
+ * them. Without `hasInputErrors` the crew only counts, corrects and
+ * sends, and requests are still repeated and reordered.
+ */
+export function simulateCrew(seed, hasInputErrors) {
+  const getRandom = createRandom(seed);
+  const pick = values => values[getRandom(values.length)];
+  const arrivals = [];
+  const staleKeys = new Set();
+  let time = START_TIME;
+  let sectionCount = 0;
+  let shelfQuantity = 0;
+
+  function addEntries(device, section, items) {
+    const entries = items.map(({ code, quantity }) => {
+      time += 1 + getRandom(20_000);
+      return {
+        area: 'A',
+        section,
+        code,
+        quantity,
+        createdAt: time + device.clockOffset,
+      };
+    });
+    device.entries.push(...entries);
+    return entries;
+  }
+
+  function createItems() {
+    return Array.from({ length: 1 + getRandom(4) }, () => ({
+      code: `C${getRandom(12)}`,
+      quantity: pick([1 + getRandom(40), (1 + getRandom(9000)) / 1000]),
+    }));
+  }
+
+  function createShelf() {
+    const items = createItems();
+    shelfQuantity = sumQuantities([{ quantity: shelfQuantity }, ...items]);
+    return { section: String(++sectionCount), items };
+  }
+
+  function markStale(device, entries) {
+    for (const { createdAt } of entries) {
+      staleKeys.add(`${device.deviceId} ${createdAt}`);
+    }
+  }
+
+  function exportCount(device, source = 'network', mode = 'detailed') {
+    time += 1000;
+    device.exportedAt = Math.max(
+      time + device.clockOffset,
+      device.exportedAt + 1,
+    );
+    const records =
+      mode === 'detailed'
+        ? device.entries
+        : Array.from(
+            groupRows(device.entries, entry => entry.code).values(),
+            group => ({
+              ...group[0],
+              quantity: sumQuantities(group),
+              createdAt: Math.min(...group.map(entry => entry.createdAt)),
+            }),
+          );
+    const bytes = encodeJson({
+      deviceId: device.deviceId,
+      exportedAt: new Date(device.exportedAt),
+      mode,
+      entries: records.map(record => ({
+        ...record,
+        createdAt: new Date(record.createdAt),
+      })),
+    });
+    return { bytes, source };
+  }
+
+  function deliver(arrival, delayMs = 0) {
+    arrivals.push({ ...arrival, arrivalTime: time + delayMs });
+  }
+
+  function clear(device) {
+    device.entries = [];
+    device.exportedAt = -Infinity;
+  }
+
+  function countSection(device) {
+    const { section, items } = createShelf();
+    return addEntries(device, section, items);
+  }
+
+  const routineActions = {
+    countSection,
+    send: device => deliver(exportCount(device)),
+    addFile: device => deliver(exportCount(device, 'file'), getRandom(HOUR_MS)),
+    repeatSend(device) {
+      const arrival = exportCount(device);
+      deliver(arrival);
+      deliver(arrival, getRandom(HOUR_MS));
+    },
+    reorderSends(device) {
+      deliver(exportCount(device), getRandom(HOUR_MS));
+      countSection(device);
+      deliver(exportCount(device));
+    },
+    editQuantity(device) {
+      const entry = pick(device.entries);
+      const { quantity } = entry;
+      entry.quantity = 4011;
+      deliver(exportCount(device));
+      entry.quantity = quantity;
+    },
+    deleteEntries(device) {
+      const entries = addEntries(device, `T${++sectionCount}`, createItems());
+      deliver(exportCount(device));
+      device.entries = device.entries.filter(entry => !entries.includes(entry));
+      markStale(device, entries);
+    },
+  };
+
+  const inputErrors = {
+    changeClock(device) {
+      device.clockOffset += pick(CLOCK_SHIFTS_MS);
+    },
+    clearAfterSend(device) {
+      deliver(exportCount(device, pick(['network', 'file'])));
+      clear(device);
+      if (getRandom(2) === 0) inputErrors.changeClock(device);
+      if (getRandom(2) === 0) deliver(exportCount(device));
+      countSection(device);
+    },
+    recountUnderAnotherName(device) {
+      deliver(exportCount(device));
+      clear(device);
+      const { section, items } = createShelf();
+      markStale(device, addEntries(device, `W${section}`, items));
+      deliver(exportCount(device));
+      clear(device);
+      if (getRandom(2) === 0) inputErrors.changeClock(device);
+      addEntries(device, section, items);
+    },
+    countSectionTwice(device) {
+      const other = pick(devices.filter(candidate => candidate !== device));
+      const entries = countSection(device);
+      const spelling = pick(['', '0', '00']) + entries[0].section;
+      addEntries(other, spelling, entries);
+    },
+    shareSection(device) {
+      const other = pick(devices.filter(candidate => candidate !== device));
+      const { section, items } = createShelf();
+      addEntries(device, `Shared ${section}`, items);
+      addEntries(other, `shared${section}`, createShelf().items);
+    },
+    addSummaryFile(device) {
+      deliver(exportCount(device, 'file', 'summarized'));
+    },
+  };
+
+  const devices = Array.from({ length: 2 + getRandom(3) }, (_, index) => ({
+    deviceId: `d${index}`,
+    clockOffset: 0,
+    exportedAt: -Infinity,
+    entries: [],
+  }));
+  for (const device of devices) {
+    if (hasInputErrors && getRandom(3) === 0) {
+      device.clockOffset = -(12 + getRandom(200)) * HOUR_MS;
+      markStale(device, addEntries(device, '1', createItems()));
+      device.clockOffset = 0;
+    }
+    if (getRandom(2) === 0) deliver(exportCount(device));
+    countSection(device);
+  }
+  const actions = Object.values({
+    ...routineActions,
+    ...(hasInputErrors && inputErrors),
+  });
+  for (let step = 0; step < STEP_COUNT; step++) pick(actions)(pick(devices));
+  for (const device of devices) {
+    deliver(exportCount(device, pick(['network', 'file'])));
+  }
+
+  return {
+    arrivals: arrivals.sort(
+      (first, second) => first.arrivalTime - second.arrivalTime,
+    ),
+    deviceIds: devices.map(device => device.deviceId),
+    shelfQuantity,
+    isStale: (deviceId, { createdAt }) =>
+      staleKeys.has(`${deviceId} ${createdAt}`),
+  };
+}
+
+/** Returns a function that gives an integer from 0 to `limit` - 1. */
+function createRandom(seed) {
+  let state = 1 + seed * 7919;
+  return limit => {
+    state = (state * 48_271) % 2_147_483_647;
+    return state % limit;
+  };
+}
