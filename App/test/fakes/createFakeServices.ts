@@ -17,7 +17,10 @@ export function createFakeServices(overrides = {}) {
     },
     filePicker: { pickFile: jest.fn(async () => null) },
     inventoryUploader: {
-      uploadInventory: jest.fn(async () => ({ status: 'delivered' })),
+      uploadInventory: jest.fn(async () => ({
+        status: 'delivered',
+        receipt: null,
+      })),
     },
     keyValueStore: createFakeKeyValueStore(),
     licenceClient: createFakeLicenceClient(),
