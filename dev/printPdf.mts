@@ -3,7 +3,7 @@ import { json } from 'node:stream/consumers';
 import { chromium } from '@playwright/test';
 
 import type { PdfRequest } from '../App/app/services/PdfRenderer.ts';
-import { findChromium } from './findChromium.ts';
+import { findChromium } from './findChromium.mts';
 
 /** Responds with the PDF that Chromium prints from the posted `PdfRequest`. */
 export async function printPdf(

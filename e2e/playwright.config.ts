@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from '../dev/findChromium';
+import { findChromium } from '../dev/findChromium.mts';
 
 export default defineConfig({
   globalSetup: './startServers.ts',
