@@ -239,7 +239,7 @@ describe('readFileBytes', () => {
   it('joins the chunks of a large file', async () => {
     files.set('/large.csv', LARGE_CONTENT);
     expect(LARGE_CONTENT.equals(await readFileBytes('/large.csv'))).toBe(true);
-    expect(fs.read).toHaveBeenCalledTimes(3);
+    expect(fs.read).toHaveBeenCalledTimes(5);
   });
 
   it('rejects a file that is shorter than its reported size', async () => {

@@ -1,7 +1,7 @@
 import { read, stat } from '@dr.pogodin/react-native-fs';
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
-const READ_CHUNK_BYTES = 256 * 1024;
+const READ_CHUNK_BYTES = 128 * 1024;
 
 /**
  * Reads in chunks, because `readFile` holds the whole file as base64 in
