@@ -7,8 +7,8 @@ import {
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1'];
 
 /**
- * Forwards the preview's Wi-Fi send to the `target` URL, without the browser's
- * origin headers. Any host but this computer gets no response, and times out.
+ * Forwards the preview's request to the `target` URL, without the browser's
+ * Origin header. Any host but this computer gets no response, and times out.
  */
 export function forwardUpload(
   request: IncomingMessage,
@@ -21,14 +21,15 @@ export function forwardUpload(
     return;
   }
 
-  const upstreamRequest = createRequest(
+  const headers = { ...request.headers };
+ delete headers.origin;
+ const upstreamRequest = createRequest(
     {
       host: '127.0.0.1',
       port: target.port,
-      method: 'POST',
-      headers: {
-        'content-type': request.headers['content-type'] ?? 'text/plain',
-      },
+      method: request.method,
+ path: target.pathname + target.search,
+ headers,
     },
     upstreamResponse => {
       response.statusCode = upstreamResponse.statusCode ?? 502;

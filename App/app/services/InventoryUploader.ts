@@ -1,15 +1,25 @@
+import type { UploadReceipt } from '@shelftally/data/crew/uploadApi';
+
 interface UploadRequest {
   /** A host name, an IPv4 address, or an IPv6 address in brackets. */
   host: string;
   port: number;
   json: string;
+  /** The only visit that may receive `json`; null when any may. */
+  expectedVisitId: string | null;
+  /** Awaited before `json` is posted to a visit, since its response can be lost. */
+  onVisit: (visitId: string) => Promise<void>;
   signal: AbortSignal;
   /** Receives the uploaded fraction, from 0 to 1. */
   onProgress: (progress: number) => void;
 }
 
 export type UploadResult =
-  | { status: 'delivered' | 'unreachable' | 'cancelled' }
+  /** `receipt` is null for a 2xx response that is not a combiner's. */
+  | { status: 'delivered'; receipt: UploadReceipt | null }
+  /** Nothing was stored, because `visitId` is not the expected one. */
+  | { status: 'otherVisit'; visitId: string }
+  | { status: 'unreachable' | 'cancelled' }
   | { status: 'httpError'; statusCode: number };
 
 export interface InventoryUploader {

@@ -1,57 +1,66 @@
-import { formatEntryCount } from '@shelftally/data/format/counts';
+import type { Localizer } from '@shelftally/data/i18n/localizer';
 
 import type { NoticeBannerProps } from '@app/components';
 
 import type { SendResult } from './thunks';
 
-export function describeSendResult(result: SendResult): NoticeBannerProps {
+export function describeSendResult(
+  result: SendResult,
+  localizer: Localizer,
+): NoticeBannerProps {
+  const { t } = localizer;
   switch (result.status) {
     case 'delivered':
-      return result.entryCount > 0
-        ? {
-            level: 'success',
-            title: `Sent ${formatEntryCount(result.entryCount)}`,
-            message: 'The computer has received the count.',
-          }
-        : {
-            level: 'success',
-            title: 'The connection works',
-            message: 'Nothing is counted yet, so this was only a test.',
-          };
+      return describeDelivery(result.entryCount, result.isConfirmed, localizer);
     case 'unreachable':
       return {
         level: 'error',
-        title: `Computer not reachable at ${result.address}`,
-        message:
-          'Check that the computer program is running, and that this phone is on the same Wi-Fi. On an iPhone, also allow Shelftally in Settings > Privacy & Security > Local Network.',
+        title: t('crew.results.unreachable.title', { address: result.address }),
+        message: t('crew.results.unreachable.message'),
       };
     case 'httpError':
       return {
         level: 'error',
-        title: `The computer answered with error ${result.statusCode}`,
-        message:
-          'It did not accept the count. Check the computer program, and the host and port in Settings.',
+        title: t('crew.results.httpError.title', {
+          statusCode: result.statusCode,
+        }),
+        message: t('crew.results.httpError.message'),
       };
     case 'permissionDenied':
-      return {
-        level: 'error',
-        title: 'Local network access is off',
-        message:
-          "Allow it for Shelftally in the phone's settings, then try again.",
-      };
-    case 'unavailable':
-      return {
-        level: 'attention',
-        title: 'No computer is set',
-        message: 'Unlock Shelftally, then set the Wi-Fi host in Settings.',
-      };
     case 'failed':
       return {
         level: 'error',
-        title: 'Could not send the count',
-        message: 'Try again, or export a JSON file instead.',
+        title: t(`crew.results.${result.status}.title`),
+        message: t(`crew.results.${result.status}.message`),
+      };
+    case 'otherVisit':
+    case 'unavailable':
+      return {
+        level: 'attention',
+        title: t(`crew.results.${result.status}.title`),
+        message: t(`crew.results.${result.status}.message`),
       };
     case 'cancelled':
-      return { level: 'info', title: 'Sending was cancelled' };
+      return { level: 'info', title: t('crew.results.cancelled') };
   }
+}
+
+function describeDelivery(
+  entryCount: number,
+  isConfirmed: boolean,
+  { t }: Localizer,
+): NoticeBannerProps {
+  const level = isConfirmed ? 'success' : 'attention';
+  const outcome = isConfirmed ? 'confirmed' : 'unconfirmed';
+  return entryCount > 0
+    ? {
+        level,
+        title: t('crew.results.sent.title', { count: entryCount }),
+        message: t(`crew.results.sent.${outcome}`),
+      }
+    : {
+        level,
+        title: t('crew.results.test.title'),
+        message: t(`crew.results.test.${outcome}`),
+      };
 }

@@ -1,6 +1,9 @@
 import { createEntries } from '@shelftally/data/test/factories';
 
-import { selectExportStatus } from '@app/features/inventory/selectors';
+import {
+  selectExportStatus,
+  selectVisitId,
+} from '@app/features/inventory/selectors';
 
 import { createTestStore } from '../../../test/createTestStore';
 import { DEVICE_ID } from '../../../test/fakes/createFakeServices';
@@ -11,6 +14,11 @@ const DATASET = {
   entries: createEntries(30),
   isUnlocked: true,
   settings: { wifiHost: 'localhost' },
+};
+
+const DELIVERY = {
+  status: 'delivered',
+  receipt: { visitId: 'visit-1', entryCount: 30 },
 };
 
 describe('sendInventory', () => {
@@ -73,19 +81,65 @@ describe('sendInventory', () => {
   });
 
   it.each([
-    ['delivered', 'current'],
-    ['httpError', 'never'],
-    ['unreachable', 'never'],
-    ['cancelled', 'never'],
+    [DELIVERY, 'current'],
+    [{ status: 'delivered', receipt: null }, 'never'],
+    [
+      { status: 'delivered', receipt: { visitId: 'visit-1', entryCount: 29 } },
+      'never',
+    ],
+    [{ status: 'httpError' }, 'never'],
+    [{ status: 'unreachable' }, 'never'],
+    [{ status: 'cancelled' }, 'never'],
   ])(
-    'maps upload status %s to export status %s',
-    async (status, expectedStatus) => {
+    'maps the upload result %j to export status %s',
+    async (result, expectedStatus) => {
       const { services, store } = await createTestStore(DATASET);
-      services.inventoryUploader.uploadInventory.mockResolvedValue({ status });
+      services.inventoryUploader.uploadInventory.mockResolvedValue(result);
       await sendCount(store);
       expect(selectExportStatus(store.getState())).toBe(expectedStatus);
     },
   );
+
+  it.each([
+    ['a receipt', async () => DELIVERY],
+    [
+      'a lost response',
+      ({ onVisit }) =>
+        onVisit('visit-1').then(() => ({ status: 'unreachable' })),
+    ],
+  ])(
+    'expects the same visit after %s',
+    async (_description, uploadInventory) => {
+      const { services, store } = await createTestStore(DATASET);
+      services.inventoryUploader.uploadInventory.mockImplementation(
+        uploadInventory,
+      );
+      await sendCount(store);
+      await sendCount(store);
+      expect(getUploadRequest(services).expectedVisitId).toBe('visit-1');
+    },
+  );
+
+  it('records no visit for a connection test', async () => {
+    const { services, store } = await createTestStore({
+      ...DATASET,
+      entries: [],
+    });
+    services.inventoryUploader.uploadInventory.mockResolvedValue(DELIVERY);
+    await sendCount(store);
+    expect(selectVisitId(store.getState())).toBeNull();
+  });
+
+  it('sends a later exportedAt after the clock is set back', async () => {
+    const { services, store } = await createTestStore(DATASET);
+    const getExportedAt = () =>
+      Date.parse(JSON.parse(getUploadRequest(services).json).exportedAt);
+    await sendCount(store);
+    const firstExportedAt = getExportedAt();
+    jest.setSystemTime(firstExportedAt - 3_600_000);
+    await sendCount(store);
+    expect(getExportedAt()).toBeGreaterThan(firstExportedAt);
+  });
 
   it('keeps the entries after a delivery', async () => {
     const { store } = await createTestStore(DATASET);

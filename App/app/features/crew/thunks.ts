@@ -1,11 +1,18 @@
 import { formatJsonExport } from '@shelftally/data/exports/formatJsonExport';
+import { isCompleteExport } from '@shelftally/data/exports/isCompleteExport';
 import { countRows } from '@shelftally/data/pages';
 
 import {
+  selectCatalog,
   selectExportablePages,
   selectRevision,
+  selectVisitId,
 } from '@app/features/inventory/selectors';
-import { recordExportedRevision } from '@app/features/inventory/thunks';
+import {
+  recordExportedRevision,
+  recordVisitId,
+  reserveExportedAt,
+} from '@app/features/inventory/thunks';
 import { selectDeviceId } from '@app/features/licence/selectors';
 import { type BatchOptions, runInBatches } from '@app/jobs/runInBatches';
 import { getErrorLog } from '@app/logger/errorLog';
@@ -15,20 +22,34 @@ import type { UploadResult } from '@app/services/InventoryUploader';
 import { selectUploadTarget } from './selectors';
 
 export type SendResult =
-  | (UploadResult & { address: string; entryCount: number })
+  /** `isConfirmed` means that a combiner's receipt has the same `entryCount`. */
+  | { status: 'delivered'; entryCount: number; isConfirmed: boolean }
+  | (Exclude<UploadResult, { status: 'delivered' }> & { address: string })
   | { status: 'unavailable' | 'permissionDenied' | 'cancelled' | 'failed' };
 
-/** Posts the detailed JSON export. With no entries, that tests the connection. */
-export function sendInventory({
-  signal,
-  onProgress,
-}: Required<BatchOptions>): AppThunk<Promise<SendResult>> {
+/**
+ * Posts the detailed JSON export. With no entries, that tests the connection.
+ *
+ * @param approvedVisitId A visit that may receive entries that another has received.
+ */
+export function sendInventory(
+  { signal, onProgress }: Required<BatchOptions>,
+  approvedVisitId?: string,
+): AppThunk<Promise<SendResult>> {
   return async (dispatch, getState, { services }) => {
     const state = getState();
     const target = selectUploadTarget(state);
     if (!target) return { status: 'unavailable' };
     const { host, port, address } = target;
     const pages = selectExportablePages(state);
+    const entryCount = countRows(pages);
+    const exportedAt = dispatch(reserveExportedAt());
+
+    async function recordVisit(visitId: string): Promise<void> {
+      if (entryCount > 0 && visitId !== selectVisitId(getState())) {
+        await dispatch(recordVisitId(visitId));
+      }
+    }
 
     try {
       if (!(await services.networkAccess.requestLocalNetworkPermission())) {
@@ -37,7 +58,7 @@ export function sendInventory({
       const chunks = await runInBatches(
         formatJsonExport(pages, {
           deviceId: selectDeviceId(state),
-          exportedAt: Date.now(),
+          exportedAt,
           mode: 'detailed',
         }),
         { signal },
@@ -47,14 +68,24 @@ export function sendInventory({
         host,
         port,
         json: chunks.join(''),
+        expectedVisitId:
+          entryCount > 0 ? (approvedVisitId ?? selectVisitId(state)) : null,
+        onVisit: recordVisit,
         signal,
         onProgress,
       });
-      const entryCount = countRows(pages);
-      if (result.status === 'delivered' && entryCount > 0) {
+      if (result.status !== 'delivered') return { ...result, address };
+
+      if (result.receipt) await recordVisit(result.receipt.visitId);
+      const isConfirmed = result.receipt?.entryCount === entryCount;
+      if (
+        isConfirmed &&
+        entryCount > 0 &&
+        isCompleteExport('json', 'detailed', selectCatalog(state))
+      ) {
         dispatch(recordExportedRevision(selectRevision(state)));
       }
-      return { ...result, address, entryCount };
+      return { status: 'delivered', entryCount, isConfirmed };
     } catch (error) {
       getErrorLog(services).logError('send', error);
       return { status: 'failed' };

@@ -1,4 +1,4 @@
-const REQUEST_TIMEOUT_MS = 10_000;
+export const REQUEST_TIMEOUT_MS = 10_000;
 
 interface RequestTimeout {
   /** Starts the interval again. Has no effect after `clear`. */
@@ -7,14 +7,15 @@ interface RequestTimeout {
 }
 
 /**
- * Aborts `controller` after REQUEST_TIMEOUT_MS. The axios `timeout` option is
+ * Aborts `controller` after `timeoutMs`. The axios `timeout` option is
  * unsuitable: on Android it bounds the whole call and surfaces as ERR_NETWORK.
  */
 export function startRequestTimeout(
   controller: AbortController,
+  timeoutMs = REQUEST_TIMEOUT_MS,
 ): RequestTimeout {
   const scheduleAbort = (): ReturnType<typeof setTimeout> =>
-    setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    setTimeout(() => controller.abort(), timeoutMs);
   let timer = scheduleAbort();
   let isCleared = false;
 

@@ -3,33 +3,35 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ActionRow, RowGroup, ValueRow } from '@app/components';
 import { selectIsUnlocked } from '@app/features/licence/selectors';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppSelector, useFocusedSelector } from '@app/redux/hooks';
 
 import { selectUploadTarget } from '../selectors';
 
 export function SendGroup(): ReactElement {
+  const { t } = useLocalizer();
   const navigation = useNavigation();
   const isUnlocked = useAppSelector(selectIsUnlocked);
   const target = useFocusedSelector(selectUploadTarget);
   const disabledReason = isUnlocked
-    ? "Sending needs the computer's address."
-    : "Not available in the trial. Tap Unlock below, then set the computer's address in Settings.";
+    ? t('crew.sendGroup.needsAddress')
+    : t('crew.sendGroup.needsUnlock');
   return (
     <RowGroup
       footer={
         target
-          ? `Sends the count to the computer at ${target.address}.`
+          ? t('crew.sendGroup.footer', { address: target.address })
           : disabledReason
       }
     >
       <ActionRow
-        label="Send over Wi-Fi"
+        label={t('crew.send.title')}
         isDisabled={!target}
         onPress={() => navigation.navigate('SendInventory')}
       />
       {isUnlocked && !target && (
         <ValueRow
-          label="Set the address in Settings"
+          label={t('crew.sendGroup.setAddress')}
           onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
         />
       )}

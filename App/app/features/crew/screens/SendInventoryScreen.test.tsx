@@ -17,7 +17,11 @@ async function startUpload(firstResult, dataset) {
 }
 
 it.each([
-  ['Sent 2 entries', { status: 'delivered' }],
+  [
+    'The computer has received the count.',
+    { status: 'delivered', receipt: { visitId: 'visit-1', entryCount: 2 } },
+  ],
+  [/^The computer did not confirm/, { status: 'delivered', receipt: null }],
   ['Computer not reachable at localhost:8450', { status: 'unreachable' }],
   [
     'The computer answered with error 500',
@@ -42,6 +46,18 @@ it('sends again on Try again', async () => {
   await startUpload({ status: 'unreachable' });
   await pressButton('Try again');
   expect(screen.getByText('Sent 2 entries')).toBeVisible();
+});
+
+it('sends to another visit once the user says that it is the same store', async () => {
+  const uploadInventory = await startUpload({
+    status: 'otherVisit',
+    visitId: 'visit-2',
+  });
+  expect(
+    screen.getByText("Not sent. Is this the same store's count?"),
+  ).toBeVisible();
+  await pressButton('Same store: send them');
+  expect(uploadInventory.mock.lastCall[0].expectedVisitId).toBe('visit-2');
 });
 
 it('aborts the upload on Cancel', async () => {
