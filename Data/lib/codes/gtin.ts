@@ -25,3 +25,16 @@ export function hasValidCheckDigit(code: string): boolean {
 export function isValidGtin(code: string): boolean {
   return code.length >= MIN_GTIN_LENGTH && hasValidCheckDigit(code);
 }
+
+/** `hasValidCheckDigit` for a code's value. Without a JIT, it is several times faster. */
+export function isValidGtinNumber(value: number): boolean {
+  let sum = 0;
+  let remainder = value;
+  while (remainder > 0) {
+    const digitPair = remainder % 100;
+    const rightDigit = digitPair % 10;
+    sum += ((digitPair - rightDigit) / 10) * 3 + rightDigit;
+    remainder = (remainder - digitPair) / 100;
+  }
+  return sum % 10 === 0;
+}

@@ -1,6 +1,6 @@
 import { isNumeric, stripLeadingZeros } from './digits';
-import { extractGtin } from './gs1';
-import { hasValidCheckDigit, isValidGtin } from './gtin';
+import { extractGtin, MIN_GS1_LENGTH } from './gs1';
+import { hasValidCheckDigit, isValidGtinNumber, MIN_GTIN_LENGTH } from './gtin';
 import { expandUpcE, isUpcE, listUpcEForms } from './upcE';
 
 const UPC_E_LENGTH = 8;
@@ -10,24 +10,28 @@ const SYMBOLOGY_IDENTIFIER = /^\][A-Za-z]\d(?=.)/;
 
 /** Returns the GTIN of a GS1 code, or `code` without a scanner's prefix such as `]E0`. */
 export function unwrapCode(code: string): string {
-  return (
-    extractGtin(code) ??
-    (code[0] === ']' ? code.replace(SYMBOLOGY_IDENTIFIER, '') : code)
-  );
+  if (code.length < MIN_GS1_LENGTH && code[0] !== ']') return code;
+  return extractGtin(code) ?? code.replace(SYMBOLOGY_IDENTIFIER, '');
 }
 
+/** The value of a numeric code, where a number can hold it; otherwise text. */
+export type MatchKey = number | string;
+
 /** Applies `unwrapCode`, and removes letter case and leading zeros. */
-export function getMatchKey(code: string): string {
+export function getMatchKey(code: string): MatchKey {
   const bareCode = unwrapCode(code);
-  return isNumeric(bareCode)
-    ? stripLeadingZeros(bareCode)
-    : bareCode.toUpperCase();
+  if (!isNumeric(bareCode)) return bareCode.toUpperCase();
+  const value = Number(bareCode);
+  return value <= Number.MAX_SAFE_INTEGER ? value : stripLeadingZeros(bareCode);
 }
 
 /** Returns a key that is equal for all forms of one code, a UPC-E among them. */
 export function getProductKey(code: string): string {
-  const upcA = isUpcE(code) ? expandUpcE(code) : null;
-  return getMatchKey(upcA !== null && hasValidCheckDigit(upcA) ? upcA : code);
+  const bareCode = unwrapCode(code);
+  const upcA = isUpcE(bareCode) ? expandUpcE(bareCode) : null;
+  return String(
+    getMatchKey(upcA !== null && hasValidCheckDigit(upcA) ? upcA : bareCode),
+  );
 }
 
 /**
@@ -38,25 +42,30 @@ export function getProductKey(code: string): string {
 export function listMatchKeys(
   code: string,
   omitsCheckDigits: boolean,
-): string[] {
-  const bareCode = unwrapCode(code);
-  if (!isNumeric(bareCode)) return [getMatchKey(bareCode)];
+): MatchKey[] {
+  const key = getMatchKey(code);
+  if (typeof key === 'string') return [key];
 
-  const forms = [bareCode];
-  if (omitsCheckDigits && isValidGtin(bareCode)) {
-    forms.push(bareCode.slice(0, -1));
-  }
+  const digits = unwrapCode(code);
+  const keys =
+    omitsCheckDigits &&
+    digits.length >= MIN_GTIN_LENGTH &&
+    isValidGtinNumber(key)
+      ? [key, removeLastDigit(key)]
+      : [key];
 
-  const upcA = mayHaveUpcEForm(bareCode) ? convertToUpcA(bareCode) : null;
-  const upcEForms = upcA === null ? [] : listUpcEForms(upcA);
-  if (upcA !== null && upcEForms.length > 0) {
-    const upcForms = [upcA, ...upcEForms];
-    forms.push(...upcForms);
-    if (omitsCheckDigits && isValidGtin(upcA)) {
-      forms.push(...upcForms.map(form => form.slice(0, -1)));
-    }
-  }
-  return forms.map(stripLeadingZeros);
+  const upcA = mayHaveUpcEForm(digits) ? convertToUpcA(digits) : null;
+  if (upcA === null) return keys;
+  const upcEForms = listUpcEForms(upcA);
+  if (upcEForms.length === 0) return keys;
+  const upcKeys = [upcA, ...upcEForms].map(Number);
+  return omitsCheckDigits && hasValidCheckDigit(upcA)
+    ? keys.concat(upcKeys, upcKeys.map(removeLastDigit))
+    : keys.concat(upcKeys);
+}
+
+function removeLastDigit(value: number): number {
+  return Math.floor(value / 10);
 }
 
 /** Excludes most codes cheaply: a UPC-E padded or expanded to 12 digits has a run of 4 zeros. */

@@ -1,39 +1,26 @@
 import { weakMapMemoize } from 'reselect';
 
-import { MIN_GS1_LENGTH } from '../codes/gs1';
+import { getMatchKey, type MatchKey } from '../codes/matchKeys';
 import type { Pages } from '../pages';
 import type { ItemMaster, MasterItem } from '../schema';
 
-export type ItemsByKey = ReadonlyMap<string, readonly MasterItem[]>;
-
-interface CodeIndex {
-  /** Keyed by `code` alone. */
-  itemsByCode: ReadonlyMap<string, MasterItem>;
-  itemsByAlternateCode: ItemsByKey;
-  /** The lengths of the codes that are too short to be GS1 strings. */
-  shortCodeLengths: readonly number[];
-  hasLongCodes: boolean;
-  packItems: readonly MasterItem[];
-}
+/** Nearly every key has one item, which is held without an array to save memory. */
+export type ItemsByKey = Map<MatchKey, MasterItem | MasterItem[]>;
 
 /** An item master, indexed by code, with the patterns of its scale labels. */
-export interface MasterIndex extends CodeIndex {
+export interface MasterIndex {
   master: ItemMaster;
   labelPatterns: readonly string[];
-  /** The cached results of `findListedItem` for codes with no single exact match. */
-  inexactMatches: Map<string, MasterItem | null>;
+  /** Keyed by the `getMatchKey` of each of an item's codes. */
+  itemsByKey: ItemsByKey;
+  packItems: readonly MasterItem[];
 }
 
 export function createMasterIndex(
   master: ItemMaster,
   labelPatterns: readonly string[],
 ): MasterIndex {
-  return {
-    master,
-    labelPatterns,
-    ...getCodeIndex(master.pages),
-    inexactMatches: new Map(),
-  };
+  return { master, labelPatterns, ...getCodeIndex(master.pages) };
 }
 
 export function isMasterLoaded(masterIndex: MasterIndex): boolean {
@@ -47,44 +34,55 @@ export function listItemCodes({
   return [code, ...alternateCodes];
 }
 
-export function addToIndex(
-  index: Map<string, MasterItem[]>,
-  key: string,
+export function addIndexedItem(
+  index: ItemsByKey,
+  key: MatchKey,
   item: MasterItem,
 ): void {
-  const items = index.get(key);
-  if (items) items.push(item);
-  else index.set(key, [item]);
+  const indexed = index.get(key);
+  if (!indexed) index.set(key, item);
+  else if (Array.isArray(indexed)) indexed.push(item);
+  else index.set(key, [indexed, item]);
 }
 
-const getCodeIndex = weakMapMemoize((pages: Pages<MasterItem>): CodeIndex => {
-  const itemsByCode = new Map<string, MasterItem>();
-  const itemsByAlternateCode = new Map<string, MasterItem[]>();
-  const codeLengths = new Set<number>();
+export function listIndexedItems(
+  index: ItemsByKey,
+  keys: MatchKey[],
+): MasterItem[] {
+  let items: MasterItem[] = [];
+  keys.forEach(key => {
+    const indexed = index.get(key);
+    if (!indexed) return;
+    if (Array.isArray(indexed)) items = items.concat(indexed);
+    else items.push(indexed);
+  });
+  return items;
+}
+
+/** Returns the item whose own `code` this is, even when another item shares it. */
+export function findItemByCode(
+  { itemsByKey }: MasterIndex,
+  code: string,
+): MasterItem | undefined {
+  return listIndexedItems(itemsByKey, [getMatchKey(code)]).find(
+    item => item.code === code,
+  );
+}
+
+const getCodeIndex = weakMapMemoize((pages: Pages<MasterItem>) => {
+  const itemsByKey: ItemsByKey = new Map();
   const packItems: MasterItem[] = [];
   for (const page of pages) {
     page.forEach(item => {
-      itemsByCode.set(item.code, item);
-      codeLengths.add(item.code.length);
+      addIndexedItem(itemsByKey, getMatchKey(item.code), item);
       if (item.pack) packItems.push(item);
       if (!item.alternateCodes) return;
       for (const code of item.alternateCodes) {
-        addToIndex(itemsByAlternateCode, code, item);
-        codeLengths.add(code.length);
+        addIndexedItem(itemsByKey, getMatchKey(code), item);
       }
     });
   }
-  const shortCodeLengths = [...codeLengths].filter(
-    length => length < MIN_GS1_LENGTH,
-  );
-  const hasLongCodes = shortCodeLengths.length < codeLengths.size;
-  return {
-    itemsByCode,
-    itemsByAlternateCode,
-    shortCodeLengths,
-    hasLongCodes,
-    packItems,
-  };
+  return { itemsByKey, packItems };
 });
 
 /** Returns each department's item count. Items with no department are under the empty name. */

@@ -1,10 +1,15 @@
 import { createItem, createTestCatalog } from '../../test/factories';
+import { runToCompletion } from '../batchJob';
 import { extractScannedQuery, searchMasterItems } from './searchMasterItems';
 
 const OATS = createItem({ department: 'Cereal' });
 const MILK = createItem({ code: '940110', description: 'Oat Milk (1 l)' });
 const BANANAS = createItem({ code: '4011', description: 'Bananas' });
 const catalog = createTestCatalog([OATS, MILK, BANANAS]);
+
+function searchItems(masterIndex, query) {
+  return runToCompletion(searchMasterItems(masterIndex, query));
+}
 
 describe('searchMasterItems', () => {
   it.each([
@@ -19,7 +24,7 @@ describe('searchMasterItems', () => {
     ['finds no text in a missing department', 'undefined', []],
     ['returns every item for a blank query', ' ', [OATS, MILK, BANANAS]],
   ])('%s', (_title, query, expectedItems) => {
-    expect(searchMasterItems(catalog, query)).toEqual(expectedItems);
+    expect(searchItems(catalog, query)).toEqual(expectedItems);
   });
 
   it.each([
@@ -30,12 +35,47 @@ describe('searchMasterItems', () => {
     ['weiss', 'Weißbrot'],
     ['ΜΟΥΣ', 'μουσταρδα'],
     ['緑茶', 'おーい緑茶'],
+    ['kellogg’s', "Kellogg's"],
+    ["l'oreal", 'L’Oréal'],
   ])('finds %s in %s', (query, description) => {
     const item = createItem({ code: '1', description });
-    expect(searchMasterItems(createTestCatalog([OATS, item]), query)).toEqual([
+    expect(searchItems(createTestCatalog([OATS, item]), query)).toEqual([item]);
+  });
+
+  it('finds part of an alternate code', () => {
+    const item = createItem({ code: '1', alternateCodes: ['A', 'SKU-4471B'] });
+    expect(searchItems(createTestCatalog([OATS, item]), '4471')).toEqual([
       item,
     ]);
   });
+
+  it('lists every item that shares a code', () => {
+    const items = ['A', 'B'].map(code =>
+      createItem({ code, alternateCodes: ['12345678905'] }),
+    );
+    expect(searchItems(createTestCatalog(items), '012345678905')).toEqual(
+      items,
+    );
+  });
+
+  it.each([
+    ['78905', 1],
+    ['oats 8905', 1],
+    ['7890', 1],
+    ['78906', 0],
+    ['67895', 0],
+  ])(
+    'matches "%s" to the printed barcode 012345678905 %i times when check digits are omitted',
+    (query, expectedCount) => {
+      const items = [createItem({ code: '0001234567890' })];
+      expect(
+        searchItems(
+          createTestCatalog(items, { omitsCheckDigits: true }),
+          query,
+        ),
+      ).toHaveLength(expectedCount);
+    },
+  );
 
   it('returns the matches of every page in order', () => {
     const items = Array.from({ length: 2500 }, (_, index) =>
@@ -44,7 +84,7 @@ describe('searchMasterItems', () => {
         description: index % 1200 === 0 ? 'Tea' : 'Coffee',
       }),
     );
-    const matches = searchMasterItems(createTestCatalog(items), 'tea');
+    const matches = searchItems(createTestCatalog(items), 'tea');
     expect(matches.map(item => item.code)).toEqual(['0', '1200', '2400']);
   });
 });
@@ -64,7 +104,8 @@ describe('extractScannedQuery', () => {
       '012345678912',
     ],
     ['keeps words added to the query', 'oat ', 'oat biscuits', 'oat biscuits'],
-    ['keeps a short code added to the query', 'oat ', 'oat 4011', 'oat 4011'],
+    ['drops the query before a short item code', 'oat', 'oat4011', '4011'],
+    ['keeps a short number that is no item code', 'oat ', 'oat 500', 'oat 500'],
     ['keeps a code typed in two parts', '0', '012345678905', '012345678905'],
     [
       'keeps text that replaced the query',

@@ -27,10 +27,36 @@ describe('findItemLocations', () => {
 
   it('returns the full shortage of an uncounted item', () => {
     expect(findItemLocations([], catalog, CODE)).toMatchObject({
-      total: { quantityDifference: -9 },
+      variance: { quantityDifference: -9 },
       locations: [],
     });
   });
+
+  it('has no variance for an item with no on-hand quantity', () => {
+    expect(
+      findItemLocations([[createEntry()]], catalog, '012345678905'),
+    ).toMatchObject({ countedQuantity: 1, variance: null });
+  });
+
+  it.each([
+    ['PACK', 31],
+    ['CARTON', 3],
+  ])(
+    'counts a pack and 3 cartons of 10 under %s as %i',
+    (itemCode, expectedQuantity) => {
+      const packCatalog = createTestCatalog([
+        createItem({ code: 'PACK' }),
+        createItem({ code: 'CARTON', pack: { baseCode: 'PACK', size: 10 } }),
+      ]);
+      const entries = [
+        createEntry({ code: 'PACK' }),
+        createEntry({ code: 'CARTON', quantity: 3 }),
+      ];
+      expect(
+        findItemLocations([entries], packCatalog, itemCode).countedQuantity,
+      ).toBe(expectedQuantity);
+    },
+  );
 
   it('returns null for a code that is not in the master', () => {
     expect(findItemLocations([], catalog, '999')).toBeNull();

@@ -1,52 +1,82 @@
-import { findMasterItem } from '../item-master/findMasterItem';
+import { findItemByCode } from '../item-master/masterIndex';
 import { groupByLocation } from '../locations/groupByLocation';
 import { getLocationKey } from '../locations/locationKey';
 import { sortNaturally } from '../locations/sortNaturally';
 import type { Pages } from '../pages';
-import type { CountRecord, Location } from '../schema';
+import type { CountRecord, Location, MasterItem } from '../schema';
 import type { Catalog } from '../valuation/catalog';
-import { getStockUnits, valueEntry } from '../valuation/valueEntry';
-import { isOnHandItem } from './onHandItems';
-import {
-  calculateCountedVariance,
-  createVarianceRow,
-  type VarianceRow,
-} from './variance';
+import { findProduct } from '../valuation/findProduct';
+import { roundQuantity } from '../valuation/money';
+import { getStockUnits } from '../valuation/valueEntry';
+import { findOnHandItem } from './onHandItems';
+import { createVarianceRow, type VarianceRow } from './variance';
 
-interface ItemLocations {
-  total: VarianceRow;
-  locations: (Location & Pick<VarianceRow, 'entryCount' | 'countedQuantity'>)[];
+type ItemCount = Pick<VarianceRow, 'entryCount' | 'countedQuantity'>;
+
+export interface ItemLocations extends ItemCount {
+  item: MasterItem;
+  /** Null when the books have no quantity for the item. */
+  variance: VarianceRow | null;
+  /** In natural order. */
+  locations: (Location & ItemCount)[];
+}
+
+interface CountedUnits extends Location {
+  unitCount: number;
 }
 
 /**
- * Returns an item's variance and the sections where it was counted, in natural
- * order. Returns null unless `itemCode` has an on-hand quantity in the master.
+ * Returns where the master item with the own code `itemCode` was counted, by
+ * itself or in packs. Returns null when there is no such item.
  */
 export function findItemLocations(
   pages: Pages<CountRecord>,
   catalog: Catalog,
   itemCode: string,
 ): ItemLocations | null {
-  const item = findMasterItem(catalog, itemCode);
-  if (!item || !isOnHandItem(item)) return null;
+  const item = findItemByCode(catalog, itemCode);
+  if (!item) return null;
 
-  const sumRecords = (records: CountRecord[]): VarianceRow =>
-    calculateCountedVariance([records], catalog).rowsByItem.get(item) ??
-    createVarianceRow(catalog, item, 0, 0);
-  const itemRecords = pages.flatMap(page =>
-    page.filter(
-      record =>
-        getStockUnits(catalog, valueEntry(catalog, record))?.item === item,
-    ),
-  );
-  const groups = groupByLocation(itemRecords).values();
+  const rows: CountedUnits[] = [];
+  for (const page of pages) {
+    page.forEach(({ code, quantity, area, section }) => {
+      const product = findProduct(catalog, code);
+      const unitCount = quantity * product.unitCount;
+      const units =
+        product.item === item
+          ? { item, unitCount }
+          : getStockUnits(catalog, { product, unitCount });
+      if (units?.item === item) {
+        rows.push({ area, section, unitCount: units.unitCount });
+      }
+    });
+  }
+
+  const { entryCount, countedQuantity } = sumUnits(rows);
+  const onHandItem = findOnHandItem(catalog, item);
   return {
-    total: sumRecords(itemRecords),
-    locations: sortNaturally(groups, getLocationKey).map(
-      ({ area, section, rows }) => {
-        const { entryCount, countedQuantity } = sumRecords(rows);
-        return { area, section, entryCount, countedQuantity };
-      },
+    item,
+    entryCount,
+    countedQuantity,
+    variance: onHandItem
+      ? createVarianceRow(catalog, onHandItem, entryCount, countedQuantity)
+      : null,
+    locations: sortNaturally(
+      groupByLocation(rows).values(),
+      getLocationKey,
+    ).map(group => ({
+      area: group.area,
+      section: group.section,
+      ...sumUnits(group.rows),
+    })),
+  };
+}
+
+function sumUnits(rows: CountedUnits[]): ItemCount {
+  return {
+    entryCount: rows.length,
+    countedQuantity: roundQuantity(
+      rows.reduce((sum, row) => sum + row.unitCount, 0),
     ),
   };
 }

@@ -1,35 +1,44 @@
 import { weakMapMemoize } from 'reselect';
 
-import { sortNaturally } from '../locations/sortNaturally';
-import type { ItemMaster, MasterItem } from '../schema';
+import { findItemByCode, type MasterIndex } from '../item-master/masterIndex';
+import type { MasterItem } from '../schema';
+import { roundQuantity } from '../valuation/money';
 
-/** A master item that has an on-hand quantity. */
+/** A master item whose `onHandQuantity` includes the units in its packs. */
 export interface OnHandItem extends MasterItem {
   onHandQuantity: number;
 }
 
-interface OnHandDepartment {
-  /** Empty for the items with no department. */
-  department: string;
-  items: OnHandItem[];
+/** Returns undefined when the books have no quantity for `item`, or hold it under its base item. */
+export function findOnHandItem(
+  masterIndex: MasterIndex,
+  item: MasterItem,
+): OnHandItem | undefined {
+  if (masterIndex.packItems.length > 0) {
+    const mergedItems = mergePackStock(masterIndex);
+    if (mergedItems.has(item)) return mergedItems.get(item);
+  }
+  return isOnHandItem(item) ? item : undefined;
 }
 
-export function isOnHandItem(item: MasterItem): item is OnHandItem {
+function isOnHandItem(item: MasterItem): item is OnHandItem {
   return item.onHandQuantity !== undefined;
 }
 
-/** Groups the items that have an on-hand quantity, in natural order. */
-export const listOnHandDepartments = weakMapMemoize(
-  (master: ItemMaster): OnHandDepartment[] => {
-    const groups = new Map<string, OnHandDepartment>();
-    for (const page of master.pages) {
-      page.filter(isOnHandItem).forEach(item => {
-        const department = item.department ?? '';
-        const group = groups.get(department);
-        if (group) group.items.push(item);
-        else groups.set(department, { department, items: [item] });
-      });
-    }
-    return sortNaturally(groups.values(), group => group.department);
-  },
-);
+const mergePackStock = weakMapMemoize((masterIndex: MasterIndex) => {
+  const mergedItems = new Map<MasterItem, OnHandItem | undefined>();
+  for (const item of masterIndex.packItems) {
+    const { pack, onHandQuantity } = item;
+    const baseItem = pack && findItemByCode(masterIndex, pack.baseCode);
+    if (!baseItem) continue;
+    mergedItems.set(item, undefined);
+    if (!onHandQuantity) continue;
+    const baseQuantity =
+      (mergedItems.get(baseItem) ?? baseItem).onHandQuantity ?? 0;
+    mergedItems.set(baseItem, {
+      ...baseItem,
+      onHandQuantity: roundQuantity(baseQuantity + onHandQuantity * pack.size),
+    });
+  }
+  return mergedItems;
+});

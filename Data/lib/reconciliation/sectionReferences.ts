@@ -1,6 +1,7 @@
 import { getLocationKey } from '../locations/locationKey';
 import { isInScope, type LocationScope } from '../locations/locationScope';
 import type { Location, SectionReference } from '../schema';
+import { roundQuantity } from '../valuation/money';
 
 export type ReferenceFigures = Omit<SectionReference, keyof Location>;
 
@@ -68,7 +69,9 @@ function mergeReferences(
   second: SectionReference,
 ): SectionReference {
   const sumFigures = (name: keyof ReferenceFigures): number | null =>
-    first[name] === null ? second[name] : first[name] + (second[name] ?? 0);
+    first[name] === null
+      ? second[name]
+      : roundQuantity(first[name] + (second[name] ?? 0));
   return {
     ...first,
     referenceQuantity: sumFigures('referenceQuantity'),

@@ -1,19 +1,19 @@
+import { type BatchJob, runToCompletion } from '../batchJob';
 import type { Pages } from '../pages';
-import type { CountRecord, MasterItem } from '../schema';
+import type { CountRecord } from '../schema';
 import type { Catalog } from '../valuation/catalog';
-import { createItemProduct } from '../valuation/findProduct';
+import {
+  createItemProduct,
+  type DepartmentKey,
+  findProduct,
+} from '../valuation/findProduct';
 import { type Amount, roundQuantity } from '../valuation/money';
 import {
   calculateRetailAmount,
   getStockUnits,
-  valueEntry,
   valueProduct,
 } from '../valuation/valueEntry';
-import {
-  isOnHandItem,
-  listOnHandDepartments,
-  type OnHandItem,
-} from './onHandItems';
+import { findOnHandItem, type OnHandItem } from './onHandItems';
 
 export interface VarianceRow {
   item: OnHandItem;
@@ -28,11 +28,15 @@ export interface VarianceRow {
 }
 
 interface CountedVariance {
-  rowsByItem: ReadonlyMap<MasterItem, VarianceRow>;
+  rowsByItem: Map<OnHandItem, VarianceRow>;
   /** Entries in no row, because their code has no master item. */
   unknownEntryCount: number;
   /** Entries in no row, because their item has no on-hand quantity. */
   noOnHandEntryCount: number;
+  /** Entries in no row, because they are price lines. */
+  priceLineEntryCount: number;
+  /** An uncounted item of these departments may be among their price lines. */
+  priceLineDepartments: Set<DepartmentKey>;
 }
 
 interface VarianceTotals {
@@ -47,52 +51,98 @@ export function calculateCountedVariance(
   pages: Pages<CountRecord>,
   catalog: Catalog,
 ): CountedVariance {
-  const rowsByItem = new Map<MasterItem, VarianceRow>();
-  let unknownEntryCount = 0;
-  let noOnHandEntryCount = 0;
+  return runToCompletion(compareCountedItems(pages, catalog));
+}
 
-  function addRecord(record: CountRecord): void {
-    const units = getStockUnits(catalog, valueEntry(catalog, record));
-    if (!units) {
-      unknownEntryCount += 1;
-    } else if (!isOnHandItem(units.item)) {
-      noOnHandEntryCount += 1;
-    } else {
-      const { entryCount = 0, countedQuantity = 0 } =
-        rowsByItem.get(units.item) ?? {};
-      rowsByItem.set(
-        units.item,
-        createVarianceRow(
-          catalog,
-          units.item,
-          entryCount + 1,
-          countedQuantity + units.unitCount,
-        ),
-      );
-    }
-  }
-
-  for (const page of pages) page.forEach(addRecord);
-  return { rowsByItem, unknownEntryCount, noOnHandEntryCount };
+/** `calculateCountedVariance` and `listVarianceRows`, as a job. */
+export function* calculateVarianceRows(
+  pages: Pages<CountRecord>,
+  catalog: Catalog,
+  departments: readonly string[],
+): BatchJob<VarianceRow[]> {
+  const variance = yield* compareCountedItems(pages, catalog);
+  return yield* collectRows(variance, catalog, departments);
 }
 
 /** Returns the counted rows and the uncounted items of `departments`, unsorted. */
 export function listVarianceRows(
-  { rowsByItem }: CountedVariance,
+  variance: CountedVariance,
   catalog: Catalog,
   departments: readonly string[],
 ): VarianceRow[] {
-  const rows = [...rowsByItem.values()];
-  if (departments.length === 0) return rows;
+  return runToCompletion(collectRows(variance, catalog, departments));
+}
 
-  const departmentSet = new Set(departments);
-  for (const { department, items } of listOnHandDepartments(catalog.master)) {
-    if (!departmentSet.has(department)) continue;
-    items.forEach(item => {
-      if (!rowsByItem.has(item)) {
+function* compareCountedItems(
+  pages: Pages<CountRecord>,
+  catalog: Catalog,
+): BatchJob<CountedVariance> {
+  const variance: CountedVariance = {
+    rowsByItem: new Map(),
+    unknownEntryCount: 0,
+    noOnHandEntryCount: 0,
+    priceLineEntryCount: 0,
+    priceLineDepartments: new Set(),
+  };
+  for (const page of pages) {
+    page.forEach(record => addToVariance(variance, catalog, record));
+    yield 0;
+  }
+  return variance;
+}
+
+function addToVariance(
+  variance: CountedVariance,
+  catalog: Catalog,
+  { code, quantity }: CountRecord,
+): void {
+  const product = findProduct(catalog, code);
+  const units = getStockUnits(catalog, {
+    product,
+    unitCount: quantity * product.unitCount,
+  });
+  const item = units && findOnHandItem(catalog, units.item);
+  if (item) {
+    const row = variance.rowsByItem.get(item);
+    variance.rowsByItem.set(
+      item,
+      createVarianceRow(
+        catalog,
+        item,
+        (row?.entryCount ?? 0) + 1,
+        (row?.countedQuantity ?? 0) + units.unitCount,
+      ),
+    );
+  } else if (product.source === 'priceLine') {
+    variance.priceLineEntryCount += 1;
+    variance.priceLineDepartments.add(product.department);
+  } else if (product.source === 'unknown' || product.source === 'addedItem') {
+    variance.unknownEntryCount += 1;
+  } else {
+    variance.noOnHandEntryCount += 1;
+  }
+}
+
+function* collectRows(
+  { rowsByItem, priceLineDepartments }: CountedVariance,
+  catalog: Catalog,
+  departments: readonly string[],
+): BatchJob<VarianceRow[]> {
+  const rows = Array.from(rowsByItem.values());
+  const departmentSet = new Set(
+    departments.filter(name => !priceLineDepartments.has(name)),
+  );
+  if (departmentSet.size === 0) return rows;
+
+  for (const page of catalog.master.pages) {
+    page.forEach(masterItem => {
+      if (!departmentSet.has(masterItem.department ?? '')) return;
+      const item = findOnHandItem(catalog, masterItem);
+      if (item && !rowsByItem.has(item)) {
         rows.push(createVarianceRow(catalog, item, 0, 0));
       }
     });
+    yield 0;
   }
   return rows;
 }

@@ -17,7 +17,7 @@ export function listDepartmentTotals(
 ): DepartmentTotals[] {
   const departments = new Map<DepartmentKey, DepartmentTotals>();
   for (const page of pages) {
-    for (const record of page) {
+    page.forEach(record => {
       const value = valueEntry(catalog, record);
       const { department } = value.product;
       let totals = departments.get(department);
@@ -26,7 +26,7 @@ export function listDepartmentTotals(
         departments.set(department, totals);
       }
       addToTotals(totals, record.quantity, value);
-    }
+    });
   }
   return sortDepartments([...departments.values()]);
 }

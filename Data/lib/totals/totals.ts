@@ -44,9 +44,9 @@ export function calculateTotals(
   catalog: Catalog,
 ): Totals {
   const totals = createEmptyTotals();
-  for (const record of records) {
-    addToTotals(totals, record.quantity, valueEntry(catalog, record));
-  }
+  records.forEach(record =>
+    addToTotals(totals, record.quantity, valueEntry(catalog, record)),
+  );
   return totals;
 }
 

@@ -1,4 +1,5 @@
 import { getProductKey } from '../codes/matchKeys';
+import { findListedItem } from '../item-master/findMasterItem';
 import {
   getMasterDepartments,
   type MasterIndex,
@@ -20,7 +21,7 @@ export interface Catalog extends MasterIndex {
   currencyDecimals: number;
   departmentNamesByNumber: ReadonlyMap<number, string>;
   marginsByDepartmentName: ReadonlyMap<string, number | undefined>;
-  /** Keyed by `getProductKey`. */
+  /** Keyed by `getItemKey`. */
   addedItemsByKey: ReadonlyMap<string, AddedItem>;
 }
 
@@ -52,7 +53,7 @@ export function createCatalog(
     ),
     addedItemsByKey: new Map(
       addedItems.map(item => [
-        getProductKey(item.code),
+        getItemKey(masterIndex, item.code),
         item.department
           ? { ...item, department: resolveName(item.department) }
           : item,
@@ -61,11 +62,16 @@ export function createCatalog(
   };
 }
 
+/** Returns a key that is equal for all codes of one master item, and for all forms of any other code. */
+export function getItemKey(masterIndex: MasterIndex, code: string): string {
+  return getProductKey(findListedItem(masterIndex, code)?.code ?? code);
+}
+
 export function findAddedItem(
-  { addedItemsByKey }: Catalog,
+  catalog: Catalog,
   code: string,
 ): AddedItem | undefined {
-  return addedItemsByKey.size > 0
-    ? addedItemsByKey.get(getProductKey(code))
+  return catalog.addedItemsByKey.size > 0
+    ? catalog.addedItemsByKey.get(getItemKey(catalog, code))
     : undefined;
 }

@@ -1,14 +1,18 @@
+import { isNumeric } from '../codes/digits';
 import { createMessage, type DisplayText } from '../i18n/message';
 import type { DepartmentKey, Product } from './findProduct';
 
 /** Returns the product's description, which is empty when it has none. */
 export function describeProduct(product: Product): DisplayText {
-  return product.source === 'priceLine'
-    ? createMessage('common.priceLine', {
-        department: describeDepartment(product.department),
-        price: product.unitPrice ?? 0,
-      })
-    : (product.item?.description ?? '');
+  if (product.source !== 'priceLine') return product.item?.description ?? '';
+  const { department } = product;
+  return createMessage('common.priceLine', {
+    // "86 at 2.49" would read as a quantity.
+    department: describeDepartment(
+      isNumeric(String(department)) ? Number(department) : department,
+    ),
+    price: product.unitPrice ?? 0,
+  });
 }
 
 export function describeDepartment(department: DepartmentKey): DisplayText {

@@ -21,6 +21,7 @@ describe('a price line', () => {
   it.each([
     ['Candy at 2.49', [{ number: 5, name: 'Candy' }]],
     ['Department 5 at 2.49', []],
+    ['Department 86 at 2.49', [{ number: 5, name: '86' }]],
   ])('reads as %s', (expectedText, departments) => {
     const product = findProduct(
       createTestCatalog([], { departments }),
@@ -52,6 +53,20 @@ describe('an added item', () => {
     ).toBe(9900);
   });
 
+  it.each([
+    [5, []],
+    ['Candy', [{ number: 5, name: 'Candy' }]],
+  ])(
+    'joins the price lines of department %s by its number',
+    (expectedDepartment, departments) => {
+      const catalog = createTestCatalog([], {
+        departments,
+        addedItems: [{ ...addedItems[0], department: '5' }],
+      });
+      expect(findProduct(catalog, CODE).department).toBe(expectedDepartment);
+    },
+  );
+
   it('yields to the master', () => {
     const catalog = createTestCatalog(
       [createItem({ code: CODE, unitPrice: 12_000 })],
@@ -66,6 +81,25 @@ describe('an added item', () => {
       { addedItems },
     );
     expect(findProduct(catalog, CODE).unitPrice).toBe(9900);
+  });
+});
+
+describe('a price added to a master item', () => {
+  const item = createItem({
+    code: '212345000007',
+    alternateCodes: ['HAM'],
+    unitPrice: undefined,
+  });
+  const catalog = createTestCatalog([item], {
+    labelPatterns: ['2IIIIIXWWWWC'],
+    addedItems: [{ code: 'HAM', description: '', unitPrice: 100_000 }],
+  });
+
+  it.each([
+    ['another code of the item', item.code, 100_000],
+    ['its weight label', '212345006498', 64_900],
+  ])('applies to %s', (_title, code, expectedPrice) => {
+    expect(findProduct(catalog, code).unitPrice).toBe(expectedPrice);
   });
 });
 

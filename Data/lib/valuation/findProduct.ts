@@ -1,9 +1,11 @@
+import { isNumeric } from '../codes/digits';
 import {
   findLabelMatch,
   findListedItem,
   type LabelMatch,
 } from '../item-master/findMasterItem';
-import type { MasterItem } from '../schema';
+import { getMasterDepartments } from '../item-master/masterIndex';
+import type { AddedItem, MasterItem } from '../schema';
 import { type Catalog, findAddedItem } from './catalog';
 import { convertMinorUnits, type Price, roundPrice } from './money';
 import { parsePriceLineCode, type PriceLine } from './priceLine';
@@ -40,35 +42,48 @@ export function findProduct(catalog: Catalog, code: string): Product {
   if (priceLine) return createPriceLineProduct(catalog, priceLine);
 
   const item = findListedItem(catalog, code);
-  if (item) {
-    return createItemProduct(
-      catalog,
-      item,
-      item.unitPrice ?? findAddedItem(catalog, code)?.unitPrice,
-    );
-  }
+  if (item) return createItemProduct(catalog, item);
+
   const labelMatch = findLabelMatch(catalog, code);
   if (labelMatch) return createLabelProduct(catalog, labelMatch);
 
   const addedItem = findAddedItem(catalog, code);
-  return addedItem
-    ? { ...createItemProduct(catalog, addedItem), source: 'addedItem' }
-    : UNKNOWN_PRODUCT;
+  return addedItem ? createAddedProduct(catalog, addedItem) : UNKNOWN_PRODUCT;
 }
 
-export function createItemProduct(
-  { currencyDecimals }: Catalog,
-  item: MasterItem,
-  unitPrice: Price | undefined = item.unitPrice,
-): Product {
+export function createItemProduct(catalog: Catalog, item: MasterItem): Product {
+  const unitPrice =
+    item.unitPrice ?? findAddedItem(catalog, item.code)?.unitPrice;
   return {
     source: 'master',
     item,
     department: item.department ?? '',
     unitPrice:
-      unitPrice === undefined ? null : roundPrice(unitPrice, currencyDecimals),
+      unitPrice === undefined
+        ? null
+        : roundPrice(unitPrice, catalog.currencyDecimals),
     unitCount: 1,
   };
+}
+
+function createAddedProduct(catalog: Catalog, item: AddedItem): Product {
+  const { department = '' } = item;
+  // A number that is not a department's name stands for the department of that number.
+  const isNumbered =
+    isNumeric(department) &&
+    !catalog.marginsByDepartmentName.has(department) &&
+    !getMasterDepartments(catalog.master).has(department);
+  return {
+    ...createItemProduct(catalog, item),
+    source: 'addedItem',
+    department: isNumbered
+      ? getDepartmentKey(catalog, Number(department))
+      : department,
+  };
+}
+
+function getDepartmentKey(catalog: Catalog, number: number): DepartmentKey {
+  return catalog.departmentNamesByNumber.get(number) ?? number;
 }
 
 function createPriceLineProduct(
@@ -78,8 +93,7 @@ function createPriceLineProduct(
   return {
     source: 'priceLine',
     item: undefined,
-    department:
-      catalog.departmentNamesByNumber.get(departmentNumber) ?? departmentNumber,
+    department: getDepartmentKey(catalog, departmentNumber),
     unitPrice: roundPrice(unitPrice, catalog.currencyDecimals),
     unitCount: 1,
   };

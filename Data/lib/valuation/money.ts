@@ -12,6 +12,9 @@ export const QUANTITY_DECIMALS = 3;
 const AMOUNT_DECIMALS = PRICE_DECIMALS + QUANTITY_DECIMALS;
 const QUANTITY_SCALE = 10 ** QUANTITY_DECIMALS;
 
+/** The `Price` of one minor unit, indexed by the currency's decimals. */
+const MINOR_UNIT_PRICES = [10_000, 1000, 100, 10];
+
 /** The exact product. `quantity` has at most QUANTITY_DECIMALS decimals. */
 export function multiplyPrice(price: Price, quantity: number): Amount {
   return BigInt(price) * convertToThousandths(quantity);
@@ -53,7 +56,7 @@ export function roundAmount(amount: Amount, decimals: number): Amount {
 
 /** Rounds half away from zero. */
 export function roundPrice(price: Price, decimals: number): Price {
-  const step = 10 ** (PRICE_DECIMALS - decimals);
+  const step = MINOR_UNIT_PRICES[decimals] ?? 1;
   return price % step === 0 ? price : roundToInteger(price / step) * step;
 }
 

@@ -18,7 +18,8 @@ export function formatPriceLineCode({
 
 /** Returns null when `code` is not the code of a price line. */
 export function parsePriceLineCode(code: string): PriceLine | null {
-  const match = PRICE_LINE_CODE.exec(code);
+  // Without a JIT, a pattern is too slow to run on every barcode.
+  const match = code[0] === 'D' && PRICE_LINE_CODE.exec(code);
   if (!match) return null;
   const [, departmentDigits, integerDigits, fractionDigits = ''] = match;
   return {

@@ -1,3 +1,4 @@
+import { findItemByCode } from '../item-master/masterIndex';
 import type { CountRecord, MasterItem } from '../schema';
 import type { Catalog } from './catalog';
 import { findProduct, type Product } from './findProduct';
@@ -82,10 +83,10 @@ function subtractMargin(
 /** Returns the item and units that the books hold for `value`: a pack counts as its contents. */
 export function getStockUnits(
   catalog: Catalog,
-  { product: { item }, unitCount }: EntryValue,
+  { product: { item }, unitCount }: Pick<EntryValue, 'product' | 'unitCount'>,
 ): { item: MasterItem; unitCount: number } | null {
   if (!item) return null;
-  const baseItem = item.pack && catalog.itemsByCode.get(item.pack.baseCode);
+  const baseItem = item.pack && findItemByCode(catalog, item.pack.baseCode);
   return item.pack && baseItem
     ? { item: baseItem, unitCount: unitCount * item.pack.size }
     : { item, unitCount };

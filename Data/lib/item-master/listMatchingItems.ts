@@ -1,0 +1,115 @@
+import { weakMapMemoize } from 'reselect';
+
+import { isValidGtin } from '../codes/gtin';
+import { getMatchKey, listMatchKeys, unwrapCode } from '../codes/matchKeys';
+import { listIsbnAndNdcForms, removeAddOn } from '../codes/relatedCodes';
+import type { Pages } from '../pages';
+import type { MasterItem } from '../schema';
+import {
+  addIndexedItem,
+  type ItemsByKey,
+  listIndexedItems,
+  listItemCodes,
+  type MasterIndex,
+} from './masterIndex';
+
+// A spreadsheet drops leading zeros, but a shorter code is more likely a store's own number.
+const MIN_ISBN_OR_NDC_LENGTH = 9;
+
+/**
+ * Returns the distinct items that have exactly `code`, else those that have
+ * another form of it, else those that have a related code.
+ */
+export function listMatchingItems(
+  masterIndex: MasterIndex,
+  code: string,
+): MasterItem[] {
+  const omitsCheckDigits =
+    masterIndex.master.metadata?.omitsCheckDigits ?? false;
+  const items = listIndexedItems(
+    masterIndex.itemsByKey,
+    listMatchKeys(code, omitsCheckDigits),
+  );
+  if (items.length === 1) return items;
+  if (items.length === 0) {
+    return listRelatedItems(masterIndex, unwrapCode(code));
+  }
+
+  const describedItems = preferItems(
+    [...new Set(items)],
+    item => !isBlankItem(item),
+  );
+  const bestItems = preferItems(describedItems, item =>
+    listItemCodes(item).includes(code),
+  );
+  return omitsCheckDigits && isValidGtin(unwrapCode(code))
+    ? mergeDuplicateRows(bestItems)
+    : bestItems;
+}
+
+/** Returns the items that pass `isPreferred`, or all of them when none does. */
+function preferItems(
+  items: MasterItem[],
+  isPreferred: (item: MasterItem) => boolean,
+): MasterItem[] {
+  const preferredItems = items.filter(isPreferred);
+  return preferredItems.length > 0 ? preferredItems : items;
+}
+
+function isBlankItem({ description, unitPrice }: MasterItem): boolean {
+  return !unitPrice && description === '';
+}
+
+/**
+ * A master that omits check digits can list one barcode in two forms. When the
+ * rows have one price between them, the priced row gives the correct amount.
+ * Rows with alternate codes are distinct items, whatever their prices.
+ */
+function mergeDuplicateRows(items: MasterItem[]): MasterItem[] {
+  const pricedItems = preferItems(items, item => Boolean(item.unitPrice));
+  const isOneItem =
+    items.every(item => !item.alternateCodes) &&
+    pricedItems.every(item => item.unitPrice === pricedItems[0]?.unitPrice);
+  return isOneItem ? pricedItems.slice(-1) : items;
+}
+
+function listRelatedItems(
+  masterIndex: MasterIndex,
+  code: string,
+): MasterItem[] {
+  const barcode = removeAddOn(code);
+  if (barcode !== null) return listMatchingItems(masterIndex, barcode);
+
+  const keys = listIsbnAndNdcForms(code).map(getMatchKey);
+  if (keys.length === 0) return [];
+  const plainItems = listIndexedItems(masterIndex.itemsByKey, keys).filter(
+    item =>
+      listItemCodes(item).some(
+        itemCode =>
+          itemCode.length >= MIN_ISBN_OR_NDC_LENGTH &&
+          keys.includes(getMatchKey(itemCode)),
+      ),
+  );
+  const hyphenatedItems = listIndexedItems(
+    getHyphenatedCodeIndex(masterIndex.master.pages),
+    keys,
+  );
+  return [...new Set([...plainItems, ...hyphenatedItems])];
+}
+
+/** Indexes, on first use, the codes that have hyphens, as if they had none. */
+const getHyphenatedCodeIndex = weakMapMemoize((pages: Pages<MasterItem>) => {
+  const index: ItemsByKey = new Map();
+  function addCode(code: string, item: MasterItem): void {
+    if (code.includes('-')) {
+      addIndexedItem(index, getMatchKey(code.replaceAll('-', '')), item);
+    }
+  }
+  for (const page of pages) {
+    page.forEach(item => {
+      addCode(item.code, item);
+      item.alternateCodes?.forEach(code => addCode(code, item));
+    });
+  }
+  return index;
+});
