@@ -1,7 +1,9 @@
 import { createMessage, type Message } from '../i18n/message';
 import { getMasterDepartments } from '../item-master/masterIndex';
+import { isSameName } from '../locations/locationKey';
 import { sortNaturally } from '../locations/sortNaturally';
 import {
+  type AddedItem,
   type Department,
   type ItemMaster,
   MAX_DEPARTMENT_NUMBER,
@@ -67,4 +69,23 @@ export function addMasterDepartments(
     departmentsByNumber.set(number, { number, name });
   }
   return sortByNumber([...departmentsByNumber.values()]);
+}
+
+/** Returns the added items whose department is renamed in `nextDepartments`, with the new name. */
+export function listMovedItems(
+  addedItems: readonly AddedItem[],
+  departments: readonly Department[],
+  nextDepartments: readonly Department[],
+): AddedItem[] {
+  return addedItems.flatMap(item => {
+    const department = departments.find(({ name }) =>
+      isSameName(name, item.department ?? ''),
+    );
+    const nextName = nextDepartments.find(
+      ({ number }) => number === department?.number,
+    )?.name;
+    return nextName && nextName !== department?.name
+      ? { ...item, department: nextName }
+      : [];
+  });
 }

@@ -14,13 +14,21 @@ export interface MasterIndex {
   /** Keyed by the `getMatchKey` of each of an item's codes. */
   itemsByKey: ItemsByKey;
   packItems: readonly MasterItem[];
+  /** @deprecated Use `hasExactCode`. */
+  itemsByCode: { has(code: string): boolean };
 }
 
 export function createMasterIndex(
   master: ItemMaster,
   labelPatterns: readonly string[],
 ): MasterIndex {
-  return { master, labelPatterns, ...getCodeIndex(master.pages) };
+  const masterIndex: MasterIndex = {
+    master,
+    labelPatterns,
+    ...getCodeIndex(master.pages),
+    itemsByCode: { has: code => hasExactCode(masterIndex, code) },
+  };
+  return masterIndex;
 }
 
 export function isMasterLoaded(masterIndex: MasterIndex): boolean {
@@ -66,6 +74,16 @@ export function findItemByCode(
 ): MasterItem | undefined {
   return listIndexedItems(itemsByKey, [getMatchKey(code)]).find(
     item => item.code === code,
+  );
+}
+
+/** True when any item has `code`, character for character, among its codes. */
+export function hasExactCode(
+  { itemsByKey }: MasterIndex,
+  code: string,
+): boolean {
+  return listIndexedItems(itemsByKey, [getMatchKey(code)]).some(item =>
+    listItemCodes(item).includes(code),
   );
 }
 

@@ -1,14 +1,10 @@
 import type { BatchJob } from '../batchJob';
 import { cleanText } from '../codes/cleanText';
-import { isValidGtin } from '../codes/gtin';
 import type { MasterItem } from '../schema';
 import { createItemFilter } from './createItemFilter';
 import { findMasterItem } from './findMasterItem';
 import { listMatchingItems } from './listMatchingItems';
 import type { MasterIndex } from './masterIndex';
-
-// One or two characters and Enter can be typed as fast as they are scanned.
-const MIN_SCANNED_LENGTH = 3;
 
 /** Returns the item that a scan of `code` counts, or every item that shares `code`. */
 export function listItemsForCode(
@@ -40,23 +36,4 @@ export function* searchMasterItems(
     yield (pageIndex + 1) / pages.length;
   }
   return matches;
-}
-
-/**
- * Returns the code that a scanner appended to `previousQuery`, or all of `text`
- * when it does not end in one.
- */
-export function extractScannedQuery(
-  masterIndex: MasterIndex,
-  previousQuery: string,
-  text: string,
-): string {
-  const isItemCode = (code: string): boolean =>
-    listItemsForCode(masterIndex, code).length > 0;
-  if (!text.startsWith(previousQuery) || isItemCode(text)) return text;
-  const suffix = text.slice(previousQuery.length);
-  const isScanned =
-    isValidGtin(suffix) ||
-    (suffix.length >= MIN_SCANNED_LENGTH && isItemCode(suffix));
-  return isScanned ? suffix : text;
 }

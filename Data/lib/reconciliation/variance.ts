@@ -27,14 +27,17 @@ export interface VarianceRow {
   retailDifference: Amount | null;
 }
 
-interface CountedVariance {
-  rowsByItem: Map<OnHandItem, VarianceRow>;
+export interface OmittedEntryCounts {
   /** Entries in no row, because their code has no master item. */
   unknownEntryCount: number;
   /** Entries in no row, because their item has no on-hand quantity. */
   noOnHandEntryCount: number;
   /** Entries in no row, because they are price lines. */
   priceLineEntryCount: number;
+}
+
+interface CountedVariance extends OmittedEntryCounts {
+  rowsByItem: Map<OnHandItem, VarianceRow>;
   /** An uncounted item of these departments may be among their price lines. */
   priceLineDepartments: Set<DepartmentKey>;
 }

@@ -63,7 +63,7 @@ export function createCatalog(
 }
 
 /** Returns a key that is equal for all codes of one master item, and for all forms of any other code. */
-export function getItemKey(masterIndex: MasterIndex, code: string): string {
+function getItemKey(masterIndex: MasterIndex, code: string): string {
   return getProductKey(findListedItem(masterIndex, code)?.code ?? code);
 }
 
@@ -74,4 +74,15 @@ export function findAddedItem(
   return catalog.addedItemsByKey.size > 0
     ? catalog.addedItemsByKey.get(getItemKey(catalog, code))
     : undefined;
+}
+
+/** Returns `catalog` with `item` as its only added item, to preview that item before it is saved. */
+export function createPreviewCatalog(
+  catalog: Catalog,
+  item: AddedItem,
+): Catalog {
+  return {
+    ...catalog,
+    addedItemsByKey: new Map([[getItemKey(catalog, item.code), item]]),
+  };
 }

@@ -5,7 +5,8 @@ import { MODAL_OPTIONS, Stack } from '@app/navigation/stack';
 import { EditEntryScreen } from './screens/EditEntryScreen';
 
 export type EntryEditingRoutes = {
-  EditEntry: { entry: Entry };
+  /** `isPricing` starts in the Price field. */
+  EditEntry: { entry: Entry; isPricing?: boolean };
 };
 
 export const ENTRY_EDITING_SCREENS = (

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { createMasterIndex } from '@shelftally/data/item-master/masterIndex';
-import { countRows } from '@shelftally/data/pages';
+import { countRows, takeFirstRows } from '@shelftally/data/pages';
 import { EMPTY_ITEM_MASTER, type ItemMaster } from '@shelftally/data/schema';
 
 import { selectSettings } from '@app/features/settings/selectors';
@@ -24,4 +24,9 @@ export const selectMasterIndex = createSelector(
 
 export const selectItemCount = createSelector([selectItemMaster], master =>
   countRows(master.pages),
+);
+
+export const selectItemRowGetter = createSelector(
+  [selectItemMaster],
+  master => (limit: number) => takeFirstRows(master.pages, limit),
 );

@@ -8,6 +8,7 @@ import {
   masterMetadataSchema,
 } from '@shelftally/data/schema';
 
+import { isMasterItem } from '@app/redux/persistence/rowPredicates';
 import type { SliceFormat } from '@app/redux/persistence/storageFormat';
 
 export const itemMasterFormat: SliceFormat = {
@@ -15,6 +16,8 @@ export const itemMasterFormat: SliceFormat = {
     metadata: masterMetadataSchema.nullable().default(null),
   }),
   migrateRow: migrateMasterItem,
+  isValidRow: isMasterItem,
+  isReplaceable: true,
 };
 
 export const itemMasterSlice = createSlice({

@@ -1,17 +1,21 @@
+import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
 import { convertToAmount } from '@shelftally/data/valuation/money';
 
 import { describeComparisons } from './describeDifferences';
 
 function describeAmountComparison(overrides) {
-  const [description] = describeComparisons({
-    amountComparison: {
-      countedValue: 100n,
-      referenceValue: 100n,
-      sectionCount: 1,
-      unpricedEntryCount: 0,
-      ...overrides,
+  const [description] = describeComparisons(
+    {
+      amountComparison: {
+        countedValue: 100n,
+        referenceValue: 100n,
+        sectionCount: 1,
+        unpricedEntryCount: 0,
+        ...overrides,
+      },
     },
-  });
+    englishLocalizer,
+  );
   return description;
 }
 

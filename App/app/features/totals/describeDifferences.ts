@@ -1,5 +1,4 @@
-import { formatCount, formatEntryCount } from '@shelftally/data/format/counts';
-import { formatAmount, formatNumber } from '@shelftally/data/format/numbers';
+import type { Localizer } from '@shelftally/data/i18n/localizer';
 import {
   calculateDifference,
   type Comparison,
@@ -12,13 +11,7 @@ import {
 
 import type { ColorName } from '@app/theme/colors';
 
-type ValueFormatter = (value: bigint) => string;
-
-const PERCENT_FORMAT = new Intl.NumberFormat(undefined, {
-  style: 'percent',
-  maximumFractionDigits: 2,
-});
-/** The smallest ratio that `PERCENT_FORMAT` can show. */
+/** The smallest ratio that `formatPercent` can show. */
 const MIN_DISPLAYED_RATIO = 0.0001;
 
 export function formatSignedValue<Value extends number | Amount | null>(
@@ -28,28 +21,15 @@ export function formatSignedValue<Value extends number | Amount | null>(
   return `${Number(value) > 0 ? '+' : ''}${formatValue(value)}`;
 }
 
-/** Formats a difference and its percentage, such as `-5 (-4%)`. */
-function formatDifference(
-  comparison: Comparison,
-  formatValue: ValueFormatter,
-): string {
-  const { difference, ratio } = calculateDifference(comparison);
-  const text = formatSignedValue(difference, formatValue);
-  return ratio === null ? text : `${text} (${formatRatio(ratio)})`;
-}
-
-function formatRatio(ratio: number): string {
-  return ratio !== 0 && Math.abs(ratio) < MIN_DISPLAYED_RATIO
-    ? `under ${PERCENT_FORMAT.format(MIN_DISPLAYED_RATIO)}`
-    : formatSignedValue(ratio, value => PERCENT_FORMAT.format(value));
-}
-
 export function getDifferenceColor(difference: number): ColorName {
   if (difference === 0) return 'green';
   return difference < 0 ? 'red' : 'amber';
 }
 
+type ComparedFigure = 'quantity' | 'amount';
+
 export interface ComparisonDescription {
+  figure: ComparedFigure;
   label: string;
   value: string;
   color: ColorName;
@@ -59,34 +39,68 @@ export interface ComparisonDescription {
 }
 
 /** Describes the quantity comparison, then the amount comparison, where each exists. */
-export function describeComparisons({
-  quantityComparison,
-  amountComparison,
-}: Partial<Comparisons>): ComparisonDescription[] {
+export function describeComparisons(
+  { quantityComparison, amountComparison }: Partial<Comparisons>,
+  localizer: Localizer,
+): ComparisonDescription[] {
   return [
-    describeComparison('Quantity difference', quantityComparison, thousandths =>
-      formatNumber(convertFromThousandths(thousandths)),
-    ),
-    describeComparison('Amount difference', amountComparison, formatAmount),
-  ].filter(description => description !== null);
+    quantityComparison
+      ? describeComparison('quantity', quantityComparison, localizer)
+      : [],
+    amountComparison
+      ? describeComparison('amount', amountComparison, localizer)
+      : [],
+  ].flat();
 }
 
 function describeComparison(
-  label: string,
-  comparison: Comparison | null | undefined,
-  formatValue: ValueFormatter,
-): ComparisonDescription | null {
-  if (!comparison) return null;
+  figure: ComparedFigure,
+  comparison: Comparison,
+  localizer: Localizer,
+): ComparisonDescription {
+  const { t, formatAmount, formatNumber } = localizer;
   const { countedValue, referenceValue, sectionCount, unpricedEntryCount } =
     comparison;
+  const { difference, ratio } = calculateDifference(comparison);
+  const formatValue = (value: bigint): string =>
+    figure === 'amount'
+      ? formatAmount(value)
+      : formatNumber(convertFromThousandths(value));
   return {
-    label,
-    value: formatDifference(comparison, formatValue),
-    color: getDifferenceColor(Number(countedValue - referenceValue)),
-    basis: `${formatValue(countedValue)} against ${formatValue(referenceValue)} in ${formatCount(sectionCount, 'section', 'sections')}`,
+    figure,
+    label: t(`totals.comparison.${figure}`),
+    value: appendRatio(
+      formatSignedValue(difference, formatValue),
+      ratio,
+      localizer,
+    ),
+    color: getDifferenceColor(Number(difference)),
+    basis: t('totals.comparison.basis', {
+      counted: formatValue(countedValue),
+      reference: formatValue(referenceValue),
+      count: sectionCount,
+    }),
     warning:
       unpricedEntryCount > 0
-        ? `Incomplete: ${formatEntryCount(unpricedEntryCount)} with no price`
+        ? t('totals.comparison.incomplete', { count: unpricedEntryCount })
         : null,
   };
+}
+
+/** Formats a difference and its percentage, such as `-5 (-4%)`. */
+function appendRatio(
+  difference: string,
+  ratio: number | null,
+  { t, formatPercent }: Localizer,
+): string {
+  if (ratio === null) return difference;
+  return ratio !== 0 && Math.abs(ratio) < MIN_DISPLAYED_RATIO
+    ? t('totals.comparison.withTinyRatio', {
+        difference,
+        ratio: MIN_DISPLAYED_RATIO,
+      })
+    : t('totals.comparison.withRatio', {
+        difference,
+        ratio: formatSignedValue(ratio, formatPercent),
+      });
 }

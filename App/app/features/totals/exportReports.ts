@@ -29,15 +29,14 @@ export function exportDepartmentReport(
   };
 }
 
-/** Exports the counted items, and the uncounted items of `departments`. */
+/** Exports the counted items, and the uncounted items of the departments counted in full. */
 export function exportVarianceReport(
-  departments: readonly string[],
   signal?: AbortSignal,
 ): AppThunk<Promise<ExportResult>> {
   return async (dispatch, getState) => {
     const state = getState();
     const isUnlocked = selectIsUnlocked(state);
-    const { rows } = selectVarianceReport(state, departments);
+    const { rows } = selectVarianceReport(state);
     const result = await dispatch(
       shareExportFile({
         contentName: 'variance',

@@ -2,28 +2,43 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { findLocationRows } from '@shelftally/data/locations/groupByLocation';
 import {
+  isInScope,
+  type LocationScope,
+} from '@shelftally/data/locations/locationScope';
+import {
   calculateOverallComparisons,
   listComparedSections,
 } from '@shelftally/data/reconciliation/compareSections';
 import { findItemLocations } from '@shelftally/data/reconciliation/itemLocations';
+import { planRename } from '@shelftally/data/reconciliation/planRename';
+import {
+  findReferenceFigures,
+  moveReferences,
+} from '@shelftally/data/reconciliation/sectionReferences';
 import {
   calculateCountedVariance,
   listVarianceRows,
+  type OmittedEntryCounts,
   sumVarianceRows,
 } from '@shelftally/data/reconciliation/variance';
-import type { Location } from '@shelftally/data/schema';
+import type { Entry, Location } from '@shelftally/data/schema';
 import { listDepartmentTotals } from '@shelftally/data/totals/departmentTotals';
 import {
   calculateSectionTotals,
   listSectionTotals,
 } from '@shelftally/data/totals/sectionTotals';
 import { sumTotals } from '@shelftally/data/totals/totals';
+import { listUnpricedItems } from '@shelftally/data/totals/unpricedItems';
 
+import { selectDepartmentList } from '@app/features/departments/selectors';
 import {
+  selectAddedItems,
   selectCatalog,
+  selectCountedDepartments,
   selectEntryPages,
   selectReferences,
 } from '@app/features/inventory/selectors';
+import { selectItemMaster } from '@app/features/item-master/selectors';
 import type { RootState } from '@app/redux/store';
 
 const selectSectionTotals = createSelector(
@@ -49,9 +64,11 @@ export const selectSectionDetails = createSelector(
   [
     selectEntryPages,
     selectCatalog,
+    selectReferences,
     (_state: RootState, location: Location) => location,
   ],
-  (pages, catalog, location) => ({
+  (pages, catalog, references, location) => ({
+    figures: findReferenceFigures(references, location),
     totals: calculateSectionTotals(pages, catalog, location),
     entries: findLocationRows(pages, location).reverse(),
   }),
@@ -69,18 +86,14 @@ const selectCountedVariance = createSelector(
 
 /** `rows` is unsorted; `takeLargestDifferences` orders the part that is shown. */
 export const selectVarianceReport = createSelector(
-  [
-    selectCountedVariance,
-    selectCatalog,
-    (_state: RootState, departments: readonly string[]) => departments,
-  ],
+  [selectCountedVariance, selectCatalog, selectCountedDepartments],
   (variance, catalog, departments) => {
     const rows = listVarianceRows(variance, catalog, departments);
+    const omitted: OmittedEntryCounts = variance;
     return {
       rows,
       totals: sumVarianceRows(rows),
-      unknownEntryCount: variance.unknownEntryCount,
-      noOnHandEntryCount: variance.noOnHandEntryCount,
+      omitted,
     };
   },
 );
@@ -92,4 +105,53 @@ export const selectItemLocations = createSelector(
     (_state: RootState, itemCode: string) => itemCode,
   ],
   findItemLocations,
+);
+
+export const selectUnpricedItems = createSelector(
+  [selectEntryPages, selectCatalog],
+  listUnpricedItems<Entry>,
+);
+
+export type ViewName = 'sections' | 'departments' | 'variance';
+
+/** The views that have something to show. */
+export const selectViewNames = createSelector(
+  [selectItemMaster, selectDepartmentList, selectAddedItems],
+  ({ metadata }, { usedNumbers }, addedItems) => {
+    const viewNames: ViewName[] = ['sections'];
+    if (
+      metadata?.hasDepartments ||
+      metadata?.hasCosts ||
+      usedNumbers.size > 0 ||
+      addedItems.some(item => item.department)
+    ) {
+      viewNames.push('departments');
+    }
+    if (metadata?.hasOnHandQuantities) viewNames.push('variance');
+    return viewNames;
+  },
+);
+
+/** What renaming `scope` to `name` would do. */
+export const selectRenamePreview = createSelector(
+  [
+    selectEntryPages,
+    selectReferences,
+    (_state: RootState, scope: LocationScope) => scope,
+    (_state: RootState, _scope: LocationScope, name: string) => name,
+  ],
+  (pages, references, scope, name) => {
+    const { target, mergedEntryCount } = planRename(pages, scope, name);
+    const hasMergedReferences =
+      moveReferences(references, scope, target).length < references.length;
+    return {
+      target,
+      mergedEntryCount,
+      isMerge: mergedEntryCount > 0 || hasMergedReferences,
+      hasReferences: references.some(
+        reference =>
+          isInScope(reference, scope) || isInScope(reference, target),
+      ),
+    };
+  },
 );

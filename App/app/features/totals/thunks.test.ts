@@ -7,6 +7,7 @@ import {
   selectReferences,
 } from '@app/features/inventory/selectors';
 import { setCountingState } from '@app/features/inventory/slice';
+import { getManifestKey } from '@app/redux/persistence/storageFormat';
 
 import { createTestStore } from '../../../test/createTestStore';
 import { listEntries, reopenStore } from '../../../test/storeHelpers';
@@ -106,4 +107,18 @@ it.each([
   );
   await store.dispatch(thunk);
   expect(selectCountingState(store.getState()).amendableEntryCount).toBe(0);
+});
+
+it.each([
+  ['renameLocation', renameLocation({ area: 'A1' }, 'B1')],
+  ['deleteSection', deleteSection(S1)],
+])('%s commits the inventory slice once', async (_name, thunk) => {
+  const { store, services } = await createCountedStore();
+  const setMany = jest.spyOn(services.keyValueStore, 'setMany').mockClear();
+  await store.dispatch(thunk);
+  expect(
+    setMany.mock.calls.filter(
+      ([values]) => getManifestKey('inventory') in values,
+    ),
+  ).toHaveLength(1);
 });

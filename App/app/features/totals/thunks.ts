@@ -1,3 +1,4 @@
+import { createMessage } from '@shelftally/data/i18n/message';
 import { formatLocation } from '@shelftally/data/locations/locationKey';
 import { resolveLocation } from '@shelftally/data/locations/locationName';
 import {
@@ -6,7 +7,6 @@ import {
 } from '@shelftally/data/locations/locationScope';
 import { planRename } from '@shelftally/data/reconciliation/planRename';
 import {
-  moveReferences,
   type ReferenceFigures,
   updateReference,
 } from '@shelftally/data/reconciliation/sectionReferences';
@@ -19,8 +19,7 @@ import {
 } from '@app/features/inventory/selectors';
 import {
   deleteEntriesInScope,
-  editEntriesInScope,
-  endKeypadAmendments,
+  renameScope,
   replaceReferences,
 } from '@app/features/inventory/slice';
 import { commitSlices } from '@app/features/notices/commitSlices';
@@ -56,17 +55,7 @@ export function renameLocation(
     );
 
     dispatch(
-      editEntriesInScope({
-        scope,
-        changes: { ...target, updatedAt: Date.now() },
-      }),
-    );
-    for (const location of respelledSections) {
-      dispatch(editEntriesInScope({ scope: location, changes: location }));
-    }
-    dispatch(endKeypadAmendments());
-    dispatch(
-      replaceReferences(moveReferences(selectReferences(state), scope, target)),
+      renameScope({ scope, target, respelledSections, updatedAt: Date.now() }),
     );
 
     const currentLocation = selectCurrentLocation(state);
@@ -86,11 +75,15 @@ export function renameLocation(
 export function deleteSection(location: Location): AppThunk<Promise<boolean>> {
   return dispatch => {
     dispatch(deleteEntriesInScope(location));
-    dispatch(endKeypadAmendments());
+
     dispatch(
       announceNotice({
         level: 'info',
-        messages: [`Deleted section ${formatLocation(location)}`],
+        messages: [
+          createMessage('totals.section.deleted', {
+            location: formatLocation(location),
+          }),
+        ],
       }),
     );
     return dispatch(commitSlices('inventory'));

@@ -8,8 +8,10 @@ import { useLocalizer } from '@app/i18n/LocalizerContext';
 
 export function DepartmentRow({
   department: { number, name, marginBasisPoints },
+  isBeingCounted,
 }: {
   department: Department;
+  isBeingCounted: boolean;
 }): ReactElement {
   const { t } = useLocalizer();
   const navigation = useNavigation();
@@ -22,6 +24,8 @@ export function DepartmentRow({
           ? undefined
           : t('departments.list.margin', { ratio: marginBasisPoints / 10_000 })
       }
+      figure={isBeingCounted ? t('departments.list.counting') : undefined}
+      figureColor="green"
       onPress={() =>
         navigation.navigate('EditDepartment', { editedNumber: number })
       }

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { getExamplePrice } from '@shelftally/data/valuation/money';
-
 import {
   ActionRow,
   EmptyState,
@@ -9,10 +7,10 @@ import {
   RowGroup,
   ScreenLayout,
 } from '@app/components';
-import { selectCatalog } from '@app/features/inventory/selectors';
+import { selectPriceDepartmentNumber } from '@app/features/inventory/selectors';
+import { countByPrice } from '@app/features/inventory/thunks';
 import { NotSavedBanner } from '@app/features/notices/components/NotSavedBanner';
 import { selectSettings } from '@app/features/settings/selectors';
-import { updateSettings } from '@app/features/settings/thunks';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
 import type { ScreenProps } from '@app/navigation/routes';
 import {
@@ -26,6 +24,7 @@ import {
   selectDepartmentRows,
   selectDepartmentsWithMaster,
 } from '../selectors';
+import { commitDepartments } from '../thunks';
 
 export function DepartmentsScreen({
   navigation,
@@ -34,18 +33,14 @@ export function DepartmentsScreen({
   const dispatch = useAppDispatch();
   const rows = useFocusedSelector(selectDepartmentRows);
   const { departments } = useAppSelector(selectSettings);
-  const { currencyDecimals } = useAppSelector(selectCatalog);
+  const priceDepartmentNumber = useAppSelector(selectPriceDepartmentNumber);
   const departmentsWithMaster = useFocusedSelector(selectDepartmentsWithMaster);
   const missingCount = departmentsWithMaster.length - departments.length;
 
   const header = (
     <>
       <NotSavedBanner />
-      <RowGroup
-        footer={t('departments.list.help', {
-          price: getExamplePrice(currencyDecimals),
-        })}
-      >
+      <RowGroup footer={t('departments.list.help')}>
         <ActionRow
           label={t('departments.list.add')}
           onPress={() =>
@@ -56,8 +51,14 @@ export function DepartmentsScreen({
           <ActionRow
             label={t('departments.list.addFromMaster', { count: missingCount })}
             onPress={() =>
-              dispatch(updateSettings({ departments: departmentsWithMaster }))
+              void dispatch(commitDepartments(departmentsWithMaster))
             }
+          />
+        )}
+        {priceDepartmentNumber !== null && (
+          <ActionRow
+            label={t('departments.list.stopCounting')}
+            onPress={() => void dispatch(countByPrice(null))}
           />
         )}
       </RowGroup>
@@ -72,7 +73,12 @@ export function DepartmentsScreen({
       <RecordList
         getRows={limit => rows.slice(0, limit)}
         getKey={({ number }) => String(number)}
-        renderRow={department => <DepartmentRow department={department} />}
+        renderRow={department => (
+          <DepartmentRow
+            department={department}
+            isBeingCounted={department.number === priceDepartmentNumber}
+          />
+        )}
         header={header}
         emptyState={<EmptyState message={t('departments.list.empty')} />}
       />

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { getExamplePrice } from '@shelftally/data/counting/keyedPrice';
 import {
   createDepartmentForm,
   type DepartmentErrors,
@@ -7,9 +8,9 @@ import {
   saveDepartment,
 } from '@shelftally/data/departments/departmentForm';
 import { removeDepartment } from '@shelftally/data/departments/departmentList';
-import type { Department } from '@shelftally/data/schema';
 
 import {
+  ActionRow,
   DestructiveActionRow,
   ModalLayout,
   NoticeBanner,
@@ -17,12 +18,18 @@ import {
   TextFieldRow,
   type TextFieldRowProps,
 } from '@app/components';
-import { updateSettings } from '@app/features/settings/thunks';
+import { selectCatalog } from '@app/features/inventory/selectors';
+import { countByPrice } from '@app/features/inventory/thunks';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
 import type { ScreenProps } from '@app/navigation/routes';
-import { useAppDispatch, useFocusedSelector } from '@app/redux/hooks';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFocusedSelector,
+} from '@app/redux/hooks';
 
 import { selectDepartmentList } from '../selectors';
+import { commitDepartments } from '../thunks';
 
 export function EditDepartmentScreen({
   navigation,
@@ -32,6 +39,7 @@ export function EditDepartmentScreen({
   const localizer = useLocalizer();
   const { t, formatText } = localizer;
   const dispatch = useAppDispatch();
+  const { currencyDecimals } = useAppSelector(selectCatalog);
   const list = useFocusedSelector(selectDepartmentList);
   const [initialForm] = useState(() =>
     createDepartmentForm(list, editedNumber, localizer),
@@ -42,15 +50,18 @@ export function EditDepartmentScreen({
     editedNumber === null ? null : removeDepartment(list, editedNumber);
   const removalError = removal && 'error' in removal ? removal.error : null;
 
-  function commitDepartments(departments: Department[]): void {
-    dispatch(updateSettings({ departments }));
-    navigation.goBack();
-  }
-
-  function saveForm(): void {
+  /** Returns false, and shows the errors, when the form is invalid. */
+  function saveForm(): boolean {
     const result = saveDepartment(list, editedNumber, form);
     if ('errors' in result) setErrors(result.errors);
-    else commitDepartments(result.departments);
+    else void dispatch(commitDepartments(result.departments));
+    return 'departments' in result;
+  }
+
+  function startCounting(): void {
+    if (!saveForm()) return;
+    void dispatch(countByPrice(Number(form.number)));
+    navigation.popTo('Tabs', { screen: 'Inventory' });
   }
 
   function getFieldProps(
@@ -75,7 +86,10 @@ export function EditDepartmentScreen({
           : t('common.department')
       }
       onCancel={navigation.goBack}
-      confirmAction={{ label: t('common.save'), onPress: saveForm }}
+      confirmAction={{
+        label: t('common.save'),
+        onPress: () => saveForm() && navigation.goBack(),
+      }}
     >
       <RowGroup footer={t('departments.form.marginHelp')}>
         <TextFieldRow
@@ -99,6 +113,16 @@ export function EditDepartmentScreen({
           {...getFieldProps('margin')}
         />
       </RowGroup>
+      <RowGroup
+        footer={t('departments.form.countByPriceHelp', {
+          price: getExamplePrice(currencyDecimals),
+        })}
+      >
+        <ActionRow
+          label={t('departments.form.countByPrice')}
+          onPress={startCounting}
+        />
+      </RowGroup>
       {removalError && (
         <NoticeBanner level="info" title={formatText(removalError)} />
       )}
@@ -110,7 +134,10 @@ export function EditDepartmentScreen({
               name: initialForm.name,
             })}
             confirmLabel={t('departments.form.confirmRemove')}
-            onConfirm={() => commitDepartments(removal.departments)}
+            onConfirm={() => {
+              void dispatch(commitDepartments(removal.departments));
+              navigation.goBack();
+            }}
           />
         </RowGroup>
       )}

@@ -1,12 +1,19 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createEntry, START_TIME } from '@shelftally/data/test/factories';
+import {
+  createEntry,
+  createItem,
+  START_TIME,
+} from '@shelftally/data/test/factories';
+
+import { selectAddedItems } from '@app/features/inventory/selectors';
 
 import { listFeedbackLevels } from '../../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../../test/renderApp';
 import {
   getButton,
   pressButton,
+  scanIntoField,
   submitText,
   typeText,
 } from '../../../../test/screenHelpers';
@@ -14,12 +21,14 @@ import { listEntries } from '../../../../test/storeHelpers';
 
 const ENTRY = createEntry();
 
-async function openEditScreen() {
+async function openEditScreen(dataset = {}) {
+  const { entries = [ENTRY] } = dataset;
   const app = await renderApp({
-    entries: [ENTRY],
+    entries,
     settings: { maxQty: 100 },
+    ...dataset,
   });
-  await pressButton(/012345678905/);
+  await pressButton(new RegExp(entries[0].code));
   return app;
 }
 
@@ -52,26 +61,91 @@ it.each([
   expect(listEntries(store)).toEqual([ENTRY]);
 });
 
-it('saves the whole quantity when its last key and Enter precede a render', async () => {
+it('saves nothing on Enter', async () => {
   const { store } = await openEditScreen();
-  await typeText('Quantity', '2');
-  const { onChangeText, onSubmitEditing } =
-    screen.getByLabelText('Quantity').props;
-  await act(() => {
-    onChangeText('24');
-    onSubmitEditing({ nativeEvent: { text: '24' } });
-  });
-  expect(listEntries(store)).toMatchObject([{ quantity: 24 }]);
+  await submitText('Quantity', '24');
+  await submitText('Section', 'S9');
+  expect(listEntries(store)).toEqual([ENTRY]);
 });
 
-it.each(['Quantity', 'Section'])(
-  'plays the error tone for a scan into %s',
-  async label => {
-    const { services } = await openEditScreen();
-    await submitText(label, '012345678912');
-    expect(listFeedbackLevels(services)).toEqual(['error']);
-  },
-);
+it.each([
+  ['Quantity', '4011'],
+  ['Section', 'SKU-4471B'],
+])('rejects a scan into %s of %s', async (label, code) => {
+  const { services, store } = await openEditScreen({ settings: {} });
+  await scanIntoField(label, code);
+  await pressButton('Save');
+  expect(listFeedbackLevels(services)).toEqual(['error']);
+  expect(listEntries(store)).toEqual([ENTRY]);
+});
+
+it('moves an entry whose quantity exceeds a later maxQty', async () => {
+  const { store } = await openEditScreen({
+    entries: [createEntry({ quantity: 80 })],
+    settings: { maxQty: 50 },
+  });
+  await typeText('Section', 'S2');
+  await pressButton('Save');
+  expect(listEntries(store)).toMatchObject([{ quantity: 80, section: 'S2' }]);
+});
+
+it("previews the amount of a decimal quantity in the item's unit", async () => {
+  await openEditScreen({
+    items: [createItem({ unit: 'lb' })],
+    settings: { allowDecimalQuantities: true },
+  });
+  await typeText('Quantity (lb)', '12.5');
+  expect(screen.getByText('Amount 31.25')).toBeOnTheScreen();
+});
+
+it("changes a price line's price and department", async () => {
+  const { store } = await openEditScreen({
+    entries: [createEntry({ code: 'D7@24.90', quantity: 24 })],
+    settings: { departments: [{ number: 5, name: 'Candy' }] },
+  });
+  await typeText('Price', '2.49');
+  await typeText('Department', 'ca');
+  await pressButton('Candy');
+  await pressButton('Save');
+  expect(listEntries(store)).toMatchObject([{ code: 'D5@2.49', quantity: 24 }]);
+});
+
+it('adds a description, price and department to an unknown item', async () => {
+  const { store } = await openEditScreen();
+  await pressButton('Add a price');
+  await typeText('Description', 'Gum');
+  await typeText('Price', '0.99');
+  await typeText('Department', 'Candy');
+  await pressButton('Save');
+  expect(selectAddedItems(store.getState())).toEqual([
+    {
+      code: ENTRY.code,
+      description: 'Gum',
+      unitPrice: 9900,
+      department: 'Candy',
+    },
+  ]);
+});
+
+it('prices a code that is listed twice as the chosen item', async () => {
+  const alternateCodes = [ENTRY.code];
+  const { store } = await openEditScreen({
+    items: [
+      createItem({ code: 'A', alternateCodes }),
+      createItem({
+        code: 'B',
+        description: 'Rice',
+        unitPrice: 31_000,
+        alternateCodes,
+      }),
+    ],
+  });
+  await pressButton(/Rice/);
+  await pressButton('Save');
+  expect(selectAddedItems(store.getState())).toEqual([
+    { code: ENTRY.code, description: 'Rice', unitPrice: 31_000 },
+  ]);
+});
 
 it('warns of a section that does not fit an ASC export', async () => {
   await openEditScreen();

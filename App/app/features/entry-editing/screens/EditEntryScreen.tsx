@@ -1,80 +1,29 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { formatPrice } from '@shelftally/data/format/numbers';
-import { getAscWarning } from '@shelftally/data/locations/locationName';
-import type { Entry } from '@shelftally/data/schema';
-
-import {
-  DestructiveActionRow,
-  ModalLayout,
-  RecordRow,
-  RowGroup,
-  TextFieldRow,
-  type TextFieldRowProps,
-} from '@app/components';
-import { describeEntry } from '@app/features/inventory/describeEntry';
-import { selectCatalog } from '@app/features/inventory/selectors';
-import {
-  commitEntryDeletion,
-  commitEntryEdit,
-} from '@app/features/inventory/thunks';
-import { announceNotice } from '@app/features/notices/thunks';
-import { selectSettings } from '@app/features/settings/selectors';
-import { formatDateTime } from '@app/format/dates';
+import { DestructiveActionRow, ModalLayout, RowGroup } from '@app/components';
+import { commitEntryDeletion } from '@app/features/inventory/thunks';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
 import type { ScreenProps } from '@app/navigation/routes';
-import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
+import { useAppDispatch } from '@app/redux/hooks';
 
-import { type EntryForm, parseEntryForm } from '../parseEntryForm';
+import { CountGroup } from '../components/CountGroup';
+import { EntrySummary } from '../components/EntrySummary';
+import { PricingGroup } from '../components/PricingGroup';
+import { useEntryEditor } from '../hooks/useEntryEditor';
 
-const SOURCE_LABELS: Record<Entry['source'], string> = {
-  scan: 'Scanned',
-  manual: 'Typed by hand',
-  previous: 'Added to the previous item',
-};
-
-type FieldProps = Omit<TextFieldRowProps, 'label'>;
-
+/** Only Save saves: after an accidental tap on an entry, every scan and its Enter arrive here. */
 export function EditEntryScreen({
   navigation,
   route,
 }: ScreenProps<'EditEntry'>): ReactElement {
-  const { entry } = route.params;
+  const { entry, isPricing = false } = route.params;
+  const { t } = useLocalizer();
   const dispatch = useAppDispatch();
-  const settings = useAppSelector(selectSettings);
-  const { name, isUnknown, unitPrice } = describeEntry(
-    entry,
-    useAppSelector(selectCatalog),
-    useLocalizer(),
-  );
-  const [form, setForm] = useState<EntryForm>({
-    quantity: String(entry.quantity),
-    area: entry.area,
-    section: entry.section,
-  });
-  const { changes, errors } = parseEntryForm(form, settings);
-  const ascWarning =
-    getAscWarning('area', form.area.trim()) ??
-    getAscWarning('section', form.section.trim());
+  const editor = useEntryEditor(entry);
 
-  function submitForm(submittedForm: EntryForm): void {
-    const submittedChanges = parseEntryForm(submittedForm, settings).changes;
-    if (submittedChanges) {
-      void dispatch(commitEntryEdit(entry.id, submittedChanges));
-      navigation.goBack();
-    } else {
-      // After an accidental tap on an entry, every scan arrives in this form.
-      dispatch(announceNotice({ level: 'error', messages: [] }));
-    }
-  }
-
-  function getFieldProps(field: keyof EntryForm): FieldProps {
-    return {
-      value: form[field],
-      error: errors[field],
-      onChangeText: text => setForm(current => ({ ...current, [field]: text })),
-      onSubmit: text => submitForm({ ...form, [field]: text }),
-    };
+  function saveEntry(): void {
+    editor.saveForm();
+    navigation.goBack();
   }
 
   function deleteEntry(): void {
@@ -82,53 +31,28 @@ export function EditEntryScreen({
     navigation.goBack();
   }
 
+  const pricingGroup = (
+    <PricingGroup editor={editor} code={entry.code} autoFocus={isPricing} />
+  );
   return (
     <ModalLayout
-      title="Edit"
+      title={t('entryEditing.title')}
       onCancel={navigation.goBack}
       confirmAction={{
-        label: 'Save',
-        isDisabled: !changes,
-        onPress: () => submitForm(form),
+        label: t('common.save'),
+        isDisabled: !editor.isValid,
+        onPress: saveEntry,
       }}
     >
-      <RowGroup
-        footer={`${SOURCE_LABELS[entry.source]} on ${formatDateTime(entry.createdAt)}.`}
-      >
-        <RecordRow
-          title={name ?? 'Item'}
-          titleColor={isUnknown ? 'amber' : 'text'}
-          code={entry.code}
-          figure={unitPrice === null ? undefined : formatPrice(unitPrice)}
-          figureDetail={unitPrice === null ? undefined : 'each'}
-        />
-      </RowGroup>
-      <RowGroup footer={changes && ascWarning ? ascWarning : undefined}>
-        <TextFieldRow
-          autoFocus
-          selectTextOnFocus
-          label="Quantity"
-          keyboardType="number-pad"
-          {...getFieldProps('quantity')}
-        />
-        <TextFieldRow
-          selectTextOnFocus
-          label="Area"
-          autoCapitalize="characters"
-          {...getFieldProps('area')}
-        />
-        <TextFieldRow
-          selectTextOnFocus
-          label="Section"
-          autoCapitalize="characters"
-          {...getFieldProps('section')}
-        />
-      </RowGroup>
+      <EntrySummary {...editor.preview} />
+      {isPricing && pricingGroup}
+      <CountGroup editor={editor} autoFocus={!isPricing} />
+      {!isPricing && pricingGroup}
       <RowGroup>
         <DestructiveActionRow
-          label="Delete entry"
-          question="Delete this entry from the count?"
-          confirmLabel="Yes, delete"
+          label={t('entryEditing.delete')}
+          question={t('entryEditing.deleteQuestion')}
+          confirmLabel={t('entryEditing.confirmDelete')}
           onConfirm={deleteEntry}
         />
       </RowGroup>

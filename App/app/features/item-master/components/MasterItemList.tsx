@@ -1,37 +1,49 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 
-import { formatItemCount } from '@shelftally/data/format/counts';
-import { formatNumber } from '@shelftally/data/format/numbers';
-import { countRows, type Pages, takeFirstRows } from '@shelftally/data/pages';
-import type { MasterItem, MasterMetadata } from '@shelftally/data/schema';
+import type { MasterMetadata } from '@shelftally/data/schema';
 
-import { AppText, EmptyState, RecordList } from '@app/components';
-import { formatDateTime } from '@app/format/dates';
+import { AppText, RecordList } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
+import { useAppSelector } from '@app/redux/hooks';
 import { CONTROL_SPACING, SIDE_MARGIN } from '@app/theme/metrics';
 
 import { useItemSearch } from '../hooks/useItemSearch';
+import { selectItemCount, selectItemRowGetter } from '../selectors';
 import { MasterItemRow } from './MasterItemRow';
+import { NoMatchState } from './NoMatchState';
 import { SearchBar } from './SearchBar';
 
-interface Props {
-  pages: Pages<MasterItem>;
+export function MasterItemList({
+  metadata,
+}: {
   metadata: MasterMetadata;
-}
-
-export function MasterItemList({ pages, metadata }: Props): ReactElement {
+}): ReactElement {
+  const { t } = useLocalizer();
+  const navigation = useNavigation();
+  const count = useAppSelector(selectItemCount);
+  const getItems = useAppSelector(selectItemRowGetter);
   const search = useItemSearch();
-  const { query, matches } = search;
-  const itemCountText = formatItemCount(countRows(pages));
+  const { result } = search;
+
+  function describeCount(): string {
+    if (!result) return t('common.itemCount', { count });
+    return result.isComplete
+      ? t('itemMaster.list.matchCount', {
+          matchCount: result.matches.length,
+          count,
+        })
+      : t('itemMaster.list.searching');
+  }
+
   const header = (
     <View style={styles.header}>
       <AppText isFigure variant="headline" aria-live="polite">
-        {matches
-          ? `${formatNumber(matches.length)} of ${itemCountText}`
-          : itemCountText}
+        {describeCount()}
       </AppText>
       <AppText variant="footnote" color="secondaryText">
-        {`Imported ${formatDateTime(metadata.importedAt)}`}
+        {t('itemMaster.list.imported', { importedAt: metadata.importedAt })}
       </AppText>
       <AppText variant="footnote" color="secondaryText">
         {metadata.fileName}
@@ -42,22 +54,17 @@ export function MasterItemList({ pages, metadata }: Props): ReactElement {
     <>
       <SearchBar search={search} />
       <RecordList
-        getRows={limit =>
-          matches?.slice(0, limit) ?? takeFirstRows(pages, limit)
-        }
+        getRows={limit => result?.matches.slice(0, limit) ?? getItems(limit)}
         getKey={item => item.code}
-        renderRow={item => <MasterItemRow item={item} />}
-        scrollResetKey={query}
-        header={header}
-        emptyState={
-          <EmptyState
-            message={`No item matches "${query.trim()}".`}
-            action={{
-              label: 'Show all items',
-              onPress: () => search.replaceQuery(''),
-            }}
+        renderRow={item => (
+          <MasterItemRow
+            item={item}
+            onPress={() => navigation.navigate('Item', { itemCode: item.code })}
           />
-        }
+        )}
+        scrollResetKey={result?.query}
+        header={header}
+        emptyState={result ? <NoMatchState search={search} /> : undefined}
       />
     </>
   );

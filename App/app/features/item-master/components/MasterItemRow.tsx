@@ -1,18 +1,43 @@
 import type { ReactElement } from 'react';
 
 import { isNumeric } from '@shelftally/data/codes/digits';
-import { formatNumber, formatPrice } from '@shelftally/data/format/numbers';
 import type { MasterItem } from '@shelftally/data/schema';
 
 import { RecordRow } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 
-export function MasterItemRow({ item }: { item: MasterItem }): ReactElement {
-  const { code, description, department, unitCost, onHandQuantity } = item;
+import { describePriceBasis } from '../describePriceBasis';
+
+interface Props {
+  item: MasterItem;
+  onPress?: () => void;
+}
+
+export function MasterItemRow({ item, onPress }: Props): ReactElement {
+  const localizer = useLocalizer();
+  const { t, formatPrice } = localizer;
+  const {
+    code,
+    description,
+    department,
+    unitCost,
+    onHandQuantity,
+    unit,
+    pack,
+  } = item;
   const details = [
     // A bare department number would read as part of the code beside it.
-    department && (isNumeric(department) ? `Dept. ${department}` : department),
+    department &&
+      (isNumeric(department)
+        ? t('itemMaster.row.numberedDepartment', { number: department })
+        : department),
     onHandQuantity !== undefined &&
-      `${formatNumber(onHandQuantity)}\u00a0on\u00a0hand`,
+      t('itemMaster.row.onHand', { quantity: onHandQuantity }),
+    pack && t('itemMaster.row.pack', { size: pack.size }),
+  ];
+  const priceDetails = [
+    unit && describePriceBasis(unit, localizer),
+    unitCost !== undefined && t('itemMaster.row.cost', { cost: unitCost }),
   ];
   return (
     <RecordRow
@@ -21,9 +46,8 @@ export function MasterItemRow({ item }: { item: MasterItem }): ReactElement {
       code={description === '' ? undefined : code}
       detail={details.filter(Boolean).join(' · ')}
       figure={formatPrice(item.unitPrice ?? null)}
-      figureDetail={
-        unitCost === undefined ? undefined : `Cost ${formatPrice(unitCost)}`
-      }
+      figureDetail={priceDetails.filter(Boolean).join(' · ')}
+      onPress={onPress}
     />
   );
 }

@@ -6,8 +6,8 @@ import { renderApp } from '../../../../test/renderApp';
 import {
   advanceTime,
   openTab,
-  sendLines,
-  submitText,
+  scanIntoField,
+  scanOnScreen,
   typeText,
 } from '../../../../test/screenHelpers';
 import { SEARCH_DEBOUNCE_MS } from '../hooks/useItemSearch';
@@ -36,7 +36,7 @@ it('shows the items with their count, import date and file name', async () => {
     '2.50',
     'Cereal',
     '3 items',
-    'Imported 15 Jan 2027, 09:30',
+    /^Imported Jan 15, 2027, 9:30\sAM$/,
     'items.csv',
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
@@ -56,19 +56,26 @@ it('searches only after a burst of keys has ended', async () => {
 
 it('shows only the item of the latest scan', async () => {
   await openItemMaster();
-  await sendLines('0012345678905', '4011', '');
+  await scanOnScreen('0012345678905');
+  await scanOnScreen('4011');
   expect(screen.getByText('Bananas')).toBeOnTheScreen();
   expect(screen.getByText('1 of 3 items')).toBeOnTheScreen();
 });
 
-it('replaces typed text with a barcode scanned into the search field', async () => {
-  await openItemMaster();
-  await typeText('Search', 'ban');
-  await advanceTime(SEARCH_DEBOUNCE_MS);
-  await submitText('Search', 'ban012345678905');
-  expect(screen.getByLabelText('Search')).toHaveDisplayValue('012345678905');
-  expect(screen.getByText('Rolled Oats')).toBeOnTheScreen();
-});
+it.each([
+  ['012345678905', 'Rolled Oats'],
+  ['4011', 'Bananas'],
+])(
+  'replaces typed text with a scan of %s',
+  async (code, expectedDescription) => {
+    await openItemMaster();
+    await typeText('Search', 'plan');
+    await advanceTime(SEARCH_DEBOUNCE_MS);
+    await scanIntoField('Search', code);
+    expect(screen.getByLabelText('Search')).toHaveDisplayValue(code);
+    expect(screen.getByText(expectedDescription)).toBeOnTheScreen();
+  },
+);
 
 it('finds by a typed UPC-E the item that its expanded scan counts', async () => {
   const items = [
@@ -84,6 +91,6 @@ it('finds by a typed UPC-E the item that its expanded scan counts', async () => 
 
 it('says when a scan matches no item', async () => {
   await openItemMaster();
-  await sendLines('999');
+  await scanOnScreen('999');
   expect(screen.getByText('No item matches "999".')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState, ScreenLayout } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppSelector } from '@app/redux/hooks';
 
 import { MasterItemList } from '../components/MasterItemList';
@@ -11,21 +12,22 @@ export function ItemMasterScreen({
 }: {
   onImport: () => void;
 }): ReactElement {
-  const { pages, metadata } = useAppSelector(selectItemMaster);
+  const { t } = useLocalizer();
+  const { metadata } = useAppSelector(selectItemMaster);
 
   return (
-    <ScreenLayout title="Item Master" hasList={metadata !== null}>
+    <ScreenLayout title={t('itemMaster.title')} hasList={metadata !== null}>
       {metadata ? (
         // The key clears the search when another master is imported.
         <MasterItemList
           key={metadata.importedAt}
-          pages={pages}
+
           metadata={metadata}
         />
       ) : (
         <EmptyState
-          message="No item master loaded."
-          action={{ label: 'Import item master', onPress: onImport }}
+          message={t('itemMaster.empty')}
+          action={{ label: t('itemMaster.import'), onPress: onImport }}
         />
       )}
     </ScreenLayout>

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
-import { formatText } from '@shelftally/data/format/numbers';
-import { sumTotals } from '@shelftally/data/totals/totals';
+import { getKnownCost, sumTotals } from '@shelftally/data/totals/totals';
 import { describeDepartment } from '@shelftally/data/valuation/describeProduct';
 
-import { RecordList } from '@app/components';
-import { selectItemMaster } from '@app/features/item-master/selectors';
-import { useAppSelector, useFocusedSelector } from '@app/redux/hooks';
+import { RecordList, RowGroup, ValueRow } from '@app/components';
+import { selectDepartmentList } from '@app/features/departments/selectors';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
+import { useFocusedSelector } from '@app/redux/hooks';
 
 import { describeCostedTotals, describeTotals } from '../describeTotals';
 import { selectDepartmentTotals } from '../selectors';
@@ -14,14 +15,20 @@ import { NoEntriesState } from './NoEntriesState';
 import { GrandTotalBar, TotalsHeader, TotalsRow } from './TotalsTable';
 
 export function DepartmentsView(): ReactElement {
+  const localizer = useLocalizer();
+  const { t, formatText } = localizer;
+  const navigation = useNavigation();
   const rows = useFocusedSelector(selectDepartmentTotals);
-  const hasCosts = useAppSelector(selectItemMaster).metadata?.hasCosts;
+  const { usedNumbers } = useFocusedSelector(selectDepartmentList);
   if (rows.length === 0) return <NoEntriesState />;
 
-  const columnLabels = hasCosts
-    ? (['At retail', 'At cost'] as const)
-    : (['Quantity', 'At retail'] as const);
-  const describeRow = hasCosts ? describeCostedTotals : describeTotals;
+  const grandTotal = sumTotals(rows);
+  const hasCostColumn =
+    getKnownCost(grandTotal) !== null || usedNumbers.size > 0;
+  const columnLabels = hasCostColumn
+    ? ([t('common.atRetail'), t('common.atCost')] as const)
+    : ([t('common.quantity'), t('common.atRetail')] as const);
+  const describeRow = hasCostColumn ? describeCostedTotals : describeTotals;
   return (
     <>
       <RecordList
@@ -31,15 +38,28 @@ export function DepartmentsView(): ReactElement {
           <TotalsRow
             title={formatText(describeDepartment(row.department))}
             columnLabels={columnLabels}
-            {...describeRow(row)}
+            {...describeRow(row, localizer)}
           />
         )}
-        header={<TotalsHeader title="Department" columnLabels={columnLabels} />}
+        header={
+          <TotalsHeader
+            title={t('common.department')}
+            columnLabels={columnLabels}
+          />
+        }
+        footer={
+          <RowGroup>
+            <ValueRow
+              label={t('totals.departments.edit')}
+              onPress={() => navigation.navigate('Departments')}
+            />
+          </RowGroup>
+        }
       />
       <GrandTotalBar
-        title="Grand total"
+        title={t('totals.grandTotal')}
         columnLabels={columnLabels}
-        {...describeRow(sumTotals(rows))}
+        {...describeRow(grandTotal, localizer)}
       />
     </>
   );

@@ -1,15 +1,17 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
-import type { ParsedFigure } from '@shelftally/data/reconciliation/parseReferenceFigure';
+import { createMessage, type Message } from '@shelftally/data/i18n/message';
+import type { ParsedFigure } from '@shelftally/data/valuation/parseTypedFigure';
 
 import { TextFieldRow } from '@app/components';
 import { announceNotice } from '@app/features/notices/thunks';
 import { useDraftText } from '@app/hooks/useDraftText';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppDispatch } from '@app/redux/hooks';
 
 interface Props {
-  label: string;
+  figure: 'quantity' | 'amount';
   keyboardType: 'number-pad' | 'decimal-pad';
   savedText: string;
   parseText: (text: string) => ParsedFigure;
@@ -18,25 +20,29 @@ interface Props {
 
 /** Saves on Enter, on blur and on leaving the screen. Rejected text stays editable. */
 export function ReferenceField({
-  label,
+  figure,
   keyboardType,
   savedText,
   parseText,
   onCommit,
 }: Props): ReactElement {
+  const { t, formatText } = useLocalizer();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const [error, setError] = useState<string | null>(null);
+  const [error, setError] = useState<Message | null>(null);
   const { text, setText, commitText } = useDraftText(savedText, typedText => {
-    const figure = parseText(typedText);
-    if ('value' in figure) {
-      onCommit(figure.value);
+    const result = parseText(typedText);
+    if ('value' in result) {
+      onCommit(result.value);
       return;
     }
     setText(typedText);
-    setError(figure.error);
+    setError(result.error);
     dispatch(
-      announceNotice({ level: 'error', messages: [`${label} not saved`] }),
+      announceNotice({
+        level: 'error',
+        messages: [createMessage(`totals.reference.notSaved.${figure}`)],
+      }),
     );
   });
 
@@ -49,11 +55,11 @@ export function ReferenceField({
   return (
     <TextFieldRow
       selectTextOnFocus
-      label={label}
+      label={t(`totals.reference.label.${figure}`)}
       keyboardType={keyboardType}
-      placeholder="Optional"
+      placeholder={t('totals.reference.optional')}
       value={text}
-      error={error}
+      error={error && formatText(error)}
       onChangeText={typedText => {
         setText(typedText);
         setError(null);

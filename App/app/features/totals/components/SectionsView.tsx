@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
-import { formatNumber } from '@shelftally/data/format/numbers';
 import {
   formatLocation,
   getLocationKey,
@@ -14,7 +13,9 @@ import {
   RowGroup,
   SummaryTile,
   SummaryTileGroup,
+  ValueRow,
 } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useFocusedSelector } from '@app/redux/hooks';
 
 import { describeComparisons } from '../describeDifferences';
@@ -22,37 +23,55 @@ import { describeTotals } from '../describeTotals';
 import { selectSectionReport } from '../selectors';
 import { DifferenceLine, DifferenceRow } from './DifferenceLine';
 import { NoEntriesState } from './NoEntriesState';
-import { GrandTotalBar, TotalsHeader, TotalsRow } from './TotalsTable';
-
-const COLUMN_LABELS = ['Quantity', 'Amount'] as const;
+import {
+  type ColumnTexts,
+  GrandTotalBar,
+  TotalsHeader,
+  TotalsRow,
+} from './TotalsTable';
 
 export function SectionsView(): ReactElement {
+  const localizer = useLocalizer();
+  const { t, formatNumber } = localizer;
+  const navigation = useNavigation();
   const { rows, areaCount, sectionCount, grandTotal, comparisons } =
     useFocusedSelector(selectSectionReport);
   if (rows.length === 0) return <NoEntriesState />;
 
-  const differences = describeComparisons(comparisons);
+  const { entryCount, unpricedEntryCount } = grandTotal;
+  const columnLabels = [t('common.quantity'), t('common.amount')] as const;
+  const differences = describeComparisons(comparisons, localizer);
   const header = (
     <>
       <SummaryTileGroup>
         <SummaryTile
-          label={areaCount === 1 ? 'Area' : 'Areas'}
+          label={t('totals.sections.areaCount')}
           value={formatNumber(areaCount)}
         />
         <SummaryTile
-          label={sectionCount === 1 ? 'Section' : 'Sections'}
+          label={t('totals.sections.sectionCount')}
           value={formatNumber(sectionCount)}
         />
         <SummaryTile
-          label={grandTotal.entryCount === 1 ? 'Entry' : 'Entries'}
-          value={formatNumber(grandTotal.entryCount)}
+          label={t('totals.sections.entryCount')}
+          value={formatNumber(entryCount)}
         />
       </SummaryTileGroup>
+      {unpricedEntryCount > 0 && (
+        <RowGroup>
+          <ValueRow
+            label={t('totals.unpriced.title')}
+            value={t('common.entryCount', { count: unpricedEntryCount })}
+            valueColor={unpricedEntryCount < entryCount ? 'amber' : undefined}
+            onPress={() => navigation.navigate('UnpricedItems')}
+          />
+        </RowGroup>
+      )}
       {differences.length > 0 && (
-        <RowGroup header="Against the outside count">
+        <RowGroup header={t('totals.sections.overallDifference')}>
           {differences.map(description => (
             <DifferenceRow
-              key={description.label}
+              key={description.figure}
               isBasisVisible
               description={description}
             />
@@ -61,8 +80,8 @@ export function SectionsView(): ReactElement {
       )}
       <TotalsHeader
         hasChevronInset
-        title="Section"
-        columnLabels={COLUMN_LABELS}
+        title={t('common.section')}
+        columnLabels={columnLabels}
       />
     </>
   );
@@ -71,47 +90,51 @@ export function SectionsView(): ReactElement {
       <RecordList
         getRows={limit => rows.slice(0, limit)}
         getKey={getLocationKey}
-        renderRow={row => <SectionRow row={row} />}
+        renderRow={row => <SectionRow row={row} columnLabels={columnLabels} />}
         header={header}
         footer={
-          grandTotal.unpricedEntryCount > 0 && (
+          unpricedEntryCount > 0 && (
             <NoticeBanner
               level="info"
-              title="n/a means no price"
-              message="Import an item master that lists those codes to price them. Nothing needs recounting."
+              title={t('totals.sections.noPriceTitle')}
+              message={t('totals.sections.noPriceMessage')}
             />
           )
         }
       />
       <GrandTotalBar
         hasChevronInset
-        columnLabels={COLUMN_LABELS}
-        title="Grand total"
-        {...describeTotals(grandTotal)}
+        columnLabels={columnLabels}
+        title={t('totals.grandTotal')}
+        {...describeTotals(grandTotal, localizer)}
       />
     </>
   );
 }
 
-function SectionRow({ row }: { row: ComparedSection }): ReactElement {
+interface RowProps {
+  row: ComparedSection;
+  columnLabels: ColumnTexts;
+}
+
+function SectionRow({ row, columnLabels }: RowProps): ReactElement {
+  const localizer = useLocalizer();
   const navigation = useNavigation();
   const { area, section } = row;
-  const { detail, figures } = describeTotals(row);
+  const { detail, figures } = describeTotals(row, localizer);
   return (
     <TotalsRow
       title={formatLocation(row)}
       figures={figures}
-      columnLabels={COLUMN_LABELS}
+      columnLabels={columnLabels}
       detail={
-        row.entryCount === 0
-          ? 'No entries. Outside count kept for the recount.'
-          : detail
+        row.entryCount === 0 ? localizer.t('totals.sections.noEntries') : detail
       }
       onPress={() => navigation.navigate('Section', { area, section })}
     >
-      {describeComparisons(row).map(description => (
+      {describeComparisons(row, localizer).map(description => (
         <DifferenceLine
-          key={description.label}
+          key={description.figure}
           variant="detail"
           description={description}
         />

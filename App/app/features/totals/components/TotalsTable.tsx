@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Row, RowChevron } from '@app/components';
+import { AppText, BottomBar, Row, RowChevron } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useThemeColors } from '@app/theme/colors';
 import { SIDE_MARGIN } from '@app/theme/metrics';
 
@@ -10,7 +11,7 @@ import type { TotalsDescription } from '../describeTotals';
 /** The width that a chevron and its gap take from a row. */
 const CHEVRON_INSET = 18;
 
-type ColumnTexts = readonly [string, string];
+export type ColumnTexts = readonly [string, string];
 
 interface TotalsRowContent extends TotalsDescription {
   title: string;
@@ -42,7 +43,7 @@ export function TotalsHeader({
       </AppText>
       {columnLabels.map((label, index) => (
         <AppText
-          key={label}
+          key={index}
           {...textProps}
           style={index > 0 && styles.lastColumn}
         >
@@ -73,6 +74,7 @@ export function TotalsRow({
   onPress,
   children,
 }: RowProps): ReactElement {
+  const { t } = useLocalizer();
   const textProps = {
     isCompact: isGrandTotal,
     variant: isGrandTotal ? 'headline' : 'recordTitle',
@@ -90,10 +92,13 @@ export function TotalsRow({
           <View style={[styles.line, styles.figures]}>
             {columnLabels.map((label, index) => (
               <AppText
-                key={label}
+                key={index}
                 isFigure
                 {...textProps}
-                aria-label={`${label} ${figures[index]}`}
+                aria-label={t('totals.labelledFigure', {
+                  label,
+                  figure: figures[index] ?? '',
+                })}
                 style={index > 0 && styles.lastColumn}
               >
                 {figures[index]}
@@ -123,18 +128,15 @@ export function GrandTotalBar({
 }: TableProps & TotalsRowContent): ReactElement {
   const colors = useThemeColors();
   return (
-    <View
+    <BottomBar
       role="summary"
       aria-label={rowProps.title}
-      style={[
-        styles.bar,
-        { backgroundColor: colors.surface, borderColor: colors.separator },
-      ]}
+      style={[styles.bar, { backgroundColor: colors.surface }]}
     >
       <View style={hasChevronInset && styles.inset}>
         <TotalsRow isGrandTotal {...rowProps} />
       </View>
-    </View>
+    </BottomBar>
   );
 }
 
@@ -153,5 +155,5 @@ const styles = StyleSheet.create({
   lastColumn: { minWidth: 84, textAlign: 'right' },
   header: { marginHorizontal: SIDE_MARGIN * 2, marginBottom: 8 },
   inset: { paddingRight: CHEVRON_INSET },
-  bar: { paddingRight: SIDE_MARGIN, borderTopWidth: StyleSheet.hairlineWidth },
+  bar: { paddingRight: SIDE_MARGIN },
 });

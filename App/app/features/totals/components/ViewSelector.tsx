@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useThemeColors } from '@app/theme/colors';
 import {
   CONTROL_SPACING,
@@ -11,31 +12,35 @@ import {
   SIDE_MARGIN,
 } from '@app/theme/metrics';
 
-interface Props<Name> {
-  viewNames: readonly Name[];
-  selectedName: Name;
-  onSelect: (name: Name) => void;
+import type { ViewName } from '../selectors';
+
+interface Props {
+  viewNames: readonly ViewName[];
+  selectedName: ViewName;
+  onSelect: (name: ViewName) => void;
 }
 
-export function ViewSelector<Name extends string>({
+export function ViewSelector({
   viewNames,
   selectedName,
   onSelect,
-}: Props<Name>): ReactElement {
+}: Props): ReactElement {
+  const { t } = useLocalizer();
   const colors = useThemeColors();
   return (
     <View
       role="radiogroup"
-      aria-label="View"
+      aria-label={t('totals.viewSelector')}
       style={[styles.selector, { backgroundColor: colors.surface }]}
     >
       {viewNames.map(name => {
+        const label = t(`totals.views.${name}`);
         const isSelected = name === selectedName;
         return (
           <Pressable
             key={name}
             role="radio"
-            aria-label={name}
+            aria-label={label}
             aria-checked={isSelected}
             onPress={() => onSelect(name)}
             style={({ pressed }) => [
@@ -50,7 +55,7 @@ export function ViewSelector<Name extends string>({
               color={isSelected ? 'onAccent' : 'tint'}
               style={styles.label}
             >
-              {name}
+              {label}
             </AppText>
           </Pressable>
         );

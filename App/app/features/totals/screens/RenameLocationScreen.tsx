@@ -1,19 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { StackActions } from '@react-navigation/native';
 
-import { formatEntryCount } from '@shelftally/data/format/counts';
 import {
   getAscWarning,
-  LOCATION_FIELD_LABELS,
   validateLocationName,
 } from '@shelftally/data/locations/locationName';
 import {
   getScopeField,
   getScopeName,
-  isInScope,
 } from '@shelftally/data/locations/locationScope';
-import { planRename } from '@shelftally/data/reconciliation/planRename';
-import { moveReferences } from '@shelftally/data/reconciliation/sectionReferences';
 
 import {
   ModalLayout,
@@ -21,40 +16,27 @@ import {
   RowGroup,
   TextFieldRow,
 } from '@app/components';
-import {
-  selectEntryPages,
-  selectReferences,
-} from '@app/features/inventory/selectors';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import type { ScreenProps } from '@app/navigation/routes';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useFocusedSelector,
-} from '@app/redux/hooks';
+import { useAppDispatch, useFocusedSelector } from '@app/redux/hooks';
 
+import { selectRenamePreview } from '../selectors';
 import { renameLocation } from '../thunks';
 
 export function RenameLocationScreen({
   navigation,
   route: { params: scope },
 }: ScreenProps<'RenameLocation'>): ReactElement {
+  const { t, formatText } = useLocalizer();
   const dispatch = useAppDispatch();
-  const pages = useFocusedSelector(selectEntryPages);
-  const references = useAppSelector(selectReferences);
   const field = getScopeField(scope);
   const oldName = getScopeName(scope);
   const [text, setText] = useState(oldName);
-
+  const { target, mergedEntryCount, isMerge, hasReferences } =
+    useFocusedSelector(state => selectRenamePreview(state, scope, text));
   const error = validateLocationName(field, text);
-  const { target, mergedEntryCount } = planRename(pages, scope, text);
   const newName = getScopeName(target);
   const ascWarning = error ? null : getAscWarning(field, newName);
-  const hasMergedReferences =
-    moveReferences(references, scope, target).length < references.length;
-  const isMerge = mergedEntryCount > 0 || hasMergedReferences;
-  const hasReferences = references.some(
-    reference => isInScope(reference, scope) || isInScope(reference, target),
-  );
 
   function saveName(): void {
     if (newName !== oldName) void dispatch(renameLocation(scope, text));
@@ -64,10 +46,10 @@ export function RenameLocationScreen({
 
   return (
     <ModalLayout
-      title={`Rename ${field}`}
+      title={t(`totals.rename.title.${field}`)}
       onCancel={navigation.goBack}
       confirmAction={{
-        label: isMerge ? 'Merge' : 'Rename',
+        label: isMerge ? t('totals.rename.merge') : t('totals.rename.rename'),
         isDisabled: error !== null,
         onPress: saveName,
       }}
@@ -75,38 +57,44 @@ export function RenameLocationScreen({
       <RowGroup
         footer={
           field === 'area'
-            ? `Renames area ${oldName} in all of its sections.`
-            : `Renames section ${oldName} in area ${scope.area} only.`
+            ? t('totals.rename.areaHelp', { area: oldName })
+            : t('totals.rename.sectionHelp', {
+                area: scope.area,
+                section: oldName,
+              })
         }
       >
         {/* No onSubmit: a stray scan ends in Enter, and must not rename. */}
         <TextFieldRow
           autoFocus
           selectTextOnFocus
-          label="New name"
+          label={t('totals.rename.newName')}
           autoCapitalize="characters"
           value={text}
-          error={error}
+          error={error && formatText(error)}
           onChangeText={setText}
         />
       </RowGroup>
       {mergedEntryCount > 0 && (
         <NoticeBanner
           level="attention"
-          title={`${LOCATION_FIELD_LABELS[field]} ${newName} already has ${formatEntryCount(mergedEntryCount)}`}
-          message={`Merge moves the entries of ${oldName} into it. This cannot be undone.`}
+          title={t(`totals.rename.hasEntries.${field}`, {
+            name: newName,
+            count: mergedEntryCount,
+          })}
+          message={t('totals.rename.mergeMessage', { name: oldName })}
         />
       )}
       {isMerge && hasReferences && (
         <NoticeBanner
           level="attention"
-          title="Check the outside count afterwards"
-          message="Merged sections get the sum of the outside figures that you typed, even if only one has them."
+          title={t('totals.rename.referenceTitle')}
+          message={t('totals.rename.referenceMessage')}
         />
       )}
-      {ascWarning ? (
-        <NoticeBanner level="attention" title={ascWarning} />
-      ) : null}
+      {ascWarning && (
+        <NoticeBanner level="attention" title={formatText(ascWarning)} />
+      )}
     </ModalLayout>
   );
 }

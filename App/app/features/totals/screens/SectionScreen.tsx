@@ -1,13 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { formatEntryCount } from '@shelftally/data/format/counts';
-import { formatAmount, formatNumber } from '@shelftally/data/format/numbers';
 import { formatLocation } from '@shelftally/data/locations/locationKey';
-import {
-  findReferenceFigures,
-  hasFigures,
-} from '@shelftally/data/reconciliation/sectionReferences';
-import { getPricedAmount } from '@shelftally/data/totals/totals';
+import { compareSection } from '@shelftally/data/reconciliation/compareSections';
+import { hasFigures } from '@shelftally/data/reconciliation/sectionReferences';
 
 import {
   DestructiveActionRow,
@@ -16,39 +11,33 @@ import {
   RecordList,
   RowGroup,
   ScreenLayout,
-  SummaryTile,
-  SummaryTileGroup,
+  ValueRow,
 } from '@app/components';
 import { ActionPair } from '@app/features/departments/components/ActionPair';
 import { EntryRow } from '@app/features/inventory/components/EntryRow';
-import { selectReferences } from '@app/features/inventory/selectors';
 import { NotSavedBanner } from '@app/features/notices/components/NotSavedBanner';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import type { ScreenProps } from '@app/navigation/routes';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useFocusedSelector,
-} from '@app/redux/hooks';
+import { useAppDispatch, useFocusedSelector } from '@app/redux/hooks';
 
-import { ReferenceGroup } from '../components/ReferenceGroup';
+import { DifferenceRow } from '../components/DifferenceLine';
+import { SectionTiles } from '../components/SectionTiles';
+import { describeComparisons } from '../describeDifferences';
 import { describeEntryCount } from '../describeTotals';
 import { selectSectionDetails } from '../selectors';
-import { commitReferenceFigures, deleteSection } from '../thunks';
+import { deleteSection } from '../thunks';
 
 export function SectionScreen({
   navigation,
   route: { params: location },
 }: ScreenProps<'Section'>): ReactElement {
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const dispatch = useAppDispatch();
-  const { totals, entries } = useFocusedSelector(state =>
+  const { totals, entries, figures } = useFocusedSelector(state =>
     selectSectionDetails(state, location),
   );
-  const figures = findReferenceFigures(
-    useAppSelector(selectReferences),
-    location,
-  );
   const title = formatLocation(location);
-  const deletionNote = hasFigures(figures) ? ' The outside count is kept.' : '';
 
   function confirmDeletion(): void {
     void dispatch(deleteSection(location));
@@ -60,20 +49,25 @@ export function SectionScreen({
       <ActionPair
         actions={[
           {
-            label: 'Rename section',
+            label: t('totals.rename.title.section'),
             onPress: () => navigation.navigate('RenameLocation', location),
           },
           {
-            label: 'Rename area',
+            label: t('totals.rename.title.area'),
             onPress: () =>
               navigation.navigate('RenameLocation', { area: location.area }),
           },
         ]}
       />
       <DestructiveActionRow
-        label="Delete section"
-        question={`Delete ${formatEntryCount(entries.length)} in ${title}?${deletionNote}`}
-        confirmLabel="Yes, delete"
+        label={t('totals.section.delete')}
+        question={t(
+          hasFigures(figures)
+            ? 'totals.section.deleteQuestionWithReference'
+            : 'totals.section.deleteQuestion',
+          { count: entries.length, location: title },
+        )}
+        confirmLabel={t('totals.section.confirmDelete')}
         onConfirm={confirmDeletion}
       />
     </RowGroup>
@@ -81,24 +75,22 @@ export function SectionScreen({
   const header = (
     <>
       <NotSavedBanner />
-      <SummaryTileGroup>
-        <SummaryTile label="Quantity" value={formatNumber(totals.quantity)} />
-        <SummaryTile
-          label="Amount"
-          value={formatAmount(getPricedAmount(totals))}
+      <SectionTiles totals={totals} />
+      <RowGroup>
+        <ValueRow
+          label={t('totals.reference.row')}
+          onPress={() => navigation.navigate('Reference', location)}
         />
-      </SummaryTileGroup>
-      <ReferenceGroup
-        totals={totals}
-        figures={figures}
-        onChange={changes =>
-          void dispatch(commitReferenceFigures(location, changes))
-        }
-      />
+        {describeComparisons(compareSection(totals, figures), localizer).map(
+          description => (
+            <DifferenceRow key={description.figure} description={description} />
+          ),
+        )}
+      </RowGroup>
       {entries.length > 0 && (
         <>
           {actions}
-          <GroupHeader title={describeEntryCount(totals)} />
+          <GroupHeader title={describeEntryCount(totals, localizer)} />
         </>
       )}
     </>
@@ -108,11 +100,9 @@ export function SectionScreen({
       <RecordList
         getRows={limit => entries.slice(0, limit)}
         getKey={entry => entry.id}
-        renderRow={entry => <EntryRow entry={entry} />}
+        renderRow={entry => <EntryRow isPriced entry={entry} />}
         header={header}
-        emptyState={
-          <EmptyState message="No entries in this section. Count it on the Inventory tab." />
-        }
+        emptyState={<EmptyState message={t('totals.section.empty')} />}
       />
     </ScreenLayout>
   );

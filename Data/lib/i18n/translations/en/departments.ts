@@ -5,10 +5,12 @@ export default {
     addFromMaster_one: 'Add {{count, number}} department from the item master',
     addFromMaster_other:
       'Add {{count, number}} departments from the item master',
-    help: 'To count department 5 by price, key //5, then lines such as {{price, price}}*24.',
+    help: 'To count by price, tap a department, or key its number on Inventory, as in //5.',
     empty:
       'No departments yet. Add one to give it a name, and a margin for its cost.',
     margin: '{{ratio, percent}} margin',
+    counting: 'Counting',
+    stopCounting: 'Stop counting by price',
   },
   form: {
     newTitle: 'New department',
@@ -18,6 +20,9 @@ export default {
     optional: 'Optional',
     marginHelp:
       'The margin is a share of the retail price. It gives the cost of what has none.',
+    countByPrice: 'Count by price',
+    countByPriceHelp:
+      'Saves the department and opens Inventory, where you key {{price, price}}*24 for 24 at that price.',
     remove: 'Remove department',
     removeQuestion: 'Remove {{name}} from the list?',
     confirmRemove: 'Yes, remove',

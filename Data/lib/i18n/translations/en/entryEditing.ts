@@ -1,1 +1,30 @@
-export default {} as const;
+export default {
+  title: 'Edit',
+  item: 'Item',
+  amount: 'Amount {{amount, amount}}',
+  quantityIn: 'Quantity ({{unit}})',
+  source: {
+    scan: 'Scanned on {{createdAt, dateTime}}.',
+    manual: 'Typed by hand on {{createdAt, dateTime}}.',
+    previous: 'Added to the previous item on {{createdAt, dateTime}}.',
+  },
+  delete: 'Delete entry',
+  deleteQuestion: 'Delete this entry from the count?',
+  confirmDelete: 'Yes, delete',
+  pricing: {
+    add: 'Add a price',
+    header: {
+      priceLine: 'Counted by price',
+      addedItem: 'Not in the item master',
+      missingPrice: 'No price in the item master',
+    },
+    sharedHelp: 'This applies to every entry of the item.',
+    candidatesHelp:
+      'Tap the item on the shelf to use its description and price.',
+    optional: 'Optional',
+    departmentPlaceholder: 'Number or name',
+    unknownDepartment:
+      "Enter the department's number, or a name from the department list",
+    textTooLong: 'Use up to {{max}} characters',
+  },
+} as const;

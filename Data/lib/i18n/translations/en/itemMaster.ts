@@ -16,13 +16,12 @@ export default {
     numberedDepartment: 'Dept. {{number}}',
     onHand: '{{quantity, number}}\u00a0on\u00a0hand',
     pack: 'Pack\u00a0of\u00a0{{size, number}}',
+    each: 'each',
     perUnit: 'per {{unit}}',
   },
   search: {
     label: 'Search',
     placeholder: 'Search or scan',
     clear: 'Clear search',
-    ready: 'Ready to scan',
-    resume: 'Resume scanning',
   },
 } as const;
