@@ -1,5 +1,6 @@
 import { createMessage, type DisplayText } from '@shelftally/data/i18n/message';
 import { formatLocation } from '@shelftally/data/locations/locationKey';
+import type { SectionRange } from '@shelftally/data/plan/sectionRange';
 import type { Location } from '@shelftally/data/schema';
 
 /** Names the records of summarized files in a table of areas or sections. */
@@ -18,4 +19,16 @@ export function describeLocation(location: Location): DisplayText {
 
 export function describeArea({ area }: Pick<Location, 'area'>): DisplayText {
   return area || createMessage('common.noSection');
+}
+
+export function describeSectionRange({
+  firstSection,
+  lastSection,
+}: SectionRange): DisplayText {
+  return firstSection === lastSection
+    ? firstSection
+    : createMessage('combinerReview.sectionRange', {
+        firstSection,
+        lastSection,
+      });
 }

@@ -15,6 +15,8 @@ module.exports = class PageEnvironment extends TestEnvironment {
     await super.setup();
     for (const name of NODE_GLOBALS) this.global[name] = globalThis[name];
     this.global.jsdom = this.dom;
+    this.global.HTMLDialogElement.prototype.showModal = function () { this.open = true; };
+    this.global.HTMLDialogElement.prototype.close = function () { this.open = false; };
     this.global.fetch = (url, init) =>
       fetch(new URL(url, this.global.location.href), init);
   }

@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import { request } from 'node:http';
 import path from 'node:path';
 
-import { parseApiJson } from '../src/apiJson';
+import { parseApiJson, stringifyApiJson } from '../src/apiJson';
 import { startCombiner } from '../src/server/startCombiner';
 import { createExport, encodeJson } from './factories';
 import { createTemporaryDirectory } from './temporaryDirectory';
@@ -42,7 +42,7 @@ export function createClient(uploadUrl, pageUrl) {
     requestApi(name, {
       method: 'PUT',
       headers: JSON_HEADERS,
-      body: encodeJson(change),
+      body: stringifyApiJson(change),
     });
   const postFile = (apiPath, body) =>
     requestApi(apiPath, {

@@ -5,31 +5,51 @@ import { OverviewContext, useOverviewPolling } from './api/queries';
 import { ErrorBanner } from './components/NoticeBanner';
 import { ErrorFallback } from './ErrorFallback';
 import { useLocalizer } from './LocalizerContext';
-import { SCREENS } from './screens/screens';
+import { findScreen } from './screens/screens';
+import { SectionScreen } from './screens/section/SectionScreen';
 import { Sidebar } from './Sidebar';
 import { useRoute } from './useRoute';
 
 export function Shell(): ReactNode {
   const { t } = useLocalizer();
   const { data: overview, error } = useOverviewPolling();
-  const { screenName } = useRoute();
-  const screen = SCREENS.find(({ name }) => name === screenName) ?? SCREENS[0];
+  const { screenName, parameters } = useRoute();
+  const area = parameters.get('area');
+  const section = parameters.get('section');
+  const hasSection = Boolean(overview) && area !== null && section !== null;
+  const screen = findScreen(overview === null ? 'counts' : screenName);
+
+  function renderContent(content: ReactNode): ReactNode {
+    return (
+      <>
+        <ErrorBanner error={error} />
+        <ErrorBoundary FallbackComponent={ErrorFallback}>
+          {overview !== undefined && (
+            <OverviewContext value={overview}>{content}</OverviewContext>
+          )}
+        </ErrorBoundary>
+      </>
+    );
+  }
+
   return (
-    <div className="app">
+    // The key discards open forms when another visit opens.
+    <div className="app" key={overview?.countName}>
       <Sidebar currentScreen={screen} overview={overview} />
-      <main key={screen.name}>
+      {/* Stays mounted under a section, so that going back keeps the search and the page. */}
+      <main key={screen.name} hidden={hasSection}>
         <div className="content">
           <h1>{t(`combinerPage.screens.${screen.name}`)}</h1>
-          <ErrorBanner error={error} />
-          <ErrorBoundary FallbackComponent={ErrorFallback}>
-            {overview && (
-              <OverviewContext value={overview}>
-                <screen.Content />
-              </OverviewContext>
-            )}
-          </ErrorBoundary>
+          {renderContent(<screen.Content />)}
         </div>
       </main>
+      {hasSection && (
+        <main key={String(parameters)}>
+          <div className="content">
+            {renderContent(<SectionScreen location={{ area, section }} />)}
+          </div>
+        </main>
+      )}
     </div>
   );
 }

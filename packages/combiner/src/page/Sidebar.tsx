@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 
-import type { Overview } from '../server/createPageServer';
+import type { Overview } from '../server/createVisitApi';
 import iconUrl from './icon.svg';
 import { useLocalizer } from './LocalizerContext';
-import { type Screen, SCREENS } from './screens/screens';
+import { type Screen, SCREEN_GROUPS } from './screens/screens';
 
 interface Props {
   currentScreen: Screen;
-  overview: Overview | undefined;
+  overview: Overview | null | undefined;
 }
 
 export function Sidebar({ currentScreen, overview }: Props): ReactNode {
-  const { t, formatNumber } = useLocalizer();
+  const { t } = useLocalizer();
   return (
     <header className="sidebar">
       <div className="brand">
@@ -21,29 +21,38 @@ export function Sidebar({ currentScreen, overview }: Props): ReactNode {
           <div className="detail">{overview?.countName}</div>
         </div>
       </div>
-      <nav aria-label={t('combinerPage.sidebar.label')}>
-        {SCREENS.map(screen => {
-          const badgeCount =
-            (overview && screen.getBadgeCount?.(overview)) ?? 0;
-          return (
-            <a
-              key={screen.name}
-              href={`#${screen.name}`}
-              aria-current={screen === currentScreen ? 'page' : undefined}
-            >
-              {t(`combinerPage.screens.${screen.name}`)}
-              {badgeCount > 0 && (
-                <span className="badge">
-                  <span aria-hidden>{formatNumber(badgeCount)}</span>{' '}
-                  <span className="visually-hidden">
-                    {t('combinerPage.sidebar.badge', { number: badgeCount })}
-                  </span>
-                </span>
-              )}
-            </a>
-          );
-        })}
-      </nav>
+      {overview && (
+        <nav aria-label={t('combinerPage.sidebar.label')}>
+          {SCREEN_GROUPS.map(({ name, screens }) => (
+            <div key={name}>
+              <h2>{t(`combinerPage.sidebar.groups.${name}`)}</h2>
+              {screens.map(screen => (
+                <a
+                  key={screen.name}
+                  href={`#${screen.name}`}
+                  aria-current={screen === currentScreen ? 'page' : undefined}
+                >
+                  {t(`combinerPage.screens.${screen.name}`)}{' '}
+                  <Badge count={screen.getBadgeCount?.(overview) ?? 0} />
+                </a>
+              ))}
+            </div>
+          ))}
+        </nav>
+      )}
     </header>
+  );
+}
+
+function Badge({ count }: { count: number }): ReactNode {
+  const { t, formatNumber } = useLocalizer();
+  if (count === 0) return null;
+  return (
+    <span className="badge">
+      <span aria-hidden>{formatNumber(count)}</span>
+      <span className="visually-hidden">
+        {t('combinerPage.sidebar.badge', { number: count })}
+      </span>
+    </span>
   );
 }

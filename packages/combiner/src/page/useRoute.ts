@@ -16,3 +16,16 @@ export function useRoute(): Route {
   const [screenName = '', query] = hash.slice(1).split('?');
   return { screenName, parameters: new URLSearchParams(query) };
 }
+
+/** Returns the link to `route` with `changes` to its parameters. Null removes one. */
+export function formatRoute(
+  { screenName, parameters }: Route,
+  changes: Record<string, string | null>,
+): string {
+  const nextParameters = new URLSearchParams(parameters);
+  for (const [name, value] of Object.entries(changes)) {
+    if (value === null) nextParameters.delete(name);
+    else nextParameters.set(name, value);
+  }
+  return `#${screenName}?${nextParameters}`;
+}

@@ -1,45 +1,104 @@
 import { weakMapMemoize } from 'reselect';
 
+import type { DisplayText } from '@shelftally/data/i18n/message';
 import { isMasterLoaded } from '@shelftally/data/item-master/masterIndex';
-import type { Page } from '@shelftally/data/pages';
-import type { CountRecord, Location } from '@shelftally/data/schema';
-import type { Catalog } from '@shelftally/data/valuation/catalog';
+import { getPricedAmount, sumTotals } from '@shelftally/data/totals/totals';
+import { describeProduct } from '@shelftally/data/valuation/describeProduct';
 import { findProduct } from '@shelftally/data/valuation/findProduct';
 
-import { groupRows, sumQuantities } from '../collections';
-import { findSectionGaps, type SectionGap } from './findSectionGaps';
+import { listUndecidedConflicts } from '../combining/combineUploads';
+import { type BoardSection, listBoardSections } from './board';
+import { type CodeTotals, listCodeTotals } from './codeTotals';
+import {
+  findSectionGaps,
+  isWithinGap,
+  type SectionGap,
+} from './findSectionGaps';
 import type { Review } from './review';
+import { listSections } from './totals';
 
-/** The location is that of one of the code's entries. */
-export interface UnknownCodeRow extends Location {
-  code: string;
-  entryCount: number;
-  quantity: number;
+export interface GapRow extends SectionGap {
+  isChecked: boolean;
 }
 
-export function listGaps({ count }: Review): SectionGap[] {
-  return findSectionGaps([...count.sectionCounts, ...count.conflicts]);
+export interface UnpricedCodeRow extends CodeTotals {
+  description: DisplayText;
+  isInMaster: boolean;
 }
 
-const listUnknownRecords = weakMapMemoize(
-  (catalog: Catalog, page: Page<CountRecord>) =>
-    page.filter(({ code }) => findProduct(catalog, code).source === 'unknown'),
-);
-
-/** Returns the codes that the item master lacks, largest quantity first. */
-export const listUnknownCodes = weakMapMemoize(
-  ({ count, catalog }: Review): UnknownCodeRow[] => {
-    if (!isMasterLoaded(catalog)) return [];
-    const recordsByCode = groupRows(
-      count.pages.flatMap(page => listUnknownRecords(catalog, page)),
-      record => record.code,
-    );
-    return Array.from(recordsByCode, ([code, records]) => ({
-      code,
-      area: records[0].area,
-      section: records[0].section,
-      entryCount: records.length,
-      quantity: sumQuantities(records),
-    })).sort((first, second) => second.quantity - first.quantity);
+/** A plan replaces this check. */
+export const listGapRows = weakMapMemoize(
+  ({ count, visit }: Review): GapRow[] => {
+    if (visit.plan.length > 0) return [];
+    return findSectionGaps([
+      ...count.sectionCounts,
+      ...listUndecidedConflicts(count),
+    ]).map(gap => ({
+      ...gap,
+      isChecked: visit.checkedGaps.some(checkedGap =>
+        isWithinGap(gap, checkedGap),
+      ),
+    }));
   },
 );
+
+export function listGaps(review: Review): SectionGap[] {
+  return listGapRows(review).filter(gap => !gap.isChecked);
+}
+
+/** Returns the planned sections that are not started, and those marked for a recount. */
+export function listUnfinishedSections(review: Review): BoardSection[] {
+  return listBoardSections(review).filter(
+    ({ status }) => status === 'notStarted' || status === 'recount',
+  );
+}
+
+export function listUnplannedSections(review: Review): BoardSection[] {
+  return listBoardSections(review).filter(section => section.isUnplanned);
+}
+
+/** Counts the planned sections that are not started or, with no plan, those of unchecked gaps. */
+export function countUncountedSections(review: Review): number {
+  return (
+    listBoardSections(review).filter(({ status }) => status === 'notStarted')
+      .length + listGaps(review).reduce((sum, gap) => sum + gap.sectionCount, 0)
+  );
+}
+
+/** Counts the signs that a part of the store is missing, or counted under a wrong name. */
+export function countCoverageWarnings(review: Review): number {
+  return (
+    listGaps(review).length +
+    listUnfinishedSections(review).length +
+    listUnplannedSections(review).length
+  );
+}
+
+/** Returns the codes that add nothing to the amount, largest quantity first; none for a count by quantity alone. */
+export const listUnpricedCodes = weakMapMemoize(
+  (review: Review): UnpricedCodeRow[] => {
+    const { catalog } = review;
+    if (
+      !isMasterLoaded(catalog) &&
+      getPricedAmount(sumTotals(listSections(review))) === null
+    ) {
+      return [];
+    }
+    return listCodeTotals(review, ({ product }) => product.unitPrice === null)
+      .flatMap(totals => {
+        const product = findProduct(catalog, totals.code);
+        return product.unitPrice === null
+          ? {
+              description: describeProduct(product),
+              isInMaster: product.source === 'master',
+              ...totals,
+            }
+          : [];
+      })
+      .sort((first, second) => second.quantity - first.quantity);
+  },
+);
+
+export function listUnknownCodes(review: Review): UnpricedCodeRow[] {
+  return listUnpricedCodes(review).filter(row => !row.isInMaster);
+}

@@ -1,62 +1,114 @@
-import { arePagesIdentical, type Pages } from '@shelftally/data/pages';
-import type { CountRecord } from '@shelftally/data/schema';
+import { weakMapMemoize } from 'reselect';
+
+import {
+  addMasterDepartments,
+  type DepartmentList,
+  sortByNumber,
+} from '@shelftally/data/departments/departmentList';
+import {
+  listUsedDepartmentNames,
+  listUsedDepartmentNumbers,
+} from '@shelftally/data/departments/usedDepartments';
+import { countItemsByDepartment } from '@shelftally/data/item-master/masterIndex';
+import { sortNaturally } from '@shelftally/data/locations/sortNaturally';
+import type { Department } from '@shelftally/data/schema';
 import {
   type DepartmentTotals,
-  listDepartmentTotals,
   sortDepartments,
 } from '@shelftally/data/totals/departmentTotals';
-import { sumTotals } from '@shelftally/data/totals/totals';
-import type { Catalog } from '@shelftally/data/valuation/catalog';
+import { sumTotals, type Totals } from '@shelftally/data/totals/totals';
+import type { DepartmentKey } from '@shelftally/data/valuation/findProduct';
 
-import { groupRows } from '../collections';
-import type { Upload } from '../uploads/parseUpload';
+import { listPriceLines } from './codeTotals';
+import { getPageFigures } from './pageFigures';
 import type { Review } from './review';
 
-interface CacheEntry {
-  catalog: Catalog;
-  pages: Pages<CountRecord>;
-  subtotals: DepartmentTotals[];
+/** A department of the list or, with an empty name, one that only a price line has. */
+export interface DepartmentRow extends Department {
+  hasPriceLines: boolean;
 }
 
-const cacheByUpload = new WeakMap<Upload, CacheEntry>();
+export interface DepartmentSetup {
+  rows: DepartmentRow[];
+  /** How many of the master's departments the list lacks. */
+  unlistedMasterCount: number;
+  /** The names of the list and of the master, in natural order. */
+  names: string[];
+}
 
-/** Returns no rows unless the master has a department column. */
-export function listDepartments({
-  count,
-  catalog,
-}: Review): DepartmentTotals[] {
-  if (!catalog.master.metadata?.hasDepartments) return [];
-  const sectionCountsByUpload = groupRows(
-    count.sectionCounts,
-    ({ upload }) => upload,
-  );
-  const subtotals = [...sectionCountsByUpload].flatMap(
-    ([upload, sectionCounts]) =>
-      getSubtotals(
-        upload,
-        sectionCounts.map(({ rows }) => rows),
-        catalog,
-      ),
-  );
+/** Returns no rows while no entry has a department. */
+export const listDepartments = weakMapMemoize(
+  (review: Review): DepartmentTotals[] => {
+    const subtotalsByDepartment = new Map<DepartmentKey, Totals[]>();
+    for (const page of review.count.pages) {
+      for (const subtotal of getPageFigures(review, page).departments) {
+        const subtotals = subtotalsByDepartment.get(subtotal.department);
+        if (subtotals) subtotals.push(subtotal);
+        else subtotalsByDepartment.set(subtotal.department, [subtotal]);
+      }
+    }
+    const rows = Array.from(
+      subtotalsByDepartment,
+      ([department, subtotals]) => ({ department, ...sumTotals(subtotals) }),
+    );
+    return rows.some(
+      ({ department }) => department !== null && department !== '',
+    )
+      ? sortDepartments(rows)
+      : [];
+  },
+);
+
+export function getDepartmentList(review: Review): DepartmentList {
+  return {
+    departments: review.visit.departments,
+    usedNumbers: listUsedDepartmentNumbers([listPriceLines(review)]),
+  };
+}
+
+export function getDepartmentSetup(review: Review): DepartmentSetup {
+  const list = getDepartmentList(review);
+  const { departments, usedNumbers } = list;
+  const unnamedDepartments = [...usedNumbers]
+    .filter(number => !review.catalog.departmentNamesByNumber.has(number))
+    .map(number => ({ number, name: '' }));
+  const allDepartments = addMasterDepartments(list, review.catalog.master);
+  return {
+    rows: sortByNumber([...departments, ...unnamedDepartments]).map(
+      department => ({
+        ...department,
+        hasPriceLines: usedNumbers.has(department.number),
+      }),
+    ),
+    unlistedMasterCount: allDepartments.length - departments.length,
+    names: sortNaturally(
+      allDepartments.map(({ name }) => name),
+      String,
+    ),
+  };
+}
+
+export interface MasterDepartmentRow {
+  /** Empty for the items that have none. */
+  department: string;
+  hasPriceLines: boolean;
+}
+
+export function listMasterDepartmentRows(
+  review: Review,
+): MasterDepartmentRow[] {
+  const priceLineDepartments = listPriceLineDepartments(review);
   return sortDepartments(
     Array.from(
-      groupRows(subtotals, row => row.department),
-      ([department, rows]) => ({ department, ...sumTotals(rows) }),
+      countItemsByDepartment(review.catalog.master).keys(),
+      department => ({
+        department,
+        hasPriceLines: priceLineDepartments.has(department),
+      }),
     ),
   );
 }
 
-/** Prices an upload again only when its counted pages or the catalog changed. */
-function getSubtotals(
-  upload: Upload,
-  pages: Pages<CountRecord>,
-  catalog: Catalog,
-): DepartmentTotals[] {
-  const entry = cacheByUpload.get(upload);
-  if (entry?.catalog === catalog && arePagesIdentical(entry.pages, pages)) {
-    return entry.subtotals;
-  }
-  const subtotals = listDepartmentTotals(pages, catalog);
-  cacheByUpload.set(upload, { catalog, pages, subtotals });
-  return subtotals;
+export function listPriceLineDepartments(review: Review): Set<string> {
+  return listUsedDepartmentNames([listPriceLines(review)], review.catalog);
 }

@@ -1,86 +1,165 @@
-import { weakMapMemoize } from 'reselect';
-
-import { formatText } from '@shelftally/data/format/numbers';
-import { getLocationKey } from '@shelftally/data/locations/locationKey';
-import type { Page } from '@shelftally/data/pages';
+import { getProductKey } from '@shelftally/data/codes/matchKeys';
+import type { DisplayText } from '@shelftally/data/i18n/message';
+import { searchMasterItems } from '@shelftally/data/item-master/searchMasterItems';
 import type { CountRecord, Location } from '@shelftally/data/schema';
 import type { Catalog } from '@shelftally/data/valuation/catalog';
 import { describeProduct } from '@shelftally/data/valuation/describeProduct';
-import type { Amount } from '@shelftally/data/valuation/money';
+import { findProduct } from '@shelftally/data/valuation/findProduct';
+import type { Amount, Price } from '@shelftally/data/valuation/money';
 import { valueEntry } from '@shelftally/data/valuation/valueEntry';
 
+import {
+  type AdjustedSectionCount,
+  findAppliedAdjustment,
+} from '../adjustments/applyAdjustments';
+import { getSectionCountId } from '../adjustments/createAdjustment';
+import type { RowList } from '../server/listQuery';
+import { getAmountMagnitude, getPageFigures } from './pageFigures';
+import type { ProductRow } from './ProductTable';
 import { getDeviceName, type Review } from './review';
+import { indexSections, listSectionCounts } from './totals';
 
 const LARGEST_ENTRY_COUNT = 10;
 
 export interface EntryRow extends CountRecord {
+  sectionCountId: string;
   deviceName: string;
-  description: string;
+  description: DisplayText;
+  unitPrice: Price | null;
   retailAmount: Amount | null;
+  isInMaster: boolean;
+  isAdjusted: boolean;
+}
+
+interface CountedEntry {
+  sectionCount: AdjustedSectionCount;
+  record: CountRecord;
 }
 
 /** Returns a section's entries in the order that they were counted. */
 export function listSectionEntries(
   review: Review,
   location: Location,
-): EntryRow[] {
-  const key = getLocationKey(location);
-  return review.count.sectionCounts
-    .filter(sectionCount => getLocationKey(sectionCount) === key)
-    .flatMap(({ rows, upload }) =>
-      rows.map(record => createEntryRow(review, record, upload.deviceId)),
+): RowList<EntryRow> {
+  return createEntryList(
+    review,
+    listSectionCounts(review, location).flatMap(listEntries),
+  );
+}
+
+/** Returns the entries whose code or description matches `query`, by section. */
+export function searchEntries(
+  review: Review,
+  query: string,
+): RowList<EntryRow> {
+  if (query.trim() === '') return [];
+  const sections = indexSections(review);
+  const matchesByIndex = review.productTable.rows.map(
+    createProductMatcher(review.catalog, query.trim()),
+  );
+  const entries: CountedEntry[] = [];
+  for (const sectionCount of [...sections.values()].flatMap(
+    section => section.sectionCounts,
+  )) {
+    getPageFigures(review, sectionCount.rows).productIndexes.forEach(
+      (productIndex, recordIndex) => {
+        const record =
+          matchesByIndex[productIndex] && sectionCount.rows[recordIndex];
+        if (record) entries.push({ sectionCount, record });
+      },
     );
+  }
+  return createEntryList(review, entries);
 }
 
-type RankFunction = (record: CountRecord, catalog: Catalog) => number;
-
-const rankByQuantity: RankFunction = record => record.quantity;
-
-const rankByAmount: RankFunction = (record, catalog) =>
-  Math.abs(Number(valueEntry(catalog, record).retailAmount));
-
-/** Memoized per page, so that only a new upload is ranked. */
-const rankPage = weakMapMemoize(
-  (getRank: RankFunction, catalog: Catalog, page: Page<CountRecord>) =>
-    takeLargestRows(
-      page.map(record => ({ record, value: getRank(record, catalog) })),
-    ),
-);
-
-export function listLargestQuantities(review: Review): EntryRow[] {
-  return listLargestEntries(review, rankByQuantity);
+function createProductMatcher(
+  catalog: Catalog,
+  query: string,
+): (row: ProductRow) => boolean {
+  const matchingItems = new Set(searchMasterItems(catalog, query));
+  const upperCaseQuery = query.toUpperCase();
+  const queryKey = getProductKey(query);
+  return ({ code, product }) => {
+    if (product.item) {
+      return matchingItems.has(product.item) || code.includes(query);
+    }
+    const { item, department } = findProduct(catalog, code);
+    const text = [code, item?.description, department].join(' ');
+    return (
+      text.toUpperCase().includes(upperCaseQuery) ||
+      getProductKey(code) === queryKey
+    );
+  };
 }
 
-export function listLargestAmounts(review: Review): EntryRow[] {
-  return listLargestEntries(review, rankByAmount);
+export function listLargestQuantities(review: Review): RowList<EntryRow> {
+  return listLargestEntries(review, 'maxQuantity', record => record.quantity);
 }
 
-function listLargestEntries(review: Review, getRank: RankFunction): EntryRow[] {
-  const candidates = review.count.sectionCounts.flatMap(({ rows, upload }) =>
-    rankPage(getRank, review.catalog, rows).map(row => ({ ...row, upload })),
+export function listLargestAmounts(review: Review): RowList<EntryRow> {
+  return listLargestEntries(review, 'maxAmount', record =>
+    getAmountMagnitude(valueEntry(review.catalog, record).retailAmount),
   );
-  return takeLargestRows(candidates).map(({ record, upload }) =>
-    createEntryRow(review, record, upload.deviceId),
+}
+
+/** The N largest entries are all within the N pages that have the largest maximum. */
+function listLargestEntries(
+  review: Review,
+  maximumName: 'maxQuantity' | 'maxAmount',
+  getRank: (record: CountRecord) => number,
+): RowList<EntryRow> {
+  const candidates = takeLargestRows(
+    review.count.sectionCounts,
+    ({ rows }) => getPageFigures(review, rows)[maximumName],
+  ).flatMap(listEntries);
+  return createEntryList(
+    review,
+    takeLargestRows(candidates, ({ record }) => getRank(record)),
   );
 }
 
-function takeLargestRows<Row extends { value: number }>(rows: Row[]): Row[] {
+function takeLargestRows<Row>(
+  rows: Row[],
+  getRank: (row: Row) => number,
+): Row[] {
   return rows
-    .filter(row => row.value > 0)
-    .sort((first, second) => second.value - first.value)
-    .slice(0, LARGEST_ENTRY_COUNT);
+    .map(row => ({ row, rank: getRank(row) }))
+    .filter(({ rank }) => rank > 0)
+    .sort((first, second) => second.rank - first.rank)
+    .slice(0, LARGEST_ENTRY_COUNT)
+    .map(({ row }) => row);
+}
+
+function listEntries(sectionCount: AdjustedSectionCount): CountedEntry[] {
+  return sectionCount.rows.map(record => ({ sectionCount, record }));
+}
+
+/** Values only the rows that are sliced. */
+function createEntryList(
+  review: Review,
+  entries: CountedEntry[],
+): RowList<EntryRow> {
+  return {
+    length: entries.length,
+    slice: (start, end) =>
+      entries.slice(start, end).map(entry => createEntryRow(review, entry)),
+  };
 }
 
 function createEntryRow(
   review: Review,
-  record: CountRecord,
-  deviceId: string,
+  { sectionCount, record }: CountedEntry,
 ): EntryRow {
   const { product, retailAmount } = valueEntry(review.catalog, record);
   return {
     ...record,
-    deviceName: getDeviceName(review, deviceId),
-    description: formatText(describeProduct(product)),
+    sectionCountId: getSectionCountId(sectionCount),
+    deviceName: getDeviceName(review, sectionCount.deviceId),
+    description: describeProduct(product),
+    unitPrice: product.unitPrice,
     retailAmount,
+    isInMaster: product.source === 'master',
+    isAdjusted:
+      findAppliedAdjustment(review.count, sectionCount, record) !== undefined,
   };
 }

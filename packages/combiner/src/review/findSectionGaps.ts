@@ -1,63 +1,77 @@
-import { getLocationKey } from '@shelftally/data/locations/locationKey';
 import { sortNaturally } from '@shelftally/data/locations/sortNaturally';
+import { getSectionKey } from '@shelftally/data/plan/sectionKey';
+import {
+  formatNumberedName,
+  type NumberedName,
+  parseNumberedName,
+  type SectionRange,
+} from '@shelftally/data/plan/sectionRange';
 import type { Location } from '@shelftally/data/schema';
 
 import { groupRows } from '../collections';
 
-const LAST_NUMBER = /(?<!\d)\d{1,15}(?=\D*$)/;
-
 /** Consecutive section numbers that nobody counted. */
-export interface SectionGap {
-  area: string;
-  firstSection: string;
-  lastSection: string;
+export interface SectionGap extends SectionRange {
   sectionCount: number;
 }
 
-interface NumberedSection {
+interface NumberedSection extends NumberedName {
   area: string;
-  prefix: string;
-  number: number;
-  digitCount: number;
+  /** A series is the sections of one area with equal text before their number. */
+  seriesKey: string;
 }
 
-/** A series is the sections of one area with equal text before their number. */
 export function findSectionGaps(locations: Location[]): SectionGap[] {
-  const sections = sortNaturally(locations, getLocationKey).flatMap(
-    location => parseSectionNumber(location) ?? [],
+  const sectionsBySeries = groupRows(
+    locations.flatMap(({ area, section }) => parseSection(area, section) ?? []),
+    section => section.seriesKey,
   );
-  const sectionsBySeries = groupRows(sections, ({ area, prefix }) =>
-    getLocationKey({ area, section: prefix }),
-  );
-  return [...sectionsBySeries.values()].flatMap(series =>
-    series.flatMap((section, index) => {
-      const nextNumber = series[index + 1]?.number ?? section.number;
-      const sectionCount = nextNumber - section.number - 1;
-      if (sectionCount < 1) return [];
-      return {
-        area: section.area,
-        firstSection: formatSection(section, section.number + 1),
-        lastSection: formatSection(section, nextNumber - 1),
-        sectionCount,
-      };
-    }),
+  return sortNaturally(sectionsBySeries, ([seriesKey]) => seriesKey).flatMap(
+    ([, series]) =>
+      findSeriesGaps(
+        series.sort((first, second) => first.number - second.number),
+      ),
   );
 }
 
-function parseSectionNumber({
-  area,
-  section,
-}: Location): NumberedSection | undefined {
-  const match = LAST_NUMBER.exec(section);
-  if (!match) return undefined;
-  return {
-    area,
-    prefix: section.slice(0, match.index),
-    number: Number(match[0]),
-    digitCount: match[0].length,
-  };
+function findSeriesGaps(series: NumberedSection[]): SectionGap[] {
+  return series.flatMap((section, index) => {
+    const nextNumber = series[index + 1]?.number ?? section.number;
+    const sectionCount = nextNumber - section.number - 1;
+    if (sectionCount < 1) return [];
+    const formatName = (number: number): string =>
+      formatNumberedName({ ...section, number, suffix: '' });
+    return {
+      area: section.area,
+      firstSection: formatName(section.number + 1),
+      lastSection: formatName(nextNumber - 1),
+      sectionCount,
+    };
+  });
 }
 
-function formatSection(template: NumberedSection, number: number): string {
-  return template.prefix + String(number).padStart(template.digitCount, '0');
+export function isWithinGap(inner: SectionRange, outer: SectionRange): boolean {
+  const [innerFirst, innerLast, outerFirst, outerLast] = [inner, outer].flatMap(
+    range => [
+      parseSection(range.area, range.firstSection),
+      parseSection(range.area, range.lastSection),
+    ],
+  );
+  if (!innerFirst || !innerLast || !outerFirst || !outerLast) return false;
+  return (
+    innerFirst.seriesKey === outerFirst.seriesKey &&
+    innerFirst.number >= outerFirst.number &&
+    innerLast.number <= outerLast.number
+  );
+}
+
+function parseSection(area: string, section: string): NumberedSection | null {
+  const name = parseNumberedName(section);
+  return (
+    name && {
+      area,
+      seriesKey: getSectionKey({ area, section: name.prefix }),
+      ...name,
+    }
+  );
 }

@@ -1,28 +1,54 @@
 import { weakMapMemoize } from 'reselect';
 
-import { createMasterIndex } from '@shelftally/data/item-master/masterIndex';
-import type { Department, ItemMaster } from '@shelftally/data/schema';
+import {
+  createMasterIndex,
+  type MasterIndex,
+} from '@shelftally/data/item-master/masterIndex';
+import type {
+  AddedItem,
+  Department,
+  ItemMaster,
+} from '@shelftally/data/schema';
 import {
   type Catalog,
   createCatalog,
 } from '@shelftally/data/valuation/catalog';
 
+import {
+  type AdjustedCount,
+  applyAdjustments,
+  listCurrentAdjustments,
+} from '../adjustments/applyAdjustments';
 import { combineStoredUploads } from '../combining/combineStoredUploads';
-import type { CombinedCount } from '../combining/combineUploads';
 import type { CountState } from '../storage/CountStore';
+import type { Visit } from '../visit/visitSchema';
+import { ProductTable } from './ProductTable';
 
-/** A directory's combined count, from which everything on the page derives. */
+/** A directory's combined and corrected count, from which everything on the page derives. */
 export interface Review {
   state: CountState;
-  count: CombinedCount;
+  visit: Visit;
+  count: AdjustedCount;
   catalog: Catalog;
+  productTable: ProductTable;
+  /** The accepted devices. */
   deviceNames: ReadonlyMap<string, string>;
 }
 
-// Totals are memoized per catalog, so it must outlive unrelated changes.
-const getCatalog = weakMapMemoize(
+// Totals are memoized per table and catalog, so both must outlive unrelated changes.
+const getProductTable = weakMapMemoize(
   (master: ItemMaster, labelPatterns: string[], departments: Department[]) =>
-    createCatalog(createMasterIndex(master, labelPatterns), { departments }),
+    new ProductTable(
+      createCatalog(createMasterIndex(master, labelPatterns), { departments }),
+    ),
+);
+
+const getCatalog = weakMapMemoize(
+  (
+    masterIndex: MasterIndex,
+    departments: Department[],
+    ...addedItems: AddedItem[]
+  ) => createCatalog(masterIndex, { departments, addedItems }),
 );
 
 export const getReview = weakMapMemoize((state: CountState): Review => {
@@ -30,11 +56,37 @@ export const getReview = weakMapMemoize((state: CountState): Review => {
   const deviceNames = new Map(
     devices.map(device => [device.deviceId, device.name]),
   );
-  const count = combineStoredUploads(state);
-  const catalog = getCatalog(state.master, labelPatterns, visit.departments);
-  return { state, count, catalog, deviceNames };
+
+  const adjustments = listCurrentAdjustments(visit.adjustments);
+  const count = applyAdjustments(
+    combineStoredUploads(state),
+    adjustments.filter(adjustment => adjustment.kind !== 'price'),
+  );
+  const addedItems = adjustments.flatMap(adjustment =>
+    adjustment.kind === 'price' ? adjustment.item : [],
+  );
+  const productTable = getProductTable(
+    state.master,
+    labelPatterns,
+    visit.departments,
+  );
+  const catalog = getCatalog(
+    productTable.catalog,
+    visit.departments,
+    ...addedItems,
+  );
+  return { state, visit, count, catalog, productTable, deviceNames };
 });
 
-export function getDeviceName(review: Review, deviceId: string): string {
-  return review.deviceNames.get(deviceId) ?? deviceId;
+/** A device that is not accepted has its name from an earlier visit, or its ID. */
+export function getDeviceName(
+  { deviceNames, visit }: Review,
+  deviceId: string,
+): string {
+  return (
+    deviceNames.get(deviceId) ??
+    visit.rememberedDevices.find(device => device.deviceId === deviceId)
+      ?.name ??
+    deviceId
+  );
 }

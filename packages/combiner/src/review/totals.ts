@@ -1,13 +1,15 @@
 import { weakMapMemoize } from 'reselect';
 
 import { formatLocation } from '@shelftally/data/locations/locationKey';
-import {
-  listSectionTotals,
-  type SectionTotals,
-} from '@shelftally/data/totals/sectionTotals';
+import { sortNaturally } from '@shelftally/data/locations/sortNaturally';
+import { getNameKey, getSectionKey } from '@shelftally/data/plan/sectionKey';
+import type { Location } from '@shelftally/data/schema';
+import type { SectionTotals } from '@shelftally/data/totals/sectionTotals';
 import { sumTotals, type Totals } from '@shelftally/data/totals/totals';
 
+import type { AdjustedSectionCount } from '../adjustments/applyAdjustments';
 import { groupRows } from '../collections';
+import { getPageFigures } from './pageFigures';
 import type { Review } from './review';
 
 export interface AreaTotals extends Totals {
@@ -16,9 +18,40 @@ export interface AreaTotals extends Totals {
   sectionCount: number;
 }
 
-export const listSections = weakMapMemoize(({ count, catalog }: Review) =>
-  listSectionTotals(count.pages, catalog),
+/** A section of the total. It has several counts when the leader added them. */
+export interface CountedSection {
+  totals: SectionTotals;
+  sectionCounts: AdjustedSectionCount[];
+}
+
+/** Returns the sections in natural order, keyed by `getSectionKey`. */
+export const indexSections = weakMapMemoize(
+  (review: Review): ReadonlyMap<string, CountedSection> => {
+    const countsByKey = groupRows(review.count.sectionCounts, getSectionKey);
+    return new Map(
+      sortNaturally(countsByKey, ([key]) => key).map(([key, sectionCounts]) => {
+        const [{ area, section }] = sectionCounts;
+        const totals = sumTotals(
+          sectionCounts.map(({ rows }) => getPageFigures(review, rows).totals),
+        );
+        return [key, { totals: { area, section, ...totals }, sectionCounts }];
+      }),
+    );
+  },
 );
+
+export function listSectionCounts(
+  review: Review,
+  location: Location,
+): AdjustedSectionCount[] {
+  return (
+    indexSections(review).get(getSectionKey(location))?.sectionCounts ?? []
+  );
+}
+
+export function listSections(review: Review): SectionTotals[] {
+  return Array.from(indexSections(review).values(), ({ totals }) => totals);
+}
 
 export function searchSections(review: Review, query: string): SectionTotals[] {
   const upperCaseQuery = query.trim().toUpperCase();
@@ -29,7 +62,7 @@ export function searchSections(review: Review, query: string): SectionTotals[] {
 
 export function listAreas(review: Review): AreaTotals[] {
   const sectionsByArea = groupRows(listSections(review), ({ area }) =>
-    area.toUpperCase(),
+    getNameKey(area),
   );
   return Array.from(sectionsByArea.values(), sections => ({
     area: sections[0].area,

@@ -3,12 +3,14 @@ import type { z } from 'zod';
 
 import { labelPatternListSchema } from '@shelftally/data/codes/labelPattern';
 
-import { CountStore } from '../storage/CountStore';
+import type { CountStore } from '../storage/CountStore';
 import { defineChange } from './defineChange';
 import { UPLOAD_CHANGES } from './uploadChanges';
+import { VISIT_CHANGES } from './visitChanges';
 
 const CHANGES = {
   ...UPLOAD_CHANGES,
+  ...VISIT_CHANGES,
   'label-patterns': defineChange(
     labelPatternListSchema,
     ({ manifest }, labelPatterns) => ({ ...manifest, labelPatterns }),

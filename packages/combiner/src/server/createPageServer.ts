@@ -1,82 +1,36 @@
-import path from 'node:path';
 import fastifyStatic from '@fastify/static';
-import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 
-import { stringifyApiJson } from '../apiJson';
-import { getReview } from '../review/review';
-import { getSummary, type Summary } from '../review/summary';
-import type { ConnectionTest, CountStore } from '../storage/CountStore';
-import { addChangeRoutes } from './changeRoutes';
-import { addExportRoutes } from './exportRoutes';
-import { addFileBodyParser } from './fileBody';
-import { addListRoutes } from './listRoutes';
-import { addMasterRoutes } from './masterRoutes';
-import { sendApiError } from './sendApiError';
-import type { UploadAddress } from './uploadAddress';
-import { addUploadFileRoutes } from './uploadFileRoutes';
+import { createLocalServer } from './createLocalServer';
+import { VisitHost } from './VisitHost';
+import { addVisitRoutes, VISITS_PATH } from './visitRoutes';
 
-const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost'];
-
-const RESPONSE_HEADERS = {
-  'Cache-Control': 'no-store',
-  'Content-Security-Policy': "default-src 'self'; frame-ancestors 'none'",
-  'Cross-Origin-Resource-Policy': 'same-origin',
-  'X-Content-Type-Options': 'nosniff',
-};
-
-export interface Overview extends Summary {
-  countName: string;
-  uploadAddress: UploadAddress;
-  lastConnectionTest: ConnectionTest | null;
-}
-
-/** Creates the server of the leader's page and its API, for loopback only. */
+/** Creates the server of the leader's page. It outlives the visits that the page opens. */
 export function createPageServer(
-  store: CountStore,
+  host: VisitHost,
   pageDirectory: string,
-  getUploadAddress: () => UploadAddress,
 ): FastifyInstance {
-  const server = Fastify({ forceCloseConnections: true });
+  const server = createLocalServer();
 
-  addFileBodyParser(server);
-  server.setReplySerializer(stringifyApiJson);
-
+  // The body is still unread here, so the visit's own routes parse and limit it.
   server.addHook('onRequest', async (request, reply) => {
-    reply.headers(RESPONSE_HEADERS);
-    if (!isTrustedRequest(request)) return reply.code(403).send();
+    const { api } = host;
+    if (
+      api &&
+      request.url.startsWith('/api/') &&
+      !request.url.startsWith(VISITS_PATH)
+    ) {
+      reply.hijack();
+      api.routing(request.raw, reply.raw);
+    }
   });
 
-  server.setErrorHandler(sendApiError);
-
-  server.get('/api/overview', (): Overview => ({
-    ...getSummary(getReview(store.state)),
-    countName: path.basename(store.directory),
-    uploadAddress: getUploadAddress(),
-    lastConnectionTest: store.lastConnectionTest,
-  }));
-  addListRoutes(server, store);
-  addChangeRoutes(server, store);
-  addUploadFileRoutes(server, store);
-  addMasterRoutes(server, store);
-  addExportRoutes(server, store);
+  // Reached only while no visit is open.
+  server.get('/api/overview', () => null);
+  addVisitRoutes(server, host);
   void server.register(fastifyStatic, {
     root: pageDirectory,
     cacheControl: false,
   });
   return server;
-}
-
-/**
- * Host stops DNS rebinding, Origin stops another site's scripts and forms, and
- * Sec-Fetch-Site stops its links and images, which send no Origin.
- */
-function isTrustedRequest(request: FastifyRequest): boolean {
-  const { origin, 'sec-fetch-site': fetchSite } = request.headers;
-  const isFromOtherSite =
-    fetchSite === 'cross-site' || fetchSite === 'same-site';
-  return (
-    LOOPBACK_HOSTNAMES.includes(request.hostname) &&
-    (origin === undefined || origin === `http://${request.host}`) &&
-    (!isFromOtherSite || request.url === '/')
-  );
 }

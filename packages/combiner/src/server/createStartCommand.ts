@@ -1,6 +1,11 @@
+import { homedir } from 'node:os';
+import path from 'node:path';
 import { Command, InvalidArgumentError } from 'commander';
 
 import { DEFAULT_UPLOAD_PORT } from '@shelftally/data/exports/uploadPort';
+import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
+import { createMessage } from '@shelftally/data/i18n/message';
+import { InputError } from '@shelftally/data/InputError';
 
 import { resolveArgumentPath } from '../commandLine';
 import { startCombiner } from './startCombiner';
@@ -8,66 +13,96 @@ import { ALL_INTERFACES, type UploadAddress } from './uploadAddress';
 
 const DEFAULT_PAGE_PORT = 8451;
 const MAX_PORT = 65_535;
+const COUNTS_DIRECTORY_NAME = 'Shelftally';
+
+const { t } = englishLocalizer;
 
 interface StartOptions {
   host: string;
   port: number;
   pagePort: number;
+  counts: string;
 }
 
 export function createStartCommand(
   getPageDirectory: () => Promise<string>,
 ): Command {
   return new Command('start-combiner')
-    .description("Receive the phones' counts and combine them on a page.")
+    .description(t('startCommand.description'))
     .argument(
-      '<directory>',
-      'where this store visit is kept',
+      '[directory]',
+      t('startCommand.options.directory'),
       resolveArgumentPath,
     )
     .option(
+      '--counts <directory>',
+      t('startCommand.options.counts'),
+      resolveArgumentPath,
+      path.join(homedir(), COUNTS_DIRECTORY_NAME),
+    )
+    .option(
       '--port <number>',
-      'port for the phones; 0 selects a free one',
+      t('startCommand.options.port'),
       parsePort,
       DEFAULT_UPLOAD_PORT,
     )
     .option(
       '--page-port <number>',
-      'port of the page; 0 selects a free one',
+      t('startCommand.options.pagePort'),
       parsePort,
       DEFAULT_PAGE_PORT,
     )
-    .option('--host <address>', 'network address to receive on', ALL_INTERFACES)
-    .action(async (directory: string, options: StartOptions) => {
-      const combiner = await startCombiner({
-        directory,
-        uploadHost: options.host,
-        uploadPort: options.port,
-        pagePort: options.pagePort,
-        pageDirectory: await getPageDirectory(),
-      });
-      for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-        process.once(signal, () => void combiner.stop());
-      }
-      console.log(
-        [
-          `Count:  ${directory}`,
-          `Phones: ${formatUploadAddress(combiner.uploadAddress)}`,
-          `Page:   ${combiner.pageUrl}`,
-        ].join('\n'),
-      );
-    });
+    .option('--host <address>', t('startCommand.options.host'), ALL_INTERFACES)
+    .action(
+      async (
+        directory: string | undefined,
+        options: StartOptions,
+        command: Command,
+      ) => {
+        if (directory && command.getOptionValueSource('counts') === 'cli') {
+          throw new InputError(createMessage('startCommand.twoDirectories'));
+        }
+        const combiner = await startCombiner({
+          directory: directory ?? options.counts,
+          isParentDirectory: directory === undefined,
+          uploadHost: options.host,
+          uploadPort: options.port,
+          pagePort: options.pagePort,
+          pageDirectory: await getPageDirectory(),
+        });
+        for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+          process.once(signal, () => void combiner.stop());
+        }
+        const { pageUrl, uploadAddress } = combiner;
+        console.log(
+          directory
+            ? t('startCommand.startedWithCount', {
+                directory,
+                address: formatUploadAddress(uploadAddress),
+                pageUrl,
+              })
+            : t('startCommand.startedWithList', {
+                directory: options.counts,
+                pageUrl,
+              }),
+        );
+      },
+    );
 }
 
 function parsePort(text: string): number {
   if (!/^\d+$/.test(text) || Number(text) > MAX_PORT) {
-    throw new InvalidArgumentError(`Expected a number from 0 to ${MAX_PORT}.`);
+    throw new InvalidArgumentError(
+      t('startCommand.invalidPort', { max: MAX_PORT }),
+    );
   }
   return Number(text);
 }
 
 function formatUploadAddress({ hosts, port }: UploadAddress): string {
   return hosts.length === 0
-    ? `port ${port}; the page shows the host once this computer joins a network`
-    : hosts.map(host => `http://${host}:${port}`).join(' or ');
+    ? t('startCommand.noNetwork', { port })
+    : hosts
+        .map(host => `http://${host}:${port}`)
+        .join(t('startCommand.addressSeparator'));
 }

@@ -19,8 +19,14 @@ export const listQuerySchema = z.object({
 });
 export type ListQuery = z.infer<typeof listQuerySchema>;
 
+/** An array, or a list that creates only the rows that are sliced. */
+export interface RowList<Row> {
+  length: number;
+  slice(start?: number, end?: number): Row[];
+}
+
 /** The function behind each `GET /api/lists/NAME`. */
 export type ListTable = Record<
   string,
-  (review: Review, query: ListQuery) => object[]
+  (review: Review, query: ListQuery) => RowList<object>
 >;

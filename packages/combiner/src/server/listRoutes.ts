@@ -1,14 +1,32 @@
 import type { FastifyInstance } from 'fastify';
 
-import { listGaps, listUnknownCodes } from '../review/checks';
+import {
+  listAdjustmentLog,
+  listAdjustmentQuestions,
+} from '../review/adjustmentRows';
+import {
+  listDepartmentChanges,
+  listSectionChanges,
+  suggestSectionsByDifference,
+  suggestSectionsByValue,
+} from '../review/changes';
+import {
+  listGapRows,
+  listUnfinishedSections,
+  listUnplannedSections,
+  listUnpricedCodes,
+} from '../review/checks';
 import { listDepartments } from '../review/departments';
 import {
   listLargestAmounts,
   listLargestQuantities,
   listSectionEntries,
+  searchEntries,
 } from '../review/entries';
+import { listPaceRows } from '../review/pace';
 import { getReview } from '../review/review';
 import { listAreas, searchSections } from '../review/totals';
+import { searchVariance } from '../review/variance';
 import type { CountStore } from '../storage/CountStore';
 import { listQuerySchema, type ListTable } from './listQuery';
 import { UPLOAD_LISTS } from './uploadLists';
@@ -19,17 +37,26 @@ const LISTS = {
   sections: (review, query) => searchSections(review, query.search),
   departments: listDepartments,
   entries: listSectionEntries,
-
-  gaps: listGaps,
-
-  'unknown-codes': listUnknownCodes,
+  'matching-entries': (review, query) => searchEntries(review, query.search),
+  variance: (review, query) => searchVariance(review, query.search),
+  pace: listPaceRows,
+  'section-changes': listSectionChanges,
+  'department-changes': listDepartmentChanges,
+  'suggestions-by-value': suggestSectionsByValue,
+  'suggestions-by-difference': suggestSectionsByDifference,
+  adjustments: listAdjustmentLog,
+  'adjustment-questions': listAdjustmentQuestions,
+  gaps: listGapRows,
+  'unfinished-sections': listUnfinishedSections,
+  'unplanned-sections': listUnplannedSections,
+  'unknown-codes': listUnpricedCodes,
   'largest-quantities': listLargestQuantities,
   'largest-amounts': listLargestAmounts,
 } satisfies ListTable;
 
 export type ListName = keyof typeof LISTS;
 export type ListRow<Name extends ListName> = ReturnType<
-  (typeof LISTS)[Name]
+  ReturnType<(typeof LISTS)[Name]>['slice']
 >[number];
 
 export interface ListSlice<Row> {

@@ -1,10 +1,15 @@
 import { createTemporaryDirectory } from '../../test/temporaryDirectory';
 import { startTestCombiner } from '../../test/testCombiner';
+import { getErrorMessage } from '../errors';
 
 let firstCombiner;
 beforeEach(async () => {
   firstCombiner = await startTestCombiner();
 });
+
+function getStartError(options) {
+  return startTestCombiner(options).catch(getErrorMessage);
+}
 
 it.each([
   ['uploadPort', '--port'],
@@ -13,7 +18,7 @@ it.each([
   'names the option to change when %s is in use',
   async (property, optionName) => {
     const { port } = firstCombiner.uploadAddress;
-    await expect(startTestCombiner({ [property]: port })).rejects.toThrow(
+    expect(await getStartError({ [property]: port })).toBe(
       `Port ${port} is in use. Stop the program that uses it, or choose another with ${optionName}.`,
     );
   },
@@ -22,9 +27,7 @@ it.each([
 it('releases the directory after a failed start', async () => {
   const directory = createTemporaryDirectory();
   const pagePort = firstCombiner.uploadAddress.port;
-  await expect(startTestCombiner({ directory, pagePort })).rejects.toThrow(
-    'in use',
-  );
+  expect(await getStartError({ directory, pagePort })).toContain('in use');
   await expect(startTestCombiner({ directory })).resolves.toMatchObject({
     directory,
   });
@@ -32,7 +35,7 @@ it('releases the directory after a failed start', async () => {
 
 it('rejects a directory that another combiner has open', async () => {
   const { directory } = firstCombiner;
-  await expect(startTestCombiner({ directory })).rejects.toThrow(
+  expect(await getStartError({ directory })).toContain(
     `Another combiner (process ${process.pid}) has ${directory} open.`,
   );
 });

@@ -9,8 +9,12 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import type { Location } from '@shelftally/data/schema';
+
 import type { Changes } from '../../server/changeRoutes';
-import type { Overview } from '../../server/createPageServer';
+import type { Overview, TemplateChanges } from '../../server/createVisitApi';
+import type { Views } from '../../server/viewRoutes';
+import type { VisitHostChanges, VisitList } from '../../server/visitRoutes';
 import { getJson, putJson } from './requests';
 
 const OVERVIEW_KEY = ['overview'];
@@ -31,10 +35,11 @@ export function createQueryClient(): QueryClient {
   return queryClient;
 }
 
-export function useOverviewPolling(): UseQueryResult<Overview> {
+/** The data is null while no visit is open. */
+export function useOverviewPolling(): UseQueryResult<Overview | null> {
   return useQuery({
     queryKey: OVERVIEW_KEY,
-    queryFn: () => getJson<Overview>('overview'),
+    queryFn: () => getJson<Overview | null>('overview'),
     refetchInterval: POLL_INTERVAL_MS,
   });
 }
@@ -57,8 +62,39 @@ export function useCountQuery<Result>(path: string): UseQueryResult<Result> {
   });
 }
 
-export function useChange<Name extends keyof Changes>(
+export function useView<Name extends keyof Views>(
   name: Name,
-): UseMutationResult<void, Error, Changes[Name]> {
-  return useMutation({ mutationFn: change => putJson(name, change) });
+  location?: Location,
+): UseQueryResult<Views[Name]> {
+  return useCountQuery(`views/${name}?${new URLSearchParams(location)}`);
+}
+
+export function useVisitList(): UseQueryResult<VisitList> {
+  return useQuery({
+    queryKey: ['visits'],
+    queryFn: () => getJson<VisitList>('visits'),
+    staleTime: 0,
+  });
+}
+
+/** Returns the names of the visits besides the open one, last changed first. */
+export function useOtherVisitNames(): string[] {
+  const { countName } = useOverview();
+  const visits = useVisitList().data?.visits ?? [];
+  return visits.map(({ name }) => name).filter(name => name !== countName);
+}
+
+type AllChanges = Changes & TemplateChanges & VisitHostChanges;
+
+export function putChange<Name extends keyof AllChanges>(
+  name: Name,
+  change: AllChanges[Name],
+): Promise<void> {
+  return putJson(name, change);
+}
+
+export function useChange<Name extends keyof AllChanges>(
+  name: Name,
+): UseMutationResult<void, Error, AllChanges[Name]> {
+  return useMutation({ mutationFn: change => putChange(name, change) });
 }

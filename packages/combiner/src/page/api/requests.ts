@@ -3,6 +3,7 @@ import { InputError } from '@shelftally/data/InputError';
 
 import { parseApiJson } from '../../apiJson';
 import type { ApiErrorBody } from '../../server/sendApiError';
+import { FormError } from '../../visit/FormError';
 
 /** @throws InputError with the server's reason. */
 async function sendRequest(
@@ -13,8 +14,10 @@ async function sendRequest(
     throw new InputError(createMessage('combinerPage.errors.notAnswering'));
   });
   if (!response.ok) {
-    const { reason } = parseApiJson<ApiErrorBody>(await response.text());
-    throw new InputError(reason);
+    const { reason, fieldErrors } = parseApiJson<ApiErrorBody>(
+      await response.text(),
+    );
+    throw fieldErrors ? new FormError(fieldErrors) : new InputError(reason);
   }
   return response;
 }
@@ -52,9 +55,16 @@ export async function postFile<Result>(
 export async function downloadFile(path: string): Promise<void> {
   const response = await sendRequest(path);
   const disposition = response.headers.get('Content-Disposition') ?? '';
+  saveFile(
+    /filename="(.+)"/.exec(disposition)?.[1] ?? '',
+    await response.blob(),
+  );
+}
+
+export function saveFile(fileName: string, content: Blob): void {
   const link = document.createElement('a');
-  link.download = /filename="(.+)"/.exec(disposition)?.[1] ?? '';
-  link.href = URL.createObjectURL(await response.blob());
+  link.download = fileName;
+  link.href = URL.createObjectURL(content);
   link.click();
   URL.revokeObjectURL(link.href);
 }

@@ -7,7 +7,7 @@ import { useLocalizer } from '../LocalizerContext';
 
 export interface Column<Row> {
   header: DisplayText;
-  kind?: 'number' | 'code' | 'time';
+  kind?: 'number' | 'code' | 'time' | 'actions';
   renderCell: (row: Row, localizer: Localizer) => ReactNode;
 }
 
@@ -25,7 +25,11 @@ export function DataTable<Row>({ columns, rows }: Props<Row>): ReactNode {
           <tr>
             {columns.map(({ header, kind }, columnIndex) => (
               <th key={columnIndex} scope="col" className={kind}>
-                {localizer.formatText(header)}
+                <span
+                  className={kind === 'actions' ? 'visually-hidden' : undefined}
+                >
+                  {localizer.formatText(header)}
+                </span>
               </th>
             ))}
           </tr>

@@ -1,18 +1,31 @@
+import type { ReactNode } from 'react';
+
+import type { Localizer } from '@shelftally/data/i18n/localizer';
 import { createMessage, type DisplayText } from '@shelftally/data/i18n/message';
 import type { Location } from '@shelftally/data/schema';
-import { getPricedAmount, type Totals } from '@shelftally/data/totals/totals';
+import {
+  getKnownCost,
+  getPricedAmount,
+  type Totals,
+} from '@shelftally/data/totals/totals';
+import { describeDepartment } from '@shelftally/data/valuation/describeProduct';
+import type { DepartmentKey } from '@shelftally/data/valuation/findProduct';
+import type { Amount, Price } from '@shelftally/data/valuation/money';
 
-import { describeLocation } from '../../labels';
-import type { EntryRow } from '../../review/entries';
+import { describeArea } from '../../labels';
+import type { SectionStatus } from '../../review/board';
 import type { Column } from './DataTable';
+import { SectionLink } from './SectionLink';
+import { StatusLabel } from './StatusLabel';
 
 export const SECTION_COLUMN: Column<Location> = {
   header: createMessage('common.section'),
-  renderCell: ({ area, section }, { formatText }) => (
-    <a href={`#totals?${new URLSearchParams({ area, section })}`}>
-      {formatText(describeLocation({ area, section }))}
-    </a>
-  ),
+  renderCell: row => <SectionLink location={row} />,
+};
+
+export const AREA_COLUMN: Column<{ area: string }> = {
+  header: createMessage('common.area'),
+  renderCell: (row, { formatText }) => formatText(describeArea(row)),
 };
 
 export const CODE_COLUMN: Column<{ code: string }> = {
@@ -24,6 +37,29 @@ export const CODE_COLUMN: Column<{ code: string }> = {
 export const DESCRIPTION_COLUMN: Column<{ description: DisplayText }> = {
   header: createMessage('common.description'),
   renderCell: (row, { formatText }) => formatText(row.description),
+};
+
+/** The description over the code, for a table with many columns. */
+export const ITEM_COLUMN: Column<{ code: string; description: DisplayText }> = {
+  header: createMessage('combinerPage.item'),
+  renderCell: ({ code, description }, { formatText }) => (
+    <>
+      {formatText(description)}{' '}
+      <div className={description ? 'code detail' : 'code'}>{code}</div>
+    </>
+  ),
+};
+
+export const TIME_COLUMN: Column<{ createdAt: number }> = {
+  header: createMessage('combinerPage.time'),
+  kind: 'time',
+  renderCell: (row, { formatTime }) => formatTime(row.createdAt),
+};
+
+export const DEPARTMENT_COLUMN: Column<{ department: DepartmentKey }> = {
+  header: createMessage('common.department'),
+  renderCell: (row, { formatText }) =>
+    formatText(describeDepartment(row.department)),
 };
 
 export const DEVICE_COLUMN: Column<{ deviceName: string }> = {
@@ -43,36 +79,70 @@ export const QUANTITY_COLUMN: Column<{ quantity: number }> = {
   renderCell: (row, { formatNumber }) => formatNumber(row.quantity),
 };
 
+export const AMOUNT_COLUMN: Column<{ retailAmount: Amount | null }> = {
+  header: createMessage('common.amount'),
+  kind: 'number',
+  renderCell: (row, { formatAmount }) => formatAmount(row.retailAmount),
+};
+
+export const PRICE_COLUMN: Column<{ unitPrice: Price | null }> = {
+  header: createMessage('common.price'),
+  kind: 'number',
+  renderCell: (row, { formatPrice }) => formatPrice(row.unitPrice),
+};
+
+export const SECTION_COUNT_COLUMN: Column<{ sectionCount: number }> = {
+  header: createMessage('combinerPage.sections'),
+  kind: 'number',
+  renderCell: (row, { formatNumber }) => formatNumber(row.sectionCount),
+};
+
+export const STATUS_COLUMN: Column<{ status: SectionStatus }> = {
+  header: createMessage('combinerPage.status'),
+  renderCell: row => <StatusLabel status={row.status} />,
+};
+
 export const TOTALS_COLUMNS: Column<Totals>[] = [
   ENTRY_COUNT_COLUMN,
   QUANTITY_COLUMN,
   {
     header: createMessage('common.amount'),
     kind: 'number',
-    renderCell: (row, { t, formatAmount }) => (
-      <>
-        {formatAmount(getPricedAmount(row))}
-        {row.unpricedEntryCount > 0 &&
-          row.unpricedEntryCount < row.entryCount && (
-            <div className="detail">
-              {t('combinerPage.unpricedEntries', {
-                count: row.unpricedEntryCount,
-              })}
-            </div>
-          )}
-      </>
-    ),
+    renderCell: (row, localizer) =>
+      renderSum(getPricedAmount(row), row.unpricedEntryCount, localizer),
   },
 ];
 
-export const ENTRY_COLUMNS: Column<EntryRow>[] = [
-  DEVICE_COLUMN,
-  CODE_COLUMN,
-  DESCRIPTION_COLUMN,
-  QUANTITY_COLUMN,
-  {
-    header: createMessage('common.amount'),
-    kind: 'number',
-    renderCell: (row, { formatAmount }) => formatAmount(row.retailAmount),
-  },
-];
+export const COST_COLUMN: Column<Totals> = {
+  header: createMessage('common.atCost'),
+  kind: 'number',
+  renderCell: (row, localizer) =>
+    renderSum(getKnownCost(row), row.uncostedEntryCount, localizer),
+};
+
+export function createActionsColumn<Row>(
+  renderCell: Column<Row>['renderCell'],
+): Column<Row> {
+  return {
+    header: createMessage('combinerPage.actions'),
+    kind: 'actions',
+    renderCell,
+  };
+}
+
+function renderSum(
+  amount: Amount | null,
+  omittedEntryCount: number,
+  { t, formatAmount }: Localizer,
+): ReactNode {
+  return (
+    <>
+      {formatAmount(amount)}
+      {amount !== null && omittedEntryCount > 0 && (
+        <div className="detail">
+          {t('combinerPage.unpricedEntries', { count: omittedEntryCount })}
+        </div>
+      )}
+    </>
+  );
+}

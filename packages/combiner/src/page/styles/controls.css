@@ -8,7 +8,7 @@ a:hover {
 }
 
 button {
-  min-height: 36px;
+  min-height: var(--control-height);
   padding: 0 12px;
   border: 0;
   border-radius: var(--radius);
@@ -19,12 +19,12 @@ button {
 }
 
 button:enabled:hover,
-label.action:hover {
+:is(a, label, summary).action:hover {
   background: color-mix(in srgb, currentColor 8%, transparent);
 }
 
 button:enabled:active,
-label.action:active {
+:is(a, label, summary).action:active {
   opacity: 0.6;
 }
 
@@ -44,6 +44,10 @@ button.outlined {
   text-align: left;
   cursor: pointer;
 }
+
+a.action:hover { text-decoration: none; }
+
+.destructive { color: var(--red); }
 
 button:disabled {
   color: var(--secondary-text);
@@ -72,7 +76,7 @@ input[type='text'],
 select {
   width: 16rem;
   max-width: 100%;
-  min-height: 36px;
+  min-height: var(--control-height);
   padding: 0 10px;
   border: 1px solid var(--secondary-text);
   border-radius: var(--radius);
@@ -111,8 +115,13 @@ summary {
   cursor: pointer;
 }
 
-.segments {
-  display: inline-flex;
+summary.action { font-size: inherit; }
+
+summary.action::after { margin-left: auto; color: var(--secondary-text); content: '›' / ''; }
+
+[open] > summary.action::after { rotate: 90deg; }
+
+.segments { display: inline-flex;
   margin-bottom: 20px;
   padding: 3px;
   border-radius: 10px;

@@ -26,7 +26,7 @@
   position: relative;
 }
 
-.surface > * + :is(.row, .device)::before {
+.surface > * + :is(.row, .device, .empty-state)::before {
   position: absolute;
   inset: 0 0 auto 16px;
   border-top: var(--hairline);
@@ -152,7 +152,11 @@ td.code {
   text-align: right;
 }
 
-td:is(.number, .time) {
+td.actions { padding: 0 4px; text-align: right; }
+
+td.actions a { padding: 8px 12px; }
+
+td:is(.number, .time, .actions) {
   min-width: 0;
   white-space: nowrap;
 }

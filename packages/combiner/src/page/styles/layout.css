@@ -6,19 +6,28 @@
 
 h1 {
   margin-bottom: 16px;
-  font-size: 2rem;
-}
+  font-size: 2rem; }
+
+h1 small { font-size: 0.6em; font-weight: 400; }
 
 .sidebar {
   padding: 16px 12px;
   background: var(--surface);
 }
 
-.sidebar nav {
+.sidebar nav > div {
   display: flex;
   flex-wrap: wrap;
-  gap: 2px;
-  margin-top: 20px;
+  gap: 1px;
+}
+
+.sidebar h2 {
+  width: 100%;
+  padding: 14px 12px 3px;
+  color: var(--secondary-text);
+  font-size: 0.8125rem;
+  font-weight: 400;
+  text-transform: uppercase;
 }
 
 .sidebar nav a {
@@ -27,8 +36,8 @@ h1 {
   align-items: center;
   justify-content: space-between;
   gap: 8px;
-  min-height: 44px;
-  padding: 0 12px;
+  min-height: var(--control-height);
+padding: 0 12px;
   border-radius: var(--radius);
   color: var(--text);
   text-decoration: none;
@@ -90,10 +99,9 @@ h1 {
   min-width: 0;
 }
 
-.back-link {
-  display: inline-block;
-  margin-bottom: 16px;
-}
+.back-link { display: inline-block; padding: 6px 0; }
+
+.back-link::before { content: '‹ ' / ''; }
 
 @media screen and (min-width: 56rem) {
   .app {
@@ -108,12 +116,11 @@ h1 {
     overflow-y: auto;
   }
 
-  .sidebar nav {
-    flex-direction: column;
+  .sidebar nav > div { flex-direction: column;
   }
 
-  main {
-    padding: 0 16px;
-    overflow-y: auto;
-  }
+  main { grid-area: 1 / 2; position: relative; padding: 0 16px; overflow-y: auto; }
+
+/* Unlike display: none, this keeps the scroll position. */
+main[hidden] { display: block; visibility: hidden; }
 }

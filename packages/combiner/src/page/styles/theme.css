@@ -2,8 +2,9 @@
   color-scheme: light dark;
 }
 
-/* The report is paper, so it keeps the light colours. */
+/* Paper keeps the light colours. */
 :root,
+.printout,
 .report {
   --page: #f2f2f6;
   --surface: #ffffff;
@@ -16,6 +17,7 @@
   --red: #c9281c;
   --amber: #9a5200;
   --radius: 8px;
+--control-height: 36px;
   --hairline: 1px solid color-mix(in srgb, var(--separator) 60%, transparent);
   --monospace: ui-monospace, Menlo, Consolas, monospace;
 }
@@ -35,8 +37,9 @@
   }
 }
 
-* {
-  box-sizing: border-box;
+@media (pointer: coarse) { :root { --control-height: 44px; } }
+
+* { box-sizing: border-box;
   margin: 0;
 }
 

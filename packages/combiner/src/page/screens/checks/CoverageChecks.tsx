@@ -1,77 +1,106 @@
 import type { ReactNode } from 'react';
 
-import { formatNumber } from '@shelftally/data/format/numbers';
+import { formatLocation } from '@shelftally/data/locations/locationKey';
 
-import type { SectionGap } from '../../../review/findSectionGaps';
-import { DEVICE_COLUMN, QUANTITY_COLUMN } from '../../components/columns';
+import { describeSectionRange } from '../../../labels';
+import { useChange, useOverview } from '../../api/queries';
+import {
+  AMOUNT_COLUMN,
+  AREA_COLUMN,
+  DESCRIPTION_COLUMN,
+  QUANTITY_COLUMN,
+  SECTION_COLUMN,
+  SECTION_COUNT_COLUMN,
+  STATUS_COLUMN,
+} from '../../components/columns';
+import { ErrorBanner } from '../../components/NoticeBanner';
 import { PagedTable } from '../../components/PagedTable';
 import { RowGroup } from '../../components/RowGroup';
-import { formatSectionName, formatTime } from '../../format';
+import { useLocalizer } from '../../LocalizerContext';
 
 /** The signs that a part of the store is missing from the total. */
 export function CoverageChecks(): ReactNode {
+  const { t } = useLocalizer();
+  const { hasPlan } = useOverview();
   return (
     <>
-      <RowGroup title="Uploads to check">
-        <PagedTable
-          name="warnings"
-          limit={10}
-          emptyText="No upload looks incomplete."
-          columns={[
-            DEVICE_COLUMN,
-            { header: 'Upload', renderCell: row => formatTime(row.exportedAt) },
-            { header: 'Why', renderCell: row => row.message },
-          ]}
-        />
-      </RowGroup>
       <RowGroup
-        title="Gaps in the section numbers"
-        footer="A missing number may be a shelf that nobody counted."
+        title={t('combinerReview.checks.unfinished.title')}
+        footer={
+          hasPlan ? t('combinerReview.checks.unfinished.help') : undefined
+        }
       >
         <PagedTable
-          name="gaps"
+          name="unfinished-sections"
           limit={10}
-          emptyText="No gaps."
-          columns={[
-            { header: 'Area', renderCell: row => row.area },
-            { header: 'Not counted', renderCell: formatGap },
-            {
-              header: 'Sections',
-              kind: 'number',
-              renderCell: row => formatNumber(row.sectionCount),
-            },
-          ]}
+          emptyText={t(
+            hasPlan
+              ? 'combinerReview.checks.unfinished.empty'
+              : 'combinerReview.checks.unfinished.noRecounts',
+          )}
+          columns={[SECTION_COLUMN, DESCRIPTION_COLUMN, STATUS_COLUMN]}
         />
       </RowGroup>
-      <RowGroup
-        title="Dropped sections"
-        footer="A phone sent these earlier, and its later upload no longer has them. Ask whether they were deleted or renamed on purpose."
-      >
-        <PagedTable
-          name="dropped-sections"
-          limit={10}
-          emptyText="No sections were dropped."
-          columns={[
-            { header: 'Section', renderCell: formatSectionName },
-            DEVICE_COLUMN,
-            {
-              header: 'Last sent',
-              renderCell: row => formatTime(row.exportedAt),
-            },
-            QUANTITY_COLUMN,
-          ]}
-        />
-      </RowGroup>
+      {hasPlan ? (
+        <RowGroup
+          title={t('combinerReview.checks.unplanned.title')}
+          footer={t('combinerReview.checks.unplanned.help')}
+        >
+          <PagedTable
+            name="unplanned-sections"
+            limit={10}
+            emptyText={t('combinerReview.checks.unplanned.empty')}
+            columns={[SECTION_COLUMN, QUANTITY_COLUMN, AMOUNT_COLUMN]}
+          />
+        </RowGroup>
+      ) : (
+        <GapsGroup />
+      )}
     </>
   );
 }
 
-function formatGap({
-  firstSection,
-  lastSection,
-  sectionCount,
-}: SectionGap): string {
-  return sectionCount === 1
-    ? firstSection
-    : `${firstSection} to ${lastSection}`;
+function GapsGroup(): ReactNode {
+  const { t, formatText } = useLocalizer();
+  const { mutate, error } = useChange('checked-gaps');
+  return (
+    <RowGroup
+      title={t('combinerReview.checks.gaps.title')}
+      footer={t('combinerReview.checks.gaps.help')}
+    >
+      <PagedTable
+        name="gaps"
+        limit={10}
+        emptyText={t('combinerReview.checks.gaps.empty')}
+        columns={[
+          AREA_COLUMN,
+          {
+            header: t('combinerReview.checks.gaps.notCounted'),
+            renderCell: gap => formatText(describeSectionRange(gap)),
+          },
+          SECTION_COUNT_COLUMN,
+          {
+            header: t('combinerReview.checks.gaps.checked'),
+            kind: 'number',
+            renderCell: gap => (
+              <input
+                type="checkbox"
+                aria-label={t('combinerReview.checks.gaps.checkedLabel', {
+                  section: formatLocation({
+                    area: gap.area,
+                    section: gap.firstSection,
+                  }),
+                })}
+                checked={gap.isChecked}
+                onChange={event =>
+                  mutate({ ...gap, isChecked: event.target.checked })
+                }
+              />
+            ),
+          },
+        ]}
+      />
+      <ErrorBanner error={error} />
+    </RowGroup>
+  );
 }

@@ -1,56 +1,79 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import type { UnpricedCodeRow } from '../../../review/checks';
 import { useOverview } from '../../api/queries';
 import {
-  CODE_COLUMN,
-  ENTRY_COLUMNS,
+  createActionsColumn,
   ENTRY_COUNT_COLUMN,
+  ITEM_COLUMN,
   QUANTITY_COLUMN,
   SECTION_COLUMN,
 } from '../../components/columns';
 import { PagedTable } from '../../components/PagedTable';
 import { RowGroup } from '../../components/RowGroup';
-
-const NO_MASTER_TEXT = 'Load an item master to check this.';
+import { useLocalizer } from '../../LocalizerContext';
+import { EntryTable } from '../adjustments/EntryTable';
+import { PriceDialog } from '../adjustments/PriceDialog';
 
 /** The entries that are most likely to be wrong. */
 export function EntryChecks(): ReactNode {
-  const { master } = useOverview();
+  const { t } = useLocalizer();
+  const { master, totals } = useOverview();
+  const [pricedItem, setPricedItem] = useState<UnpricedCodeRow | null>(null);
+  const hasPrices =
+    master !== null || totals.unpricedEntryCount < totals.entryCount;
   return (
     <>
       <RowGroup
-        title="Unknown codes"
-        footer="These are not in the item master, so they add nothing to the amount."
+        title={t('combinerReview.checks.unpriced.title')}
+        footer={t('combinerReview.checks.unpriced.help')}
       >
         <PagedTable
           name="unknown-codes"
           limit={10}
-          emptyText={master ? 'No unknown codes.' : NO_MASTER_TEXT}
+          emptyText={t(
+            hasPrices
+              ? 'combinerReview.checks.unpriced.empty'
+              : 'combinerReview.checks.noMaster',
+          )}
           columns={[
-            CODE_COLUMN,
-            { ...SECTION_COLUMN, header: 'Find one in' },
+            ITEM_COLUMN,
+            {
+              ...SECTION_COLUMN,
+              header: t('combinerReview.checks.unpriced.findIn'),
+            },
             ENTRY_COUNT_COLUMN,
             QUANTITY_COLUMN,
+            createActionsColumn<UnpricedCodeRow>(row => (
+              <button onClick={() => setPricedItem(row)}>
+                {t('combinerReview.adjustments.price')}
+              </button>
+            )),
           ]}
         />
       </RowGroup>
+      {pricedItem && (
+        <PriceDialog item={pricedItem} onClose={() => setPricedItem(null)} />
+      )}
       <RowGroup
-        title="Largest quantities"
-        footer="A slip on the keypad usually shows here."
+        title={t('combinerReview.checks.largestQuantities')}
+        footer={t('combinerReview.checks.largestQuantitiesHelp')}
       >
-        <PagedTable
+        <EntryTable
           name="largest-quantities"
           limit={10}
-          emptyText="Nothing counted yet."
-          columns={[SECTION_COLUMN, ...ENTRY_COLUMNS]}
+          emptyText={t('combinerReview.nothingCounted')}
         />
       </RowGroup>
-      <RowGroup title="Largest amounts">
-        <PagedTable
+      <RowGroup title={t('combinerReview.checks.largestAmounts')}>
+        <EntryTable
           name="largest-amounts"
           limit={10}
-          emptyText={master ? 'No entry has a price yet.' : NO_MASTER_TEXT}
-          columns={[SECTION_COLUMN, ...ENTRY_COLUMNS]}
+          emptyText={t(
+            hasPrices
+              ? 'combinerReview.checks.noPrices'
+              : 'combinerReview.checks.noMaster',
+          )}
         />
       </RowGroup>
     </>

@@ -1,28 +1,23 @@
 import type { ReactNode } from 'react';
 
-import { formatNumber } from '@shelftally/data/format/numbers';
-
-import { getAreaName } from '../../../labels';
-import { TOTALS_COLUMNS } from '../../components/columns';
+import {
+  AREA_COLUMN,
+  SECTION_COUNT_COLUMN,
+  TOTALS_COLUMNS,
+} from '../../components/columns';
 import { PagedTable } from '../../components/PagedTable';
 import { RowGroup } from '../../components/RowGroup';
+import { useLocalizer } from '../../LocalizerContext';
 
 export function AreaTotals(): ReactNode {
+  const { t } = useLocalizer();
   return (
-    <RowGroup title="Areas">
+    <RowGroup title={t('combinerReview.totals.areas')}>
       <PagedTable
         name="areas"
         limit={50}
-        emptyText="No areas counted yet."
-        columns={[
-          { header: 'Area', renderCell: getAreaName },
-          {
-            header: 'Sections',
-            kind: 'number',
-            renderCell: row => formatNumber(row.sectionCount),
-          },
-          ...TOTALS_COLUMNS,
-        ]}
+        emptyText={t('combinerReview.totals.noAreas')}
+        columns={[AREA_COLUMN, SECTION_COUNT_COLUMN, ...TOTALS_COLUMNS]}
       />
     </RowGroup>
   );

@@ -1,32 +1,32 @@
 import type { ReactNode } from 'react';
 
-import { formatText } from '@shelftally/data/format/numbers';
-import { describeDepartment } from '@shelftally/data/valuation/describeProduct';
-
 import { useOverview } from '../../api/queries';
-import { TOTALS_COLUMNS } from '../../components/columns';
+import {
+  COST_COLUMN,
+  DEPARTMENT_COLUMN,
+  TOTALS_COLUMNS,
+} from '../../components/columns';
 import { PagedTable } from '../../components/PagedTable';
 import { RowGroup } from '../../components/RowGroup';
+import { useLocalizer } from '../../LocalizerContext';
 
 export function DepartmentTotals(): ReactNode {
+  const { t } = useLocalizer();
   const { master } = useOverview();
   return (
-    <RowGroup title="Departments">
+    <RowGroup
+      title={t('combinerPage.screens.departments')}
+      footer={t('combinerReview.totals.costHelp')}
+    >
       <PagedTable
         name="departments"
         limit={50}
-        emptyText={
+        emptyText={t(
           master?.hasDepartments
-            ? 'Nothing counted yet.'
-            : 'Load an item master with a department column to see these totals.'
-        }
-        columns={[
-          {
-            header: 'Department',
-            renderCell: row => formatText(describeDepartment(row.department)),
-          },
-          ...TOTALS_COLUMNS,
-        ]}
+            ? 'combinerReview.nothingCounted'
+            : 'combinerReview.totals.noDepartments',
+        )}
+        columns={[DEPARTMENT_COLUMN, ...TOTALS_COLUMNS, COST_COLUMN]}
       />
     </RowGroup>
   );

@@ -3,24 +3,28 @@ import { type ReactNode, useState } from 'react';
 import { SECTION_COLUMN, TOTALS_COLUMNS } from '../../components/columns';
 import { PagedTable } from '../../components/PagedTable';
 import { RowGroup } from '../../components/RowGroup';
-import { TextField } from '../../components/TextField';
+import { TextFieldRow } from '../../components/TextFieldRow';
+import { useLocalizer } from '../../LocalizerContext';
 
 export function SectionTotals(): ReactNode {
+  const { t } = useLocalizer();
   const [search, setSearch] = useState('');
   return (
-    <RowGroup title="Sections">
-      <div className="row">
-        <TextField
-          label="Find an area or section"
-          value={search}
-          onChange={setSearch}
-        />
-      </div>
+    <RowGroup title={t('combinerPage.sections')}>
+      <TextFieldRow
+        label={t('combinerReview.totals.findSection')}
+        value={search}
+        onChange={setSearch}
+      />
       <PagedTable
         name="sections"
         filter={{ search }}
         limit={50}
-        emptyText={search ? 'No section matches.' : 'No sections counted yet.'}
+        emptyText={t(
+          search
+            ? 'combinerReview.totals.noSectionMatch'
+            : 'combinerReview.totals.noSections',
+        )}
         columns={[SECTION_COLUMN, ...TOTALS_COLUMNS]}
       />
     </RowGroup>

@@ -1,0 +1,189 @@
+import { getSectionKey } from '@shelftally/data/plan/sectionKey';
+import type { Location } from '@shelftally/data/schema';
+
+import { groupRows } from '../collections';
+import type { CombinedCount } from '../combining/combineUploads';
+import type { SectionCount } from '../combining/sectionCounts';
+import type {
+  Adjustment,
+  EntryAdjustment,
+  SectionAdjustment,
+} from '../visit/adjustmentSchema';
+import type { AdjustmentOutcome, Resolution } from './adjustmentOutcome';
+import {
+  applyEntryAdjustments,
+  resolveEntryAdjustment,
+} from './entryAdjustment';
+import { type EntryIdentity, groupByDevice, isSameEntry } from './findTarget';
+import { moveRecords, resolveSectionAdjustment } from './sectionAdjustment';
+
+export interface AdjustedSectionCount extends SectionCount {
+  /** The same count as its device sent it. */
+  original: SectionCount;
+  /** The adjustments whose subject it holds, whatever their outcome. */
+  adjustments: CountAdjustment[];
+}
+
+export interface AdjustedCount extends CombinedCount {
+  sectionCounts: AdjustedSectionCount[];
+  /** An adjustment whose subject is not counted has none. */
+  adjustmentOutcomes: ReadonlyMap<Adjustment, AdjustmentOutcome>;
+}
+
+type CountAdjustment = EntryAdjustment | SectionAdjustment;
+
+interface ResolvedAdjustment extends Resolution {
+  adjustment: CountAdjustment;
+}
+
+/** Returns the latest adjustment of each subject, of those that are not undone. */
+export function listCurrentAdjustments(
+  adjustments: Adjustment[],
+): Adjustment[] {
+  const adjustmentsBySubject = new Map(
+    adjustments
+      .filter(({ isUndone }) => !isUndone)
+      .map(adjustment => [adjustment.subjectId, adjustment]),
+  );
+  return [...adjustmentsBySubject.values()];
+}
+
+/** Applies the leader's corrections. Every total, list and export reads the result. */
+export function applyAdjustments(
+  count: CombinedCount,
+  adjustments: CountAdjustment[],
+): AdjustedCount {
+  const resolutions = questionCollisions(
+    count,
+    resolveAdjustments(count, adjustments),
+  );
+  const resolutionsByCount = groupRows(
+    resolutions,
+    ({ sectionCount }) => sectionCount,
+  );
+  const sectionCounts = count.sectionCounts
+    .map(original =>
+      adjustSectionCount(original, resolutionsByCount.get(original) ?? []),
+    )
+    .filter(({ rows }) => rows.length > 0);
+  return {
+    ...count,
+    sectionCounts,
+    pages: sectionCounts.map(({ rows }) => rows),
+    adjustmentOutcomes: new Map(
+      resolutions.map(({ adjustment, outcome }) => [adjustment, outcome]),
+    ),
+  };
+}
+
+function resolveAdjustments(
+  count: CombinedCount,
+  adjustments: CountAdjustment[],
+): ResolvedAdjustment[] {
+  const countsByDevice = groupByDevice(count);
+  const includedCounts = new Set(count.sectionCounts);
+  return adjustments.flatMap(adjustment => {
+    const deviceCounts = countsByDevice.get(adjustment.target.deviceId) ?? [];
+    const resolution =
+      adjustment.kind === 'entry'
+        ? resolveEntryAdjustment(adjustment, deviceCounts)
+        : resolveSectionAdjustment(adjustment, deviceCounts);
+    return resolution && includedCounts.has(resolution.sectionCount)
+      ? { ...resolution, adjustment }
+      : [];
+  });
+}
+
+/** Conflicts are found before a rename, so a rename onto a counted section would double it unasked. */
+function questionCollisions(
+  count: CombinedCount,
+  resolutions: ResolvedAdjustment[],
+): ResolvedAdjustment[] {
+  const newLocations = new Map<SectionCount, Location | null>();
+  for (const { adjustment, outcome, sectionCount } of resolutions) {
+    if (adjustment.kind === 'section' && outcome.status === 'applied') {
+      newLocations.set(sectionCount, adjustment.newLocation);
+    }
+  }
+  if (newLocations.size === 0) return resolutions;
+
+  const locationsByKey = groupRows(
+    [
+      ...count.sectionCounts.filter(
+        sectionCount => !newLocations.has(sectionCount),
+      ),
+      ...[...newLocations.values()].filter(location => location !== null),
+    ],
+    getSectionKey,
+  );
+  const isColliding = ({ newLocation, isMerged }: SectionAdjustment): boolean =>
+    !isMerged &&
+    newLocation !== null &&
+    locationsByKey.get(getSectionKey(newLocation))?.length !== 1;
+
+  return resolutions.map(resolution => {
+    const { adjustment, outcome } = resolution;
+    if (
+      adjustment.kind !== 'section' ||
+      outcome.status !== 'applied' ||
+      !isColliding(adjustment)
+    ) {
+      return resolution;
+    }
+    return {
+      ...resolution,
+      outcome: {
+        status: 'questioned',
+        deviceEdit: { kind: 'newLocationCounted' },
+        rebasedAdjustment: { ...adjustment, isMerged: true },
+      },
+    };
+  });
+}
+
+function adjustSectionCount(
+  original: SectionCount,
+  resolutions: ResolvedAdjustment[],
+): AdjustedSectionCount {
+  const appliedAdjustments = resolutions
+    .filter(({ outcome }) => outcome.status === 'applied')
+    .map(({ adjustment }) => adjustment);
+  const entryAdjustments = appliedAdjustments.filter(
+    adjustment => adjustment.kind === 'entry',
+  );
+  const newLocation = appliedAdjustments.find(
+    adjustment => adjustment.kind === 'section',
+  )?.newLocation;
+
+  let { rows } = original;
+  if (entryAdjustments.length > 0) {
+    rows = applyEntryAdjustments(rows, ...entryAdjustments);
+  }
+  if (newLocation) rows = moveRecords(rows, newLocation);
+  if (newLocation === null) rows = [];
+  const adjustments = resolutions.map(({ adjustment }) => adjustment);
+  return { ...original, ...newLocation, rows, original, adjustments };
+}
+
+export function isApplied(
+  count: AdjustedCount,
+  adjustment: Adjustment,
+): boolean {
+  return count.adjustmentOutcomes.get(adjustment)?.status === 'applied';
+}
+
+/** Returns the adjustment that gave `entry` its quantity. */
+export function findAppliedAdjustment(
+  count: AdjustedCount,
+  { adjustments }: AdjustedSectionCount,
+  entry: EntryIdentity & { quantity: number },
+): EntryAdjustment | undefined {
+  return adjustments
+    .filter(adjustment => adjustment.kind === 'entry')
+    .find(
+      adjustment =>
+        isSameEntry(adjustment.target, entry) &&
+        adjustment.newQuantity === entry.quantity &&
+        isApplied(count, adjustment),
+    );
+}

@@ -1,0 +1,256 @@
+import { z } from 'zod';
+
+import { cleanText } from '@shelftally/data/codes/cleanText';
+import { getProductKey } from '@shelftally/data/codes/matchKeys';
+import { createMessage } from '@shelftally/data/i18n/message';
+import { InputError } from '@shelftally/data/InputError';
+import { formatLocation } from '@shelftally/data/locations/locationKey';
+import { validateLocationName } from '@shelftally/data/locations/locationName';
+import {
+  type Location,
+  locationSchema,
+  MAX_QUANTITY,
+} from '@shelftally/data/schema';
+import type { Catalog } from '@shelftally/data/valuation/catalog';
+import {
+  convertMinorUnits,
+  type Price,
+  roundPrice,
+} from '@shelftally/data/valuation/money';
+
+import { listUndecidedConflicts } from '../combining/combineUploads';
+import type { Review } from '../review/review';
+import type {
+  EntryAdjustment,
+  PriceAdjustment,
+  SectionAdjustment,
+} from '../visit/adjustmentSchema';
+import { FormError } from '../visit/FormError';
+import { createLogFields, reasonSchema } from './adjustmentLog';
+import {
+  type AdjustedSectionCount,
+  findAppliedAdjustment,
+  isApplied,
+  listCurrentAdjustments,
+} from './applyAdjustments';
+import { digestRecords, isSameEntry, isSameSection } from './findTarget';
+import { parseTypedNumber } from './parseTypedNumber';
+import { createSectionTarget } from './sectionAdjustment';
+
+const MAX_PRICE = 9_999_999_999;
+
+/** Identifies one device's count of a section, as `getSectionCountId` does. */
+const requestSchema = z.object({
+  sectionCountId: z.string(),
+  reason: reasonSchema,
+});
+
+export const entryRequestSchema = requestSchema.extend({
+  /** The entry as the page shows it. */
+  entry: z.object({
+    code: z.string(),
+    createdAt: z.int(),
+    quantity: z.number(),
+  }),
+  /** Null removes the entry. */
+  quantity: z.string().trim().nullable(),
+  decimalSeparator: z.string().default('.'),
+});
+
+export const sectionRequestSchema = requestSchema.extend({
+  /** The `digestRecords` of the entries that the page shows. */
+  digest: z.string(),
+  /** Null removes the entries. */
+  newLocation: locationSchema.nullable(),
+});
+
+export const priceRequestSchema = z.object({
+  code: z.string(),
+  description: z.string().transform(cleanText),
+  price: z.string().trim(),
+  department: z.string(),
+  decimalSeparator: z.string().default('.'),
+  reason: reasonSchema,
+});
+
+/** Stays the same while the device adds entries to the section. */
+export function getSectionCountId({ original }: AdjustedSectionCount): string {
+  const { area, section, rows } = original;
+  return JSON.stringify([original.deviceId, area, section, rows[0]?.createdAt]);
+}
+
+export function createEntryAdjustment(
+  review: Review,
+  request: z.infer<typeof entryRequestSchema>,
+): EntryAdjustment {
+  const { entry } = request;
+  const sectionCount = findSectionCount(review, request.sectionCountId);
+  const { original, rows, adjustments } = sectionCount;
+  if (
+    !rows.some(
+      record =>
+        isSameEntry(record, entry) && record.quantity === entry.quantity,
+    )
+  ) {
+    throw createOutdatedError();
+  }
+  const newQuantity =
+    request.quantity === null
+      ? null
+      : readQuantity(request.quantity, request.decimalSeparator);
+  if (newQuantity === entry.quantity) {
+    throw new FormError({
+      quantity: createMessage('combinerReview.adjustments.errors.sameQuantity'),
+    });
+  }
+
+  const appliedAdjustment = findAppliedAdjustment(
+    review.count,
+    sectionCount,
+    entry,
+  );
+  const unappliedAdjustment = adjustments.find(
+    adjustment =>
+      adjustment.kind === 'entry' &&
+      isSameEntry(adjustment.target, entry) &&
+      !isApplied(review.count, adjustment),
+  );
+  const { area, section } = original;
+  return {
+    ...createLogFields(
+      request.reason,
+      appliedAdjustment ?? unappliedAdjustment,
+    ),
+    kind: 'entry',
+    target: appliedAdjustment?.target ?? {
+      ...entry,
+      deviceId: original.deviceId,
+      area,
+      section,
+    },
+    newQuantity,
+  };
+}
+
+export function createSectionAdjustment(
+  review: Review,
+  request: z.infer<typeof sectionRequestSchema>,
+): SectionAdjustment {
+  const sectionCount = findSectionCount(review, request.sectionCountId);
+  if (
+    !request.newLocation &&
+    digestRecords(sectionCount.rows) !== request.digest
+  ) {
+    throw createOutdatedError();
+  }
+  return {
+    ...createLogFields(
+      request.reason,
+      sectionCount.adjustments.find(({ kind }) => kind === 'section'),
+    ),
+    kind: 'section',
+    target: createSectionTarget(sectionCount.original),
+    newLocation:
+      request.newLocation &&
+      readNewLocation(review, sectionCount, request.newLocation),
+    isMerged: false,
+  };
+}
+
+export function createPriceAdjustment(
+  { visit, catalog }: Review,
+  {
+    code,
+    description,
+    department,
+    ...request
+  }: z.infer<typeof priceRequestSchema>,
+): PriceAdjustment {
+  const replacedAdjustment = listCurrentAdjustments(visit.adjustments).find(
+    adjustment =>
+      adjustment.kind === 'price' &&
+      getProductKey(adjustment.item.code) === getProductKey(code),
+  );
+  const unitPrice = readPrice(catalog, request.price, request.decimalSeparator);
+  return {
+    ...createLogFields(request.reason, replacedAdjustment),
+    kind: 'price',
+    item: { code, description, unitPrice, ...(department && { department }) },
+  };
+}
+
+function findSectionCount({ count }: Review, id: string): AdjustedSectionCount {
+  const match = count.sectionCounts.find(
+    sectionCount => getSectionCountId(sectionCount) === id,
+  );
+  if (!match) throw createOutdatedError();
+  return match;
+}
+
+function createOutdatedError(): InputError {
+  return new InputError(
+    createMessage('combinerReview.adjustments.errors.outdated'),
+  );
+}
+
+function readQuantity(text: string, decimalSeparator: string): number {
+  const quantity = parseTypedNumber(text, decimalSeparator);
+  if (quantity !== null && quantity <= MAX_QUANTITY) return quantity;
+  throw new FormError({
+    quantity: createMessage(
+      'combinerReview.adjustments.errors.invalidQuantity',
+      { max: MAX_QUANTITY },
+    ),
+  });
+}
+
+function readPrice(
+  { currencyDecimals }: Catalog,
+  text: string,
+  decimalSeparator: string,
+): Price {
+  const value = parseTypedNumber(text, decimalSeparator) ?? NaN;
+  const price = Math.round(convertMinorUnits(value, 0));
+  if (value <= MAX_PRICE && price === roundPrice(price, currencyDecimals)) {
+    return price;
+  }
+  throw new FormError({
+    price: createMessage('combinerReview.adjustments.errors.invalidPrice', {
+      example: convertMinorUnits(249, currencyDecimals),
+    }),
+  });
+}
+
+function readNewLocation(
+  { count }: Review,
+  renamedCount: AdjustedSectionCount,
+  typedLocation: Location,
+): Location {
+  const location = {
+    area: cleanText(typedLocation.area),
+    section: cleanText(typedLocation.section),
+  };
+  const errors = {
+    area: validateLocationName('area', location.area),
+    section: validateLocationName('section', location.section),
+  };
+  if (errors.area || errors.section) throw new FormError(errors);
+  if (formatLocation(location) === formatLocation(renamedCount)) {
+    throw new FormError({
+      section: createMessage('combinerReview.adjustments.errors.sameName'),
+    });
+  }
+  const isCounted = [
+    ...count.sectionCounts,
+    ...listUndecidedConflicts(count),
+  ].some(other => other !== renamedCount && isSameSection(other, location));
+  if (isCounted) {
+    throw new FormError({
+      section: createMessage(
+        'combinerReview.adjustments.errors.alreadyCounted',
+        { section: formatLocation(location) },
+      ),
+    });
+  }
+  return location;
+}

@@ -1,0 +1,98 @@
+import { weakMapMemoize } from 'reselect';
+
+import type { CountRecord, Location } from '@shelftally/data/schema';
+
+import type { SectionCount } from '../combining/sectionCounts';
+import type { SectionAdjustment } from '../visit/adjustmentSchema';
+import type {
+  AdjustmentOutcome,
+  DeviceEdit,
+  Resolution,
+} from './adjustmentOutcome';
+import { digestRecords, findCountOfEntry, isSameSection } from './findTarget';
+
+export function createSectionTarget(
+  sectionCount: SectionCount,
+): SectionAdjustment['target'] {
+  const { area, section, rows } = sectionCount;
+  const { code, createdAt } = rows.reduce((earliest, record) =>
+    record.createdAt < earliest.createdAt ? record : earliest,
+  );
+  return {
+    deviceId: sectionCount.deviceId,
+    area,
+    section,
+    code,
+    createdAt,
+    lastCountedAt: rows.reduce(
+      (max, record) => Math.max(max, record.createdAt),
+      createdAt,
+    ),
+    digest: digestRecords(rows),
+  };
+}
+
+/** Compares the adjustment with its device's counts. Returns undefined when its entries are gone. */
+export function resolveSectionAdjustment(
+  adjustment: SectionAdjustment,
+  deviceCounts: SectionCount[],
+): Resolution | undefined {
+  const sectionCount = findTargetCount(deviceCounts, adjustment.target);
+  return (
+    sectionCount && {
+      sectionCount,
+      outcome: getOutcome(adjustment, sectionCount),
+    }
+  );
+}
+
+/** The device may have moved or deleted the earliest entry alone, or renamed the whole section. */
+function findTargetCount(
+  deviceCounts: SectionCount[],
+  target: SectionAdjustment['target'],
+): SectionCount | undefined {
+  const sameSectionCounts = deviceCounts.filter(count =>
+    isSameSection(count, target),
+  );
+  // A later count under the same name has no entry from the target's period.
+  const isInPeriod = ({ createdAt }: CountRecord): boolean =>
+    createdAt >= target.createdAt && createdAt <= target.lastCountedAt;
+  return (
+    findCountOfEntry(sameSectionCounts, target) ??
+    sameSectionCounts.find(({ rows }) => rows.some(isInPeriod)) ??
+    findCountOfEntry(deviceCounts, target)
+  );
+}
+
+function getOutcome(
+  adjustment: SectionAdjustment,
+  sectionCount: SectionCount,
+): AdjustmentOutcome {
+  const { target, newLocation } = adjustment;
+  const { area, section, rows } = sectionCount;
+
+  const createQuestion = (deviceEdit: DeviceEdit): AdjustmentOutcome => ({
+    status: 'questioned',
+    deviceEdit,
+    rebasedAdjustment: {
+      ...adjustment,
+      target: createSectionTarget(sectionCount),
+    },
+  });
+
+  if (!isSameSection(sectionCount, target)) {
+    return newLocation && isSameSection(sectionCount, newLocation)
+      ? { status: 'inactive' }
+      : createQuestion({ kind: 'moved', location: { area, section } });
+  }
+  // New entries follow a rename, but a removal must not discard them unseen.
+  return newLocation || digestRecords(rows) === target.digest
+    ? { status: 'applied' }
+    : createQuestion({ kind: 'sectionChanged' });
+}
+
+/** Memoized, so that a renamed page keeps its identity as other pages do. */
+export const moveRecords = weakMapMemoize(
+  (records: CountRecord[], location: Location): CountRecord[] =>
+    records.map(record => ({ ...record, ...location })),
+);

@@ -1,0 +1,79 @@
+import { weakMapMemoize } from 'reselect';
+
+import { searchMasterItems } from '@shelftally/data/item-master/searchMasterItems';
+import { isOnHandItem } from '@shelftally/data/reconciliation/onHandItems';
+import {
+  calculateCostDifference,
+  calculateCountedVariance,
+  listVarianceRows,
+  sumVarianceRows,
+  type VarianceRow,
+} from '@shelftally/data/reconciliation/variance';
+import { takeLargestDifferences } from '@shelftally/data/reconciliation/varianceOrder';
+import type { Amount } from '@shelftally/data/valuation/money';
+
+import type { RowList } from '../server/listQuery';
+import { listCodeTotals } from './codeTotals';
+import { listPriceLineDepartments } from './departments';
+import type { Review } from './review';
+
+export interface ItemVarianceRow extends VarianceRow {
+  costDifference: Amount | null;
+}
+
+export type VarianceSummary = ReturnType<typeof sumVarianceRows> & {
+  itemCount: number;
+  /** Entries of price lines, unknown codes and items with no on-hand quantity. */
+  omittedEntryCount: number;
+};
+
+const calculateVariance = weakMapMemoize((review: Review) => {
+  const { catalog, visit } = review;
+  const priceLineDepartments = listPriceLineDepartments(review);
+  return listVarianceRows(
+    calculateCountedVariance([listCodeTotals(review, () => true)], catalog),
+    catalog,
+    visit.countedDepartments.filter(
+      department => !priceLineDepartments.has(department),
+    ),
+  );
+});
+
+export function getVarianceSummary(review: Review): VarianceSummary {
+  const rows = calculateVariance(review);
+  const omittedCodes = listCodeTotals(
+    review,
+    ({ product: { item } }) => !item || (!item.pack && !isOnHandItem(item)),
+  );
+  return {
+    ...sumVarianceRows(rows),
+    itemCount: rows.length,
+    omittedEntryCount: omittedCodes.reduce(
+      (sum, row) => sum + row.entryCount,
+      0,
+    ),
+  };
+}
+
+/** Returns the items that match `query`, or all, with the largest difference first. */
+export function searchVariance(
+  review: Review,
+  query: string,
+): RowList<ItemVarianceRow> {
+  const { catalog } = review;
+  let rows = calculateVariance(review);
+  if (query.trim() !== '') {
+    const matchingItems = new Set(searchMasterItems(catalog, query));
+    rows = rows.filter(row => matchingItems.has(row.item));
+  }
+  return {
+    length: rows.length,
+    slice: (start, end = rows.length) =>
+      takeLargestDifferences(rows, end)
+        .slice(start)
+        .map(row => ({
+          ...row,
+          costDifference: calculateCostDifference(catalog, row),
+        })),
+  };
+}

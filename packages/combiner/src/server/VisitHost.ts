@@ -1,0 +1,134 @@
+import type { FastifyInstance } from 'fastify';
+
+import { getPageFigures } from '../review/pageFigures';
+import { getReview } from '../review/review';
+import { CountStore } from '../storage/CountStore';
+import {
+  applyVisitTemplate,
+  createVisitTemplate,
+  type VisitTemplate,
+} from '../visit/previousVisit';
+import { updateVisit } from '../visit/updateVisit';
+import {
+  findVisitDirectory,
+  listNamedDevices,
+} from '../visit/visitDirectories';
+import { createUploadServer } from './createUploadServer';
+import { createVisitApi } from './createVisitApi';
+import { listenOnPort } from './listenOnPort';
+import { resolveUploadAddress, type UploadAddress } from './uploadAddress';
+
+interface OpenVisit {
+  store: CountStore;
+  api: FastifyInstance;
+  uploadServer: FastifyInstance;
+}
+
+/** Keeps at most one visit open. Devices can send only while one is, and only to that one. */
+export class VisitHost {
+  /** Holds one directory for each visit. */
+  readonly parentDirectory: string;
+  #uploadHost: string;
+  #uploadPort: number;
+  #openVisit: OpenVisit | null = null;
+  #taskQueue: Promise<unknown> = Promise.resolve();
+
+  constructor(parentDirectory: string, uploadHost: string, uploadPort: number) {
+    this.parentDirectory = parentDirectory;
+    this.#uploadHost = uploadHost;
+    this.#uploadPort = uploadPort;
+  }
+
+  /** The routes of the open visit. */
+  get api(): FastifyInstance | undefined {
+    return this.#openVisit?.api;
+  }
+
+  /** Resolved on each use, since a laptop can join the store's Wi-Fi later. */
+  get uploadAddress(): UploadAddress {
+    return resolveUploadAddress(this.#uploadHost, this.#uploadPort);
+  }
+
+  /** Creates the directory if necessary. When it cannot be read, the open visit stays open. */
+  openVisit(directory: string, template?: VisitTemplate): Promise<void> {
+    return this.#enqueueTask(async () => {
+      if (this.#openVisit?.store.directory === directory) return;
+      const store = await CountStore.open(directory);
+      try {
+        await this.#prepareStore(store, template);
+        await this.#closeOpenVisit();
+        this.#openVisit = await this.#serveStore(store);
+      } catch (error) {
+        await store.close();
+        throw error;
+      }
+    });
+  }
+
+  closeVisit(): Promise<void> {
+    return this.#enqueueTask(() => this.#closeOpenVisit());
+  }
+
+  readTemplate(name: string): Promise<VisitTemplate> {
+    return this.#enqueueTask(async () => {
+      const directory = await findVisitDirectory(this.parentDirectory, name);
+      const openStore = this.#openVisit?.store;
+      if (openStore?.directory === directory) {
+        return createVisitTemplate(openStore);
+      }
+      const store = await CountStore.open(directory);
+      await store.close();
+      return createVisitTemplate(store);
+    });
+  }
+
+  async #prepareStore(
+    store: CountStore,
+    template: VisitTemplate | undefined,
+  ): Promise<void> {
+    if (template) {
+      await store.updateManifest(state => applyVisitTemplate(state, template));
+    }
+    if (store.state.manifest.devices.length === 0) {
+      const rememberedDevices = await listNamedDevices(this.parentDirectory);
+      await store.updateManifest(state =>
+        updateVisit(state, { rememberedDevices }),
+      );
+    }
+    await valuePages(store);
+  }
+
+  async #serveStore(store: CountStore): Promise<OpenVisit> {
+    const api = createVisitApi(store, this);
+    await api.ready();
+    const uploadServer = createUploadServer(store);
+    uploadServer.addHook('onResponse', () => valuePages(store));
+    // After port 0, later visits reuse the selected port, which the devices have stored.
+    this.#uploadPort = await listenOnPort(
+      uploadServer,
+      { host: this.#uploadHost, port: this.#uploadPort },
+      '--port',
+    );
+    return { store, api, uploadServer };
+  }
+
+  async #closeOpenVisit(): Promise<void> {
+    const visit = this.#openVisit;
+    if (!visit) return;
+    this.#openVisit = null;
+    await Promise.all([visit.uploadServer.close(), visit.api.close()]);
+    await visit.store.close();
+  }
+
+  #enqueueTask<Result>(runTask: () => Promise<Result>): Promise<Result> {
+    const result = this.#taskQueue.then(runTask);
+    this.#taskQueue = Promise.allSettled([result]);
+    return result;
+  }
+}
+
+/** Values new entries as they arrive, so that the next page request finds them memoized. */
+async function valuePages(store: CountStore): Promise<void> {
+  const review = getReview(store.state);
+  review.count.pages.forEach(page => getPageFigures(review, page));
+}
