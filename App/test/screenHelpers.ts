@@ -127,14 +127,17 @@ export async function sendKeys(
 ) {
   const text = (nativeTextsByField.get(field) ?? '') + keys;
   nativeTextsByField.set(field, text);
-  await fireEvent.changeText(field, text);
+  await fireFieldEvent(field, 'change', text);
 }
 
 async function sendLine(line, field) {
   await sendKeys(line, field);
-  await fireEvent(field, 'submitEditing', {
-    nativeEvent: { text: nativeTextsByField.get(field) },
-  });
+  await fireFieldEvent(
+    field,
+    'submitEditing',
+    nativeTextsByField.get(field),
+    SCAN_KEY_INTERVAL_MS,
+  );
   await advanceTime(0);
 }
 
