@@ -14,7 +14,7 @@ test.beforeEach(async () => {
     uploadHost: '127.0.0.1',
     uploadPort: 0,
     pagePort: 0,
-    pageFiles: await buildPage(),
+    pageDirectory: await buildPage(test.info().outputPath('page')),
   });
 });
 
@@ -36,7 +36,9 @@ async function openCrewDevice(context, deviceNumber) {
 async function sendCount(device) {
   await device.openTab('Import/Export');
   await device.pressButton('Send over Wi-Fi');
-  await expect(device.getText(/^Sent /)).toBeVisible();
+  await expect(
+    device.getText('The computer has received the count.'),
+  ).toBeVisible();
   await device.pressButton('Done');
 }
 
@@ -57,7 +59,7 @@ test("a crew leader combines two devices' counts without doubling", async ({
   await secondDevice.sendLines(MILK, '*10', '/', OTHER_OATS, '*2');
   await sendCount(secondDevice);
 
-  await page.goto(combiner.pageUrl);
+  await page.goto(`${combiner.pageUrl}/#phones`);
   for (const [deviceId, name] of [
     ['preview-phone-6', 'First count'],
     ['preview-phone-7', 'Recount'],
