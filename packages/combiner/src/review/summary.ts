@@ -8,7 +8,8 @@ import {
   listOpenQuestions,
   listUndecidedConflicts,
 } from '../combining/combineUploads';
-import { listGaps } from './checks';
+import { countAdjustmentQuestions } from './adjustmentRows';
+import { countCoverageWarnings } from './checks';
 import {
   type FailedSaveRow,
   listDamagedFiles,
@@ -24,6 +25,7 @@ export interface Blockers {
   pendingDeviceCount: number;
   openQuestionCount: number;
   undecidedConflictCount: number;
+  adjustmentQuestionCount: number;
   failedSaveCount: number;
   damagedFileCount: number;
 }
@@ -59,7 +61,7 @@ export const getSummary = weakMapMemoize((review: Review): Summary => {
     conflictCount: count.conflicts.length,
     warningCount:
       listWarnings(review).length +
-      listGaps(review).length +
+      countCoverageWarnings(review) +
       listDroppedSections(review).length,
     hasQuestions: count.questions.length > 0,
     hasDamagedFiles: state.damagedFiles.length > 0,
@@ -80,6 +82,7 @@ function countBlockers(review: Review): Blockers {
     pendingDeviceCount: devices.filter(row => row.status === 'pending').length,
     openQuestionCount: listOpenQuestions(review.count).length,
     undecidedConflictCount: listUndecidedConflicts(review.count).length,
+    adjustmentQuestionCount: countAdjustmentQuestions(review),
     failedSaveCount: listFailedSaves(review).length,
     damagedFileCount: damagedFiles.filter(row => !row.isExcluded).length,
   };

@@ -8,6 +8,8 @@ export default {
     openQuestionCount_other: 'Answer {{count, number}} questions',
     undecidedConflictCount_one: 'Decide {{count, number}} conflict',
     undecidedConflictCount_other: 'Decide {{count, number}} conflicts',
+    adjustmentQuestionCount_one: 'Decide {{count, number}} correction',
+    adjustmentQuestionCount_other: 'Decide {{count, number}} corrections',
     damagedFileCount_one: 'Check {{count, number}} damaged file',
     damagedFileCount_other: 'Check {{count, number}} damaged files',
   },

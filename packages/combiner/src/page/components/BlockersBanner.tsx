@@ -8,6 +8,7 @@ const BLOCKER_LINKS = [
   ['pendingDeviceCount', '#phones'],
   ['openQuestionCount', '#phones'],
   ['undecidedConflictCount', '#conflicts'],
+  ['adjustmentQuestionCount', '#corrections'],
   ['damagedFileCount', '#phones'],
 ] as const;
 

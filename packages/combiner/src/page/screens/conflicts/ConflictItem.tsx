@@ -5,8 +5,8 @@ import { formatLocation } from '@shelftally/data/locations/locationKey';
 import type { ConflictRow } from '../../../review/conflicts';
 import { useChange } from '../../api/queries';
 import { ErrorBanner } from '../../components/NoticeBanner';
+import { stopRepeatedClick } from '../../components/stopRepeatedClick';
 import { useLocalizer } from '../../LocalizerContext';
-import { stopRepeatedClick } from '../devices/stopRepeatedClick';
 import { ConflictSideCard } from './ConflictSideCard';
 import { DifferenceTable } from './DifferenceTable';
 

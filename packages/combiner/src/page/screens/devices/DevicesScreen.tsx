@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { BlockersBanner } from '../../components/BlockersBanner';
 import { PagedList } from '../../components/PagedList';
 import { RowGroup } from '../../components/RowGroup';
+import { stopRepeatedClick } from '../../components/stopRepeatedClick';
 import { StoreTotal } from '../../components/StoreTotal';
 import { useLocalizer } from '../../LocalizerContext';
 import { DamagedFilesGroup } from './DamagedFilesGroup';
@@ -10,7 +11,6 @@ import { DeviceItem } from './DeviceItem';
 import { FailedSavesGroup } from './FailedSavesGroup';
 import { QuestionsGroup } from './QuestionsGroup';
 import { ReceiveGroup } from './ReceiveGroup';
-import { stopRepeatedClick } from './stopRepeatedClick';
 
 export function DevicesScreen(): ReactNode {
   const { t } = useLocalizer();
