@@ -7,13 +7,7 @@ export const MAX_GTIN_LENGTH = 14;
 
 /** Returns the GS1 check digit of a code's other digits. */
 export function calculateCheckDigit(digits: string): string {
-  let sum = 0;
-  let weight = 3;
-  for (let index = digits.length - 1; index >= 0; index--) {
-    sum += (digits.charCodeAt(index) - ZERO_CHARACTER_CODE) * weight;
-    weight = weight === 3 ? 1 : 3;
-  }
-  return String((10 - (sum % 10)) % 10);
+  return String((10 - (sumWeightedDigits(digits, 3) % 10)) % 10);
 }
 
 export function hasValidCheckDigit(code: string): boolean {
@@ -26,15 +20,28 @@ export function isValidGtin(code: string): boolean {
   return code.length >= MIN_GTIN_LENGTH && hasValidCheckDigit(code);
 }
 
+/** The weighted digit sum of each group of four digits, filled on first use. */
+const GROUP_SUMS = new Uint8Array(10_000);
+
 /** `hasValidCheckDigit` for a code's value. Without a JIT, it is several times faster. */
 export function isValidGtinNumber(value: number): boolean {
   let sum = 0;
   let remainder = value;
   while (remainder > 0) {
-    const digitPair = remainder % 100;
-    const rightDigit = digitPair % 10;
-    sum += ((digitPair - rightDigit) / 10) * 3 + rightDigit;
-    remainder = (remainder - digitPair) / 100;
+    const group = remainder % 10_000;
+    sum += GROUP_SUMS[group] ||= sumWeightedDigits(String(group), 1);
+    remainder = (remainder - group) / 10_000;
   }
   return sum % 10 === 0;
+}
+
+/** The weights alternate between 1 and 3, and the last digit has `lastWeight`. */
+function sumWeightedDigits(digits: string, lastWeight: 1 | 3): number {
+  let sum = 0;
+  let weight = lastWeight;
+  for (let index = digits.length - 1; index >= 0; index--) {
+    sum += (digits.charCodeAt(index) - ZERO_CHARACTER_CODE) * weight;
+    weight = weight === 3 ? 1 : 3;
+  }
+  return sum;
 }

@@ -1,6 +1,11 @@
 import { isNumeric, stripLeadingZeros } from './digits';
 import { extractGtin, MIN_GS1_LENGTH } from './gs1';
-import { hasValidCheckDigit, isValidGtinNumber, MIN_GTIN_LENGTH } from './gtin';
+import {
+  hasValidCheckDigit,
+  isValidGtinNumber,
+  MAX_GTIN_LENGTH,
+  MIN_GTIN_LENGTH,
+} from './gtin';
 import { expandUpcE, isUpcE, listUpcEForms } from './upcE';
 
 const UPC_E_LENGTH = 8;
@@ -64,8 +69,18 @@ export function listMatchKeys(
     : keys.concat(upcKeys);
 }
 
-function removeLastDigit(value: number): number {
+export function removeLastDigit(value: number): number {
   return Math.floor(value / 10);
+}
+
+/** True when `listMatchKeys` has only `value` and, for omitted check digits, `removeLastDigit(value)`. */
+export function isPlainGtin(code: string, value: number): boolean {
+  return (
+    code.length <= MAX_GTIN_LENGTH &&
+    !mayHaveUpcEForm(code) &&
+    isNumeric(code) &&
+    isValidGtinNumber(value)
+  );
 }
 
 /** Excludes most codes cheaply: a UPC-E padded or expanded to 12 digits has a run of 4 zeros. */

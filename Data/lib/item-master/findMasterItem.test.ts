@@ -1,9 +1,12 @@
+import fc from 'fast-check';
+
 import { createItem, createTestCatalog } from '../../test/factories';
 import {
   findMasterItem,
   findUniqueCode,
   isListedTwice,
 } from './findMasterItem';
+import { listMatchingItems } from './listMatchingItems';
 
 function findCode(masterCodes, scannedCode, options = {}) {
   const catalog = createTestCatalog(
@@ -290,4 +293,46 @@ describe('a blank row', () => {
     const catalog = createTestCatalog([BLANK, { ...BLANK, code: PRICED.code }]);
     expect(findMasterItem(catalog, BLANK.code)).toBe(BLANK);
   });
+});
+
+it('finds an item exactly when listMatchingItems has only that one', () => {
+  const code = fc.constantFrom(
+    '012345678905',
+    '0012345678905',
+    '01234567890',
+    '1234567890',
+    '012345678906',
+    '042100005264',
+    '04210000526',
+    '04252614',
+    '1000',
+    '1e3',
+    '0',
+    'sku',
+    'SKU',
+  );
+  const item = fc.record({
+    code,
+    description: fc.constantFrom('', 'Oats'),
+    unitPrice: fc.constantFrom(0, 100, 200),
+  });
+  const items = fc.uniqueArray(item, {
+    selector: row => row.code,
+    maxLength: 4,
+  });
+  fc.assert(
+    fc.property(
+      items,
+      code,
+      fc.boolean(),
+      (masterItems, scannedCode, omitsCheckDigits) => {
+        const catalog = createTestCatalog(masterItems, { omitsCheckDigits });
+        const matches = listMatchingItems(catalog, scannedCode);
+        expect(findMasterItem(catalog, scannedCode)).toBe(
+          matches.length === 1 ? matches[0] : undefined,
+        );
+      },
+    ),
+    { numRuns: 1000 },
+  );
 });

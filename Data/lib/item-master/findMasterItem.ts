@@ -1,3 +1,4 @@
+import { isPlainGtin, removeLastDigit } from '../codes/matchKeys';
 import { parseScaleLabel, type ScaleLabel } from '../codes/parseScaleLabel';
 import type { MasterItem } from '../schema';
 import { listMatchingItems } from './listMatchingItems';
@@ -23,7 +24,21 @@ export function findListedItem(
   masterIndex: MasterIndex,
   code: string,
 ): MasterItem | undefined {
-  if (masterIndex.itemsByKey.size === 0) return undefined;
+  const { itemsByKey, master } = masterIndex;
+  if (!master.metadata) return undefined;
+
+  // Totals match every entry, so the two usual cases are settled without building lists.
+  const value = Number(code);
+  const listed = itemsByKey.get(value || code);
+  if (listed) {
+    if ('code' in listed && listed.code === code && listed.description) {
+      return listed;
+    }
+  } else if (master.metadata.omitsCheckDigits && isPlainGtin(code, value)) {
+    const shortened = itemsByKey.get(removeLastDigit(value));
+    if (shortened && 'code' in shortened) return shortened;
+  }
+
   const items = listMatchingItems(masterIndex, code);
   return items.length === 1 ? items[0] : undefined;
 }

@@ -17,7 +17,11 @@ const MINOR_UNIT_PRICES = [10_000, 1000, 100, 10];
 
 /** The exact product. `quantity` has at most QUANTITY_DECIMALS decimals. */
 export function multiplyPrice(price: Price, quantity: number): Amount {
-  return BigInt(price) * convertToThousandths(quantity);
+  const amount = price * quantity * QUANTITY_SCALE;
+  // A product of integers is exact while it is safe, and converts in half the time.
+  return quantity % 1 === 0 && Number.isSafeInteger(amount)
+    ? BigInt(amount)
+    : BigInt(price) * convertToThousandths(quantity);
 }
 
 export function convertToAmount(price: Price): Amount {
@@ -62,7 +66,7 @@ export function roundPrice(price: Price, decimals: number): Price {
 
 /** Rounds to QUANTITY_DECIMALS, which also removes the binary error of a sum. */
 export function roundQuantity(quantity: number): number {
-  return Number.isInteger(quantity)
+  return quantity % 1 === 0
     ? quantity
     : roundToInteger(quantity * QUANTITY_SCALE) / QUANTITY_SCALE;
 }

@@ -52,9 +52,7 @@ export function calculateRetailAmount(
 ): Amount | null {
   if (unitPrice === null) return null;
   const amount = multiplyPrice(unitPrice, quantity);
-  return Number.isInteger(quantity)
-    ? amount
-    : roundAmount(amount, currencyDecimals);
+  return quantity % 1 === 0 ? amount : roundAmount(amount, currencyDecimals);
 }
 
 function calculateCost(
