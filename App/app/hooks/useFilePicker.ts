@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 
+import { getErrorLog } from '@app/logger/errorLog';
 import type { PickedFile } from '@app/services/FilePicker';
 import { useServices } from '@app/services/ServicesContext';
 
@@ -8,14 +9,15 @@ export function useFilePicker(
   onPick: (file: PickedFile) => void,
   onError: () => void,
 ): () => void {
-  const { filePicker } = useServices();
+  const services = useServices();
   // The native picker rejects a second request, which a double tap would make.
   const isOpenRef = useRef(false);
 
   return async () => {
     if (isOpenRef.current) return;
     isOpenRef.current = true;
-    const file = await filePicker.pickFile().catch(() => {
+    const file = await services.filePicker.pickFile().catch(error => {
+      getErrorLog(services).logError('pick file', error);
       onError();
       return null;
     });

@@ -5,7 +5,7 @@ import {
 } from '@exodus/bytes/encoding.js';
 
 import type { BatchJob } from '../batchJob';
-import { createMessage } from '../i18n/message';
+import { createMessage, type Message } from '../i18n/message';
 import { InputError } from '../InputError';
 
 /** Labels of the WHATWG Encoding Standard, in display order. */
@@ -45,13 +45,14 @@ const CHUNK_BYTE_COUNT = 65_536;
 /** The bytes are invalid in the given encoding; another one may decode them. */
 export class EncodingError extends InputError {
   override name = 'EncodingError';
+  override readonly reason: Message;
 
   constructor(encoding: TextEncoding) {
-    super(
-      createMessage('masterImport.file.wrongEncoding', {
-        encoding: createMessage(`masterImport.encodings.${encoding}`),
-      }),
-    );
+    const reason = createMessage('masterImport.file.wrongEncoding', {
+      encoding: createMessage(`masterImport.encodings.${encoding}`),
+    });
+    super(reason);
+    this.reason = reason;
   }
 }
 

@@ -21,6 +21,10 @@ export function isBlankCell(cell: string | undefined): boolean {
   return !cell?.trim();
 }
 
+export function listFilledCells(cells: string[]): string[] {
+  return cells.filter(cell => !isBlankCell(cell));
+}
+
 /** Control characters count as blank: DOS programs end a file with Ctrl-Z. */
 export function isBlankRow({ cells }: Row): boolean {
   return cells.every(cell => cleanText(cell) === '');

@@ -5,15 +5,15 @@ import { WRITE_RETRY_DELAY_MS } from '@app/redux/persistence/createSliceWriter';
 import { createTestStore } from '../../../test/createTestStore';
 import { createPickedFile } from '../../../test/fakes/createPickedFile';
 import { listItems, reopenStore } from '../../../test/storeHelpers';
-import { parseMasterFile } from './parseMasterFile';
+import { parsePickedFile } from './parsePickedFile';
 import { commitMasterImport } from './thunks';
 
 const OLD_ITEM = createItem();
 
 async function importMaster({ hasWriteFault }) {
   const { services, store } = await createTestStore({ items: [OLD_ITEM] });
-  const { masterImport } = await parseMasterFile(
-    createPickedFile('4011,Bananas,0.59\n'),
+  const { masterImport } = await store.dispatch(
+    parsePickedFile(createPickedFile('4011,Bananas,0.59\n')),
   );
   services.keyValueStore.faults.write = hasWriteFault;
   const isSaved = await store.dispatch(
@@ -48,4 +48,18 @@ it('does not store a failed import once storage recovers', async () => {
   expect(listItems(await reopenStore(services.keyValueStore.values))).toEqual([
     OLD_ITEM,
   ]);
+});
+
+it('remembers the chosen columns after a restart', async () => {
+  const file = createPickedFile('UPC,Name,Tag\n1001,Tea,1.50\n');
+  const { services, store } = await createTestStore();
+  const { masterImport } = await store.dispatch(
+    parsePickedFile(file, { columns: { price: 2 } }),
+  );
+  await store.dispatch(commitMasterImport(masterImport, file.name));
+  await jest.advanceTimersByTimeAsync(100);
+
+  const nextStore = await reopenStore(services.keyValueStore.values);
+  const result = await nextStore.dispatch(parsePickedFile(file));
+  expect(result.masterImport.loadedCount).toBe(1);
 });

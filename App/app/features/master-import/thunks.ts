@@ -1,11 +1,14 @@
 import {
   createItemMaster,
   type MasterImport,
-} from '@shelftally/data/item-master/import/parseItemMasterCsv';
+} from '@shelftally/data/item-master/import/masterImport';
 
+import { questionExportedCount } from '@app/features/inventory/thunks';
 import { selectItemMaster } from '@app/features/item-master/selectors';
 import { replaceItemMaster } from '@app/features/item-master/slice';
 import type { AppThunk } from '@app/redux/store';
+
+import { rememberColumnLayout } from './slice';
 
 /** Resolves to true once the new master is stored, or restores the old one. */
 export function commitMasterImport(
@@ -17,7 +20,13 @@ export function commitMasterImport(
     dispatch(
       replaceItemMaster(createItemMaster(masterImport, fileName, Date.now())),
     );
-    if (await waitForCommit('itemMaster')) return true;
+    if (await waitForCommit('itemMaster')) {
+      if (masterImport.layout) {
+        dispatch(rememberColumnLayout(masterImport.layout));
+      }
+      await dispatch(questionExportedCount());
+      return true;
+    }
 
     dispatch(replaceItemMaster(previousMaster));
     // Otherwise the storage engine's retry would store the new master.

@@ -1,7 +1,8 @@
 import type { BatchJob } from '../../batchJob';
+import { createMessage } from '../../i18n/message';
 import { InputError } from '../../InputError';
-import { isBlankCell } from './cleanCell';
-import { readRowBatches } from './readRows';
+import { readRowBatches } from '../../tables/readTableFile';
+import { isBlankCell } from '../../tables/row';
 import type { Table } from './table';
 
 const MAX_ROW_COUNT = 1_000_000;
@@ -10,15 +11,20 @@ const LINES_PER_BATCH = 100_000;
 /** Throws an `InputError` past MAX_ROW_COUNT rows, before any item is built. */
 export function* checkRowLimit(table: Table): BatchJob<void> {
   // The line count is a cheap upper bound of the row count.
-  if ((yield* countLines(table.text)) <= MAX_ROW_COUNT) return;
+  const { source } = table;
+  const lineCount =
+    source.kind === 'csv' ? yield* countLines(source.text) : source.rows.length;
+  if (lineCount <= MAX_ROW_COUNT) return;
   let rowCount = 0;
-  for (const { rows } of readRowBatches(table.text, table.delimiter)) {
+  for (const { rows } of readRowBatches(source)) {
     rowCount += rows.filter(
       row => row.line >= table.firstDataLine && !row.cells.every(isBlankCell),
     ).length;
     if (rowCount > MAX_ROW_COUNT) {
       throw new InputError(
-        'This file has more than the limit of 1,000,000 rows.',
+        createMessage('masterImport.file.tooManyRows', {
+          limit: MAX_ROW_COUNT,
+        }),
       );
     }
     yield 0;

@@ -1,9 +1,10 @@
 import { importCsv } from './test/importCsv';
 
-function importPrices(delimiter, prices, options) {
+function importPrices(delimiter, prices, options, currency) {
   return importCsv(
     prices.map((price, index) => [index, 'Milk', `"${price}"`].join(delimiter)),
     options,
+    { currency },
   );
 }
 
@@ -21,17 +22,15 @@ describe('the decimal separator', () => {
     },
   );
 
-  it.each([
-    [',', ['1,280', '980']],
-    [';', ['1.280', '980']],
-  ])('follows delimiter %j for the whole prices %j', (delimiter, prices) => {
-    expect(importPrices(delimiter, prices).prices[0]).toBe(128000);
+  it('is a point for "1,280" beside 980 in a comma-separated file', () => {
+    expect(importPrices(',', ['1,280', '980']).prices[0]).toBe(128000);
   });
 
   it.each([
     [',', ['1.234', '2.345']],
     [',', ['1,234', '2,345']],
     [',', ['1.990', '990']],
+    [';', ['1.280', '980']],
     [';', ['1.234', '2.345']],
     [';', ['1,234', '2,345']],
     ['\t', ['1,280', '980']],
@@ -39,14 +38,14 @@ describe('the decimal separator', () => {
   ])('must be chosen with delimiter %j and prices %j', (delimiter, prices) => {
     expect(importPrices(delimiter, prices)).toMatchObject({
       items: [],
-      choices: { decimalSeparator: null },
+      missingChoice: 'decimalSeparator',
       blockingReason: expect.stringContaining(`"${prices[0]}" on line 1`),
     });
   });
 
   it('is not decided by one row among many ambiguous ones', () => {
     const prices = [...Array(50).fill('1.990'), '12.5'];
-    expect(importPrices(';', prices).choices.decimalSeparator).toBeNull();
+    expect(importPrices(';', prices).missingChoice).toBe('decimalSeparator');
   });
 
   it('is decided by rows at the end of a long file', () => {
@@ -56,9 +55,8 @@ describe('the decimal separator', () => {
 
   it('is not taken from the cost column for ambiguous prices', () => {
     expect(
-      importCsv('Code|Name|Price|Cost\n1|Milk|1.990|1672.27').choices
-        .decimalSeparator,
-    ).toBeNull();
+      importCsv('Code|Name|Price|Cost\n1|Milk|1.990|1672.27').missingChoice,
+    ).toBe('decimalSeparator');
   });
 
   it('is taken from the cost column when prices are whole', () => {
@@ -108,5 +106,51 @@ describe('unquoted decimal commas throughout a comma file', () => {
     expect(importCsv('Code,Name,Price,Qty\n1,Milk,198,24').prices).toEqual({
       1: 19800,
     });
+  });
+});
+
+describe('the currency', () => {
+  describe.each([true, false])(
+    'with three decimals and isChosen %s',
+    isChosen => {
+      const currency = { decimals: 3, isChosen };
+
+      it.each([
+        [';', ['1.350', '18']],
+        [',', ['1,350', '18']],
+        [';', [...Array(200).fill('0,750'), '1.350']],
+      ])('never reads thousands unasked, in case %#', (delimiter, prices) => {
+        expect(
+          importPrices(delimiter, prices, {}, currency).missingChoice,
+        ).toBe('decimalSeparator');
+      });
+
+      it('reads decimals that another price proves', () => {
+        expect(
+          importPrices(';', ['1.350', '0.075'], {}, currency).prices,
+        ).toEqual({ 0: 135, 1: 7.5 });
+      });
+    },
+  );
+
+  it('with no decimals reads thousands when it was chosen', () => {
+    expect(
+      importPrices(';', ['1.280', '980'], {}, { decimals: 0, isChosen: true })
+        .prices[0],
+    ).toBe(128000);
+  });
+
+  it('suppresses no question when it was guessed', () => {
+    expect(
+      importPrices(';', ['1.280', '980'], {}, { decimals: 0, isChosen: false })
+        .missingChoice,
+    ).toBe('decimalSeparator');
+  });
+
+  it('rounds no price', () => {
+    expect(
+      importPrices(',', ['2.49'], {}, { decimals: 0, isChosen: false })
+        .prices[0],
+    ).toBe(249);
   });
 });

@@ -1,15 +1,20 @@
 import type { BatchJob } from '../../batchJob';
-import { createExcerpt } from './cleanCell';
-import { describeCentPrices } from './describeCentPrices';
+import { createMessage, type Message } from '../../i18n/message';
+import { type DecimalSeparator, parseNumber } from '../../tables/parseNumber';
+import { readRowBatches } from '../../tables/readTableFile';
+import type { Row } from '../../tables/row';
+import { createExcerpt, removeTextMarker } from './cleanCell';
 import { describeSplitPrices } from './describeSplitPrices';
-import type { ColumnMapping, DecimalSeparator } from './importOptions';
-import { parseNumber } from './parsePrice';
-import { readRowBatches, type Row } from './readRows';
+import type { ColumnMapping, ImportCurrency } from './importOptions';
 import type { Table } from './table';
 
 type DecimalDecision =
-  | { decimalSeparator: DecimalSeparator }
-  | { decimalSeparator: null; reason: string };
+  { decimalSeparator: DecimalSeparator } | { question: Message };
+
+interface Example {
+  line: number;
+  text: string;
+}
 
 interface Evidence {
   /** The numbers that are valid only with a decimal point. */
@@ -19,14 +24,12 @@ interface Evidence {
   hasInteger: boolean;
   /** The numbers, such as `1.234`, whose value depends on the separator. */
   ambiguousCount: number;
-  firstAmbiguous?: { line: number; text: string };
+  /** The first of those that contains each separator. */
+  ambiguousExamples: Partial<Record<DecimalSeparator, Example>>;
 }
 
-/** Spreadsheets delimit with semicolons where the decimal separator is a comma. */
-const SEPARATORS_BY_DELIMITER: Record<string, DecimalSeparator> = {
-  ',': '.',
-  ';': ',',
-};
+const OTHER_SEPARATORS = { '.': ',', ',': '.' } as const;
+const DIGITS_PER_GROUP = 3;
 
 /** Reading stops at this many unambiguous prices. */
 const SUFFICIENT_COUNT = 100;
@@ -38,41 +41,72 @@ export function* chooseDecimalSeparator(
   table: Table,
   columns: ColumnMapping,
   override: DecimalSeparator | undefined,
+  currency: ImportCurrency,
 ): BatchJob<DecimalDecision> {
-  const splitReason =
-    override === '.' ? null : describeSplitPrices(table, columns.price);
-  if (splitReason) return { decimalSeparator: null, reason: splitReason };
+  const question =
+    override !== '.' && describeSplitPrices(table, columns.price);
+  if (question) return { question };
   if (override) return { decimalSeparator: override };
-  const centsReason = describeCentPrices(table, columns.price);
-  if (centsReason) return { decimalSeparator: null, reason: centsReason };
 
+  // In such a currency, only the user decides that a price has a group of thousands.
+  const hasThreeDecimals = currency.decimals === DIGITS_PER_GROUP;
+  const { prices, otherNumbers } = yield* collectEvidence(
+    table,
+    columns,
+    hasThreeDecimals,
+  );
+  // Columns can differ in format, so the others decide only for whole prices.
+  const evidence =
+    countUnambiguous(prices) + prices.ambiguousCount > 0
+      ? prices
+      : otherNumbers;
+  const delimiter = table.source.kind === 'csv' ? table.source.delimiter : null;
+  const decision = evaluateEvidence(evidence, delimiter, currency);
+  if ('question' in decision || !hasThreeDecimals) return decision;
+
+  const groupSeparator = OTHER_SEPARATORS[decision.decimalSeparator];
+  const example =
+    prices.ambiguousExamples[groupSeparator] ??
+    otherNumbers.ambiguousExamples[groupSeparator];
+  return example ? createQuestion(example) : decision;
+}
+
+function* collectEvidence(
+  table: Table,
+  columns: ColumnMapping,
+  readsAllRows: boolean,
+): BatchJob<{ prices: Evidence; otherNumbers: Evidence }> {
   const prices = createEvidence();
   const otherNumbers = createEvidence();
-  const hasOtherNumbers = columns.cost !== null || columns.onHand !== null;
-  for (const { rows } of readRowBatches(table.text, table.delimiter)) {
+  const isSufficient = (evidence: Evidence): boolean =>
+    !readsAllRows && countUnambiguous(evidence) >= SUFFICIENT_COUNT;
+  for (const { rows } of readRowBatches(table.source)) {
     for (const row of rows) {
       if (row.line < table.firstDataLine) continue;
       addEvidence(prices, row, columns.price);
-      if (hasOtherNumbers && !isSufficient(otherNumbers)) {
+      if (!isSufficient(otherNumbers)) {
         addEvidence(otherNumbers, row, columns.cost);
         addEvidence(otherNumbers, row, columns.onHand);
       }
-      if (isSufficient(prices)) return evaluateEvidence(prices, table);
+      if (isSufficient(prices)) return { prices, otherNumbers };
     }
     yield 0;
   }
-  // Columns can differ in format, so the others decide only for whole prices.
-  const hasWholePrices =
-    prices.pointCount + prices.commaCount + prices.ambiguousCount === 0;
-  return evaluateEvidence(hasWholePrices ? otherNumbers : prices, table);
+  return { prices, otherNumbers };
 }
 
 function createEvidence(): Evidence {
-  return { pointCount: 0, commaCount: 0, hasInteger: false, ambiguousCount: 0 };
+  return {
+    pointCount: 0,
+    commaCount: 0,
+    hasInteger: false,
+    ambiguousCount: 0,
+    ambiguousExamples: {},
+  };
 }
 
-function isSufficient(evidence: Evidence): boolean {
-  return evidence.pointCount + evidence.commaCount >= SUFFICIENT_COUNT;
+function countUnambiguous({ pointCount, commaCount }: Evidence): number {
+  return pointCount + commaCount;
 }
 
 function addEvidence(
@@ -80,12 +114,14 @@ function addEvidence(
   row: Row,
   columnIndex: number | null,
 ): void {
-  const text = columnIndex === null ? undefined : row.cells[columnIndex];
-  if (!text) return;
-  if (!text.includes('.') && !text.includes(',')) {
-    evidence.hasInteger ||= Boolean(parseNumber(text, '.'));
+  if (columnIndex === null || row.numberIndexes?.includes(columnIndex)) return;
+  const cell = row.cells[columnIndex];
+  if (!cell) return;
+  if (!cell.includes('.') && !cell.includes(',')) {
+    evidence.hasInteger ||= cell !== '0' && Boolean(parseNumber(cell, '.'));
     return;
   }
+  const text = removeTextMarker(cell);
   const pointValue = parseNumber(text, '.');
   const commaValue = parseNumber(text, ',');
   if (pointValue === commaValue) return;
@@ -95,37 +131,45 @@ function addEvidence(
     evidence.commaCount++;
   } else {
     evidence.ambiguousCount++;
-    evidence.firstAmbiguous ??= { line: row.line, text };
+    const separator = Math.abs(pointValue) < Math.abs(commaValue) ? '.' : ',';
+    evidence.ambiguousExamples[separator] ??= { line: row.line, text };
   }
 }
 
 function evaluateEvidence(
   evidence: Evidence,
-  { delimiter }: Table,
+  delimiter: string | null,
+  currency: ImportCurrency,
 ): DecimalDecision {
-  const { pointCount, commaCount, ambiguousCount, firstAmbiguous } = evidence;
-  const impliedSeparator = SEPARATORS_BY_DELIMITER[delimiter];
+  const { pointCount, commaCount, ambiguousCount } = evidence;
+  const { '.': pointExample, ',': commaExample } = evidence.ambiguousExamples;
+  const example = pointExample ?? commaExample;
   const margin = Math.abs(pointCount - commaCount);
   const isConclusive =
     margin > Math.min(pointCount, commaCount) &&
     margin * MAX_AMBIGUOUS_RATIO >= ambiguousCount;
-  if (firstAmbiguous && !isConclusive) {
-    const { line, text } = firstAmbiguous;
-    // `980` beside `"1,280"` in a comma file: both facts indicate grouping.
-    const hasOnlyIntegers =
-      evidence.hasInteger && pointCount + commaCount === 0;
-    if (
-      hasOnlyIntegers &&
-      impliedSeparator &&
-      !text.includes(impliedSeparator)
-    ) {
-      return { decimalSeparator: impliedSeparator };
-    }
-    return {
-      decimalSeparator: null,
-      reason: `"${createExcerpt(text)}" on line ${line} can be read as thousands or as decimals. Choose the decimal separator.`,
-    };
+  if (!example || isConclusive) {
+    // Spreadsheets delimit with semicolons where the decimal separator is a comma.
+    const hasComma = margin === 0 ? delimiter === ';' : commaCount > pointCount;
+    return { decimalSeparator: hasComma ? ',' : '.' };
   }
-  if (margin === 0) return { decimalSeparator: impliedSeparator ?? '.' };
-  return { decimalSeparator: commaCount > pointCount ? ',' : '.' };
+  // `"1,280"` beside `980` is grouped in a comma-separated file, and in yen.
+  const isGrouped =
+    evidence.hasInteger &&
+    countUnambiguous(evidence) === 0 &&
+    !(pointExample && commaExample) &&
+    ((commaExample && delimiter === ',') ||
+      (currency.isChosen && currency.decimals === 0));
+  return isGrouped
+    ? { decimalSeparator: commaExample ? '.' : ',' }
+    : createQuestion(example);
+}
+
+function createQuestion({ line, text }: Example): DecimalDecision {
+  return {
+    question: createMessage('masterImport.questions.decimalSeparator', {
+      text: createExcerpt(text),
+      line,
+    }),
+  };
 }

@@ -1,22 +1,14 @@
 import { cleanText } from '../../codes/cleanText';
 import { hasValidCheckDigit } from '../../codes/gtin';
+import { convertFullwidth } from '../../tables/parseNumber';
 
 /** Keeps any one item far below the size limit of a page. */
 const MAX_LABEL_LENGTH = 1000;
 const MAX_EXCERPT_LENGTH = 60;
 
 const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e]/g;
-const FULLWIDTH_CHARACTERS = /[\uff01-\uff5e]+/g;
+
 const GROUPED_DIGITS_PATTERN = /^\d{1,3}([,.'\s])\d{3}(?:\1\d{3})+$/;
-
-export function isBlankCell(cell: string | undefined): boolean {
-  return !cell?.trim();
-}
-
-/** Converts the full-width ASCII that East Asian keyboards type. */
-export function convertFullwidth(text: string): string {
-  return text.replace(FULLWIDTH_CHARACTERS, match => match.normalize('NFKC'));
-}
 
 /** Removes what forces a spreadsheet cell to text: `="0123"` or `'0123`. */
 export function removeTextMarker(text: string): string {

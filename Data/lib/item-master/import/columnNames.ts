@@ -2,26 +2,57 @@ import type { MasterField } from './importOptions';
 
 export type NamedField = Exclude<MasterField, 'fallbackCode'>;
 
-interface ColumnMatch {
+export interface ColumnMatch {
   field: NamedField;
   /** Among the columns of one field, the lowest rank is preferred. */
   rank: number;
   /** The name only resembles the field's, as "Wholesale price" does. */
   isExcluded: boolean;
+  /** Only one word of the name is known, as in "State Bottle Retail". */
+  isPartial: boolean;
 }
 
 interface NameRule {
   field: NamedField;
   /** In order of preference. */
   patterns: RegExp[];
-  exclusion: RegExp;
+  exclusion?: RegExp;
+  /** Matches one word of a name that no pattern matches. */
+  keyword?: RegExp;
 }
 
 const MAX_NAME_LENGTH = 60;
 
+/** A word that gives a keyword another meaning: "Old price", "Low stock", "Vendor name". */
+const QUALIFIER_PATTERN =
+  /^(min|max|old|prev|last|orig|avg|average|ext|total|low|opening|ini[ct]ial|ideal|optim|safety|(re)?order|out|new|tax|value|margin|markup|per$|pack|offer|ship|vendor|supplier|manufact|brand|store|location|option|attribute|variation|modifier|image|file|download|meta|colou?r|currency|country)/;
+
 // Patterns match the result of normalizeColumnName. The first matching rule
 // wins, so cost precedes price: "Cost price" is never a price.
 const NAME_RULES: NameRule[] = [
+  {
+    field: 'baseItem',
+    patterns: [
+      /^skuofincludeditem$|^(ref|sku)(del|do|du)(componente|composant)$/,
+      /^(base|single)(item|product|article)?(sku|barcode|upc|code|item)$|^basisartikel$/,
+      /^(articulo|artigo|article|producto|produto|produit)(de)?base$/,
+    ],
+  },
+  {
+    field: 'packSize',
+    patterns: [
+      /^quantityofincludeditem$|^(cantidad|quantidade|quantite)(del|do|du)(componente|composant)$/,
+      /^(pack|case|carton)(size|qty|quantity)$|^unitsper(pack|case|carton|box)$|^(casepack|unitcount)$/,
+      /^(packungsmenge|vpe|colisage|unidadespor(caja|caixa|paquete|pacote)|入数)$/,
+    ],
+  },
+  {
+    field: 'unit',
+    patterns: [
+      /^(base|sales|stock)?(unit|uom|unitofmeasure)$|^(mengen)?einheit$|^単位$/,
+      /^(unidade?|unite)(de)?(medida|mesure)?$/,
+    ],
+  },
   {
     field: 'cost',
     patterns: [
@@ -54,6 +85,7 @@ const NAME_RULES: NameRule[] = [
     ],
     exclusion:
       /cents?$|centavos|medio|case|caja|caixa|wholesale|mayor|atacado|promo|oferta|discount|special|compare|total|anterior|fournisseur|proveedor|fornecedor|^(price|preis)(type|unit|code|level|group|list|id|date|method|change|include[sd]|per(?!unit|item)|old|min|max|einheit|gruppe)/,
+    keyword: /^(price|retail|precio|preco|prix|preis|pvp)$/,
   },
   {
     field: 'onHand',
@@ -66,6 +98,7 @@ const NAME_RULES: NameRule[] = [
     ],
     exclusion:
       /value|account|asset|track|policy|date|alert|reorder|inventory(id|code|number)/,
+    keyword: /^(stock|existencias?|estoque|bestand)$/,
   },
   {
     field: 'department',
@@ -76,6 +109,7 @@ const NAME_RULES: NameRule[] = [
       /^(familia|famille|secao|seccion|grupo|rubro|(item|product)?group|artikelgruppe)$/,
     ],
     exclusion: /tax/,
+    keyword: /^(department|category|departamento|categoria)$/,
   },
   {
     field: 'code',
@@ -94,6 +128,7 @@ const NAME_RULES: NameRule[] = [
     // A case's barcode would value the whole case at the price of one unit.
     exclusion:
       /type|format|symbology|image|vendor|supplier|upcharge|upcoming|case|[ck]arton|outer|caja|caixa|colis|koll?i/,
+    keyword: /^(sku|upc|ean\d*|gtin|isbn|plu|codigo)$/,
   },
   {
     field: 'description',
@@ -107,30 +142,56 @@ const NAME_RULES: NameRule[] = [
       /description/,
     ],
     exclusion: /seo|meta|social/,
+    keyword: /^(name|title|nombre|nome|bezeichnung)$/,
   },
 ];
 
-/** Removes letter case, accents, spacing and punctuation. */
-function normalizeColumnName(name: string): string {
+/** Splits a name into words without letter case, accents or punctuation. */
+function splitColumnName(name: string): string[] {
   return name
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
     .normalize('NFD')
     .toLowerCase()
     .replace(/#|n[°º]/g, 'no')
-    .replace(/[^a-z\d\u0370-\u1fff\u3040-\ud7ff]/g, '')
-    .normalize('NFC');
+    .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC')
+    .split(/[^a-z\d\u0370-\u1fff\u3040-\ud7ff]+/);
+}
+
+export function normalizeColumnName(name: string): string {
+  return splitColumnName(name).join('');
 }
 
 export function matchColumnName(name: string): ColumnMatch | null {
   if (name.trim().length > MAX_NAME_LENGTH) return null;
-  const normalizedName = normalizeColumnName(name);
+  const words = splitColumnName(name);
+  const normalizedName = words.join('');
   if (!/^\D/.test(normalizedName)) return null;
-  for (const { field, patterns, exclusion } of NAME_RULES) {
-    const rank = patterns.findIndex(pattern => pattern.test(normalizedName));
-    if (rank >= 0) {
-      // "In stock?" holds a flag, not a quantity.
-      const isExcluded = exclusion.test(normalizedName) || /\?\s*$/.test(name);
-      return { field, rank, isExcluded };
-    }
+  // "In stock?" holds a flag, not a quantity.
+  const isExcludedBy = ({ exclusion }: NameRule): boolean =>
+    /\?\s*$/.test(name) || Boolean(exclusion?.test(normalizedName));
+
+  for (const rule of NAME_RULES) {
+    const rank = rule.patterns.findIndex(pattern =>
+      pattern.test(normalizedName),
+    );
+    if (rank < 0) continue;
+    return {
+      field: rule.field,
+      rank,
+      isExcluded: isExcludedBy(rule),
+      isPartial: false,
+    };
   }
-  return null;
+  const rule = NAME_RULES.find(({ keyword }) =>
+    words.some(word => keyword?.test(word)),
+  );
+  if (!rule) return null;
+  return {
+    field: rule.field,
+    rank: rule.patterns.length,
+    isExcluded:
+      isExcludedBy(rule) || words.some(word => QUALIFIER_PATTERN.test(word)),
+    isPartial: true,
+  };
 }

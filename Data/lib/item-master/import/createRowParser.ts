@@ -1,98 +1,161 @@
-import { type MasterItem, MAX_CODE_LENGTH } from '../../schema';
+import { createMessage, type Message } from '../../i18n/message';
+import type { MasterItem } from '../../schema';
 import {
-  cleanCode,
-  cleanLabel,
-  createExcerpt,
-  removeTextMarker,
-} from './cleanCell';
-import type { ColumnMapping, DecimalSeparator } from './importOptions';
-import { isNumberText, parseNumber, parsePrice } from './parsePrice';
+  type DecimalSeparator,
+  isNumberText,
+  parseNumber,
+  parsePrice,
+} from '../../tables/parseNumber';
+import type { Row } from '../../tables/row';
+import { convertMinorUnits, roundQuantity } from '../../valuation/money';
+import { cleanCode, cleanLabel, createExcerpt } from './cleanCell';
+import { createCodeReader } from './createCodeReader';
+import {
+  createNumberReader,
+  type NumberParser,
+  type NumberReader,
+} from './createNumberReader';
+import type { ColumnMapping } from './importOptions';
+import { addRowIssue, type RowReport } from './rowReport';
+import type { Table } from './table';
 
 export interface RowFormat {
-  columns: ColumnMapping & { code: number; price: number };
+  columns: ColumnMapping;
   decimalSeparator: DecimalSeparator;
+  /** The columns that hold minor units, which have `centDecimals` decimals. */
+  centIndexes: number[];
+  centDecimals: number;
 }
 
-/** Returns the row's item, or the reason for rejecting the row. */
-type RowParser = (cells: string[]) => MasterItem | string;
-type NumberParser = (text: string) => number | null;
+/** Returns the row's item, whose `pack.baseCode` is still as written, or why it is rejected. */
+type RowParser = (row: Row) => MasterItem | { fault: Message };
 
-const MAX_CACHE_SIZE = 20_000;
+const MAX_UNIT_LENGTH = 20;
 
-const PLAIN_CODE_PATTERN = /^[\w-]+$/;
-const ABSENT_CODE_PATTERN = /^(?:[-0'="]*|#?n\/?a|null|none|sem gtin)$/i;
-const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+E\+?|E\+)\d+$/i;
+/** The parser adds to `report` the values that it ignores. */
+export function createRowParser(
+  table: Table,
+  format: RowFormat,
+  report: RowReport,
+): RowParser {
+  const {
+    description,
+    price,
+    department,
+    cost,
+    onHand,
+    unit,
+    baseItem,
+    packSize,
+  } = format.columns;
+  const readCodes = createCodeReader(table, format.columns, report);
+  const readPrice = createCellReader(price, parsePrice, format);
+  const readCost = createCellReader(cost, parsePrice, format);
+  const readOnHand = createCellReader(onHand, parseNumber, format);
+  const readPackSize = createCellReader(packSize, parseNumber, format);
+  const getDepartmentName = createDepartmentNamer();
 
-export function createRowParser({
-  columns,
-  decimalSeparator,
-}: RowFormat): RowParser {
-  const { fallbackCode, description, department, cost, onHand } = columns;
-  const parseCellPrice = memoizeParser(text =>
-    parsePrice(removeTextMarker(text), decimalSeparator),
-  );
-  const parseQuantity = memoizeParser(text =>
-    parseNumber(removeTextMarker(text), decimalSeparator),
-  );
+  function reportUnreadable(
+    row: Row,
+    index: number,
+    fault: 'unreadableCost' | 'unreadableOnHand',
+  ): void {
+    const text = createExcerpt(row.cells[index]);
+    if (text === '') return;
+    addRowIssue(
+      report,
+      'ignored',
+      row.line,
+      createMessage(`masterImport.rows.${fault}`, { text }),
+    );
+  }
 
-  return cells => {
-    let code = cells[columns.code] ?? '';
-    if (fallbackCode !== null && ABSENT_CODE_PATTERN.test(code.trim())) {
-      code = cells[fallbackCode] ?? '';
-    }
-    if (!PLAIN_CODE_PATTERN.test(code)) {
-      code = cleanCode(code);
-      if (code === '') return 'The code is empty';
-      if (SCIENTIFIC_NOTATION_PATTERN.test(code)) {
-        return `A spreadsheet has destroyed the digits of code ${createExcerpt(code)}. Export again with the codes as text`;
-      }
-    }
-    if (code.length > MAX_CODE_LENGTH) {
-      return `The code is longer than ${MAX_CODE_LENGTH} characters`;
-    }
-
-    const priceText = cells[columns.price] ?? '';
-    const unitPrice = parseCellPrice(priceText);
-    if (unitPrice === null) {
-      return describeInvalidPrice(priceText, decimalSeparator);
-    }
-
+  return row => {
+    const { cells } = row;
+    const codes = readCodes(row);
+    if (!Array.isArray(codes)) return { fault: codes };
     const item: MasterItem = {
-      code,
+      code: codes[0] ?? '',
       description: description === null ? '' : cleanLabel(cells[description]),
-      unitPrice,
     };
+    if (price !== null) {
+      const unitPrice = readPrice(row);
+      if (unitPrice === null) {
+        return { fault: describeInvalidPrice(cells[price] ?? '', format) };
+      }
+      item.unitPrice = unitPrice;
+    }
     const departmentName =
-      department === null ? '' : cleanLabel(cells[department]);
-    if (departmentName !== '') item.department = departmentName;
-    const unitCost = cost === null ? null : parseCellPrice(cells[cost] ?? '');
-    if (unitCost !== null) item.unitCost = unitCost;
-    const quantity =
-      onHand === null ? null : parseQuantity(cells[onHand] ?? '');
-    if (quantity !== null) item.onHandQuantity = quantity;
+      department !== null && getDepartmentName(cells[department]);
+    if (departmentName) item.department = departmentName;
+    if (cost !== null) {
+      const unitCost = readCost(row);
+      if (unitCost === null) reportUnreadable(row, cost, 'unreadableCost');
+      else item.unitCost = unitCost;
+    }
+    if (onHand !== null) {
+      const quantity = readOnHand(row);
+      if (quantity === null) reportUnreadable(row, onHand, 'unreadableOnHand');
+      else item.onHandQuantity = roundQuantity(quantity);
+    }
+    const unitName = unit !== null && cleanLabel(cells[unit], MAX_UNIT_LENGTH);
+    if (unitName) item.unit = unitName;
+    if (codes.length > 1) item.alternateCodes = codes.slice(1);
+    const baseCode =
+      baseItem !== null && cells[baseItem] && cleanCode(cells[baseItem]);
+    if (baseCode) item.pack = { baseCode, size: readPackSize(row) ?? 0 };
     return item;
   };
 }
 
-/** A store has few distinct prices, and without a JIT parsing one is slow. */
-function memoizeParser(parse: NumberParser): NumberParser {
-  const cache = new Map<string, number | null>();
-  return text => {
-    const cachedValue = cache.get(text);
-    if (cachedValue !== undefined) return cachedValue;
-    const value = parse(text);
-    if (cache.size < MAX_CACHE_SIZE) cache.set(text, value);
-    return value;
+function createCellReader(
+  columnIndex: number | null,
+  parse: NumberParser,
+  { decimalSeparator, centIndexes, centDecimals }: RowFormat,
+): NumberReader {
+  if (columnIndex === null) return () => null;
+  const parseCents: NumberParser = (text, separator) => {
+    const cents = parseNumber(text, separator);
+    return cents !== null && Number.isInteger(cents)
+      ? convertMinorUnits(cents, centDecimals)
+      : null;
+  };
+  return createNumberReader(
+    columnIndex,
+    centIndexes.includes(columnIndex) ? parseCents : parse,
+    decimalSeparator,
+  );
+}
+
+/** Departments that differ only in letter case all get the first one's name. */
+function createDepartmentNamer(): (cell: string | undefined) => string {
+  const namesByCell = new Map<string | undefined, string>();
+  const namesByKey = new Map<string, string>();
+  return cell => {
+    let name = namesByCell.get(cell);
+    if (name === undefined) {
+      const label = cleanLabel(cell);
+      name = namesByKey.get(label.toUpperCase()) ?? label;
+      namesByKey.set(label.toUpperCase(), name);
+      namesByCell.set(cell, name);
+    }
+    return name;
   };
 }
 
 function describeInvalidPrice(
   cell: string,
-  decimalSeparator: DecimalSeparator,
-): string {
+  { decimalSeparator, centIndexes }: RowFormat,
+): Message {
   const text = createExcerpt(cell);
-  if (text === '') return 'The price is empty';
-  if (!isNumberText(cell)) return `The price "${text}" is not a number`;
-  const separatorName = decimalSeparator === '.' ? 'point' : 'comma';
-  return `The price "${text}" does not fit the file's decimal ${separatorName}`;
+  if (text === '') return createMessage('masterImport.rows.emptyPrice');
+  if (!isNumberText(cell)) {
+    return createMessage('masterImport.rows.invalidPrice', { text });
+  }
+  if (centIndexes.length > 0) {
+    return createMessage('masterImport.rows.notCents', { text });
+  }
+  return decimalSeparator === '.'
+    ? createMessage('masterImport.rows.notDecimalPoint', { text })
+    : createMessage('masterImport.rows.notDecimalComma', { text });
 }

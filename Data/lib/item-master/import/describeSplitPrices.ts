@@ -1,5 +1,6 @@
-import { createExcerpt, isBlankCell } from './cleanCell';
-import type { Row } from './readRows';
+import { createMessage, type Message } from '../../i18n/message';
+import { isBlankCell, type Row } from '../../tables/row';
+import { createExcerpt } from './cleanCell';
 import type { Table } from './table';
 
 const DECIMALS_PATTERN = /\d[.,]\d\d?(?!\d)/;
@@ -10,10 +11,16 @@ const SPLIT_PRICE_PATTERN = /\d,(?:\d\d?|\d{3}\.\d+)\s?[^\s\w]?$/;
  * a message when the values show that the delimiter may have split the prices.
  */
 export function describeSplitPrices(
-  { delimiter, header, sampleRows, columnCount }: Table,
+  { source, header, sampleRows, columnCount }: Table,
   priceIndex: number | null,
-): string | null {
-  if (delimiter !== ',' || priceIndex === null) return null;
+): Message | null {
+  if (
+    source.kind !== 'csv' ||
+    source.delimiter !== ',' ||
+    priceIndex === null
+  ) {
+    return null;
+  }
   const getPrice = ({ cells }: Row): string => cells[priceIndex] ?? '';
   const joinWithNextCell = ({ cells }: Row): string =>
     cells.slice(priceIndex, priceIndex + 2).join(',');
@@ -32,5 +39,8 @@ export function describeSplitPrices(
   );
   const [example] = splitRows;
   if (!example || splitRows.length * 2 <= pricedRows.length) return null;
-  return `"${createExcerpt(joinWithNextCell(example))}" on line ${example.line} can be one price or two columns. If it is one price, save the file with semicolons between the columns. Otherwise choose the point as the decimal separator.`;
+  return createMessage('masterImport.questions.splitPrice', {
+    text: createExcerpt(joinWithNextCell(example)),
+    line: example.line,
+  });
 }

@@ -1,10 +1,16 @@
-import { isBlankCell } from './cleanCell';
+import { isNumberText } from '../../tables/parseNumber';
+import { isBlankCell, listFilledCells, type Row } from '../../tables/row';
 import { matchColumnName } from './columnNames';
-import { isNumberText } from './parsePrice';
-import type { Row } from './readRows';
+
+/** Code, description and price. */
+export const MIN_COLUMN_COUNT = 3;
 
 /** A header is sought among this many rows. */
-export const MAX_LEADING_ROWS = 30;
+const MAX_LEADING_ROWS = 30;
+
+const LETTER_CODE_PATTERN = /^[A-Z_-]+$/;
+const ABSENT_PRICE_PATTERN =
+  /^(?:[-?]+|#?n\/?a|tb[acd]|null|none|call|free|variable)$/i;
 
 interface TableStart {
   header: Row | null;
@@ -15,44 +21,71 @@ interface TableStart {
 /** Finds the start of the table among the non-blank `rows`. */
 export function findHeader(rows: Row[], hasHeader?: boolean): TableStart {
   const leadingRows = rows.slice(0, MAX_LEADING_ROWS);
-  const namedHeader =
+  const header =
     hasHeader === false
       ? undefined
-      : leadingRows[findNamedHeaderIndex(leadingRows.map(row => row.cells))];
-  const firstRow = namedHeader ?? leadingRows.find(row => !isTitle(row.cells));
-  if (!firstRow) return { header: null, startLine: 1 };
-  const isHeader =
-    hasHeader ?? (firstRow === namedHeader || !hasItemValues(firstRow.cells));
-  return { header: isHeader ? firstRow : null, startLine: firstRow.line };
+      : (findNamedHeader(leadingRows) ??
+        findUnknownHeader(leadingRows, hasHeader));
+  if (header) return { header, startLine: header.line };
+  // Any other row is data, so that an invalid first item counts as rejected.
+  const firstRow = leadingRows.find(
+    ({ cells }) => hasItemValues(cells) || !cells.slice(1).every(isBlankCell),
+  );
+  return { header: null, startLine: firstRow?.line ?? 1 };
 }
 
-/** Finds the first row that names the most fields, at least two; or -1. */
-export function findNamedHeaderIndex(rows: string[][]): number {
-  let headerIndex = -1;
+export function isNamedHeader(cells: string[]): boolean {
+  return listNamedFields(cells).size > 1;
+}
+
+/** Finds the first row that names the most fields, at least two. */
+function findNamedHeader(rows: Row[]): Row | undefined {
+  let header: Row | undefined;
   let maxFieldCount = 1;
-  for (const [index, cells] of rows.entries()) {
-    // `SKU1,Price gun,12.99` is an item, although two cells resemble names.
-    if (cells.slice(0, 3).some(isNumberText)) continue;
-    const fields = new Set(
-      cells.flatMap(cell => matchColumnName(cell)?.field ?? []),
-    );
-    if (fields.size > maxFieldCount) {
-      headerIndex = index;
-      maxFieldCount = fields.size;
-      if (fields.has('code') && fields.has('description')) break;
-    }
+  for (const row of rows) {
+    const fields = listNamedFields(row.cells);
+    if (fields.size <= maxFieldCount) continue;
+    header = row;
+    maxFieldCount = fields.size;
+    if (fields.has('code') && fields.has('description')) break;
   }
-  return headerIndex;
+  return header;
 }
 
-function isTitle(cells: string[]): boolean {
-  const filledCount = cells.filter(cell => !isBlankCell(cell)).length;
-  return filledCount < 2 || (filledCount === 2 && !hasItemValues(cells));
+function listNamedFields(cells: string[]): Set<string> {
+  // `SKU1,Price gun,12.99` is an item, although two cells resemble names.
+  if (cells.slice(0, MIN_COLUMN_COUNT).some(isNumberText)) return new Set();
+  return new Set(
+    cells
+      .map(matchColumnName)
+      .flatMap(match => (match && !match.isPartial ? match.field : [])),
+  );
 }
 
-/** Either a code or a number suffices, since the other may be invalid. */
+/** The first full row is a header unless it resembles an item. */
+function findUnknownHeader(rows: Row[], hasHeader?: boolean): Row | undefined {
+  const filledCounts = rows.map(({ cells }) => listFilledCells(cells).length);
+  const fullCount = Math.min(MIN_COLUMN_COUNT, Math.max(...filledCounts));
+  const [row, nextRow] = rows.slice(
+    filledCounts.findIndex(count => count >= fullCount),
+  );
+  if (!row || hasHeader) return row;
+  const hasLetterCodes = [row, nextRow].every(candidate =>
+    LETTER_CODE_PATTERN.test(candidate?.cells[0] ?? ''),
+  );
+  const isItem =
+    fullCount === 1 ||
+    hasItemValues(row.cells) ||
+    (hasLetterCodes && row.cells.length === MIN_COLUMN_COUNT);
+  return isItem ? undefined : row;
+}
+
+/** Either a code or a price suffices, since the other may be invalid. */
 function hasItemValues(cells: string[]): boolean {
   const firstCell = cells[0]?.trim() ?? '';
-  const hasCode = /\d/.test(firstCell) && !firstCell.includes(' ');
-  return hasCode || cells.some(isNumberText);
+  return (
+    (/\d/.test(firstCell) && !firstCell.includes(' ')) ||
+    cells.some(isNumberText) ||
+    ABSENT_PRICE_PATTERN.test(cells[2]?.trim() ?? '')
+  );
 }

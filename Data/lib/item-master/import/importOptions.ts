@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { TEXT_ENCODINGS } from '../../tables/decodeText';
+import { DECIMAL_SEPARATORS } from '../../tables/parseNumber';
+
 /** In display order. */
 export const MASTER_FIELDS = [
   'code',
@@ -8,52 +11,64 @@ export const MASTER_FIELDS = [
   'department',
   'cost',
   'onHand',
+  'unit',
   'fallbackCode',
+  'baseItem',
+  'packSize',
 ] as const;
 export type MasterField = (typeof MASTER_FIELDS)[number];
 
-export const FIELD_LABELS: Record<MasterField, string> = {
-  code: 'Code',
-  description: 'Description',
-  price: 'Price',
-  department: 'Department',
-  cost: 'Cost',
-  onHand: 'On hand',
-  fallbackCode: 'Code if empty',
-};
-
-/** Whether the field's column can be set to null. */
-export function isOptionalField(field: MasterField): boolean {
-  return field !== 'code' && field !== 'price';
-}
-
-export const DECIMAL_SEPARATORS = ['.', ','] as const;
-export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
-
-export const DECIMAL_SEPARATOR_LABELS: Record<DecimalSeparator, string> = {
-  '.': 'Point (1,234.50)',
-  ',': 'Comma (1.234,50)',
-};
-
 /** The zero-based column index of each field, or null for none. */
-export type ColumnMapping = Record<MasterField, number | null>;
+export type ColumnMapping = Record<MasterField, number | null> & {
+  code: number;
+};
 
-/** The user's overrides. An absent property is decided from the file. */
+/** A `ColumnMapping` in which an absent field is undecided. */
+export const columnChoicesSchema = z.partialRecord(
+  z.enum(MASTER_FIELDS),
+  z.int().min(0).nullable(),
+);
+export type ColumnChoices = z.infer<typeof columnChoicesSchema>;
+
+/** The user's answers and overrides. An absent property is decided from the file, or asked. */
 export const importOptionsSchema = z
   .object({
-    columns: z.partialRecord(z.enum(MASTER_FIELDS), z.int().min(0).nullable()),
-    decimalSeparator: z.enum(DECIMAL_SEPARATORS),
-    omitsCheckDigits: z.boolean(),
+    encoding: z.enum(TEXT_ENCODINGS),
+    sheetIndex: z.int().min(0),
     hasHeader: z.boolean(),
+    columns: columnChoicesSchema,
+    decimalSeparator: z.enum(DECIMAL_SEPARATORS),
+    hasCentPrices: z.boolean(),
+    /** Whether the on-hand quantities of a repeated code are summed. */
+    addsRepeatedStock: z.boolean(),
+    omitsCheckDigits: z.boolean(),
   })
   .partial();
 export type ImportOptions = z.infer<typeof importOptionsSchema>;
 
-/** The options in effect: the user's overrides, and the rest as detected. */
-export interface ImportChoices {
-  columns: ColumnMapping;
-  /** Null when the file is ambiguous and the user has to choose. */
-  decimalSeparator: DecimalSeparator | null;
-  omitsCheckDigits: boolean;
-  hasHeader: boolean;
+/** An option other than a column, whose value the importer can ask for. */
+export type FileOptionName = Exclude<
+  keyof ImportOptions,
+  'columns' | 'hasHeader' | 'omitsCheckDigits'
+>;
+export type OptionName = FileOptionName | MasterField;
+
+export interface ImportCurrency {
+  decimals: number;
+  /** False when it was guessed from the region. It can then only add a question. */
+  isChosen: boolean;
+}
+
+/** Applies `changes`, and drops the answers about a sheet or price column that they replace. */
+export function mergeImportOptions(
+  options: ImportOptions,
+  changes: ImportOptions,
+): ImportOptions {
+  if (changes.sheetIndex !== undefined) return changes;
+  const { decimalSeparator, hasCentPrices, ...otherOptions } = options;
+  return {
+    ...(changes.columns?.price === undefined ? options : otherOptions),
+    ...changes,
+    columns: { ...options.columns, ...changes.columns },
+  };
 }

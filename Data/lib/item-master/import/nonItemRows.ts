@@ -1,43 +1,52 @@
+import { createMessage } from '../../i18n/message';
 import { InputError } from '../../InputError';
-import { isBlankCell } from './cleanCell';
+import { isNumberText } from '../../tables/parseNumber';
+import { listFilledCells, type Row } from '../../tables/row';
 import { matchColumnName } from './columnNames';
-import { findNamedHeaderIndex } from './findHeader';
-import type { Row } from './readRows';
+import { isNamedHeader } from './findHeader';
+import type { ColumnMapping } from './importOptions';
 
 const TOTAL_WORDS =
   '(?:sub|sous-)?totals?|totaux|totales|sum|suma|soma|(?:gesamt|zwischen)?summe|gesamt';
 const TOTAL_LABEL_PATTERN = new RegExp(
-  `^(?:grand )?(?:${TOTAL_WORDS}) ?:?$`,
+  `^(?:grand )?(?:${TOTAL_WORDS})(?: general| geral)? ?:?$`,
   'i',
 );
 
-// "Dairy total" is a total in the code column; "Colgate Total" elsewhere is not.
+/** Also matches "Dairy total" and "Total items: 2". */
 const TOTAL_CODE_PATTERN = new RegExp(
-  `^(?:\\D* )?(?:${TOTAL_WORDS})(?:$|[ :])`,
+  `^(?:\\s*(?:${TOTAL_WORDS})(?:$|[ :])|\\D* (?:${TOTAL_WORDS})[\\s:]*$)`,
   'i',
 );
 
-/** Whether `code` can be the label of a total row. Cheaper than `isTotalRow`. */
-export function isTotalCode(code: string): boolean {
-  return TOTAL_CODE_PATTERN.test(code);
+/** Whether the code cell can be the label of a total row. Cheaper than `isTotalRow`. */
+export function isTotalCode(cell: string): boolean {
+  return TOTAL_CODE_PATTERN.test(cell);
 }
 
 /** A total row has its label and then only figures, such as "12 items". */
-export function isTotalRow({ cells }: Row, codeIndex: number): boolean {
-  const [label = '', ...values] = cells.filter(cell => !isBlankCell(cell));
+export function isTotalRow(
+  { cells }: Row,
+  { code, description }: ColumnMapping,
+): boolean {
+  const [label = '', ...values] = listFilledCells(cells);
+  // Without a description column the codes are names, such as "Colgate Total".
   const hasTotalLabel =
-    label === cells[codeIndex]
-      ? isTotalCode(label.trim())
+    label === cells[code] && description !== null
+      ? isTotalCode(label)
       : TOTAL_LABEL_PATTERN.test(label.trim());
   return (
     hasTotalLabel && values.every(value => /^\D{0,4}\d/.test(value.trim()))
   );
 }
 
-export function isRepeatedHeader(row: Row, header: Row): boolean {
+export function isRepeatedHeader(row: Row, header: Row | null): boolean {
   const normalizeName = (name = ''): string => name.trim().toLowerCase();
-  return header.cells.every(
-    (name, index) => normalizeName(name) === normalizeName(row.cells[index]),
+  return (
+    header !== null &&
+    header.cells.every(
+      (name, index) => normalizeName(name) === normalizeName(row.cells[index]),
+    )
   );
 }
 
@@ -47,12 +56,14 @@ export function checkForSecondTable(
   priceIndex: number,
 ): void {
   const hasOnlyNames = cells.slice(0, 3).every(cell => /^\D+$/.test(cell));
-  if (!hasOnlyNames || findNamedHeaderIndex([cells]) < 0) return;
+  if (!hasOnlyNames || cells.some(isNumberText) || !isNamedHeader(cells)) {
+    return;
+  }
   const isPriceName = (name = ''): boolean =>
     matchColumnName(name)?.field === 'price';
   if (cells.some(isPriceName) && !isPriceName(cells[priceIndex])) {
     throw new InputError(
-      `Line ${line} starts a second table with other columns. Give all rows the same columns.`,
+      createMessage('masterImport.file.secondTable', { line }),
     );
   }
 }

@@ -10,7 +10,7 @@ const MAX_PAGE_BYTES = 1_000_000;
 
 // Upper bounds in JSON: a `\u0001` escape, and an item's keys and numbers.
 const MAX_CHARACTER_BYTES = 6;
-const MAX_ITEM_OVERHEAD_BYTES = 160;
+const MAX_ITEM_OVERHEAD_BYTES = 250;
 
 /** Splits items into frozen pages that are under 1 MB as UTF-8 JSON. */
 export function* paginateItems(
@@ -32,8 +32,17 @@ export function* paginateItems(
 
 function estimateMaxBytes(page: MasterItem[]): number {
   const characterCount = page.reduce(
-    (count, { code, description, department = '' }) =>
-      count + code.length + description.length + department.length,
+    (
+      count,
+      { code, description, department = '', unit = '', alternateCodes, pack },
+    ) =>
+      count +
+      code.length +
+      description.length +
+      department.length +
+      unit.length +
+      (alternateCodes?.join().length ?? 0) +
+      (pack?.baseCode.length ?? 0),
     0,
   );
   return (

@@ -62,6 +62,10 @@ describe('an irregular row with its cells in position', () => {
       'trailing delimiters on one row',
       'Code,Name,Price\n1,Milk,1.99,,\n2,Tea,3',
     ],
+    [
+      'columns that only later rows have',
+      'Code,Name,Price,Qty,A,B\n1,Milk,1.99,0\n1,Milk,1.99,0\n1,Milk,1.99,0\n2,Tea,3,5,x,',
+    ],
     ['an omitted text cell', 'Code,Name,Price,Note\n1,Milk,1.99\n2,Tea,3,new'],
     [
       'empty last cells omitted throughout',

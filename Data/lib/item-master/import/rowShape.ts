@@ -1,7 +1,11 @@
-import { createExcerpt, isBlankCell } from './cleanCell';
-import { isNumberText } from './parsePrice';
-import { createUnclosedQuoteError, type Row } from './readRows';
-import { MIN_COLUMN_COUNT, type Table } from './table';
+import { createMessage, type Message } from '../../i18n/message';
+import { isNumberText } from '../../tables/parseNumber';
+import { createUnclosedQuoteError } from '../../tables/readCsvRows';
+import { isBlankCell, type Row } from '../../tables/row';
+import { createExcerpt } from './cleanCell';
+import { MIN_COLUMN_COUNT } from './findHeader';
+import type { ColumnMapping } from './importOptions';
+import type { Table } from './table';
 
 /** What distinguishes a row with shifted cells from a harmlessly irregular one. */
 interface RowShape {
@@ -15,6 +19,8 @@ interface RowShape {
   allowsTrailingDelimiters: boolean;
   /** Whether absent cells can be taken for empty ones at the row's end. */
   allowsShortRows: boolean;
+  /** Row lengths that are too short and too frequent to come from a missing delimiter. */
+  shortCellCounts: number[];
   /** Whether a shifted row can have `cellCount` cells but an atypical price. */
   hasSpareCell: boolean;
 }
@@ -22,7 +28,23 @@ interface RowShape {
 const MIN_RAGGED_ROW_COUNT = 3;
 const MIN_RAGGED_FRACTION = 0.05;
 
-export function inferRowShape(
+/** Returns a function that gives the reason why a row's cells may be in the wrong columns, or null. */
+export function createShapeChecker(
+  table: Table,
+  { code, price, cost, onHand }: ColumnMapping,
+): (row: Row) => Message | null {
+  const { source } = table;
+  // A sheet's cells have addresses, so they cannot shift.
+  if (source.kind === 'sheet') return () => null;
+  // Without a price, the next most important number takes its role.
+  const shape = inferRowShape(table, code, price ?? cost ?? onHand ?? code);
+  return row => {
+    if (row.isMultiline) checkMultilineRow(row, shape, source.delimiter);
+    return findShapeFault(row, shape);
+  };
+}
+
+function inferRowShape(
   table: Table,
   codeIndex: number,
   priceIndex: number,
@@ -43,10 +65,20 @@ export function inferRowShape(
       cells => cells.length > columnCount && isBlankCell(cells.at(-1)),
     );
   // Others omit the empty cells at the end of each row.
-  const isRagged =
-    !writesEmptyLastCell &&
-    shortRows.length >=
-      Math.max(MIN_RAGGED_ROW_COUNT, rows.length * MIN_RAGGED_FRACTION);
+  const minRaggedCount = Math.max(
+    MIN_RAGGED_ROW_COUNT,
+    rows.length * MIN_RAGGED_FRACTION,
+  );
+  const isRagged = !writesEmptyLastCell && shortRows.length >= minRaggedCount;
+  // WooCommerce appends columns during an export, so its first rows lack them.
+  const shortCellCounts = [
+    ...new Set(shortRows.map(cells => cells.length)),
+  ].filter(
+    count =>
+      count < usedCount - 1 &&
+      shortRows.filter(cells => cells.length === count).length >=
+        minRaggedCount,
+  );
   const hasNumberAfterPrice = rows.some(cells =>
     cells.slice(priceIndex + 1, usedCount).some(isNumberText),
   );
@@ -58,27 +90,30 @@ export function inferRowShape(
     usedCount,
     allowsTrailingDelimiters: !writesEmptyLastCell,
     allowsShortRows: isRagged || !hasNumberAfterPrice,
+    shortCellCounts,
     hasSpareCell:
       rowsWithSpareCell.length * 2 > rows.length &&
       rowsWithSpareCell.every(cells => hasSeparator(cells[priceIndex])),
   };
 }
 
-/** Returns why the row's cells may be in the wrong columns, or null. */
-export function findShapeFault(row: Row, shape: RowShape): string | null {
+function findShapeFault(row: Row, shape: RowShape): Message | null {
   const { cells } = row;
   const { usedCount } = shape;
   if (cells.length === usedCount && !shape.hasSpareCell) return null;
   if (row.hasStrayQuote && cells.length !== shape.cellCount) {
-    return 'A stray quote (") has shifted the columns';
+    return createMessage('masterImport.rows.strayQuote');
   }
   if (cells.length < usedCount) {
-    return shape.allowsShortRows
+    return shape.allowsShortRows || shape.shortCellCounts.includes(cells.length)
       ? null
-      : `Only ${cells.length} of the expected ${usedCount} columns`;
+      : createMessage('masterImport.rows.tooFewColumns', {
+          actual: cells.length,
+          expected: usedCount,
+        });
   }
   return hasExtraCell(cells, shape)
-    ? 'Too many columns: a value may contain a separator without quotes'
+    ? createMessage('masterImport.rows.tooManyColumns')
     : null;
 }
 
@@ -86,7 +121,7 @@ export function findShapeFault(row: Row, shape: RowShape): string | null {
  * An unclosed quote and a later inch mark form a valid multiline cell. Throws
  * when several of the row's lines are complete rows by themselves.
  */
-export function checkMultilineRow(
+function checkMultilineRow(
   row: Row,
   { codeIndex, priceIndex, usedCount }: RowShape,
   delimiter: string,

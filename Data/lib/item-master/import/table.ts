@@ -1,16 +1,25 @@
 import type { BatchJob } from '../../batchJob';
-import { InputError } from '../../InputError';
-import { isBlankCell } from './cleanCell';
-import { matchColumnName } from './columnNames';
-import { detectDelimiter } from './detectDelimiter';
-import { findHeader } from './findHeader';
-import { isBlankRow, readRowBatches, type Row } from './readRows';
+import { checkColumnCount } from '../../tables/limits';
+import { readRowBatches, type RowSource } from '../../tables/readTableFile';
+import {
+  isBlankCell,
+  isBlankRow,
+  listFilledCells,
+  type Row,
+} from '../../tables/row';
+import {
+  type ColumnMatch,
+  matchColumnName,
+  normalizeColumnName,
+} from './columnNames';
+import { findHeader, MIN_COLUMN_COUNT } from './findHeader';
 
-/** A CSV text and the layout that its first rows show. */
+/** A source of rows, and the layout that its first rows show. */
 export interface Table {
-  text: string;
-  delimiter: string;
+  source: RowSource;
   header: Row | null;
+  /** The field that each cell of `header` names. */
+  nameMatches: (ColumnMatch | null)[];
   /** Earlier lines hold titles and the header. */
   firstDataLine: number;
   /** The first non-blank data rows. */
@@ -19,19 +28,14 @@ export interface Table {
   columnCount: number;
 }
 
-/** Code, description and price. */
-export const MIN_COLUMN_COUNT = 3;
 const SAMPLE_ROW_COUNT = 1000;
-const MAX_COLUMN_COUNT = 1000;
 
 export function* inspectTable(
-  text: string,
+  source: RowSource,
   hasHeader?: boolean,
 ): BatchJob<Table> {
-  const delimiter = detectDelimiter(text);
-  yield 0;
   const rows: Row[] = [];
-  for (const batch of readRowBatches(text, delimiter)) {
+  for (const batch of readRowBatches(source)) {
     yield 0;
     rows.push(...batch.rows.filter(row => !isBlankRow(row)));
     if (rows.length >= SAMPLE_ROW_COUNT) break;
@@ -41,42 +45,60 @@ export function* inspectTable(
   const sampleRows = rows
     .filter(row => row.line >= firstDataLine)
     .slice(0, SAMPLE_ROW_COUNT);
-  const columnCount = header?.cells.length ?? findUsualCellCount(sampleRows);
-  if (columnCount > MAX_COLUMN_COUNT) {
-    throw new InputError('This file has more than the limit of 1,000 columns.');
-  }
+  const columnCount =
+    source.kind === 'sheet'
+      ? Math.max(0, ...rows.map(row => row.cells.length))
+      : (header?.cells.length ?? findUsualCellCount(sampleRows));
+  checkColumnCount(columnCount);
+  const nameMatches = header?.cells.map(matchColumnName) ?? [];
   const table = {
-    text,
-    delimiter,
+    source,
     header,
+    nameMatches,
     firstDataLine,
     sampleRows,
     columnCount,
   };
   if (rows.length < SAMPLE_ROW_COUNT) return table;
-  const laterRows = yield* findLaterCodeRows(table);
-  return { ...table, sampleRows: [...sampleRows, ...laterRows] };
+  return {
+    ...table,
+    sampleRows: [...sampleRows, ...(yield* findLaterRows(table))],
+  };
+}
+
+/** Returns the column's non-blank cells in the sample. */
+export function getColumnValues(
+  { sampleRows }: Table,
+  columnIndex: number,
+): string[] {
+  return listFilledCells(sampleRows.map(row => row.cells[columnIndex] ?? ''));
+}
+
+/** Returns the indexes of the columns whose `normalizeColumnName` matches `pattern`. */
+export function findNamedColumns({ header }: Table, pattern: RegExp): number[] {
+  return (header?.cells ?? []).flatMap((name, index) =>
+    pattern.test(normalizeColumnName(name)) ? index : [],
+  );
 }
 
 /**
  * A file sorted by barcode starts with the items that have none. Finds a row
- * with a value for each code column that is empty in the sample.
+ * with a value for each named column that is empty in the sample.
  */
-function* findLaterCodeRows(table: Table): BatchJob<Row[]> {
+function* findLaterRows(table: Table): BatchJob<Row[]> {
   const findFilledRow = (rows: Row[], index: number): Row | undefined =>
     rows.find(
       row => !isBlankCell(row.cells[index]) && row.line >= table.firstDataLine,
     );
   const emptyIndexes = new Set(
-    table.header?.cells.flatMap((name, index) =>
-      matchColumnName(name)?.field === 'code' &&
-      !findFilledRow(table.sampleRows, index)
+    table.nameMatches.flatMap((match, index) =>
+      match && !match.isExcluded && !findFilledRow(table.sampleRows, index)
         ? index
         : [],
     ),
   );
   const laterRows: Row[] = [];
-  for (const { rows } of readRowBatches(table.text, table.delimiter)) {
+  for (const { rows } of readRowBatches(table.source)) {
     if (emptyIndexes.size === 0) break;
     for (const index of emptyIndexes) {
       const row = findFilledRow(rows, index);

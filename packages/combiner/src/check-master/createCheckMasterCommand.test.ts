@@ -1,8 +1,18 @@
 import { truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { createXlsx } from '@shelftally/data/test/createXlsx';
+import { getThrownText } from '@shelftally/data/test/getThrownText';
+
 import { createTemporaryDirectory } from '../../test/temporaryDirectory';
 import { createCheckMasterCommand } from './createCheckMasterCommand';
+
+const LOTS = 'UPC,Name,Price,Stock\n1,Gauze,2,10\n1,Gauze,2,30';
+const WORKBOOK = createXlsx({
+  Notes: [],
+  Tea: [[1, 'Tea', 2.5]],
+  Jam: [[2, 'Jam', 3.5]],
+});
 
 const filePath = path.join(createTemporaryDirectory(), 'items.csv');
 
@@ -60,6 +70,26 @@ describe('the report', () => {
       items: [{ code: '1', description: 'Milk', price: '2.50' }],
       rejectedRows: [{ line: 5, reason: 'The price "call" is not a number' }],
       duplicateCount: 1,
+      skippedRows: [{ line: 1, reason: 'Title row' }],
+      ignoredValues: [
+        { line: 4, reason: expect.stringContaining('listed again') },
+      ],
+    });
+  });
+
+  it('has the optional fields in JSON, and rounds only the price', () => {
+    const csv =
+      'UPC,SKU,Name,Price,Cost,Dept,Stock,Unit,Base item,Pack size\n1,A,Nail,0.10,,,,,,\n2,B,Nails,0.995,0.1454,Tools,3,box,A,10';
+    expect(readItems(csv)[1]).toEqual({
+      code: '2',
+      description: 'Nails',
+      price: '1.00',
+      cost: '0.1454',
+      department: 'Tools',
+      onHandQuantity: 3,
+      unit: 'box',
+      alternateCodes: ['B'],
+      pack: { baseCode: '1', size: 10 },
     });
   });
 
@@ -106,6 +136,29 @@ describe('options', () => {
     );
   });
 
+  it.each(['jam', '3'])('select the sheet %j', sheet => {
+    expect(readItems(WORKBOOK, '--sheet', sheet)).toMatchObject([
+      { description: 'Jam' },
+    ]);
+  });
+
+  it('select no price', () => {
+    expect(
+      readItems('UPC,Name,Stock\n1,Milk,7', '--price', 'none')[0].price,
+    ).toBeNull();
+  });
+
+  it('declare the prices to be cents', () => {
+    expect(readItems('1,Milk,249', '--cents')[0].price).toBe('2.49');
+  });
+
+  it.each([
+    ['--add-stock', 40],
+    ['--no-add-stock', 30],
+  ])('give repeated stock with %s as %d', (flag, expectedQuantity) => {
+    expect(readItems(LOTS, flag)[0].onHandQuantity).toBe(expectedQuantity);
+  });
+
   it('declare the first row a header', () => {
     expect(readItems('0,1,2\n7,Tea,3', '--header')).toHaveLength(1);
   });
@@ -122,16 +175,18 @@ describe('the error', () => {
     ['another encoding', Buffer.from('1,Café,2', 'latin1'), 'Use --encoding'],
     ['ambiguous prices', '1;Milk;1.990', 'Use --decimal'],
     ['no price column', 'UPC,Name,Cost\n1,Milk,2', 'Use --price'],
-    ['no loadable row', '1,Milk,call', 'The price "call" is not a number'],
+    ['no loadable row', ',Milk,2.49', 'The code is empty'],
+    ['repeated stock', LOTS, 'Use --add-stock'],
+    ['several sheets', WORKBOOK, /Use --sheet.*3 {2}Jam/s],
     ['an unclosed quote', '1,"Milk,2\n2,Tea,3', 'Line 1 opens a quote'],
   ])('names the cause for %s', (_name, content, message) => {
-    expect(() => checkContent(content)).toThrow(message);
+    expect(getThrownText(() => checkContent(content))).toMatch(message);
   });
 
   it('lists the columns for an unknown column', () => {
-    expect(() => checkContent('1,Milk,2', '--price', '4')).toThrow(
-      /no column "4".*Column 3/s,
-    );
+    expect(
+      getThrownText(() => checkContent('1,Milk,2', '--price', '4')),
+    ).toMatch(/no column "4".*Column 3/s);
   });
 
   it('lists the encodings for an unknown encoding', () => {
@@ -143,6 +198,6 @@ describe('the error', () => {
   it('names the size limit', () => {
     writeFileSync(filePath, '');
     truncateSync(filePath, 101 * 2 ** 20);
-    expect(() => checkFile()).toThrow('100 MB');
+    expect(getThrownText(() => checkFile())).toMatch('100 MB');
   });
 });

@@ -1,139 +1,128 @@
-import { cleanText } from '@shelftally/data/codes/cleanText';
-import { formatCsvPrice } from '@shelftally/data/exports/csv';
-import type { FileColumn } from '@shelftally/data/item-master/import/describeColumns';
+import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
+import { describeImportOption } from '@shelftally/data/item-master/import/describeImportOption';
+import { MASTER_FIELDS } from '@shelftally/data/item-master/import/importOptions';
 import {
-  DECIMAL_SEPARATOR_LABELS,
-  FIELD_LABELS,
-  MASTER_FIELDS,
-} from '@shelftally/data/item-master/import/importOptions';
-import type {
-  MasterImport,
-  RequiredChoice,
-} from '@shelftally/data/item-master/import/parseItemMasterCsv';
-import type { RowIssue } from '@shelftally/data/item-master/import/readItems';
-import { takePreviewItems } from '@shelftally/data/item-master/import/takePreviewItems';
+  type ImportSetup,
+  type MasterImport,
+  takePreviewItems,
+} from '@shelftally/data/item-master/import/masterImport';
+import {
+  ROW_ISSUE_KINDS,
+  type RowIssueKind,
+  type RowReport,
+} from '@shelftally/data/item-master/import/rowReport';
+import { DEFAULT_CURRENCY_DECIMALS } from '@shelftally/data/valuation/catalog';
+import { type Price, roundPrice } from '@shelftally/data/valuation/money';
+import { formatPlainPrice } from '@shelftally/data/valuation/plainFormat';
 
-const OPTION_HINTS: Record<RequiredChoice, string> = {
-  code: "Use --code with a column's name or number.",
-  price: "Use --price with a column's name or number.",
-  decimalSeparator: 'Use --decimal point or --decimal comma.',
-};
+import { formatSection, joinSections } from './formatSection';
 
-export function formatJsonReport(masterImport: MasterImport): string {
-  const { pages, rejectedRows, duplicateCount } = masterImport;
-  const items = pages.flat().map(({ code, description, unitPrice }) => ({
-    code,
-    description,
-    price: formatCsvPrice(unitPrice ?? null),
-  }));
-  return JSON.stringify({ items, rejectedRows, duplicateCount });
+const { t, formatText } = englishLocalizer;
+
+/** An item has only the fields that its row gave it. `price` is null for "No price". */
+export function formatJsonReport({
+  pages,
+  report,
+  duplicateCount,
+}: MasterImport): string {
+  const items = pages
+    .flat()
+    .map(({ code, description, unitPrice, unitCost, ...otherFields }) => ({
+      code,
+      description,
+      price: formatSellingPrice(unitPrice),
+      cost: unitCost === undefined ? undefined : formatPlainPrice(unitCost),
+      ...otherFields,
+    }));
+  const listIssues = (kind: RowIssueKind): object[] =>
+    report[kind].issues.map(({ line, reason }) => ({
+      line,
+      reason: formatText(reason),
+    }));
+  return JSON.stringify({
+    items,
+    rejectedRows: listIssues('rejected'),
+    duplicateCount,
+    skippedRows: listIssues('skipped'),
+    ignoredValues: listIssues('ignored'),
+  });
 }
 
 export function formatTextReport(masterImport: MasterImport): string {
-  const firstRows = takePreviewItems(masterImport.pages).map(item => [
+  const { pages, loadedCount, duplicateCount, report } = masterImport;
+  const firstRows = takePreviewItems(pages).map(item => [
     item.code,
     item.description,
-    formatCsvPrice(item.unitPrice ?? null),
+    formatSellingPrice(item.unitPrice) ?? t('common.notAvailable'),
   ]);
   return joinSections([
-    formatSection('Read as', describeChoices(masterImport)),
-    formatSection('First rows', firstRows),
-    formatSection('Rows', [
-      ['Loaded', String(masterImport.loadedCount)],
-      ['Rejected', String(masterImport.rejectedCount)],
-      ['Duplicates', String(masterImport.duplicateCount)],
+    formatSection(
+      t('checkMasterCommand.report.readAs'),
+      describeChoices(masterImport),
+    ),
+    formatSection(t('masterImport.report.firstRows'), firstRows),
+    formatSection(t('checkMasterCommand.report.rows'), [
+      [t('masterImport.report.loaded'), String(loadedCount)],
+      [t('masterImport.report.rejected'), String(report.rejected.count)],
+      [t('masterImport.report.duplicates'), String(duplicateCount)],
     ]),
-    formatRejectedRows(masterImport),
-    formatIssues(
-      'Skipped rows',
-      masterImport.skippedRows,
-      masterImport.skippedCount,
-    ),
-    formatIssues(
-      'Ignored values',
-      masterImport.ignoredValues,
-      masterImport.ignoredValueCount,
-    ),
+    ...ROW_ISSUE_KINDS.map(kind => formatIssues(report, kind)),
   ]);
 }
 
-/** States why nothing loads, and the option that corrects it. */
-export function formatBlockedImport(masterImport: MasterImport): string {
-  const { blockingReason, missingChoice, fileColumns } = masterImport;
-  const hint = missingChoice ? `\n${OPTION_HINTS[missingChoice]}` : '';
-  return joinSections([
-    `${blockingReason}${hint}`,
-    formatFileColumns(fileColumns),
-    formatRejectedRows(masterImport),
-  ]);
-}
-
-export function formatFileColumns(fileColumns: FileColumn[]): string {
+export function formatIssues(report: RowReport, kind: RowIssueKind): string {
+  const { count, issues } = report[kind];
+  const title = t(`masterImport.issueGroups.${kind}`);
   return formatSection(
-    'Columns in the file',
-    fileColumns.map(({ name, sample }, index) => [
-      `${index + 1}`,
-      name,
-      sample,
+    count > issues.length
+      ? t('checkMasterCommand.report.firstIssues', {
+          title,
+          listedCount: issues.length,
+          totalCount: count,
+        })
+      : title,
+    issues.map(({ line, reason }) => [
+      t('masterImport.report.line', { line }),
+      formatText(reason),
     ]),
   );
 }
 
-function describeChoices({ choices, fileColumns }: MasterImport): string[][] {
+function formatSellingPrice(unitPrice: Price | undefined): string | null {
+  return unitPrice === undefined
+    ? null
+    : formatPlainPrice(roundPrice(unitPrice, DEFAULT_CURRENCY_DECIMALS));
+}
+
+function describeChoices(setup: ImportSetup): string[][] {
+  const { choices, fileColumns } = setup;
   const columnRows = MASTER_FIELDS.flatMap(field => {
-    const index = choices.columns[field];
+    const index = choices.columns?.[field] ?? null;
     if (index === null) return [];
-    const name = choices.hasHeader ? `, ${fileColumns[index]?.name}` : '';
-    return [[FIELD_LABELS[field], `Column ${index + 1}${name}`]];
+    const values = { number: index + 1, name: fileColumns[index]?.name ?? '' };
+    const column = choices.hasHeader
+      ? t('checkMasterCommand.report.namedColumn', values)
+      : t('masterImport.options.numberedColumn', values);
+    return [[t(`masterImport.optionNames.${field}`), column]];
+  });
+  const optionRows = setup.fileOptionNames.map(name => {
+    const { label, selectedChoice } = describeImportOption(
+      name,
+      setup,
+      englishLocalizer,
+    );
+    return [label, selectedChoice?.label ?? ''];
   });
   return [
     ...columnRows,
+    ...optionRows,
     [
-      'Decimal separator',
-      DECIMAL_SEPARATOR_LABELS[choices.decimalSeparator ?? '.'],
-    ],
-    [
-      'Check digits',
-      choices.omitsCheckDigits ? 'Codes have no check digit' : 'As listed',
+      t('checkMasterCommand.report.checkDigits'),
+      t(
+        choices.omitsCheckDigits
+          ? 'masterImport.options.omitsCheckDigits'
+          : 'checkMasterCommand.report.asListed',
+      ),
     ],
   ];
-}
-
-function formatRejectedRows({
-  rejectedRows,
-  rejectedCount,
-}: MasterImport): string {
-  return formatIssues('Rejected rows', rejectedRows, rejectedCount);
-}
-
-function formatIssues(
-  title: string,
-  issues: RowIssue[],
-  totalCount: number,
-): string {
-  return formatSection(
-    totalCount > issues.length
-      ? `${title} (the first ${issues.length} of ${totalCount})`
-      : title,
-    issues.map(({ line, reason }) => [`Line ${line}`, reason]),
-  );
-}
-
-/** Aligns the rows under a title. Returns an empty string for no rows. */
-function formatSection(title: string, rows: string[][]): string {
-  const widths = (rows[0] ?? []).map((_, index) =>
-    Math.max(...rows.map(row => row[index]?.length ?? 0)),
-  );
-  // cleanText keeps a file's escape sequences from reaching the terminal.
-  const lines = rows.map(row =>
-    row
-      .map((cell, index) => `  ${cleanText(cell).padEnd(widths[index] ?? 0)}`)
-      .join('')
-      .trimEnd(),
-  );
-  return lines.length > 0 ? [title, ...lines].join('\n') : '';
-}
-
-function joinSections(sections: string[]): string {
-  return sections.filter(section => section !== '').join('\n\n');
 }

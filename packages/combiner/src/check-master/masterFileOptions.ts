@@ -1,12 +1,18 @@
 import { type Command, InvalidArgumentError, Option } from 'commander';
 
+import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
+import {
+  MASTER_FIELDS,
+  type MasterField,
+} from '@shelftally/data/item-master/import/importOptions';
 import {
   DEFAULT_ENCODING,
-  findMasterEncoding,
-  MASTER_ENCODINGS,
-  type MasterEncoding,
-} from '@shelftally/data/item-master/import/decodeMasterFile';
-import type { MasterField } from '@shelftally/data/item-master/import/importOptions';
+  findEncoding,
+  TEXT_ENCODINGS,
+  type TextEncoding,
+} from '@shelftally/data/tables/decodeText';
+
+const { t } = englishLocalizer;
 
 export const SEPARATORS_BY_NAME = {
   point: '.',
@@ -19,8 +25,11 @@ export const SEPARATORS_BY_NAME = {
 export interface MasterFileOptions extends Partial<
   Record<MasterField, string>
 > {
-  encoding: MasterEncoding;
+  encoding: TextEncoding;
+  sheet?: string;
   decimal?: keyof typeof SEPARATORS_BY_NAME;
+  cents?: boolean;
+  addStock?: boolean;
   header?: boolean;
   checkDigits?: boolean;
 }
@@ -28,38 +37,49 @@ export interface MasterFileOptions extends Partial<
 export function addFormatOptions(command: Command): void {
   command
     .addOption(
-      new Option('--encoding <name>', "the file's text encoding")
-        .choices(MASTER_ENCODINGS)
+      new Option('--encoding <name>', t('checkMasterCommand.options.encoding'))
+        .choices(TEXT_ENCODINGS)
         .argParser(parseEncoding)
         .default(DEFAULT_ENCODING),
     )
+    .option('--sheet <sheet>', t('checkMasterCommand.options.sheet'))
     .addOption(
-      new Option('--decimal <separator>', 'the decimal separator').choices(
-        Object.keys(SEPARATORS_BY_NAME),
-      ),
+      new Option(
+        '--decimal <separator>',
+        t('checkMasterCommand.options.decimal'),
+      ).choices(Object.keys(SEPARATORS_BY_NAME)),
     )
-    .option('--header', 'the first row holds column names')
-    .option('--no-header', 'the first row is an item')
-    .option('--check-digits', 'barcodes end in their check digit')
-    .option('--no-check-digits', 'barcodes have no check digit');
+    .option('--cents', t('checkMasterCommand.options.cents'))
+    .option('--no-cents', t('checkMasterCommand.options.noCents'))
+    .option('--add-stock', t('checkMasterCommand.options.addStock'))
+    .option('--no-add-stock', t('checkMasterCommand.options.noAddStock'))
+    .option('--header', t('checkMasterCommand.options.header'))
+    .option('--no-header', t('checkMasterCommand.options.noHeader'))
+    .option('--check-digits', t('checkMasterCommand.options.checkDigits'))
+    .option('--no-check-digits', t('checkMasterCommand.options.noCheckDigits'));
 }
 
 export function addColumnOptions(command: Command): void {
-  command
-    .optionsGroup(
-      'Columns, by name or by number from 1 ("none" for no column):',
-    )
-    .option('--code <column>', 'the barcode or item number')
-    .option('--description <column>', 'the description')
-    .option('--price <column>', 'the selling price')
-    .option('--department <column>', 'the department')
-    .option('--cost <column>', 'the cost')
-    .option('--on-hand <column>', 'the quantity on hand')
-    .option('--fallback-code <column>', 'the code of rows whose code is empty');
+  command.optionsGroup(t('checkMasterCommand.columnsGroup'));
+  for (const field of MASTER_FIELDS) {
+    command.option(
+      `${getColumnFlag(field)} <column>`,
+      t(`checkMasterCommand.columns.${field}`),
+    );
+  }
 }
 
-function parseEncoding(label: string): MasterEncoding {
-  const encoding = findMasterEncoding(label);
+/** Returns `--on-hand` for `onHand`. */
+export function getColumnFlag(field: MasterField): string {
+  return `--${field.replace(/[A-Z]/g, '-$&').toLowerCase()}`;
+}
+
+function parseEncoding(label: string): TextEncoding {
+  const encoding = findEncoding(label);
   if (encoding) return encoding;
-  throw new InvalidArgumentError(`Use one of: ${MASTER_ENCODINGS.join(', ')}.`);
+  throw new InvalidArgumentError(
+    t('checkMasterCommand.errors.unknownEncoding', {
+      encodings: TEXT_ENCODINGS.join(', '),
+    }),
+  );
 }

@@ -1,11 +1,13 @@
+import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
+import { createMessage } from '@shelftally/data/i18n/message';
 import { InputError } from '@shelftally/data/InputError';
 import {
   createItemMaster,
   type MasterImport,
-} from '@shelftally/data/item-master/import/parseItemMasterCsv';
+} from '@shelftally/data/item-master/import/masterImport';
 import { EMPTY_ITEM_MASTER, type ItemMaster } from '@shelftally/data/schema';
 
-import { formatBlockedImport } from '../check-master/formatReport';
+import { checkImportLoads } from '../check-master/blockedImport';
 import { importMasterFile } from '../check-master/importMasterFile';
 import type { MasterFileOptions } from '../check-master/masterFileOptions';
 import { getErrorMessage } from '../errors';
@@ -21,12 +23,13 @@ export function loadMaster(
   const filePath = options.master;
   if (filePath === undefined) return EMPTY_ITEM_MASTER;
   const masterImport = importMasterOption(filePath, options);
-  if (masterImport.blockingReason !== null) {
-    throw new InputError(`--master: ${formatBlockedImport(masterImport)}`);
-  }
-  if (masterImport.rejectedCount > 0) {
+  const rowCount = masterImport.report.rejected.count;
+  if (rowCount > 0) {
     printNote(
-      `${filePath}: Rejected rows: ${masterImport.rejectedCount}. check-master lists them.`,
+      englishLocalizer.t('checkMasterCommand.report.rejectedRowsNote', {
+        filePath,
+        rowCount,
+      }),
     );
   }
   return createItemMaster(masterImport, filePath, Date.now());
@@ -38,8 +41,14 @@ function importMasterOption(
   options: MasterFileOptions,
 ): MasterImport {
   try {
-    return importMasterFile(filePath, options);
+    const masterImport = importMasterFile(filePath, options);
+    checkImportLoads(masterImport);
+    return masterImport;
   } catch (error) {
-    throw new InputError(`--master: ${getErrorMessage(error)}`);
+    throw new InputError(
+      createMessage('checkMasterCommand.errors.masterOption', {
+        reason: getErrorMessage(error),
+      }),
+    );
   }
 }

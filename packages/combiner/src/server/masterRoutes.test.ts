@@ -28,13 +28,13 @@ it('applies a chosen column', async () => {
 });
 
 it('asks for the encoding of a file that is not UTF-8', async () => {
-  const { message } = await previewMaster(Buffer.from(MASTER, 'latin1'));
-  expect(message).toMatch('Choose the encoding');
+  const { missingChoice } = await previewMaster(Buffer.from(MASTER, 'latin1'));
+  expect(missingChoice).toBe('encoding');
 });
 
 it('applies a chosen encoding', async () => {
   const preview = await previewMaster(Buffer.from(MASTER, 'latin1'), {
-    encoding: 'windows-1252',
+    options: { encoding: 'windows-1252' },
   });
   expect(preview.firstItems[0].description).toBe('Café');
 });

@@ -1,20 +1,17 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
-import {
-  decodeMasterFile,
-  DEFAULT_ENCODING,
-  MASTER_ENCODINGS,
-  MAX_MASTER_FILE_BYTES,
-} from '@shelftally/data/item-master/import/decodeMasterFile';
+import { columnLayoutSchema } from '@shelftally/data/item-master/import/columnLayouts';
 import { importOptionsSchema } from '@shelftally/data/item-master/import/importOptions';
 import {
   createItemMaster,
   type MasterImport,
-  parseItemMasterCsv,
-} from '@shelftally/data/item-master/import/parseItemMasterCsv';
-import { takePreviewItems } from '@shelftally/data/item-master/import/takePreviewItems';
+  takePreviewItems,
+} from '@shelftally/data/item-master/import/masterImport';
+import { parseItemMaster } from '@shelftally/data/item-master/import/parseItemMaster';
+import { readMasterFile } from '@shelftally/data/item-master/import/readMasterFile';
 import type { MasterItem } from '@shelftally/data/schema';
+import { MAX_FILE_BYTES } from '@shelftally/data/tables/limits';
 
 import { parseJson } from '../parseJson';
 import type { CountStore } from '../storage/CountStore';
@@ -23,8 +20,9 @@ import { runInBatches } from './runInBatches';
 
 const masterRequestSchema = z.object({
   fileName: z.string(),
-  encoding: z.enum(MASTER_ENCODINGS).default(DEFAULT_ENCODING),
+
   options: importOptionsSchema.default({}),
+  layouts: z.array(columnLayoutSchema).default([]),
 });
 
 /** Sent as JSON in the query parameter `request`; the body is the file. */
@@ -38,7 +36,7 @@ export function addMasterRoutes(
   server: FastifyInstance,
   store: CountStore,
 ): void {
-  const routeOptions = { bodyLimit: MAX_MASTER_FILE_BYTES };
+  const routeOptions = { bodyLimit: MAX_FILE_BYTES };
 
   server.post('/api/master/preview', routeOptions, async request =>
     createPreview(await importMaster(request)),
@@ -56,17 +54,15 @@ export function addMasterRoutes(
 
 function parseMasterRequest({ query }: FastifyRequest): MasterRequest {
   const { request } = z.object({ request: z.string() }).parse(query);
-  return parseJson(
-    Buffer.from(request),
-    masterRequestSchema,
-    'an import request',
-  );
+  return parseJson(Buffer.from(request), masterRequestSchema);
 }
 
-function importMaster(request: FastifyRequest): Promise<MasterImport> {
-  const { encoding, options } = parseMasterRequest(request);
-  const text = decodeMasterFile(fileBodySchema.parse(request.body), encoding);
-  return runInBatches(parseItemMasterCsv(text, options));
+async function importMaster(request: FastifyRequest): Promise<MasterImport> {
+  const { options, layouts } = parseMasterRequest(request);
+  const file = await runInBatches(
+    readMasterFile(fileBodySchema.parse(request.body), options.encoding),
+  );
+  return runInBatches(parseItemMaster(file, options, { layouts }));
 }
 
 function createPreview({ pages, ...report }: MasterImport): MasterPreview {

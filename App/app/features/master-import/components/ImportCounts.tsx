@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { formatNumber } from '@shelftally/data/format/numbers';
-import type { MasterImport } from '@shelftally/data/item-master/import/parseItemMasterCsv';
+import type { MasterImport } from '@shelftally/data/item-master/import/masterImport';
 
 import { SummaryTile, SummaryTileGroup } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 
 interface Props {
   masterImport: MasterImport;
@@ -11,19 +11,20 @@ interface Props {
 }
 
 export function ImportCounts({
-  masterImport: { loadedCount, rejectedCount, duplicateCount },
+  masterImport: { loadedCount, report, duplicateCount },
   loadedLabel,
 }: Props): ReactElement {
+  const { t, formatNumber } = useLocalizer();
   return (
     <SummaryTileGroup>
       <SummaryTile label={loadedLabel} value={formatNumber(loadedCount)} />
       <SummaryTile
-        label="Rejected"
-        value={formatNumber(rejectedCount)}
-        valueColor={rejectedCount > 0 ? 'red' : 'text'}
+        label={t('masterImport.report.rejected')}
+        value={formatNumber(report.rejected.count)}
+        valueColor={report.rejected.count > 0 ? 'red' : 'text'}
       />
       <SummaryTile
-        label="Duplicates"
+        label={t('masterImport.report.duplicates')}
         value={formatNumber(duplicateCount)}
         valueColor={duplicateCount > 0 ? 'amber' : 'text'}
       />

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { createMessage, type DisplayText } from '@shelftally/data/i18n/message';
+import type { OptionName } from '@shelftally/data/item-master/import/importOptions';
+
 import {
   ActionRow,
   NoticeBanner,
@@ -7,8 +10,8 @@ import {
   RowGroup,
   ValueRow,
 } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 
-import type { OptionName } from '../describeImportOption';
 import type { ImportFlow } from '../hooks/useImportFlow';
 import { ImportOptionGroups } from './ImportOptionGroups';
 import { ImportPreview } from './ImportPreview';
@@ -25,71 +28,71 @@ export function ImportForm({
   onOpenOption,
   onOpenIssues,
 }: Props): ReactElement {
-  const { fileName, isParsing, masterImport } = flow;
-  const errorMessage = isParsing ? null : getErrorMessage(flow);
-  const requiredOption = getRequiredOption(flow);
-  const isRejected = !requiredOption || flow.result?.status === 'failed';
+  const { t, formatText } = useLocalizer();
+  const { fileName, isParsing, masterImport, changeOptions } = flow;
+  const blockingReason = isParsing ? null : getBlockingReason(flow);
+  const missingChoice = masterImport?.missingChoice;
   return (
     <>
-      {errorMessage !== null && (
+      {blockingReason !== null && (
         <NoticeBanner
-          level={isRejected ? 'error' : 'attention'}
-          title={isRejected ? 'Not imported' : 'Your choice is needed'}
-          message={errorMessage}
+          level={missingChoice ? 'attention' : 'error'}
+          title={t(
+            missingChoice
+              ? 'masterImport.screen.choiceNeeded'
+              : 'masterImport.screen.notImported',
+          )}
+          message={formatText(blockingReason)}
+        />
+      )}
+      {missingChoice && !isParsing && (
+        <OptionChoices
+          name={missingChoice}
+          setup={masterImport}
+          onChoose={changeOptions}
         />
       )}
       <RowGroup>
         {isParsing ? (
           <ProgressRow
-            label={`Reading ${fileName}…`}
+            label={t('masterImport.screen.reading', { fileName })}
             progress={flow.progress}
           />
         ) : (
           fileName !== '' && <ValueRow label={fileName} />
         )}
-        <ActionRow label="Choose another file" onPress={flow.pickFile} />
+        <ActionRow
+          label={t('masterImport.screen.chooseAnotherFile')}
+          onPress={flow.pickFile}
+        />
       </RowGroup>
-      {requiredOption && (
-        <OptionChoices hasHeader name={requiredOption} flow={flow} />
+      {masterImport && (
+        <ImportPreview
+          masterImport={masterImport}
+          onChange={changeOptions}
+          onOpenIssues={onOpenIssues}
+        />
       )}
       {masterImport && masterImport.fileColumns.length > 0 && (
-        <>
-          <ImportPreview
-            masterImport={masterImport}
-            onOpenIssues={onOpenIssues}
-          />
-          <ImportOptionGroups
-            flow={flow}
-            choices={masterImport.choices}
-            onOpenOption={onOpenOption}
-          />
-        </>
+        <ImportOptionGroups
+          setup={masterImport}
+          onChange={changeOptions}
+          onOpenOption={onOpenOption}
+        />
       )}
     </>
   );
 }
 
-function getErrorMessage({ result, saveStatus }: ImportFlow): string | null {
+function getBlockingReason({
+  result,
+  masterImport,
+  saveStatus,
+}: ImportFlow): DisplayText | null {
   if (saveStatus === 'failed') {
-    return 'Could not save the new item master, so nothing was changed. Free some space on the phone, then import again.';
+    return createMessage('masterImport.screen.saveFailed');
   }
-  if (!result || result.status === 'cancelled') return null;
-  return result.status === 'parsed'
-    ? result.masterImport.blockingReason
-    : result.message;
-}
-
-/** Returns the option that the file cannot be read without. */
-function getRequiredOption({ result, options }: ImportFlow): OptionName | null {
-  switch (result?.status) {
-    case 'wrongEncoding':
-      return 'encoding';
-    case 'failed':
-      // A wrongly chosen encoding can decode to text that is then rejected.
-      return options.encoding ? 'encoding' : null;
-    case 'parsed':
-      return result.masterImport.missingChoice;
-    default:
-      return null;
-  }
+  return result?.status === 'failed'
+    ? result.reason
+    : (masterImport?.blockingReason ?? null);
 }

@@ -1,65 +1,73 @@
 import type { ReactElement } from 'react';
 
+import { describeImportOption } from '@shelftally/data/item-master/import/describeImportOption';
 import {
-  type ImportChoices,
+  type ImportOptions,
   MASTER_FIELDS,
+  type OptionName,
 } from '@shelftally/data/item-master/import/importOptions';
+import type { ImportSetup } from '@shelftally/data/item-master/import/masterImport';
 
 import { RowGroup, SwitchRow, ValueRow } from '@app/components';
-
-import { describeImportOption, type OptionName } from '../describeImportOption';
-import type { ImportFlow } from '../hooks/useImportFlow';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 
 interface Props {
-  flow: ImportFlow;
-  choices: ImportChoices;
+  setup: ImportSetup;
+  onChange: (changes: ImportOptions) => void;
   onOpenOption: (name: OptionName) => void;
 }
 
 export function ImportOptionGroups({
-  flow,
-  choices,
+  setup,
+  onChange,
   onOpenOption,
 }: Props): ReactElement {
-  const { options, changeOptions } = flow;
+  const localizer = useLocalizer();
+  const { t } = localizer;
 
   function renderOptionRow(name: OptionName): ReactElement {
-    const option = describeImportOption(name, flow);
-    const selectedChoice = option.choices.find(choice => choice.isSelected);
+    const { label, selectedChoice } = describeImportOption(
+      name,
+      setup,
+      localizer,
+    );
     return (
       <ValueRow
         key={name}
-        label={option.label}
-        value={selectedChoice?.label ?? 'Choose'}
+        label={label}
+        value={selectedChoice?.label ?? t('masterImport.screen.choose')}
         valueColor={selectedChoice ? 'secondaryText' : 'red'}
         onPress={() => onOpenOption(name)}
       />
     );
   }
 
+  // `ImportPreview` has the switch for cents, beside the prices that it changes.
+  const fileOptionNames = setup.fileOptionNames.filter(
+    name => name !== 'hasCentPrices',
+  );
   return (
     <>
       <RowGroup
-        header="Columns"
-        footer='Department, cost and on hand add the department and variance views to Totals. "Code if empty" is for items with no barcode.'
+        header={t('masterImport.form.columns')}
+        footer={t('masterImport.form.columnsFooter')}
       >
         {MASTER_FIELDS.map(renderOptionRow)}
       </RowGroup>
       <RowGroup
-        header="File format"
-        footer="Some store systems leave out the last digit of each barcode, the check digit."
+        header={t('masterImport.form.fileFormat')}
+        footer={t('masterImport.form.fileFormatFooter')}
       >
-        {renderOptionRow('decimalSeparator')}
-        {renderOptionRow('encoding')}
+        {fileOptionNames.map(renderOptionRow)}
         <SwitchRow
-          label="File has column names"
-          isOn={options.hasHeader ?? choices.hasHeader}
-          onChange={hasHeader => changeOptions({ hasHeader })}
+          label={t('masterImport.options.hasHeader')}
+          isOn={setup.choices.hasHeader ?? false}
+          onChange={hasHeader => onChange({ hasHeader })}
         />
         <SwitchRow
-          label="Codes have no check digit"
-          isOn={options.omitsCheckDigits ?? choices.omitsCheckDigits}
-          onChange={omitsCheckDigits => changeOptions({ omitsCheckDigits })}
+          label={t('masterImport.options.omitsCheckDigits')}
+          isOn={setup.choices.omitsCheckDigits ?? false}
+          onChange={omitsCheckDigits => onChange({ omitsCheckDigits })}
         />
       </RowGroup>
     </>

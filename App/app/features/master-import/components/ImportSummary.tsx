@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { MasterImport } from '@shelftally/data/item-master/import/parseItemMasterCsv';
+import type { MasterImport } from '@shelftally/data/item-master/import/masterImport';
 
 import { NoticeBanner } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 
 import { ImportCounts } from './ImportCounts';
 import { RowIssueList } from './RowIssueList';
@@ -12,19 +13,22 @@ export function ImportSummary({
 }: {
   masterImport: MasterImport;
 }): ReactElement {
+  const { t } = useLocalizer();
+  const duplicatesKey = masterImport.choices.addsRepeatedStock
+    ? 'masterImport.screen.duplicatesAdded'
+    : 'masterImport.screen.duplicatesKept';
   const header = (
     <>
       <NoticeBanner
         level="success"
-        title="Item master imported"
-        message={
-          masterImport.duplicateCount > 0
-            ? 'Where a code was listed more than once, its last row was kept.'
-            : undefined
-        }
+        title={t('masterImport.screen.imported')}
+        message={masterImport.duplicateCount > 0 ? t(duplicatesKey) : undefined}
       />
-      <ImportCounts masterImport={masterImport} loadedLabel="Loaded" />
+      <ImportCounts
+        masterImport={masterImport}
+        loadedLabel={t('masterImport.report.loaded')}
+      />
     </>
   );
-  return <RowIssueList report={masterImport} header={header} />;
+  return <RowIssueList report={masterImport.report} header={header} />;
 }

@@ -1,34 +1,31 @@
 import type { ReactElement } from 'react';
 
-import { ChoiceRow, RowGroup } from '@app/components';
+import { describeImportOption } from '@shelftally/data/item-master/import/describeImportOption';
+import type {
+  ImportOptions,
+  OptionName,
+} from '@shelftally/data/item-master/import/importOptions';
+import type { ImportSetup } from '@shelftally/data/item-master/import/masterImport';
 
-import { describeImportOption, type OptionName } from '../describeImportOption';
-import type { ImportFlow } from '../hooks/useImportFlow';
+import { ChoiceRow, RowGroup } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 
 interface Props {
   name: OptionName;
-  flow: ImportFlow;
-  hasHeader?: boolean;
-  onChoose?: () => void;
+  setup: ImportSetup;
+  /** `changes` is empty for the choice that is already selected. */
+  onChoose: (changes: ImportOptions) => void;
 }
 
-export function OptionChoices({
-  name,
-  flow,
-  hasHeader,
-  onChoose,
-}: Props): ReactElement {
-  const { label, choices } = describeImportOption(name, flow);
+export function OptionChoices({ name, setup, onChoose }: Props): ReactElement {
+  const { choices } = describeImportOption(name, setup, useLocalizer());
   return (
-    <RowGroup header={hasHeader ? label : undefined}>
+    <RowGroup>
       {choices.map(({ changes, ...rowProps }, index) => (
         <ChoiceRow
           key={index}
           {...rowProps}
-          onPress={() => {
-            flow.changeOptions(changes);
-            onChoose?.();
-          }}
+          onPress={() => onChoose(rowProps.isSelected ? {} : changes)}
         />
       ))}
     </RowGroup>

@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { formatNumber } from '@shelftally/data/format/numbers';
-import type { RowReport } from '@shelftally/data/item-master/import/readItems';
+import {
+  countRowIssues,
+  ROW_ISSUE_KINDS,
+  type RowReport,
+} from '@shelftally/data/item-master/import/rowReport';
 
 import { EmptyState, RecordList, ValueRow } from '@app/components';
-
-import { countRowIssues } from '../countRowIssues';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 
 interface Props {
   report: RowReport;
@@ -14,23 +16,30 @@ interface Props {
 
 /** The rows of a file that need checking, each with its line and reason. */
 export function RowIssueList({ report, header }: Props): ReactElement {
-  const issues = [
-    ...report.rejectedRows.map(issue => ({ ...issue, kind: 'Rejected' })),
-    ...report.skippedRows.map(issue => ({ ...issue, kind: 'Skipped' })),
-    ...report.ignoredValues.map(issue => ({ ...issue, kind: 'Loaded' })),
-  ];
+  const { t, formatText } = useLocalizer();
+  const issues = ROW_ISSUE_KINDS.flatMap(kind =>
+    report[kind].issues.map((issue, index) => ({ ...issue, kind, index })),
+  );
   const unlistedCount = countRowIssues(report) - issues.length;
   return (
     <RecordList
       getRows={limit => issues.slice(0, limit)}
-      getKey={({ line, reason }) => `${line} ${reason}`}
+      getKey={({ kind, index }) => `${kind} ${index}`}
       renderRow={({ line, reason, kind }) => (
-        <ValueRow label={`Line ${line}`} detail={reason} value={kind} />
+        <ValueRow
+          label={t('masterImport.report.line', { line })}
+          detail={formatText(reason)}
+          value={t(`masterImport.issueKinds.${kind}`)}
+        />
       )}
       header={header}
       footer={
         unlistedCount > 0 && (
-          <EmptyState message={`And ${formatNumber(unlistedCount)} more`} />
+          <EmptyState
+            message={t('masterImport.screen.unlistedRows', {
+              count: unlistedCount,
+            })}
+          />
         )
       }
     />

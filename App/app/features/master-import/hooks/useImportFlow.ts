@@ -1,18 +1,21 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { MasterImport } from '@shelftally/data/item-master/import/parseItemMasterCsv';
+import { createMessage } from '@shelftally/data/i18n/message';
+import {
+  type ImportOptions,
+  mergeImportOptions,
+} from '@shelftally/data/item-master/import/importOptions';
+import {
+  applyPendingOptions,
+  type MasterImport,
+} from '@shelftally/data/item-master/import/masterImport';
 
 import { useFilePicker } from '@app/hooks/useFilePicker';
 import { useJob } from '@app/jobs/useJob';
 import { useAppDispatch } from '@app/redux/hooks';
 import type { PickedFile } from '@app/services/FilePicker';
 
-import {
-  parseMasterFile,
-  type ParseOptions,
-  type ParseResult,
-  UNREADABLE_FILE_MESSAGE,
-} from '../parseMasterFile';
+import { parsePickedFile, type ParseResult } from '../parsePickedFile';
 import { commitMasterImport } from '../thunks';
 import { takePendingFile } from './useStartImport';
 
@@ -20,18 +23,17 @@ type SaveStatus = 'idle' | 'saving' | 'saved' | 'failed';
 
 export interface ImportFlow {
   fileName: string;
-  /** The user's overrides. */
-  options: ParseOptions;
   isParsing: boolean;
   progress: number | undefined;
   /** While `isParsing`, the result of the previous options. */
   result: ParseResult | undefined;
+  /** The parsed `result`, whose `choices` already show the latest options. */
   masterImport: MasterImport | null;
   canConfirm: boolean;
   saveStatus: SaveStatus;
   pickFile: () => void;
   /** Merges `changes` into `options`, and restarts the parse. */
-  changeOptions: (changes: ParseOptions) => void;
+  changeOptions: (changes: ImportOptions) => void;
   confirmImport: () => void;
 }
 
@@ -39,18 +41,21 @@ export interface ImportFlow {
 export function useImportFlow(): ImportFlow {
   const dispatch = useAppDispatch();
   const [file, setFile] = useState<PickedFile | null>(null);
-  const [options, setOptions] = useState<ParseOptions>({});
+  const [options, setOptions] = useState<ImportOptions>({});
   const [saveStatus, setSaveStatus] = useState<SaveStatus>('idle');
   const { isRunning, progress, result, startJob, resetJob } =
     useJob<ParseResult>();
-  const masterImport = result?.status === 'parsed' ? result.masterImport : null;
+  const masterImport =
+    result?.status === 'parsed'
+      ? applyPendingOptions(result.masterImport, options)
+      : null;
 
-  function startParse(nextFile: PickedFile, nextOptions: ParseOptions): void {
+  function startParse(nextFile: PickedFile, nextOptions: ImportOptions): void {
     setFile(nextFile);
     setOptions(nextOptions);
     setSaveStatus('idle');
     startJob(batchOptions =>
-      parseMasterFile(nextFile, nextOptions, batchOptions),
+      dispatch(parsePickedFile(nextFile, nextOptions, batchOptions)),
     );
   }
 
@@ -65,14 +70,12 @@ export function useImportFlow(): ImportFlow {
     setSaveStatus('idle');
     startJob(async () => ({
       status: 'failed',
-      message: UNREADABLE_FILE_MESSAGE,
+      reason: createMessage('masterImport.screen.unreadableFile'),
     }));
   }
 
-  function changeOptions(changes: ParseOptions): void {
-    if (!file) return;
-    const columns = { ...options.columns, ...changes.columns };
-    startParse(file, { ...options, ...changes, columns });
+  function changeOptions(changes: ImportOptions): void {
+    if (file) startParse(file, mergeImportOptions(options, changes));
   }
 
   async function confirmImport(): Promise<void> {
@@ -91,7 +94,6 @@ export function useImportFlow(): ImportFlow {
 
   return {
     fileName: file?.name ?? '',
-    options,
     isParsing: isRunning,
     progress,
     result,

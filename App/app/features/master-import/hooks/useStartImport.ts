@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { createMessage } from '@shelftally/data/i18n/message';
+
 import { announceNotice } from '@app/features/notices/thunks';
 import { useFilePicker } from '@app/hooks/useFilePicker';
 import { useAppDispatch } from '@app/redux/hooks';
 import type { PickedFile } from '@app/services/FilePicker';
-
-import { UNREADABLE_FILE_MESSAGE } from '../parseMasterFile';
 
 // A `PickedFile` is not serializable, so it cannot be a route parameter.
 let pendingFile: PickedFile | null = null;
@@ -31,7 +31,10 @@ export function useStartImport(): () => void {
     },
     () =>
       dispatch(
-        announceNotice({ level: 'error', messages: [UNREADABLE_FILE_MESSAGE] }),
+        announceNotice({
+          level: 'error',
+          messages: [createMessage('masterImport.screen.unreadableFile')],
+        }),
       ),
   );
 }

@@ -25,6 +25,11 @@ async function openImport(file) {
   return app;
 }
 
+async function chooseEncoding(label) {
+  await pressButton(/^Encoding/);
+  await pressRadio(label);
+}
+
 it('loads a clean file with Import and Done', async () => {
   await openImport(createPickedFile(CSV));
   await pressButton('Import');
@@ -85,6 +90,9 @@ it('stores the check-digit choice', async () => {
 
 it('offers the encodings for a file that is not UTF-8', async () => {
   await openImport(createPickedFile('1001,Café,1.50\n', 'latin1'));
+  expect(
+    screen.getByRole('radio', { name: 'Cyrillic (Windows-1251)' }),
+  ).toHaveTextContent(/1001,Cafй,1.50/);
   await pressRadio('Western (Windows-1252)');
   expect(screen.getByText('Café')).toBeVisible();
 });
@@ -107,28 +115,49 @@ it('disables Import for a file with no loadable row', async () => {
 });
 
 it('disables Import until a changed choice is parsed', async () => {
-  const file = createPickedFile(CSV);
+  const file = createPickedFile('1001,Café,1.50\n', 'latin1');
   await openImport(file);
+  await pressRadio('Western (Windows-1252)');
   file.readBytes.mockReturnValueOnce(new Promise(() => {}));
-  await setSwitch('Codes have no check digit', true);
+  await chooseEncoding('Cyrillic (Windows-1251)');
   expect(getButton('Import')).toBeDisabled();
 });
 
 it('discards a parse that a later choice superseded', async () => {
-  const file = createPickedFile(CSV);
+  const file = createPickedFile('1001,Café,1.50\n', 'latin1');
   const { store } = await openImport(file);
+  await pressRadio('Western (Mac Roman)');
   const bytes = await file.readBytes();
   file.readBytes.mockReturnValueOnce(
-    new Promise(resolve => setTimeout(resolve, 1000, bytes)),
+    new Promise(resolve => setTimeout(resolve, 10_000, bytes)),
   );
-  await setSwitch('Codes have no check digit', true);
-  await setSwitch('Codes have no check digit', false);
-  await advanceTime(1000);
+  await chooseEncoding('Cyrillic (Windows-1251)');
+  await chooseEncoding('Western (Windows-1252)');
+  await advanceTime(10_000);
   await pressButton('Import');
-  expect(store.getState().itemMaster.metadata).toMatchObject({
-    fileName: 'store.csv',
-    omitsCheckDigits: false,
-  });
+  expect(listItems(store)).toMatchObject([{ description: 'Café' }]);
+});
+
+it('shows n/a for a file loaded with "No price"', async () => {
+  await openImport(createPickedFile('UPC,Name,Stock\n1001,Tea,7\n'));
+  await pressRadio('No price');
+  expect(screen.getByText('n/a')).toBeVisible();
+});
+
+it('converts whole prices with "These are cents"', async () => {
+  await openImport(createPickedFile('1001,Tea,150\n'));
+  await setSwitch('These are cents', true);
+  expect(screen.getByText('1.50')).toBeVisible();
+});
+
+it('names the columns that it remembered', async () => {
+  await openImport(createPickedFile('UPC,Name,Tag\n1001,Tea,1.5\n'));
+  await pressRadio('Tag');
+  await pressButton('Import');
+  await pressButton('Done');
+  await pressButton('Import item master');
+  expect(screen.getByText('Price: Tag')).toBeVisible();
+  expect(getButton('Import')).toBeEnabled();
 });
 
 it('resets the choices for another file', async () => {

@@ -1,6 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { usePreventRemove } from '@react-navigation/native';
 
+import { describeImportOption } from '@shelftally/data/item-master/import/describeImportOption';
+import type { OptionName } from '@shelftally/data/item-master/import/importOptions';
+
 import {
   ModalLayout,
   ProgressRow,
@@ -8,20 +11,21 @@ import {
   ScreenLayout,
 } from '@app/components';
 import { useWakeLock } from '@app/hooks/useWakeLock';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import type { ScreenProps } from '@app/navigation/routes';
 
 import { ImportForm } from '../components/ImportForm';
 import { ImportSummary } from '../components/ImportSummary';
 import { OptionChoices } from '../components/OptionChoices';
 import { RowIssueList } from '../components/RowIssueList';
-import { describeImportOption, type OptionName } from '../describeImportOption';
 import { useImportFlow } from '../hooks/useImportFlow';
-
-const TITLE = 'New item master';
 
 export function ImportMasterScreen({
   navigation,
 }: ScreenProps<'ImportMaster'>): ReactElement {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const title = t('masterImport.screen.title');
   const flow = useImportFlow();
   const { masterImport, saveStatus } = flow;
   const [subpage, setSubpage] = useState<OptionName | 'issues' | null>(null);
@@ -36,9 +40,9 @@ export function ImportMasterScreen({
 
   if (saveStatus === 'saving') {
     return (
-      <ModalLayout title={TITLE}>
+      <ModalLayout title={title}>
         <RowGroup>
-          <ProgressRow label="Saving the items…" />
+          <ProgressRow label={t('masterImport.screen.saving')} />
         </RowGroup>
       </ModalLayout>
     );
@@ -47,8 +51,8 @@ export function ImportMasterScreen({
     return (
       <ModalLayout
         hasList
-        title={TITLE}
-        confirmAction={{ label: 'Done', onPress: navigation.goBack }}
+        title={title}
+        confirmAction={{ label: t('common.done'), onPress: navigation.goBack }}
       >
         <ImportSummary masterImport={masterImport} />
       </ModalLayout>
@@ -56,18 +60,29 @@ export function ImportMasterScreen({
   }
   if (subpage === 'issues') {
     return (
-      <ScreenLayout hasList title="Rows to check" onBack={closeSubpage}>
-        {masterImport && <RowIssueList report={masterImport} />}
+      <ScreenLayout
+        hasList
+        title={t('masterImport.screen.rowsToCheck')}
+        onBack={closeSubpage}
+      >
+        {masterImport && <RowIssueList report={masterImport.report} />}
       </ScreenLayout>
     );
   }
-  if (subpage !== null) {
+  if (subpage !== null && masterImport) {
     return (
       <ScreenLayout
-        title={describeImportOption(subpage, flow).label}
+        title={describeImportOption(subpage, masterImport, localizer).label}
         onBack={closeSubpage}
       >
-        <OptionChoices name={subpage} flow={flow} onChoose={closeSubpage} />
+        <OptionChoices
+          name={subpage}
+          setup={masterImport}
+          onChoose={changes => {
+            flow.changeOptions(changes);
+            closeSubpage();
+          }}
+        />
       </ScreenLayout>
     );
   }
@@ -75,10 +90,10 @@ export function ImportMasterScreen({
   return (
     <ModalLayout
       key={masterImport?.missingChoice ?? flow.result?.status}
-      title={TITLE}
+      title={title}
       onCancel={navigation.goBack}
       confirmAction={{
-        label: 'Import',
+        label: t('masterImport.form.import'),
         isDisabled: !flow.canConfirm,
         onPress: flow.confirmImport,
       }}

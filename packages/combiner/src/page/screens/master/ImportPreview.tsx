@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { formatNumber, formatPrice } from '@shelftally/data/format/numbers';
+import { createMessage } from '@shelftally/data/i18n/message';
+import { describeRememberedColumns } from '@shelftally/data/item-master/import/describeImportOption';
 import type { MasterItem } from '@shelftally/data/schema';
 
 import type { MasterPreview } from '../../../server/masterRoutes';
@@ -9,15 +10,31 @@ import { type Column, DataTable } from '../../components/DataTable';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { RowGroup } from '../../components/RowGroup';
 import { SummaryTiles } from '../../components/SummaryTiles';
+import { useLocalizer } from '../../LocalizerContext';
 
 const ITEM_COLUMNS: Column<MasterItem>[] = [
   CODE_COLUMN,
   DESCRIPTION_COLUMN,
-  { header: 'Department', renderCell: item => item.department },
   {
-    header: 'Price',
+    header: createMessage('common.department'),
+    renderCell: item => item.department,
+  },
+  {
+    header: createMessage('masterImport.optionNames.onHand'),
     kind: 'number',
-    renderCell: item => formatPrice(item.unitPrice ?? null),
+    renderCell: ({ onHandQuantity }, { formatNumber }) =>
+      onHandQuantity !== undefined && formatNumber(onHandQuantity),
+  },
+  {
+    header: createMessage('common.cost'),
+    kind: 'number',
+    renderCell: ({ unitCost }, { formatPrice }) =>
+      unitCost !== undefined && formatPrice(unitCost),
+  },
+  {
+    header: createMessage('common.price'),
+    kind: 'number',
+    renderCell: (item, { formatPrice }) => formatPrice(item.unitPrice ?? null),
   },
 ];
 
@@ -26,19 +43,38 @@ export function ImportPreview({
 }: {
   preview: MasterPreview;
 }): ReactNode {
+  const localizer = useLocalizer();
+  const { t, formatNumber, formatText } = localizer;
   if (preview.blockingReason !== null) {
-    return <NoticeBanner tone="error">{preview.blockingReason}</NoticeBanner>;
+    return (
+      <NoticeBanner tone={preview.missingChoice ? 'warning' : 'error'}>
+        {formatText(preview.blockingReason)}
+      </NoticeBanner>
+    );
   }
+  const rememberedColumns = describeRememberedColumns(preview, localizer);
   return (
     <>
+      {rememberedColumns.length > 0 && (
+        <NoticeBanner tone="warning">
+          <strong>{t('masterImport.form.rememberedColumns')}</strong>
+          {rememberedColumns.map(text => (
+            <div key={text}>{text}</div>
+          ))}
+        </NoticeBanner>
+      )}
       <SummaryTiles
         values={{
-          'Items to load': formatNumber(preview.loadedCount),
-          Rejected: formatNumber(preview.rejectedCount),
-          Duplicates: formatNumber(preview.duplicateCount),
+          [t('combinerMaster.itemsToLoad')]: formatNumber(preview.loadedCount),
+          [t('masterImport.report.rejected')]: formatNumber(
+            preview.report.rejected.count,
+          ),
+          [t('masterImport.report.duplicates')]: formatNumber(
+            preview.duplicateCount,
+          ),
         }}
       />
-      <RowGroup title="First rows">
+      <RowGroup title={t('masterImport.report.firstRows')}>
         <DataTable columns={ITEM_COLUMNS} rows={preview.firstItems} />
       </RowGroup>
     </>

@@ -6,39 +6,39 @@ import { useChange, useOverview } from '../../api/queries';
 import { RowGroup } from '../../components/RowGroup';
 import { SelectRow } from '../../components/SelectRow';
 import { TextField } from '../../components/TextField';
-
-const PRESET_OPTIONS = LABEL_PATTERN_PRESETS.map(({ name, pattern }) => ({
-  value: pattern,
-  label: name,
-}));
+import { useLocalizer } from '../../LocalizerContext';
 
 export function LabelPatternsGroup(): ReactNode {
+  const { t, formatText } = useLocalizer();
   const { labelPatterns } = useOverview();
   const { mutate, error } = useChange('label-patterns');
   const [newPattern, setNewPattern] = useState('');
   return (
     <RowGroup
-      title="Scale labels"
-      footer="Use the same patterns as the phones, so that the amounts agree. A digit is literal, I is the item, P the price in cents, W the weight in thousandths, X is ignored and C is the check digit."
+      title={t('settings.labelPatterns.title')}
+      footer={t('combinerMaster.labelPatterns.footer')}
     >
       {labelPatterns.map(pattern => (
         <div key={pattern} className="row">
           <span className="grow code">{pattern}</span>
           <button
             className="error"
-            aria-label={`Remove ${pattern}`}
+            aria-label={t('combinerMaster.labelPatterns.remove', { pattern })}
             onClick={() =>
               mutate(labelPatterns.filter(other => other !== pattern))
             }
           >
-            Remove
+            {t('common.remove')}
           </button>
         </div>
       ))}
       <SelectRow
-        label="Start from a preset"
+        label={t('combinerMaster.labelPatterns.preset')}
         value={newPattern}
-        options={PRESET_OPTIONS}
+        options={LABEL_PATTERN_PRESETS.map(({ name, pattern }) => ({
+          value: pattern,
+          label: formatText(name),
+        }))}
         onChange={setNewPattern}
       />
       <form
@@ -52,13 +52,15 @@ export function LabelPatternsGroup(): ReactNode {
       >
         <div className="grow">
           <TextField
-            label="Pattern"
+            label={t('combinerMaster.labelPatterns.pattern')}
             value={newPattern}
             error={error}
             onChange={setNewPattern}
           />
         </div>
-        <button className="primary">Add pattern</button>
+        <button className="primary">
+          {t('combinerMaster.labelPatterns.add')}
+        </button>
       </form>
     </RowGroup>
   );

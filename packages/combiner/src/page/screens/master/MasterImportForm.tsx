@@ -2,9 +2,11 @@ import { type ReactNode, useId, useState } from 'react';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 
 import {
-  checkMasterFileSize,
-  DEFAULT_ENCODING,
-} from '@shelftally/data/item-master/import/decodeMasterFile';
+  type ImportOptions,
+  mergeImportOptions,
+} from '@shelftally/data/item-master/import/importOptions';
+import { applyPendingOptions } from '@shelftally/data/item-master/import/masterImport';
+import { checkFileSize } from '@shelftally/data/tables/limits';
 
 import type {
   MasterPreview,
@@ -13,10 +15,11 @@ import type {
 import { postFile } from '../../api/requests';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/NoticeBanner';
-import { ColumnChoices } from './ColumnChoices';
-import { FileChoices } from './FileChoices';
+import { useLocalizer } from '../../LocalizerContext';
+import { ImportChoices } from './ImportChoices';
 import { ImportPreview } from './ImportPreview';
 import { RowIssueGroups } from './RowIssueGroups';
+import { readStoredLayouts, storeLayout } from './storedLayouts';
 
 interface Props {
   file: File;
@@ -25,29 +28,28 @@ interface Props {
 }
 
 export function MasterImportForm({ file, onClose }: Props): ReactNode {
+  const { t } = useLocalizer();
   const formId = useId();
-  const [request, setRequest] = useState<MasterRequest>({
-    fileName: file.name,
-    encoding: DEFAULT_ENCODING,
-    options: {},
-  });
+  const [options, setOptions] = useState<ImportOptions>({});
   const previewQuery = useQuery({
     // The ID separates two picks of an edited file with the same name.
-    queryKey: ['master-preview', formId, request],
-    queryFn: () => postMaster('master/preview', file, request),
+    queryKey: ['master-preview', formId, options],
+    queryFn: () => postMaster('master/preview', file, options),
     placeholderData: keepPreviousData,
   });
   const confirmation = useMutation({
-    mutationFn: () => postMaster('master', file, request),
+    mutationFn: () => postMaster('master', file, options),
+    onSuccess: ({ layout }) => layout && storeLayout(layout),
   });
-  const preview = previewQuery.data;
+  const preview =
+    previewQuery.data && applyPendingOptions(previewQuery.data, options);
   const isBusy = previewQuery.isFetching || confirmation.isPending;
 
   return (
     <>
       <div className="toolbar">
         <button disabled={confirmation.isPending} onClick={() => onClose()}>
-          Cancel
+          {t('common.cancel')}
         </button>
         <strong className="grow">{file.name}</strong>
         <button
@@ -55,27 +57,27 @@ export function MasterImportForm({ file, onClose }: Props): ReactNode {
           disabled={isBusy || preview?.blockingReason !== null}
           onClick={() => confirmation.mutate(undefined, { onSuccess: onClose })}
         >
-          Import
+          {t('masterImport.form.import')}
         </button>
       </div>
       <ErrorBanner error={previewQuery.error ?? confirmation.error} />
-      {previewQuery.isPending && <EmptyState>Reading the file…</EmptyState>}
-      {preview && <ImportPreview preview={preview} />}
-      <div className="columns">
-        <FileChoices
-          request={request}
-          choices={preview?.choices}
-          onChange={setRequest}
-        />
-        {preview && (
-          <ColumnChoices
-            request={request}
+      {previewQuery.isPending && (
+        <EmptyState>
+          {t('masterImport.screen.reading', { fileName: file.name })}
+        </EmptyState>
+      )}
+      {preview && (
+        <>
+          <ImportPreview preview={preview} />
+          <ImportChoices
             preview={preview}
-            onChange={setRequest}
+            onChange={changes =>
+              setOptions(mergeImportOptions(options, changes))
+            }
           />
-        )}
-      </div>
-      {preview && <RowIssueGroups report={preview} />}
+          <RowIssueGroups report={preview.report} />
+        </>
+      )}
     </>
   );
 }
@@ -83,9 +85,14 @@ export function MasterImportForm({ file, onClose }: Props): ReactNode {
 async function postMaster(
   path: string,
   file: File,
-  request: MasterRequest,
+  options: ImportOptions,
 ): Promise<MasterPreview> {
-  checkMasterFileSize(file.size);
+  checkFileSize(file.size);
+  const request: MasterRequest = {
+    fileName: file.name,
+    options,
+    layouts: readStoredLayouts(),
+  };
   const query = new URLSearchParams({ request: JSON.stringify(request) });
   return postFile(`${path}?${query}`, file);
 }

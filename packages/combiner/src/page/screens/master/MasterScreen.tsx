@@ -1,8 +1,5 @@
 import { type ReactNode, useState } from 'react';
 
-import { formatCount } from '@shelftally/data/format/counts';
-import { formatNumber } from '@shelftally/data/format/numbers';
-
 import type { MasterPreview } from '../../../server/masterRoutes';
 import { useOverview } from '../../api/queries';
 import { EmptyState } from '../../components/EmptyState';
@@ -10,12 +7,13 @@ import { FilePickerRow } from '../../components/FilePickerRow';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { RowGroup } from '../../components/RowGroup';
 import { ValueRow } from '../../components/ValueRow';
-import { formatTime } from '../../format';
+import { useLocalizer } from '../../LocalizerContext';
 import { LabelPatternsGroup } from './LabelPatternsGroup';
 import { MasterImportForm } from './MasterImportForm';
 import { RowIssueGroups } from './RowIssueGroups';
 
 export function MasterScreen(): ReactNode {
+  const { t, formatNumber, formatDateTime } = useLocalizer();
   const { master } = useOverview();
   const [file, setFile] = useState<File>();
   const [result, setResult] = useState<MasterPreview>();
@@ -34,32 +32,40 @@ export function MasterScreen(): ReactNode {
   return (
     <>
       {result && (
-        <NoticeBanner tone={result.rejectedCount > 0 ? 'warning' : 'success'}>
-          {formatCount(result.loadedCount, 'item')} loaded,{' '}
-          {formatCount(result.rejectedCount, 'row')} rejected.
+        <NoticeBanner
+          tone={result.report.rejected.count > 0 ? 'warning' : 'success'}
+        >
+          {t('combinerMaster.itemsLoaded', { count: result.loadedCount })}{' '}
+          {t('combinerMaster.rowsRejected', {
+            count: result.report.rejected.count,
+          })}
         </NoticeBanner>
       )}
       <RowGroup
-        title="Loaded master"
-        footer="The master gives the count its descriptions, prices and departments. A new one replaces it."
+        title={t('combinerMaster.loadedMaster')}
+        footer={t('combinerMaster.loadedMasterFooter')}
       >
         {master ? (
           <>
-            <ValueRow label="File">{master.fileName}</ValueRow>
-            <ValueRow label="Items">{formatNumber(master.itemCount)}</ValueRow>
-            <ValueRow label="Imported">
-              {formatTime(master.importedAt)}
+            <ValueRow label={t('combinerMaster.file')}>
+              {master.fileName}
+            </ValueRow>
+            <ValueRow label={t('combinerMaster.items')}>
+              {formatNumber(master.itemCount)}
+            </ValueRow>
+            <ValueRow label={t('combinerMaster.imported')}>
+              {formatDateTime(master.importedAt)}
             </ValueRow>
           </>
         ) : (
-          <EmptyState>No item master loaded.</EmptyState>
+          <EmptyState>{t('combinerMaster.empty')}</EmptyState>
         )}
         <FilePickerRow
-          label="Import item master…"
+          label={t('combinerMaster.importMaster')}
           onPick={files => setFile(files[0])}
         />
       </RowGroup>
-      {result && <RowIssueGroups report={result} />}
+      {result && <RowIssueGroups report={result.report} />}
       <LabelPatternsGroup />
     </>
   );

@@ -1,4 +1,8 @@
-import { createItemMaster, parseItemMasterCsv } from './parseItemMasterCsv';
+import { getThrownText } from '../../../test/getThrownText';
+import { runToCompletion } from '../../batchJob';
+import { createItemMaster } from './masterImport';
+import { parseItemMaster } from './parseItemMaster';
+import { readMasterFile } from './readMasterFile';
 import { createLines, importCsv } from './test/importCsv';
 
 const HEADER = 'Code,Name,Price';
@@ -86,13 +90,41 @@ describe('file layout', () => {
       'Code,Name,Cost,Price',
       '2,Tea,1,3',
     ];
-    expect(() => importCsv(lines)).toThrow('Line 3 starts a second table');
+    expect(getThrownText(() => importCsv(lines))).toMatch(
+      'Line 3 starts a second table',
+    );
   });
 
   it('reads a price that is marked as text', () => {
     expect(
       importCsv([HEADER, '1,Milk,="2.49"', "2,Return,'-0.25"]).prices,
     ).toEqual({ 1: 249, 2: -25 });
+  });
+
+  it.each(['Acme Total Security 1 year', 'Colgate Total', 'Total Gym'])(
+    'loads %j from a file whose codes are names',
+    name => {
+      expect(
+        importCsv([
+          ',Quantity,Rate,Value',
+          'Mouse,5,3,15',
+          `${name},2,20,40`,
+          'Grand Total,7,23,55',
+        ]).prices,
+      ).toEqual({ Mouse: 300, [name]: 2000 });
+    },
+  );
+
+  it('rejects an invalid first row among codes of letters', () => {
+    expect(importCsv('MILK,Milk,ask\nTEA,Tea,3').rejectedRows).toMatchObject([
+      { line: 1 },
+    ]);
+  });
+
+  it('lists a header with no known name as skipped', () => {
+    expect(importCsv('Kod,Nazwa,Cena\n1,Mleko,2.49').skippedRows).toEqual([
+      { line: 1, reason: 'Read as column names' },
+    ]);
   });
 
   it('loads products named Total', () => {
@@ -107,6 +139,11 @@ describe('file layout', () => {
     ',Milk,2.49',
     '7,Milk',
     '7,Milk, 1 l,2.49',
+    '7,,',
+    ',Milk,',
+    ',Milk,ask',
+    'milk,Milk,',
+    'milk,Milk,N/A',
   ])('rejects the invalid first row %j of a headerless file', row => {
     expect(importCsv([row, '2,Tea,3.00'])).toMatchObject({
       loadedCount: 1,
@@ -237,15 +274,18 @@ describe('large files', () => {
   );
 
   it('yield increasing progress', () => {
-    const fractions = [...parseItemMasterCsv(ROWS.join('\n'))];
+    const file = runToCompletion(readMasterFile(Buffer.from(ROWS.join('\n'))));
+    const fractions = [...parseItemMaster(file)];
     expect(new Set(fractions).size).toBeGreaterThan(4);
     expect(fractions).toEqual([...fractions].sort((a, b) => a - b));
   });
 
   it('count every rejected row and list the first 1,000', () => {
-    const { rejectedCount, rejectedRows } = importCsv(
-      createLines(1200, index => `${index},Milk,call`),
-    );
+    const { rejectedCount, rejectedRows } = importCsv([
+      HEADER,
+      '0,Tea,1',
+      ...createLines(1200, index => `${index},Milk,call`),
+    ]);
     expect([rejectedCount, rejectedRows.length]).toEqual([1200, 1000]);
   });
 
@@ -254,7 +294,7 @@ describe('large files', () => {
     ['1,000 columns', '1,'.repeat(1000)],
     ['1,000,000 characters', 'A'.repeat(1_100_000)],
   ])('are rejected past %s', (limit, csv) => {
-    expect(() => importCsv(csv)).toThrow(limit);
+    expect(getThrownText(() => importCsv(csv))).toMatch(limit);
   });
 });
 
@@ -278,10 +318,10 @@ describe('createItemMaster', () => {
     ['', 'no items'],
     [HEADER, 'no items'],
     ['1 Milk 2.49', 'only one column'],
-    ['1,Milk,call', 'No row can be loaded'],
+    [',Milk,2.49', 'No row can be loaded'],
   ])('rejects the import of %j', (csv, message) => {
-    expect(() => createItemMaster(importCsv(csv), 'items.csv', 1000)).toThrow(
-      message,
-    );
+    expect(
+      getThrownText(() => createItemMaster(importCsv(csv), 'items.csv', 1000)),
+    ).toMatch(message);
   });
 });

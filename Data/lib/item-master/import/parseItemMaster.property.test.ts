@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { formatCsvPrice } from '../../exports/csv';
 import { InputError } from '../../InputError';
 import { masterItemSchema } from '../../schema';
+import { formatPlainPrice } from '../../valuation/plainFormat';
 import { createLines, importCsv } from './test/importCsv';
 
 const HEADER = ['Code', 'Description', 'Price'];
@@ -40,7 +40,7 @@ it('reads back the items of any CSV dialect', () => {
         const rows = items.map(item => [
           item.code,
           item.description,
-          formatCsvPrice(item.unitPrice).replace('.', separator),
+          formatPlainPrice(item.unitPrice).replace('.', separator),
         ]);
         expect(
           importCsv(Papa.unparse([...headerRows, ...rows], dialect)).items,

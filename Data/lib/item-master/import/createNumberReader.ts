@@ -1,0 +1,43 @@
+import type { DecimalSeparator } from '../../tables/parseNumber';
+import type { Row } from '../../tables/row';
+import { removeTextMarker } from './cleanCell';
+
+/** Returns null for an empty or unreadable cell. */
+export type NumberReader = (row: Row) => number | null;
+export type NumberParser = (
+  text: string,
+  decimalSeparator: DecimalSeparator,
+) => number | null;
+
+const MAX_CACHE_SIZE = 20_000;
+
+/** `decimalSeparator` applies to text. A sheet's number cell always has a point. */
+export function createNumberReader(
+  columnIndex: number,
+  parse: NumberParser,
+  decimalSeparator: DecimalSeparator,
+): NumberReader {
+  const parseText = memoizeParser(parse, decimalSeparator);
+  const parseNumberCell = memoizeParser(parse, '.');
+  return ({ cells, numberIndexes }) => {
+    const cell = cells[columnIndex] ?? '';
+    return numberIndexes?.includes(columnIndex)
+      ? parseNumberCell(cell)
+      : parseText(cell);
+  };
+}
+
+/** A store has few distinct prices, and without a JIT parsing one is slow. */
+function memoizeParser(
+  parse: NumberParser,
+  decimalSeparator: DecimalSeparator,
+): (cell: string) => number | null {
+  const cache = new Map<string, number | null>();
+  return cell => {
+    const cachedValue = cache.get(cell);
+    if (cachedValue !== undefined) return cachedValue;
+    const value = parse(removeTextMarker(cell), decimalSeparator);
+    if (cache.size < MAX_CACHE_SIZE) cache.set(cell, value);
+    return value;
+  };
+}

@@ -1,5 +1,0 @@
-export {
-  isNumberText,
-  parseNumber,
-  parsePrice,
-} from '../../tables/parseNumber';
