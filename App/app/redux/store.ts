@@ -27,6 +27,10 @@ import {
   itemMasterSlice,
 } from '@app/features/item-master/slice';
 import { licenceFormat, licenceSlice } from '@app/features/licence/slice';
+import {
+  columnLayoutsFormat,
+  columnLayoutsSlice,
+} from '@app/features/master-import/slice';
 import { noticesSlice } from '@app/features/notices/slice';
 import { settingsFormat, settingsSlice } from '@app/features/settings/slice';
 import { shelfCheckSlice } from '@app/features/shelf-check/slice';
@@ -49,6 +53,7 @@ import { getManifestKey } from './persistence/storageFormat';
 const SLICE_FORMATS = {
   addedItems: addedItemsFormat,
   exportOptions: exportOptionsFormat,
+  columnLayouts: columnLayoutsFormat,
   inventory: inventoryFormat,
   itemMaster: itemMasterFormat,
   licence: licenceFormat,
@@ -60,6 +65,7 @@ export type PersistedSliceName = keyof typeof SLICE_FORMATS;
 export interface RootState {
   addedItems: ReturnType<typeof addedItemsSlice.reducer>;
   exportOptions: ReturnType<typeof exportOptionsSlice.reducer>;
+  columnLayouts: ReturnType<typeof columnLayoutsSlice.reducer>;
   inventory: ReturnType<typeof inventorySlice.reducer>;
   itemMaster: ReturnType<typeof itemMasterSlice.reducer>;
   licence: ReturnType<typeof licenceSlice.reducer>;
@@ -173,6 +179,7 @@ function createRootReducer(
   return combineReducers({
     addedItems: persistSlice(addedItemsSlice),
     exportOptions: persistSlice(exportOptionsSlice),
+    columnLayouts: persistSlice(columnLayoutsSlice),
     inventory: persistSlice(inventorySlice),
     itemMaster: persistSlice(itemMasterSlice),
     licence: persistSlice(licenceSlice),
