@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createEntries } from '@shelftally/data/test/factories';
 
+import { selectItemCount } from '@app/features/item-master/selectors';
 import { LOG_KEY } from '@app/logger/errorLog';
 import { WRITE_RETRY_DELAY_MS } from '@app/redux/persistence/createSliceWriter';
 
@@ -23,10 +24,15 @@ import {
 import { listEntries } from '../../../test/storeHelpers';
 
 const CODE = '012345678905';
+const ITEMS = [{ code: 'UNCOUNTED', description: 'Oats' }];
 
 /** Returns unopened services whose storage holds 203 entries on two pages. */
 async function createServicesWithCount() {
-  const { services } = await createTestStore({ entries: createEntries(203) });
+  const { services } = await createTestStore({
+    entries: createEntries(203),
+    items: ITEMS,
+    isUnlocked: true,
+  });
   return createFakeServices({
     keyValueStore: createFakeKeyValueStore(services.keyValueStore.values),
   });
@@ -36,6 +42,17 @@ function queryRunningTotal(quantity) {
   return screen.queryByLabelText(
     `Running total: ${quantity} units, amount n/a`,
   );
+}
+
+async function skipDamage() {
+  await pressButton('Continue without the damaged part');
+  await pressButton('Continue');
+}
+
+async function exportCount() {
+  await openTab('Import/Export');
+  await pressButton('Export');
+  await pressButton('Export');
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -89,9 +106,60 @@ it('continues with the intact pages when the user accepts the damage', async () 
   const services = await createServicesWithCount();
   services.keyValueStore.values.delete('inventory/page/0/1');
   await launchApp(services);
-  await pressButton('Continue without the damaged part');
-  await pressButton('Continue');
+  await skipDamage();
   expect(queryRunningTotal(200)).toBeOnTheScreen();
+});
+
+describe('an invalid row', () => {
+  async function launchWithInvalidRows(...sliceNames) {
+    const services = await createServicesWithCount();
+    const { values, faults } = services.keyValueStore;
+    for (const key of values.keys()) {
+      if (sliceNames.some(name => key === `${name}/page/0/0`)) {
+        values.set(key, values.get(key).replace('[', '[{"code":7},'));
+      }
+    }
+    faults.write = true;
+    await launchApp(services);
+    return services;
+  }
+
+  it('says how many entries are lost', async () => {
+    await launchWithInvalidRows('inventory');
+    expect(screen.getByText(/^1 entry will be missing/)).toBeOnTheScreen();
+  });
+
+  it('exports every sound entry past damage in two slices, on a full disk', async () => {
+    const services = await launchWithInvalidRows('inventory', 'itemMaster');
+    await skipDamage();
+    await skipDamage();
+    await exportCount();
+    expect(getSharedText(services).match(/A1,S1,/g)).toHaveLength(203);
+  });
+});
+
+describe('when storage does not open', () => {
+  async function launchWithReadFailure() {
+    const services = createFakeServices();
+    services.keyValueStore.faults.read = true;
+    await launchApp(services);
+    return services;
+  }
+
+  it('shares the log', async () => {
+    const services = await launchWithReadFailure();
+    await pressButton('Share the error log');
+    expect(getSharedText(services)).toContain(
+      'open storage: Error: Simulated read failure',
+    );
+  });
+
+  it('reports a log that cannot be written', async () => {
+    const services = await launchWithReadFailure();
+    services.fileExporter.shareFile.mockRejectedValue(new Error('ENOSPC'));
+    await pressButton('Share the error log');
+    expect(screen.getByText('Could not write file')).toBeOnTheScreen();
+  });
 });
 
 it('waits for a slow read, however long it takes', async () => {
@@ -140,16 +208,17 @@ describe('a full disk', () => {
 
   it('still exports the unsaved scan', async () => {
     const services = await scanOnFullDisk();
-    await openTab('Import/Export');
-    await pressButton('Export');
-    await pressButton('Export');
+    await exportCount();
     expect(getSharedText(services)).toContain(CODE);
   });
 });
 
 describe('a rendering error', () => {
   async function scanWithRenderingError() {
-    const { services } = await renderApp({ entries: createEntries(2) });
+    const { services } = await renderApp({
+      entries: createEntries(2),
+      items: ITEMS,
+    });
     const renderText = Text.prototype.render;
     jest.spyOn(console, 'error').mockImplementation(() => {});
     const renderSpy = jest
@@ -176,6 +245,15 @@ describe('a rendering error', () => {
   it('returns to the whole count', async () => {
     await scanWithRenderingError();
     await pressButton('Back to counting');
+    expect(queryRunningTotal(3)).toBeOnTheScreen();
+  });
+
+  it('removes the item master and keeps the count', async () => {
+    const services = await scanWithRenderingError();
+    await pressButton('Remove the item master');
+    await pressButton('Remove');
+    const { store } = await restartApp(services);
+    expect(selectItemCount(store.getState())).toBe(0);
     expect(queryRunningTotal(3)).toBeOnTheScreen();
   });
 

@@ -16,6 +16,7 @@ import { exportInventory } from '@app/features/import-export/thunks';
 import { selectEntryCount } from '@app/features/inventory/selectors';
 import { selectItemCount } from '@app/features/item-master/selectors';
 import { replaceItemMaster } from '@app/features/item-master/slice';
+import { commitSlices } from '@app/features/notices/commitSlices';
 import { NotSavedBanner } from '@app/features/notices/components/NotSavedBanner';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useJob } from '@app/jobs/useJob';
@@ -42,6 +43,7 @@ export function RecoveryScreen({
 
   function removeMaster(): void {
     dispatch(replaceItemMaster(EMPTY_ITEM_MASTER));
+    void dispatch(commitSlices('itemMaster'));
     resetErrorBoundary();
   }
 
