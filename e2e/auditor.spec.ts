@@ -11,8 +11,10 @@ test('an auditor counts two sections by keystrokes alone and exports them', asyn
   await device.openTab('Settings');
   await device.getControl('switch', 'Default quantity of 1').click();
   await device.getControl('switch', 'Validate against item master').click();
+  await device.pressButton(/^More rules/);
   await device.pressButton(/^Scale labels/);
   await device.getText('United States and Canada, price').click();
+  await device.pressButton('Back');
   await device.pressButton('Back');
   await device.setLocation('A1', 'S9');
 

@@ -1,5 +1,4 @@
 import { screen, within } from '@testing-library/react-native';
-import axios from 'axios';
 
 import {
   createEntries,
@@ -7,10 +6,13 @@ import {
   createItem,
 } from '@shelftally/data/test/factories';
 
-import { createHttpInventoryUploader } from '@app/services/http/createHttpInventoryUploader';
-
+import {
+  changeSetting,
+  createHangingUploader,
+  exportDetailedCsvLines,
+} from './acceptanceHelpers';
 import { FAKE_EMAILS } from './fakes/createFakeLicenceClient';
-import { createFakeServices, getSharedText } from './fakes/createFakeServices';
+import { createFakeServices } from './fakes/createFakeServices';
 import { launchApp, renderApp, restartApp } from './renderApp';
 import {
   advanceTime,
@@ -19,7 +21,6 @@ import {
   getToast,
   openTab,
   pressButton,
-  pressRadio,
   sendLines,
   setSwitch,
   submitText,
@@ -29,21 +30,6 @@ import { listEntries } from './storeHelpers';
 
 const CODE_X = '012345678905';
 const CODE_Y = '012345678912';
-
-async function changeSetting(changeControl, label, value) {
-  await openTab('Settings');
-  await changeControl(label, value);
-  await openTab('Inventory');
-}
-
-async function exportDetailedCsvLines(services) {
-  await openTab('Import/Export');
-  await pressButton('Export');
-  await pressRadio('CSV');
-  await pressRadio('Detailed');
-  await pressButton('Export');
-  return getSharedText(services).trimEnd().split('\r\n');
-}
 
 it('1. saves a scan on a fresh install, at the top of the list', async () => {
   await launchApp(createFakeServices());
@@ -218,17 +204,11 @@ it('11. shows a red Mismatch for two different codes in Shelf Check', async () =
 });
 
 it('12. reports a host that does not respond within 10 s, and keeps the entries', async () => {
-  const hangingClient = axios.create({
-    adapter: ({ signal }) =>
-      new Promise((_resolve, reject) =>
-        signal.addEventListener('abort', reject),
-      ),
-  });
   const { store } = await renderApp({
     entries: createEntries(30),
     isUnlocked: true,
     settings: { wifiHost: '127.0.0.1', wifiPort: 8451 },
-    services: { inventoryUploader: createHttpInventoryUploader(hangingClient) },
+    services: { inventoryUploader: createHangingUploader() },
   });
   await openTab('Import/Export');
   await pressButton('Send over Wi-Fi');

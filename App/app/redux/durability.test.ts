@@ -202,14 +202,12 @@ describe('when operations overlap with slow and failing writes', () => {
 });
 
 it.each(['inventory', 'settings'])(
-  'gives a change of section no success feedback while %s is not stored',
+  'gives a change of section no location sound while %s is not stored',
   async sliceName => {
-    const { store, services } = await createTestStore({
-      settings: { defaultQtyOne: false },
-    });
-    await dispatchLine(store, 'PENDING');
+    const { store, services } = await createTestStore();
+    await dispatchLine(store, 'CODE');
     failSliceWrites(services.keyValueStore, sliceName);
     await dispatchLine(store, '/');
-    expect(listFeedbackLevels(services)).not.toContain('success');
+    expect(listFeedbackLevels(services)).toEqual(['success', 'error']);
   },
 );

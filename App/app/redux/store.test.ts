@@ -123,7 +123,18 @@ it('opens storage version 1', async () => {
     },
 
     rejectedScans: {
-      pages: [[{ text: '60', reason: 'Quantity must be between 1 and 50' }]],
+      pages: [
+        [
+          {
+            text: '60',
+            subject: { kind: 'quantity' },
+            reason: {
+              kind: 'invalidQuantity',
+              error: { minQty: 1, maxQty: 50 },
+            },
+          },
+        ],
+      ],
     },
     settings: {
       values: {

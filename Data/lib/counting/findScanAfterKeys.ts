@@ -1,6 +1,7 @@
 import { isNumeric } from '../codes/digits';
 import { hasValidCheckDigit, MAX_GTIN_LENGTH } from '../codes/gtin';
 import { getProductKey } from '../codes/matchKeys';
+import { removeAddOn } from '../codes/relatedCodes';
 import type { Catalog } from '../valuation/catalog';
 import { findProduct } from '../valuation/findProduct';
 import { hasScannedCode, isKeypadText } from './classifyLine';
@@ -26,37 +27,58 @@ const BARCODE_LENGTHS = [8, 12, 13, 14];
 
 /**
  * Detects a forgotten Enter: keys of the ten-key pad, joined to a scan. No one
- * sign suffices. `24` before any UPC-A is a valid GTIN-14, and a busy thread
- * both hides a pause, by coalescing key events, and creates one inside a scan.
+ * sign suffices. `24` before any UPC-A is a valid GTIN-14, and coalesced key
+ * events can both hide a pause and create one inside a scan.
  */
 export function findScanAfterKeys(
   { text, keyIntervals = [] }: Line,
   catalog: Catalog,
 ): ScanAfterKeys | null {
-  const isKnown = (code: string): boolean =>
-    findProduct(catalog, code).source !== 'unknown';
-  const isLineKnown = isKnown(text);
-
   const codeAfterPause = listSuffixes(text, index =>
     isPauseBeforeScan(keyIntervals, index),
   )
     .reverse()
-    .find(code => {
-      if (isKnown(code)) return true;
-      if (isLineKnown) return false;
-      return isBarcode(text)
-        ? isBarcode(code)
-        : isNumeric(text) || hasScannedCode(code);
-    });
-  if (codeAfterPause) return { code: codeAfterPause, isAfterPause: true };
-  if (isLineKnown) return null;
+    .find(suffix => isLikelierCode(suffix, text, catalog));
+  const code = codeAfterPause ?? findCodeByText(text, catalog);
+  return code ? { code, isAfterPause: code === codeAfterPause } : null;
+}
 
+/** True when `suffix`, which follows a pause, is at least as plausible a code as the whole `text`. */
+function isLikelierCode(
+  suffix: string,
+  text: string,
+  catalog: Catalog,
+): boolean {
+  if (isKnown(suffix, catalog)) return true;
+  if (isKnown(text, catalog)) return false;
+  return isBarcode(text)
+    ? isBarcode(suffix)
+    : isNumeric(suffix) || hasScannedCode(suffix);
+}
+
+function findCodeByText(text: string, catalog: Catalog): string | undefined {
+  if (isKnown(text, catalog)) return undefined;
   const suffixes = listSuffixes(text, () => true);
-  const code = isBarcode(text)
-    ? suffixes.find(suffix => isLongBarcode(suffix) && isKnown(suffix))
-    : (suffixes.find(suffix => isDistinctive(suffix) && isKnown(suffix)) ??
-      findBarcodeInInvalidLine(text, suffixes));
-  return code ? { code, isAfterPause: false } : null;
+  if (isBarcode(text)) {
+    return suffixes.find(
+      suffix => isLongBarcode(suffix) && isKnown(suffix, catalog),
+    );
+  }
+
+  const knownCode = suffixes.find(
+    suffix => isDistinctive(suffix) && isKnown(suffix, catalog),
+  );
+  // A store's own long code, or a magazine's barcode with its add-on, has no check digit at its end.
+  const mayBeCode =
+    !/[*+]|^[-/]/.test(text) &&
+    (text.length > MAX_GTIN_LENGTH || removeAddOn(text) !== null);
+  return (
+    knownCode ?? (mayBeCode ? undefined : suffixes.filter(isLongBarcode).at(-1))
+  );
+}
+
+function isKnown(code: string, catalog: Catalog): boolean {
+  return findProduct(catalog, code).source !== 'unknown';
 }
 
 /** Lists what follows each run of keypad characters that starts `text`, longest first. */
@@ -80,22 +102,18 @@ function listSuffixes(
 }
 
 function isPauseBeforeScan(keyIntervals: number[], index: number): boolean {
-  if ((keyIntervals[index] ?? 0) < MIN_PAUSE_MS) return false;
-  const laterIntervals = keyIntervals.slice(index + 1);
-  const slowKeyCount = laterIntervals.filter(
-    interval => interval > MAX_SCANNER_INTERVAL_MS,
-  ).length;
-  return slowKeyCount * 3 < laterIntervals.length;
+  return (
+    (keyIntervals[index] ?? 0) >= MIN_PAUSE_MS &&
+    !isKeyedByHand(keyIntervals.slice(index + 1))
+  );
 }
 
-/** A line longer than any GTIN may be a store's own code, unless it holds arithmetic. */
-function findBarcodeInInvalidLine(
-  text: string,
-  suffixes: string[],
-): string | undefined {
-  return text.length <= MAX_GTIN_LENGTH || /[*+]/.test(text)
-    ? suffixes.filter(isLongBarcode).at(-1)
-    : undefined;
+/** True when a third of the keys or more came too slowly for a scanner, which can stall once or twice. */
+export function isKeyedByHand(keyIntervals: number[]): boolean {
+  const slowKeyCount = keyIntervals.filter(
+    interval => interval > MAX_SCANNER_INTERVAL_MS,
+  ).length;
+  return slowKeyCount > 0 && slowKeyCount * 3 >= keyIntervals.length;
 }
 
 function isBarcode(code: string): boolean {

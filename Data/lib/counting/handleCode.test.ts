@@ -72,6 +72,27 @@ describe('with validation on', () => {
     });
   });
 
+  it('says how many are counted when one code is confirmed twice running', () => {
+    expect(countLines(Array(4).fill('999'), options)).toMatchObject({
+      feedbackLevels: ['attention', 'unknown', 'attention', 'unknown'],
+      messages: [
+        '2 of 999 are counted, at two scans each. Key + and the number of the other units, as in +4.',
+      ],
+    });
+  });
+
+  it('does not list a quantity keyed at the confirmation as an item', () => {
+    expect(countLines(['999', '5'], options).rejectedTexts).toEqual(['999']);
+  });
+
+  it('saves an item that was given a price at once', () => {
+    expect(
+      countLines(['999', '999', '**2.49', '999'], options).feedbackLevels.at(
+        -1,
+      ),
+    ).toBe('success');
+  });
+
   it('normalizes the confirmation code', () => {
     expect(
       countLines(['04252614', '04252614'], { ...options, expandUpcE: true })
@@ -90,5 +111,29 @@ describe('with validation on', () => {
     expect(countLines([OATS], { validateMaster: true }).state.prompt.kind).toBe(
       'confirmation',
     );
+  });
+});
+
+describe('a code chosen in Item Master', () => {
+  const line = { text: '16', origin: 'itemMaster' };
+  const options = {
+    items: [createItem(), createItem({ code: '16' })],
+    minLen: 8,
+  };
+
+  it('asks for its quantity, whatever its length', () => {
+    expect(countLines([OATS, line, '7'], options).counts).toEqual([
+      [OATS, 1],
+      ['16', 7],
+    ]);
+  });
+
+  it('is not the quantity of a waiting item', () => {
+    expect(
+      countLines([OATS, line, '7'], { ...options, defaultQtyOne: false }),
+    ).toMatchObject({
+      counts: [['16', 7]],
+      rejectedTexts: [OATS],
+    });
   });
 });

@@ -76,6 +76,20 @@ describe('-- and ++', () => {
     expect(countLines([OATS, RICE, '--']).counts).toEqual([[OATS, 1]]);
   });
 
+  it('reads an em dash as --', () => {
+    expect(countLines([OATS, RICE, '\u2014']).counts).toEqual([[OATS, 1]]);
+  });
+
+  it.each([RICE, '+50'])(
+    'does not let * reach the entry before a removed %s',
+    text => {
+      expect(countLines([OATS, text, '--', '*6'])).toMatchObject({
+        counts: [[OATS, 1]],
+        reasons: ['Scan an item first. To change an earlier entry, tap it.'],
+      });
+    },
+  );
+
   it('stops removing at the last change of section', () => {
     expect(
       countLines([OATS, '/', RICE, RICE, '--', '--', '--']).counts,
@@ -161,11 +175,19 @@ it.each(['*51', '+51', '*0', '*6*9'])(
   },
 );
 
-it.each([
-  ['*24', `Quantity of ${OATS} changed from 1 to 24`],
-  ['+5', `Added 5 of ${OATS}`],
-  ['--', `Removed 1 of ${OATS}`],
-  ['/', 'Now counting section S2'],
-])('says what %s did', (command, message) => {
-  expect(countLines([OATS, command]).messages).toEqual([message]);
+it('does not list a rejected *, whose item stays counted', () => {
+  expect(countLines([OATS, '*0']).rejectedTexts).toEqual([]);
+});
+
+it.each(['*24', '+5', '--', '/'])(
+  'shows no message for %s, whose result is on screen',
+  command => {
+    expect(countLines([OATS, command]).messages).toEqual([]);
+  },
+);
+
+it('says when * overwrites a keyed quantity', () => {
+  expect(countLines([OATS, '*12', '*24']).messages).toEqual([
+    'Quantity changed from 12 to 24',
+  ]);
 });

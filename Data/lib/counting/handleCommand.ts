@@ -1,4 +1,5 @@
 import { createMessage } from '../i18n/message';
+import { hasExactCode } from '../item-master/masterIndex';
 import { parsePriceLineCode } from '../valuation/priceLine';
 import {
   closeQuestion,
@@ -64,7 +65,7 @@ export function handleCommand(
     case COMMANDS.priceDepartment:
       return setPriceDepartment(state, argument, context);
   }
-  return text.startsWith('/') && !context.catalog.itemsByCode.has(text)
+  return text.startsWith('/') && !hasExactCode(context.catalog, text)
     ? handleLocationTag(state, text, context)
     : null;
 }

@@ -1,7 +1,11 @@
-import { countLines, OATS, RICE } from '../../test/countLines';
+import {
+  countLines,
+  OATS,
+  PREVIOUS_ITEM_ON,
+  RICE,
+} from '../../test/countLines';
 
 const ZERO_PADDED_CODE = '000000004011';
-const PREVIOUS_ITEM_ON = { isPreviousItemOn: true };
 
 describe.each([
   { text: `*${RICE}`, origin: 'scan' },

@@ -1,8 +1,5 @@
 import { countLines, OATS } from '../../test/countLines';
-import { createEntry } from '../../test/factories';
-import { DEFAULT_SETTINGS } from '../schema';
-import { INITIAL_COUNTING_STATE } from './countingState';
-import { advanceSection } from './handleLocation';
+import { createEntry, createItem } from '../../test/factories';
 
 it.each([
   ['S9', 'S10'],
@@ -42,11 +39,8 @@ it('says that a section already has entries', () => {
 });
 
 it('requests attention when the next section already has entries', () => {
-  const { outcomes } = advanceSection(INITIAL_COUNTING_STATE, {
-    settings: { ...DEFAULT_SETTINGS, currentArea: 'A1', currentSection: 'S1' },
-    pages: [[createEntry({ section: 'S2' })]],
-  });
-  expect(outcomes).toContainEqual({ kind: 'requestAttention' });
+  const entries = [createEntry({ section: 'S2' })];
+  expect(countLines(['/'], { entries }).feedbackLevels).toEqual(['attention']);
 });
 
 it.each(['FREEZER', 'Café'])(
@@ -74,7 +68,7 @@ it('rejects a name longer than 30 characters', () => {
 it('rejects a pending item when the section changes', () => {
   expect(countLines([OATS, '/', '5'], { defaultQtyOne: false })).toMatchObject({
     counts: [],
-    rejectedTexts: [OATS, '5'],
+    rejectedTexts: [OATS],
   });
 });
 
@@ -83,4 +77,62 @@ it('keeps a pending item when the same section is typed again', () => {
   expect(countLines(inputs, { defaultQtyOne: false }).counts).toEqual([
     [OATS, 5],
   ]);
+});
+
+describe('an item code in the Section field', () => {
+  const items = ['SKU-4471B', '4011', '205'].map(code => createItem({ code }));
+
+  it.each([
+    ['SKU-4471B', 'S1', 'error'],
+    ['4011', '4011', 'attention'],
+    ['205', '205', 'location'],
+  ])(
+    '%s leaves section %s, with the %s sound',
+    (text, currentSection, level) => {
+      expect(countLines([{ field: 'section', text }], { items })).toMatchObject(
+        {
+          settings: { currentSection },
+          feedbackLevels: [level],
+        },
+      );
+    },
+  );
+});
+
+describe('a location tag', () => {
+  it.each([
+    ['keyed', '/2/205'],
+    ['scanned into Area', { field: 'area', text: '/2/205' }],
+    ['scanned into Section', { field: 'section', text: '/2/205' }],
+  ])('sets the first area and section when it is %s', (_title, input) => {
+    expect(
+      countLines([input, OATS], { currentArea: '', currentSection: '' }),
+    ).toMatchObject({
+      entries: [{ area: '2', section: '205' }],
+      feedbackLevels: ['location', 'success'],
+    });
+  });
+
+  it.each([
+    '/5',
+    '/2/',
+    '/2/205/',
+    '//2/205',
+    '/ /205',
+    '/2/2052.49*24',
+    `/A1/${'S'.repeat(31)}`,
+  ])('rejects the malformed %s, and lists nothing', text => {
+    expect(countLines([text])).toMatchObject({
+      settings: { currentArea: 'A1', currentSection: 'S1' },
+      feedbackLevels: ['error'],
+      rejectedTexts: [],
+    });
+  });
+
+  it('lists the barcode that followed it without Enter', () => {
+    expect(countLines([`/2/205${OATS}`])).toMatchObject({
+      settings: { currentSection: 'S1' },
+      rejectedTexts: [`/2/205${OATS}`],
+    });
+  });
 });

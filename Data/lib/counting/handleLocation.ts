@@ -1,5 +1,6 @@
 import { cleanText } from '../codes/cleanText';
 import { createMessage } from '../i18n/message';
+import { hasExactCode } from '../item-master/masterIndex';
 import { findLocationGroups } from '../locations/groupByLocation';
 import { formatLocation, getLocationKey } from '../locations/locationKey';
 import {
@@ -57,7 +58,7 @@ export function handleLocationName(
   const name = cleanText(text);
   if (isLocationTag(name)) return handleLocationTag(state, name, context);
 
-  const isItemCode = context.catalog.itemsByCode.has(name);
+  const isItemCode = hasExactCode(context.catalog, name);
   if (
     isScannedProduct(name) ||
     (isItemCode && name.length >= MIN_CERTAIN_CODE_LENGTH)

@@ -97,23 +97,10 @@ export function handlePriceLine(
   };
   if (!parts?.quantityText) return requestQuantity(state, item);
 
-  if (hasSecondPrice(parts.quantityText, currencyDecimals)) {
-    return rejectPriceLine({ kind: 'joinedPriceLines' });
-  }
   const result = parseQuantity(parts.quantityText, getQuantityRules(context));
   return 'error' in result
     ? rejectPriceLine({ kind: 'invalidQuantity', error: result.error })
     : acceptEntry(state, item, result.quantity);
-}
-
-/** Without Enter between them, `2.49*24` and `1.99*6` have the quantity `241.99*6`. */
-function hasSecondPrice(
-  quantityText: string,
-  currencyDecimals: number,
-): boolean {
-  return [...quantityText.matchAll(/[.,](\d+)\*/g)].some(
-    ([, fractionDigits]) => fractionDigits?.length === currencyDecimals,
-  );
 }
 
 /** Handles `**2.49`. `text` follows the asterisks. */

@@ -1,7 +1,9 @@
 import { findMasterItem } from '../item-master/findMasterItem';
+import { hasExactCode } from '../item-master/masterIndex';
 import { findProduct } from '../valuation/findProduct';
-import { classifyLine, type LineShape } from './classifyLine';
+import { classifyLine, isKeypadText, type LineShape } from './classifyLine';
 import { type CountingState, isQuantityExpected } from './countingState';
+import { isKeyedByHand } from './findScanAfterKeys';
 import { isLengthAllowed, isQuantityAutomatic } from './handleCode';
 import { isShapedLikePriceLine, splitPriceLine } from './keyedPrice';
 import type { Line } from './line';
@@ -12,11 +14,13 @@ type Interpretation =
   | 'code'
   | 'quantityOrCode'
   | 'priceLine'
-  /** A decimal number that is too long for a quantity, and is no item's code. */
-  | 'unknownDecimal';
+  /** No item's code, and shaped like a price or a mistyped command. */
+  | 'unlikelyCode';
 
 const MAX_QUESTIONED_DIGIT_COUNT = 4;
 const MAX_STRAY_DECIMAL_LENGTH = 6;
+/** A practised hand keys 3 digits as fast as a scanner. */
+const MIN_TIMED_LENGTH = 4;
 
 /** Decides what a line means that is neither a command nor an answer. */
 export function interpretLine(
@@ -36,9 +40,11 @@ export function interpretLine(
   if (origin === 'quantityField') return 'quantity';
 
   const shape = classifyLine(text, settings.maxQty);
-  if (shape === 'code') return 'code';
+  if (shape === 'code') {
+    return isMistypedCommand(line, context) ? 'unlikelyCode' : 'code';
+  }
   if (isQuantityExpected(state)) {
-    return interpretExpectedQuantity(state, text, shape, context);
+    return interpretExpectedQuantity(state, line, shape, context);
   }
   if (shape === 'expression') {
     // In a currency without decimals, only the mode tells `12*8` from a price line.
@@ -48,36 +54,57 @@ export function interpretLine(
       : 'quantity';
   }
 
-  const isListedCode = catalog.itemsByCode.has(text);
-  if (shape === 'decimal' && isCountingByPrice && !isListedCode) {
+  const isListed = hasExactCode(catalog, text);
+  if (shape === 'decimal' && isCountingByPrice && !isListed) {
     return 'priceLine';
   }
-  if (shape === 'longNumber' || origin === 'manual' || isListedCode) {
+  if (shape === 'longNumber' || origin === 'manual' || isListed) {
     return mayBeQuantityOfBarcode(state, text, shape, context)
       ? 'quantityOrCode'
       : 'code';
   }
   return shape === 'decimal' && text.length > MAX_STRAY_DECIMAL_LENGTH
-    ? 'unknownDecimal'
+    ? 'unlikelyCode'
     : 'quantity';
+}
+
+/** True for keys such as `2/205` or `24//5`, which only a scanner would send as a code. */
+function isMistypedCommand(
+  { text, origin, keyIntervals = [] }: Line,
+  { catalog }: CountingContext,
+): boolean {
+  return (
+    origin === 'scan' &&
+    text.includes('/') &&
+    isKeypadText(text) &&
+    isKeyedByHand(keyIntervals.slice(1)) &&
+    findProduct(catalog, text).source === 'unknown'
+  );
 }
 
 function interpretExpectedQuantity(
   { isPreviousItemOn }: CountingState,
-  text: string,
+  { text, keyIntervals }: Line,
   shape: LineShape,
   { catalog }: CountingContext,
 ): Interpretation {
   if (shape === 'expression' || shape === 'shortNumber') return 'quantity';
+  const isScanned =
+    shape === 'longNumber' &&
+    text.length >= MIN_TIMED_LENGTH &&
+    keyIntervals &&
+    !isKeyedByHand(keyIntervals.slice(1));
   // Nothing but a code ends Previous item, so there any long number may be one.
   const mayBeCode =
-    (isPreviousItemOn && shape !== 'decimal') || findMasterItem(catalog, text);
+    isScanned ||
+    (isPreviousItemOn && shape !== 'decimal') ||
+    findMasterItem(catalog, text);
   return mayBeCode ? 'quantityOrCode' : 'quantity';
 }
 
 /** True when `text` follows a barcode's automatic 1, and as a code would be saved without a prompt. */
 function mayBeQuantityOfBarcode(
-  { lastItem, automaticEntryCount }: CountingState,
+  { lastItem, automaticEntryCount, removedEntries }: CountingState,
   text: string,
   shape: LineShape,
   { settings, catalog }: CountingContext,
@@ -86,10 +113,11 @@ function mayBeQuantityOfBarcode(
     MAX_QUESTIONED_DIGIT_COUNT,
     String(settings.maxQty).length,
   );
+  // After `--` undoes a double trigger pull, the newest entry is an automatic 1 again.
+  const item = automaticEntryCount > 0 ? lastItem : removedEntries.at(-1);
+  if (!item) return false;
   return (
-    lastItem !== null &&
-    automaticEntryCount > 0 &&
-    classifyLine(lastItem.code, settings.maxQty) === 'code' &&
+    classifyLine(item.code, settings.maxQty) === 'code' &&
     (shape !== 'longNumber' || text.length <= maxDigitCount) &&
     isQuantityAutomatic(settings) &&
     isLengthAllowed(text, settings) &&

@@ -9,6 +9,7 @@ type PriceErrorCause = (typeof PRICE_ERROR_CAUSES)[number];
 
 const KEYED_PRICE = /^(?=.*\d)(\d{0,7})(?:[.,](\d*))?$/;
 const PRICE_LINE = /^([\d.,]+)\*(.*)$/;
+const JOINED_PRICE_LINE = /[*+-]\d*[.,](\d+)\*/;
 const EXAMPLE_PRICE = 24_900;
 
 /** Parses a price with either separator. It needs one unless `currencyDecimals` is 0. */
@@ -45,6 +46,14 @@ export function isShapedLikePriceLine(
 ): boolean {
   const priceText = splitPriceLine(text)?.priceText ?? '';
   return 'unitPrice' in parseKeyedPrice(priceText, currencyDecimals);
+}
+
+/** True when a price line follows an operator. Without Enter, `*24` and `1.99*6` are `*241.99*6`. */
+export function hasJoinedPriceLine(
+  text: string,
+  currencyDecimals: number,
+): boolean {
+  return JOINED_PRICE_LINE.exec(text)?.[1]?.length === currencyDecimals;
 }
 
 /** The price that help texts show: 2.49, or 249 in a currency without decimals. */

@@ -1,4 +1,5 @@
 import { cleanText } from '../codes/cleanText';
+import { hasExactCode } from '../item-master/masterIndex';
 import { convertMinorUnits, type Price } from '../valuation/money';
 import { classifyLine, hasScannedCode } from './classifyLine';
 import {
@@ -107,11 +108,26 @@ export function rejectMisplacedScan(
   );
 }
 
-/** Rejects the start of a line whose field lost focus, or a line sent to another screen. */
+/** Rejects a scan into the Quantity field. */
+export function rejectScanAsQuantity(
+  state: CountingState,
+  text: string,
+  context: CountingContext,
+): Transition {
+  const { minQty, maxQty } = context.settings;
+  return rejectMisplacedScan(
+    state,
+    text,
+    { kind: 'invalidQuantity', error: { cause: 'barcode', minQty, maxQty } },
+    context,
+  );
+}
+
+/** Rejects a line, or the start of one, that the scan field did not receive with its Enter. */
 export function rejectUndeliveredLine(
   state: CountingState,
   rawText: string,
-  kind: 'interrupted' | 'otherScreen',
+  kind: 'interrupted' | 'otherScreen' | 'scanningPaused',
   context: CountingContext,
 ): Transition {
   const text = cleanText(rawText);
@@ -119,7 +135,7 @@ export function rejectUndeliveredLine(
   // Keys may have been meant for the open prompt, which can still be answered.
   return state.prompt &&
     !hasScannedCode(text) &&
-    !context.catalog.itemsByCode.has(text)
+    !hasExactCode(context.catalog, text)
     ? rejectInput(state, describeRejectionReason({ kind }))
     : rejectMisplacedScan(state, text, { kind }, context);
 }

@@ -10,9 +10,9 @@ const reasonSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.enum([
       'codesDoNotMatch',
-      'decimalNumber',
+
       'interrupted',
-      'joinedPriceLines',
+      'joinedPriceLine',
       'lengthNotAllowed',
       'missingEnter',
       'newCountUnanswered',
@@ -24,7 +24,9 @@ const reasonSchema = z.discriminatedUnion('kind', [
       'otherScreen',
       'quantityExpected',
       'quantityOrCodeUnanswered',
+      'scanningPaused',
       'strayQuantity',
+      'unlikelyCode',
     ]),
   }),
   z.object({ kind: z.literal('invalidQuantity'), error: quantityErrorSchema }),

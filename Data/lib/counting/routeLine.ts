@@ -11,19 +11,16 @@ import { handleCode, handleConfirmationCode } from './handleCode';
 import { COMMANDS, handleCommand } from './handleCommand';
 import { hasCurrentLocation, isLocationTag } from './handleLocation';
 import { handlePriceLine } from './handlePrice';
-import {
-  getQuantityRules,
-  handleQuantity,
-  setNewestQuantity,
-} from './handleQuantity';
+import { handleQuantity, setNewestQuantity } from './handleQuantity';
 import { interpretLine } from './interpretLine';
+import { hasJoinedPriceLine } from './keyedPrice';
 import type { Line } from './line';
-import { parseQuantity } from './quantity';
 import {
   rejectCode,
   rejectLine,
   rejectMisplacedScan,
   rejectPendingInput,
+  rejectScanAsQuantity,
 } from './rejectLine';
 import {
   appendMessage,
@@ -49,6 +46,7 @@ export function routeLine(
 
   const transition =
     handleMisplacedScan(state, line, context) ??
+    handleJoinedPriceLine(state, text, context) ??
     handleCommand(state, text, context);
   if (transition) return transition;
 
@@ -74,15 +72,7 @@ function handleMisplacedScan(
     hasScannedCode(text) &&
     !isLocationTag(text)
   ) {
-    const result = parseQuantity(text, getQuantityRules(context));
-    if ('error' in result) {
-      return rejectMisplacedScan(
-        state,
-        text,
-        { kind: 'invalidQuantity', error: result.error },
-        context,
-      );
-    }
+    return rejectScanAsQuantity(state, text, context);
   }
 
   const reason = { kind: 'missingEnter' } as const;
@@ -99,6 +89,17 @@ function handleMisplacedScan(
   return hasScannedCode(text) &&
     classifyLine(text, context.settings.maxQty) === 'expression'
     ? rejectMisplacedScan(state, text, reason, context)
+    : null;
+}
+
+function handleJoinedPriceLine(
+  state: CountingState,
+  text: string,
+  context: CountingContext,
+): Transition | null {
+  return state.priceDepartmentNumber !== null &&
+    hasJoinedPriceLine(text, context.catalog.currencyDecimals)
+    ? rejectLine(state, text, { kind: 'joinedPriceLine' }, context)
     : null;
 }
 
@@ -122,8 +123,8 @@ function handleValue(
         digits: text,
         item: state.prompt?.item ?? null,
       });
-    case 'unknownDecimal':
-      return rejectCode(state, text, { kind: 'decimalNumber' });
+    case 'unlikelyCode':
+      return rejectCode(state, text, { kind: 'unlikelyCode' });
     case 'priceLine':
       if (priceDepartmentNumber === null) {
         return rejectLine(state, text, { kind: 'noPriceDepartment' }, context);
@@ -131,7 +132,7 @@ function handleValue(
       return isQuantityExpected(state)
         ? appendMessage(
             rejectLine(state, text, { kind: 'quantityExpected' }, context),
-            createMessage('inventory.notices.explicitQuantityHint', { text }),
+            createMessage('inventory.notices.quantityExpectedHint'),
           )
         : handlePriceLine(state, text, priceDepartmentNumber, context);
   }

@@ -1,3 +1,4 @@
+import { englishLocalizer } from '../i18n/englishLocalizer';
 import {
   getAscWarning,
   resolveLocation,
@@ -13,7 +14,9 @@ describe('validateLocationName', () => {
   });
 
   it('rejects a blank name', () => {
-    expect(validateLocationName('area', ' ')).toBe('Area is required');
+    expect(englishLocalizer.formatText(validateLocationName('area', ' '))).toBe(
+      'Area is required',
+    );
   });
 });
 

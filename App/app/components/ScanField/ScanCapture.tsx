@@ -21,8 +21,7 @@ import type { LineBuffer } from './lineBuffer';
 interface Props {
   inputRef: RefObject<TextInputInstance | null>;
   lineBuffer: LineBuffer;
-  /** The accessibility label, for a screen that also has a `ScanField`. */
-  label?: string;
+
   /** Called at each Enter or line break, to take the line, which may be empty. */
   onEnter: () => void;
   onFocus: () => void;
@@ -34,7 +33,6 @@ interface Props {
 export function ScanCapture({
   inputRef,
   lineBuffer,
-  label,
   onEnter,
   onFocus,
   onBlur,
@@ -61,7 +59,7 @@ export function ScanCapture({
   return (
     <TextInput
       ref={inputRef}
-      aria-label={label ?? t('inventory.scanField.label')}
+      aria-label={t('inventory.scanField.label')}
       autoFocus
       caretHidden
       contextMenuHidden
@@ -76,10 +74,7 @@ export function ScanCapture({
       }
       showSoftInputOnFocus={false}
       submitBehavior="submit"
-      onChangeText={text =>
-        text.length !== lineBuffer.getNativeLength() &&
-        lineBuffer.applyNativeText(text, 0, onEnter)
-      }
+
       // `timeStamp` is the native event's, which a busy JavaScript thread does not delay.
       onChange={({ nativeEvent, timeStamp }) =>
         lineBuffer.applyNativeText(nativeEvent.text, timeStamp, onEnter)

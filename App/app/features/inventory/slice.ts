@@ -127,16 +127,6 @@ export const inventorySlice = createSlice({
     deleteEntry: (state, { payload: id }: PayloadAction<string>) =>
       transformPages(state, pages => removeEntry(pages, id)),
 
-    editEntriesInScope: (
-      state,
-      {
-        payload,
-      }: PayloadAction<{ scope: LocationScope; changes: Partial<Entry> }>,
-    ) =>
-      transformPages(state, pages =>
-        updateEntriesInScope(pages, payload.scope, payload.changes),
-      ),
-
     renameScope: (state, { payload }: PayloadAction<ScopeRename>) => {
       const { scope, target, respelledSections, updatedAt } = payload;
       const nextState = transformPages(state, pages =>
@@ -206,7 +196,7 @@ export const {
   deleteAllEntries,
   deleteEntriesInScope,
   deleteEntry,
-  editEntriesInScope,
+
   editEntry,
   endKeypadAmendments,
   recordFullExport,

@@ -6,7 +6,10 @@ import {
 } from '@shelftally/data/counting/handleLine';
 import { handleLocationName } from '@shelftally/data/counting/handleLocation';
 import type { Line } from '@shelftally/data/counting/line';
-import { rejectUndeliveredLine } from '@shelftally/data/counting/rejectLine';
+import {
+  rejectScanAsQuantity,
+  rejectUndeliveredLine,
+} from '@shelftally/data/counting/rejectLine';
 import { findEntry } from '@shelftally/data/entries/editEntries';
 import { isSameName } from '@shelftally/data/locations/locationKey';
 import {
@@ -76,6 +79,19 @@ export function rejectInterruptedLine(text: string): AppThunk<Promise<void>> {
 export function rejectStrayScan(text: string): AppThunk<Promise<void>> {
   return applyTransition((state, context) =>
     rejectUndeliveredLine(state, text, 'otherScreen', context),
+  );
+}
+
+/** Rejects a line that arrived on Inventory while "Tap to resume scanning" showed. */
+export function rejectPausedScan(text: string): AppThunk<Promise<void>> {
+  return applyTransition((state, context) =>
+    rejectUndeliveredLine(state, text, 'scanningPaused', context),
+  );
+}
+
+export function rejectQuantityFieldScan(text: string): AppThunk<Promise<void>> {
+  return applyTransition((state, context) =>
+    rejectScanAsQuantity(state, text, context),
   );
 }
 

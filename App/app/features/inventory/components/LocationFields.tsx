@@ -42,6 +42,7 @@ export function LocationFields({
   return (
     <FieldCardRow>
       <TextFieldCard
+        acceptsScans
         label={t('common.area')}
         value={area}
         placeholder={t('inventory.screen.required')}
@@ -50,6 +51,7 @@ export function LocationFields({
       />
       <TextFieldCard
         ref={sectionFieldRef}
+        acceptsScans
         label={t('common.section')}
         value={section}
         placeholder={t('inventory.screen.required')}

@@ -1,12 +1,12 @@
 import { type ReactElement, useSyncExternalStore } from 'react';
 
-import type { ScanInput } from '@app/components';
+import { type ScanInput, StrayScanContext } from '@app/components';
 import { selectSettings } from '@app/features/settings/selectors';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
 import { selectIsQuantityExpected } from '../selectors';
-import { submitLine } from '../thunks';
+import { rejectQuantityFieldScan, submitLine } from '../thunks';
 import { TextFieldCard } from './TextFieldCard';
 
 /** Shows the scan field's line while a quantity is expected, and can be typed into. */
@@ -25,19 +25,27 @@ export function QuantityField({
   const lineText = useSyncExternalStore(lineBuffer.subscribe, () =>
     isExpected ? lineBuffer.getLine() : '',
   );
+
+  function rejectScan(text: string): void {
+    void dispatch(rejectQuantityFieldScan(text));
+    focusScanField();
+  }
+
   return (
-    <TextFieldCard
-      label={t('common.quantity')}
-      value={lineText}
-      placeholder={isExpected ? '?' : '–'}
-      isHighlighted={isExpected}
-      keyboardType={allowsDecimals ? 'decimal-pad' : 'number-pad'}
-      onFinish={(text, trigger) => {
-        if (text !== null) {
-          void dispatch(submitLine({ text, origin: 'quantityField' }));
-        }
-        if (trigger !== 'blur') focusScanField();
-      }}
-    />
+    <StrayScanContext value={rejectScan}>
+      <TextFieldCard
+        label={t('common.quantity')}
+        value={lineText}
+        placeholder={isExpected ? '?' : '–'}
+        isHighlighted={isExpected}
+        keyboardType={allowsDecimals ? 'decimal-pad' : 'number-pad'}
+        onFinish={(text, trigger) => {
+          if (text !== null) {
+            void dispatch(submitLine({ text, origin: 'quantityField' }));
+          }
+          if (trigger !== 'blur') focusScanField();
+        }}
+      />
+    </StrayScanContext>
   );
 }

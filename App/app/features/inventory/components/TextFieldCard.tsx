@@ -1,7 +1,8 @@
-import { type ReactElement, type Ref, useRef, useState } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { type KeyboardTypeOptions, StyleSheet, View } from 'react-native';
 
 import { AppText, TextField, type TextFieldHandle } from '@app/components';
+import { useDraftText } from '@app/hooks/useDraftText';
 import { useThemeColors } from '@app/theme/colors';
 import { FIXED_LAYOUT_FONT_SCALE, GROUP_RADIUS } from '@app/theme/metrics';
 import { TEXT_STYLES } from '@app/theme/typography';
@@ -17,6 +18,7 @@ interface Props {
   value: string;
   placeholder: string;
   isHighlighted: boolean;
+  acceptsScans?: boolean;
   keyboardType?: KeyboardTypeOptions;
   /** Called when editing ends. `text` is null when it was not edited. */
   onFinish: (text: string | null, trigger: FinishTrigger) => void;
@@ -29,25 +31,12 @@ export function TextFieldCard({
   value,
   placeholder,
   isHighlighted,
+  acceptsScans,
   keyboardType,
   onFinish,
 }: Props): ReactElement {
   const colors = useThemeColors();
-  const [draft, setDraft] = useState<string | null>(null);
-  // A scanner's last key, its Enter and the blur can all precede one render.
-  const latestDraftRef = useRef<string | null>(null);
-  const text = draft ?? value;
-
-  function setText(nextDraft: string | null): void {
-    latestDraftRef.current = nextDraft;
-    setDraft(nextDraft);
-  }
-
-  function finishEditing(trigger: FinishTrigger): void {
-    const editedText = latestDraftRef.current;
-    setText(null);
-    onFinish(editedText, trigger);
-  }
+  const { text, setText, commitText } = useDraftText(value);
 
   return (
     <View
@@ -61,8 +50,8 @@ export function TextFieldCard({
     >
       <TextField
         ref={ref}
-        acceptsScans
         selectTextOnFocus
+        acceptsScans={acceptsScans}
         autoCapitalize="characters"
         keyboardType={keyboardType}
         label={label}
@@ -70,9 +59,9 @@ export function TextFieldCard({
         placeholder={placeholder}
         value={text}
         onChangeText={setText}
-        onBlur={() => finishEditing('blur')}
-        onSubmit={() => finishEditing('enter')}
-        onKeypadClose={() => finishEditing('keypadClose')}
+        onBlur={() => onFinish(commitText(), 'blur')}
+        onSubmit={() => onFinish(commitText(), 'enter')}
+        onKeypadClose={() => onFinish(commitText(), 'keypadClose')}
         style={[
           styles.field,
           text !== '' && TEXT_STYLES.title,

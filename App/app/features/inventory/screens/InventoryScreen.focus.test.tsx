@@ -5,12 +5,15 @@ import { renderApp } from '../../../../test/renderApp';
 import {
   advanceTime,
   blurScanField,
+  fireFieldEvent,
   getToast,
   openTab,
   pressButton,
+  scanOnScreen,
   sendKeys,
   sendLines,
   submitText,
+  typeText,
 } from '../../../../test/screenHelpers';
 import { listEntries } from '../../../../test/storeHelpers';
 
@@ -25,7 +28,7 @@ async function listFocusRequests(runAction) {
 }
 
 describe('focus', () => {
-  it.each(['Area', 'Section', 'Quantity'])(
+  it.each(['Section', 'Quantity'])(
     'returns to the scan field after Enter in %s',
     async label => {
       await renderApp();
@@ -35,11 +38,26 @@ describe('focus', () => {
     },
   );
 
-  it('moves from Area to an empty Section', async () => {
-    await renderApp({ settings: { currentSection: '' } });
-    expect(await listFocusRequests(() => submitText('Area', 'A2'))).toEqual([
-      'Section',
+  it.each([
+    ['A2', 'Section'],
+    ['A1', 'Section'],
+    ['/A2/S2', 'Scan field'],
+    [CODE, 'Scan field'],
+  ])('moves after %s and Enter in Area to %s', async (text, expectedLabel) => {
+    await renderApp();
+    expect(await listFocusRequests(() => submitText('Area', text))).toEqual([
+      expectedLabel,
     ]);
+  });
+
+  it('moves to Section when a changed area loses focus', async () => {
+    await renderApp();
+    await typeText('Area', 'A2');
+    expect(
+      await listFocusRequests(() =>
+        fireFieldEvent(screen.getByLabelText('Area'), 'blur'),
+      ),
+    ).toEqual(['Section']);
   });
 
   it("returns to the scan field when another field's keypad is hidden", async () => {
@@ -62,7 +80,7 @@ describe('focus', () => {
   it('dismisses the system keyboard on returning to the scan field', async () => {
     await renderApp();
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
-    await submitText('Area', 'A2');
+    await submitText('Section', 'S2');
     expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
@@ -90,6 +108,13 @@ describe('focus', () => {
     await sendKeys('012345');
     await blurScanField();
     expect(getToast().getByText('The scan was interrupted')).toBeOnTheScreen();
+  });
+
+  it('rejects a scan while it offers to resume', async () => {
+    await renderApp();
+    await blurScanField();
+    await scanOnScreen(CODE);
+    expect(getToast().getByText(/^Scanning was paused/)).toBeOnTheScreen();
   });
 
   it('reads a whole code after a visit to another tab', async () => {

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { IDLE_EXPORT_MS } from '@shelftally/data/counting/newCountQuestion';
 import {
   createEntries,
   createEntry,
@@ -12,12 +13,15 @@ import {
   getListRow,
   getToast,
   pressButton,
+  scanIntoField,
   sendKeys,
   sendLines,
   setSwitch,
   submitText,
+  typeText,
 } from '../../../../test/screenHelpers';
 import { listEntries } from '../../../../test/storeHelpers';
+import { recordExportedRevision } from '../thunks';
 
 const CODE = '012345678905';
 
@@ -51,7 +55,7 @@ describe('entry list', () => {
       entries: [createEntry({ quantity: 7 })],
     });
     expect(getButton(/Rolled Oats/)).toHaveTextContent(
-      `Rolled Oats${CODE}A1/S1709:30`,
+      `Rolled Oats${CODE}A1/S179:30`,
       { exact: false },
     );
   });
@@ -70,6 +74,41 @@ describe('count display', () => {
     expect(
       screen.getByLabelText('Newest entry: 1 of Rolled Oats'),
     ).toBeOnTheScreen();
+  });
+
+  it("shows the item's unit beside a decimal quantity", async () => {
+    await renderApp({
+      items: [createItem({ unit: 'lb' })],
+      settings: { allowDecimalQuantities: true },
+    });
+    await sendLines(`${CODE}\n*12,5`);
+    expect(
+      screen.getByLabelText('Newest entry: 12.5 lb of Rolled Oats'),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the department until counting by price is stopped', async () => {
+    await renderApp({
+      settings: { departments: [{ number: 5, name: 'Candy' }] },
+    });
+    await sendLines('//5', '2.49*24');
+    expect(screen.getByText('By price: Candy (5)')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Newest entry: 24 of Candy at 2.49'),
+    ).toBeOnTheScreen();
+    await pressButton('Stop');
+    expect(screen.queryByText(/^By price/)).not.toBeOnTheScreen();
+  });
+
+  it('leads from "Is this a new count?" through Delete to a count of that scan', async () => {
+    const { store } = await renderApp({ entries: createEntries(2) });
+    await act(() => store.dispatch(recordExportedRevision(2)));
+    jest.setSystemTime(Date.now() + IDLE_EXPORT_MS);
+    await sendLines(CODE);
+    await pressButton('Yes');
+    await typeText('Type DELETE', 'DELETE');
+    await pressButton('Delete all entries');
+    expect(listEntries(store)).toMatchObject([{ code: CODE }]);
   });
 
   it('totals the current section only', async () => {
@@ -146,6 +185,17 @@ describe('quantity field', () => {
     expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('24');
   });
 
+  it('rejects a short code scanned into it, with the cause', async () => {
+    await renderApp();
+    await sendLines(CODE);
+    await scanIntoField('Quantity', '4011');
+    expect(
+      getToast().getByText(
+        'Quantity must be between 1 and 9999. That was a barcode.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
   it('saves a quantity typed into it once', async () => {
     const { store } = await renderApp({ settings: { defaultQtyOne: false } });
     await sendLines(CODE);
@@ -187,24 +237,36 @@ describe('rejected scans', () => {
     expect(screen.getByText('1234')).toBeOnTheScreen();
   });
 
-  it('removes the list when it is dismissed', async () => {
+  it('dismisses one row by a button that no Enter can press', async () => {
     await renderApp({ settings: { minLen: 8 } });
-    await sendLines('1234');
-    await pressButton('Dismiss');
-    expect(screen.queryByText('Not counted')).not.toBeOnTheScreen();
+    await sendLines('1111', '2222');
+    expect(getButton('Dismiss 2222')).toHaveProp('focusable', false);
+    await pressButton('Dismiss 2222');
+    expect(screen.getByText('1111')).toBeOnTheScreen();
   });
 
-  it('excludes Dismiss from keyboard focus', async () => {
-    await renderApp({ settings: { minLen: 8 } });
-    await sendLines('1234');
-    expect(getButton('Dismiss')).toHaveProp('focusable', false);
-  });
-
-  it('shows the older rejected scans on their own screen', async () => {
+  it('brings every row back when Dismiss all is undone', async () => {
     await renderApp({ settings: { minLen: 8 } });
     await sendLines('1111', '2222', '3333');
-    await pressButton('All 3');
+    await pressKeys('All 3', 'Dismiss all');
+    expect(screen.queryByText('1111')).not.toBeOnTheScreen();
+    await pressButton('Undo');
     expect(screen.getByText('1111')).toBeOnTheScreen();
+  });
+
+  it('does not name a rejected quantity after the item with that code', async () => {
+    await renderApp({
+      items: [createItem(), createItem({ code: '00016', description: 'Ice' })],
+    });
+    await sendLines(CODE, '16');
+    expect(screen.getByText('16, keyed after Rolled Oats')).toBeOnTheScreen();
+  });
+
+  it('rejects keys that a pause separates from a scan', async () => {
+    const { store } = await renderApp();
+    await sendKeys('24');
+    await sendLines(CODE);
+    expect(listEntries(store)).toEqual([]);
   });
 });
 

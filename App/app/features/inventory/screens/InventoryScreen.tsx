@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ScreenFrame, useScanInput } from '@app/components';
+import { ScreenFrame, StrayScanContext, useScanInput } from '@app/components';
 import { useWakeLock } from '@app/hooks/useWakeLock';
+import { useAppDispatch } from '@app/redux/hooks';
 import { CONTROL_SPACING } from '@app/theme/metrics';
 
 import { CountDisplay } from '../components/CountDisplay';
@@ -12,8 +13,10 @@ import { FieldCardRow } from '../components/FieldCardRow';
 import { LocationFields } from '../components/LocationFields';
 import { PreviousItemSwitch } from '../components/PreviousItemSwitch';
 import { QuantityField } from '../components/QuantityField';
+import { rejectPausedScan } from '../thunks';
 
 export function InventoryScreen(): ReactElement {
+  const dispatch = useAppDispatch();
   const scanInput = useScanInput();
   useWakeLock();
 
@@ -29,9 +32,11 @@ export function InventoryScreen(): ReactElement {
     </View>
   );
   return (
-    <ScreenFrame hasList header={controls}>
-      <EntryList />
-    </ScreenFrame>
+    <StrayScanContext value={text => dispatch(rejectPausedScan(text))}>
+      <ScreenFrame hasList header={controls}>
+        <EntryList />
+      </ScreenFrame>
+    </StrayScanContext>
   );
 }
 

@@ -79,7 +79,8 @@ export default {
       '{{count, number}} of {{code}} is counted, at two scans each. Key + and the number of the other units, as in +4.',
     confirmedAgain_other:
       '{{count, number}} of {{code}} are counted, at two scans each. Key + and the number of the other units, as in +4.',
-    explicitQuantityHint: 'If it is the quantity, key +{{text}}',
+    quantityExpectedHint:
+      'Key the quantity as one number. Before a price line, cancel the prompt or turn off Previous item.',
     previousItemOff: 'Previous item is off',
     quantityChanged:
       'Quantity changed from {{oldQuantity, number}} to {{quantity, number}}',
@@ -99,10 +100,9 @@ export default {
   },
   rejections: {
     codesDoNotMatch: 'Codes do not match',
-    decimalNumber:
-      'No item has this code. To count it anyway, tap Scan and type it.',
+
     interrupted: 'The scan was interrupted',
-    joinedPriceLines: 'Enter is missing between two price lines',
+    joinedPriceLine: 'Enter is missing before the price line',
     lengthNotAllowed: 'Item length not allowed',
     missingEnter:
       'A key was pressed without Enter before the scan. Scan it again.',
@@ -115,7 +115,10 @@ export default {
     otherScreen: 'Scans count only on Inventory',
     quantityExpected: 'A quantity is expected, not a price line',
     quantityOrCodeUnanswered: '“Quantity or item?” was not answered',
+    scanningPaused: 'Scanning was paused. Tap the scan field to resume.',
     strayQuantity: 'No item is waiting for a quantity',
+    unlikelyCode:
+      'No item has this code. To count it anyway, tap Scan and type it.',
   },
   quantityErrors: {
     barcode: '{{rule}}. That was a barcode.',
