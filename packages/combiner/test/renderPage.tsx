@@ -43,3 +43,18 @@ export async function findTableRows(groupTitle) {
     Array.from(row.cells, cell => cell.textContent),
   );
 }
+
+/** Replaces the texts of the open dialog's fields, by label, and presses a button. */
+export async function submitDialog(user, textsByLabel, buttonName = 'Save') {
+  const dialog = within(await screen.findByRole('dialog'));
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    await user.clear(dialog.getByLabelText(label));
+    await user.paste(text);
+  }
+  await user.click(dialog.getByRole('button', { name: buttonName }));
+}
+
+export async function clickText(user, text) {
+  const [element] = await screen.findAllByText(text);
+  await user.click(element);
+}

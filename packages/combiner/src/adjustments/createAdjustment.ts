@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
 import { cleanText } from '@shelftally/data/codes/cleanText';
-import { getProductKey } from '@shelftally/data/codes/matchKeys';
+import {
+  describeQuantityError,
+  parseQuantity,
+} from '@shelftally/data/counting/quantity';
+import { parsePricingForm } from '@shelftally/data/entry-editing/pricingForm';
 import { createMessage } from '@shelftally/data/i18n/message';
 import { InputError } from '@shelftally/data/InputError';
 import { formatLocation } from '@shelftally/data/locations/locationKey';
@@ -11,12 +15,7 @@ import {
   locationSchema,
   MAX_QUANTITY,
 } from '@shelftally/data/schema';
-import type { Catalog } from '@shelftally/data/valuation/catalog';
-import {
-  convertMinorUnits,
-  type Price,
-  roundPrice,
-} from '@shelftally/data/valuation/money';
+import { createPriceError } from '@shelftally/data/valuation/parseTypedFigure';
 
 import { listUndecidedConflicts } from '../combining/combineUploads';
 import type { Review } from '../review/review';
@@ -34,10 +33,7 @@ import {
   listCurrentAdjustments,
 } from './applyAdjustments';
 import { digestRecords, isSameEntry, isSameSection } from './findTarget';
-import { parseTypedNumber } from './parseTypedNumber';
 import { createSectionTarget } from './sectionAdjustment';
-
-const MAX_PRICE = 9_999_999_999;
 
 /** Identifies one device's count of a section, as `getSectionCountId` does. */
 const requestSchema = z.object({
@@ -53,8 +49,8 @@ export const entryRequestSchema = requestSchema.extend({
     quantity: z.number(),
   }),
   /** Null removes the entry. */
-  quantity: z.string().trim().nullable(),
-  decimalSeparator: z.string().default('.'),
+  quantity: z.string().nullable(),
+  groupingSeparator: z.string().default(','),
 });
 
 export const sectionRequestSchema = requestSchema.extend({
@@ -66,8 +62,8 @@ export const sectionRequestSchema = requestSchema.extend({
 
 export const priceRequestSchema = z.object({
   code: z.string(),
-  description: z.string().transform(cleanText),
-  price: z.string().trim(),
+  description: z.string(),
+  price: z.string(),
   department: z.string(),
   decimalSeparator: z.string().default('.'),
   reason: reasonSchema,
@@ -97,7 +93,7 @@ export function createEntryAdjustment(
   const newQuantity =
     request.quantity === null
       ? null
-      : readQuantity(request.quantity, request.decimalSeparator);
+      : readQuantity(request.quantity, request.groupingSeparator);
   if (newQuantity === entry.quantity) {
     throw new FormError({
       quantity: createMessage('combinerReview.adjustments.errors.sameQuantity'),
@@ -161,21 +157,31 @@ export function createPriceAdjustment(
   { visit, catalog }: Review,
   {
     code,
-    description,
-    department,
-    ...request
+    decimalSeparator,
+    reason,
+    ...form
   }: z.infer<typeof priceRequestSchema>,
 ): PriceAdjustment {
+  const format = {
+    decimalSeparator,
+    currencyDecimals: catalog.currencyDecimals,
+    allowDecimalQuantities: true,
+  };
+  const { addedItem, errors } = parsePricingForm(form, code, catalog, format);
+  if (!addedItem) throw new FormError(errors);
+  const { unitPrice } = addedItem;
+  if (unitPrice === undefined) {
+    throw new FormError({ price: createPriceError(format) });
+  }
+
   const replacedAdjustment = listCurrentAdjustments(visit.adjustments).find(
     adjustment =>
-      adjustment.kind === 'price' &&
-      getProductKey(adjustment.item.code) === getProductKey(code),
+      adjustment.kind === 'price' && adjustment.item.code === addedItem.code,
   );
-  const unitPrice = readPrice(catalog, request.price, request.decimalSeparator);
   return {
-    ...createLogFields(request.reason, replacedAdjustment),
+    ...createLogFields(reason, replacedAdjustment),
     kind: 'price',
-    item: { code, description, unitPrice, ...(department && { department }) },
+    item: { ...addedItem, unitPrice },
   };
 }
 
@@ -193,32 +199,17 @@ function createOutdatedError(): InputError {
   );
 }
 
-function readQuantity(text: string, decimalSeparator: string): number {
-  const quantity = parseTypedNumber(text, decimalSeparator);
-  if (quantity !== null && quantity <= MAX_QUANTITY) return quantity;
-  throw new FormError({
-    quantity: createMessage(
-      'combinerReview.adjustments.errors.invalidQuantity',
-      { max: MAX_QUANTITY },
-    ),
+function readQuantity(text: string, groupingSeparator: string): number {
+  const result = parseQuantity(text, {
+    minQty: 0,
+    maxQty: MAX_QUANTITY,
+    allowDecimalQuantities: true,
+    groupingSeparator,
   });
-}
-
-function readPrice(
-  { currencyDecimals }: Catalog,
-  text: string,
-  decimalSeparator: string,
-): Price {
-  const value = parseTypedNumber(text, decimalSeparator) ?? NaN;
-  const price = Math.round(convertMinorUnits(value, 0));
-  if (value <= MAX_PRICE && price === roundPrice(price, currencyDecimals)) {
-    return price;
+  if ('error' in result) {
+    throw new FormError({ quantity: describeQuantityError(result.error) });
   }
-  throw new FormError({
-    price: createMessage('combinerReview.adjustments.errors.invalidPrice', {
-      example: convertMinorUnits(249, currencyDecimals),
-    }),
-  });
+  return result.quantity;
 }
 
 function readNewLocation(

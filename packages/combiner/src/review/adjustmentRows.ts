@@ -1,3 +1,4 @@
+import { getPricingKind } from '@shelftally/data/entry-editing/pricingForm';
 import {
   createMessage,
   type DisplayText,
@@ -76,8 +77,7 @@ function createRow(review: Review, adjustment: Adjustment): AdjustmentLogRow {
 
   if (adjustment.kind === 'price') {
     const { code } = adjustment.item;
-    const hasMasterPrice =
-      findProduct(review.productTable.catalog, code).unitPrice !== null;
+    const hasMasterPrice = getPricingKind(review.catalog, code) === null;
     return {
       ...logFields,
       status: hasMasterPrice ? 'inactive' : 'applied',

@@ -1,3 +1,4 @@
+import { runToCompletion } from '@shelftally/data/batchJob';
 import { getProductKey } from '@shelftally/data/codes/matchKeys';
 import type { DisplayText } from '@shelftally/data/i18n/message';
 import { searchMasterItems } from '@shelftally/data/item-master/searchMasterItems';
@@ -76,7 +77,9 @@ function createProductMatcher(
   catalog: Catalog,
   query: string,
 ): (row: ProductRow) => boolean {
-  const matchingItems = new Set(searchMasterItems(catalog, query));
+  const matchingItems = new Set(
+    runToCompletion(searchMasterItems(catalog, query)),
+  );
   const upperCaseQuery = query.toUpperCase();
   const queryKey = getProductKey(query);
   return ({ code, product }) => {

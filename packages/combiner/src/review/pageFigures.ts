@@ -47,7 +47,7 @@ export function getPageFigures(
   return calculatePageFigures(productTable, catalog, page);
 }
 
-/** An added item can change only the records that have no price without it. */
+/** An added item can change only the records whose item the master does not price. */
 const calculatePageFigures = weakMapMemoize(
   (
     productTable: ProductTable,
@@ -95,7 +95,10 @@ const scanPage = weakMapMemoize(
       pageIndex.maxQuantity = Math.max(pageIndex.maxQuantity, quantity);
       pageIndex.firstCountedAt = Math.min(pageIndex.firstCountedAt, createdAt);
       pageIndex.lastCountedAt = Math.max(pageIndex.lastCountedAt, createdAt);
-      if (product.unitPrice === null) {
+      if (
+        product.source !== 'priceLine' &&
+        product.item?.unitPrice === undefined
+      ) {
         unpricedRecords.push(record);
       } else {
         pricedEntries.push({

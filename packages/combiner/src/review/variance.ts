@@ -1,7 +1,8 @@
 import { weakMapMemoize } from 'reselect';
 
+import { runToCompletion } from '@shelftally/data/batchJob';
 import { searchMasterItems } from '@shelftally/data/item-master/searchMasterItems';
-import { isOnHandItem } from '@shelftally/data/reconciliation/onHandItems';
+import { findOnHandItem } from '@shelftally/data/reconciliation/onHandItems';
 import {
   calculateCostDifference,
   calculateCountedVariance,
@@ -14,7 +15,6 @@ import type { Amount } from '@shelftally/data/valuation/money';
 
 import type { RowList } from '../server/listQuery';
 import { listCodeTotals } from './codeTotals';
-import { listPriceLineDepartments } from './departments';
 import type { Review } from './review';
 
 export interface ItemVarianceRow extends VarianceRow {
@@ -29,13 +29,11 @@ export type VarianceSummary = ReturnType<typeof sumVarianceRows> & {
 
 const calculateVariance = weakMapMemoize((review: Review) => {
   const { catalog, visit } = review;
-  const priceLineDepartments = listPriceLineDepartments(review);
+
   return listVarianceRows(
     calculateCountedVariance([listCodeTotals(review, () => true)], catalog),
     catalog,
-    visit.countedDepartments.filter(
-      department => !priceLineDepartments.has(department),
-    ),
+    visit.countedDepartments,
   );
 });
 
@@ -43,7 +41,8 @@ export function getVarianceSummary(review: Review): VarianceSummary {
   const rows = calculateVariance(review);
   const omittedCodes = listCodeTotals(
     review,
-    ({ product: { item } }) => !item || (!item.pack && !isOnHandItem(item)),
+    ({ product: { item } }) =>
+      !item || (!item.pack && !findOnHandItem(review.catalog, item)),
   );
   return {
     ...sumVarianceRows(rows),
@@ -63,8 +62,12 @@ export function searchVariance(
   const { catalog } = review;
   let rows = calculateVariance(review);
   if (query.trim() !== '') {
-    const matchingItems = new Set(searchMasterItems(catalog, query));
-    rows = rows.filter(row => matchingItems.has(row.item));
+    const matchingCodes = new Set(
+      runToCompletion(searchMasterItems(catalog, query)).map(
+        ({ code }) => code,
+      ),
+    );
+    rows = rows.filter(row => matchingCodes.has(row.item.code));
   }
   return {
     length: rows.length,

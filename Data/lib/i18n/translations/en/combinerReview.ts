@@ -157,10 +157,6 @@ export default {
     },
     errors: {
       missingReason: 'Enter the reason for this correction',
-      invalidQuantity:
-        'Enter a quantity from 0 to {{max}}, with no thousands separator',
-      invalidPrice:
-        'Enter a price such as {{example, price}}, with no thousands separator',
       sameQuantity: 'The entry already has this quantity',
       sameName: 'The section already has this name',
       alreadyCounted:

@@ -1,4 +1,4 @@
-import { type ReactNode, useId } from 'react';
+import { type ReactNode, useEffect, useId, useRef } from 'react';
 
 import { useLocalizer } from '../LocalizerContext';
 import { ErrorBanner } from './NoticeBanner';
@@ -30,9 +30,15 @@ export function FormDialog({
 }: Props): ReactNode {
   const { t } = useLocalizer();
   const titleId = useId();
+  const formRef = useRef<HTMLFormElement>(null);
+  useEffect(() => {
+    formRef.current?.querySelector<HTMLElement>('[aria-invalid=true]')?.focus();
+  }, [form.isPending]);
+
   return (
     <dialog ref={openDialog} aria-labelledby={titleId} onCancel={form.close}>
       <form
+        ref={formRef}
         onSubmit={event => {
           event.preventDefault();
           if (confirmAction) form.submit(confirmAction.sendRequest);

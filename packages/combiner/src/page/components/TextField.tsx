@@ -34,6 +34,12 @@ export function TextField({
         aria-invalid={Boolean(error)}
         aria-describedby={error ? errorId : undefined}
         onChange={event => onChange(event.target.value)}
+        // A scan ends with Enter, so the next scan replaces it.
+        onKeyDown={event => {
+          if (event.key === 'Enter' && !event.nativeEvent.isComposing) {
+            event.currentTarget.select();
+          }
+        }}
       />
       {error && (
         <span id={errorId} className="detail error" role="alert">
