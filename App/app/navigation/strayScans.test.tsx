@@ -44,7 +44,8 @@ const LOCATION = { area: ENTRY.area, section: ENTRY.section };
 const ROUTE_PARAMS = {
   EditDepartment: { editedNumber: null },
   EditEntry: { entry: ENTRY },
-  ItemLocations: { itemCode: ENTRY.code },
+  Item: { itemCode: ENTRY.code },
+  Reference: LOCATION,
   RenameLocation: LOCATION,
   Section: LOCATION,
 };

@@ -74,6 +74,13 @@ describe('a scan', () => {
     expect(field).toHaveDisplayValue('A2');
   });
 
+  it('of a short code is rejected at 60 ms a key', async () => {
+    const { field, calls } = await renderField('24');
+    await sendFieldKeys(field, '4011', 60);
+    await pressEnter(field, 60);
+    expect(calls).toEqual([['reject', '4011']]);
+  });
+
   it('of a barcode is rejected at a typing speed', async () => {
     const { field, calls } = await renderField('24');
     await sendFieldKeys(field, BARCODE, 120);
@@ -137,8 +144,8 @@ describe('a scan', () => {
 describe('typed text', () => {
   it('is submitted at the speed of a fast ten-key operator', async () => {
     const { field, calls } = await renderField('');
-    await sendFieldKeys(field, '4011', 70);
-    await pressEnter(field, 70);
+    await sendFieldKeys(field, '4011', 80);
+    await pressEnter(field, 80);
     expect(calls).toEqual([['submit', '4011']]);
   });
 

@@ -1,9 +1,9 @@
 import { isValidGtin } from '@shelftally/data/codes/gtin';
 
-// 20 keys a second, Enter included, is faster than a person keys.
-const MAX_SCAN_KEY_INTERVAL_MS = 50;
+// The mean over a line and its Enter. 14 keys a second is faster than typing.
+const MAX_SCAN_KEY_INTERVAL_MS = 70;
 // Only this delay separates a paste from a scan whose events coalesced.
-const MAX_TERMINATOR_DELAY_MS = 100;
+const MAX_TERMINATOR_DELAY_MS = 140;
 const MIN_PAUSE_MS = 250;
 const MIN_SCAN_LENGTH = 3;
 // A typed amount can have 8 digits, and a valid check digit by chance.

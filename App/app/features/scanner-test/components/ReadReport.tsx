@@ -33,19 +33,21 @@ export function ReadReport({ read }: { read: ScannerRead }): ReactElement {
   const { item } = product;
   const description = fault && describeReadFault(fault, settings, localizer);
   const rawLine = escapeInvisibleCharacters(read.text, localizer);
+  const banner = description ? (
+    <NoticeBanner
+      level="attention"
+      title={t('scannerTest.report.likelyFault', {
+        fault: description.title,
+      })}
+      message={description.advice}
+    />
+  ) : (
+    <NoticeBanner level="success" title={t('scannerTest.report.good')} />
+  );
+  if (read.text === '') return banner;
   return (
     <>
-      {description ? (
-        <NoticeBanner
-          level="attention"
-          title={t('scannerTest.report.likelyFault', {
-            fault: description.title,
-          })}
-          message={description.advice}
-        />
-      ) : (
-        <NoticeBanner level="success" title={t('scannerTest.report.good')} />
-      )}
+      {banner}
       <RowGroup>
         <CodeRow label={t('scannerTest.report.rawLine')} code={rawLine} />
         <CodeRow label={t('scannerTest.report.normalizedCode')} code={code} />

@@ -50,6 +50,7 @@ export function ResultHeadline({
       <AppText
         isCompact
         adjustsFontSizeToFit
+        numberOfLines={result ? 1 : 2}
         variant={result ? 'display' : 'figure'}
         color="onAccent"
         style={styles.title}
