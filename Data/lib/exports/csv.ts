@@ -2,20 +2,27 @@ import type { Catalog } from '../valuation/catalog';
 import type { Amount, Price } from '../valuation/money';
 import { formatPlainAmount, formatPlainPrice } from '../valuation/plainFormat';
 
-const BYTE_ORDER_MARK = '\uFEFF';
+export const BYTE_ORDER_MARK = '\uFEFF';
 const FORMULA_PREFIX = /^[=+\-@\t\r]/;
+// A spreadsheet that splits at semicolons or tabs does not see the cell's quotes.
+const SEPARATOR_BEFORE_FORMULA = /[;\t\r\n](?=[ "]*[=+\-@])/g;
 const QUOTED_CHARACTERS = /[",\r\n]/;
+const SPECIAL_CHARACTERS = /^[=+\-@]|[",;\t\r\n]/;
 const NON_ASCII_CHARACTER = /[\u0080-\uFFFF]/;
 
-/**
- * Formats a text cell as RFC 4180 defines it. A leading apostrophe keeps a
- * spreadsheet from evaluating the text as a formula.
- */
+/** Formats a text cell as RFC 4180 defines it, after `escapeFormulas`. */
 export function formatCsvText(text: string): string {
-  const literalText = FORMULA_PREFIX.test(text) ? `'${text}` : text;
+  if (!SPECIAL_CHARACTERS.test(text)) return text;
+  const literalText = escapeFormulas(text);
   return QUOTED_CHARACTERS.test(text)
     ? `"${literalText.replaceAll('"', '""')}"`
     : literalText;
+}
+
+/** Inserts an apostrophe wherever a spreadsheet could start a cell with a formula. */
+export function escapeFormulas(text: string): string {
+  const escapedText = text.replace(SEPARATOR_BEFORE_FORMULA, "$&'");
+  return FORMULA_PREFIX.test(text) ? `'${escapedText}` : escapedText;
 }
 
 /**

@@ -1,39 +1,71 @@
 import type { BatchJob } from '../batchJob';
+import { createMessage, type Message } from '../i18n/message';
 import { InputError } from '../InputError';
+import { formatLocation } from '../locations/locationKey';
 import type { Pages } from '../pages';
 import type { CountRecord } from '../schema';
+import { describeList } from './describeList';
 import { formatPages } from './formatPages';
 
 export const ASC_FIELD_WIDTHS = { area: 6, section: 6, code: 20, quantity: 8 };
 type AscField = keyof typeof ASC_FIELD_WIDTHS;
+type AscRecord = Pick<CountRecord, AscField>;
 
+const ASC_FIELDS: AscField[] = ['area', 'section', 'code', 'quantity'];
 const PRINTABLE_ASCII = /^[ -~]*$/;
 const VALID_RECORD = /^[ -~]{40}$/;
-const MAX_LISTED_VALUES = 10;
 
 export function isValidAscValue(field: AscField, value: string): boolean {
   return value.length <= ASC_FIELD_WIDTHS[field] && PRINTABLE_ASCII.test(value);
 }
 
-/** @throws InputError naming the values that do not fit; none is truncated. */
-export function* formatAscExport(
-  pages: Pages<CountRecord>,
-): BatchJob<string[]> {
-  const invalidValues = new Set<string>();
+/** @throws InputError naming what does not fit; nothing is truncated or rounded. */
+export function* formatAscExport(pages: Pages<AscRecord>): BatchJob<string[]> {
+  const fractionalRecords: Message[] = [];
+  const invalidValues = new Map<string, Message>();
+
+  function addInvalidValues(record: AscRecord): void {
+    for (const field of ASC_FIELDS) {
+      const value = String(record[field]);
+      if (isValidAscValue(field, value)) continue;
+      invalidValues.set(
+        `${field} ${value}`,
+        createMessage(`exporting.asc.values.${field}`, { value }),
+      );
+    }
+  }
+
   const chunks = yield* formatPages(pages, record => {
     const line = formatAscRecord(record);
-    if (!VALID_RECORD.test(line)) {
-      for (const value of listInvalidValues(record)) invalidValues.add(value);
+    if (!Number.isInteger(record.quantity)) {
+      fractionalRecords.push(describeRecord(record));
+    } else if (!VALID_RECORD.test(line)) {
+      addInvalidValues(record);
     }
     return `${line}\r\n`;
   });
+
+  if (fractionalRecords.length > 0) {
+    throw new InputError(
+      createMessage('exporting.asc.fractions', {
+        entries: describeList(fractionalRecords),
+      }),
+    );
+  }
   if (invalidValues.size > 0) {
-    throw new InputError(describeInvalidValues([...invalidValues]));
+    throw new InputError(
+      createMessage('exporting.asc.invalidValues', {
+        values: describeList([...invalidValues.values()]),
+        nameLength: ASC_FIELD_WIDTHS.area,
+        codeLength: ASC_FIELD_WIDTHS.code,
+        quantityLength: ASC_FIELD_WIDTHS.quantity,
+      }),
+    );
   }
   return chunks;
 }
 
-function formatAscRecord(record: CountRecord): string {
+function formatAscRecord(record: AscRecord): string {
   return (
     record.area.padEnd(ASC_FIELD_WIDTHS.area) +
     record.section.padEnd(ASC_FIELD_WIDTHS.section) +
@@ -42,21 +74,13 @@ function formatAscRecord(record: CountRecord): string {
   );
 }
 
-function listInvalidValues(record: CountRecord): string[] {
-  const fields: AscField[] = ['area', 'section', 'code', 'quantity'];
-  return fields
-    .filter(field => !isValidAscValue(field, String(record[field])))
-    .map(field => `${field} "${record[field]}"`);
-}
-
-function describeInvalidValues(values: string[]): string {
-  const listedValues = values.slice(0, MAX_LISTED_VALUES).join(', ');
-  const unlistedCount = values.length - MAX_LISTED_VALUES;
-  const suffix = unlistedCount > 0 ? ` and ${unlistedCount} more` : '';
-  return (
-    `An ASC file cannot hold ${listedValues}${suffix}. ` +
-    `It holds ${ASC_FIELD_WIDTHS.area} characters for an area or section, ` +
-    `${ASC_FIELD_WIDTHS.code} for a code and ${ASC_FIELD_WIDTHS.quantity} for a quantity, ` +
-    'without accents or other alphabets. Edit the count, or export CSV.'
-  );
+function describeRecord(record: AscRecord): Message {
+  const { code, quantity } = record;
+  return record.area === ''
+    ? createMessage('exporting.asc.total', { code, quantity })
+    : createMessage('exporting.asc.entry', {
+        code,
+        quantity,
+        location: formatLocation(record),
+      });
 }

@@ -1,8 +1,10 @@
 import type { BatchJob } from '../batchJob';
-import type { Pages } from '../pages';
+import { ENTRIES_PER_PAGE, type Pages, splitIntoPages } from '../pages';
 import type { CountRecord } from '../schema';
 import type { Catalog } from '../valuation/catalog';
-import { type EntryValue, valueEntry } from '../valuation/valueEntry';
+import { findProduct, type Product } from '../valuation/findProduct';
+import type { Amount, Price } from '../valuation/money';
+import { calculateRetailAmount } from '../valuation/valueEntry';
 import {
   addByteOrderMark,
   formatCsvAmount,
@@ -11,25 +13,33 @@ import {
 } from './csv';
 import { formatCsvDescription } from './csvNames';
 import { formatPages } from './formatPages';
-import { createLocalTimestampFormatter } from './localTimestamp';
-import type { SummaryRecord } from './summarizeRecords';
+import { groupByProduct, type ProductGroup } from './groupByProduct';
+import { memoizeFormatter } from './memoizeFormatter';
+import { createLocalTimestampFormatter } from './timestamps';
 
 const ITEM_HEADER = 'code,description,quantity,price,amount';
+
+type ItemCellsFormatter = (
+  record: Pick<CountRecord, 'code' | 'quantity'>,
+  product: Product,
+  retailAmount: Amount | null,
+) => string;
 
 export function* formatDetailedCsv(
   pages: Pages<CountRecord>,
   catalog: Catalog,
 ): BatchJob<string[]> {
+  const formatName = memoizeFormatter(formatCsvText);
+  const formatItemCells = createItemCellsFormatter(catalog);
   const formatTimestamp = createLocalTimestampFormatter();
   const chunks = yield* formatPages(pages, record => {
-    const area = formatCsvText(record.area);
-    const section = formatCsvText(record.section);
+    const product = findProduct(catalog, record.code);
     const itemCells = formatItemCells(
       record,
-      valueEntry(catalog, record),
-      catalog,
+      product,
+      calculateRetailAmount(catalog, product, record.quantity),
     );
-    return `${area},${section},${itemCells},${formatTimestamp(record.createdAt)}\r\n`;
+    return `${formatName(record.area)},${formatName(record.section)},${itemCells},${formatTimestamp(record.createdAt)}\r\n`;
   });
   return addByteOrderMark([
     `area,section,${ITEM_HEADER},timestamp\r\n`,
@@ -38,23 +48,37 @@ export function* formatDetailedCsv(
 }
 
 export function* formatSummarizedCsv(
-  pages: Pages<SummaryRecord>,
+  pages: Pages<CountRecord>,
   catalog: Catalog,
 ): BatchJob<string[]> {
+  const formatItemCells = createItemCellsFormatter(catalog);
+  const groups = yield* groupByProduct(pages, catalog);
   const chunks = yield* formatPages(
-    pages,
-    record => `${formatItemCells(record, record, catalog)}\r\n`,
+    splitIntoPages(groups, ENTRIES_PER_PAGE),
+    group =>
+      `${formatItemCells(group, group.product, sumRetailAmounts(group, catalog))}\r\n`,
   );
   return addByteOrderMark([`${ITEM_HEADER}\r\n`, ...chunks]);
 }
 
-function formatItemCells(
-  { code, quantity }: CountRecord,
-  { product, retailAmount }: Pick<EntryValue, 'product' | 'retailAmount'>,
+/** Each entry's amount is rounded by itself, as in Totals. */
+function sumRetailAmounts(
+  { product, records }: ProductGroup,
   catalog: Catalog,
-): string {
-  const description = formatCsvText(formatCsvDescription(product));
-  const price = formatCsvPrice(product.unitPrice);
-  const amount = formatCsvAmount(retailAmount, catalog);
-  return `${formatCsvText(code)},${description},${quantity},${price},${amount}`;
+): Amount | null {
+  if (product.unitPrice === null) return null;
+  return records.reduce(
+    (sum, { quantity }) =>
+      sum + (calculateRetailAmount(catalog, product, quantity) ?? 0n),
+    0n,
+  );
+}
+
+function createItemCellsFormatter(catalog: Catalog): ItemCellsFormatter {
+  const formatPrice = memoizeFormatter<Price | null>(formatCsvPrice);
+  const formatAmount = memoizeFormatter((amount: Amount | null) =>
+    formatCsvAmount(amount, catalog),
+  );
+  return ({ code, quantity }, product, retailAmount) =>
+    `${formatCsvText(code)},${formatCsvText(formatCsvDescription(product))},${quantity},${formatPrice(product.unitPrice)},${formatAmount(retailAmount)}`;
 }

@@ -11,6 +11,7 @@ import {
 } from '../../test/factories';
 import { runToCompletion } from '../batchJob';
 import { formatExport } from './formatExport';
+import { getRejectionText } from './test/readOutputs';
 
 const ENTRIES = [
   createEntry({ quantity: 4, createdAt: START_TIME + 5000 }),
@@ -23,6 +24,10 @@ const ENTRIES = [
   createEntry({ section: 'S2', quantity: 3 }),
 ];
 
+const CODE_FORM_ENTRIES = ['0012345678905', '12345678905'].map(code =>
+  createEntry({ code }),
+);
+
 function exportText(
   format,
   mode,
@@ -30,6 +35,7 @@ function exportText(
     entries = ENTRIES,
     pages = createEntryPages(entries),
     items = [createItem()],
+    pricing = {},
     deviceId = 'device-1',
   } = {},
 ) {
@@ -37,7 +43,7 @@ function exportText(
     format,
     mode,
     pages,
-    catalog: createTestCatalog(items),
+    catalog: createTestCatalog(items, pricing),
     deviceId,
     exportedAt: START_TIME,
   };
@@ -86,7 +92,7 @@ describe('CSV', () => {
     ).toMatchObject({ price: '-0.05', amount: '-0.20' });
   });
 
-  it.each(['=1+1', '+A', '-A', '@A', '\t=1', '\r=1'])(
+  it.each(['=1+1', '+A', '-A', '@A', '\tA', '\rA'])(
     'prefixes an apostrophe to %j in every text cell',
     text => {
       const entries = [createEntry({ area: text, section: text, code: text })];
@@ -96,6 +102,39 @@ describe('CSV', () => {
       });
       expect([row.area, row.section, row.code, row.description]).toEqual(
         Array(4).fill(`'${text}`),
+      );
+    },
+  );
+
+  it.each([
+    ['Tea;=3+3', "Tea;'=3+3"],
+    ['Tea; "@A";-1', `Tea;' "@A";'-1`],
+    ['Tea\t+1\n=1', "Tea\t'+1\n'=1"],
+    ['Tea; 3-pack', 'Tea; 3-pack'],
+  ])('writes the description %j as %j', (description, expected) => {
+    const [row] = exportCsvRows({ items: [createItem({ description })] });
+    expect(row.description).toBe(expected);
+  });
+
+  it('summarizes the forms of one code in one row', () => {
+    expect(
+      exportText('csv', 'summarized', { entries: CODE_FORM_ENTRIES }),
+    ).toMatch(/amount\r\n012345678905,Rolled Oats,2,2.50,5.00\r\n$/);
+  });
+
+  it.each(['detailed', 'summarized'])(
+    'values a price line, an added item and a fraction when %s',
+    mode => {
+      const entries = [
+        createEntry({ code: 'D5@2.49', quantity: 24 }),
+        createEntry({ code: '999', quantity: 1.5 }),
+      ];
+      const pricing = {
+        departments: [{ number: 5, name: 'Candy' }],
+        addedItems: [{ code: '999', description: 'Jam', unitPrice: 24_900 }],
+      };
+      expect(exportText('csv', mode, { entries, pricing })).toMatch(
+        /D5@2.49,Candy at 2.49,24,2.49,59.76.*999,Jam,1.5,2.49,3.74/s,
       );
     },
   );
@@ -199,6 +238,23 @@ describe('JSON', () => {
     ).toMatchObject([{ createdAt: '2027-01-15T14:30:00.000Z' }]);
   });
 
+  it('keeps the stored codes when summarized', () => {
+    const { entries } = JSON.parse(
+      exportText('json', 'summarized', { entries: CODE_FORM_ENTRIES }),
+    );
+    expect(entries.map(entry => entry.code)).toEqual([
+      '0012345678905',
+      '12345678905',
+    ]);
+  });
+
+  it('sums fractions without a binary error', () => {
+    const entries = [0.1, 0.2].map(quantity => createEntry({ quantity }));
+    expect(exportText('json', 'summarized', { entries })).toContain(
+      '"quantity":0.3,',
+    );
+  });
+
   it('escapes the deviceId', () => {
     const deviceId = 'device "1"';
     expect(
@@ -230,17 +286,34 @@ describe('ASC', () => {
     );
   });
 
+  it('summarizes the forms of one code in one record', () => {
+    expect(
+      exportText('asc', 'summarized', { entries: CODE_FORM_ENTRIES }),
+    ).toBe('            012345678905        00000002\r\n');
+  });
+
+  it.each([
+    ['detailed', '12.5 of 4011 in A1/S1, 0.4 of 4011 in A1/S1'],
+    ['summarized', '12.9 of 4011'],
+  ])('rejects fractions by name when %s', (mode, expectedList) => {
+    const entries = [12.5, 0.4].map(quantity =>
+      createEntry({ code: '4011', quantity }),
+    );
+    expect(getRejectionText(() => exportText('asc', mode, { entries }))).toBe(
+      `An ASC file holds only whole quantities, so it cannot hold ${expectedList}. Edit the count, or export CSV.`,
+    );
+  });
+
   it.each([
     ['area', 'FREEZER'],
     ['section', 'Café'],
     ['code', 'X'.repeat(21)],
     ['quantity', 100_000_000],
   ])('rejects the %s %s by name', (field, value) => {
-    expect(() =>
-      exportText('asc', 'detailed', {
-        entries: [createEntry({ [field]: value })],
-      }),
-    ).toThrow(`${field} "${value}"`);
+    const entries = [createEntry({ [field]: value })];
+    expect(
+      getRejectionText(() => exportText('asc', 'detailed', { entries })),
+    ).toContain(`${field} "${value}"`);
   });
 
   it('names the first 10 rejected values and counts the rest', () => {
@@ -248,8 +321,8 @@ describe('ASC', () => {
       ...entry,
       area: `FREEZER${index + 1}`,
     }));
-    expect(() => exportText('asc', 'detailed', { entries })).toThrow(
-      'area "FREEZER10" and 2 more.',
-    );
+    expect(
+      getRejectionText(() => exportText('asc', 'detailed', { entries })),
+    ).toContain('area "FREEZER10" and 2 more.');
   });
 });

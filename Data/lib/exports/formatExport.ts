@@ -6,7 +6,7 @@ import type { ExportFormat } from './exportOptions';
 import { formatAscExport } from './formatAscExport';
 import { formatDetailedCsv, formatSummarizedCsv } from './formatCsvExport';
 import { formatJsonExport, type JsonExportHeader } from './formatJsonExport';
-import { summarizeRecords } from './summarizeRecords';
+import { summarizeByCode, summarizeByProduct } from './summarizeRecords';
 
 export interface ExportRequest extends JsonExportHeader {
   format: ExportFormat;
@@ -18,16 +18,21 @@ export interface ExportRequest extends JsonExportHeader {
 /** Returns the text of an export file as consecutive chunks. */
 export function* formatExport(request: ExportRequest): BatchJob<string[]> {
   const { mode, pages, catalog } = request;
-  const summaryPages =
-    mode === 'summarized' ? yield* summarizeRecords(pages, catalog) : null;
+  const isDetailed = mode === 'detailed';
   switch (request.format) {
     case 'csv':
-      return summaryPages
-        ? yield* formatSummarizedCsv(summaryPages, catalog)
-        : yield* formatDetailedCsv(pages, catalog);
+      return isDetailed
+        ? yield* formatDetailedCsv(pages, catalog)
+        : yield* formatSummarizedCsv(pages, catalog);
     case 'json':
-      return yield* formatJsonExport(summaryPages ?? pages, request);
+      // The combiner recognizes a count by its stored codes.
+      return yield* formatJsonExport(
+        isDetailed ? pages : yield* summarizeByCode(pages),
+        request,
+      );
     case 'asc':
-      return yield* formatAscExport(summaryPages ?? pages);
+      return yield* formatAscExport(
+        isDetailed ? pages : yield* summarizeByProduct(pages, catalog),
+      );
   }
 }

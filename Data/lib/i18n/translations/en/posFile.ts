@@ -1,1 +1,85 @@
-export default {} as const;
+export default {
+  title: 'Stock file',
+  rowCount_one: '{{count, number}} row',
+  rowCount_other: '{{count, number}} rows',
+  chooseFile: 'Choose the exported file',
+  chooseAnotherFile: 'Choose another file',
+  fileHelp:
+    "Export the item list or the inventory from the store's system, as CSV or Excel. Use a fresh export: its other columns go back in with the quantities.",
+  preparing: 'Matching the count…',
+
+  labels: {
+    system: 'System',
+    sheet: 'Sheet',
+    encoding: 'Encoding',
+    codeColumn: 'Code column',
+    quantityColumn: 'Quantity column',
+    location: 'Location',
+    separator: 'Separator',
+    decimalSeparator: 'Decimals',
+  },
+  questions: {
+    encoding: 'Which of these reads correctly?',
+    codeColumn: "Which column has the item's code?",
+    quantityColumn: 'Which column takes the quantity?',
+    location: 'Which location did you count?',
+    separator: 'What separates the two columns?',
+    decimalSeparator: "How does the store's system write decimals?",
+  },
+  convertedSheet: '{{sheet}}, written as CSV',
+  unnamedColumn: 'Column {{number}}',
+  separators: {
+    comma: 'Comma',
+    semicolon: 'Semicolon',
+    tab: 'Tab',
+    pipe: 'Vertical bar',
+  },
+  decimalSeparators: { point: 'Point: 12.5', comma: 'Comma: 12,5' },
+
+  review: {
+    warningTitle: "Each quantity replaces the item's whole stock",
+    warning:
+      'Import this file only if you counted these items everywhere, the back room included. Items that are not in the file keep their stock.',
+    noRowsTitle: 'Nothing to write',
+    noRows: 'No counted item has a row. Check that the codes are the same.',
+    rows: 'Rows in the file',
+    zeroHelp:
+      'Uncounted items are set to zero only in the departments that you counted in full.',
+    showAll: 'Show all {{total, number}}',
+  },
+  lists: {
+    zeroedLines: {
+      title: 'Set to zero ({{total, number}})',
+      footer:
+        'Not counted in a department that you counted in full, counted as 0, or a pack that is counted as its single units.',
+    },
+    unmatchedLines: {
+      title: 'Counted, but with no row ({{total, number}})',
+      footer: "These are left out. Enter them in the store's system by hand.",
+    },
+    ambiguousLines: {
+      title: 'Counted, but with a shared code ({{total, number}})',
+      footer:
+        "The code fits several rows or items, so these are left out. Enter them in the store's system by hand.",
+    },
+  },
+  priceLines: {
+    title: 'Price lines are not in the file',
+    matched:
+      'A price line names no item, so nothing is set to zero in: {{departments}}.',
+    unmatched:
+      "Nothing is set to zero, because these departments have price lines and are not in the item master: {{departments}}. Give them the item master's names in the list of departments.",
+  },
+
+  errors: {
+    malformedRow:
+      'Line {{line}} has a stray quote or more cells than the header, so its quantity could land in the wrong column. Export the file again, or correct that line.',
+    noMaster:
+      "This file uses the item master's codes. Import an item master first, or export a summarized CSV.",
+    noTable:
+      "This file has no table with a code and a quantity. Choose the item list or the inventory that the store's system exported.",
+    trial:
+      "The trial exports only the first {{limit, number}} entries, which would set the store's stock too low. Unlock Shelftally to write this file.",
+    unreadable: 'Could not read the file. Choose it again.',
+  },
+} as const;

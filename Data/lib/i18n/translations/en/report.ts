@@ -2,10 +2,12 @@ export default {
   /** The BCP 47 tag of this catalog, by which the renderer chooses its fonts. */
   languageTag: 'en',
   title: 'Inventory report',
-  store: 'Store',
-  company: 'Counting company',
-  valuationDate: 'Valuation date',
-  countingPeriod: 'Counted',
+  details: {
+    storeName: 'Store',
+    companyName: 'Counting company',
+    valuationDate: 'Valuation date',
+    countingPeriod: 'Counted',
+  },
   timeRange: '{{start, dateTime}} to {{end, dateTime}}',
   totalAtRetail: 'Total at retail',
   totalAtCost: 'Total at cost',
@@ -70,10 +72,10 @@ export default {
   },
 
   settings: {
-    details: 'Details',
+    datePattern: 'YYYY-MM-DD',
     optional: 'Optional',
     dateFooter:
-      'With no valuation date, the day of the last entry is used. The store and the date belong to this count only.',
+      'Type a date like 2027-12-31, or leave it empty for the day of the last entry. The store and the date belong to this count only.',
     invalidDate: 'Type the date as year-month-day, like 2027-12-31',
     nameTooLong: 'Use at most {{limit, number}} characters',
     list: 'Full list of items',
