@@ -9,6 +9,12 @@ export type PaperSize = (typeof PAPER_SIZES)[number];
 export const LIST_BASES = ['none', 'cost', 'retail'] as const;
 export type ListBasis = (typeof LIST_BASES)[number];
 
+export const REPORT_TEXT_FIELDS = [
+  'storeName',
+  'companyName',
+  'valuationDate',
+] as const;
+
 const MAX_NAME_LENGTH = 200;
 
 // The regions for which Unicode CLDR specifies US-Letter.

@@ -1,0 +1,148 @@
+import type { BatchJob } from '../../batchJob';
+import type { Localizer } from '../../i18n/localizer';
+import { type Pages, splitIntoPages } from '../../pages';
+import { getKnownCost, getPricedAmount } from '../../totals/totals';
+import { escapeMarkup } from '../escapeMarkup';
+import { estimateLineCount } from '../measureText';
+import { listReportDetails, type ReportDetail } from '../reportFields';
+import type { ReportModel } from '../reportModel';
+import { flowTables, type Frame } from './flowTables';
+import type { Block, PageBody } from './pageFrame';
+import {
+  BLOCK_SPACING,
+  BODY_TEXT,
+  COLUMN_GAP,
+  DETAIL_TEXT,
+  SIGNATURE_HEIGHT,
+  TILE_HEIGHT,
+} from './reportStyles';
+import { estimateTableHeight, formatTable } from './reportTable';
+import { createNoValueTable, createTotalsTables } from './summaryTables';
+
+/**
+ * Returns the body of the page that is signed, then those of the pages on which
+ * its tables continue.
+ */
+export function* formatSummaryPages(
+  model: ReportModel,
+  localizer: Localizer,
+  body: PageBody,
+): BatchJob<string[]> {
+  const noValueTable = yield* createNoValueTable(model, localizer, body.width);
+  const blocks = [
+    ...createDetailBlocks(listReportDetails(model, localizer), body.width),
+    createTileBlock(model, localizer),
+    {
+      html: formatTable(noValueTable),
+      height: estimateTableHeight(noValueTable),
+    },
+  ];
+  const footerHeight = BODY_TEXT.lineHeight + 2 * SIGNATURE_HEIGHT;
+  const firstPageHeight = blocks.reduce(
+    (freeHeight, { height }) => freeHeight - height - BLOCK_SPACING,
+    body.firstPageHeight - footerHeight - BLOCK_SPACING,
+  );
+
+  const [firstTables, ...laterTables] = formatTablePages(model, localizer, {
+    ...body,
+    firstPageHeight,
+  });
+  const firstPage = [
+    ...blocks.map(block => block.html),
+    firstTables,
+    formatFooter(localizer, laterTables.length > 0),
+  ];
+  return [firstPage.join(''), ...laterTables];
+}
+
+/** Takes the least dense layout that needs no more pages than the densest. */
+function formatTablePages(
+  model: ReportModel,
+  localizer: Localizer,
+  { width, firstPageHeight, laterPageHeight }: PageBody,
+): string[] {
+  function paginateTables(
+    columnCount: number,
+    isCompact: boolean,
+  ): Pages<Frame> {
+    const frames = flowTables(
+      createTotalsTables(model, localizer, getColumnWidth(width, columnCount)),
+      index => (index < columnCount ? firstPageHeight : laterPageHeight),
+      isCompact,
+    );
+    return splitIntoPages(frames, columnCount);
+  }
+
+  const pages = [
+    paginateTables(1, true),
+    paginateTables(2, false),
+    paginateTables(2, true),
+  ].reduce((best, next) => (next.length < best.length ? next : best));
+  const columnCount = pages[0]?.length ?? 1;
+  return pages.map(frames => {
+    const columns = Array.from(
+      { length: columnCount },
+      (_, index) =>
+        `<div>${(frames[index] ?? []).map(formatTable).join('')}</div>`,
+    );
+    return `<div class="columns">${columns.join('')}</div>`;
+  });
+}
+
+function getColumnWidth(pageWidth: number, columnCount: number): number {
+  return (pageWidth + COLUMN_GAP) / columnCount - COLUMN_GAP;
+}
+
+function createDetailBlocks(details: ReportDetail[], width: number): Block[] {
+  const { fontSize, lineHeight } = DETAIL_TEXT;
+  return splitIntoPages(details, 2).map(pair => {
+    const lineCounts = pair.map(({ value }) =>
+      estimateLineCount(value, fontSize, getColumnWidth(width, 2)),
+    );
+    return {
+      html: `<dl class="columns">${pair.map(formatDetail).join('')}</dl>`,
+      height: BODY_TEXT.lineHeight + Math.max(...lineCounts) * lineHeight,
+    };
+  });
+}
+
+function createTileBlock(
+  { totals }: ReportModel,
+  { t, formatAmount, formatNumber }: Localizer,
+): Block {
+  const tiles = [
+    {
+      label: t('report.totalAtRetail'),
+      value: formatAmount(getPricedAmount(totals)),
+    },
+    {
+      label: t('report.totalAtCost'),
+      value: formatAmount(getKnownCost(totals)),
+    },
+    { label: t('common.quantity'), value: formatNumber(totals.quantity) },
+  ];
+  return {
+    html: `<dl class="tiles">${tiles.map(formatDetail).join('')}</dl>`,
+    height: TILE_HEIGHT,
+  };
+}
+
+function formatDetail({ label, value }: ReportDetail): string {
+  return `<div><dt>${escapeMarkup(label)}</dt><dd>${escapeMarkup(value)}</dd></div>`;
+}
+
+function formatFooter({ t }: Localizer, isContinued: boolean): string {
+  const note = isContinued ? t('report.summary.continued') : '';
+  const signatures = [
+    t('report.summary.counterName'),
+    t('report.summary.storeRepresentativeName'),
+  ].map(nameLabel => {
+    const fields = [
+      nameLabel,
+      t('report.summary.signature'),
+      t('report.summary.signatureDate'),
+    ].map(label => `<span>${escapeMarkup(label)}</span>`);
+    return `<div class="signature">${fields.join('')}</div>`;
+  });
+  return `<footer><p>${escapeMarkup(note)}</p>${signatures.join('')}</footer>`;
+}
