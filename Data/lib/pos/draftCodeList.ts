@@ -1,0 +1,78 @@
+import Papa from 'papaparse';
+
+import type { BatchJob } from '../batchJob';
+import { addByteOrderMark, escapeFormulas } from '../exports/csv';
+import { formatPages } from '../exports/formatPages';
+import { mapInBatches } from '../exports/rowBatches';
+import { createMessage } from '../i18n/message';
+import { InputError } from '../InputError';
+import { findUniqueCode } from '../item-master/findMasterItem';
+import { isMasterLoaded } from '../item-master/masterIndex';
+import { ENTRIES_PER_PAGE, splitIntoPages } from '../pages';
+import type { CountSource } from '../reports/reportModel';
+import { checkTrialLimit, countStock } from './countStock';
+import { planStockUpdate } from './planStockUpdate';
+import type { PosDraft } from './posDraft';
+import {
+  askDecimalSeparator,
+  createQuestionnaire,
+  type PosAnswers,
+} from './posQuestions';
+
+const SEPARATORS = [
+  { name: 'comma', value: ',' },
+  { name: 'semicolon', value: ';' },
+  { name: 'tab', value: '\t' },
+  { name: 'pipe', value: '|' },
+] as const;
+
+/**
+ * Drafts a file of two columns and no header: the master's code and the quantity.
+ * @throws InputError when there is no master, or the trial truncates the count.
+ */
+export function* draftCodeList(
+  source: CountSource,
+  answers: PosAnswers,
+): BatchJob<PosDraft> {
+  checkTrialLimit(source);
+  const { catalog } = source;
+  if (!isMasterLoaded(catalog)) {
+    throw new InputError(createMessage('posFile.errors.noMaster'));
+  }
+
+  const questionnaire = createQuestionnaire(answers);
+  const draft = { facts: [], questions: questionnaire.questions, file: null };
+  const delimiter = questionnaire.addQuestion(
+    'separator',
+    SEPARATORS.map(({ name, value }) => ({
+      value,
+      label: createMessage(`posFile.separators.${name}`),
+    })),
+  );
+  if (delimiter === null) return draft;
+
+  const stock = yield* countStock(source);
+  const rows = yield* mapInBatches(catalog.master.pages.flat(), item => {
+    const code = findUniqueCode(catalog, item);
+    return { codes: code === undefined ? [] : [code] };
+  });
+  const { rowUpdates, summary } = yield* planStockUpdate(stock, rows);
+  const decimalSeparator = askDecimalSeparator(questionnaire, rowUpdates);
+  if (decimalSeparator === null) return draft;
+
+  const chunks = yield* formatPages(
+    splitIntoPages(rowUpdates, ENTRIES_PER_PAGE),
+    ({ row, quantity }) => {
+      const cells = [
+        ...row.codes.map(escapeFormulas),
+        String(quantity).replace('.', decimalSeparator),
+      ];
+      return `${Papa.unparse([cells], { delimiter })}\r\n`;
+    },
+  );
+  const { priceLineNotice } = stock;
+  return {
+    ...draft,
+    file: { ...summary, priceLineNotice, chunks: addByteOrderMark(chunks) },
+  };
+}

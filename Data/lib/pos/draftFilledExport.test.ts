@@ -1,0 +1,294 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+
+import { createEntry, createItem } from '../../test/factories';
+import { runToCompletion } from '../batchJob';
+import {
+  createTestSource,
+  getRejectionText,
+} from '../exports/test/readOutputs';
+import { formatXlsx } from '../workbook/formatXlsx';
+import { createSheets } from '../workbook/worksheet';
+import { draftFilledExport } from './draftFilledExport';
+
+const BARCODE = '012345678905';
+const DATASET = {
+  entries: [createEntry({ code: BARCODE, quantity: 7 })],
+  items: [
+    createItem({ code: BARCODE, alternateCodes: ['OATS'] }),
+    createItem({ code: 'RICE' }),
+  ],
+};
+const FIRST_TWO_COLUMNS = { codeColumn: '0', quantityColumn: '1' };
+const SQUARE_HEADER =
+  'Item Name,SKU,GTIN,Current Quantity Main,New Quantity Main';
+
+function draftFile(content, answers = {}, dataset = {}) {
+  const source = createTestSource({ ...DATASET, ...dataset });
+  return runToCompletion(
+    draftFilledExport(source, new Uint8Array(Buffer.from(content)), answers),
+  );
+}
+
+function fillBytes(...draftArguments) {
+  return Buffer.concat(
+    draftFile(...draftArguments).file.chunks.map(chunk => Buffer.from(chunk)),
+  );
+}
+
+function fillLines(lines, ...otherArguments) {
+  return fillBytes(lines.join('\n'), ...otherArguments)
+    .toString()
+    .split('\n')
+    .slice(0, -1);
+}
+
+function getOpenQuestion(...draftArguments) {
+  const { questions, file } = draftFile(...draftArguments);
+  const { name, options } = questions.at(-1);
+  return file ? null : [name, ...options.map(option => option.label)];
+}
+
+it.each([
+  ['Square', SQUARE_HEADER, 'Oats,OATS,,3,', 'Oats,OATS,,3,7'],
+  ['Square', SQUARE_HEADER, `Oats,,${BARCODE},3,`, `Oats,,${BARCODE},3,7`],
+  [
+    'Shopify',
+    'Handle,SKU,Location,On hand (current),On hand (new)',
+    "oats,'OATS,Shop,3,",
+    "oats,'OATS,Shop,3,7",
+  ],
+  [
+    'Shopify',
+    'Handle,SKU,Location,Available,On hand',
+    'oats,OATS,Shop,3,3',
+    'oats,OATS,Shop,3,7',
+  ],
+  [
+    'Loyverse',
+    'SKU,Barcode,In stock [Shop],Low stock [Shop]',
+    '10001,12345678905,3.000,2',
+    '10001,12345678905,7,2',
+  ],
+])(
+  'recognizes %s in %s, and fills in %s',
+  (system, header, row, expectedRow) => {
+    expect(draftFile(`${header}\n${row}`).facts[0].value).toBe(system);
+    expect(fillLines([header, row])).toEqual([header, expectedRow]);
+  },
+);
+
+it('omits an uncounted row', () => {
+  expect(
+    fillLines([SQUARE_HEADER, 'Rice,RICE,,9,', 'Oats,OATS,,3,']),
+  ).toHaveLength(2);
+});
+
+it('never zeroes a row that the master lacks', () => {
+  const lines = [SQUARE_HEADER, 'Rice,RICE,,9,', 'Tea,TEA,,3,'];
+  expect(fillLines(lines, {}, { countedDepartments: [''] })).toEqual([
+    SQUARE_HEADER,
+    'Rice,RICE,,9,0',
+  ]);
+});
+
+it("adds the counts of a row's two codes with no master", () => {
+  const entries = [...DATASET.entries, createEntry({ code: 'oats' })];
+  const [, row] = fillLines(
+    [SQUARE_HEADER, `Oats,OATS,${BARCODE},3,`],
+    {},
+    { entries, items: [] },
+  );
+  expect(row).toMatch(/,8$/);
+});
+
+it('lists a counted item that has no row', () => {
+  expect(
+    draftFile(`${SQUARE_HEADER}\nRice,RICE,,9,`).file.unmatchedLines,
+  ).toEqual([{ code: BARCODE, description: 'Rolled Oats', quantity: 7 }]);
+});
+
+it.each([
+  ['two rows of one item', `Oats,OATS,,3,\nOld oats,,${BARCODE},1,`],
+  ['a row with the codes of two items', `Oats,RICE,${BARCODE},3,`],
+])('omits and lists %s', (_title, rows) => {
+  expect(
+    draftFile(`${SQUARE_HEADER}\n${rows}`, {}, { countedDepartments: [''] })
+      .file,
+  ).toMatchObject({
+    rowCount: 0,
+    ambiguousLines: [{ code: BARCODE }],
+    unmatchedLines: [],
+  });
+});
+
+describe.each([
+  [
+    'a column',
+    ['SKU,In stock [North],In stock [South]', 'OATS,1,2'],
+    {},
+    'OATS,1,7',
+  ],
+  [
+    'a row',
+    ['Handle,SKU,Location,On hand', 'oats,OATS,North,1', 'oats,OATS,South,2'],
+    {},
+    'oats,OATS,South,7',
+  ],
+  [
+    'a row of an unknown layout',
+    ['Code,Stock,Store', 'OATS,1,North', 'OATS,2,South'],
+    FIRST_TWO_COLUMNS,
+    'OATS,7,South',
+  ],
+])('a file with %s per location', (_title, lines, answers, expectedRow) => {
+  it('asks which was counted', () => {
+    expect(getOpenQuestion(lines.join('\n'), answers)).toEqual([
+      'location',
+      'North',
+      'South',
+    ]);
+  });
+
+  it('fills in only that one', () => {
+    expect(fillLines(lines, { ...answers, location: 'South' })).toEqual([
+      lines[0],
+      expectedRow,
+    ]);
+  });
+});
+
+describe('an unknown layout', () => {
+  const text = 'Stock list\n\nArtikel;Bestand;Name\nOATS;3;Hafer';
+
+  it('asks for the code column', () => {
+    expect(getOpenQuestion(text)).toEqual([
+      'codeColumn',
+      'Artikel',
+      'Bestand',
+      'Name',
+    ]);
+  });
+
+  it('asks for the quantity column among the others', () => {
+    expect(
+      getOpenQuestion(text, { codeColumn: '0', quantityColumn: '0' }),
+    ).toEqual(['quantityColumn', 'Bestand', 'Name']);
+  });
+
+  it('does not copy a first row of data as the header', () => {
+    expect(fillLines(['RICE;9 kg', 'OATS;3'], FIRST_TWO_COLUMNS)).toEqual([
+      'OATS;7',
+    ]);
+  });
+
+  it('takes a location column as shelves when no code repeats', () => {
+    expect(
+      getOpenQuestion(
+        'Code,Stock,Location\nOATS,1,A1\nRICE,2,B4',
+        FIRST_TWO_COLUMNS,
+      ),
+    ).toBeNull();
+  });
+
+  it('quotes a decimal comma between commas', () => {
+    const entries = [createEntry({ quantity: 1.5 })];
+    expect(
+      fillLines(
+        ['Code,Stock', 'OATS,3'],
+        { ...FIRST_TWO_COLUMNS, decimalSeparator: ',' },
+        { entries },
+      )[1],
+    ).toBe('OATS,"1,5"');
+  });
+});
+
+it('extends a row that ends before the quantity', () => {
+  expect(fillLines([SQUARE_HEADER, 'Oats,OATS'])[1]).toBe('Oats,OATS,,,7');
+});
+
+it('changes no character outside the quantity cell', () => {
+  const cell = fc.string({
+    unit: fc.constantFrom('a', '=', '茶', ' ', ',', ';', '"', '\n', '\r\n'),
+  });
+  const syntax = fc.record({
+    delimiter: fc.constantFrom(',', ';', '\t', '|'),
+    newline: fc.constantFrom('\n', '\r\n'),
+    quotes: fc.constantFrom(false, [true, true, false, true]),
+  });
+  fc.assert(
+    fc.property(
+      cell,
+      cell,
+      syntax,
+      fc.constantFrom('', '\uFEFF'),
+      (name, note, config, bom) => {
+        const formatFile = (...rows) =>
+          bom +
+          Papa.unparse(
+            [['Item Name', 'SKU', 'New Quantity', 'Note'], ...rows],
+            config,
+          ) +
+          config.newline;
+        const text = formatFile(
+          [note, 'RICE', '', name],
+          [name, 'OATS', '3', note],
+        );
+        expect(fillBytes(text).toString()).toBe(
+          formatFile([name, 'OATS', '7', note]),
+        );
+      },
+    ),
+  );
+});
+
+describe('a file that is not UTF-8', () => {
+  const encodeFile = quantity =>
+    Buffer.from(`${SQUARE_HEADER}\nMüsli,OATS,,3,${quantity}\n`, 'latin1');
+
+  it('asks for the encoding', () => {
+    expect(getOpenQuestion(encodeFile(''))[0]).toBe('encoding');
+  });
+
+  it('is written in that encoding', () => {
+    expect(fillBytes(encodeFile(''), { encoding: 'windows-1252' })).toEqual(
+      encodeFile('7'),
+    );
+  });
+});
+
+it('writes a workbook back as CSV', () => {
+  const columns = SQUARE_HEADER.split(',').map((header, index) => ({
+    header,
+    kind: 'text',
+    getValue: row => row[index] ?? null,
+  }));
+  const sheets = createSheets(
+    'Items',
+    [['Oats, rolled', 'OATS', '', 3]],
+    columns,
+  );
+  expect(
+    fillBytes(Buffer.concat(runToCompletion(formatXlsx(sheets, 2)))).toString(),
+  ).toBe(`${SQUARE_HEADER}\r\n"Oats, rolled",OATS,,3,7\r\n`);
+});
+
+it.each([
+  ['an empty file', '', {}, /^This file has no table/],
+  [
+    'a shifted row',
+    'SKU,Name,In stock [Shop]\nOATS,Oats, rolled,3',
+    {},
+    /^Line 2 has a stray quote or more cells/,
+  ],
+  [
+    'a count that the trial truncated',
+    SQUARE_HEADER,
+    { omittedEntryCount: 1 },
+    /^The trial exports only/,
+  ],
+])('rejects %s', (_title, text, dataset, expectedText) => {
+  expect(getRejectionText(() => draftFile(text, {}, dataset))).toMatch(
+    expectedText,
+  );
+});

@@ -1,0 +1,97 @@
+import type { BatchJob } from '../batchJob';
+import { createMessage } from '../i18n/message';
+import type { CountSource } from '../reports/reportModel';
+import { EncodingError, findEncoding } from '../tables/decodeText';
+import { listEncodingSamples } from '../tables/listEncodingSamples';
+import { checkTrialLimit, countStock } from './countStock';
+import { formatFilledRows } from './formatFilledRows';
+import { planStockUpdate } from './planStockUpdate';
+import type { FileFact, PosDraft } from './posDraft';
+import {
+  askDecimalSeparator,
+  createQuestionnaire,
+  type PosAnswers,
+  type Questionnaire,
+} from './posQuestions';
+import { type PosTable, readPosTable } from './readPosTable';
+import { readStockRows, type StockRows } from './readStockRows';
+
+/**
+ * Drafts a copy of the POS's own export, `bytes`, with the counted quantities.
+ * @throws InputError when the file is unreadable, or the trial truncates the count.
+ */
+export function* draftFilledExport(
+  source: CountSource,
+  bytes: Uint8Array,
+  answers: PosAnswers,
+): BatchJob<PosDraft> {
+  checkTrialLimit(source);
+  const questionnaire = createQuestionnaire(answers);
+  const draft = { facts: [], questions: questionnaire.questions, file: null };
+  const table = yield* readTableInChosenEncoding(bytes, questionnaire);
+  if (!table) return draft;
+  const stockRows = yield* readStockRows(table, questionnaire);
+  if (!stockRows) return draft;
+
+  const stock = yield* countStock(source);
+  const { rowUpdates, summary } = yield* planStockUpdate(stock, stockRows.rows);
+  const decimalSeparator = table.layout
+    ? '.'
+    : askDecimalSeparator(questionnaire, rowUpdates);
+  if (decimalSeparator === null) return draft;
+
+  const chunks = yield* formatFilledRows(
+    table,
+    stockRows,
+    rowUpdates,
+    decimalSeparator,
+  );
+  return {
+    ...draft,
+    facts: listFileFacts(table, stockRows),
+    file: { ...summary, priceLineNotice: stock.priceLineNotice, chunks },
+  };
+}
+
+function* readTableInChosenEncoding(
+  bytes: Uint8Array,
+  { addQuestion }: Questionnaire,
+): BatchJob<PosTable | null> {
+  try {
+    return yield* readPosTable(bytes);
+  } catch (error) {
+    if (!(error instanceof EncodingError)) throw error;
+  }
+  const samples = yield* listEncodingSamples(bytes);
+  const encoding = addQuestion(
+    'encoding',
+    samples.map(({ encoding: value, sample }) => ({
+      value,
+      label: createMessage(`masterImport.encodings.${value}`),
+      sample,
+    })),
+  );
+  return encoding === null
+    ? null
+    : yield* readPosTable(bytes, findEncoding(encoding));
+}
+
+function listFileFacts(
+  { source, layout, header }: PosTable,
+  { quantityIndex }: StockRows,
+): FileFact[] {
+  const facts: FileFact[] = [];
+  if (layout) {
+    facts.push(
+      { name: 'system', value: layout.systemName },
+      { name: 'quantityColumn', value: header.cells[quantityIndex] ?? '' },
+    );
+  }
+  if (source.kind === 'sheet') {
+    facts.push({
+      name: 'sheet',
+      value: createMessage('posFile.convertedSheet', { sheet: source.name }),
+    });
+  }
+  return facts;
+}

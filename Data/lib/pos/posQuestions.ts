@@ -1,0 +1,65 @@
+import { z } from 'zod';
+
+import { createMessage, type DisplayText } from '../i18n/message';
+import type { RowUpdate } from './planStockUpdate';
+
+const questionNameSchema = z.enum([
+  'encoding',
+  'codeColumn',
+  'quantityColumn',
+  'location',
+  'separator',
+  'decimalSeparator',
+]);
+export type PosQuestionName = z.infer<typeof questionNameSchema>;
+
+export const posAnswersSchema = z.partialRecord(questionNameSchema, z.string());
+export type PosAnswers = z.infer<typeof posAnswersSchema>;
+
+export interface PosOption {
+  value: string;
+  label: DisplayText;
+  /** An excerpt of the file that shows what the option means. */
+  sample?: string;
+}
+
+export interface PosQuestion {
+  name: PosQuestionName;
+  options: PosOption[];
+  /** The `value` of the chosen option; null while the question is open. */
+  answer: string | null;
+}
+
+/** Collects the questions that a file raises, each with the user's answer so far. */
+export interface Questionnaire {
+  questions: PosQuestion[];
+  /** Returns the answer, or null when it is none of `options`. */
+  addQuestion(name: PosQuestionName, options: PosOption[]): string | null;
+}
+
+export function createQuestionnaire(answers: PosAnswers): Questionnaire {
+  const questions: PosQuestion[] = [];
+  return {
+    questions,
+    addQuestion(name, options) {
+      const answer =
+        options.find(option => option.value === answers[name])?.value ?? null;
+      questions.push({ name, options, answer });
+      return answer;
+    },
+  };
+}
+
+/** Asks only when a quantity has a fraction: a POS that expects `12,5` can read `12.5` as 125. */
+export function askDecimalSeparator(
+  questionnaire: Questionnaire,
+  rowUpdates: RowUpdate<unknown>[],
+): string | null {
+  if (rowUpdates.every(({ quantity }) => Number.isInteger(quantity))) {
+    return '.';
+  }
+  return questionnaire.addQuestion('decimalSeparator', [
+    { value: '.', label: createMessage('posFile.decimalSeparators.point') },
+    { value: ',', label: createMessage('posFile.decimalSeparators.comma') },
+  ]);
+}

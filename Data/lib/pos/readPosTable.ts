@@ -1,0 +1,108 @@
+import Papa from 'papaparse';
+
+import type { BatchJob } from '../batchJob';
+import { createMessage } from '../i18n/message';
+import { InputError } from '../InputError';
+import type { TextEncoding } from '../tables/decodeText';
+import {
+  type CsvFile,
+  readRowBatches,
+  readTableFile,
+  type RowSource,
+} from '../tables/readTableFile';
+import { isBlankCell, isBlankRow, type Row } from '../tables/row';
+import { type RecognizedLayout, recognizeLayout } from './recognizeLayout';
+
+export interface PosTable {
+  source: RowSource;
+  /** Null when the file is not of a known POS. */
+  layout: RecognizedLayout | null;
+  /** In a file with no header, this is a row of data. */
+  header: Row;
+  sampleRow: Row | undefined;
+}
+
+const HEADER_SEARCH_ROW_COUNT = 20;
+
+/** @throws InputError, or its subclass EncodingError */
+export function* readPosTable(
+  bytes: Uint8Array,
+  encoding?: TextEncoding,
+): BatchJob<PosTable> {
+  const file = yield* readTableFile(bytes, isKnownHeader, encoding);
+  const sources = file.kind === 'csv' ? [file] : file.sheets;
+  const tables = sources.flatMap(source => findTable(source) ?? []);
+  const table = tables.find(({ layout }) => layout) ?? tables[0];
+  if (!table) throw new InputError(createMessage('posFile.errors.noTable'));
+  return table;
+}
+
+function isKnownHeader(cells: string[]): boolean {
+  return recognizeLayout(cells) !== null;
+}
+
+function findTable(source: RowSource): PosTable | null {
+  const rows: Row[] = [];
+  for (const batch of readRowBatches(source)) {
+    rows.push(...batch.rows.slice(0, HEADER_SEARCH_ROW_COUNT));
+    if (rows.length >= HEADER_SEARCH_ROW_COUNT) break;
+  }
+  const cellCounts = rows.map(
+    ({ cells }) => cells.filter(cell => !isBlankCell(cell)).length,
+  );
+  // A title above the header has fewer cells; a table needs a code and a quantity.
+  const header =
+    rows.find(row => isKnownHeader(row.cells)) ??
+    rows[cellCounts.indexOf(Math.max(2, ...cellCounts))];
+  if (!header) return null;
+  return {
+    source,
+    layout: recognizeLayout(header.cells),
+    header,
+    sampleRow: rows.find(row => row.line > header.line && !isBlankRow(row)),
+  };
+}
+
+/**
+ * Calls `handleRow` for every row. `getText` returns the row as CSV without its
+ * line ending: for a CSV file, exactly the text that the file has.
+ */
+export function* forEachPosRow(
+  { source, header }: PosTable,
+  handleRow: (row: Row, getText: () => string) => void,
+): BatchJob<void> {
+  const readText = source.kind === 'csv' ? createTextReader(source) : null;
+  for (const { rows, progress } of readRowBatches(source)) {
+    for (const row of rows) {
+      if (readText) {
+        const text = readText(row);
+        handleRow(row, () => text);
+      } else {
+        handleRow(row, () => formatSheetRow(row, header.cells.length));
+      }
+    }
+    yield progress;
+  }
+}
+
+/** The reader must receive every row of the file, in order. */
+function createTextReader({ text }: CsvFile): (row: Row) => string {
+  const lineEndPattern = /\r\n?|\n|$/g;
+  return ({ cells, isMultiline }) => {
+    const start = lineEndPattern.lastIndex;
+    const lineCount = isMultiline ? cells.join('').split('\n').length : 1;
+    let end = start;
+    for (let index = 0; index < lineCount; index++) {
+      end = lineEndPattern.exec(text)?.index ?? text.length;
+    }
+    return text.slice(start, end);
+  };
+}
+
+/** A sheet omits a row's trailing empty cells. */
+function formatSheetRow({ cells }: Row, columnCount: number): string {
+  const length = Math.max(cells.length, columnCount);
+  return Papa.unparse([
+    Array.from({ length }, (_, index) => cells[index] ?? ''),
+  ]);
+}
