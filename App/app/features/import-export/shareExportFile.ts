@@ -1,9 +1,11 @@
 import type { BatchJob } from '@shelftally/data/batchJob';
 import {
-  type ExportFormat,
+  type FileChunks,
+  type FileExtension,
   formatExportFileName,
   MIME_TYPES,
 } from '@shelftally/data/exports/exportOptions';
+import { createMessage, type DisplayText } from '@shelftally/data/i18n/message';
 import { InputError } from '@shelftally/data/InputError';
 import { countRows, type Pages } from '@shelftally/data/pages';
 import type { Entry } from '@shelftally/data/schema';
@@ -16,15 +18,15 @@ import { type BatchOptions, runInBatches } from '@app/jobs/runInBatches';
 import { getErrorLog } from '@app/logger/errorLog';
 import type { AppThunk } from '@app/redux/store';
 
-export const EMPTY_EXPORT_MESSAGE =
-  'Nothing to export. Count some items first.';
-
-interface ExportFileRequest extends BatchOptions {
+interface FileRequest extends BatchOptions {
   /** The export mode or report name, for the file name. */
   contentName: string;
-  format: ExportFormat;
+  format: FileExtension;
+}
+
+interface ExportFileRequest extends FileRequest {
   /** Receives the entries after the trial limit. */
-  formatChunks: (pages: Pages<Entry>, exportedAt: number) => BatchJob<string[]>;
+  formatChunks: (pages: Pages<Entry>) => BatchJob<FileChunks>;
 }
 
 interface WrittenExport {
@@ -37,43 +39,50 @@ interface WrittenExport {
 export type ExportResult =
   | WrittenExport
   | { status: 'cancelled' }
-  | { status: 'failed'; message: string };
+  | { status: 'failed'; message: DisplayText };
 
 /** Formats the count, writes it to a file and opens the share sheet. */
 export function shareExportFile({
-  contentName,
-  format,
   formatChunks,
-  ...batchOptions
+  ...request
 }: ExportFileRequest): AppThunk<Promise<ExportResult>> {
+  return shareContent(request, pages =>
+    runInBatches(formatChunks(pages), request),
+  );
+}
+
+/** `createContent` resolves to null when the request's signal aborts it. */
+export function shareContent(
+  { contentName, format, signal }: FileRequest,
+  createContent: (pages: Pages<Entry>) => Promise<FileChunks | null>,
+): AppThunk<Promise<ExportResult>> {
   return async (_dispatch, getState, { services }) => {
     const pages = selectExportablePages(getState());
     const entryCount = countRows(pages);
     const isTruncatedByTrial = entryCount < selectEntryCount(getState());
     if (entryCount === 0) {
-      return { status: 'failed', message: EMPTY_EXPORT_MESSAGE };
+      return { status: 'failed', message: createMessage('exporting.empty') };
     }
 
     try {
-      const exportedAt = Date.now();
-      const chunks = await runInBatches(
-        formatChunks(pages, exportedAt),
-        batchOptions,
-      );
+      const chunks = await createContent(pages);
       if (!chunks) return { status: 'cancelled' };
-      const fileName = formatExportFileName(exportedAt, contentName, format);
-      const status = await services.fileExporter.shareFile({
-        name: fileName,
-        mimeType: MIME_TYPES[format],
-        chunks,
-      });
-      return { status, fileName, entryCount, isTruncatedByTrial };
+      const fileName = formatExportFileName(Date.now(), contentName, format);
+      const status = await services.fileExporter.shareFile(
+        { name: fileName, mimeType: MIME_TYPES[format], chunks },
+        signal,
+      );
+      return status === 'cancelled'
+        ? { status }
+        : { status, fileName, entryCount, isTruncatedByTrial };
     } catch (error) {
+      if (error instanceof InputError) {
+        return { status: 'failed', message: error.reason };
+      }
       getErrorLog(services).logError('export', error);
       return {
         status: 'failed',
-        message:
-          error instanceof InputError ? error.message : 'Could not write file',
+        message: createMessage('exporting.result.writeFailed'),
       };
     }
   };

@@ -1,10 +1,26 @@
+import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
 import { createEntries, createEntry } from '@shelftally/data/test/factories';
 
 import { selectExportStatus } from '@app/features/inventory/selectors';
 import { addEntry } from '@app/features/inventory/slice';
+import {
+  commitAddedItem,
+  commitEntryDeletion,
+  deleteInventory,
+} from '@app/features/inventory/thunks';
+import { commitSlices } from '@app/features/notices/commitSlices';
+import { getErrorLog } from '@app/logger/errorLog';
 
 import { createTestStore } from '../../../test/createTestStore';
-import { exportInventory } from './thunks';
+import { getSharedText } from '../../../test/fakes/createFakeServices';
+import { reopenStore } from '../../../test/storeHelpers';
+import { selectReportSettings } from './selectors';
+import {
+  exportInventory,
+  exportReport,
+  exportWorkbook,
+  saveReportSettings,
+} from './thunks';
 
 const DATASET = {
   entries: createEntries(30),
@@ -23,6 +39,39 @@ describe('exportInventory', () => {
     const { store } = await createTestStore(DATASET);
     await exportCsv(store);
     expect(selectExportStatus(store.getState())).toBe('current');
+  });
+
+  it('records no revision for a summary', async () => {
+    const { store } = await createTestStore(DATASET);
+    await exportCsv(store, { mode: 'summarized' });
+    expect(selectExportStatus(store.getState())).toBe('never');
+  });
+
+  it('records no revision for a file without the keyed prices', async () => {
+    const { store } = await createTestStore(DATASET);
+    await store.dispatch(
+      commitAddedItem({ code: '100000', description: '', unitPrice: 24_900 }),
+    );
+    await exportCsv(store, { format: 'json' });
+    expect(selectExportStatus(store.getState())).toBe('never');
+  });
+
+  it('writes a later exportedAt after the clock is set back', async () => {
+    const { services, store } = await createTestStore(DATASET);
+    const exportTime = async () => {
+      await exportCsv(store, { format: 'json' });
+      return Date.parse(JSON.parse(getSharedText(services)).exportedAt);
+    };
+    const firstTime = await exportTime();
+    jest.setSystemTime(firstTime - 3_600_000);
+    expect(await exportTime()).toBeGreaterThan(firstTime);
+  });
+
+  it('passes its signal to the write', async () => {
+    const { services, store } = await createTestStore(DATASET);
+    const { signal } = new AbortController();
+    await exportCsv(store, { signal });
+    expect(services.fileExporter.shareFile.mock.lastCall[1]).toBe(signal);
   });
 
   it('records no revision when the trial truncates the count', async () => {
@@ -61,4 +110,88 @@ describe('exportInventory', () => {
     await exportCsv(store, { signal: AbortSignal.abort() });
     expect(services.fileExporter.shareFile).not.toHaveBeenCalled();
   });
+});
+
+it.each([
+  ['workbook', 'current', exportWorkbook],
+  ['report', 'never', exportReport],
+])(
+  'leaves the export status after a %s as %s',
+  async (_name, expectedStatus, exportFile) => {
+    const { store } = await createTestStore(DATASET);
+    await store.dispatch(exportFile(englishLocalizer));
+    expect(selectExportStatus(store.getState())).toBe(expectedStatus);
+  },
+);
+
+describe('exportReport', () => {
+  it("shares the renderer's PDF, on the paper of the region", async () => {
+    const { services, store } = await createTestStore(DATASET);
+    await store.dispatch(exportReport(englishLocalizer));
+    expect(services.pdfRenderer.renderPdf.mock.lastCall[0].paperSize).toBe(
+      'letter',
+    );
+    expect(getSharedText(services)).toBe('%PDF-1.4');
+  });
+
+  it('applies the trial limit', async () => {
+    const { services, store } = await createTestStore({
+      ...DATASET,
+      isUnlocked: false,
+    });
+    await store.dispatch(exportReport(englishLocalizer));
+    expect(services.pdfRenderer.renderPdf.mock.lastCall[0].html).toContain(
+      'the first 25 of 30 entries',
+    );
+  });
+
+  it("logs the renderer's failure", async () => {
+    const { services, store } = await createTestStore(DATASET);
+    services.pdfRenderer.renderPdf.mockRejectedValue(new Error('Timed out'));
+    expect(await store.dispatch(exportReport(englishLocalizer))).toMatchObject({
+      status: 'failed',
+    });
+    expect(await getErrorLog(services).readRecords()).toMatchObject([
+      { operation: 'export' },
+    ]);
+  });
+});
+
+describe("the report's details", () => {
+  const settings = {
+    storeName: 'Corner Shop',
+    companyName: 'Night Counts',
+    valuationDate: '2026-12-31',
+    paperSize: 'a4',
+    listBasis: 'cost',
+  };
+
+  it('survive a restart', async () => {
+    const { services, store } = await createTestStore(DATASET);
+    store.dispatch(saveReportSettings(settings));
+    await store.dispatch(commitSlices('exportOptions'));
+    const reopenedStore = await reopenStore(services.keyValueStore.values);
+    expect(selectReportSettings(reopenedStore.getState())).toEqual(settings);
+  });
+
+  it.each([
+    ['Delete', [deleteInventory()]],
+    [
+      'deleting each entry',
+      DATASET.entries.map(({ id }) => commitEntryDeletion(id)),
+    ],
+  ])(
+    'lose the store and the date in a new count after %s',
+    async (_title, thunks) => {
+      const { store } = await createTestStore(DATASET);
+      store.dispatch(saveReportSettings(settings));
+      for (const thunk of thunks) await store.dispatch(thunk);
+      store.dispatch(addEntry(createEntry()));
+      expect(selectReportSettings(store.getState())).toEqual({
+        ...settings,
+        storeName: '',
+        valuationDate: '',
+      });
+    },
+  );
 });

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { formatEntryCount } from '@shelftally/data/format/counts';
+import { createMessage } from '@shelftally/data/i18n/message';
 
 import {
   ActionRow,
@@ -11,30 +11,26 @@ import {
   ValueRow,
 } from '@app/components';
 import {
-  type ExportStatus,
   selectEntryCount,
   selectExportStatus,
 } from '@app/features/inventory/selectors';
 import { deleteInventory } from '@app/features/inventory/thunks';
 import { announceNotice } from '@app/features/notices/thunks';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
 const CONFIRMATION_WORD = 'DELETE';
 
-const EXPORT_STATUS_TITLES: Record<ExportStatus, string> = {
-  never: 'This count has not been exported or sent in full',
-  outdated: 'The count has changed since it was last exported or sent in full',
-  current: 'This count has been exported or sent in full',
-};
-
 export function DeleteInventoryScreen({
   navigation,
 }: ScreenProps<'DeleteInventory'>): ReactElement {
+  const { t } = useLocalizer();
   const dispatch = useAppDispatch();
   const entryCount = useAppSelector(selectEntryCount);
   const exportStatus = useAppSelector(selectExportStatus);
   const [confirmation, setConfirmation] = useState('');
+  const isExported = exportStatus === 'current';
 
   async function confirmDeletion(): Promise<void> {
     navigation.goBack();
@@ -42,35 +38,42 @@ export function DeleteInventoryScreen({
       dispatch(
         announceNotice({
           level: 'info',
-          messages: [`Deleted ${formatEntryCount(entryCount)}`],
+          messages: [
+            createMessage('exporting.delete.deleted', { count: entryCount }),
+          ],
         }),
       );
     }
   }
 
   return (
-    <ScreenLayout title="Delete" onBack={navigation.goBack}>
+    <ScreenLayout title={t('common.delete')} onBack={navigation.goBack}>
       {entryCount > 0 && (
         <NoticeBanner
-          level={exportStatus === 'current' ? 'success' : 'attention'}
-          title={EXPORT_STATUS_TITLES[exportStatus]}
+          level={isExported ? 'success' : 'attention'}
+          title={t(`exporting.delete.exportStatuses.${exportStatus}`)}
+          message={
+            isExported ? undefined : t('exporting.delete.completeExports')
+          }
         />
       )}
-      <RowGroup footer="Deleting cannot be undone. It also clears the Not counted list and the outside company's figures. The item master and settings are kept.">
+      <RowGroup footer={t('exporting.delete.help')}>
         <ValueRow
-          label="Current inventory"
-          value={formatEntryCount(entryCount)}
+          label={t('exporting.delete.currentInventory')}
+          value={t('common.entryCount', { count: entryCount })}
         />
         <TextFieldRow
-          label={`Type ${CONFIRMATION_WORD}`}
-          placeholder="to confirm"
+          label={t('exporting.delete.confirmation', {
+            word: CONFIRMATION_WORD,
+          })}
+          placeholder={t('exporting.delete.confirmationHint')}
           autoCapitalize="characters"
           value={confirmation}
           onChangeText={setConfirmation}
         />
         <ActionRow
           isDestructive
-          label="Delete all entries"
+          label={t('exporting.delete.confirm')}
           isDisabled={confirmation.trim() !== CONFIRMATION_WORD}
           onPress={confirmDeletion}
         />

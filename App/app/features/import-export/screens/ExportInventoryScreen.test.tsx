@@ -1,10 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { TRIAL_NOTICE } from '@shelftally/data/licence/trialLimit';
 import { createEntries } from '@shelftally/data/test/factories';
 
-import { pressButton, pressRadio } from '../../../../test/screenHelpers';
+import { restartApp } from '../../../../test/renderApp';
+import {
+  openTab,
+  pressButton,
+  pressRadio,
+} from '../../../../test/screenHelpers';
 import { openImportExport } from '../test/openImportExport';
+
+const TRIAL_NOTICE = 'Trial: exports include the first 25 entries';
 
 async function exportFile(...optionNames) {
   await pressButton('Export');
@@ -20,6 +26,15 @@ it('names the file of the chosen format and mode', async () => {
   expect(
     screen.getByText(/^inventory_\d{8}_\d{4}_summarized\.json$/),
   ).toBeVisible();
+});
+
+it('remembers the last choice after a restart', async () => {
+  const { services } = await openImportExport();
+  await exportFile('ASC', 'Summarized');
+  await restartApp(services);
+  await openTab('Import/Export');
+  await exportFile();
+  expect(screen.getByText(/_summarized\.asc$/)).toBeVisible();
 });
 
 it('reports success for a count shared in full', async () => {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { TRIAL_NOTICE } from '@shelftally/data/licence/trialLimit';
-
 import { getButton } from '../../../../test/screenHelpers';
 import { openImportExport } from '../test/openImportExport';
+
+const TRIAL_NOTICE = 'Trial: exports include the first 25 entries';
 
 it('shows the trial banner in trial', async () => {
   await openImportExport();

@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
-import {
-  formatEntryCount,
-  formatItemCount,
-} from '@shelftally/data/format/counts';
-import { TRIAL_NOTICE } from '@shelftally/data/licence/trialLimit';
+import { TRIAL_ENTRY_LIMIT } from '@shelftally/data/licence/trialLimit';
 
 import {
   ActionRow,
@@ -20,32 +16,37 @@ import { selectIsUnlocked } from '@app/features/licence/selectors';
 import { useStartImport } from '@app/features/master-import/hooks/useStartImport';
 import { NotSavedBanner } from '@app/features/notices/components/NotSavedBanner';
 import { ToolLinks } from '@app/features/settings/components/ToolLinks';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppSelector, useFocusedSelector } from '@app/redux/hooks';
 
 export function ImportExportScreen(): ReactElement {
+  const { t } = useLocalizer();
   const navigation = useNavigation();
   const startImport = useStartImport();
   const isUnlocked = useAppSelector(selectIsUnlocked);
   const itemCount = useAppSelector(selectItemCount);
   const entryCount = useFocusedSelector(selectEntryCount);
   return (
-    <ScreenLayout title="Import/Export">
+    <ScreenLayout title={t('exporting.tab.title')}>
       <NotSavedBanner />
-      {!isUnlocked && <NoticeBanner level="attention" title={TRIAL_NOTICE} />}
+      {!isUnlocked && (
+        <NoticeBanner
+          level="attention"
+          title={t('common.trialNotice', { limit: TRIAL_ENTRY_LIMIT })}
+        />
+      )}
       <RowGroup
         footer={
           itemCount > 0
-            ? `A new file replaces the ${formatItemCount(itemCount)} now loaded.`
-            : 'A CSV file with code, description and price.'
+            ? t('exporting.tab.replaceHelp', { count: itemCount })
+            : t('exporting.tab.importHelp')
         }
       >
-        <ActionRow label="Import item master" onPress={startImport} />
+        <ActionRow label={t('exporting.tab.import')} onPress={startImport} />
       </RowGroup>
-      <RowGroup
-        footer={`Shares the count (${formatEntryCount(entryCount)}) as a CSV, JSON or ASC file.`}
-      >
+      <RowGroup footer={t('exporting.tab.exportHelp', { count: entryCount })}>
         <ActionRow
-          label="Export"
+          label={t('exporting.export')}
           onPress={() => navigation.navigate('ExportInventory')}
         />
       </RowGroup>

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { ChoiceRow, RowGroup } from '@app/components';
+
+interface Props<Value> {
+  header: string;
+  footer?: string;
+  choices: { value: Value; label: string; detail?: string }[];
+  selectedValue: Value | null;
+  onSelect: (value: Value) => void;
+}
+
+export function ChoiceGroup<Value extends string>({
+  header,
+  footer,
+  choices,
+  selectedValue,
+  onSelect,
+}: Props<Value>): ReactElement {
+  return (
+    <RowGroup header={header} footer={footer}>
+      {choices.map(({ value, label, detail }) => (
+        <ChoiceRow
+          key={value}
+          label={label}
+          detail={detail}
+          isSelected={value === selectedValue}
+          onPress={() => onSelect(value)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,119 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import type { StockListName } from '@shelftally/data/pos/planStockUpdate';
+import type { PosFile } from '@shelftally/data/pos/posDraft';
+import type {
+  PosAnswers,
+  PosQuestionName,
+} from '@shelftally/data/pos/posQuestions';
+
+import { NoticeBanner, ProgressRow, RowGroup } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
+import type { PickedFile } from '@app/services/FilePicker';
+
+import { useExportJob } from '../hooks/useExportJob';
+import { usePosDraft } from '../hooks/usePosDraft';
+import { selectExportChoices } from '../selectors';
+import { mergeExportChoices } from '../slice';
+import { exportPosFile } from '../thunks';
+import { ExportResultBanner } from './ExportResultBanner';
+import { ExportStep } from './ExportStep';
+import { PosQuestions } from './PosQuestions';
+import { StockChanges } from './StockChanges';
+import { StockLineList } from './StockLineList';
+
+interface Props {
+  /** The POS's export to fill in, or null for the code list. */
+  file: PickedFile | null;
+  onBack: () => void;
+  children?: ReactNode;
+}
+
+/** Asks the file's questions, and shows what it changes before it is written. */
+export function PosReviewStep({ file, onBack, children }: Props): ReactElement {
+  const { t, formatText } = useLocalizer();
+  const dispatch = useAppDispatch();
+  const { separator } = useAppSelector(selectExportChoices);
+  const [answers, setAnswers] = useState<PosAnswers>({ separator });
+  const [openListName, setOpenListName] = useState<StockListName | null>(null);
+  const { isRunning, draft, error } = usePosDraft(file, answers);
+  const job = useExportJob();
+  const posFile = draft?.file;
+
+  function answerQuestion(name: PosQuestionName, value?: string): void {
+    setAnswers({ ...answers, [name]: value });
+    if (name === 'separator' && value) {
+      dispatch(mergeExportChoices({ separator: value }));
+    }
+  }
+
+  function startExport(): void {
+    if (posFile) job.startExport(options => exportPosFile(posFile, options));
+  }
+
+  if (posFile && openListName) {
+    return (
+      <StockLineList
+        name={openListName}
+        lines={posFile[openListName]}
+        onClose={() => setOpenListName(null)}
+      />
+    );
+  }
+  const rowCount = posFile?.rowCount ?? 0;
+  return (
+    <ExportStep
+      title={t('posFile.title')}
+      job={job}
+      confirmAction={{
+        label: t('exporting.export'),
+        isDisabled: rowCount === 0,
+        onPress: startExport,
+      }}
+      onBack={onBack}
+      includedText={t('posFile.rowCount', { count: rowCount })}
+    >
+      {isRunning && (
+        <RowGroup>
+          <ProgressRow label={t('posFile.preparing')} />
+        </RowGroup>
+      )}
+      {error ? (
+        <ExportResultBanner result={{ status: 'failed', message: error }} />
+      ) : null}
+      {posFile && <PosWarnings file={posFile} />}
+      {draft && <PosQuestions draft={draft} onAnswer={answerQuestion} />}
+      {posFile && <StockChanges file={posFile} onShowAll={setOpenListName} />}
+      {children}
+    </ExportStep>
+  );
+}
+
+function PosWarnings({ file }: { file: PosFile }): ReactElement {
+  const { t, formatText } = useLocalizer();
+  return (
+    <>
+      {file.rowCount === 0 ? (
+        <NoticeBanner
+          level="error"
+          title={t('posFile.review.noRowsTitle')}
+          message={t('posFile.review.noRows')}
+        />
+      ) : (
+        <NoticeBanner
+          level="attention"
+          title={t('posFile.review.warningTitle')}
+          message={t('posFile.review.warning')}
+        />
+      )}
+      {file.priceLineNotice && (
+        <NoticeBanner
+          level="attention"
+          title={t('posFile.priceLines.title')}
+          message={formatText(file.priceLineNotice)}
+        />
+      )}
+    </>
+  );
+}
