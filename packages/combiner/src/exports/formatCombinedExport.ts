@@ -1,8 +1,16 @@
 import type { BatchJob } from '@shelftally/data/batchJob';
 import type { ExportMode } from '@shelftally/data/exports/exportOptions';
 import { formatExport } from '@shelftally/data/exports/formatExport';
-import { ENTRIES_PER_PAGE, splitIntoPages } from '@shelftally/data/pages';
+import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
+import {
+  ENTRIES_PER_PAGE,
+  type Pages,
+  splitIntoPages,
+} from '@shelftally/data/pages';
+import { reportSettingsSchema } from '@shelftally/data/reports/reportSettings';
+import type { CountRecord } from '@shelftally/data/schema';
 import type { Catalog } from '@shelftally/data/valuation/catalog';
+import { formatWorkbook } from '@shelftally/data/workbook/formatWorkbook';
 
 import {
   type CombinedCount,
@@ -21,14 +29,34 @@ export function formatCombinedExport(
   catalog: Catalog,
   { format, mode }: CombinedExportOptions,
 ): BatchJob<string[]> {
-  const pages = splitIntoPages(listRecordsOldestFirst(count), ENTRIES_PER_PAGE);
   // Only the JSON format writes deviceId and exportedAt.
   return formatExport({
     format,
     mode,
-    pages,
+    pages: listPagesOldestFirst(count),
     catalog,
     deviceId: '',
     exportedAt: 0,
   });
+}
+
+/** For a count outside a visit, which has no store, names or adjustments. */
+export function formatCombinedWorkbook(
+  count: CombinedCount,
+  catalog: Catalog,
+): BatchJob<Uint8Array[]> {
+  return formatWorkbook(
+    {
+      pages: listPagesOldestFirst(count),
+      catalog,
+      countedDepartments: [],
+      omittedEntryCount: 0,
+      settings: reportSettingsSchema.parse({}),
+    },
+    englishLocalizer,
+  );
+}
+
+export function listPagesOldestFirst(count: CombinedCount): Pages<CountRecord> {
+  return splitIntoPages(listRecordsOldestFirst(count), ENTRIES_PER_PAGE);
 }

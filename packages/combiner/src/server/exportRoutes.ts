@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { Readable } from 'node:stream';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { z } from 'zod';
@@ -7,18 +8,20 @@ import {
   formatExportFileName,
   MIME_TYPES,
 } from '@shelftally/data/exports/exportOptions';
-import { InputError } from '@shelftally/data/InputError';
+import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
+import { formatWorkbook } from '@shelftally/data/workbook/formatWorkbook';
 
-import { createWorkbook } from '../exports/createWorkbook';
+import {
+  createWorkbookSource,
+  getExportableReview,
+} from '../exports/exportSources';
 import {
   COMBINED_FORMATS,
   formatCombinedExport,
 } from '../exports/formatCombinedExport';
-import { XLSX_MIME_TYPE } from '../exports/xlsxParts';
-import { createReport } from '../review/report';
-import { getReview, type Review } from '../review/review';
-import { getSummary } from '../review/summary';
 import type { CountStore } from '../storage/CountStore';
+import { addPosRoutes } from './posRoutes';
+import { addReportRoutes } from './reportRoutes';
 import { runInBatches } from './runInBatches';
 
 const exportParamsSchema = z.object({
@@ -42,24 +45,20 @@ export function addExportRoutes(
   });
 
   server.get('/api/exports/workbook', async (_request, reply) => {
-    const review = getExportableReview(store);
-    const workbook = await runInBatches(createWorkbook(review));
+    const source = await runInBatches(
+      createWorkbookSource(
+        getExportableReview(store),
+        path.basename(store.directory),
+      ),
+    );
+    const chunks = await runInBatches(formatWorkbook(source, englishLocalizer));
     return setFileName(reply, 'workbook', 'xlsx')
-      .type(XLSX_MIME_TYPE)
-      .send(workbook);
+      .type(MIME_TYPES.xlsx)
+      .send(Buffer.concat(chunks));
   });
 
-  server.get('/api/report', () => createReport(getExportableReview(store)));
-}
-
-function getExportableReview(store: CountStore): Review {
-  const review = getReview(store.state);
-  if (!getSummary(review).isExportable) {
-    throw new InputError(
-      'Exports need at least one counted entry, and no phone, conflict or damaged file waiting for you.',
-    );
-  }
-  return review;
+  addReportRoutes(server, store);
+  addPosRoutes(server, store);
 }
 
 function setFileName(

@@ -1,27 +1,50 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 
-import type { Report } from '../../../review/report';
-import { useCountQuery } from '../../api/queries';
+import type { PaperSize } from '@shelftally/data/reports/reportSettings';
+
+import { useCountQuery, useOverview } from '../../api/queries';
 import { ErrorBanner } from '../../components/NoticeBanner';
-import { RowGroup } from '../../components/RowGroup';
-import { ReportSheet } from './ReportSheet';
+import { useLocalizer } from '../../LocalizerContext';
+import { ExportActionRow } from './ExportActionRow';
 
-export function ReportPreview(): ReactNode {
-  const { data: report, error, isFetching } = useCountQuery<Report>('report');
+export function ReportPreview({
+  paperSize,
+}: {
+  paperSize: PaperSize;
+}): ReactNode {
+  const { t } = useLocalizer();
+  const { revision } = useOverview();
+  const { error, isFetching } = useCountQuery(
+    `report/check?paperSize=${paperSize}`,
+  );
+  const frameRef = useRef<HTMLIFrameElement>(null);
+  const [loadedUrl, setLoadedUrl] = useState('');
+  // The revision makes the frame load again when the count changes.
+  const url = `/api/report?${new URLSearchParams({ paperSize, revision })}`;
+  const isReady = !isFetching && loadedUrl === url;
+
+  if (error) return <ErrorBanner error={error} />;
   return (
     <>
-      <RowGroup title="Report">
-        <button
-          className="row action"
-          disabled={!report || isFetching}
-          onClick={() => window.print()}
-        >
-          <span className="grow">Print report</span>
-          <span className="detail">One page, for both signatures</span>
-        </button>
-        <ErrorBanner error={error} />
-      </RowGroup>
-      {report && <ReportSheet report={report} />}
+      <ExportActionRow
+        label={t('combinerExport.printReport')}
+        detail={
+          isReady
+            ? t('combinerExport.printReportDetail')
+            : t('combinerExport.preparing')
+        }
+        isDisabled={!isReady}
+        onClick={() => frameRef.current?.contentWindow?.print()}
+      />
+      <iframe
+        // A new element, because a changed `src` adds to the browser's history.
+        key={url}
+        ref={frameRef}
+        className="report-frame"
+        title={t('report.title')}
+        src={url}
+        onLoad={() => setLoadedUrl(url)}
+      />
     </>
   );
 }

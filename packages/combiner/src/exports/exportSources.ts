@@ -1,0 +1,66 @@
+import type { BatchJob } from '@shelftally/data/batchJob';
+import { createMessage } from '@shelftally/data/i18n/message';
+import { InputError } from '@shelftally/data/InputError';
+import type {
+  CountSource,
+  ReportSource,
+} from '@shelftally/data/reports/reportModel';
+import type { CountRecord } from '@shelftally/data/schema';
+
+import { listAdjustmentRows } from '../review/adjustmentRows';
+import { getDeviceName, getReview, type Review } from '../review/review';
+import { getSummary } from '../review/summary';
+import type { CountStore } from '../storage/CountStore';
+import { listPagesOldestFirst } from './formatCombinedExport';
+
+/** @throws InputError while the count is empty, or anything awaits the leader. */
+export function getExportableReview(store: CountStore): Review {
+  const review = getReview(store.state);
+  if (!getSummary(review).isExportable) {
+    throw new InputError(createMessage('combinerExport.notExportable'));
+  }
+  return review;
+}
+
+export function createCountSource({
+  count,
+  catalog,
+  visit,
+}: Review): CountSource {
+  return {
+    pages: listPagesOldestFirst(count),
+    catalog,
+    countedDepartments: visit.countedDepartments,
+    omittedEntryCount: 0,
+  };
+}
+
+/** `visitName` stands in for a store name that the leader has not typed. */
+export function createReportSource(
+  review: Review,
+  visitName: string,
+): ReportSource {
+  const { report } = review.visit;
+  return {
+    ...createCountSource(review),
+    settings: { ...report, storeName: report.storeName || visitName },
+  };
+}
+
+/** Adds who counted each entry, and the leader's adjustments. */
+export function* createWorkbookSource(
+  review: Review,
+  visitName: string,
+): BatchJob<ReportSource> {
+  const namesByRecord = new Map<CountRecord, string>();
+  for (const { deviceId, rows } of review.count.sectionCounts) {
+    const name = getDeviceName(review, deviceId);
+    rows.forEach(record => namesByRecord.set(record, name));
+    yield 0;
+  }
+  return {
+    ...createReportSource(review, visitName),
+    getCounterName: record => namesByRecord.get(record) ?? '',
+    adjustments: listAdjustmentRows(review),
+  };
+}
