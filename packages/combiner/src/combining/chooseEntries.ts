@@ -1,3 +1,4 @@
+import { groupRows } from '../collections';
 import type { ReceivedUpload } from '../uploads/receivedUpload';
 import type { DeviceCount } from './deviceCounts';
 import {
@@ -28,10 +29,15 @@ export interface CountOutcome {
 export function chooseEntries(
   includedCounts: readonly DeviceCount[],
   counts: readonly DeviceCount[],
-  answers: readonly Answer[],
+  answerList: readonly Answer[],
 ): CountOutcome[] {
+  const answers = new Map(
+    answerList.map(answer => [answer.questionId, answer]),
+  );
+  const countsByDevice = groupRows(counts, count => count.deviceId);
   const candidates = includedCounts.map(count => {
-    const clearQuestion = findClearQuestion(count, counts, answers);
+    const deviceCounts = countsByDevice.get(count.deviceId) ?? [];
+    const clearQuestion = findClearQuestion(count, deviceCounts, answers);
     const isLeftOut = clearQuestion?.isKept === false;
     const summaryQuestion = isLeftOut
       ? undefined

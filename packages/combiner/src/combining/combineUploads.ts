@@ -71,8 +71,11 @@ export function combineUploads(
     counts,
     answers,
   );
+  const outcomesByCount = new Map(
+    outcomes.map(outcome => [outcome.count, outcome]),
+  );
   const uploads = sortedCounts.flatMap(count => {
-    const outcome = outcomes.find(candidate => candidate.count === count);
+    const outcome = outcomesByCount.get(count);
     const omittedStatus = isExcluded(count) ? 'excluded' : 'pending';
     return count.latestUploads.map((upload): ClassifiedUpload => ({
       count,

@@ -8,6 +8,7 @@ import {
   compareHeaders,
   getUploadHeader,
   type ReceivedUpload,
+  type UploadHeader,
 } from '../uploads/receivedUpload';
 import { type DeviceCount, isEmptyCount } from './deviceCounts';
 import { mergeTimeRanges, type Segment, splitIntoSegments } from './segments';
@@ -39,6 +40,8 @@ export const answerSchema = z.object({
 });
 export type Answer = z.infer<typeof answerSchema>;
 
+export type AnswersById = ReadonlyMap<string, Answer>;
+
 export function createAnswer(
   { id, kind, segments }: Question,
   isKept: boolean,
@@ -51,22 +54,26 @@ export function createAnswer(
 function createQuestion(
   kind: QuestionKind,
   upload: ReceivedUpload,
-  answers: readonly Answer[],
+  answers: AnswersById,
   { subjectId = upload.id, segments = splitIntoSegments(upload) } = {},
 ): Question {
   const id = `${kind}:${subjectId}`;
-  const { endTime } = mergeTimeRanges(segments);
-  const answer = answers.find(
-    candidate =>
-      candidate.questionId === id && endTime <= (candidate.endTime ?? Infinity),
-  );
-  return { id, kind, upload, segments, isKept: answer?.isKept ?? null };
+  const answer = answers.get(id);
+  const isAnswered =
+    answer && mergeTimeRanges(segments).endTime <= (answer.endTime ?? Infinity);
+  return {
+    id,
+    kind,
+    upload,
+    segments,
+    isKept: isAnswered ? answer.isKept : null,
+  };
 }
 
 /** Returns a question for every segment. The caller decides which of them to ask. */
 export function listSegmentQuestions(
   upload: ReceivedUpload,
-  answers: readonly Answer[],
+  answers: AnswersById,
 ): Question[] {
   // A summary's record adds entries from both sides of a gap, so it cannot be split.
   if (upload.mode === 'summarized') {
@@ -83,7 +90,7 @@ export function listSegmentQuestions(
 
 export function findSummaryQuestion(
   { latestUploads: [newer, older] }: DeviceCount,
-  answers: readonly Answer[],
+  answers: AnswersById,
 ): Question | undefined {
   return older?.mode === 'detailed' && !hasEqualQuantities(newer, older)
     ? createQuestion('newerSummary', newer, answers)
@@ -116,41 +123,55 @@ const hasEqualQuantities = weakMapMemoize(
  */
 export function findClearQuestion(
   count: DeviceCount,
-  counts: readonly DeviceCount[],
-  answers: readonly Answer[],
+  deviceCounts: readonly DeviceCount[],
+  answers: AnswersById,
 ): Question | undefined {
-  const answeredQuestion = findAnsweredClearQuestion(count, answers);
-  if (answeredQuestion?.kind === 'cleared') return answeredQuestion;
+  const answered = findAnsweredClearQuestion(count, answers);
+  // A kept `unordered` count may still be on the device, and be cleared later.
+  if (answered?.kind === 'cleared' || answered?.isKept === false) {
+    return answered;
+  }
 
   const [upload] = count.latestUploads;
-  let isUnordered = answeredQuestion !== undefined;
-  for (const other of counts) {
-    if (other === count || other.deviceId !== count.deviceId) continue;
-    const isOtherKept =
-      findAnsweredClearQuestion(other, answers)?.isKept === true;
-    for (const header of other.headers.slice(
-      0,
-      isEmptyCount(other) ? undefined : 1,
-    )) {
-      const isExportedLater =
-        compareHeaders(header, getUploadHeader(upload)) < 0;
-      const isReceivedLater = header.receivedAt > upload.receivedAt;
-      if (isExportedLater && (isReceivedLater || upload.source === 'file')) {
-        return answeredQuestion?.isKept === false
-          ? answeredQuestion
-          : createQuestion('cleared', upload, answers);
-      }
-      isUnordered ||=
-        isExportedLater ||
-        (isReceivedLater && (header.source === 'network' || isOtherKept));
-    }
+  const kinds = deviceCounts
+    .filter(other => other !== count)
+    .flatMap(other => {
+      const headers = isEmptyCount(other)
+        ? other.headers
+        : other.headers.slice(0, 1);
+      const isKept = (): boolean =>
+        findAnsweredClearQuestion(other, answers)?.isKept === true;
+      return headers.map(header => getSuccessionKind(upload, header, isKept));
+    });
+  if (kinds.includes('cleared')) {
+    return createQuestion('cleared', upload, answers);
   }
-  return isUnordered ? createQuestion('unordered', upload, answers) : undefined;
+  return kinds.includes('unordered')
+    ? createQuestion('unordered', upload, answers)
+    : answered;
+}
+
+/** Returns `cleared` when `other` follows `upload`, and `unordered` when it may. */
+function getSuccessionKind(
+  upload: ReceivedUpload,
+  other: UploadHeader,
+  isOtherKept: () => boolean,
+): QuestionKind | undefined {
+  const isReceivedLater = other.receivedAt > upload.receivedAt;
+  if (compareHeaders(other, getUploadHeader(upload)) < 0) {
+    return isReceivedLater || upload.source === 'file'
+      ? 'cleared'
+      : 'unordered';
+  }
+  // An old file that is added and then left out raises no second question.
+  return isReceivedLater && (other.source === 'network' || isOtherKept())
+    ? 'unordered'
+    : undefined;
 }
 
 function findAnsweredClearQuestion(
   { latestUploads: [upload] }: DeviceCount,
-  answers: readonly Answer[],
+  answers: AnswersById,
 ): Question | undefined {
   return [
     createQuestion('cleared', upload, answers),

@@ -3,7 +3,6 @@ import { listSectionTotals } from '@shelftally/data/totals/sectionTotals';
 import { sumTotals, type Totals } from '@shelftally/data/totals/totals';
 
 import type { Question } from '../combining/questions';
-import { listSectionCounts } from '../combining/sectionCounts';
 import { mergeTimeRanges, type TimeRange } from '../combining/segments';
 import { getDeviceName, type Review } from './review';
 
@@ -21,7 +20,7 @@ export interface QuestionRow
 export function listQuestions(review: Review): QuestionRow[] {
   return review.count.questions.map(
     ({ id, kind, isKept, upload, segments }) => {
-      const pages = listSectionCounts(upload, segments).map(({ rows }) => rows);
+      const pages = segments.map(({ entries }) => entries);
       const subtotals = listSectionTotals(pages, review.catalog);
       const sections = upload.mode === 'detailed' ? subtotals : [];
       return {
