@@ -71,7 +71,9 @@ export function chooseEntries(
     if (!clearQuestion) return { count, upload, segments, questions };
 
     // Last week's count was also cleared, but one question about it is enough.
-    if (segments.length > 0 || clearQuestion.isKept !== null) {
+    if (segments.length > 0) {
+      questions.push({ ...clearQuestion, upload, segments });
+    } else if (clearQuestion.isKept !== null) {
       questions.push(clearQuestion);
     }
     return {
