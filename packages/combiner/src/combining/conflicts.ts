@@ -16,7 +16,7 @@ export interface ConflictSide extends SectionCount, TimeRange {
 export interface Conflict extends Location {
   /** Changes when a side changes, appears or disappears. */
   id: string;
-  /** In the order of the counts, which no new or edited entry changes. */
+  /** Sorted by `startTime`, which no new or edited entry changes. */
   sides: ConflictSide[];
 }
 
@@ -44,11 +44,13 @@ export function createConflict(
   candidates: [ConflictCandidate, ...ConflictCandidate[]],
 ): Conflict {
   const { area, section } = candidates[0].sectionCount;
-  const sides = candidates.map(({ countId, sectionCount }) => ({
-    ...sectionCount,
-    ...getTimeRange(sectionCount.rows),
-    id: hashJson([countId, getLocationKey(sectionCount)]),
-  }));
+  const sides = candidates
+    .map(({ countId, sectionCount }) => ({
+      ...sectionCount,
+      ...getTimeRange(sectionCount.rows),
+      id: hashJson([countId, getLocationKey(sectionCount)]),
+    }))
+    .sort((first, second) => first.startTime - second.startTime);
   const id = hashJson(sides.map(side => [side.id, hashRows(side.rows)]));
   return { id, area, section, sides };
 }
