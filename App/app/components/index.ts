@@ -26,7 +26,6 @@ export { RowChevron } from './Row/RowChevron';
 export { RowDivider } from './RowDivider/RowDivider';
 export { GroupHeader } from './RowGroup/GroupHeader';
 export { RowGroup } from './RowGroup/RowGroup';
-export { ScanCapture } from './ScanField/ScanCapture';
 export { ScanField } from './ScanField/ScanField';
 export { type ScanInput, useScanInput } from './ScanField/useScanInput';
 export { StrayScanContext } from './ScanRouter/StrayScanContext';
