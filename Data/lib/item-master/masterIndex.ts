@@ -14,21 +14,13 @@ export interface MasterIndex {
   /** Keyed by the `getMatchKey` of each of an item's codes. */
   itemsByKey: ItemsByKey;
   packItems: readonly MasterItem[];
-  /** @deprecated Use `hasExactCode`. */
-  itemsByCode: { has(code: string): boolean };
 }
 
 export function createMasterIndex(
   master: ItemMaster,
   labelPatterns: readonly string[],
 ): MasterIndex {
-  const masterIndex: MasterIndex = {
-    master,
-    labelPatterns,
-    ...getCodeIndex(master.pages),
-    itemsByCode: { has: code => hasExactCode(masterIndex, code) },
-  };
-  return masterIndex;
+  return { master, labelPatterns, ...getCodeIndex(master.pages) };
 }
 
 export function isMasterLoaded(masterIndex: MasterIndex): boolean {

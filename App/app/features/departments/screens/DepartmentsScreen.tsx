@@ -8,7 +8,6 @@ import {
   ScreenLayout,
 } from '@app/components';
 import { selectPriceDepartmentNumber } from '@app/features/inventory/selectors';
-import { countByPrice } from '@app/features/inventory/thunks';
 import { NotSavedBanner } from '@app/features/notices/components/NotSavedBanner';
 import { selectSettings } from '@app/features/settings/selectors';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
@@ -53,12 +52,6 @@ export function DepartmentsScreen({
             onPress={() =>
               void dispatch(commitDepartments(departmentsWithMaster))
             }
-          />
-        )}
-        {priceDepartmentNumber !== null && (
-          <ActionRow
-            label={t('departments.list.stopCounting')}
-            onPress={() => void dispatch(countByPrice(null))}
           />
         )}
       </RowGroup>

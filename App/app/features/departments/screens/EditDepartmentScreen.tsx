@@ -80,11 +80,7 @@ export function EditDepartmentScreen({
 
   return (
     <ModalLayout
-      title={
-        editedNumber === null
-          ? t('departments.form.newTitle')
-          : t('common.department')
-      }
+      title={t('common.department')}
       onCancel={navigation.goBack}
       confirmAction={{
         label: t('common.save'),

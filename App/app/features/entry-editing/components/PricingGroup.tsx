@@ -1,27 +1,22 @@
 import { type ReactElement, useState } from 'react';
 
 import {
-  createPricingForm,
   getPricingKind,
   suggestDepartments,
 } from '@shelftally/data/entry-editing/pricingForm';
 import { listMatchingItems } from '@shelftally/data/item-master/listMatchingItems';
 import { isMasterLoaded } from '@shelftally/data/item-master/masterIndex';
-import {
-  createItemProduct,
-  findProduct,
-} from '@shelftally/data/valuation/findProduct';
+import { findProduct } from '@shelftally/data/valuation/findProduct';
 
 import { ActionRow, RowGroup, TextFieldRow } from '@app/components';
 import { selectCatalog } from '@app/features/inventory/selectors';
-import { MasterItemRow } from '@app/features/item-master/components/MasterItemRow';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppSelector } from '@app/redux/hooks';
 
 import type { EntryEditor } from '../hooks/useEntryEditor';
+import { CandidateGroup } from './CandidateGroup';
 
 const MAX_SUGGESTIONS = 4;
-const MAX_CANDIDATES = 20;
 
 interface Props {
   editor: EntryEditor;
@@ -31,12 +26,12 @@ interface Props {
 
 /** The fields that give a value to what the master does not price. */
 export function PricingGroup({
-  editor: { form, changeForm, getFieldProps },
+  editor,
   code,
   autoFocus,
 }: Props): ReactElement | null {
-  const localizer = useLocalizer();
-  const { t } = localizer;
+  const { form, changeForm, getFieldProps } = editor;
+  const { t } = useLocalizer();
   const catalog = useAppSelector(selectCatalog);
   // With no master every item is unknown, and most such counts need no prices.
   const [isOpen, setIsOpen] = useState(
@@ -58,41 +53,23 @@ export function PricingGroup({
   }
 
   const candidates =
-    kind === 'addedItem'
-      ? listMatchingItems(catalog, code).slice(0, MAX_CANDIDATES)
-      : [];
+    kind === 'addedItem' ? listMatchingItems(catalog, code) : [];
+  const candidateGroup = candidates.length > 0 && (
+    <CandidateGroup editor={editor} candidates={candidates} />
+  );
+  if (candidateGroup && form.chosenCode !== null) return candidateGroup;
+
   const suggestions = suggestDepartments(catalog, kind, form.department).slice(
     0,
     MAX_SUGGESTIONS,
   );
   return (
     <>
-      {candidates.length > 0 && (
-        <RowGroup
-          header={t('itemMaster.listedTwice')}
-          footer={t('entryEditing.pricing.candidatesHelp')}
-        >
-          {candidates.map(item => (
-            <MasterItemRow
-              key={item.code}
-              item={item}
-              onPress={() =>
-                changeForm(
-                  createPricingForm(
-                    createItemProduct(catalog, item),
-                    catalog,
-                    localizer,
-                  ),
-                )
-              }
-            />
-          ))}
-        </RowGroup>
-      )}
+      {candidateGroup}
       <RowGroup
         header={
-          candidates.length > 0
-            ? undefined
+          candidateGroup
+            ? t('entryEditing.pricing.header.listedTwice')
             : t(`entryEditing.pricing.header.${kind}`)
         }
         footer={
@@ -111,7 +88,7 @@ export function PricingGroup({
         )}
         <TextFieldRow
           selectTextOnFocus
-          autoFocus={autoFocus && candidates.length === 0}
+          autoFocus={autoFocus && !candidateGroup}
           label={t('common.price')}
           placeholder={t('common.notAvailable')}
           keyboardType="decimal-pad"

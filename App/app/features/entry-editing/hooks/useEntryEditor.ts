@@ -30,12 +30,17 @@ import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
 import { useFigureFormat } from './useFigureFormat';
 
-type Form = EntryForm & PricingForm;
+type TextForm = EntryForm & PricingForm;
+
+interface Form extends TextForm {
+  /** For a code that is listed twice, a code that only the chosen item has. */
+  chosenCode: string | null;
+}
 
 export interface EntryEditor {
   form: Form;
   changeForm: (changes: Partial<Form>) => void;
-  getFieldProps: (field: keyof Form) => Omit<TextFieldRowProps, 'label'>;
+  getFieldProps: (field: keyof TextForm) => Omit<TextFieldRowProps, 'label'>;
   /** The entry and the catalog as they are after `saveForm`. */
   preview: { entry: Entry; catalog: Catalog };
   isValid: boolean;
@@ -52,6 +57,7 @@ export function useEntryEditor(entry: Entry): EntryEditor {
   const [initialForm] = useState<Form>(() => ({
     ...createEntryForm(entry, decimalSeparator),
     ...createPricingForm(findProduct(catalog, entry.code), catalog, localizer),
+    chosenCode: null,
   }));
   const [form, setForm] = useState(initialForm);
 
@@ -64,13 +70,10 @@ export function useEntryEditor(entry: Entry): EntryEditor {
     decimalSeparator,
     groupingSeparator,
   });
-  const pricing: ParsedPricingForm = hasChanges(
-    'description',
-    'price',
-    'department',
-  )
-    ? parsePricingForm(form, entry.code, catalog, figureFormat)
-    : { code: entry.code, addedItem: null, errors: {} };
+  const pricing: ParsedPricingForm =
+    form.chosenCode === null && hasChanges('description', 'price', 'department')
+      ? parsePricingForm(form, entry.code, catalog, figureFormat)
+      : { code: form.chosenCode ?? entry.code, addedItem: null, errors: {} };
   const { code, addedItem } = pricing;
   const changes = { ...parsedEntry.values, code };
   const errors = { ...parsedEntry.errors, ...pricing.errors };

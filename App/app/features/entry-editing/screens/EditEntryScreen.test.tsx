@@ -13,6 +13,7 @@ import { renderApp } from '../../../../test/renderApp';
 import {
   getButton,
   pressButton,
+  pressRadio,
   scanIntoField,
   submitText,
   typeText,
@@ -127,24 +128,29 @@ it('adds a description, price and department to an unknown item', async () => {
   ]);
 });
 
-it('prices a code that is listed twice as the chosen item', async () => {
-  const alternateCodes = [ENTRY.code];
-  const { store } = await openEditScreen({
-    items: [
-      createItem({ code: 'A', alternateCodes }),
-      createItem({
-        code: 'B',
-        description: 'Rice',
-        unitPrice: 31_000,
-        alternateCodes,
-      }),
-    ],
+describe('a code that is listed twice', () => {
+  const items = [
+    createItem(),
+    createItem({
+      code: 'RICE',
+      description: 'Rice',
+      alternateCodes: [ENTRY.code],
+    }),
+  ];
+
+  it("becomes the chosen item's own code", async () => {
+    const { store } = await openEditScreen({ items });
+    await pressRadio('Rice');
+    await pressButton('Save');
+    expect(listEntries(store)).toMatchObject([{ code: 'RICE' }]);
   });
-  await pressButton(/Rice/);
-  await pressButton('Save');
-  expect(selectAddedItems(store.getState())).toEqual([
-    { code: ENTRY.code, description: 'Rice', unitPrice: 31_000 },
-  ]);
+
+  it('takes the values of a chosen item that has no other code', async () => {
+    const { store } = await openEditScreen({ items });
+    await pressRadio('Rolled Oats');
+    await pressButton('Save');
+    expect(selectAddedItems(store.getState())).toEqual([createItem()]);
+  });
 });
 
 it('warns of a section that does not fit an ASC export', async () => {

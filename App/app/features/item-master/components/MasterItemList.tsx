@@ -64,7 +64,12 @@ export function MasterItemList({
         )}
         scrollResetKey={result?.query}
         header={header}
-        emptyState={result ? <NoMatchState search={search} /> : undefined}
+        emptyState={
+          <NoMatchState
+            search={search}
+            describeNoMatch={query => t('itemMaster.list.noMatch', { query })}
+          />
+        }
       />
     </>
   );

@@ -5,11 +5,16 @@ import { useLocalizer } from '@app/i18n/LocalizerContext';
 
 import type { ItemSearch } from '../hooks/useItemSearch';
 
-export function NoMatchState({ search }: { search: ItemSearch }): ReactElement {
+interface Props {
+  search: ItemSearch;
+  describeNoMatch: (query: string) => string;
+}
+
+export function NoMatchState({ search, describeNoMatch }: Props): ReactElement {
   const { t } = useLocalizer();
   return search.result?.isComplete ? (
     <EmptyState
-      message={t('itemMaster.list.noMatch', { query: search.result.query })}
+      message={describeNoMatch(search.result.query)}
       action={{
         label: t('itemMaster.list.showAll'),
         onPress: () => search.changeText(''),

@@ -5,6 +5,7 @@ import { createMessage, type Message } from '@shelftally/data/i18n/message';
 import type { ParsedFigure } from '@shelftally/data/valuation/parseTypedFigure';
 
 import { TextFieldRow } from '@app/components';
+import { dismissErrorNotice } from '@app/features/notices/slice';
 import { announceNotice } from '@app/features/notices/thunks';
 import { useDraftText } from '@app/hooks/useDraftText';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
@@ -33,6 +34,7 @@ export function ReferenceField({
   const { text, setText, commitText } = useDraftText(savedText, typedText => {
     const result = parseText(typedText);
     if ('value' in result) {
+      dispatch(dismissErrorNotice());
       onCommit(result.value);
       return;
     }

@@ -45,22 +45,32 @@ export function SectionsView(): ReactElement {
     <>
       <SummaryTileGroup>
         <SummaryTile
-          label={t('totals.sections.areaCount')}
+          label={
+            areaCount === 1 ? t('common.area') : t('totals.sections.areas')
+          }
           value={formatNumber(areaCount)}
         />
         <SummaryTile
-          label={t('totals.sections.sectionCount')}
+          label={
+            sectionCount === 1
+              ? t('common.section')
+              : t('totals.sections.sections')
+          }
           value={formatNumber(sectionCount)}
         />
         <SummaryTile
-          label={t('totals.sections.entryCount')}
+          label={
+            entryCount === 1
+              ? t('totals.sections.entry')
+              : t('totals.sections.entries')
+          }
           value={formatNumber(entryCount)}
         />
       </SummaryTileGroup>
       {unpricedEntryCount > 0 && (
         <RowGroup>
           <ValueRow
-            label={t('totals.unpriced.title')}
+            label={t('totals.unpriced.row')}
             value={t('common.entryCount', { count: unpricedEntryCount })}
             valueColor={unpricedEntryCount < entryCount ? 'amber' : undefined}
             onPress={() => navigation.navigate('UnpricedItems')}

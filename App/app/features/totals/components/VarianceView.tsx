@@ -56,7 +56,10 @@ export function VarianceView(): ReactElement {
         header={header}
         emptyState={
           matches ? (
-            <NoMatchState search={search} />
+            <NoMatchState
+              search={search}
+              describeNoMatch={query => t('totals.variance.noMatch', { query })}
+            />
           ) : (
             <EmptyState message={t('totals.variance.empty')} />
           )

@@ -10,10 +10,8 @@ export default {
       'No departments yet. Add one to give it a name, and a margin for its cost.',
     margin: '{{ratio, percent}} margin',
     counting: 'Counting',
-    stopCounting: 'Stop counting by price',
   },
   form: {
-    newTitle: 'New department',
     number: 'Number',
     name: 'Name',
     margin: 'Margin in %',

@@ -17,10 +17,12 @@ export default {
       priceLine: 'Counted by price',
       addedItem: 'Not in the item master',
       missingPrice: 'No price in the item master',
+      listedTwice: 'Or price the code itself',
     },
     sharedHelp: 'This applies to every entry of the item.',
+    candidates: 'Which item is it?',
     candidatesHelp:
-      'Tap the item on the shelf to use its description and price.',
+      'These items share the code. Choose the one that this entry counted.',
     optional: 'Optional',
     departmentPlaceholder: 'Number or name',
     unknownDepartment:

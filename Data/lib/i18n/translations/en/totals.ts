@@ -16,9 +16,10 @@ export default {
     variance: 'Variance',
   },
   sections: {
-    areaCount: 'Areas',
-    sectionCount: 'Sections',
-    entryCount: 'Entries',
+    areas: 'Areas',
+    sections: 'Sections',
+    entry: 'Entry',
+    entries: 'Entries',
     overallDifference: 'Against the outside count',
     noEntries: 'No entries. Outside count kept for the recount.',
     noPriceTitle: 'n/a means no price',
@@ -28,6 +29,7 @@ export default {
   departments: { edit: 'Department names and margins' },
   variance: {
     empty: 'Count an item that has a book quantity to see its difference here.',
+    noMatch: 'No item in the variance matches "{{query}}".',
     netDifference: 'Net difference',
     summary_one:
       '{{count, number}} item at retail: {{shortage, amount}} short, {{overage, amount}} over',
@@ -114,7 +116,8 @@ export default {
       'Merged sections get the sum of the outside figures that you typed, even if only one has them.',
   },
   unpriced: {
-    title: 'Items with no price',
+    row: 'Items with no price',
+    title: 'No price',
     help: 'Tap an item to give it a price, once for all its entries.',
     empty: 'Every counted item has a price.',
     moreSections_one: '{{location}} and {{count, number}} more section',
