@@ -1,3 +1,5 @@
+import { unzipSync } from 'fflate';
+
 import { createXlsx } from '@shelftally/data/test/createXlsx';
 
 import storageVersion1 from '../fixtures/storage-version-1.json';
@@ -121,6 +123,21 @@ describe.each(['android', 'ios'])('the %s release bundle', platform => {
     expect(device.sharedFiles[0].bytes.toString()).toContain(
       `${CODE},Café 緑茶,1,2.50,2.50`,
     );
+  });
+
+  it('shares a workbook', async () => {
+    const { app, device } = await startCount(platform);
+    await exportCount(app, 'Excel workbook', 'Next');
+    const parts = Object.values(unzipSync(device.sharedFiles[0].bytes));
+    expect(Buffer.concat(parts).toString()).toContain('Café 緑茶');
+  });
+
+  it('shares the file that the report is printed to', async () => {
+    const { app, device } = await startCount(platform);
+    await exportCount(app, 'Inventory report', 'Next');
+    const [{ name, bytes }] = device.sharedFiles;
+    expect(name).toMatch(/\.pdf$/);
+    expect(bytes.toString()).toContain('2.50');
   });
 
   it('shares nothing when the export cannot be written', async () => {
