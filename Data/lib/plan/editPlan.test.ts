@@ -29,7 +29,8 @@ it.each([
 
 it.each([
   [['', '1'], 'area', 'Area is required'],
-  [['A/B', '1'], 'area', 'A tag cannot hold a slash'],
+  [['A/B', '1'], 'area', 'A tag cannot hold /'],
+  [['A', '1+2'], 'firstSection', 'A tag cannot hold /, *, +'],
   [['A', 'Küche'], 'firstSection', 'letters other than A to Z'],
   [['A', '012345678905'], 'firstSection', 'A product was scanned'],
   [['A', '5', '2'], 'lastSection', 'with a higher number'],

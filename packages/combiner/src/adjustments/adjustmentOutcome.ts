@@ -1,13 +1,23 @@
 import type { Location } from '@shelftally/data/schema';
 
 import type { SectionCount } from '../combining/sectionCounts';
-import type { Adjustment } from '../visit/adjustmentSchema';
+import type {
+  Adjustment,
+  EntryAdjustment,
+  SectionAdjustment,
+} from '../visit/adjustmentSchema';
 
 /** What a device did to the subject of an adjustment after the leader made it. */
 export type DeviceEdit =
   | { kind: 'quantityChanged'; quantity: number }
   | { kind: 'moved'; location: Location }
-  | { kind: 'entryDeleted' | 'sectionChanged' | 'newLocationCounted' };
+  | {
+      kind:
+        | 'entryDeleted'
+        | 'entriesAdded'
+        | 'sectionChanged'
+        | 'newLocationCounted';
+    };
 
 /** An `inactive` adjustment has no effect: its subject is not counted, or needs it no more. */
 export type AdjustmentOutcome =
@@ -24,4 +34,10 @@ export interface Resolution {
   outcome: AdjustmentOutcome;
   /** The count that holds the adjustment's subject. */
   sectionCount: SectionCount;
+}
+
+export type CountAdjustment = EntryAdjustment | SectionAdjustment;
+
+export interface ResolvedAdjustment extends Resolution {
+  adjustment: CountAdjustment;
 }

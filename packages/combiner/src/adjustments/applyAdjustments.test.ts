@@ -148,14 +148,29 @@ describe('a renamed section', () => {
     expect(await getSectionQuantities()).toEqual({ S1: 4013, S3: 8 });
   });
 
-  it('takes the entries that the device adds under the old name', async () => {
+  it('asks when the device adds entries under the old name', async () => {
     await visit.sendUpload('d1', 50, [
       OATS,
       WINE,
       UNKNOWN,
       createRecord('TEA', 45, { section: 'S3' }),
     ]);
+    await answerQuestion(true);
     expect(await getSectionQuantities()).toEqual({ S1: 4013, S2: 8 });
+  });
+
+  it('survives an edit of one of its entries on the device', async () => {
+    await visit.sendUpload('d1', 50, [OATS, WINE, { ...UNKNOWN, quantity: 9 }]);
+    expect(await getSectionQuantities()).toEqual({ S1: 4013, S2: 9 });
+  });
+
+  it("conflicts with another device's count of the old name only once it is undone", async () => {
+    await visit.sendAcceptedUpload('d2', 50, [
+      createRecord('TEA', 45, { section: 'S3' }),
+    ]);
+    expect(await getSectionQuantities()).toEqual({ S1: 4013, S2: 7, S3: 1 });
+    await undoLatest();
+    expect(await visit.listRows('undecided-conflicts')).toHaveLength(1);
   });
 
   it('asks when another device counts the new name', async () => {

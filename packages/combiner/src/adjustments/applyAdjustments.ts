@@ -1,20 +1,18 @@
-import { getSectionKey } from '@shelftally/data/plan/sectionKey';
-import type { Location } from '@shelftally/data/schema';
-
 import { groupRows } from '../collections';
 import type { CombinedCount } from '../combining/combineUploads';
 import type { SectionCount } from '../combining/sectionCounts';
+import type { Adjustment, EntryAdjustment } from '../visit/adjustmentSchema';
 import type {
-  Adjustment,
-  EntryAdjustment,
-  SectionAdjustment,
-} from '../visit/adjustmentSchema';
-import type { AdjustmentOutcome, Resolution } from './adjustmentOutcome';
+  AdjustmentOutcome,
+  CountAdjustment,
+  ResolvedAdjustment,
+} from './adjustmentOutcome';
 import {
   applyEntryAdjustments,
   resolveEntryAdjustment,
 } from './entryAdjustment';
 import { type EntryIdentity, groupByDevice, isSameEntry } from './findTarget';
+import { questionCollisions, settleConflicts } from './renameConflicts';
 import { moveRecords, resolveSectionAdjustment } from './sectionAdjustment';
 
 export interface AdjustedSectionCount extends SectionCount {
@@ -28,12 +26,6 @@ export interface AdjustedCount extends CombinedCount {
   sectionCounts: AdjustedSectionCount[];
   /** An adjustment whose subject is not counted has none. */
   adjustmentOutcomes: ReadonlyMap<Adjustment, AdjustmentOutcome>;
-}
-
-type CountAdjustment = EntryAdjustment | SectionAdjustment;
-
-interface ResolvedAdjustment extends Resolution {
-  adjustment: CountAdjustment;
 }
 
 /** Returns the latest adjustment of each subject, of those that are not undone. */
@@ -50,12 +42,17 @@ export function listCurrentAdjustments(
 
 /** Applies the leader's corrections. Every total, list and export reads the result. */
 export function applyAdjustments(
-  count: CombinedCount,
+  combinedCount: CombinedCount,
   adjustments: CountAdjustment[],
 ): AdjustedCount {
+  const allResolutions = resolveAdjustments(combinedCount, adjustments);
+  const count = settleConflicts(combinedCount, allResolutions);
+  const includedCounts = new Set(count.sectionCounts);
   const resolutions = questionCollisions(
     count,
-    resolveAdjustments(count, adjustments),
+    allResolutions.filter(({ sectionCount }) =>
+      includedCounts.has(sectionCount),
+    ),
   );
   const resolutionsByCount = groupRows(
     resolutions,
@@ -81,63 +78,13 @@ function resolveAdjustments(
   adjustments: CountAdjustment[],
 ): ResolvedAdjustment[] {
   const countsByDevice = groupByDevice(count);
-  const includedCounts = new Set(count.sectionCounts);
   return adjustments.flatMap(adjustment => {
     const deviceCounts = countsByDevice.get(adjustment.target.deviceId) ?? [];
     const resolution =
       adjustment.kind === 'entry'
         ? resolveEntryAdjustment(adjustment, deviceCounts)
         : resolveSectionAdjustment(adjustment, deviceCounts);
-    return resolution && includedCounts.has(resolution.sectionCount)
-      ? { ...resolution, adjustment }
-      : [];
-  });
-}
-
-/** Conflicts are found before a rename, so a rename onto a counted section would double it unasked. */
-function questionCollisions(
-  count: CombinedCount,
-  resolutions: ResolvedAdjustment[],
-): ResolvedAdjustment[] {
-  const newLocations = new Map<SectionCount, Location | null>();
-  for (const { adjustment, outcome, sectionCount } of resolutions) {
-    if (adjustment.kind === 'section' && outcome.status === 'applied') {
-      newLocations.set(sectionCount, adjustment.newLocation);
-    }
-  }
-  if (newLocations.size === 0) return resolutions;
-
-  const locationsByKey = groupRows(
-    [
-      ...count.sectionCounts.filter(
-        sectionCount => !newLocations.has(sectionCount),
-      ),
-      ...[...newLocations.values()].filter(location => location !== null),
-    ],
-    getSectionKey,
-  );
-  const isColliding = ({ newLocation, isMerged }: SectionAdjustment): boolean =>
-    !isMerged &&
-    newLocation !== null &&
-    locationsByKey.get(getSectionKey(newLocation))?.length !== 1;
-
-  return resolutions.map(resolution => {
-    const { adjustment, outcome } = resolution;
-    if (
-      adjustment.kind !== 'section' ||
-      outcome.status !== 'applied' ||
-      !isColliding(adjustment)
-    ) {
-      return resolution;
-    }
-    return {
-      ...resolution,
-      outcome: {
-        status: 'questioned',
-        deviceEdit: { kind: 'newLocationCounted' },
-        rebasedAdjustment: { ...adjustment, isMerged: true },
-      },
-    };
+    return resolution ? { ...resolution, adjustment } : [];
   });
 }
 

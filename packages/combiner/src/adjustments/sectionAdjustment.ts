@@ -54,12 +54,12 @@ function findTargetCount(
   const sameSectionCounts = deviceCounts.filter(count =>
     isSameSection(count, target),
   );
-  // A later count under the same name has no entry from the target's period.
-  const isInPeriod = ({ createdAt }: CountRecord): boolean =>
-    createdAt >= target.createdAt && createdAt <= target.lastCountedAt;
+
   return (
     findCountOfEntry(sameSectionCounts, target) ??
-    sameSectionCounts.find(({ rows }) => rows.some(isInPeriod)) ??
+    sameSectionCounts.find(({ rows }) =>
+      rows.some(record => isInPeriod(record, target)),
+    ) ??
     findCountOfEntry(deviceCounts, target)
   );
 }
@@ -85,10 +85,21 @@ function getOutcome(
       ? { status: 'inactive' }
       : createQuestion({ kind: 'moved', location: { area, section } });
   }
-  // New entries follow a rename, but a removal must not discard them unseen.
-  return newLocation || digestRecords(rows) === target.digest
+  if (!newLocation && digestRecords(rows) !== target.digest) {
+    return createQuestion({ kind: 'sectionChanged' });
+  }
+  // New entries may belong to the renamed shelf, or to the one that really has the old name.
+  return rows.every(record => isInPeriod(record, target))
     ? { status: 'applied' }
-    : createQuestion({ kind: 'sectionChanged' });
+    : createQuestion({ kind: 'entriesAdded' });
+}
+
+/** False for an entry that was counted after the adjustment was made. */
+function isInPeriod(
+  { createdAt }: CountRecord,
+  target: SectionAdjustment['target'],
+): boolean {
+  return createdAt >= target.createdAt && createdAt <= target.lastCountedAt;
 }
 
 /** Memoized, so that a renamed page keeps its identity as other pages do. */

@@ -152,6 +152,8 @@ export default {
       entryDeleted: '{{phone}} has since deleted this entry.',
       sectionChanged:
         '{{phone}} has since changed the entries of this section.',
+      entriesAdded:
+        '{{phone}} has since added entries under the old name. Keeping the correction renames them too.',
       newLocationCounted:
         'Another count now has the new name. Keeping the correction adds both.',
     },
@@ -207,7 +209,7 @@ export default {
     confirmCopy: 'Copy',
     errors: {
       invalidCharacter:
-        'A tag cannot hold a slash, or letters other than A to Z. Put the full name in the description',
+        'A tag cannot hold /, *, + or letters other than A to Z. Put the full name in the description',
       invalidRange:
         'The last section must be the first one with a higher number',
       tagTooLong:
