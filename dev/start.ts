@@ -28,7 +28,7 @@ async function main(): Promise<void> {
     { name: 'preview', command: 'npm run -s preview' },
     {
       name: 'combiner',
-      command: 'npm run -s start-combiner -- dev/combiner-data',
+      command: 'npm run -s start-combiner -- dev/combiner-data/sample-store',
     },
     {
       name: 'metro',

@@ -13,8 +13,10 @@ const combiners = [];
 
 afterEach(() => Promise.all(combiners.splice(0).map(({ stop }) => stop())));
 
+/** By default the visit is named "monday", and has no other visit beside it. */
 export async function startTestCombiner(overrides = {}) {
-  const directory = overrides.directory ?? createTemporaryDirectory();
+  const directory =
+    overrides.directory ?? path.join(createTemporaryDirectory(), 'monday');
   const combiner = await startCombiner({
     directory,
     uploadHost: '127.0.0.1',

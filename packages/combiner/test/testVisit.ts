@@ -1,7 +1,4 @@
-import path from 'node:path';
-
 import { createRecord } from './factories';
-import { createTemporaryDirectory } from './temporaryDirectory';
 import { startTestCombiner } from './testCombiner';
 
 const MASTER = [
@@ -15,16 +12,9 @@ export const OATS = createRecord('012345678905', 1, { quantity: 4011 });
 export const WINE = createRecord('WINE', 2, { quantity: 2 });
 export const UNKNOWN = createRecord('999', 31, { section: 'S3', quantity: 7 });
 
-/** Starts a combiner whose visit, "monday", has no other visit beside it. */
-export function startEmptyVisit() {
-  return startTestCombiner({
-    directory: path.join(createTemporaryDirectory(), 'monday'),
-  });
-}
-
 /** Starts a visit with a master, in which "Phone d1" has sent `records` at minute 40. */
 export async function startCountedVisit(records = [OATS, WINE, UNKNOWN]) {
-  const combiner = await startEmptyVisit();
+  const combiner = await startTestCombiner();
   await combiner.postMaster(MASTER);
   await combiner.sendAcceptedUpload('d1', 40, records);
 
@@ -77,3 +67,5 @@ export async function startCountedVisit(records = [OATS, WINE, UNKNOWN]) {
       }),
   };
 }
+
+export const startEmptyVisit = startTestCombiner;

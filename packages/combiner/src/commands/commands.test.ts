@@ -20,7 +20,7 @@ let child;
 beforeEach(() => {
   callerDirectory = createTemporaryDirectory();
 });
-afterEach(() => child.kill('SIGKILL'));
+afterEach(() => child.kill());
 
 /** Starts a command as `npm run` does when it is called in `callerDirectory`. */
 function spawnCommand(fileName, argumentText) {
@@ -29,7 +29,12 @@ function spawnCommand(fileName, argumentText) {
     ['--import', 'tsx', fileName, ...argumentText.split(' ')],
     {
       cwd: __dirname,
-      env: { ...process.env, INIT_CWD: callerDirectory },
+      env: {
+        ...process.env,
+        INIT_CWD: callerDirectory,
+        HOME: callerDirectory,
+        USERPROFILE: callerDirectory,
+      },
     },
   );
 }
@@ -58,6 +63,17 @@ describe('start-combiner', () => {
     const html = await (await fetch(pageUrl)).text();
     const script = await fetch(pageUrl + /src="(.+?\.js)"/.exec(html)[1]);
     expect(await script.text()).toContain('Shelftally Combiner');
+  });
+
+  it('lists the counts in the home directory when it has no argument', async () => {
+    const earlier = await startTestCombiner({
+      directory: path.join(callerDirectory, 'Shelftally', 'monday'),
+    });
+    await earlier.stop();
+    spawnCommand('startCombiner.ts', '--host 127.0.0.1 --port 0 --page-port 0');
+    const [output] = await once(child.stdout, 'data');
+    const response = await fetch(`${/http:\S+/.exec(output)[0]}/api/visits`);
+    expect((await response.json()).visits).toMatchObject([{ name: 'monday' }]);
   });
 
   it('loses no acknowledged upload when it is killed', async () => {
@@ -142,7 +158,7 @@ describe('check-master', () => {
   });
 
   it("writes all of an error that exceeds a pipe's buffer", async () => {
-    // The error lists each column, its sample and each rejected row: 590 kB.
+    // The error ends with each column and its sample: over 360 kB.
     const longText = '茶'.repeat(60);
     const extraCells = `,${longText}`.repeat(997);
     writeMasterFile([
@@ -152,7 +168,7 @@ describe('check-master', () => {
     ]);
     spawnBundledCommand();
     const stderr = await readWithBackpressure(child.stderr);
-    expect(stderr.split('\n').at(-2)).toMatch(/Line 1001 .* is not a number$/);
+    expect(stderr.split('\n').at(-2)).toBe(`  1000  ${longText}  ${longText}`);
   });
 
   it('exits with 1 and writes no output for a missing file', async () => {

@@ -42,10 +42,6 @@ export const listGapRows = weakMapMemoize(
   },
 );
 
-export function listGaps(review: Review): SectionGap[] {
-  return listGapRows(review).filter(gap => !gap.isChecked);
-}
-
 /** Returns the planned sections that are not started, and those marked for a recount. */
 export function listUnfinishedSections(review: Review): BoardSection[] {
   return listBoardSections(review).filter(
@@ -57,18 +53,10 @@ export function listUnplannedSections(review: Review): BoardSection[] {
   return listBoardSections(review).filter(section => section.isUnplanned);
 }
 
-/** Counts the planned sections that are not started or, with no plan, those of unchecked gaps. */
-export function countUncountedSections(review: Review): number {
-  return (
-    listBoardSections(review).filter(({ status }) => status === 'notStarted')
-      .length + listGaps(review).reduce((sum, gap) => sum + gap.sectionCount, 0)
-  );
-}
-
 /** Counts the signs that a part of the store is missing, or counted under a wrong name. */
 export function countCoverageWarnings(review: Review): number {
   return (
-    listGaps(review).length +
+    listGapRows(review).filter(gap => !gap.isChecked).length +
     listUnfinishedSections(review).length +
     listUnplannedSections(review).length
   );
@@ -98,7 +86,3 @@ export const listUnpricedCodes = weakMapMemoize(
       .sort((first, second) => second.quantity - first.quantity);
   },
 );
-
-export function listUnknownCodes(review: Review): UnpricedCodeRow[] {
-  return listUnpricedCodes(review).filter(row => !row.isInMaster);
-}

@@ -19,7 +19,7 @@ interface CodeSums {
   firstRecords: (CountRecord | undefined)[];
 }
 
-const sumByCode = weakMapMemoize((review: Review): CodeSums => {
+export const sumByCode = weakMapMemoize((review: Review): CodeSums => {
   // This fills the product table, so it precedes the allocation.
   const indexedPages = review.count.pages.map(page => ({
     page,
@@ -30,11 +30,12 @@ const sumByCode = weakMapMemoize((review: Review): CodeSums => {
   const entryCounts = new Int32Array(codeCount);
   const firstRecords = new Array<CountRecord | undefined>(codeCount);
   for (const { page, figures } of indexedPages) {
-    page.forEach((record, recordIndex) => {
-      const index = figures.productIndexes[recordIndex] ?? 0;
-      quantities[index] = (quantities[index] ?? 0) + record.quantity;
-      entryCounts[index] = (entryCounts[index] ?? 0) + 1;
-      firstRecords[index] ??= record;
+    figures.productIndexes.forEach((index, recordIndex) => {
+      const entryCount = entryCounts[index] ?? 0;
+      if (entryCount === 0) firstRecords[index] = page[recordIndex];
+      entryCounts[index] = entryCount + 1;
+      quantities[index] =
+        (quantities[index] ?? 0) + (figures.quantities[recordIndex] ?? 0);
     });
   }
   return { quantities, entryCounts, firstRecords };

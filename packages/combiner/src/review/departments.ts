@@ -11,14 +11,15 @@ import {
 } from '@shelftally/data/departments/usedDepartments';
 import { countItemsByDepartment } from '@shelftally/data/item-master/masterIndex';
 import { sortNaturally } from '@shelftally/data/locations/sortNaturally';
+import { splitIntoPages } from '@shelftally/data/pages';
 import type { Department } from '@shelftally/data/schema';
 import {
   type DepartmentTotals,
   sortDepartments,
 } from '@shelftally/data/totals/departmentTotals';
-import { sumTotals, type Totals } from '@shelftally/data/totals/totals';
-import type { DepartmentKey } from '@shelftally/data/valuation/findProduct';
+import { sumTotals } from '@shelftally/data/totals/totals';
 
+import { groupRows } from '../collections';
 import { listPriceLines } from './codeTotals';
 import { getPageFigures } from './pageFigures';
 import type { Review } from './review';
@@ -36,20 +37,39 @@ export interface DepartmentSetup {
   names: string[];
 }
 
+// A send changes only a device's last sections, so its earlier batches stay memoized.
+const SECTIONS_PER_BATCH = 10;
+
+function mergeDepartments(...tables: DepartmentTotals[][]): DepartmentTotals[] {
+  return Array.from(
+    groupRows(tables.flat(), row => row.department),
+    ([department, rows]) => ({ department, ...sumTotals(rows) }),
+  );
+}
+
+const mergeFullBatch = weakMapMemoize(mergeDepartments);
+
 /** Returns no rows while no entry has a department. */
 export const listDepartments = weakMapMemoize(
   (review: Review): DepartmentTotals[] => {
-    const subtotalsByDepartment = new Map<DepartmentKey, Totals[]>();
-    for (const page of review.count.pages) {
-      for (const subtotal of getPageFigures(review, page).departments) {
-        const subtotals = subtotalsByDepartment.get(subtotal.department);
-        if (subtotals) subtotals.push(subtotal);
-        else subtotalsByDepartment.set(subtotal.department, [subtotal]);
-      }
-    }
-    const rows = Array.from(
-      subtotalsByDepartment,
-      ([department, subtotals]) => ({ department, ...sumTotals(subtotals) }),
+    const countsByDevice = groupRows(
+      review.count.sectionCounts,
+      ({ deviceId }) => deviceId,
+    );
+    const batches = [...countsByDevice.values()].flatMap(sectionCounts =>
+      splitIntoPages(
+        sectionCounts.map(
+          ({ rows }) => getPageFigures(review, rows).departments,
+        ),
+        SECTIONS_PER_BATCH,
+      ),
+    );
+    const rows = mergeDepartments(
+      ...batches.map(batch =>
+        batch.length === SECTIONS_PER_BATCH
+          ? mergeFullBatch(...batch)
+          : mergeDepartments(...batch),
+      ),
     );
     return rows.some(
       ({ department }) => department !== null && department !== '',
@@ -97,7 +117,10 @@ export interface MasterDepartmentRow {
 export function listMasterDepartmentRows(
   review: Review,
 ): MasterDepartmentRow[] {
-  const priceLineDepartments = listPriceLineDepartments(review);
+  const priceLineDepartments = listUsedDepartmentNames(
+    [listPriceLines(review)],
+    review.catalog,
+  );
   return sortDepartments(
     Array.from(
       countItemsByDepartment(review.catalog.master).keys(),
@@ -107,8 +130,4 @@ export function listMasterDepartmentRows(
       }),
     ),
   );
-}
-
-export function listPriceLineDepartments(review: Review): Set<string> {
-  return listUsedDepartmentNames([listPriceLines(review)], review.catalog);
 }

@@ -54,23 +54,43 @@ export function searchEntries(
   query: string,
 ): RowList<EntryRow> {
   if (query.trim() === '') return [];
-  const sections = indexSections(review);
+  const sectionCounts = [...indexSections(review).values()].flatMap(
+    section => section.sectionCounts,
+  );
   const matchesByIndex = review.productTable.rows.map(
     createProductMatcher(review.catalog, query.trim()),
   );
-  const entries: CountedEntry[] = [];
-  for (const sectionCount of [...sections.values()].flatMap(
-    section => section.sectionCounts,
-  )) {
+  const matches = sectionCounts.map(sectionCount => {
+    const recordIndexes: number[] = [];
     getPageFigures(review, sectionCount.rows).productIndexes.forEach(
       (productIndex, recordIndex) => {
-        const record =
-          matchesByIndex[productIndex] && sectionCount.rows[recordIndex];
-        if (record) entries.push({ sectionCount, record });
+        if (matchesByIndex[productIndex]) recordIndexes.push(recordIndex);
       },
     );
+    return { sectionCount, recordIndexes };
+  });
+
+  function takeEntries(limit: number): CountedEntry[] {
+    const entries: CountedEntry[] = [];
+    for (const { sectionCount, recordIndexes } of matches) {
+      if (entries.length >= limit) break;
+      for (const record of recordIndexes.flatMap(
+        index => sectionCount.rows[index] ?? [],
+      )) {
+        entries.push({ sectionCount, record });
+      }
+    }
+    return entries;
   }
-  return createEntryList(review, entries);
+
+  return {
+    length: matches.reduce(
+      (sum, { recordIndexes }) => sum + recordIndexes.length,
+      0,
+    ),
+    slice: (start, end = Infinity) =>
+      createEntryList(review, takeEntries(end)).slice(start, end),
+  };
 }
 
 function createProductMatcher(

@@ -8,22 +8,22 @@ import { ProductTable } from './ProductTable';
 it("totals a page as the device does, whatever an added item's code is in the master", () => {
   const items = [
     createItem({ unitCost: 1454 }),
-    createItem({ code: '12345', unitPrice: undefined, unitCost: 20_000 }),
+    createItem({ code: '21234500000', unitPrice: undefined, unitCost: 20_000 }),
   ];
   const options = {
     labelPatterns: ['2IIIIIXPPPPC'],
     departments: [{ number: 5, name: 'Candy', marginBasisPoints: 2500 }],
   };
   const addedItems = [
-    { code: '12345', description: '', unitPrice: 50_000 },
+    { code: '21234500000', description: '', unitPrice: 50_000 },
     { code: '999', description: '', unitPrice: 15_000, department: 'Candy' },
   ];
   const catalog = createTestCatalog(items, { ...options, addedItems });
   const productTable = new ProductTable(createTestCatalog(items, options));
   const page = [
     '012345678905',
-    '12345',
-    '212345010004',
+    '21234500000',
+    '212345010006',
     '999',
     '998',
     'D5@2.49',

@@ -18,7 +18,7 @@ import {
   valueProduct,
 } from '@shelftally/data/valuation/valueEntry';
 
-import { ProductTable } from './ProductTable';
+import type { ProductTable } from './ProductTable';
 import type { Review } from './review';
 
 interface PageValues {
@@ -32,6 +32,7 @@ interface PageValues {
 interface PageIndex {
   /** The `ProductRow.index` of each record. */
   productIndexes: Int32Array;
+  quantities: Float64Array;
   maxQuantity: number;
   firstCountedAt: number;
   lastCountedAt: number;
@@ -82,6 +83,7 @@ const scanPage = weakMapMemoize(
   (productTable: ProductTable, page: Page<CountRecord>) => {
     const pageIndex: PageIndex = {
       productIndexes: new Int32Array(page.length),
+      quantities: new Float64Array(page.length),
       maxQuantity: 0,
       firstCountedAt: Infinity,
       lastCountedAt: -Infinity,
@@ -92,6 +94,7 @@ const scanPage = weakMapMemoize(
       const { code, quantity, createdAt } = record;
       const { index, product } = productTable.getRow(code);
       pageIndex.productIndexes[recordIndex] = index;
+      pageIndex.quantities[recordIndex] = quantity;
       pageIndex.maxQuantity = Math.max(pageIndex.maxQuantity, quantity);
       pageIndex.firstCountedAt = Math.min(pageIndex.firstCountedAt, createdAt);
       pageIndex.lastCountedAt = Math.max(pageIndex.lastCountedAt, createdAt);

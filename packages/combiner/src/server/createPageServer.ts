@@ -2,7 +2,7 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
 import { createLocalServer } from './createLocalServer';
-import { VisitHost } from './VisitHost';
+import type { VisitHost } from './VisitHost';
 import { addVisitRoutes, VISITS_PATH } from './visitRoutes';
 
 /** Creates the server of the leader's page. It outlives the visits that the page opens. */

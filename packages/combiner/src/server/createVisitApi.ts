@@ -8,7 +8,7 @@ import type { ReportSettings } from '@shelftally/data/reports/reportSettings';
 
 import { getReview } from '../review/review';
 import { getSummary, type Summary } from '../review/summary';
-import { type ConnectionTest, CountStore } from '../storage/CountStore';
+import type { ConnectionTest, CountStore } from '../storage/CountStore';
 import type { VisitTemplate } from '../visit/previousVisit';
 import { updateVisit } from '../visit/updateVisit';
 import { addChangeRoutes } from './changeRoutes';

@@ -47,6 +47,10 @@ it.each([
       },
     ],
   ],
+  ['matching-entries?search=0012345678905', [{ description: 'Oats' }]],
+  ['matching-entries?search=merl', [{ code: 'WINE' }]],
+  ['matching-entries?search=999', [{ area: 'B' }]],
+  ['matching-entries?search=o&offset=1', [{ code: 'WINE' }]],
   ['gaps', [{ area: 'A1', firstSection: 'S2', lastSection: 'S9' }]],
   ['unknown-codes', [{ code: '999', area: 'B', quantity: 7 }]],
   [

@@ -8,7 +8,7 @@ import {
 import { getReview, type Review } from '../review/review';
 import { getSectionDetail, getSectionSheet } from '../review/sectionDetail';
 import { getVarianceSummary } from '../review/variance';
-import { CountStore } from '../storage/CountStore';
+import type { CountStore } from '../storage/CountStore';
 import { type ListQuery, listQuerySchema } from './listQuery';
 
 const VIEWS = {

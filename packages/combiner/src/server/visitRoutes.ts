@@ -8,7 +8,7 @@ import {
   visitNameSchema,
   type VisitRow,
 } from '../visit/visitDirectories';
-import { VisitHost } from './VisitHost';
+import type { VisitHost } from './VisitHost';
 
 export const VISITS_PATH = '/api/visits';
 

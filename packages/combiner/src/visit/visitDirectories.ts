@@ -40,8 +40,10 @@ export interface VisitRow {
 
 /** Returns the count directories in `parentDirectory`, last changed first. */
 export async function listVisits(parentDirectory: string): Promise<VisitRow[]> {
+  // A visit can be opened by its path although its parent cannot be listed.
+  const names = await readdir(parentDirectory).catch(() => []);
   const visits = await Promise.all(
-    (await readdir(parentDirectory)).map(name =>
+    names.map(name =>
       stat(path.join(parentDirectory, name, MANIFEST_FILE_NAME)).then(
         ({ mtimeMs }) => ({ name, changedAt: mtimeMs }),
         // It is a file, or a directory of another kind.

@@ -18,6 +18,7 @@ import type { VisitHostChanges, VisitList } from '../../server/visitRoutes';
 import { getJson, putJson } from './requests';
 
 const OVERVIEW_KEY = ['overview'];
+const VISITS_KEY = ['visits'];
 const POLL_INTERVAL_MS = 1000;
 
 export function createQueryClient(): QueryClient {
@@ -29,7 +30,11 @@ export function createQueryClient(): QueryClient {
     },
     mutationCache: new MutationCache({
       onSettled: () =>
-        queryClient.invalidateQueries({ queryKey: OVERVIEW_KEY }),
+        Promise.all(
+          [OVERVIEW_KEY, VISITS_KEY].map(queryKey =>
+            queryClient.invalidateQueries({ queryKey }),
+          ),
+        ),
     }),
   });
   return queryClient;
@@ -71,7 +76,7 @@ export function useView<Name extends keyof Views>(
 
 export function useVisitList(): UseQueryResult<VisitList> {
   return useQuery({
-    queryKey: ['visits'],
+    queryKey: VISITS_KEY,
     queryFn: () => getJson<VisitList>('visits'),
     staleTime: 0,
   });

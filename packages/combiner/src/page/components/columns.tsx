@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Localizer } from '@shelftally/data/i18n/localizer';
 import { createMessage, type DisplayText } from '@shelftally/data/i18n/message';
+import { describeArea } from '@shelftally/data/reports/reportFields';
 import type { Location } from '@shelftally/data/schema';
 import {
   getKnownCost,
@@ -12,7 +13,6 @@ import { describeDepartment } from '@shelftally/data/valuation/describeProduct';
 import type { DepartmentKey } from '@shelftally/data/valuation/findProduct';
 import type { Amount, Price } from '@shelftally/data/valuation/money';
 
-import { describeArea } from '../../labels';
 import type { SectionStatus } from '../../review/board';
 import type { Column } from './DataTable';
 import { SectionLink } from './SectionLink';
@@ -25,7 +25,8 @@ export const SECTION_COLUMN: Column<Location> = {
 
 export const AREA_COLUMN: Column<{ area: string }> = {
   header: createMessage('common.area'),
-  renderCell: (row, { formatText }) => formatText(describeArea(row)),
+  renderCell: ({ area }, { formatText }) =>
+    formatText(describeArea({ area, section: '' })),
 };
 
 export const CODE_COLUMN: Column<{ code: string }> = {

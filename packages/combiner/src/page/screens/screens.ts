@@ -58,7 +58,11 @@ export const SCREEN_GROUPS: ScreenGroup[] = [
     screens: [
       { name: 'totals', Content: TotalsScreen },
       { name: 'verify', Content: VerifyScreen },
-      { name: 'corrections', Content: AdjustmentsScreen },
+      {
+        name: 'corrections',
+        Content: AdjustmentsScreen,
+        getBadgeCount: ({ blockers }) => blockers.adjustmentQuestionCount,
+      },
       { name: 'variance', Content: VarianceScreen },
       {
         name: 'checks',

@@ -26,7 +26,9 @@ progress::-moz-progress-bar { background: var(--green); }
 
 .filters button[aria-pressed='true'] { border-color: var(--tint); background: color-mix(in srgb, var(--tint) 12%, transparent); }
 
-.board-area { display: block; padding-block: 12px 16px; }
+.board-area { display: block; padding-block: 12px 16px;
+content-visibility: auto;
+contain-intrinsic-height: auto 12rem; }
 
 .board-area h3 .detail { margin-left: 4px; font-weight: 400; }
 

@@ -1,4 +1,4 @@
-dialog { width: 34rem; margin: auto; padding: 12px 16px 20px; border: var(--hairline); border-radius: 12px; background: var(--page); color: inherit; }
+dialog { width: 34rem; margin: auto; padding: 12px 16px 20px; border: 1px solid var(--separator); border-radius: 12px; background: var(--page); color: inherit; }
 
 dialog:modal { position: fixed; }
 

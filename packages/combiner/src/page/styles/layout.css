@@ -99,7 +99,7 @@ padding: 0 12px;
   min-width: 0;
 }
 
-.back-link { display: inline-block; padding: 6px 0; }
+.back-link { display: inline-block; margin: 0 0 4px -8px; padding: 6px 8px; border-radius: var(--radius); }
 
 .back-link::before { content: '‹ ' / ''; }
 

@@ -4,8 +4,7 @@
 
 /* Paper keeps the light colours. */
 :root,
-.printout,
-.report {
+.printout {
   --page: #f2f2f6;
   --surface: #ffffff;
   --separator: #c7c7c9;

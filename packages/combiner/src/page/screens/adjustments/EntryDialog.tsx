@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function EntryDialog({ entry, onClose }: Props): ReactNode {
-  const { t, decimalSeparator, formatText } = useLocalizer();
+  const { t, decimalSeparator, groupingSeparator, formatText } = useLocalizer();
   const { sectionCountId, code, createdAt, quantity } = entry;
   const form = useForm(
     { quantity: String(quantity).replace('.', decimalSeparator), reason: '' },
@@ -25,7 +25,7 @@ export function EntryDialog({ entry, onClose }: Props): ReactNode {
     ...form.values,
     sectionCountId,
     entry: { code, createdAt, quantity },
-    decimalSeparator,
+    groupingSeparator,
   };
   return (
     <FormDialog

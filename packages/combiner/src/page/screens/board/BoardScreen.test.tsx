@@ -6,14 +6,11 @@ import {
   findTableRows,
   renderPage,
 } from '../../../../test/renderPage';
-import {
-  startCountedVisit,
-  startEmptyVisit,
-  WINE,
-} from '../../../../test/testVisit';
+import { startTestCombiner } from '../../../../test/testCombiner';
+import { startCountedVisit, WINE } from '../../../../test/testVisit';
 
 it('offers the first steps in an empty count', async () => {
-  renderPage(await startEmptyVisit());
+  renderPage(await startTestCombiner());
   expect((await findGroup('Get ready')).getAllByRole('link')).toHaveLength(3);
 });
 

@@ -7,10 +7,11 @@ import {
   renderPage,
   submitDialog,
 } from '../../../../test/renderPage';
-import { startCountedVisit, startEmptyVisit } from '../../../../test/testVisit';
+import { startTestCombiner } from '../../../../test/testCombiner';
+import { startCountedVisit } from '../../../../test/testVisit';
 
 it('names the department of a price line, whose margin then gives its cost', async () => {
-  const visit = await startEmptyVisit();
+  const visit = await startTestCombiner();
   await visit.sendAcceptedUpload('d1', 10, [
     createRecord('D5@2.49', 1, { quantity: 24 }),
   ]);

@@ -7,7 +7,8 @@ import {
   renderPage,
   submitDialog,
 } from '../../../../test/renderPage';
-import { startCountedVisit, startEmptyVisit } from '../../../../test/testVisit';
+import { startTestCombiner } from '../../../../test/testCombiner';
+import { startCountedVisit } from '../../../../test/testVisit';
 
 const PIXELS_PER_MODULE = 3;
 
@@ -35,7 +36,7 @@ async function addRange(user, area, firstSection, lastSection) {
 }
 
 it('prints a tag that decodes to the location of each added section', async () => {
-  const user = renderPage(await startEmptyVisit(), 'plan');
+  const user = renderPage(await startTestCombiner(), 'plan');
   await addRange(user, 'Back room', '0099', '0101');
   await clickText(user, 'Print 3 section tags…');
   const tags = (await findGroup('Section tags')).getAllByRole('img');
@@ -47,7 +48,7 @@ it('prints a tag that decodes to the location of each added section', async () =
 });
 
 it('shows why a range is rejected beside its field, and keeps the text', async () => {
-  const user = renderPage(await startEmptyVisit(), 'plan');
+  const user = renderPage(await startTestCombiner(), 'plan');
   await addRange(user, 'A1', '9', '2');
   const field = await screen.findByRole('textbox', {
     description: 'The last section must be the first one with a higher number',

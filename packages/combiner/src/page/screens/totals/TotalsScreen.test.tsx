@@ -6,7 +6,8 @@ import {
   findTableRows,
   renderPage,
 } from '../../../../test/renderPage';
-import { startCountedVisit, startEmptyVisit } from '../../../../test/testVisit';
+import { startTestCombiner } from '../../../../test/testCombiner';
+import { startCountedVisit } from '../../../../test/testVisit';
 
 it('opens a found section, and keeps the search on the way back', async () => {
   const user = renderPage(await startCountedVisit(), 'totals');
@@ -25,7 +26,7 @@ it('opens a found section, and keeps the search on the way back', async () => {
 });
 
 it('values price lines with no master', async () => {
-  const visit = await startEmptyVisit();
+  const visit = await startTestCombiner();
   await visit.sendAcceptedUpload('d1', 10, [
     createRecord('D5@2.49', 1, { quantity: 24 }),
   ]);

@@ -5,14 +5,11 @@ import {
   findTableRows,
   renderPage,
 } from '../../../../test/renderPage';
-import {
-  OATS,
-  startCountedVisit,
-  startEmptyVisit,
-} from '../../../../test/testVisit';
+import { startTestCombiner } from '../../../../test/testCombiner';
+import { OATS, startCountedVisit } from '../../../../test/testVisit';
 
 it('asks for a master with book quantities', async () => {
-  renderPage(await startEmptyVisit(), 'variance');
+  renderPage(await startTestCombiner(), 'variance');
   expect(
     await screen.findByText(/^Load an item master with an on-hand column/),
   ).toBeTruthy();
