@@ -1,6 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { PassThrough } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { strFromU8, unzipSync } from 'fflate';
 
 import {
   createExport,
@@ -27,20 +29,27 @@ function createExportFile(deviceId, minute, records, mode) {
   );
 }
 
-async function combineToSummary(...commandArguments) {
+async function runCombineCommand(...commandArguments) {
   const output = new PassThrough();
+  const bytes = buffer(output);
   const notes = [];
   await createCombineCommand(output, note => notes.push(note))
     .exitOverride()
     .configureOutput({ writeErr: () => {} })
-    .parseAsync(
-      [...commandArguments, '--format', 'csv', '--mode', 'summarized'],
-      { from: 'user' },
-    )
+    .parseAsync(commandArguments, { from: 'user' })
     .catch(error => {
       throw new Error(getErrorMessage(error));
     });
-  return { rows: String(output.read()).split('\r\n').slice(1, -1), notes };
+  return { bytes: await bytes, notes };
+}
+
+async function combineToSummary(...commandArguments) {
+  const { bytes, notes } = await runCombineCommand(
+    ...commandArguments,
+    '--format=csv',
+    '--mode=summarized',
+  );
+  return { rows: String(bytes).split('\r\n').slice(1, -1), notes };
 }
 
 const LABEL = '212345007495';
@@ -107,6 +116,18 @@ it.each([
   await expect(
     combineToSummary(firstFile, '--master', createFile('invalid.csv', content)),
   ).rejects.toThrow(/^--master: /);
+});
+
+it('writes a workbook without --mode', async () => {
+  const { bytes } = await runCombineCommand(firstFile, '--format=xlsx');
+  const parts = Object.values(unzipSync(bytes)).map(part => strFromU8(part));
+  expect(parts.join('')).toContain(LABEL);
+});
+
+it('requires --mode for CSV', async () => {
+  await expect(runCombineCommand(firstFile, '--format=csv')).rejects.toThrow(
+    '--format csv needs --mode',
+  );
 });
 
 it('rejects an invalid label pattern', async () => {

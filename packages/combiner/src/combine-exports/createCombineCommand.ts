@@ -2,17 +2,26 @@ import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { Command, InvalidArgumentError, Option } from 'commander';
 
-import { runToCompletion } from '@shelftally/data/batchJob';
-import { EXPORT_MODES } from '@shelftally/data/exports/exportOptions';
+import { type BatchJob, runToCompletion } from '@shelftally/data/batchJob';
+import {
+  EXPORT_MODES,
+  type ExportMode,
+} from '@shelftally/data/exports/exportOptions';
 import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
+import { createMessage } from '@shelftally/data/i18n/message';
+import { InputError } from '@shelftally/data/InputError';
 import { createMasterIndex } from '@shelftally/data/item-master/masterIndex';
 import { appendLabelPattern } from '@shelftally/data/settings/appendLabelPattern';
-import { createCatalog } from '@shelftally/data/valuation/catalog';
+import {
+  type Catalog,
+  createCatalog,
+} from '@shelftally/data/valuation/catalog';
 
 import {
   addColumnOptions,
   addFormatOptions,
 } from '../check-master/masterFileOptions';
+import type { CombinedCount } from '../combining/combineUploads';
 import { CONFLICT_RESOLVERS } from '../combining/conflicts';
 import { resolveArgumentPath } from '../commandLine';
 import { hasErrorCode } from '../errors';
@@ -20,6 +29,7 @@ import {
   COMBINED_FORMATS,
   type CombinedExportOptions,
   formatCombinedExport,
+  formatCombinedWorkbook,
 } from '../exports/formatCombinedExport';
 import {
   ANSWER_CHOICES,
@@ -30,8 +40,9 @@ import { loadMaster, type MasterOptions } from './loadMaster';
 
 const { t, formatText } = englishLocalizer;
 
-interface CombineCommandOptions
-  extends CombinedExportOptions, MasterOptions, PolicyOptions {
+interface CombineCommandOptions extends MasterOptions, PolicyOptions {
+  format: CombinedExportOptions['format'] | 'xlsx';
+  mode?: ExportMode;
   labelPattern?: string[];
 }
 
@@ -44,13 +55,13 @@ export function createCombineCommand(
     .argument('<files...>', t('combinerCommands.help.files'))
     .addOption(
       new Option('--format <format>', t('combinerCommands.help.format'))
-        .choices(COMBINED_FORMATS)
+        .choices([...COMBINED_FORMATS, 'xlsx'])
         .makeOptionMandatory(),
     )
     .addOption(
-      new Option('--mode <mode>', t('combinerCommands.help.mode'))
-        .choices(EXPORT_MODES)
-        .makeOptionMandatory(),
+      new Option('--mode <mode>', t('combinerCommands.help.mode')).choices(
+        EXPORT_MODES,
+      ),
     )
     .addOption(
       new Option(
@@ -91,20 +102,36 @@ export function createCombineCommand(
 
   return command.action(
     async (files: string[], options: CombineCommandOptions) => {
+      const formatCount = getFormatter(options);
       const master = loadMaster(options, printNote);
       const catalog = createCatalog(
         createMasterIndex(master, options.labelPattern ?? []),
       );
       const count = await combineFiles(files, options, printNote);
-      const chunks = runToCompletion(
-        formatCombinedExport(count, catalog, options),
-      );
+      const chunks = runToCompletion(formatCount(count, catalog));
       await pipeline(chunks, output).catch((error: unknown) => {
         // A reader such as `head` closes the pipe when it has enough.
         if (!hasErrorCode(error, 'EPIPE')) throw error;
       });
     },
   );
+}
+
+function getFormatter({
+  format,
+  mode,
+}: CombineCommandOptions): (
+  count: CombinedCount,
+  catalog: Catalog,
+) => BatchJob<(string | Uint8Array)[]> {
+  if (format === 'xlsx') return formatCombinedWorkbook;
+  if (!mode) {
+    throw new InputError(
+      createMessage('combinerCommands.modeRequired', { format }),
+    );
+  }
+  return (count, catalog) =>
+    formatCombinedExport(count, catalog, { format, mode });
 }
 
 function collectLabelPattern(text: string, patterns: string[] = []): string[] {

@@ -3,7 +3,7 @@ export default {
     description: "Combine the phones' JSON exports and print the result.",
     files: 'the JSON exports, in any order',
     format: 'the output format',
-    mode: 'one row per entry, or per code',
+    mode: 'one row per entry, or per code; required for csv and asc',
     onConflict: 'add all counts of a section, or keep the one counted last',
     onGap: 'keep or omit the entries that precede a gap of over 8 hours',
     onCleared: 'keep or omit the earlier counts of a phone that was cleared',
@@ -14,6 +14,8 @@ export default {
     masterGroup: 'Reading the item master:',
   },
 
+  modeRequired:
+    '--format {{format}} needs --mode detailed or --mode summarized.',
   fileNote: '{{fileName}}: {{note}}',
   entryRange_one: '{{count, number}} entry of {{startTime, dateTime}}',
   entryRange_other:
