@@ -76,9 +76,6 @@ function sumRetailAmounts(
 
 function createItemCellsFormatter(catalog: Catalog): ItemCellsFormatter {
   const formatPrice = memoizeFormatter<Price | null>(formatCsvPrice);
-  const formatAmount = memoizeFormatter((amount: Amount | null) =>
-    formatCsvAmount(amount, catalog),
-  );
   return ({ code, quantity }, product, retailAmount) =>
-    `${formatCsvText(code)},${formatCsvText(formatCsvDescription(product))},${quantity},${formatPrice(product.unitPrice)},${formatAmount(retailAmount)}`;
+    `${formatCsvText(code)},${formatCsvText(formatCsvDescription(product))},${quantity},${formatPrice(product.unitPrice)},${formatCsvAmount(retailAmount, catalog)}`;
 }

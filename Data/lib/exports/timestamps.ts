@@ -1,24 +1,33 @@
 import dayjs from 'dayjs';
 
-const MINUTE_MS = 60_000;
+const TWO_DIGIT_TEXTS = Array.from({ length: 60 }, (_, value) =>
+  String(value).padStart(2, '0'),
+);
+
+// Every UTC offset, and every change of one, falls on a quarter of an hour.
+const INTERVAL_SECONDS = 900;
 
 /**
  * Creates a formatter of ISO 8601 local time with its offset. It calls dayjs
- * once per minute of timestamps, because a call per row dominates an export.
+ * once per interval of timestamps, because a call per row dominates an export.
  */
 export function createLocalTimestampFormatter(): (timestamp: number) => string {
-  let cachedMinute = NaN;
-  let minuteText = '';
+  let intervalStart = NaN;
+  let firstMinute = 0;
+  let hourText = '';
   let offsetText = '';
   return timestamp => {
-    const minute = Math.floor(timestamp / MINUTE_MS);
-    if (minute !== cachedMinute) {
-      cachedMinute = minute;
-      [minuteText = '', offsetText = ''] = dayjs(timestamp)
-        .format('YYYY-MM-DDTHH:mm Z')
+    const epochSeconds = Math.floor(timestamp / 1000);
+    const seconds = epochSeconds % INTERVAL_SECONDS;
+    if (epochSeconds - seconds !== intervalStart) {
+      intervalStart = epochSeconds - seconds;
+      const start = dayjs.unix(intervalStart);
+      firstMinute = start.minute();
+      [hourText = '', offsetText = ''] = start
+        .format('YYYY-MM-DDTHH: Z')
         .split(' ');
     }
-    const seconds = Math.floor((timestamp - minute * MINUTE_MS) / 1000);
-    return `${minuteText}:${String(seconds).padStart(2, '0')}${offsetText}`;
+    const minute = firstMinute + Math.floor(seconds / 60);
+    return `${hourText}${TWO_DIGIT_TEXTS[minute]}:${TWO_DIGIT_TEXTS[seconds % 60]}${offsetText}`;
   };
 }

@@ -1,12 +1,13 @@
 import { cleanup, screen, waitFor } from '@testing-library/react';
 
 import { findTableRows, renderPage } from '../../../../test/renderPage';
-import { startCountedVisit, startEmptyVisit } from '../../../../test/testVisit';
+import { startTestCombiner } from '../../../../test/testCombiner';
+import { startCountedVisit } from '../../../../test/testVisit';
 
 const findButton = name => screen.findByRole('button', { name });
 
 it('disables the downloads of an empty count', async () => {
-  renderPage(await startEmptyVisit(), 'export');
+  renderPage(await startTestCombiner(), 'export');
   expect((await findButton(/^Excel workbook/)).disabled).toBe(true);
 });
 
