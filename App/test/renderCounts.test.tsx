@@ -32,11 +32,11 @@ async function countScanRenders(entryCount, visitedTabs = []) {
   return countRenders(() => sendLines(CODE));
 }
 
-it("renders only the scan field's icon and line for a keystroke", async () => {
+it("renders only the scan field's line for a keystroke", async () => {
   await renderApp({ entries: createEntries(20) });
   expect(await countRenders(() => sendKeys('0'))).toEqual({
-    textCount: 2,
-    viewCount: 1,
+    textCount: 1,
+    viewCount: 0,
   });
 });
 

@@ -20,7 +20,7 @@ const KEYPAD_CHARACTERS = /^[\d.,*+\-/ ]+$/;
 // A hyphen or slash between digits occurs in codes, such as 123-456.
 const ARITHMETIC = /[*+]|^[-/.,]|[-/]$|[.,]{2}/;
 // MAX_QUANTITY has 7 digits, and the shortest retail barcode has 8.
-const BARCODE_DIGITS = /\d{8}/;
+const BARCODE_DIGITS = /\d{8}$/;
 
 export function classifyLine(text: string, maxQty: number): LineShape {
   if (isNumeric(text)) {
@@ -41,7 +41,7 @@ export function isKeypadText(text: string): boolean {
   return KEYPAD_CHARACTERS.test(text);
 }
 
-/** True when `text` has 8 consecutive digits, or a character that a ten-key pad lacks. */
+/** True when `text` ends in 8 digits, or has a character that a ten-key pad lacks. */
 export function hasScannedCode(text: string): boolean {
   return BARCODE_DIGITS.test(text) || !isKeypadText(text);
 }

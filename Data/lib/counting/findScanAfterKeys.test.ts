@@ -10,10 +10,10 @@ const items = [UPC_A, 'SKU-4471B', '4011', '94011'].map(code =>
 );
 
 /** A line whose characters arrive at a scanner's speed, except for one pause before `code`. */
-function createPausedLine(keys, code) {
+function createPausedLine(keys, code, pauseMs = 300) {
   const text = keys + code;
   const keyIntervals = Array.from(text, (_, index) =>
-    index === keys.length ? 600 : 10,
+    index === keys.length ? pauseMs : 10,
   );
   return { text, origin: 'scan', keyIntervals };
 }
@@ -24,6 +24,11 @@ describe('keys joined to a scan', () => {
     ['the master', `24${UPC_A}`, items],
     ['the master, for a SKU', '*12SKU-4471B', items],
     ['the pause', createPausedLine('24', UPC_A), []],
+    [
+      'a long pause, although the line is a valid UPC-A',
+      createPausedLine('65', '7890452862', 900),
+      [],
+    ],
     ['the pause, for a SKU', createPausedLine('5', 'SKU-4471B'), []],
     ['the pause, for a short code', createPausedLine('5', '4011'), []],
     [

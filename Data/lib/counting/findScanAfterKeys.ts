@@ -2,6 +2,7 @@ import { isNumeric } from '../codes/digits';
 import { hasValidCheckDigit, MAX_GTIN_LENGTH } from '../codes/gtin';
 import { getProductKey } from '../codes/matchKeys';
 import { removeAddOn } from '../codes/relatedCodes';
+import { hasExactCode } from '../item-master/masterIndex';
 import type { Catalog } from '../valuation/catalog';
 import { findProduct } from '../valuation/findProduct';
 import { hasScannedCode, isKeypadText } from './classifyLine';
@@ -18,6 +19,8 @@ export interface ScanAfterKeys {
 const MIN_PAUSE_MS = 200;
 /** A Bluetooth scanner sends keys faster than this, and a hand does not. */
 const MAX_SCANNER_INTERVAL_MS = 60;
+/** A pause up to this long inside a valid barcode may be a stall of the connection. */
+const MAX_STALL_MS = 500;
 const MAX_KEYED_LENGTH = 20;
 const MIN_SCANNED_LENGTH = 3;
 /** A shorter number is the end of many barcodes by chance. */
@@ -38,7 +41,7 @@ export function findScanAfterKeys(
     isPauseBeforeScan(keyIntervals, index),
   )
     .reverse()
-    .find(suffix => isLikelierCode(suffix, text, catalog));
+    .find(suffix => isLikelierCode(suffix, { text, keyIntervals }, catalog));
   const code = codeAfterPause ?? findCodeByText(text, catalog);
   return code ? { code, isAfterPause: code === codeAfterPause } : null;
 }
@@ -46,19 +49,22 @@ export function findScanAfterKeys(
 /** True when `suffix`, which follows a pause, is at least as plausible a code as the whole `text`. */
 function isLikelierCode(
   suffix: string,
-  text: string,
+  { text, keyIntervals }: Required<Omit<Line, 'origin'>>,
   catalog: Catalog,
 ): boolean {
   if (isKnown(suffix, catalog)) return true;
   if (isKnown(text, catalog)) return false;
-  return isBarcode(text)
+  const pauseMs = keyIntervals[text.length - suffix.length] ?? 0;
+  return isBarcode(text) && pauseMs <= MAX_STALL_MS
     ? isBarcode(suffix)
     : isNumeric(suffix) || hasScannedCode(suffix);
 }
 
 function findCodeByText(text: string, catalog: Catalog): string | undefined {
-  if (isKnown(text, catalog)) return undefined;
-  const suffixes = listSuffixes(text, () => true);
+  if (hasExactCode(catalog, text)) return undefined;
+  const suffixes = hasScannedCode(text) ? listSuffixes(text, () => true) : [];
+  // A command is never looked up, because the first code that is not a number indexes the whole master.
+  if (suffixes.length === 0 || isKnown(text, catalog)) return undefined;
   if (isBarcode(text)) {
     return suffixes.find(
       suffix => isLongBarcode(suffix) && isKnown(suffix, catalog),

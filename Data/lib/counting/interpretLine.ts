@@ -94,12 +94,14 @@ function interpretExpectedQuantity(
     text.length >= MIN_TIMED_LENGTH &&
     keyIntervals &&
     !isKeyedByHand(keyIntervals.slice(1));
+  const isListed =
+    shape === 'longNumber'
+      ? findMasterItem(catalog, text)
+      : hasExactCode(catalog, text);
   // Nothing but a code ends Previous item, so there any long number may be one.
-  const mayBeCode =
-    isScanned ||
-    (isPreviousItemOn && shape !== 'decimal') ||
-    findMasterItem(catalog, text);
-  return mayBeCode ? 'quantityOrCode' : 'quantity';
+  return isScanned || isListed || (isPreviousItemOn && shape !== 'decimal')
+    ? 'quantityOrCode'
+    : 'quantity';
 }
 
 /** True when `text` follows a barcode's automatic 1, and as a code would be saved without a prompt. */

@@ -7,7 +7,7 @@ export const PRICE_ERROR_CAUSES = [
 ] as const;
 type PriceErrorCause = (typeof PRICE_ERROR_CAUSES)[number];
 
-const KEYED_PRICE = /^(?=.*\d)(\d{0,7})(?:[.,](\d*))?$/;
+const KEYED_PRICE = /^(?=.*\d)(\d{0,10})(?:[.,](\d*))?$/;
 const PRICE_LINE = /^([\d.,]+)\*(.*)$/;
 const JOINED_PRICE_LINE = /[*+-]\d*[.,](\d+)\*/;
 const EXAMPLE_PRICE = 24_900;

@@ -13,22 +13,30 @@ interface Props {
 }
 
 /** Covers the native input, whose accumulated text is not for display. */
-export function LineDisplay({ lineBuffer, placeholder }: Props): ReactElement {
+export function LineDisplay(props: Props): ReactElement {
   const colors = useThemeColors();
-  const line = useSyncExternalStore(lineBuffer.subscribe, lineBuffer.getLine);
+
   return (
     <View style={[styles.display, { backgroundColor: colors.surface }]}>
       <Icon name="barcode-scan" color="green" />
-      <AppText
-        isCompact
-        isCode={line !== ''}
-        color={line === '' ? 'secondaryText' : 'text'}
-        ellipsizeMode={line === '' ? 'tail' : 'head'}
-        style={styles.text}
-      >
-        {line || placeholder}
-      </AppText>
+      <LineText {...props} />
     </View>
+  );
+}
+
+/** Apart from `LineDisplay`, so that a key renders only this text. */
+function LineText({ lineBuffer, placeholder }: Props): ReactElement {
+  const line = useSyncExternalStore(lineBuffer.subscribe, lineBuffer.getLine);
+  return (
+    <AppText
+      isCompact
+      isCode={line !== ''}
+      color={line === '' ? 'secondaryText' : 'text'}
+      ellipsizeMode={line === '' ? 'tail' : 'head'}
+      style={styles.text}
+    >
+      {line || placeholder}
+    </AppText>
   );
 }
 

@@ -45,7 +45,10 @@ export function applyTransition(
       settings: selectSettings(rootState),
       catalog: selectCatalog(rootState),
       pages: selectEntryPages(rootState),
-      groupingSeparator: services.localeProvider.getLocale().groupingSeparator,
+      // A getter, so that only a quantity, and not every scan, makes these native calls.
+      get groupingSeparator() {
+        return services.localeProvider.getLocale().groupingSeparator;
+      },
       idleExportTime: getIdleExportTime(
         selectCurrentExportTime(rootState),
         Date.now(),

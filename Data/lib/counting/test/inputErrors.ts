@@ -1,4 +1,4 @@
-import { rejectUndeliveredLine } from '../rejectLine';
+import { rejectScanAsQuantity, rejectUndeliveredLine } from '../rejectLine';
 
 /**
  * Each input error takes a step, the step after it and the configuration. It
@@ -107,7 +107,11 @@ export const INPUT_ERRORS = {
 
   'scans into Quantity': (step, next) =>
     step.isScanned && [
-      { ...step, input: { text: step.text, origin: 'quantityField' } },
+      {
+        ...step,
+        input: (state, context) =>
+          rejectScanAsQuantity(state, step.text, context),
+      },
       next,
     ],
 

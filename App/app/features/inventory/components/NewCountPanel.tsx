@@ -18,17 +18,15 @@ import { PromptFrame } from './PromptFrame';
 export function NewCountPanel(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { t } = useLocalizer();
+  const { t, formatDateTime } = useLocalizer();
   const count = useFocusedSelector(selectEntryCount);
   const time = useAppSelector(selectFullExportTime);
   return (
     <PromptFrame
       color="amber"
       title={t('inventory.prompts.newCount.title')}
-      subject={t('inventory.prompts.newCount.entries', { count })}
-      hint={
-        time === null ? '' : t('inventory.prompts.newCount.exported', { time })
-      }
+      subject={t('inventory.prompts.newCount.exportedEntries', { count })}
+      hint={time === null ? undefined : formatDateTime(time)}
       buttons={[
         {
           label: t('inventory.prompts.newCount.yes'),

@@ -8,7 +8,7 @@ interface Props {
   color: 'tint' | 'amber';
   title: string;
   subject: string;
-  hint: string;
+  hint?: string;
   buttons: { label: string; onPress: () => void }[];
 }
 
@@ -22,29 +22,35 @@ export function PromptFrame({
 }: Props): ReactElement {
   const colors = useThemeColors();
   return (
-    <View style={[styles.panel, { backgroundColor: colors[color] }]}>
-      <View accessible aria-live="assertive" style={styles.text}>
-        <AppText
-          isCompact
-          adjustsFontSizeToFit
-          variant="title"
-          color="onAccent"
-        >
-          {title}
-        </AppText>
-        <AppText isCompact color="onAccent">
-          {subject}
-        </AppText>
-        <AppText
-          isCompact
-          adjustsFontSizeToFit
-          variant="footnote"
-          color="onAccent"
-        >
-          {hint}
-        </AppText>
-      </View>
-      <View style={styles.buttons}>
+    <View
+      aria-live="assertive"
+      style={[styles.panel, { backgroundColor: colors[color] }]}
+    >
+      <AppText
+        isCompact
+        adjustsFontSizeToFit
+
+        variant="title"
+        color="onAccent"
+      >
+        {title}
+      </AppText>
+      <View style={styles.body}>
+        <View accessible style={styles.text}>
+          <AppText isCompact color="onAccent">
+            {subject}
+          </AppText>
+          {hint !== undefined && (
+            <AppText
+              isCompact
+              adjustsFontSizeToFit
+              variant="footnote"
+              color="onAccent"
+            >
+              {hint}
+            </AppText>
+          )}
+        </View>
         {buttons.map(button => (
           <TextButton key={button.label} isBold color="onAccent" {...button} />
         ))}
@@ -56,11 +62,10 @@ export function PromptFrame({
 const styles = StyleSheet.create({
   panel: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
+    justifyContent: 'center',
     paddingLeft: 12,
     paddingRight: 4,
   },
+  body: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1, gap: 2 },
-  buttons: { alignItems: 'flex-end' },
 });

@@ -66,7 +66,7 @@ export function PromptPanel({ prompt }: { prompt: Prompt }): ReactElement {
           color="amber"
           title={t('inventory.prompts.quantityOrCode.title')}
           subject={prompt.digits}
-          hint={t('inventory.prompts.quantityOrCode.hint')}
+
           buttons={[
             createButton(
               t('inventory.prompts.quantityOrCode.quantity'),

@@ -34,7 +34,7 @@ export function RejectedScanRow({
     localizer,
   );
   const reason = formatText(describeRejectionReason(scan.reason));
-  const hasLocation = scan.area !== '' && scan.section !== '';
+  const location = scan.area && scan.section && formatLocation(scan);
   return (
     <View style={styles.row}>
       <View style={styles.record}>
@@ -46,8 +46,9 @@ export function RejectedScanRow({
               ? scan.text
               : undefined
           }
-          detail={hasLocation ? `${formatLocation(scan)} · ${reason}` : reason}
-          figureDetail={formatTime(scan.createdAt)}
+          detail={[location, formatTime(scan.createdAt), reason]
+            .filter(Boolean)
+            .join(' · ')}
         />
       </View>
       <Pressable

@@ -37,10 +37,8 @@ export default {
     },
     newCount: {
       title: 'Is this a new count?',
-      exported: 'Exported {{time, dateTime}}',
-
-      entries_one: 'The phone holds {{count, number}} entry',
-      entries_other: 'The phone holds {{count, number}} entries',
+      exportedEntries_one: '{{count, number}} entry exported',
+      exportedEntries_other: '{{count, number}} entries exported',
       no: 'No (-)',
       yes: 'Yes',
     },
@@ -51,7 +49,6 @@ export default {
     },
     quantityOrCode: {
       title: 'Quantity or item?',
-      hint: 'Key + or *, then Enter',
       item: 'Item (*)',
       quantity: 'Quantity (+)',
     },
@@ -100,7 +97,6 @@ export default {
   },
   rejections: {
     codesDoNotMatch: 'Codes do not match',
-
     interrupted: 'The scan was interrupted',
     joinedPriceLine: 'Enter is missing before the price line',
     lengthNotAllowed: 'Item length not allowed',
