@@ -36,23 +36,34 @@ export function diffRecords(
   earlier: readonly CountRecord[],
   later: readonly CountRecord[],
 ): RecordDiff {
+  // Only what follows the first deleted or moved record needs an index.
+  let prefixLength = 0;
+  while (isSameEntry(earlier[prefixLength], later[prefixLength])) {
+    prefixLength++;
+  }
   const stacksByTime = groupRows(
-    earlier.toReversed(),
+    earlier.slice(prefixLength).reverse(),
     record => record.createdAt,
   );
-  const laterRecords = later.map(record => {
+  function takeMatch(record: CountRecord): CountRecord | undefined {
     const stack = stacksByTime.get(record.createdAt);
-    const match = stack?.at(-1);
-    if (
-      match?.code !== record.code ||
-      match.area !== record.area ||
-      match.section !== record.section
-    ) {
-      return record;
-    }
-    stack?.pop();
-    return match.quantity === record.quantity ? match : record;
+    return isSameEntry(stack?.at(-1), record) ? stack?.pop() : undefined;
+  }
+
+  const laterRecords = later.map((record, index) => {
+    const match = index < prefixLength ? earlier[index] : takeMatch(record);
+    return match?.quantity === record.quantity ? match : record;
   });
-  const stacks = [...stacksByTime.values()].filter(stack => stack.length > 0);
-  return { laterRecords, missingRecords: stacks.flat() };
+  return { laterRecords, missingRecords: [...stacksByTime.values()].flat() };
+}
+
+/** Compares every field but the quantity. */
+function isSameEntry(first?: CountRecord, second?: CountRecord): boolean {
+  return (
+    first !== undefined &&
+    first.createdAt === second?.createdAt &&
+    first.code === second.code &&
+    first.area === second.area &&
+    first.section === second.section
+  );
 }

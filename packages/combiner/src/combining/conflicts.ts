@@ -5,7 +5,7 @@ import type { CountRecord, Location } from '@shelftally/data/schema';
 
 import { hashJson } from '../hashJson';
 import type { SectionCount } from './sectionCounts';
-import { mergeTimeRanges, type TimeRange } from './segments';
+import { getTimeRange, type TimeRange } from './segments';
 
 export interface ConflictSide extends SectionCount, TimeRange {
   /** Identifies the count and the section, whatever their entries. */
@@ -56,9 +56,3 @@ export function createConflict(
 }
 
 const hashRows = weakMapMemoize((rows: CountRecord[]) => hashJson(rows));
-
-const getTimeRange = weakMapMemoize((rows: CountRecord[]) =>
-  mergeTimeRanges(
-    rows.map(({ createdAt }) => ({ startTime: createdAt, endTime: createdAt })),
-  ),
-);

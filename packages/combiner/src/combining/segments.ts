@@ -13,27 +13,43 @@ export interface TimeRange {
 
 /** Consecutive entries of an upload, with no gap over MAX_GAP_MS between two. */
 export interface Segment extends TimeRange {
-  entries: CountRecord[];
+  entries: readonly CountRecord[];
 }
 
-export const splitIntoSegments = weakMapMemoize(({ entries }: Upload) => {
-  const segments: Segment[] = [];
-  let segment: Segment | undefined;
-  let previousTime = 0;
-  for (const record of entries) {
-    const time = record.createdAt;
-    // A clock that was set back makes a negative gap.
-    if (!segment || Math.abs(time - previousTime) > MAX_GAP_MS) {
-      segment = { entries: [], startTime: time, endTime: time };
-      segments.push(segment);
+export const splitIntoSegments = weakMapMemoize(
+  ({ entries }: Upload): Segment[] => {
+    const startIndexes: number[] = [];
+    entries.forEach(({ createdAt }, index) => {
+      const previousTime = entries[index - 1]?.createdAt;
+      // A clock that was set back makes a negative gap.
+      if (
+        previousTime === undefined ||
+        Math.abs(createdAt - previousTime) > MAX_GAP_MS
+      ) {
+        startIndexes.push(index);
+      }
+    });
+    const entryLists =
+      startIndexes.length === 1
+        ? [entries]
+        : startIndexes.map((start, index) =>
+            entries.slice(start, startIndexes[index + 1]),
+          );
+    return entryLists.map(list => ({ entries: list, ...getTimeRange(list) }));
+  },
+);
+
+export const getTimeRange = weakMapMemoize(
+  (records: readonly CountRecord[]): TimeRange => {
+    let startTime = Infinity;
+    let endTime = -Infinity;
+    for (const { createdAt } of records) {
+      startTime = Math.min(startTime, createdAt);
+      endTime = Math.max(endTime, createdAt);
     }
-    segment.entries.push(record);
-    segment.startTime = Math.min(segment.startTime, time);
-    segment.endTime = Math.max(segment.endTime, time);
-    previousTime = time;
-  }
-  return segments;
-});
+    return { startTime, endTime };
+  },
+);
 
 /** Returns the start of the last period in which `ranges` have no gap over MAX_GAP_MS. */
 export function findVisitStart(ranges: TimeRange[]): number {
