@@ -4,6 +4,7 @@ import type { MasterItem } from '../schema';
 import { listItemCodes, type MasterIndex } from './masterIndex';
 
 const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
+const APOSTROPHE = /['’‘]/;
 const BARCODE_ENDING = /^\d{3,}$/;
 
 // An import removes every NUL, so no item contains one.
@@ -20,6 +21,10 @@ export function createItemFilter(
   { master }: MasterIndex,
   query: string,
 ): (page: Page<MasterItem>) => MasterItem[] {
+  // Straightening a page's apostrophes is a sixth of the work, and few queries need it.
+  const foldText = APOSTROPHE.test(query)
+    ? foldLettersAndApostrophes
+    : foldLetters;
   // The longest word is usually the most selective, so it is tested first.
   const words = [...new Set(foldText(query).match(/\S+/g))]
     .sort((first, second) => second.length - first.length)
@@ -57,16 +62,15 @@ function getSearchText({
 }
 
 /**
- * Removes accents, letter case and character width, and straightens apostrophes.
- * Upper case also equates "ß" with "SS", and both forms of Greek sigma.
+ * Removes accents, letter case and character width. Upper case also equates
+ * "ß" with "SS", and both forms of Greek sigma.
  */
-function foldText(text: string): string {
-  return text
-    .toUpperCase()
-    .normalize('NFKD')
-    .replace(COMBINING_ACCENTS, '')
-    .replaceAll('’', "'")
-    .replaceAll('‘', "'");
+function foldLetters(text: string): string {
+  return text.toUpperCase().normalize('NFKD').replace(COMBINING_ACCENTS, '');
+}
+
+function foldLettersAndApostrophes(text: string): string {
+  return foldLetters(text).replaceAll('’', "'").replaceAll('‘', "'");
 }
 
 function hasAllWords(

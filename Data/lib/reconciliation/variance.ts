@@ -6,6 +6,7 @@ import {
   createItemProduct,
   type DepartmentKey,
   findProduct,
+  type Product,
 } from '../valuation/findProduct';
 import { type Amount, roundQuantity } from '../valuation/money';
 import {
@@ -114,6 +115,9 @@ function addToVariance(
         item,
         (row?.entryCount ?? 0) + 1,
         (row?.countedQuantity ?? 0) + units.unitCount,
+        product.source === 'master' && product.item === item
+          ? product
+          : undefined,
       ),
     );
   } else if (product.source === 'priceLine') {
@@ -184,13 +188,14 @@ export function createVarianceRow(
   item: OnHandItem,
   entryCount: number,
   countedQuantity: number,
+  itemProduct: Product = createItemProduct(catalog, item),
 ): VarianceRow {
   const quantityDifference = roundQuantity(
     countedQuantity - item.onHandQuantity,
   );
   const retailDifference = calculateRetailAmount(
     catalog,
-    createItemProduct(catalog, item),
+    itemProduct,
     quantityDifference,
   );
   return {

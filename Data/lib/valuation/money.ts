@@ -12,8 +12,16 @@ export const QUANTITY_DECIMALS = 3;
 const AMOUNT_DECIMALS = PRICE_DECIMALS + QUANTITY_DECIMALS;
 const QUANTITY_SCALE = 10 ** QUANTITY_DECIMALS;
 
-/** The `Price` of one minor unit, indexed by the currency's decimals. */
-const MINOR_UNIT_PRICES = [10_000, 1000, 100, 10];
+// The step that a value is rounded to, indexed by the number of decimals.
+const PRICE_STEPS = listSteps(PRICE_DECIMALS);
+const AMOUNT_STEPS = listSteps(AMOUNT_DECIMALS).map(BigInt);
+
+function listSteps(maxDecimals: number): number[] {
+  return Array.from(
+    { length: maxDecimals },
+    (_, decimals) => 10 ** (maxDecimals - decimals),
+  );
+}
 
 /** The exact product. `quantity` has at most QUANTITY_DECIMALS decimals. */
 export function multiplyPrice(price: Price, quantity: number): Amount {
@@ -53,14 +61,15 @@ export function convertFromThousandths(thousandths: bigint): number {
 
 /** Rounds half away from zero, so that a shortage mirrors an overage. */
 export function roundAmount(amount: Amount, decimals: number): Amount {
-  const step = BigInt(10 ** (AMOUNT_DECIMALS - decimals));
+  const step = AMOUNT_STEPS[decimals] ?? 1n;
+  if (amount % step === 0n) return amount;
   const halfStep = amount < 0n ? -step / 2n : step / 2n;
   return ((amount + halfStep) / step) * step;
 }
 
 /** Rounds half away from zero. */
 export function roundPrice(price: Price, decimals: number): Price {
-  const step = MINOR_UNIT_PRICES[decimals] ?? 1;
+  const step = PRICE_STEPS[decimals] ?? 1;
   return price % step === 0 ? price : roundToInteger(price / step) * step;
 }
 

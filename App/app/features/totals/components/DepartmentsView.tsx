@@ -29,6 +29,14 @@ export function DepartmentsView(): ReactElement {
     ? ([t('common.atRetail'), t('common.atCost')] as const)
     : ([t('common.quantity'), t('common.atRetail')] as const);
   const describeRow = hasCostColumn ? describeCostedTotals : describeTotals;
+  const footer = (
+    <RowGroup>
+      <ValueRow
+        label={t('totals.departments.edit')}
+        onPress={() => navigation.navigate('Departments')}
+      />
+    </RowGroup>
+  );
   return (
     <>
       <RecordList
@@ -47,14 +55,7 @@ export function DepartmentsView(): ReactElement {
             columnLabels={columnLabels}
           />
         }
-        footer={
-          <RowGroup>
-            <ValueRow
-              label={t('totals.departments.edit')}
-              onPress={() => navigation.navigate('Departments')}
-            />
-          </RowGroup>
-        }
+        footer={footer}
       />
       <GrandTotalBar
         title={t('totals.grandTotal')}
