@@ -23,7 +23,7 @@ type PricingField = 'description' | 'price' | 'department';
 export type PricingForm = Record<PricingField, string>;
 
 /** What a user can price: a price line, an item that the master lacks, or one that it lists with no price. */
-export type PricingKind = 'priceLine' | 'addedItem' | 'missingPrice';
+type PricingKind = 'priceLine' | 'addedItem' | 'missingPrice';
 
 export interface ParsedPricingForm {
   /** The entry's new code, which differs only for a price line. */

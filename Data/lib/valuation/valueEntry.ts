@@ -66,9 +66,10 @@ function calculateCost(
   return (packageCost * convertToThousandths(quantity)) / 1000n;
 }
 
-function subtractMargin(
+/** Exact, so the cost of a sum is the sum of the costs. */
+export function subtractMargin(
   catalog: Catalog,
-  { department }: Product,
+  { department }: Pick<Product, 'department'>,
   retailAmount: Amount | null,
 ): Amount | null {
   if (retailAmount === null || typeof department !== 'string') return null;
