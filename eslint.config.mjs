@@ -18,6 +18,7 @@ const FEATURE_ORDER = [
   'settings',
   'item-master',
   'inventory',
+  'region',
   'master-import',
   'entry-editing',
   'departments',
@@ -71,7 +72,7 @@ const FEATURES = {
 };
 const NON_DOMAIN_PACKAGES = {
   regex:
-    '^(?!\\.|zod$|dayjs$|papaparse$|i18next$|reselect$|fflate$|saxen$|@exodus/bytes/)',
+    '^(?!\\.|zod$|dayjs$|papaparse$|i18next$|reselect$|fflate$|saxen$|country-to-currency$|@exodus/bytes/)',
   message: 'Data/lib has no React and no I/O.',
 };
 
