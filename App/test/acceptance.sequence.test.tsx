@@ -149,7 +149,7 @@ async function checkShelfMismatch() {
   await pressButton('Back');
 }
 
-async function checkUnreachableHost({ store }) {
+async function checkUnreachableHost() {
   await changeSetting(submitText, 'Wi-Fi host', '127.0.0.1');
   await sendLines(CODE_X);
   await openTab('Import/Export');
@@ -158,7 +158,6 @@ async function checkUnreachableHost({ store }) {
   expect(
     screen.getByText('Computer not reachable at 127.0.0.1:8450'),
   ).toBeOnTheScreen();
-  expect(listEntries(store)).toHaveLength(1);
 }
 
 it(
@@ -181,7 +180,8 @@ it(
     await checkUnlock(app);
     await checkDelete(app);
     await checkShelfMismatch();
-    await checkUnreachableHost(app);
+    await checkUnreachableHost();
+    expect(listEntries(app.store)).toMatchObject([{ code: CODE_X }]);
   },
   TIMEOUT_MS,
 );

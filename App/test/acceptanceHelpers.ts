@@ -22,7 +22,7 @@ export async function exportDetailedCsvLines(services) {
 
 /** The real uploader, on a client whose requests end only when they are aborted. */
 export function createHangingUploader() {
-  const adapter = ({ signal }) =>
+  const waitForAbort = ({ signal }) =>
     new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
-  return createHttpInventoryUploader(axios.create({ adapter }));
+  return createHttpInventoryUploader(axios.create({ adapter: waitForAbort }));
 }

@@ -54,7 +54,7 @@ export function handleCommand(
     case COMMANDS.priceDepartment:
       return setPriceDepartment(state, '', context);
   }
-  const [, prefix, argument = ''] = COMMAND_WITH_ARGUMENT.exec(text) ?? [];
+  const [, prefix = '', argument = ''] = COMMAND_WITH_ARGUMENT.exec(text) ?? [];
   switch (prefix) {
     case '*':
       return setNewestQuantity(state, argument, context);

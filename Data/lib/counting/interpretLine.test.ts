@@ -105,3 +105,13 @@ it.each([
     ).toBe(expectedLevel);
   },
 );
+
+it.each([
+  ['4011', 'quantity'],
+  ['999', 'quantityOrCode'],
+])('does not take a second scan of %s for its own quantity', (code, kind) => {
+  expect(countLines([code, code], { defaultQtyOne: false })).toMatchObject({
+    counts: [],
+    state: { prompt: { kind } },
+  });
+});

@@ -19,8 +19,8 @@ type Interpretation =
 
 const MAX_QUESTIONED_DIGIT_COUNT = 4;
 const MAX_STRAY_DECIMAL_LENGTH = 6;
-/** A practised hand keys 3 digits as fast as a scanner. */
-const MIN_TIMED_LENGTH = 4;
+/** Quantities of 3 digits are common, and a practised hand keys them as fast as a scanner. */
+const MIN_LIKELY_CODE_LENGTH = 4;
 
 /** Decides what a line means that is neither a command nor an answer. */
 export function interpretLine(
@@ -83,15 +83,19 @@ function isMistypedCommand(
 }
 
 function interpretExpectedQuantity(
-  { isPreviousItemOn }: CountingState,
+  { isPreviousItemOn, prompt }: CountingState,
   { text, keyIntervals }: Line,
   shape: LineShape,
   { catalog }: CountingContext,
 ): Interpretation {
+  // The waiting item's own code is most likely a second trigger pull.
+  if (text === prompt?.item?.code) {
+    return text.length >= MIN_LIKELY_CODE_LENGTH ? 'code' : 'quantityOrCode';
+  }
   if (shape === 'expression' || shape === 'shortNumber') return 'quantity';
   const isScanned =
     shape === 'longNumber' &&
-    text.length >= MIN_TIMED_LENGTH &&
+    text.length >= MIN_LIKELY_CODE_LENGTH &&
     keyIntervals &&
     !isKeyedByHand(keyIntervals.slice(1));
   const isListed =

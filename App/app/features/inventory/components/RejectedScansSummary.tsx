@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { AppText, RowDivider, TextButton } from '@app/components';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
-import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
+import { useAppSelector } from '@app/redux/hooks';
 import { useThemeColors } from '@app/theme/colors';
 import { CONTROL_SPACING, GROUP_RADIUS, SIDE_MARGIN } from '@app/theme/metrics';
 
@@ -14,7 +14,7 @@ import { RejectedScanRow } from './RejectedScanRow';
 /** The newest rejected scan. The others are one tap away, which leaves room for the entries. */
 export function RejectedScansSummary(): ReactElement | null {
   const colors = useThemeColors();
-  const dispatch = useAppDispatch();
+
   const navigation = useNavigation();
   const { t } = useLocalizer();
   const scans = useAppSelector(selectRejectedScans);
