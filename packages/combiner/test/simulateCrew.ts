@@ -18,7 +18,7 @@ const STEP_COUNT = 40;
  */
 export function simulateCrew(seed, hasInputErrors) {
   const getRandom = createRandom(seed);
-  const pick = values => values[getRandom(values.length)];
+  const pickRandom = values => values[getRandom(values.length)];
   const arrivals = [];
   const staleKeys = new Set();
   let time = START_TIME;
@@ -43,7 +43,7 @@ export function simulateCrew(seed, hasInputErrors) {
   function createItems() {
     return Array.from({ length: 1 + getRandom(4) }, () => ({
       code: `C${getRandom(12)}`,
-      quantity: pick([1 + getRandom(40), (1 + getRandom(9000)) / 1000]),
+      quantity: pickRandom([1 + getRandom(40), (1 + getRandom(9000)) / 1000]),
     }));
   }
 
@@ -88,11 +88,11 @@ export function simulateCrew(seed, hasInputErrors) {
     return { bytes, source };
   }
 
-  function deliver(arrival, delayMs = 0) {
+  function deliverUpload(arrival, delayMs = 0) {
     arrivals.push({ ...arrival, arrivalTime: time + delayMs });
   }
 
-  function clear(device) {
+  function clearDevice(device) {
     device.entries = [];
     device.exportedAt = -Infinity;
   }
@@ -104,28 +104,29 @@ export function simulateCrew(seed, hasInputErrors) {
 
   const routineActions = {
     countSection,
-    send: device => deliver(exportCount(device)),
-    addFile: device => deliver(exportCount(device, 'file'), getRandom(HOUR_MS)),
+    sendCount: device => deliverUpload(exportCount(device)),
+    addFile: device =>
+      deliverUpload(exportCount(device, 'file'), getRandom(HOUR_MS)),
     repeatSend(device) {
       const arrival = exportCount(device);
-      deliver(arrival);
-      deliver(arrival, getRandom(HOUR_MS));
+      deliverUpload(arrival);
+      deliverUpload(arrival, getRandom(HOUR_MS));
     },
     reorderSends(device) {
-      deliver(exportCount(device), getRandom(HOUR_MS));
+      deliverUpload(exportCount(device), getRandom(HOUR_MS));
       countSection(device);
-      deliver(exportCount(device));
+      deliverUpload(exportCount(device));
     },
     editQuantity(device) {
-      const entry = pick(device.entries);
+      const entry = pickRandom(device.entries);
       const { quantity } = entry;
       entry.quantity = 4011;
-      deliver(exportCount(device));
+      deliverUpload(exportCount(device));
       entry.quantity = quantity;
     },
     deleteEntries(device) {
       const entries = addEntries(device, `T${++sectionCount}`, createItems());
-      deliver(exportCount(device));
+      deliverUpload(exportCount(device));
       device.entries = device.entries.filter(entry => !entries.includes(entry));
       markStale(device, entries);
     },
@@ -133,39 +134,43 @@ export function simulateCrew(seed, hasInputErrors) {
 
   const inputErrors = {
     changeClock(device) {
-      device.clockOffset += pick(CLOCK_SHIFTS_MS);
+      device.clockOffset += pickRandom(CLOCK_SHIFTS_MS);
     },
     clearAfterSend(device) {
-      deliver(exportCount(device, pick(['network', 'file'])));
-      clear(device);
+      deliverUpload(exportCount(device, pickRandom(['network', 'file'])));
+      clearDevice(device);
       if (getRandom(2) === 0) inputErrors.changeClock(device);
-      if (getRandom(2) === 0) deliver(exportCount(device));
+      if (getRandom(2) === 0) deliverUpload(exportCount(device));
       countSection(device);
     },
     recountUnderAnotherName(device) {
-      deliver(exportCount(device));
-      clear(device);
+      deliverUpload(exportCount(device));
+      clearDevice(device);
       const { section, items } = createShelf();
       markStale(device, addEntries(device, `W${section}`, items));
-      deliver(exportCount(device));
-      clear(device);
+      deliverUpload(exportCount(device));
+      clearDevice(device);
       if (getRandom(2) === 0) inputErrors.changeClock(device);
       addEntries(device, section, items);
     },
     countSectionTwice(device) {
-      const other = pick(devices.filter(candidate => candidate !== device));
+      const other = pickRandom(
+        devices.filter(candidate => candidate !== device),
+      );
       const entries = countSection(device);
-      const spelling = pick(['', '0', '00']) + entries[0].section;
+      const spelling = pickRandom(['', '0', '00']) + entries[0].section;
       addEntries(other, spelling, entries);
     },
     shareSection(device) {
-      const other = pick(devices.filter(candidate => candidate !== device));
+      const other = pickRandom(
+        devices.filter(candidate => candidate !== device),
+      );
       const { section, items } = createShelf();
       addEntries(device, `Shared ${section}`, items);
       addEntries(other, `shared${section}`, createShelf().items);
     },
     addSummaryFile(device) {
-      deliver(exportCount(device, 'file', 'summarized'));
+      deliverUpload(exportCount(device, 'file', 'summarized'));
     },
   };
 
@@ -181,16 +186,18 @@ export function simulateCrew(seed, hasInputErrors) {
       markStale(device, addEntries(device, '1', createItems()));
       device.clockOffset = 0;
     }
-    if (getRandom(2) === 0) deliver(exportCount(device));
+    if (getRandom(2) === 0) deliverUpload(exportCount(device));
     countSection(device);
   }
   const actions = Object.values({
     ...routineActions,
     ...(hasInputErrors && inputErrors),
   });
-  for (let step = 0; step < STEP_COUNT; step++) pick(actions)(pick(devices));
+  for (let step = 0; step < STEP_COUNT; step++) {
+    pickRandom(actions)(pickRandom(devices));
+  }
   for (const device of devices) {
-    deliver(exportCount(device, pick(['network', 'file'])));
+    deliverUpload(exportCount(device, pickRandom(['network', 'file'])));
   }
 
   return {

@@ -42,7 +42,7 @@ export interface ConflictOutcome extends Conflict {
 }
 
 export interface CombinedCount {
-  /** By device, then oldest count first, as is `questions`. */
+  /** By device, then oldest count first, then detailed before summarized. */
   uploads: ClassifiedUpload[];
   questions: Question[];
   /** In natural order of area and section. */
@@ -77,11 +77,13 @@ export function combineUploads(
   const uploads = sortedCounts.flatMap(count => {
     const outcome = outcomesByCount.get(count);
     const omittedStatus = isExcluded(count) ? 'excluded' : 'pending';
-    return count.latestUploads.map((upload): ClassifiedUpload => ({
-      count,
-      upload,
-      status: outcome ? getUploadStatus(upload, outcome) : omittedStatus,
-    }));
+    return count.latestUploads
+      .toSorted((first, second) => compareText(first.mode, second.mode))
+      .map((upload): ClassifiedUpload => ({
+        count,
+        upload,
+        status: outcome ? getUploadStatus(upload, outcome) : omittedStatus,
+      }));
   });
   return {
     uploads,

@@ -36,7 +36,7 @@ export interface Summary {
   deviceCount: number;
   sectionCount: number;
   conflictCount: number;
-  /** Upload warnings, gaps in the numbering and dropped sections. */
+  /** Upload warnings, coverage warnings and dropped sections. */
   warningCount: number;
   hasQuestions: boolean;
   hasDamagedFiles: boolean;

@@ -50,7 +50,6 @@ export class CountStore {
     try {
       const state = {
         revision: randomUUID(),
-
         master: await readMaster(directory),
         ...(await openDirectory(directory)),
       };

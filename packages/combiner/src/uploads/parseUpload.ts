@@ -34,8 +34,8 @@ export function parseExport(bytes: Buffer): JsonExport {
   if (!isUtf8(bytes)) {
     throw new InputError(createMessage('combinerDevices.invalid.notUtf8'));
   }
-  const pieces = parsePieces(bytes);
-  const header = exportSchema.safeParse(pieces.next().value);
+  const fragments = parseFragments(bytes);
+  const header = exportSchema.safeParse(fragments.next().value);
   if (!header.success) throw createFieldError(header.error, []);
 
   const recordSchema = RECORD_SCHEMAS[header.data.mode];
@@ -49,13 +49,13 @@ export function parseExport(bytes: Buffer): JsonExport {
       entries.push(record.data);
     }
   }
-  // The first piece keeps the entries when their key is written with escapes.
+  // The first fragment keeps the entries when their key is written with escapes.
   appendRecords(header.data.entries);
-  for (const batch of pieces) appendRecords(batch as unknown[]);
+  for (const batch of fragments) appendRecords(batch as unknown[]);
   return { ...header.data, entries };
 }
 
-function* parsePieces(bytes: Buffer): Generator<unknown, undefined> {
+function* parseFragments(bytes: Buffer): Generator<unknown, undefined> {
   try {
     // trimStart removes a byte order mark.
     for (const text of splitExportJson(bytes)) {

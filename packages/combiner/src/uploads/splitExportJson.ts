@@ -1,5 +1,5 @@
 const BATCH_BYTES = 64 * 1024;
-const MAX_PIECE_BYTES = 1024 * 1024;
+const MAX_FRAGMENT_BYTES = 1024 * 1024;
 const MAX_DEPTH = 32;
 const ENTRIES_KEY = Buffer.from('"entries"');
 
@@ -14,14 +14,16 @@ const CLOSE_BRACE = 0x7d;
 /**
  * Yields the export's JSON with an empty `entries`, then its entries as JSON
  * arrays of about BATCH_BYTES each. JSON.parse can need 30 times the memory of
- * its input, so a body is parsed and validated one piece at a time.
+ * its input, so a body is parsed and validated one fragment at a time.
  *
- * @throws SyntaxError when a piece exceeds MAX_PIECE_BYTES or MAX_DEPTH.
+ * @throws SyntaxError when a fragment exceeds MAX_FRAGMENT_BYTES or MAX_DEPTH.
  */
 export function* splitExportJson(bytes: Buffer): Generator<string, undefined> {
-  function readPiece(start: number, end: number): string {
-    if (end - start > MAX_PIECE_BYTES) {
-      throw new SyntaxError(`Value at byte ${start} exceeds MAX_PIECE_BYTES`);
+  function readFragment(start: number, end: number): string {
+    if (end - start > MAX_FRAGMENT_BYTES) {
+      throw new SyntaxError(
+        `Value at byte ${start} exceeds MAX_FRAGMENT_BYTES`,
+      );
     }
     return bytes.toString('utf8', start, end);
   }
@@ -29,13 +31,13 @@ export function* splitExportJson(bytes: Buffer): Generator<string, undefined> {
   const [listStart, ...batchEnds] = findBatchBoundaries(bytes);
   const listEnd = batchEnds.at(-1);
   if (listStart === undefined || listEnd === undefined) {
-    yield readPiece(0, bytes.length);
+    yield readFragment(0, bytes.length);
     return;
   }
-  yield readPiece(0, listStart + 1) + readPiece(listEnd, bytes.length);
+  yield readFragment(0, listStart + 1) + readFragment(listEnd, bytes.length);
   let start = listStart;
   for (const end of batchEnds) {
-    yield `[${readPiece(start + 1, end)}]`;
+    yield `[${readFragment(start + 1, end)}]`;
     start = end;
   }
 }

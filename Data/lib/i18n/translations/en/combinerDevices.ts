@@ -52,8 +52,8 @@ export default {
 
   status: {
     counted: 'Counted',
-    partlyCounted: 'Counted, except the entries under Questions',
-    heldBack: 'Not counted until you answer its question',
+    partlyCounted: 'Partly counted: see Questions',
+    heldBack: 'Held back: see Questions',
     leftOut: 'Left out by your answer',
     pending: 'Waiting for you to accept the phone',
     excluded: 'Excluded by you',

@@ -98,7 +98,7 @@ it('says of each added file whose it is, whether it counted, and why', async () 
   for (const [fileName, status] of [
     ['a.json', 'Replaced by a later export of the same count'],
     ['b.json', 'Counted'],
-    ['c.json', 'Not counted until you answer its question'],
+    ['c.json', 'Held back: see Questions'],
   ]) {
     const label = await screen.findByText(
       `${fileName}: 1 entry from Phone d1.`,
