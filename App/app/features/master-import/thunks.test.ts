@@ -1,5 +1,7 @@
-import { createItem } from '@shelftally/data/test/factories';
+import { createEntry, createItem } from '@shelftally/data/test/factories';
 
+import { selectIsNewCountQuestionOpen } from '@app/features/inventory/selectors';
+import { recordExportedRevision } from '@app/features/inventory/thunks';
 import { WRITE_RETRY_DELAY_MS } from '@app/redux/persistence/createSliceWriter';
 
 import { createTestStore } from '../../../test/createTestStore';
@@ -62,4 +64,16 @@ it('remembers the chosen columns after a restart', async () => {
   const nextStore = await reopenStore(services.keyValueStore.values);
   const result = await nextStore.dispatch(parsePickedFile(file));
   expect(result.masterImport.loadedCount).toBe(1);
+});
+
+it('asks about a new count when the current one was exported in full', async () => {
+  const { store } = await createTestStore({ entries: [createEntry()] });
+  await store.dispatch(
+    recordExportedRevision(store.getState().inventory.revision),
+  );
+  const { masterImport } = await store.dispatch(
+    parsePickedFile(createPickedFile('4011,Bananas,0.59\n')),
+  );
+  await store.dispatch(commitMasterImport(masterImport, 'store.csv'));
+  expect(selectIsNewCountQuestionOpen(store.getState())).toBe(true);
 });

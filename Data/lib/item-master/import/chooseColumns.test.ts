@@ -162,14 +162,15 @@ describe('the price column', () => {
     },
   );
 
-  it.each(['Bottle retail,Member price', 'Price 1,Price 2'])(
-    'is asked between %s',
-    names => {
-      expect(
-        importCsv([`UPC,Name,${names}`, '1,Gin,13.50,12.00']).missingChoice,
-      ).toBe('price');
-    },
-  );
+  it.each([
+    'Bottle retail,Member price',
+    'Price 1,Price 2',
+    'Default price,Price [A]',
+  ])('is asked between %s', names => {
+    expect(
+      importCsv([`UPC,Name,${names}`, '1,Gin,13.50,12.00']).missingChoice,
+    ).toBe('price');
+  });
 
   it('is not asked between stores whose prices agree', () => {
     expect(
@@ -291,6 +292,12 @@ describe('columns without known names', () => {
     expect(
       importCsv('Lp;Nazwa;Kod;Price\n7;Mleko;96385074;3,80').prices,
     ).toEqual({ 96385074: 380 });
+  });
+
+  it('give no code from a database ID', () => {
+    expect(importCsv('ID;Nazwa;Kod;Price\n17;Mleko;A;3').missingChoice).toBe(
+      'code',
+    );
   });
 
   it('give no code from row numbers', () => {

@@ -33,6 +33,10 @@ export function createItemCollector(
   function addItem(item: MasterItem, line: number): void {
     const { code } = item;
     const earlierItem = itemsByCode.get(code);
+    if (!earlierItem && sharedCodes.size === 0) {
+      itemsByCode.set(code, item);
+      return;
+    }
     if (earlierItem && areDistinctItems(earlierItem, item)) {
       sharedCodes.add(code);
       itemsByCode.delete(code);

@@ -17,26 +17,19 @@ export function createNumberReader(
   parse: NumberParser,
   decimalSeparator: DecimalSeparator,
 ): NumberReader {
-  const parseText = memoizeParser(parse, decimalSeparator);
-  const parseNumberCell = memoizeParser(parse, '.');
+  // A store has few distinct prices, and without a JIT parsing one is slow.
+  const textCache = new Map<string, number | null>();
+  const numberCellCache = new Map<string, number | null>();
   return ({ cells, numberIndexes }) => {
     const cell = cells[columnIndex] ?? '';
-    return numberIndexes?.includes(columnIndex)
-      ? parseNumberCell(cell)
-      : parseText(cell);
-  };
-}
-
-/** A store has few distinct prices, and without a JIT parsing one is slow. */
-function memoizeParser(
-  parse: NumberParser,
-  decimalSeparator: DecimalSeparator,
-): (cell: string) => number | null {
-  const cache = new Map<string, number | null>();
-  return cell => {
+    const isNumberCell = numberIndexes?.includes(columnIndex);
+    const cache = isNumberCell ? numberCellCache : textCache;
     const cachedValue = cache.get(cell);
     if (cachedValue !== undefined) return cachedValue;
-    const value = parse(removeTextMarker(cell), decimalSeparator);
+    const value = parse(
+      removeTextMarker(cell),
+      isNumberCell ? '.' : decimalSeparator,
+    );
     if (cache.size < MAX_CACHE_SIZE) cache.set(cell, value);
     return value;
   };

@@ -21,18 +21,20 @@ const TOTAL_CODE_PATTERN = new RegExp(
 
 /** Whether the code cell can be the label of a total row. Cheaper than `isTotalRow`. */
 export function isTotalCode(cell: string): boolean {
-  return TOTAL_CODE_PATTERN.test(cell);
+  // Most codes start with a digit, and a comparison is cheaper than a pattern.
+  return (cell < '0' || cell >= ':') && TOTAL_CODE_PATTERN.test(cell);
 }
 
 /** A total row has its label and then only figures, such as "12 items". */
 export function isTotalRow(
   { cells }: Row,
-  { code, description }: ColumnMapping,
+  { code, fallbackCode, description }: ColumnMapping,
 ): boolean {
   const [label = '', ...values] = listFilledCells(cells);
   // Without a description column the codes are names, such as "Colgate Total".
   const hasTotalLabel =
-    label === cells[code] && description !== null
+    [cells[code], cells[fallbackCode ?? code]].includes(label) &&
+    description !== null
       ? isTotalCode(label)
       : TOTAL_LABEL_PATTERN.test(label.trim());
   return (

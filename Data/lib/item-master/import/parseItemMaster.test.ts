@@ -127,6 +127,13 @@ describe('file layout', () => {
     ]);
   });
 
+  it('skips a total row whose label is in the second code column', () => {
+    expect(
+      importCsv(['SKU,UPC,Name,Price', 'A1,96385074,Milk,2', 'Dairy total,,,2'])
+        .prices,
+    ).toEqual({ 96385074: 200 });
+  });
+
   it('loads products named Total', () => {
     expect(
       importCsv([HEADER, '1,Total,4', 'TOTAL,Yoghurt,2']).loadedCount,

@@ -74,7 +74,8 @@ export function* readItems(
   }
 
   function readDataRow(row: Row): void {
-    const codeCell = row.cells[columns.code] ?? '';
+    const codeCell =
+      row.cells[columns.code] || (row.cells[columns.fallbackCode ?? -1] ?? '');
     const nonItemKind =
       (codeCell === codeColumnName || isTotalCode(codeCell)) &&
       findNonItemKind(row);

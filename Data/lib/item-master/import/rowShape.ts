@@ -19,8 +19,7 @@ interface RowShape {
   allowsTrailingDelimiters: boolean;
   /** Whether absent cells can be taken for empty ones at the row's end. */
   allowsShortRows: boolean;
-  /** Row lengths that are too short and too frequent to come from a missing delimiter. */
-  shortCellCounts: number[];
+
   /** Whether a shifted row can have `cellCount` cells but an atypical price. */
   hasSpareCell: boolean;
 }
@@ -64,21 +63,14 @@ function inferRowShape(
     rows.every(
       cells => cells.length > columnCount && isBlankCell(cells.at(-1)),
     );
-  // Others omit the empty cells at the end of each row.
-  const minRaggedCount = Math.max(
-    MIN_RAGGED_ROW_COUNT,
-    rows.length * MIN_RAGGED_FRACTION,
+  // Others omit the empty cells at the end of a row. Where only some rows do,
+  // one absent cell can as well be a missing delimiter.
+  const raggedRows = shortRows.filter(
+    cells => !writesEmptyLastCell || cells.length < usedCount - 1,
   );
-  const isRagged = !writesEmptyLastCell && shortRows.length >= minRaggedCount;
-  // WooCommerce appends columns during an export, so its first rows lack them.
-  const shortCellCounts = [
-    ...new Set(shortRows.map(cells => cells.length)),
-  ].filter(
-    count =>
-      count < usedCount - 1 &&
-      shortRows.filter(cells => cells.length === count).length >=
-        minRaggedCount,
-  );
+  const isRagged =
+    raggedRows.length >=
+    Math.max(MIN_RAGGED_ROW_COUNT, rows.length * MIN_RAGGED_FRACTION);
   const hasNumberAfterPrice = rows.some(cells =>
     cells.slice(priceIndex + 1, usedCount).some(isNumberText),
   );
@@ -90,7 +82,6 @@ function inferRowShape(
     usedCount,
     allowsTrailingDelimiters: !writesEmptyLastCell,
     allowsShortRows: isRagged || !hasNumberAfterPrice,
-    shortCellCounts,
     hasSpareCell:
       rowsWithSpareCell.length * 2 > rows.length &&
       rowsWithSpareCell.every(cells => hasSeparator(cells[priceIndex])),
@@ -105,7 +96,7 @@ function findShapeFault(row: Row, shape: RowShape): Message | null {
     return createMessage('masterImport.rows.strayQuote');
   }
   if (cells.length < usedCount) {
-    return shape.allowsShortRows || shape.shortCellCounts.includes(cells.length)
+    return shape.allowsShortRows
       ? null
       : createMessage('masterImport.rows.tooFewColumns', {
           actual: cells.length,

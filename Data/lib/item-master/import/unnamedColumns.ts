@@ -83,10 +83,8 @@ function listCodeColumns(table: Table): number[] {
   );
   const firstValues = getSample(table, 0);
   const hasRowNumbers =
-    firstValues.length > 2 &&
-    firstValues
-      .slice(0, 3)
-      .every((value, index) => value === String(index + 1));
+    /^id$/i.test(names[0]?.trim() ?? '') ||
+    firstValues.slice(0, 3).join() === '1,2,3';
   return [barcodeIndex, itemIndex, hasRowNumbers ? -1 : 0].filter(
     index =>
       new Set(getColumnValues(table, index)).size * 2 > table.sampleRows.length,

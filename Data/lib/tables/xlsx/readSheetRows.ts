@@ -87,12 +87,12 @@ function collectRun(runs: string[], elementName: string, text: string): void {
   else if (elementName === 'rPh') runs.pop();
 }
 
-/** Also decodes the `_x000D_` notation of characters that XML cannot hold. */
+/** Also decodes the `_x000D_` notation of characters that XML cannot hold, and drops NULs. */
 function joinRuns(runs: string[]): string {
   const text = runs.join('');
   if (!text.includes('_x')) return text;
   return text.replace(/_x([\dA-Fa-f]{4})_/g, (_match, digits: string) =>
-    String.fromCharCode(parseInt(digits, 16)),
+    digits === '0000' ? '' : String.fromCharCode(parseInt(digits, 16)),
   );
 }
 

@@ -183,7 +183,7 @@ export default {
     saveFailed:
       'Could not save the new item master, so nothing was changed. Free some space on the phone, then import again.',
     saving: 'Saving the items…',
-    title: 'New item master',
+    title: 'Item master',
     unlistedRows_one: 'And {{count, number}} more',
     unlistedRows_other: 'And {{count, number}} more',
     unreadableFile:
