@@ -13,7 +13,7 @@ import {
 } from './csv';
 import { formatCsvDescription } from './csvNames';
 import { formatPages } from './formatPages';
-import { groupByProduct, type ProductGroup } from './groupByProduct';
+import { groupByProduct } from './groupByProduct';
 import { memoizeFormatter } from './memoizeFormatter';
 import { createLocalTimestampFormatter } from './timestamps';
 
@@ -52,26 +52,20 @@ export function* formatSummarizedCsv(
   catalog: Catalog,
 ): BatchJob<string[]> {
   const formatItemCells = createItemCellsFormatter(catalog);
-  const groups = yield* groupByProduct(pages, catalog);
+  // Each entry's amount is rounded by itself, as in Totals.
+  const groups = yield* groupByProduct<Amount | null>(
+    pages,
+    catalog,
+    (sum, { quantity }, product) => {
+      const amount = calculateRetailAmount(catalog, product, quantity);
+      return sum && amount !== null ? sum + amount : amount;
+    },
+  );
   const chunks = yield* formatPages(
     splitIntoPages(groups, ENTRIES_PER_PAGE),
-    group =>
-      `${formatItemCells(group, group.product, sumRetailAmounts(group, catalog))}\r\n`,
+    group => `${formatItemCells(group, group.product, group.summary)}\r\n`,
   );
   return addByteOrderMark([`${ITEM_HEADER}\r\n`, ...chunks]);
-}
-
-/** Each entry's amount is rounded by itself, as in Totals. */
-function sumRetailAmounts(
-  { product, records }: ProductGroup,
-  catalog: Catalog,
-): Amount | null {
-  if (product.unitPrice === null) return null;
-  return records.reduce(
-    (sum, { quantity }) =>
-      sum + (calculateRetailAmount(catalog, product, quantity) ?? 0n),
-    0n,
-  );
 }
 
 function createItemCellsFormatter(catalog: Catalog): ItemCellsFormatter {

@@ -11,20 +11,28 @@ import { roundQuantity } from '../valuation/money';
 const UPC_A_LENGTH = 12;
 
 /** The entries of one product, under whichever of its codes they were stored. */
-export interface ProductGroup {
+export interface ProductGroup<Summary = unknown> {
   /** The stored code when there is only one; else the master's code, or the plain GTIN. */
   code: string;
   product: Product;
   quantity: number;
-  records: CountRecord[];
+  summary: Summary;
 }
 
+/** `summary` is undefined for a product's first record. */
+type SummaryReducer<Summary> = (
+  summary: Summary | undefined,
+  record: CountRecord,
+  product: Product,
+) => Summary;
+
 /** Returns the groups in order of first appearance. */
-export function* groupByProduct(
+export function* groupByProduct<Summary>(
   pages: Pages<CountRecord>,
   catalog: Catalog,
-): BatchJob<ProductGroup[]> {
-  const groups = new Map<MasterItem | string, ProductGroup>();
+  reduceSummary: SummaryReducer<Summary>,
+): BatchJob<ProductGroup<Summary>[]> {
+  const groups = new Map<MasterItem | string, ProductGroup<Summary>>();
 
   function addRecord(record: CountRecord): void {
     const { code, quantity } = record;
@@ -32,11 +40,12 @@ export function* groupByProduct(
     const key = getGroupKey(product, code);
     const group = groups.get(key);
     if (group) {
-      group.records.push(record);
+      group.summary = reduceSummary(group.summary, record, product);
       group.quantity = roundQuantity(group.quantity + quantity);
       if (group.code !== code) group.code = getCanonicalCode(group);
     } else {
-      groups.set(key, { code, product, quantity, records: [record] });
+      const summary = reduceSummary(undefined, record, product);
+      groups.set(key, { code, product, quantity, summary });
     }
   }
 

@@ -38,7 +38,7 @@ export function* summarizeByProduct(
   catalog: Catalog,
 ): BatchJob<Pages<Omit<CountRecord, 'createdAt'>>> {
   const records = yield* mapInBatches(
-    yield* groupByProduct(pages, catalog),
+    yield* groupByProduct(pages, catalog, () => null),
     ({ code, quantity }) => ({ area: '', section: '', code, quantity }),
   );
   return splitIntoPages(records, ENTRIES_PER_PAGE);

@@ -67,7 +67,10 @@ export function* countStock(source: CountSource): BatchJob<StockCount> {
     }
   }
 
-  yield* forEachInBatches(yield* groupByProduct(pages, catalog), addGroup);
+  yield* forEachInBatches(
+    yield* groupByProduct(pages, catalog, () => null),
+    addGroup,
+  );
   return {
     catalog,
     lines,

@@ -2,9 +2,7 @@ import dayjs from 'dayjs';
 
 import type { BatchJob } from '../batchJob';
 import { groupByProduct, type ProductGroup } from '../exports/groupByProduct';
-import { mapInBatches } from '../exports/rowBatches';
 import type { DisplayText } from '../i18n/message';
-import { groupByLocation } from '../locations/groupByLocation';
 import { getLocationKey } from '../locations/locationKey';
 import { sortNaturally } from '../locations/sortNaturally';
 import type { Pages } from '../pages';
@@ -15,14 +13,13 @@ import {
 } from '../totals/departmentTotals';
 import {
   addToTotals,
-  calculateTotals,
   createEmptyTotals,
   sumTotals,
   type Totals,
 } from '../totals/totals';
 import type { Catalog } from '../valuation/catalog';
-import type { DepartmentKey } from '../valuation/findProduct';
-import { valueEntry } from '../valuation/valueEntry';
+import type { DepartmentKey, Product } from '../valuation/findProduct';
+import { valueProduct } from '../valuation/valueEntry';
 import type { ReportSettings } from './reportSettings';
 
 /** One correction by a crew leader. The location is empty when it concerns a price. */
@@ -52,9 +49,12 @@ export interface ReportSource extends CountSource {
   adjustments?: readonly AdjustmentRow[];
 }
 
-export interface ProductRow extends ProductGroup {
+interface ProductSummary {
   totals: Totals;
+  records: CountRecord[];
 }
+
+export type ProductRow = ProductGroup<ProductSummary>;
 
 export interface LocationRow extends Location, Totals {}
 
@@ -82,28 +82,26 @@ export function* createReportModel(
   let firstCountedAt = Infinity;
   let lastCountedAt = -Infinity;
 
-  for (const page of pages) {
-    for (const [key, { area, section, rows }] of groupByLocation(page)) {
-      const sectionRow = getOrCreateRow(sections, key, { area, section });
-      rows.forEach(record => {
-        const value = valueEntry(catalog, record);
-        const { department } = value.product;
-        const departmentRow = getOrCreateRow(departments, department, {
-          department,
-        });
-        addToTotals(sectionRow, record.quantity, value);
-        addToTotals(departmentRow, record.quantity, value);
-        firstCountedAt = Math.min(firstCountedAt, record.createdAt);
-        lastCountedAt = Math.max(lastCountedAt, record.createdAt);
-      });
-    }
-    yield 0;
+  function addRecord(
+    summary: ProductSummary = { totals: createEmptyTotals(), records: [] },
+    record: CountRecord,
+    product: Product,
+  ): ProductSummary {
+    const { area, section, quantity, createdAt } = record;
+    const { department } = product;
+    const value = valueProduct(catalog, product, quantity);
+    [
+      summary.totals,
+      getOrCreateRow(sections, getLocationKey(record), { area, section }),
+      getOrCreateRow(departments, department, { department }),
+    ].forEach(totals => addToTotals(totals, quantity, value));
+    summary.records.push(record);
+    firstCountedAt = Math.min(firstCountedAt, createdAt);
+    lastCountedAt = Math.max(lastCountedAt, createdAt);
+    return summary;
   }
 
-  const products = yield* mapInBatches(
-    yield* groupByProduct(pages, catalog),
-    group => ({ ...group, totals: calculateTotals(group.records, catalog) }),
-  );
+  const products = yield* groupByProduct(pages, catalog, addRecord);
   const sortedSections = sortNaturally(sections.values(), getLocationKey);
   return {
     ...source,

@@ -41,8 +41,8 @@ export function createItemSheets(
     ...createValueColumns<ProductRow>(
       catalog,
       localizer,
-      row => getPricedAmount(row.totals),
-      row => getKnownCost(row.totals),
+      row => getPricedAmount(row.summary.totals),
+      row => getKnownCost(row.summary.totals),
     ),
   ]);
 }
@@ -94,12 +94,12 @@ export function createNoPriceSheets(
   const { t, formatText } = localizer;
   return createSheets(
     t('report.sheets.noPrice'),
-    products.filter(row => row.totals.unpricedEntryCount > 0),
+    products.filter(row => row.summary.totals.unpricedEntryCount > 0),
     [
       ...createItemColumns(localizer),
       createTextColumn(
         t('report.columns.locations'),
-        ({ records }) =>
+        ({ summary: { records } }) =>
           formatText(describeList([...new Set(records.map(formatLocation))])),
         COLUMN_WIDTHS.description,
       ),

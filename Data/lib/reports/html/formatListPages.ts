@@ -124,10 +124,10 @@ function defineColumns(
 function createLine(
   model: ReportModel,
   { t, formatText, formatNumber, formatPrice, formatAmount }: Localizer,
-  { code, product, totals }: ProductRow,
+  { code, product, quantity, summary }: ProductRow,
   lineNumber: number,
 ): ListLine {
-  const amount = getListedAmount(model, totals);
+  const amount = getListedAmount(model, summary.totals);
   return {
     amount: amount ?? 0n,
     cells: [
@@ -137,7 +137,7 @@ function createLine(
         ? t('common.unknownItem')
         : formatText(describeProduct(product)),
       getQuantityUnit(product),
-      formatNumber(totals.quantity),
+      formatNumber(quantity),
       formatPrice(
         model.settings.listBasis === 'cost'
           ? calculateUnitCost(model.catalog, product)

@@ -16,8 +16,11 @@ import {
   SIGNATURE_HEIGHT,
   TILE_HEIGHT,
 } from './reportStyles';
-import { estimateTableHeight, formatTable } from './reportTable';
+import { estimateTableHeight, formatTable, type Table } from './reportTable';
 import { createNoValueTable, createTotalsTables } from './summaryTables';
+
+/** Large amounts can leave less than this for names in half of a page. */
+const MIN_NAME_WIDTH = 60;
 
 /**
  * Returns the body of the page that is signed, then those of the pages on which
@@ -62,22 +65,38 @@ function formatTablePages(
   { width, firstPageHeight, laterPageHeight }: PageBody,
 ): string[] {
   function paginateTables(
+    tables: Table[],
     columnCount: number,
     isCompact: boolean,
   ): Pages<Frame> {
     const frames = flowTables(
-      createTotalsTables(model, localizer, getColumnWidth(width, columnCount)),
+      tables,
       index => (index < columnCount ? firstPageHeight : laterPageHeight),
       isCompact,
     );
     return splitIntoPages(frames, columnCount);
   }
 
-  const pages = [
-    paginateTables(1, true),
-    paginateTables(2, false),
-    paginateTables(2, true),
-  ].reduce((best, next) => (next.length < best.length ? next : best));
+  const wideTables = createTotalsTables(model, localizer, width);
+  const narrowTables = createTotalsTables(
+    model,
+    localizer,
+    getColumnWidth(width, 2),
+  );
+  const layouts = [paginateTables(wideTables, 1, true)];
+  if (
+    narrowTables.every(
+      ({ columns }) => (columns[0]?.width ?? 0) >= MIN_NAME_WIDTH,
+    )
+  ) {
+    layouts.push(
+      paginateTables(narrowTables, 2, false),
+      paginateTables(narrowTables, 2, true),
+    );
+  }
+  const pages = layouts.reduce((best, next) =>
+    next.length < best.length ? next : best,
+  );
   const columnCount = pages[0]?.length ?? 1;
   return pages.map(frames => {
     const columns = Array.from(

@@ -92,7 +92,7 @@ export function* createNoValueTable(
     let itemCount = 0;
     let entryCount = 0;
     let quantity = 0;
-    yield* forEachInBatches(products, ({ totals }) => {
+    yield* forEachInBatches(products, ({ summary: { totals } }) => {
       if (totals[field] === 0) return;
       itemCount += 1;
       entryCount += totals[field];
