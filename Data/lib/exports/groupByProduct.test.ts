@@ -13,7 +13,7 @@ const SERIAL_CODES = ['010400638133393121A1', '010400638133393121A2'];
 function listGroups(codes, items = [], pricing = {}) {
   const pages = createEntryPages(codes.map(code => createEntry({ code })));
   const catalog = createTestCatalog(items.map(createItem), pricing);
-  return runToCompletion(groupByProduct(pages, catalog)).map(
+  return runToCompletion(groupByProduct(pages, catalog, () => null)).map(
     ({ code, quantity }) => [code, quantity],
   );
 }

@@ -182,6 +182,14 @@ describe('an unknown layout', () => {
     ]);
   });
 
+  it('keeps a header that has an unnamed column', () => {
+    const header = 'Code,Stock,,Name';
+    expect(fillLines([header, 'OATS,3,kg,Oats'], FIRST_TWO_COLUMNS)).toEqual([
+      header,
+      'OATS,7,kg,Oats',
+    ]);
+  });
+
   it('takes a location column as shelves when no code repeats', () => {
     expect(
       getOpenQuestion(

@@ -47,13 +47,8 @@ function findTable(source: RowSource): PosTable | null {
     rows.push(...batch.rows.slice(0, HEADER_SEARCH_ROW_COUNT));
     if (rows.length >= HEADER_SEARCH_ROW_COUNT) break;
   }
-  const cellCounts = rows.map(
-    ({ cells }) => cells.filter(cell => !isBlankCell(cell)).length,
-  );
-  // A title above the header has fewer cells; a table needs a code and a quantity.
   const header =
-    rows.find(row => isKnownHeader(row.cells)) ??
-    rows[cellCounts.indexOf(Math.max(2, ...cellCounts))];
+    rows.find(row => isKnownHeader(row.cells)) ?? findFirstFullRow(rows);
   if (!header) return null;
   return {
     source,
@@ -61,6 +56,18 @@ function findTable(source: RowSource): PosTable | null {
     header,
     sampleRow: rows.find(row => row.line > header.line && !isBlankRow(row)),
   };
+}
+
+/** Skips a title, which is narrower than most rows. A table has at least two columns. */
+function findFirstFullRow(rows: Row[]): Row | undefined {
+  const getWidth = ({ cells }: Row): number =>
+    cells.findLastIndex(cell => !isBlankCell(cell)) + 1;
+  const widths = rows
+    .map(getWidth)
+    .filter(width => width >= 2)
+    .sort((first, second) => first - second);
+  const medianWidth = widths[Math.floor((widths.length - 1) / 2)] ?? Infinity;
+  return rows.find(row => getWidth(row) >= medianWidth);
 }
 
 /**

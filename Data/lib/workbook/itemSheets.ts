@@ -75,6 +75,7 @@ export function* createEntrySheets(
   );
   return createSheets(t('report.sheets.entries'), rows, [
     ...createLocationColumns(localizer),
+    ...(getCounterName ? [counterColumn] : []),
     ...createItemColumns(localizer),
     ...createValueColumns<(typeof rows)[number]>(
       catalog,
@@ -83,7 +84,6 @@ export function* createEntrySheets(
       row => row.costAmount,
     ),
     createTimeColumn(localizer),
-    ...(getCounterName ? [counterColumn] : []),
   ]);
 }
 
@@ -96,13 +96,13 @@ export function createNoPriceSheets(
     t('report.sheets.noPrice'),
     products.filter(row => row.summary.totals.unpricedEntryCount > 0),
     [
-      ...createItemColumns(localizer),
       createTextColumn(
         t('report.columns.locations'),
         ({ summary: { records } }) =>
           formatText(describeList([...new Set(records.map(formatLocation))])),
-        COLUMN_WIDTHS.description,
+        COLUMN_WIDTHS.name,
       ),
+      ...createItemColumns(localizer),
     ],
   );
 }

@@ -3,7 +3,7 @@ import type { Localizer } from '../i18n/localizer';
 import { groupByLocation } from '../locations/groupByLocation';
 import { getLocationKey } from '../locations/locationKey';
 import { describeTrialLimit, listReportDetails } from '../reports/reportFields';
-import type { LocationRow, ReportModel } from '../reports/reportModel';
+import type { ReportModel } from '../reports/reportModel';
 import { getKnownCost, getPricedAmount, type Totals } from '../totals/totals';
 import { describeDepartment } from '../valuation/describeProduct';
 import type { CellValue } from './formatCell';
@@ -71,10 +71,7 @@ export function* createSectionSheets(
   localizer: Localizer,
 ): BatchJob<Worksheet[]> {
   const { t } = localizer;
-  const columns: SheetColumn<LocationRow>[] = [
-    ...createLocationColumns(localizer),
-    ...createTotalsColumns(localizer),
-  ];
+  const columns = createLocationColumns(localizer);
   if (getCounterName) {
     const namesByKey = new Map<string, Set<string>>();
     for (const page of pages) {
@@ -95,7 +92,10 @@ export function* createSectionSheets(
       ),
     );
   }
-  return createSheets(t('report.sheets.sections'), sections, columns);
+  return createSheets(t('report.sheets.sections'), sections, [
+    ...columns,
+    ...createTotalsColumns(localizer),
+  ]);
 }
 
 function createTotalsColumns({ t }: Localizer): SheetColumn<Totals>[] {

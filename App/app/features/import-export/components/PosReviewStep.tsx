@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
+import { listPosWarnings } from '@shelftally/data/pos/listPosWarnings';
 import type { StockListName } from '@shelftally/data/pos/planStockUpdate';
-import type { PosFile } from '@shelftally/data/pos/posDraft';
 import type {
   PosAnswers,
   PosQuestionName,
@@ -82,38 +82,18 @@ export function PosReviewStep({ file, onBack, children }: Props): ReactElement {
       {error ? (
         <ExportResultBanner result={{ status: 'failed', message: error }} />
       ) : null}
-      {posFile && <PosWarnings file={posFile} />}
+      {posFile &&
+        listPosWarnings(posFile).map(({ title, message }) => (
+          <NoticeBanner
+            key={title.code}
+            level="attention"
+            title={formatText(title)}
+            message={formatText(message)}
+          />
+        ))}
       {draft && <PosQuestions draft={draft} onAnswer={answerQuestion} />}
       {posFile && <StockChanges file={posFile} onShowAll={setOpenListName} />}
       {children}
     </ExportStep>
-  );
-}
-
-function PosWarnings({ file }: { file: PosFile }): ReactElement {
-  const { t, formatText } = useLocalizer();
-  return (
-    <>
-      {file.rowCount === 0 ? (
-        <NoticeBanner
-          level="error"
-          title={t('posFile.review.noRowsTitle')}
-          message={t('posFile.review.noRows')}
-        />
-      ) : (
-        <NoticeBanner
-          level="attention"
-          title={t('posFile.review.warningTitle')}
-          message={t('posFile.review.warning')}
-        />
-      )}
-      {file.priceLineNotice && (
-        <NoticeBanner
-          level="attention"
-          title={t('posFile.priceLines.title')}
-          message={formatText(file.priceLineNotice)}
-        />
-      )}
-    </>
   );
 }

@@ -39,12 +39,12 @@ export default {
   review: {
     warningTitle: "Each quantity replaces the item's whole stock",
     warning:
-      'Import this file only if you counted these items everywhere, the back room included. Items that are not in the file keep their stock.',
+      'Import this file only if you counted these items everywhere, the back room included. Rows set to zero: {{zeroedCount, number}}. Counted items left out: {{omittedCount, number}}.',
     noRowsTitle: 'Nothing to write',
     noRows: 'No counted item has a row. Check that the codes are the same.',
     rows: 'Rows in the file',
     zeroHelp:
-      'Uncounted items are set to zero only in the departments that you counted in full.',
+      'Uncounted items are set to zero only in the departments that you counted in full. The others keep their stock.',
     showAll: 'Show all {{total, number}}',
   },
   lists: {

@@ -2,18 +2,19 @@ import { type ReactNode, useId, useState } from 'react';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { MIME_TYPES } from '@shelftally/data/exports/exportOptions';
+import { listPosWarnings } from '@shelftally/data/pos/listPosWarnings';
 import type { PosAnswers } from '@shelftally/data/pos/posQuestions';
 
 import type { PosDownload, PosDraftBody } from '../../../server/posRoutes';
 import { useOverview } from '../../api/queries';
 import { getJson, postFile, saveFile } from '../../api/requests';
-import { ErrorBanner } from '../../components/NoticeBanner';
+import { ErrorBanner, NoticeBanner } from '../../components/NoticeBanner';
 import { RowGroup } from '../../components/RowGroup';
 import { SelectRow } from '../../components/SelectRow';
 import { ValueRow } from '../../components/ValueRow';
 import { useLocalizer } from '../../LocalizerContext';
 import { ExportActionRow } from './ExportActionRow';
-import { StockChanges, StockWarnings } from './StockChanges';
+import { StockChanges } from './StockChanges';
 
 interface Props {
   /** The POS's export to fill in, or null for the code list. */
@@ -41,7 +42,13 @@ export function PosReview({ file, onClose }: Props): ReactNode {
 
   return (
     <>
-      {download && <StockWarnings download={download} />}
+      {download &&
+        listPosWarnings(download).map(({ title, message }) => (
+          <NoticeBanner key={title.code} tone="warning">
+            <strong>{formatText(title)}</strong>
+            {formatText(message)}
+          </NoticeBanner>
+        ))}
       <RowGroup title={file?.name ?? t('exporting.outputs.codeList.label')}>
         {data?.questions.map(({ name, options, answer }) => (
           <SelectRow

@@ -13,40 +13,12 @@ import {
   QUANTITY_COLUMN,
 } from '../../components/columns';
 import { DataTable } from '../../components/DataTable';
-import { NoticeBanner } from '../../components/NoticeBanner';
 import { Pagination } from '../../components/Pagination';
 import { RowGroup } from '../../components/RowGroup';
 import { useLocalizer } from '../../LocalizerContext';
 import { CountedDepartmentsGroup } from '../variance/CountedDepartmentsGroup';
 
 const LINES_PER_PAGE = 25;
-
-export function StockWarnings({
-  download,
-}: {
-  download: PosDownload;
-}): ReactNode {
-  const { t, formatText } = useLocalizer();
-  const { rowCount, priceLineNotice } = download;
-  return (
-    <>
-      {rowCount === 0 ? (
-        <NoticeBanner tone="error">{t('posFile.review.noRows')}</NoticeBanner>
-      ) : (
-        <NoticeBanner tone="warning">
-          <strong>{t('posFile.review.warningTitle')}</strong>
-          {t('posFile.review.warning')}
-        </NoticeBanner>
-      )}
-      {priceLineNotice && (
-        <NoticeBanner tone="warning">
-          <strong>{t('posFile.priceLines.title')}</strong>
-          {formatText(priceLineNotice)}
-        </NoticeBanner>
-      )}
-    </>
-  );
-}
 
 /** The rows that the file sets to zero, and the counted items that it omits. */
 export function StockChanges({
