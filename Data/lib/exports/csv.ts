@@ -7,11 +7,13 @@ const FORMULA_PREFIX = /^[=+\-@\t\r]/;
 // A spreadsheet that splits at semicolons or tabs does not see the cell's quotes.
 const SEPARATOR_BEFORE_FORMULA = /[;\t\r\n](?=[ "]*[=+\-@])/g;
 const QUOTED_CHARACTERS = /[",\r\n]/;
-const FORMULA_CHARACTERS = /[=+\-@\t\r]/;
+// One test that clears most cells, since each costs much without a JIT.
+const SPECIAL_CHARACTERS = /[",=+\-@\t\r\n]/;
 const NON_ASCII_CHARACTER = /[\u0080-\uFFFF]/;
 
 /** Formats a text cell as RFC 4180 defines it, after `escapeFormulas`. */
 export function formatCsvText(text: string): string {
+  if (!SPECIAL_CHARACTERS.test(text)) return text;
   const literalText = escapeFormulas(text);
   return QUOTED_CHARACTERS.test(text)
     ? `"${literalText.replaceAll('"', '""')}"`
@@ -20,7 +22,6 @@ export function formatCsvText(text: string): string {
 
 /** Inserts an apostrophe wherever a spreadsheet could start a cell with a formula. */
 export function escapeFormulas(text: string): string {
-  if (!FORMULA_CHARACTERS.test(text)) return text;
   const escapedText = text.replace(SEPARATOR_BEFORE_FORMULA, "$&'");
   return FORMULA_PREFIX.test(text) ? `'${escapedText}` : escapedText;
 }

@@ -1,7 +1,7 @@
 import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js';
 import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
-import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { utf16fromString } from '@exodus/bytes/utf16.js';
+import { strToU8 } from 'fflate';
 
 import type { BatchJob } from '../batchJob';
 import { addByteOrderMark, BYTE_ORDER_MARK } from '../exports/csv';
@@ -87,7 +87,7 @@ function createCellReplacer(
 function createEncoder(encoding: TextEncoding): (text: string) => Uint8Array {
   switch (encoding) {
     case 'utf-8':
-      return utf8fromString;
+      return strToU8;
     case 'utf-16le':
       return text => utf16fromString(text, 'uint8-le');
     case 'utf-16be':

@@ -1,5 +1,4 @@
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import { Zip, ZipDeflate } from 'fflate';
+import { strToU8, Zip, ZipDeflate } from 'fflate';
 
 import type { BatchJob } from '../batchJob';
 
@@ -34,7 +33,7 @@ export function* zipTextFiles(files: TextFile[]): BatchJob<Uint8Array[]> {
     const file = new ZipDeflate(path, { level: 1 });
     archive.add(file);
     for (const chunk of chunks) {
-      file.push(utf8fromStringLoose(chunk));
+      file.push(strToU8(chunk));
       writtenCount += 1;
       yield writtenCount / totalCount;
     }
