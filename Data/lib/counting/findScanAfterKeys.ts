@@ -8,7 +8,7 @@ import { findProduct } from '../valuation/findProduct';
 import { hasScannedCode, isKeypadText } from './classifyLine';
 import type { Line } from './line';
 
-export interface ScanAfterKeys {
+interface ScanAfterKeys {
   /** The end of the line, which the scanner probably sent. */
   code: string;
   /** False when only the text suggests the keys, and the timing does not. */

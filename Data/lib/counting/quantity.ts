@@ -25,7 +25,7 @@ export const quantityErrorSchema = z.object({
   minQty: z.int(),
   maxQty: z.int(),
 });
-export type QuantityError = z.infer<typeof quantityErrorSchema>;
+type QuantityError = z.infer<typeof quantityErrorSchema>;
 
 const EXPRESSION = /^(\d+|\d*[.,]\d+)( *[*+-] *(\d+|\d*[.,]\d+))*$/;
 const OPERAND = /[\d.,]+/g;

@@ -11,7 +11,7 @@ import {
 } from '@shelftally/data/valuation/findProduct';
 import type { Price } from '@shelftally/data/valuation/money';
 
-export interface EntryDescription {
+interface EntryDescription {
   /** Null when only the code is known, as in a count without a master. */
   name: string | null;
   isUnknown: boolean;

@@ -97,14 +97,8 @@ export function selectPriceDepartmentNumber(state: RootState): number | null {
   return state.inventory.counting.priceDepartmentNumber;
 }
 
-export function selectNewCountQuestion(
-  state: RootState,
-): CountingState['newCountQuestion'] {
-  return state.inventory.counting.newCountQuestion;
-}
-
 export function selectIsNewCountQuestionOpen(state: RootState): boolean {
-  return selectNewCountQuestion(state) !== null;
+  return state.inventory.counting.newCountQuestion !== null;
 }
 
 export function selectPrompt(state: RootState): Prompt | null {
@@ -143,7 +137,7 @@ export function selectRevision(state: RootState): number {
   return state.inventory.revision;
 }
 
-export type ExportStatus = 'never' | 'outdated' | 'current';
+type ExportStatus = 'never' | 'outdated' | 'current';
 
 export function selectExportStatus(state: RootState): ExportStatus {
   const { revision, exportedRevision } = state.inventory;
