@@ -28,6 +28,8 @@ export function renderPage({ pageUrl }, route = '') {
   queryClient.setQueryDefaults([], { gcTime: Infinity });
   queryClient.getDefaultOptions().mutations.gcTime = Infinity;
   render(<App queryClient={queryClient} />);
+  // The real server answers at any time, so no `act` can enclose the updates.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   return userEvent.setup();
 }
 

@@ -67,5 +67,3 @@ export async function startCountedVisit(records = [OATS, WINE, UNKNOWN]) {
       }),
   };
 }
-
-export const startEmptyVisit = startTestCombiner;

@@ -30,7 +30,7 @@ interface StockUnits {
  * every entry compares integers instead of hashing text.
  */
 export class ProductTable {
-  /** Has no added items, so that pricing a code keeps the table valid. */
+  /** Has no departments and no added items, so that a change to either keeps the table valid. */
   readonly catalog: Catalog;
   readonly rows: ProductRow[] = [];
   readonly onHandItems: OnHandItem[] = [];

@@ -21,7 +21,7 @@ import { sumTotals } from '@shelftally/data/totals/totals';
 
 import { groupRows } from '../collections';
 import { listPriceLines } from './codeTotals';
-import { getPageFigures } from './pageFigures';
+import { getPageFigures, type PageFigures } from './pageFigures';
 import type { Review } from './review';
 
 /** A department of the list or, with an empty name, one that only a price line has. */
@@ -40,14 +40,18 @@ export interface DepartmentSetup {
 // A send changes only a device's last sections, so its earlier batches stay memoized.
 const SECTIONS_PER_BATCH = 10;
 
-function mergeDepartments(...tables: DepartmentTotals[][]): DepartmentTotals[] {
+function mergeDepartments(tables: DepartmentTotals[][]): DepartmentTotals[] {
   return Array.from(
     groupRows(tables.flat(), row => row.department),
     ([department, rows]) => ({ department, ...sumTotals(rows) }),
   );
 }
 
-const mergeFullBatch = weakMapMemoize(mergeDepartments);
+function mergeBatch(...batch: PageFigures[]): DepartmentTotals[] {
+  return mergeDepartments(batch.flatMap(figures => figures.departmentTables));
+}
+
+const mergeFullBatch = weakMapMemoize(mergeBatch);
 
 /** Returns no rows while no entry has a department. */
 export const listDepartments = weakMapMemoize(
@@ -58,17 +62,15 @@ export const listDepartments = weakMapMemoize(
     );
     const batches = [...countsByDevice.values()].flatMap(sectionCounts =>
       splitIntoPages(
-        sectionCounts.map(
-          ({ rows }) => getPageFigures(review, rows).departments,
-        ),
+        sectionCounts.map(({ rows }) => getPageFigures(review, rows)),
         SECTIONS_PER_BATCH,
       ),
     );
     const rows = mergeDepartments(
-      ...batches.map(batch =>
+      batches.map(batch =>
         batch.length === SECTIONS_PER_BATCH
           ? mergeFullBatch(...batch)
-          : mergeDepartments(...batch),
+          : mergeBatch(...batch),
       ),
     );
     return rows.some(

@@ -14,6 +14,7 @@ import type { DepartmentKey } from '@shelftally/data/valuation/findProduct';
 import type { Amount } from '@shelftally/data/valuation/money';
 import {
   type EntryValue,
+  subtractMargin,
   valueEntry,
   valueProduct,
 } from '@shelftally/data/valuation/valueEntry';
@@ -23,7 +24,7 @@ import type { Review } from './review';
 
 interface PageValues {
   totals: Totals;
-  /** A department can have two rows. */
+
   departments: DepartmentTotals[];
   /** The largest absolute retail amount of an entry, as a sort key. */
   maxAmount: number;
@@ -39,7 +40,11 @@ interface PageIndex {
 }
 
 /** All that the lists need from a page, so that only a changed page is read again. */
-export interface PageFigures extends PageValues, PageIndex {}
+export interface PageFigures
+  extends Omit<PageValues, 'departments'>, PageIndex {
+  /** A department can be in several of the tables. */
+  departmentTables: DepartmentTotals[][];
+}
 
 export function getPageFigures(
   { productTable, catalog }: Review,
@@ -48,31 +53,56 @@ export function getPageFigures(
   return calculatePageFigures(productTable, catalog, page);
 }
 
-/** An added item can change only the records whose item the master does not price. */
+/** Applies the departments and the added items, without reading the other records again. */
 const calculatePageFigures = weakMapMemoize(
   (
     productTable: ProductTable,
     catalog: Catalog,
     page: Page<CountRecord>,
   ): PageFigures => {
-    const { pageIndex, pricedValues, unpricedRecords } = scanPage(
-      productTable,
-      page,
-    );
-    const otherValues = sumValues(
-      unpricedRecords.map(record => ({
-        quantity: record.quantity,
-        value: valueEntry(catalog, record),
-      })),
-    );
+    const { pageIndex, costedValues, uncostedValues, unpricedRecords } =
+      scanPage(productTable, page);
+    const parts = [
+      costedValues,
+      applyDepartments(catalog, uncostedValues),
+      sumValues(
+        unpricedRecords.map(record => ({
+          quantity: record.quantity,
+          value: valueEntry(catalog, record),
+        })),
+      ),
+    ];
     return {
+      totals: sumTotals(parts.map(({ totals }) => totals)),
+      departmentTables: parts.map(({ departments }) => departments),
+      maxAmount: Math.max(...parts.map(({ maxAmount }) => maxAmount)),
       ...pageIndex,
-      totals: sumTotals([pricedValues.totals, otherValues.totals]),
-      departments: pricedValues.departments.concat(otherValues.departments),
-      maxAmount: Math.max(pricedValues.maxAmount, otherValues.maxAmount),
     };
   },
 );
+
+/** Names the departments of price lines, and derives each cost from its margin. */
+function applyDepartments(catalog: Catalog, values: PageValues): PageValues {
+  const departments = values.departments.map(row => {
+    const department =
+      typeof row.department === 'number'
+        ? (catalog.departmentNamesByNumber.get(row.department) ??
+          row.department)
+        : row.department;
+    const costAmount = subtractMargin(
+      catalog,
+      { department },
+      row.retailAmount,
+    );
+    if (costAmount !== null) {
+      return { ...row, department, costAmount, uncostedEntryCount: 0 };
+    }
+    return department === row.department ? row : { ...row, department };
+  });
+  return departments.every((row, index) => row === values.departments[index])
+    ? values
+    : { ...values, departments, totals: sumTotals(departments) };
+}
 
 interface ValuedEntry {
   quantity: number;
@@ -88,7 +118,8 @@ const scanPage = weakMapMemoize(
       firstCountedAt: Infinity,
       lastCountedAt: -Infinity,
     };
-    const pricedEntries: ValuedEntry[] = [];
+    const costedEntries: ValuedEntry[] = [];
+    const uncostedEntries: ValuedEntry[] = [];
     const unpricedRecords: CountRecord[] = [];
     page.forEach((record, recordIndex) => {
       const { code, quantity, createdAt } = record;
@@ -104,15 +135,16 @@ const scanPage = weakMapMemoize(
       ) {
         unpricedRecords.push(record);
       } else {
-        pricedEntries.push({
-          quantity,
-          value: valueProduct(productTable.catalog, product, quantity),
-        });
+        const value = valueProduct(productTable.catalog, product, quantity);
+        const entries =
+          value.costAmount === null ? uncostedEntries : costedEntries;
+        entries.push({ quantity, value });
       }
     });
     return {
       pageIndex,
-      pricedValues: sumValues(pricedEntries),
+      costedValues: sumValues(costedEntries),
+      uncostedValues: sumValues(uncostedEntries),
       unpricedRecords,
     };
   },

@@ -37,10 +37,8 @@ export interface Review {
 
 // Totals are memoized per table and catalog, so both must outlive unrelated changes.
 const getProductTable = weakMapMemoize(
-  (master: ItemMaster, labelPatterns: string[], departments: Department[]) =>
-    new ProductTable(
-      createCatalog(createMasterIndex(master, labelPatterns), { departments }),
-    ),
+  (master: ItemMaster, labelPatterns: string[]) =>
+    new ProductTable(createCatalog(createMasterIndex(master, labelPatterns))),
 );
 
 const getCatalog = weakMapMemoize(
@@ -65,11 +63,7 @@ export const getReview = weakMapMemoize((state: CountState): Review => {
   const addedItems = adjustments.flatMap(adjustment =>
     adjustment.kind === 'price' ? adjustment.item : [],
   );
-  const productTable = getProductTable(
-    state.master,
-    labelPatterns,
-    visit.departments,
-  );
+  const productTable = getProductTable(state.master, labelPatterns);
   const catalog = getCatalog(
     productTable.catalog,
     visit.departments,

@@ -2,6 +2,7 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { createPageServer } from './createPageServer';
+import { limitHeapGrowth } from './limitHeapGrowth';
 import { listenOnPort } from './listenOnPort';
 import type { UploadAddress } from './uploadAddress';
 import { VisitHost } from './VisitHost';
@@ -38,6 +39,7 @@ export async function startCombiner(
     options.uploadPort,
   );
   if (!options.isParentDirectory) await host.openVisit(directory);
+  limitHeapGrowth();
 
   const pageServer = createPageServer(host, options.pageDirectory);
   try {
