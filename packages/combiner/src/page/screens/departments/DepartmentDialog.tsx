@@ -39,7 +39,7 @@ export function DepartmentDialog({
     <FormDialog
       title={
         editedNumber === null
-          ? t('departments.form.newTitle')
+          ? t('departments.list.add')
           : t('common.numberedDepartment', { number: editedNumber })
       }
       footer={t('departments.form.marginHelp')}
