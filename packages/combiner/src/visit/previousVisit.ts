@@ -5,7 +5,7 @@ import type { Totals } from '@shelftally/data/totals/totals';
 import { listDepartments } from '../review/departments';
 import { getReview } from '../review/review';
 import { listSections } from '../review/totals';
-import { type CountState, CountStore } from '../storage/CountStore';
+import type { CountState, CountStore } from '../storage/CountStore';
 import type { Manifest } from '../storage/manifestFile';
 import { updateVisit } from './updateVisit';
 import type { PreviousVisit, StoredTotals } from './visitSchema';
