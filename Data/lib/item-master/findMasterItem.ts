@@ -29,13 +29,13 @@ export function findListedItem(
 
   // Totals match every entry, so the two usual cases are settled without building lists.
   const value = Number(code);
-  const listed = itemsByKey.get(value || code);
+  const listed = itemsByKey.getRows(value || code);
   if (listed) {
     if ('code' in listed && listed.code === code && listed.description) {
       return listed;
     }
   } else if (master.metadata.omitsCheckDigits && isPlainGtin(code, value)) {
-    const shortened = itemsByKey.get(removeLastDigit(value));
+    const shortened = itemsByKey.getRows(removeLastDigit(value));
     if (shortened && 'code' in shortened) return shortened;
   }
 

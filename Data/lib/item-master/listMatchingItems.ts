@@ -1,17 +1,17 @@
 import { weakMapMemoize } from 'reselect';
 
 import { isValidGtin } from '../codes/gtin';
-import { getMatchKey, listMatchKeys, unwrapCode } from '../codes/matchKeys';
+import { MatchKeyIndex } from '../codes/MatchKeyIndex';
+import {
+  getMatchKey,
+  listMatchKeys,
+  type MatchKey,
+  unwrapCode,
+} from '../codes/matchKeys';
 import { listIsbnAndNdcForms, removeAddOn } from '../codes/relatedCodes';
 import type { Pages } from '../pages';
 import type { MasterItem } from '../schema';
-import {
-  addIndexedItem,
-  type ItemsByKey,
-  listIndexedItems,
-  listItemCodes,
-  type MasterIndex,
-} from './masterIndex';
+import { listItemCodes, type MasterIndex } from './masterIndex';
 
 // A spreadsheet drops leading zeros, but a shorter code is more likely a store's own number.
 const MIN_ISBN_OR_NDC_LENGTH = 9;
@@ -26,8 +26,7 @@ export function listMatchingItems(
 ): MasterItem[] {
   const omitsCheckDigits =
     masterIndex.master.metadata?.omitsCheckDigits ?? false;
-  const items = listIndexedItems(
-    masterIndex.itemsByKey,
+  const items = masterIndex.itemsByKey.listRows(
     listMatchKeys(code, omitsCheckDigits),
   );
   if (items.length === 1) return items;
@@ -82,27 +81,27 @@ function listRelatedItems(
 
   const keys = listIsbnAndNdcForms(code).map(getMatchKey);
   if (keys.length === 0) return [];
-  const plainItems = listIndexedItems(masterIndex.itemsByKey, keys).filter(
-    item =>
+  const plainItems = masterIndex.itemsByKey
+    .listRows(keys)
+    .filter(item =>
       listItemCodes(item).some(
         itemCode =>
           itemCode.length >= MIN_ISBN_OR_NDC_LENGTH &&
           keys.includes(getMatchKey(itemCode)),
       ),
-  );
-  const hyphenatedItems = listIndexedItems(
-    getHyphenatedCodeIndex(masterIndex.master.pages),
-    keys,
-  );
+    );
+  const hyphenatedItems = getHyphenatedCodeIndex(
+    masterIndex.master.pages,
+  ).listRows(keys);
   return [...new Set([...plainItems, ...hyphenatedItems])];
 }
 
 /** Indexes, on first use, the codes that have hyphens, as if they had none. */
 const getHyphenatedCodeIndex = weakMapMemoize((pages: Pages<MasterItem>) => {
-  const index: ItemsByKey = new Map();
+  const keyedItems: [MatchKey, MasterItem][] = [];
   function addCode(code: string, item: MasterItem): void {
     if (code.includes('-')) {
-      addIndexedItem(index, getMatchKey(code.replaceAll('-', '')), item);
+      keyedItems.push([getMatchKey(code.replaceAll('-', '')), item]);
     }
   }
   for (const page of pages) {
@@ -111,5 +110,7 @@ const getHyphenatedCodeIndex = weakMapMemoize((pages: Pages<MasterItem>) => {
       item.alternateCodes?.forEach(code => addCode(code, item));
     });
   }
+  const index = new MatchKeyIndex<MasterItem>(keyedItems.length);
+  keyedItems.forEach(([key, item]) => index.addRow(key, item));
   return index;
 });
