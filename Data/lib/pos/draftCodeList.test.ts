@@ -19,12 +19,14 @@ const ITEMS = [
   { code: 'GUM', department: 'Candy' },
 ].map(createItem);
 
-function draftList(quantities, dataset = {}, answers = {}) {
+function draftList(quantities, dataset = {}, selections = {}) {
   const entries = quantities.map(([code, quantity]) =>
     createEntry({ code, quantity }),
   );
   const source = createTestSource({ entries, items: ITEMS, ...dataset });
-  return runToCompletion(draftCodeList(source, { separator: ';', ...answers }));
+  return runToCompletion(
+    draftCodeList(source, { separator: ';', ...selections }),
+  );
 }
 
 function listLines(...draftArguments) {
@@ -85,7 +87,7 @@ it('asks how to write a fraction', () => {
   expect(draftList([['GUM', 1.5]])).toMatchObject({
     questions: [
       { name: 'separator' },
-      { name: 'decimalSeparator', answer: null },
+      { name: 'decimalSeparator', selectedValue: null },
     ],
     file: null,
   });

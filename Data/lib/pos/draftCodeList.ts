@@ -16,7 +16,7 @@ import type { PosDraft } from './posDraft';
 import {
   askDecimalSeparator,
   createQuestionnaire,
-  type PosAnswers,
+  type PosSelections,
 } from './posQuestions';
 
 const SEPARATORS = [
@@ -32,7 +32,7 @@ const SEPARATORS = [
  */
 export function* draftCodeList(
   source: CountSource,
-  answers: PosAnswers,
+  selections: PosSelections,
 ): BatchJob<PosDraft> {
   checkTrialLimit(source);
   const { catalog } = source;
@@ -40,7 +40,7 @@ export function* draftCodeList(
     throw new InputError(createMessage('posFile.errors.noMaster'));
   }
 
-  const questionnaire = createQuestionnaire(answers);
+  const questionnaire = createQuestionnaire(selections);
   const draft = { facts: [], questions: questionnaire.questions, file: null };
   const delimiter = questionnaire.addQuestion(
     'separator',

@@ -1,53 +1,14 @@
-import fc from 'fast-check';
-import Papa from 'papaparse';
-
-import { createEntry, createItem } from '../../test/factories';
-import { runToCompletion } from '../batchJob';
+import { createEntry } from '../../test/factories';
+import { getRejectionText } from '../exports/test/readOutputs';
 import {
-  createTestSource,
-  getRejectionText,
-} from '../exports/test/readOutputs';
-import { formatXlsx } from '../workbook/formatXlsx';
-import { createSheets } from '../workbook/worksheet';
-import { draftFilledExport } from './draftFilledExport';
-
-const BARCODE = '012345678905';
-const DATASET = {
-  entries: [createEntry({ code: BARCODE, quantity: 7 })],
-  items: [
-    createItem({ code: BARCODE, alternateCodes: ['OATS'] }),
-    createItem({ code: 'RICE' }),
-  ],
-};
-const FIRST_TWO_COLUMNS = { codeColumn: '0', quantityColumn: '1' };
-const SQUARE_HEADER =
-  'Item Name,SKU,GTIN,Current Quantity Main,New Quantity Main';
-
-function draftFile(content, answers = {}, dataset = {}) {
-  const source = createTestSource({ ...DATASET, ...dataset });
-  return runToCompletion(
-    draftFilledExport(source, new Uint8Array(Buffer.from(content)), answers),
-  );
-}
-
-function fillBytes(...draftArguments) {
-  return Buffer.concat(
-    draftFile(...draftArguments).file.chunks.map(chunk => Buffer.from(chunk)),
-  );
-}
-
-function fillLines(lines, ...otherArguments) {
-  return fillBytes(lines.join('\n'), ...otherArguments)
-    .toString()
-    .split('\n')
-    .slice(0, -1);
-}
-
-function getOpenQuestion(...draftArguments) {
-  const { questions, file } = draftFile(...draftArguments);
-  const { name, options } = questions.at(-1);
-  return file ? null : [name, ...options.map(option => option.label)];
-}
+  BARCODE,
+  DATASET,
+  draftFile,
+  fillLines,
+  FIRST_TWO_COLUMNS,
+  getOpenQuestion,
+  SQUARE_HEADER,
+} from './test/fillExport';
 
 it.each([
   ['Square', SQUARE_HEADER, 'Oats,OATS,,3,', 'Oats,OATS,,3,7'],
@@ -141,9 +102,9 @@ describe.each([
     FIRST_TWO_COLUMNS,
     'OATS,7,South',
   ],
-])('a file with %s per location', (_title, lines, answers, expectedRow) => {
+])('a file with %s per location', (_title, lines, selections, expectedRow) => {
   it('asks which was counted', () => {
-    expect(getOpenQuestion(lines.join('\n'), answers)).toEqual([
+    expect(getOpenQuestion(lines.join('\n'), selections)).toEqual([
       'location',
       'North',
       'South',
@@ -151,7 +112,7 @@ describe.each([
   });
 
   it('fills in only that one', () => {
-    expect(fillLines(lines, { ...answers, location: 'South' })).toEqual([
+    expect(fillLines(lines, { ...selections, location: 'South' })).toEqual([
       lines[0],
       expectedRow,
     ]);
@@ -209,76 +170,6 @@ describe('an unknown layout', () => {
       )[1],
     ).toBe('OATS,"1,5"');
   });
-});
-
-it('extends a row that ends before the quantity', () => {
-  expect(fillLines([SQUARE_HEADER, 'Oats,OATS'])[1]).toBe('Oats,OATS,,,7');
-});
-
-it('changes no character outside the quantity cell', () => {
-  const cell = fc.string({
-    unit: fc.constantFrom('a', '=', '茶', ' ', ',', ';', '"', '\n', '\r\n'),
-  });
-  const syntax = fc.record({
-    delimiter: fc.constantFrom(',', ';', '\t', '|'),
-    newline: fc.constantFrom('\n', '\r\n'),
-    quotes: fc.constantFrom(false, [true, true, false, true]),
-  });
-  fc.assert(
-    fc.property(
-      cell,
-      cell,
-      syntax,
-      fc.constantFrom('', '\uFEFF'),
-      (name, note, config, bom) => {
-        const formatFile = (...rows) =>
-          bom +
-          Papa.unparse(
-            [['Item Name', 'SKU', 'New Quantity', 'Note'], ...rows],
-            config,
-          ) +
-          config.newline;
-        const text = formatFile(
-          [note, 'RICE', '', name],
-          [name, 'OATS', '3', note],
-        );
-        expect(fillBytes(text).toString()).toBe(
-          formatFile([name, 'OATS', '7', note]),
-        );
-      },
-    ),
-  );
-});
-
-describe('a file that is not UTF-8', () => {
-  const encodeFile = quantity =>
-    Buffer.from(`${SQUARE_HEADER}\nMüsli,OATS,,3,${quantity}\n`, 'latin1');
-
-  it('asks for the encoding', () => {
-    expect(getOpenQuestion(encodeFile(''))[0]).toBe('encoding');
-  });
-
-  it('is written in that encoding', () => {
-    expect(fillBytes(encodeFile(''), { encoding: 'windows-1252' })).toEqual(
-      encodeFile('7'),
-    );
-  });
-});
-
-it('writes a workbook back as CSV', () => {
-  const columns = SQUARE_HEADER.split(',').map((header, index) => ({
-    header,
-    kind: 'text',
-    getValue: row => row[index] ?? null,
-  }));
-  const sheets = createSheets(
-    'Items',
-    [['Oats, rolled', 'OATS', '', 3]],
-    columns,
-  );
-  expect(
-    fillBytes(Buffer.concat(runToCompletion(formatXlsx(sheets, 2)))).toString(),
-  ).toBe(`${SQUARE_HEADER}\r\n"Oats, rolled",OATS,,3,7\r\n`);
 });
 
 it.each([

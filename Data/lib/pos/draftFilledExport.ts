@@ -10,7 +10,7 @@ import type { FileFact, PosDraft } from './posDraft';
 import {
   askDecimalSeparator,
   createQuestionnaire,
-  type PosAnswers,
+  type PosSelections,
   type Questionnaire,
 } from './posQuestions';
 import { type PosTable, readPosTable } from './readPosTable';
@@ -23,10 +23,10 @@ import { readStockRows, type StockRows } from './readStockRows';
 export function* draftFilledExport(
   source: CountSource,
   bytes: Uint8Array,
-  answers: PosAnswers,
+  selections: PosSelections,
 ): BatchJob<PosDraft> {
   checkTrialLimit(source);
-  const questionnaire = createQuestionnaire(answers);
+  const questionnaire = createQuestionnaire(selections);
   const draft = { facts: [], questions: questionnaire.questions, file: null };
   const table = yield* readTableInChosenEncoding(bytes, questionnaire);
   if (!table) return draft;

@@ -18,7 +18,7 @@ export interface FileFact {
   value: DisplayText;
 }
 
-/** The state of a file for the POS, given the user's answers so far. */
+/** The state of a file for the POS, given the user's selections so far. */
 export interface PosDraft {
   facts: FileFact[];
   questions: PosQuestion[];

@@ -13,8 +13,11 @@ const questionNameSchema = z.enum([
 ]);
 export type PosQuestionName = z.infer<typeof questionNameSchema>;
 
-export const posAnswersSchema = z.partialRecord(questionNameSchema, z.string());
-export type PosAnswers = z.infer<typeof posAnswersSchema>;
+export const posSelectionsSchema = z.partialRecord(
+  questionNameSchema,
+  z.string(),
+);
+export type PosSelections = z.infer<typeof posSelectionsSchema>;
 
 export interface PosOption {
   value: string;
@@ -27,25 +30,26 @@ export interface PosQuestion {
   name: PosQuestionName;
   options: PosOption[];
   /** The `value` of the chosen option; null while the question is open. */
-  answer: string | null;
+  selectedValue: string | null;
 }
 
-/** Collects the questions that a file raises, each with the user's answer so far. */
+/** Collects the questions that a file raises, each with the user's selection so far. */
 export interface Questionnaire {
   questions: PosQuestion[];
-  /** Returns the answer, or null when it is none of `options`. */
+  /** Returns the selected value, or null when it is none of `options`. */
   addQuestion(name: PosQuestionName, options: PosOption[]): string | null;
 }
 
-export function createQuestionnaire(answers: PosAnswers): Questionnaire {
+export function createQuestionnaire(selections: PosSelections): Questionnaire {
   const questions: PosQuestion[] = [];
   return {
     questions,
     addQuestion(name, options) {
-      const answer =
-        options.find(option => option.value === answers[name])?.value ?? null;
-      questions.push({ name, options, answer });
-      return answer;
+      const selectedValue =
+        options.find(option => option.value === selections[name])?.value ??
+        null;
+      questions.push({ name, options, selectedValue });
+      return selectedValue;
     },
   };
 }

@@ -9,7 +9,7 @@ import {
   type PosDraft,
   type PosFile,
 } from '@shelftally/data/pos/posDraft';
-import { posAnswersSchema } from '@shelftally/data/pos/posQuestions';
+import { posSelectionsSchema } from '@shelftally/data/pos/posQuestions';
 import type { CountSource } from '@shelftally/data/reports/reportModel';
 import { MAX_FILE_BYTES } from '@shelftally/data/tables/limits';
 
@@ -31,13 +31,15 @@ export interface PosDraftBody extends Omit<PosDraft, 'file'> {
   file: PosDownload | null;
 }
 
-/** The query parameters of both routes are the `PosAnswers`. */
+/** The query parameters of both routes are the `PosSelections`. */
 export function addPosRoutes(server: FastifyInstance, store: CountStore): void {
   const getSource = (): CountSource =>
     createCountSource(getExportableReview(store));
 
   server.get('/api/pos/code-list', ({ query }) =>
-    createDraftBody(draftCodeList(getSource(), posAnswersSchema.parse(query))),
+    createDraftBody(
+      draftCodeList(getSource(), posSelectionsSchema.parse(query)),
+    ),
   );
 
   server.post(
@@ -48,7 +50,7 @@ export function addPosRoutes(server: FastifyInstance, store: CountStore): void {
         draftFilledExport(
           getSource(),
           fileBodySchema.parse(body),
-          posAnswersSchema.parse(query),
+          posSelectionsSchema.parse(query),
         ),
       ),
   );

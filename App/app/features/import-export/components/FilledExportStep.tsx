@@ -16,7 +16,7 @@ import { PosReviewStep } from './PosReviewStep';
 interface PickState {
   file: PickedFile | null;
   hasFailed: boolean;
-  /** Keys the review, so that another file starts with no answers. */
+  /** Keys the review, so that another file starts with no selections. */
   pickCount: number;
 }
 

@@ -11,16 +11,18 @@ import { ChoiceGroup } from './ChoiceGroup';
 interface Props {
   draft: PosDraft;
   /** With no `value`, it opens the question again. */
-  onAnswer: (name: PosQuestionName, value?: string) => void;
+  onSelect: (name: PosQuestionName, value?: string) => void;
 }
 
 /** Shows what is settled about the file as rows, then the open question. */
 export function PosQuestions({
   draft: { facts, questions },
-  onAnswer,
+  onSelect,
 }: Props): ReactElement {
   const { t, formatText } = useLocalizer();
-  const openQuestion = questions.find(({ answer }) => answer === null);
+  const openQuestion = questions.find(
+    ({ selectedValue }) => selectedValue === null,
+  );
   const settledRows = [
     ...facts.map(({ name, value }) => (
       <ValueRow
@@ -29,15 +31,15 @@ export function PosQuestions({
         value={formatText(value)}
       />
     )),
-    ...questions.flatMap(({ name, options, answer }) =>
+    ...questions.flatMap(({ name, options, selectedValue }) =>
       options
-        .filter(option => option.value === answer)
+        .filter(option => option.value === selectedValue)
         .map(option => (
           <ValueRow
             key={name}
             label={t(`posFile.labels.${name}`)}
             value={formatText(option.label)}
-            onPress={() => onAnswer(name)}
+            onPress={() => onSelect(name)}
           />
         )),
     ),
@@ -54,7 +56,7 @@ export function PosQuestions({
             detail: sample,
           }))}
           selectedValue={null}
-          onSelect={value => onAnswer(openQuestion.name, value)}
+          onSelect={value => onSelect(openQuestion.name, value)}
         />
       )}
     </>

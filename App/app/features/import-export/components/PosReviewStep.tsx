@@ -3,8 +3,8 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { listPosWarnings } from '@shelftally/data/pos/listPosWarnings';
 import type { StockListName } from '@shelftally/data/pos/planStockUpdate';
 import type {
-  PosAnswers,
   PosQuestionName,
+  PosSelections,
 } from '@shelftally/data/pos/posQuestions';
 
 import { NoticeBanner, ProgressRow, RowGroup } from '@app/components';
@@ -35,14 +35,14 @@ export function PosReviewStep({ file, onBack, children }: Props): ReactElement {
   const { t, formatText } = useLocalizer();
   const dispatch = useAppDispatch();
   const { separator } = useAppSelector(selectExportChoices);
-  const [answers, setAnswers] = useState<PosAnswers>({ separator });
+  const [selections, setSelections] = useState<PosSelections>({ separator });
   const [openListName, setOpenListName] = useState<StockListName | null>(null);
-  const { isRunning, draft, error } = usePosDraft(file, answers);
+  const { isRunning, draft, error } = usePosDraft(file, selections);
   const job = useExportJob();
   const posFile = draft?.file;
 
-  function answerQuestion(name: PosQuestionName, value?: string): void {
-    setAnswers({ ...answers, [name]: value });
+  function changeSelection(name: PosQuestionName, value?: string): void {
+    setSelections({ ...selections, [name]: value });
     if (name === 'separator' && value) {
       dispatch(mergeExportChoices({ separator: value }));
     }
@@ -91,7 +91,7 @@ export function PosReviewStep({ file, onBack, children }: Props): ReactElement {
             message={formatText(message)}
           />
         ))}
-      {draft && <PosQuestions draft={draft} onAnswer={answerQuestion} />}
+      {draft && <PosQuestions draft={draft} onSelect={changeSelection} />}
       {posFile && <StockChanges file={posFile} onShowAll={setOpenListName} />}
       {children}
     </ExportStep>

@@ -6,7 +6,7 @@ import { InputError } from '@shelftally/data/InputError';
 import { draftCodeList } from '@shelftally/data/pos/draftCodeList';
 import { draftFilledExport } from '@shelftally/data/pos/draftFilledExport';
 import type { PosDraft } from '@shelftally/data/pos/posDraft';
-import type { PosAnswers } from '@shelftally/data/pos/posQuestions';
+import type { PosSelections } from '@shelftally/data/pos/posQuestions';
 import { checkFileSize } from '@shelftally/data/tables/limits';
 
 import { runInBatches } from '@app/jobs/runInBatches';
@@ -25,12 +25,12 @@ interface DraftResult {
 
 /**
  * Drafts `file` with the quantities filled in or, for no `file`, the code list.
- * It does so again whenever an answer or the counted departments change. `file`
+ * It does so again whenever a selection or the counted departments change. `file`
  * is read once, and must stay the same while the component is mounted.
  */
 export function usePosDraft(
   file: PickedFile | null,
-  answers: PosAnswers,
+  selections: PosSelections,
 ): DraftResult & { isRunning: boolean } {
   const services = useServices();
   const source = useFocusedSelector(selectCountSource);
@@ -39,10 +39,10 @@ export function usePosDraft(
 
   useEffect(() => {
     async function createDraftJob(): Promise<BatchJob<PosDraft>> {
-      if (!file) return draftCodeList(source, answers);
+      if (!file) return draftCodeList(source, selections);
       checkFileSize(file.byteCount ?? 0);
       bytesRef.current ??= file.readBytes();
-      return draftFilledExport(source, await bytesRef.current, answers);
+      return draftFilledExport(source, await bytesRef.current, selections);
     }
 
     startJob(async ({ signal }) => {
@@ -56,7 +56,7 @@ export function usePosDraft(
         return { error: createMessage('posFile.errors.unreadable') };
       }
     });
-  }, [answers, file, services, source, startJob]);
+  }, [selections, file, services, source, startJob]);
 
   return isRunning || !result ? { isRunning: true } : { isRunning, ...result };
 }

@@ -3,7 +3,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { MIME_TYPES } from '@shelftally/data/exports/exportOptions';
 import { listPosWarnings } from '@shelftally/data/pos/listPosWarnings';
-import type { PosAnswers } from '@shelftally/data/pos/posQuestions';
+import type { PosSelections } from '@shelftally/data/pos/posQuestions';
 
 import type { PosDownload, PosDraftBody } from '../../../server/posRoutes';
 import { useOverview } from '../../api/queries';
@@ -27,8 +27,10 @@ export function PosReview({ file, onClose }: Props): ReactNode {
   const { t, formatText } = useLocalizer();
   const { revision } = useOverview();
   const reviewId = useId();
-  const [answers, setAnswers] = useState<PosAnswers>({ separator: ',' });
-  const query = String(new URLSearchParams(answers));
+  const [selections, setSelections] = useState<PosSelections>({
+    separator: ',',
+  });
+  const query = String(new URLSearchParams(selections));
   const { data, error, isFetching } = useQuery({
     queryKey: ['pos', reviewId, query, revision],
     queryFn: () =>
@@ -50,11 +52,11 @@ export function PosReview({ file, onClose }: Props): ReactNode {
           </NoticeBanner>
         ))}
       <RowGroup title={file?.name ?? t('exporting.outputs.codeList.label')}>
-        {data?.questions.map(({ name, options, answer }) => (
+        {data?.questions.map(({ name, options, selectedValue }) => (
           <SelectRow
             key={name}
             label={t(`posFile.questions.${name}`)}
-            value={answer}
+            value={selectedValue}
             options={options.map(({ value, label, sample }) => ({
               value,
               label: sample
@@ -64,7 +66,7 @@ export function PosReview({ file, onClose }: Props): ReactNode {
                   })
                 : formatText(label),
             }))}
-            onChange={value => setAnswers({ ...answers, [name]: value })}
+            onChange={value => setSelections({ ...selections, [name]: value })}
           />
         ))}
         {data?.facts.map(({ name, value }) => (
