@@ -17,9 +17,10 @@ interface Candidate {
   valueCount: number;
 }
 
+const NUMBER_FIELDS = ['price', 'cost', 'onHand', 'packSize'] as const;
+
 /** The fields that can stay undecided, in the order of their questions. */
-const QUESTION_FIELDS = ['code', 'price', 'cost', 'onHand'] as const;
-const NUMBER_FIELDS: MasterField[] = ['price', 'cost', 'onHand', 'packSize'];
+const QUESTION_FIELDS = ['code', ...NUMBER_FIELDS] as const;
 
 const MIN_PRICE_QUANTITY_COUNT = 20;
 
@@ -47,7 +48,7 @@ export function chooseColumns(
     if (!best) continue;
     // Several stores' stock, or several price levels.
     const isAmbiguous =
-      NUMBER_FIELDS.includes(field) &&
+      isNumberField(field) &&
       others.some(
         ({ rank, index }) =>
           rank === best.rank && hasOtherValues(table, index, best.index),
@@ -70,7 +71,9 @@ export function chooseColumns(
     ].find(index => index !== undefined && isFree(index));
   }
   // Without a base item, a pack size is the supplier's case size.
-  if (columns.baseItem === undefined) columns.packSize = overrides.packSize;
+  if (typeof columns.baseItem !== 'number') {
+    columns.packSize = overrides.packSize ?? null;
+  }
 
   for (const field of MASTER_FIELDS) {
     const isAsked =
@@ -122,9 +125,13 @@ export function isColumnUsable(
 ): boolean {
   const values = getColumnValues(table, index);
   if (field === 'unit') return values.some(value => !isNumberText(value));
-  return NUMBER_FIELDS.includes(field)
+  return isNumberField(field)
     ? values.some(value => isNumberText(removeTextMarker(value)))
     : values.length > 0;
+}
+
+function isNumberField(field: MasterField): boolean {
+  return NUMBER_FIELDS.some(numberField => numberField === field);
 }
 
 /** Returns the usable columns that are named for `field`, best first. */

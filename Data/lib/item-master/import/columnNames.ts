@@ -42,7 +42,7 @@ const NAME_RULES: NameRule[] = [
     field: 'packSize',
     patterns: [
       /^quantityofincludeditem$|^(cantidad|quantidade|quantite)(del|do|du)(componente|composant)$/,
-      /^(pack|case|carton)(size|qty|quantity)$|^unitsper(pack|case|carton|box)$|^(casepack|unitcount)$/,
+      /^(pack|case|carton)(size|qty|quantity)$|^unitsper(pack|case|carton|box)$|^casepack$/,
       /^(packungsmenge|vpe|colisage|unidadespor(caja|caixa|paquete|pacote)|入数)$/,
     ],
   },
@@ -66,7 +66,8 @@ const NAME_RULES: NameRule[] = [
       // Odoo's technical name for the cost.
       /^standardprice$/,
     ],
-    exclusion: /total|extended|account|method|cent(er|re|ro|s?$)|shipping|date/,
+    exclusion:
+      /total|extended|account|method|cent(er|re|ro|s?$)|shipping|date|qty|quantity|code$|currency|percent/,
   },
   {
     field: 'price',

@@ -89,3 +89,59 @@ describe('a cell', () => {
     ).toBe('The item has more than 1,000 codes');
   });
 });
+
+describe('the main code', () => {
+  const HEADER = 'Code,Name,Price';
+
+  it.each([
+    ["'012345678905", '012345678905'],
+    ['="012345678905"', '012345678905'],
+    ['"=""012345678905"""', '012345678905'],
+    ['\u200b012345678905\u00a0', '012345678905'],
+    ['４００６３８１３３３９３１', '4006381333931'],
+    ['4006381333931.0', '4006381333931'],
+    ['4.006.381.333.931', '4006381333931'],
+    ['4011.0', '4011'],
+    ['4011.00', '4011.00'],
+    ['100.200.300', '100.200.300'],
+    ['1E10', '1E10'],
+  ])('reads %j as %s', (cell, expectedCode) => {
+    expect(importCsv([HEADER, `${cell},Milk,1`]).items[0].code).toBe(
+      expectedCode,
+    );
+  });
+
+  it.each(['1.23457E+11', '"1,23457E+11"', '4e+12'])(
+    'rejects %s as destroyed',
+    cell => {
+      expect(
+        importCsv([HEADER, `${cell},Milk,1`]).rejectedRows[0].reason,
+      ).toContain('spreadsheet has destroyed the digits');
+    },
+  );
+
+  it('rejects a code that is too long to scan', () => {
+    expect(
+      importCsv([HEADER, `${'A'.repeat(65)},Milk,1`]).rejectedRows[0].reason,
+    ).toContain('longer than 64');
+  });
+
+  it('keeps the last row of a duplicate code', () => {
+    expect(importCsv('1,Old,1\n1,New,2')).toMatchObject({
+      items: [{ code: '1', description: 'New', unitPrice: 20_000 }],
+      duplicateCount: 1,
+    });
+  });
+
+  it('lists only the duplicates that change the price', () => {
+    const { ignoredValues } = importCsv(
+      '1,Glue,2\n1,Glue,2\n1,Glue case,21.60',
+    );
+    expect(ignoredValues).toEqual([
+      {
+        line: 3,
+        reason: 'Code 1 is listed again, so its price is 21.60 and not 2.00',
+      },
+    ]);
+  });
+});

@@ -52,6 +52,13 @@ describe('a pack', () => {
     },
   );
 
+  it('asks between two columns of sizes', () => {
+    expect(
+      importCsv([`${HEADER},Case qty`, `${CAN},`, 'SIX,,Six-pack,5,CAN,6,24'])
+        .missingChoice,
+    ).toBe('packSize');
+  });
+
   it('needs a base item column', () => {
     expect(
       importCsv('SKU,Name,Price,Pack size\nA1,Can,1,24').choices.columns

@@ -57,6 +57,7 @@ export default {
     notCents:
       'These prices cannot be cents: they have decimals, or the currency has none.',
     onHand: 'Which column holds the stock on hand in this store?',
+    packSize: 'Which column holds the number of items in a pack?',
     price: 'Which column holds the selling price?',
     repeatedStock:
       'Code {{code}} is listed more than once, with {{earlierQuantity, number}} and {{quantity, number}} on hand. Add up the stock of repeated codes?',
