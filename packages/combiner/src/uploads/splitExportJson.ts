@@ -44,17 +44,16 @@ export function* splitExportJson(bytes: Buffer): Generator<string, undefined> {
 
 /** Returns the offsets of the `[` of `entries`, of some of its commas, and of its `]`. */
 function findBatchBoundaries(bytes: Buffer): number[] {
+  const { length } = bytes;
   const boundaries: number[] = [];
   let depth = 0;
   let isAfterEntriesKey = false;
   let isInEntries = false;
-  for (let offset = 0; offset < bytes.length; offset++) {
+  for (let offset = 0; offset < length; offset++) {
     const byte = bytes[offset];
     if (byte === QUOTE) {
-      const start = offset++;
-      while (offset < bytes.length && bytes[offset] !== QUOTE) {
-        offset += bytes[offset] === BACKSLASH ? 2 : 1;
-      }
+      const start = offset;
+      offset = findClosingQuote(bytes, start);
       isAfterEntriesKey =
         depth === 1 &&
         offset + 1 - start === ENTRIES_KEY.length &&
@@ -79,4 +78,14 @@ function findBatchBoundaries(bytes: Buffer): number[] {
     }
   }
   return boundaries;
+}
+
+function findClosingQuote(bytes: Buffer, start: number): number {
+  const { length } = bytes;
+  for (let offset = start + 1; offset < length; offset++) {
+    const byte = bytes[offset];
+    if (byte === QUOTE) return offset;
+    if (byte === BACKSLASH) offset++;
+  }
+  return length;
 }
