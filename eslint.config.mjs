@@ -16,6 +16,7 @@ const FEATURE_ORDER = [
   'notices',
   'licence',
   'settings',
+  'pairing',
   'item-master',
   'inventory',
   'region',
