@@ -37,6 +37,8 @@ export function createCount({
   currencyDecimals = 2,
   groupingSeparator = ',',
   idleExportTime = null,
+  plan = [],
+  countedSections = [],
   ...settingOverrides
 }) {
   const settings = {
@@ -56,6 +58,8 @@ export function createCount({
     }),
     groupingSeparator,
     idleExportTime,
+    plan,
+    countedSections,
     entries,
     addedItems: [],
     rejectedScans: [],

@@ -32,6 +32,7 @@ import {
   columnLayoutsSlice,
 } from '@app/features/master-import/slice';
 import { noticesSlice } from '@app/features/notices/slice';
+import { pairingFormat, pairingSlice } from '@app/features/pairing/slice';
 import { settingsFormat, settingsSlice } from '@app/features/settings/slice';
 import { shelfCheckSlice } from '@app/features/shelf-check/slice';
 import { getErrorLog } from '@app/logger/errorLog';
@@ -57,6 +58,7 @@ const SLICE_FORMATS = {
   inventory: inventoryFormat,
   itemMaster: itemMasterFormat,
   licence: licenceFormat,
+  pairing: pairingFormat,
   rejectedScans: rejectedScansFormat,
   settings: settingsFormat,
 };
@@ -69,6 +71,7 @@ export interface RootState {
   inventory: ReturnType<typeof inventorySlice.reducer>;
   itemMaster: ReturnType<typeof itemMasterSlice.reducer>;
   licence: ReturnType<typeof licenceSlice.reducer>;
+  pairing: ReturnType<typeof pairingSlice.reducer>;
   rejectedScans: ReturnType<typeof rejectedScansSlice.reducer>;
   settings: ReturnType<typeof settingsSlice.reducer>;
   notices: ReturnType<typeof noticesSlice.reducer>;
@@ -183,6 +186,7 @@ function createRootReducer(
     inventory: persistSlice(inventorySlice),
     itemMaster: persistSlice(itemMasterSlice),
     licence: persistSlice(licenceSlice),
+    pairing: persistSlice(pairingSlice),
     rejectedScans: persistSlice(rejectedScansSlice),
     settings: persistSlice(settingsSlice),
     notices: noticesSlice.reducer,

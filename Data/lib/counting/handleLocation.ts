@@ -12,6 +12,10 @@ import {
   resolveLocation,
   validateLocationName,
 } from '../locations/locationName';
+import {
+  findCountedWarning,
+  findPlanWarning,
+} from '../pairing/findSectionWarnings';
 import type { Location, Settings } from '../schema';
 import { hasScannedCode } from './classifyLine';
 import { type CountingState, endAmendments } from './countingState';
@@ -134,14 +138,16 @@ function changeLocation(
     return { state, outcomes };
   }
 
-  if (findLocationGroups(pages, location).length > 0) {
-    outcomes.push(
-      ...createWarningOutcomes(
-        createMessage('locations.hasEntries', {
+  const warnings = [
+    findPlanWarning(context.plan, location),
+    findLocationGroups(pages, location).length > 0
+      ? createMessage('locations.hasEntries', {
           location: formatLocation(location),
-        }),
-      ),
-    );
+        })
+      : findCountedWarning(context.countedSections, location),
+  ];
+  for (const warning of warnings) {
+    if (warning) outcomes.push(...createWarningOutcomes(warning));
   }
   for (const field of LOCATION_FIELDS) {
     const message = field in changes && getAscWarning(field, location[field]);

@@ -1,5 +1,7 @@
 import type { Message } from '../i18n/message';
 import type { Pages } from '../pages';
+import type { CountedSections } from '../pairing/pairingApi';
+import type { Plan } from '../plan/plan';
 import type { AddedItem, Entry, Location, Settings } from '../schema';
 import type { Catalog } from '../valuation/catalog';
 import type { CountingState, Prompt, ScannedItem } from './countingState';
@@ -13,6 +15,9 @@ export interface CountingContext {
   groupingSeparator: string;
   /** The result of `getIdleExportTime`. */
   idleExportTime: number | null;
+  /** Both are empty unless the device is paired. */
+  plan: Plan;
+  countedSections: CountedSections;
 }
 
 /** What the app must do as the result of a line. */

@@ -12,6 +12,7 @@ import type {
 } from '@shelftally/data/counting/transition';
 import type { Entry, Location } from '@shelftally/data/schema';
 
+import { selectMembership } from '@app/features/pairing/selectors';
 import { selectSettings } from '@app/features/settings/selectors';
 import { mergeSettings } from '@app/features/settings/slice';
 import type { AppThunk } from '@app/redux/store';
@@ -41,6 +42,7 @@ export function applyTransition(
   return (dispatch, getState, { services }) => {
     const rootState = getState();
     const location = selectCurrentLocation(rootState);
+    const membership = selectMembership(rootState);
     const { state, outcomes } = getTransition(selectCountingState(rootState), {
       settings: selectSettings(rootState),
       catalog: selectCatalog(rootState),
@@ -53,6 +55,8 @@ export function applyTransition(
         selectCurrentExportTime(rootState),
         Date.now(),
       ),
+      plan: membership?.plan ?? [],
+      countedSections: membership?.countedSections ?? [],
     });
 
     dispatch(setCountingState(state));

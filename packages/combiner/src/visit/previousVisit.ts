@@ -50,7 +50,7 @@ export function applyVisitTemplate(
   { manifest, previousVisit }: VisitTemplate,
 ): Manifest {
   const { plan, departments } = manifest.visit;
-  const report = { ...manifest.visit.report, valuationDate: '' };
+  const report = { ...manifest.visit.report, storeName: '', valuationDate: '' };
   return {
     ...updateVisit(state, { plan, departments, report, previousVisit }),
     labelPatterns: manifest.labelPatterns,

@@ -14,10 +14,59 @@ export default {
     damagedFileCount_other: 'Check {{count, number}} damaged files',
   },
 
+  pairing: {
+    title: 'Join the crew',
+    footer:
+      'Scan the code with each phone, or type the host and PIN under Import/Export > Join a crew. Anyone who has the PIN can read the item master.',
+    address: 'Host to type',
+    pin: 'PIN',
+    codeLabel: 'Join code for {{host}}',
+    print: 'Print the join code…',
+    printHelp: 'Most laser scanners read paper, but not a screen.',
+    printTitle: 'Join {{countName}}',
+    printInstructions:
+      'Scan this code in Shelftally, enter your name, and tap Join.',
+  },
+
+  pairedPhones: {
+    title: 'Joined phones',
+    footer:
+      'Removing a phone changes the PIN. What it has sent stays in the total until you exclude it below.',
+    empty: 'No phone has joined yet.',
+    lastHeard: 'Last heard {{time, dateTime}}',
+    removeLabel: 'Remove {{name}}',
+    removeTitle: 'Remove {{name}}?',
+    removeDetail:
+      'It can no longer send, or receive changes, until it joins with the new PIN.',
+    removeConfirm: 'Remove phone',
+    states: {
+      counting: 'Counting',
+      unsent: 'Counting, with entries to send',
+      finished: '✓ Finished',
+      left: '✓ Finished and left',
+      removed: 'Removed',
+    },
+    unfinished:
+      'These phones have not finished, and may hold entries that are not in the total.',
+    unfinishedPhone: '{{name}}, last heard {{time, dateTime}}',
+  },
+
+  countingRules: {
+    title: 'For every joined phone',
+    footer:
+      'A phone takes these rules when it joins, and follows each change within seconds.',
+    changeLimits: 'Change the limits…',
+    limitsTitle: 'Limits',
+    sharingTitle: 'Sent to the phones',
+    sharesCosts: 'Send costs, margins and book quantities',
+    sharingFooter:
+      'Leave this off for a blind count. The Wi-Fi connection to the phones is not encrypted by Shelftally.',
+  },
+
   receive: {
     title: 'Receive counts',
     footer:
-      "Enter the host and port in each phone's Settings, then tap Send over Wi-Fi. Sending again never doubles a count.",
+      'A phone can also send without joining. Enter the host and port in its Settings, then tap Send over Wi-Fi. Sending again never doubles a count.',
     host: 'Host',
     port: 'Port',
     noNetwork: 'Join the same Wi-Fi as the phones',
@@ -127,6 +176,8 @@ export default {
     trialLength: 'Exactly {{limit}} entries: possibly cut by the trial.',
     noSections:
       'A summarized file has no sections, so a section counted twice cannot be found.',
+    priceOverridden:
+      '{{code}} was priced at {{price, price}} here, but the total uses {{usedPrice, price}}. Correct the wrong price on its phone.',
     lateUpload:
       'An upload with an earlier time arrived after this one, and is not used. Update the app on this phone, and send again.',
   },
@@ -169,6 +220,7 @@ export default {
       'Not a Shelftally JSON export: it is not UTF-8 text. To get one, export JSON on the phone.',
     field: 'Not a Shelftally JSON export: {{field}} {{rule}}.',
     wholeFile: 'the file',
+    otherDevice: 'The deviceId is not that of the joined phone.',
   },
   /** Each is the `rule` of `invalid.field`, whose `field` is a JSON path. */
   rules: {

@@ -17,6 +17,7 @@ export default {
     corrections: 'Corrections',
     variance: 'Variance',
     plan: 'Plan',
+    rules: 'Counting rules',
     departments: 'Departments',
     counts: 'All counts',
   },
@@ -52,7 +53,7 @@ export default {
     previous: 'Same store as',
     noPrevious: 'None',
     previousHelp:
-      'An earlier count of the store gives this one its plan, departments and scale labels, and is compared with it.',
+      'An earlier count of the store gives this one its plan, counting rules, departments and scale labels, and is compared with it.',
     switchHelp:
       'Phones send to the count that is open. Let them finish before you open another.',
     errors: {

@@ -16,7 +16,9 @@ export default {
     required: 'Section is required',
     tooLong: 'Section can have up to {{maxLength}} characters',
   },
+  countedByOther: '{{deviceName}} has already counted {{location}}',
   hasEntries: '{{location}} already has entries',
   invalidTag: 'To go to a section, key its area and section, as in /2/205',
   noNextSection: 'Section {{name}} has no next number. Type the next section.',
+  notInPlan: '{{location}} is not in the plan',
 } as const;

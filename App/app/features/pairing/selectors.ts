@@ -1,0 +1,19 @@
+import type { RootState } from '@app/redux/store';
+
+import { type FinalUpload, listFinalUploads, type Membership } from './slice';
+
+/** Null unless the device is paired with a combiner's visit. */
+export function selectMembership(state: RootState): Membership | null {
+  return state.pairing.membership;
+}
+
+export function selectIsPaired(state: RootState): boolean {
+  return state.pairing.membership !== null;
+}
+
+/** The final uploads that the paired visit has not confirmed, oldest first. */
+export function selectFinalUploads({ pairing }: RootState): FinalUpload[] {
+  return listFinalUploads(pairing).filter(
+    upload => upload.visitId === pairing.membership?.visitId,
+  );
+}
