@@ -7,7 +7,7 @@ import type { CountRecord } from '../schema';
 import { describeList } from './describeList';
 import { formatPages } from './formatPages';
 
-export const ASC_FIELD_WIDTHS = { area: 6, section: 6, code: 20, quantity: 8 };
+const ASC_FIELD_WIDTHS = { area: 6, section: 6, code: 20, quantity: 8 };
 type AscField = keyof typeof ASC_FIELD_WIDTHS;
 type AscRecord = Pick<CountRecord, AscField>;
 

@@ -61,7 +61,7 @@ function findTable(source: RowSource): PosTable | null {
 /** Skips a title, which is narrower than most rows. A table has at least two columns. */
 function findFirstFullRow(rows: Row[]): Row | undefined {
   const getWidth = ({ cells }: Row): number =>
-    cells.findLastIndex(cell => !isBlankCell(cell)) + 1;
+    cells.map(isBlankCell).lastIndexOf(false) + 1;
   const widths = rows
     .map(getWidth)
     .filter(width => width >= 2)

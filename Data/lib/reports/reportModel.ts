@@ -23,7 +23,7 @@ import { valueProduct } from '../valuation/valueEntry';
 import type { ReportSettings } from './reportSettings';
 
 /** One correction by a crew leader. The location is empty when it concerns a price. */
-export interface AdjustmentRow extends Location {
+interface AdjustmentRow extends Location {
   createdAt: number;
   /** Empty when the correction concerns a whole section. */
   code: string;
@@ -56,7 +56,7 @@ interface ProductSummary {
 
 export type ProductRow = ProductGroup<ProductSummary>;
 
-export interface LocationRow extends Location, Totals {}
+interface LocationRow extends Location, Totals {}
 
 /** Every figure of the workbook and of the printed report. */
 export interface ReportModel extends ReportSource {

@@ -7,7 +7,6 @@ export type PaperSize = (typeof PAPER_SIZES)[number];
 
 /** What the report's full list is valued at. With `none` there is no list. */
 export const LIST_BASES = ['none', 'cost', 'retail'] as const;
-export type ListBasis = (typeof LIST_BASES)[number];
 
 export const REPORT_TEXT_FIELDS = [
   'storeName',

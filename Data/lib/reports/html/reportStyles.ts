@@ -2,7 +2,7 @@ import type { PaperSize } from '../reportSettings';
 
 // Every length is in points. The stylesheet and the pagination share them.
 
-export interface Size {
+interface Size {
   width: number;
   height: number;
 }
