@@ -1,4 +1,5 @@
 import {
+  extractPairingText,
   formatPairingCode,
   hasPairingText,
   parsePairingCode,
@@ -26,6 +27,10 @@ it.each([
 ])('parses and removes a code %s', (_description, text, remainingText) => {
   expect(parsePairingCode(text)).toEqual(CODE);
   expect(removePairingText(text)).toBe(remainingText);
+});
+
+it('extracts a code from the text around it', () => {
+  expect(extractPairingText(`Ana${TEXT}12`)).toBe(TEXT);
 });
 
 it('recognizes every part of an interrupted scan that holds a digit', () => {

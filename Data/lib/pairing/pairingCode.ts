@@ -57,3 +57,7 @@ export function hasPairingText(text: string): boolean {
 export function removePairingText(text: string): string {
   return text.replace(PAIRING_TEXT, '');
 }
+
+export function extractPairingText(text: string): string {
+  return text.match(PAIRING_TEXT)?.join('') ?? '';
+}
