@@ -14,6 +14,7 @@ const TRANSFORMED_PACKAGES = [
   '@sayem314',
   '@shopify/flash-list',
   'content-disposition',
+  'country-to-currency',
   'immer',
   'react-redux',
   'saxen',

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { Portal } from 'react-native-paper';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-
-import { createLocalizer } from '@shelftally/data/i18n/localizer';
-import { en } from '@shelftally/data/i18n/translations/en';
 
 import {
   BottomBarProvider,
@@ -17,7 +15,8 @@ import { rejectStrayScan } from './features/inventory/thunks';
 import { NoticeToast } from './features/notices/components/NoticeToast';
 import { StoreGate } from './features/recovery/components/StoreGate';
 import { RecoveryScreen } from './features/recovery/screens/RecoveryScreen';
-import { LocalizerContext } from './i18n/LocalizerContext';
+import { CurrencyProvider } from './features/region/components/CurrencyProvider';
+import { LanguageProvider } from './i18n/LanguageProvider';
 import { getErrorLog } from './logger/errorLog';
 import { RootNavigator } from './navigation/RootNavigator';
 import { useAppDispatch } from './redux/hooks';
@@ -26,30 +25,33 @@ import type { Services } from './services/Services';
 import { ServicesContext, useServices } from './services/ServicesContext';
 import { ThemeProvider } from './theme/ThemeProvider';
 
-const localizer = createLocalizer({ language: 'en', translations: en });
-
 export function App({ services }: { services: Services }): ReactElement {
+  // The scan field's input renders in Portal.Host. Each ancestor of the host adds to the cost of every key.
   return (
-    <ServicesContext value={services}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <LocalizerContext value={localizer}>
-          <ThemeProvider>
-            <BottomBarProvider>
-              <DoubleTapGuard>
-                {/* Until the store opens, a rejected scan cannot be listed. */}
-                <StrayScanContext
-                  value={() => services.scanFeedback.playFeedback('error')}
-                >
-                  <StoreGate openStore={openAppStore}>
-                    <AppContent />
-                  </StoreGate>
-                </StrayScanContext>
-              </DoubleTapGuard>
-            </BottomBarProvider>
-          </ThemeProvider>
-        </LocalizerContext>
-      </SafeAreaProvider>
-    </ServicesContext>
+    <Portal.Host>
+      <ServicesContext value={services}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <LanguageProvider>
+            <ThemeProvider>
+              <BottomBarProvider>
+                <DoubleTapGuard>
+                  {/* Until the store opens, a rejected scan cannot be listed. */}
+                  <StrayScanContext
+                    value={() => services.scanFeedback.playFeedback('error')}
+                  >
+                    <StoreGate openStore={openAppStore}>
+                      <CurrencyProvider>
+                        <AppContent />
+                      </CurrencyProvider>
+                    </StoreGate>
+                  </StrayScanContext>
+                </DoubleTapGuard>
+              </BottomBarProvider>
+            </ThemeProvider>
+          </LanguageProvider>
+        </SafeAreaProvider>
+      </ServicesContext>
+    </Portal.Host>
   );
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { labelPatternListSchema } from './codes/labelPattern';
+import { currencySchema } from './currency/currency';
 import { encodeSchemaMessage } from './i18n/schemaMessages';
 import type { Pages } from './pages';
 
@@ -108,6 +109,8 @@ export const settingsSchema = z
     playSavedTone: z.boolean().default(true),
     labelPatterns: labelPatternListSchema.default([]),
     departments: z.array(departmentSchema).default([]),
+    /** Null until it is guessed or chosen. It is guessed only while the count is empty. */
+    currency: currencySchema.nullable().default(null),
     wifiHost: z.string().nullable().default(null),
     wifiPort: createRangeSchema(1, 65_535).nullable().default(null),
     currentArea: z.string().default(''),

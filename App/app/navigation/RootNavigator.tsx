@@ -13,6 +13,7 @@ import { IMPORT_EXPORT_SCREENS } from '@app/features/import-export/routes';
 import { INVENTORY_SCREENS } from '@app/features/inventory/routes';
 import { LICENCE_SCREENS } from '@app/features/licence/routes';
 import { MASTER_IMPORT_SCREENS } from '@app/features/master-import/routes';
+import { REGION_SCREENS } from '@app/features/region/routes';
 import { SCANNER_TEST_SCREENS } from '@app/features/scanner-test/routes';
 import { SETTINGS_SCREENS } from '@app/features/settings/routes';
 import { SHELF_CHECK_SCREENS } from '@app/features/shelf-check/routes';
@@ -34,6 +35,7 @@ export function RootNavigator(): ReactElement {
         {INVENTORY_SCREENS}
         {LICENCE_SCREENS}
         {MASTER_IMPORT_SCREENS}
+        {REGION_SCREENS}
         {SCANNER_TEST_SCREENS}
         {SETTINGS_SCREENS}
         {SHELF_CHECK_SCREENS}

@@ -8,6 +8,7 @@ import type { ImportExportRoutes } from '@app/features/import-export/routes';
 import type { InventoryRoutes } from '@app/features/inventory/routes';
 import type { LicenceRoutes } from '@app/features/licence/routes';
 import type { MasterImportRoutes } from '@app/features/master-import/routes';
+import type { RegionRoutes } from '@app/features/region/routes';
 import type { ScannerTestRoutes } from '@app/features/scanner-test/routes';
 import type { SettingsRoutes } from '@app/features/settings/routes';
 import type { ShelfCheckRoutes } from '@app/features/shelf-check/routes';
@@ -30,6 +31,7 @@ export type StackRoutes = {
   InventoryRoutes &
   LicenceRoutes &
   MasterImportRoutes &
+  RegionRoutes &
   ScannerTestRoutes &
   SettingsRoutes &
   ShelfCheckRoutes &

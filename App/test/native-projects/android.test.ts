@@ -1,5 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
 
+import { LANGUAGES } from '@shelftally/data/i18n/languages';
+
 import { displayName, name as appName } from '../../app.json';
 import { dependencies, version } from '../../package.json';
 import {
@@ -259,6 +261,16 @@ describe('resources', () => {
     const resourceBytes = readBytes(`${RESOURCE_DIRECTORY}/raw/${fileName}`);
     expect(resourceBytes.equals(readBytes(`assets/tones/${fileName}`))).toBe(
       true,
+    );
+  });
+});
+
+describe('locales_config.xml', () => {
+  it("offers every language in the system's per-app list", () => {
+    const { locale } = parseResource('xml/locales_config.xml')['locale-config'];
+    expect(application['android:localeConfig']).toBe('@xml/locales_config');
+    expect(locale.map(element => element['android:name'])).toEqual(
+      expect.arrayContaining(Object.keys(LANGUAGES)),
     );
   });
 });

@@ -2,6 +2,8 @@ import { existsSync, readdirSync } from 'node:fs';
 import plist from 'plist';
 import xcode from 'xcode';
 
+import { LANGUAGES } from '@shelftally/data/i18n/languages';
+
 import { displayName, name as appName } from '../../app.json';
 import { version } from '../../package.json';
 import {
@@ -17,6 +19,19 @@ import {
 
 const TARGET_DIRECTORY = 'ios/Shelftally';
 const CATALOG_DIRECTORY = `${TARGET_DIRECTORY}/Images.xcassets`;
+
+function getStringsPath(language) {
+  return `${TARGET_DIRECTORY}/${language}.lproj/InfoPlist.strings`;
+}
+
+function parseStrings(language) {
+  return Object.fromEntries(
+    readText(getStringsPath(language))
+      .trim()
+      .split('\n')
+      .map(line => /^"(\w+)" = "([^"]+)";$/.exec(line).slice(1)),
+  );
+}
 
 function parseAsset(assetName) {
   return JSON.parse(
@@ -55,6 +70,19 @@ describe('Info.plist', () => {
       NSLocalNetworkUsageDescription: expect.stringContaining(displayName),
       NSPhotoLibraryUsageDescription: expect.stringContaining(displayName),
     });
+  });
+
+  it.each(Object.keys(LANGUAGES))(
+    'has every usage description in %s',
+    language => {
+      expect(Object.keys(parseStrings(language))).toEqual(
+        Object.keys(info).filter(key => key.endsWith('UsageDescription')),
+      );
+    },
+  );
+
+  it('agrees with the English strings, which override it', () => {
+    expect(info).toMatchObject(parseStrings('en'));
   });
 
   it('allows plain HTTP to local hosts only', () => {
@@ -106,10 +134,14 @@ describe('project.pbxproj', () => {
   const { objects } = project.hash.project;
   const resourcePaths = project
     .pbxResourcesBuildPhaseObj()
-    .files.map(({ value }) => {
+    .files.flatMap(({ value }) => {
       const { fileRef } = objects.PBXBuildFile[value];
-      return resolvePath('ios', objects.PBXFileReference[fileRef].path);
-    });
+      // A localized resource is a group with one file for each language.
+      return objects.PBXVariantGroup[fileRef]?.children ?? { value: fileRef };
+    })
+    .map(({ value }) =>
+      resolvePath('ios', objects.PBXFileReference[value].path),
+    );
 
   it.each(['Debug', 'Release'])('sets the bundle ID in %s', configuration => {
     expect(
@@ -128,6 +160,13 @@ describe('project.pbxproj', () => {
     `${TARGET_DIRECTORY}/PrivacyInfo.xcprivacy`,
   ])('copies %s into the app', filePath => {
     expect(resourcePaths).toContain(resolvePath(filePath));
+  });
+
+  it.each(Object.keys(LANGUAGES))('is localized in %s', language => {
+    expect(project.getFirstProject().firstProject.knownRegions).toContain(
+      language,
+    );
+    expect(resourcePaths).toContain(resolvePath(getStringsPath(language)));
   });
 
   it('lists no missing resource', () => {

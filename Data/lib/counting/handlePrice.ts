@@ -1,7 +1,7 @@
 import { isNumeric } from '../codes/digits';
 import { createMessage } from '../i18n/message';
 import { MAX_DEPARTMENT_NUMBER } from '../schema';
-import { findAddedItem } from '../valuation/catalog';
+import { type CurrencyRules, findAddedItem } from '../valuation/catalog';
 import { findProduct, type Product } from '../valuation/findProduct';
 import { formatPriceLineCode } from '../valuation/priceLine';
 import {
@@ -15,7 +15,11 @@ import {
   amendNewestEntry,
   getQuantityRules,
 } from './handleQuantity';
-import { parseKeyedPrice, splitPriceLine } from './keyedPrice';
+import {
+  parseKeyedPrice,
+  type PriceErrorCause,
+  splitPriceLine,
+} from './keyedPrice';
 import { parseQuantity } from './quantity';
 import { describeRejectionReason, type RejectionReason } from './rejectedScan';
 import { rejectLine, rejectPendingInput } from './rejectLine';
@@ -84,11 +88,7 @@ export function handlePriceLine(
   const parts = splitPriceLine(text);
   const price = parseKeyedPrice(parts?.priceText ?? text, currencyDecimals);
   if ('cause' in price) {
-    return rejectPriceLine({
-      kind: 'invalidPrice',
-      cause: price.cause,
-      currencyDecimals,
-    });
+    return rejectPriceLine(createPriceRejection(price.cause, context.catalog));
   }
   const item: ScannedItem = {
     code: formatPriceLineCode({ departmentNumber, unitPrice: price.unitPrice }),
@@ -122,11 +122,9 @@ export function priceNewestItem(
     if ('cause' in price) {
       return rejectInput(
         state,
-        describeRejectionReason({
-          kind: 'invalidPrice',
-          cause: price.cause,
-          currencyDecimals,
-        }),
+        describeRejectionReason(
+          createPriceRejection(price.cause, context.catalog),
+        ),
       );
     }
     const item = {
@@ -137,6 +135,19 @@ export function priceNewestItem(
     };
     return { state, outcomes: [{ kind: 'upsertAddedItem', item }] };
   });
+}
+
+/** Under a guess of no decimals, `249` is still rejected, and the reason says how to allow it. */
+function createPriceRejection(
+  cause: PriceErrorCause,
+  { currencyDecimals, displayDecimals }: CurrencyRules,
+): RejectionReason {
+  const isDueToGuess = cause === 'noSeparator' && displayDecimals === 0;
+  return {
+    kind: 'invalidPrice',
+    cause: isDueToGuess ? 'unconfirmedCurrency' : cause,
+    currencyDecimals,
+  };
 }
 
 /** True when the master or the code itself gives the price, so that an added item's would be ignored. */

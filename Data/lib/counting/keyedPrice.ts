@@ -1,11 +1,13 @@
+import type { CurrencyRules } from '../valuation/catalog';
 import { type Price, PRICE_DECIMALS } from '../valuation/money';
 
 export const PRICE_ERROR_CAUSES = [
   'noSeparator',
   'tooManyDecimals',
   'malformed',
+  'unconfirmedCurrency',
 ] as const;
-type PriceErrorCause = (typeof PRICE_ERROR_CAUSES)[number];
+export type PriceErrorCause = (typeof PRICE_ERROR_CAUSES)[number];
 
 const KEYED_PRICE = /^(?=.*\d)(\d{0,10})(?:[.,](\d*))?$/;
 const PRICE_LINE = /^([\d.,]+)\*(.*)$/;
@@ -51,9 +53,11 @@ export function isShapedLikePriceLine(
 /** True when a price line follows an operator. Without Enter, `*24` and `1.99*6` are `*241.99*6`. */
 export function hasJoinedPriceLine(
   text: string,
-  currencyDecimals: number,
+  { currencyDecimals, labelDecimals }: CurrencyRules,
 ): boolean {
-  return JOINED_PRICE_LINE.exec(text)?.[1]?.length === currencyDecimals;
+  const decimalCount = JOINED_PRICE_LINE.exec(text)?.[1]?.length;
+  // Under a guess of three decimals, `labelDecimals` is 2, and the store's prices can have either.
+  return decimalCount === currencyDecimals || decimalCount === labelDecimals;
 }
 
 /** The price that help texts show: 2.49, or 249 in a currency without decimals. */

@@ -98,7 +98,7 @@ function handleJoinedPriceLine(
   context: CountingContext,
 ): Transition | null {
   return state.priceDepartmentNumber !== null &&
-    hasJoinedPriceLine(text, context.catalog.currencyDecimals)
+    hasJoinedPriceLine(text, context.catalog)
     ? rejectLine(state, text, { kind: 'joinedPriceLine' }, context)
     : null;
 }

@@ -4,7 +4,12 @@ import { weakMapMemoize } from 'reselect';
 import { DEFAULT_CURRENCY_DECIMALS } from '../valuation/catalog';
 import type { Amount, Price } from '../valuation/money';
 import { createMessage, type DisplayText } from './message';
-import { createNumberFormats, type NumberFormats } from './numberFormats';
+import {
+  createNumberFormats,
+  getSeparators,
+  type NumberFormats,
+  type Separators,
+} from './numberFormats';
 import type { TextArguments, TextKey } from './textKeys';
 import { createTimeFormats, type TimeFormats } from './timeFormats';
 
@@ -17,13 +22,18 @@ export interface LocalizerOptions {
   /** The language of `translations`, which selects the plural rules. */
   language: string;
   translations: Translations;
-  /** The region of numbers and times. The default is the system's. */
+  /** The BCP 47 tag of the region, for numbers and times. */
   locale?: string;
+  /** A device's own setting, which overrides the separators of `locale`. */
+  separators?: Separators;
+  /** A catalog's `displayDecimals`. */
+  displayDecimals?: number;
   currencyDecimals?: number;
 }
 
 /** Turns keys, messages and figures into the text that users read. */
 export interface Localizer extends NumberFormats, TimeFormats {
+  options: LocalizerOptions;
   t<Key extends TextKey>(key: Key, ...values: TextArguments<Key>): string;
   formatText(text: DisplayText): string;
   /** Null is shown as "n/a", here and in `formatPrice`. */
@@ -31,14 +41,20 @@ export interface Localizer extends NumberFormats, TimeFormats {
   formatPrice(price: Price | null): string;
 }
 
-export function createLocalizer({
-  language,
-  translations,
-  locale,
-  currencyDecimals = DEFAULT_CURRENCY_DECIMALS,
-}: LocalizerOptions): Localizer {
-  const numberFormats = createNumberFormats(locale, currencyDecimals);
-  const timeFormats = createTimeFormats(locale);
+export function createLocalizer(options: LocalizerOptions): Localizer {
+  const {
+    language,
+    translations,
+    locale = language,
+    separators = getSeparators(locale),
+    currencyDecimals = DEFAULT_CURRENCY_DECIMALS,
+    displayDecimals = currencyDecimals,
+  } = options;
+  const numberFormats = createNumberFormats(language, locale, separators, {
+    currencyDecimals,
+    displayDecimals,
+  });
+  const timeFormats = createTimeFormats(language, locale);
 
   const i18n = createInstance();
   // With `resources`, init completes synchronously.
@@ -75,12 +91,14 @@ export function createLocalizer({
       ]),
     );
     const count = typeof replace.count === 'number' ? replace.count : undefined;
-    return i18n.t(text.code, { count, replace });
+    // Spanish, French and Portuguese select `_many` for whole millions, which a catalog can omit.
+    return i18n.t([text.code, `${text.code}_other`], { count, replace });
   }
 
   return {
     ...numberFormats,
     ...timeFormats,
+    options,
     t: (key, ...values) => formatText(createMessage(key, ...values)),
     formatText,
     formatAmount: amount =>

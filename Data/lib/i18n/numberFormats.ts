@@ -6,10 +6,14 @@ import {
   PRICE_DECIMALS,
   QUANTITY_DECIMALS,
 } from '../valuation/money';
+import { findRegionCode } from './regionCode';
 
-export interface NumberFormats {
+export interface Separators {
   decimalSeparator: string;
   groupingSeparator: string;
+}
+
+export interface NumberFormats extends Separators {
   /** Formats a count or a quantity. */
   formatNumber(value: number): string;
   /** Formats a ratio: 0.125 is 12.5%. */
@@ -20,19 +24,45 @@ export interface NumberFormats {
   formatPrice(price: Price): string;
 }
 
+interface MoneyDecimals {
+  currencyDecimals: number;
+  displayDecimals: number;
+}
+
+/** Returns the separators that `locale` uses with Latin digits. */
+export function getSeparators(locale: string): Separators {
+  const separators = new Intl.NumberFormat(locale, { numberingSystem: 'latn' })
+    .format(12_345.6)
+    .replace(/\d/g, '');
+  return {
+    decimalSeparator: separators.slice(-1),
+    groupingSeparator: separators.slice(0, -1),
+  };
+}
+
 /** Creating an Intl formatter is slow on Hermes, so each is created once, here. */
 export function createNumberFormats(
-  locale: string | undefined,
-  currencyDecimals: number,
+  language: string,
+  locale: string,
+  { decimalSeparator, groupingSeparator }: Separators,
+  { currencyDecimals, displayDecimals }: MoneyDecimals,
 ): NumberFormats {
-  const numberFormat = new Intl.NumberFormat(locale, {
-    maximumFractionDigits: QUANTITY_DECIMALS,
-  });
-  const percentFormat = new Intl.NumberFormat(locale, {
+  // An English format gives Latin digits, as on the keypad. Its separators are then replaced.
+  const digitFormat = new Intl.NumberFormat(
+    findRegionCode(locale) === 'IN' ? 'en-IN' : 'en-US',
+    { maximumFractionDigits: QUANTITY_DECIMALS },
+  );
+  const percentTemplate = new Intl.NumberFormat(language, {
     style: 'percent',
-    maximumFractionDigits: 2,
-  });
-  const decimalSeparator = numberFormat.format(1.5).charAt(1);
+  }).format(0);
+
+  function formatNumber(value: number): string {
+    return digitFormat
+      .format(value)
+      .replace(/[.,]/g, separator =>
+        separator === '.' ? decimalSeparator : groupingSeparator,
+      );
+  }
 
   // A number cannot hold every amount, so Intl formats only the integer part.
   function formatDigits(amount: Amount, maxDecimals: number): string {
@@ -41,18 +71,20 @@ export function createNumberFormats(
       currencyDecimals,
       maxDecimals,
     );
-    const fraction = fractionDigits && decimalSeparator + fractionDigits;
-    return sign + numberFormat.format(Number(integerDigits)) + fraction;
+    const hasFraction = displayDecimals > 0 || Number(fractionDigits) > 0;
+    const fraction = hasFraction ? decimalSeparator + fractionDigits : '';
+    return sign + formatNumber(Number(integerDigits)) + fraction;
   }
 
   return {
     decimalSeparator,
-    groupingSeparator: numberFormat
-      .format(1_000_000)
-      .replace(/\d/g, '')
-      .charAt(0),
-    formatNumber: value => numberFormat.format(value),
-    formatPercent: ratio => percentFormat.format(ratio),
+    groupingSeparator,
+    formatNumber,
+    formatPercent: ratio =>
+      percentTemplate.replace(
+        '0',
+        formatNumber(Number((ratio * 100).toFixed(2))),
+      ),
     formatAmount: amount => formatDigits(amount, currencyDecimals),
     formatPrice: price => formatDigits(convertToAmount(price), PRICE_DECIMALS),
   };

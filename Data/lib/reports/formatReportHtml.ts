@@ -48,7 +48,7 @@ export function* formatReportHtml(
     frame.formatPage(body, index + 1, bodies.length),
   );
   return `<!doctype html>
-<html lang="${localizer.t('report.languageTag')}">
+<html lang="${localizer.options.language}">
 <head>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${REPORT_CONTENT_SECURITY_POLICY}">

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { languageChoiceSchema } from '../i18n/languages';
 import { encodeSchemaMessage } from '../i18n/schemaMessages';
 
 export const PAPER_SIZES = ['a4', 'letter'] as const;
@@ -42,6 +43,8 @@ export const reportSettingsSchema = z.object({
   /** Null until the user chooses one; see `getPaperSize`. */
   paperSize: z.enum(PAPER_SIZES).nullable().default(null),
   listBasis: z.enum(LIST_BASES).default('none'),
+  /** Null for the language of the screen. */
+  language: languageChoiceSchema,
 });
 export type ReportSettings = z.infer<typeof reportSettingsSchema>;
 

@@ -9,16 +9,24 @@ import type { AddedItem, Department } from '../schema';
 
 export const DEFAULT_CURRENCY_DECIMALS = 2;
 
-/** What values a count, besides its item master. */
-export interface Pricing {
+/** What the currency decides. The three differ only while it is a guess; see `getCurrencyRules`. */
+export interface CurrencyRules {
+  /** What prices and amounts are rounded to, and how many decimals a keyed price can have. */
   currencyDecimals: number;
+  /** With 0, a screen omits a fraction of zero. */
+  displayDecimals: number;
+  /** How many digits of a scale label's price are decimals. */
+  labelDecimals: number;
+}
+
+/** What values a count, besides its item master. */
+export interface Pricing extends CurrencyRules {
   departments: readonly Department[];
   addedItems: readonly AddedItem[];
 }
 
 /** Everything that `valueEntry` reads. Totals are memoized by its reference. */
-export interface Catalog extends MasterIndex {
-  currencyDecimals: number;
+export interface Catalog extends MasterIndex, CurrencyRules {
   departmentNamesByNumber: ReadonlyMap<number, string>;
   marginsByDepartmentName: ReadonlyMap<string, number | undefined>;
   /** Keyed by `getItemKey`. */
@@ -29,6 +37,8 @@ export function createCatalog(
   masterIndex: MasterIndex,
   {
     currencyDecimals = DEFAULT_CURRENCY_DECIMALS,
+    displayDecimals = currencyDecimals,
+    labelDecimals = currencyDecimals,
     departments = [],
     addedItems = [],
   }: Partial<Pricing> = {},
@@ -42,6 +52,8 @@ export function createCatalog(
   return {
     ...masterIndex,
     currencyDecimals,
+    displayDecimals,
+    labelDecimals,
     departmentNamesByNumber: new Map(
       departments.map(({ number, name }) => [number, resolveName(name)]),
     ),

@@ -119,7 +119,7 @@ function createLabelProduct(
       unitCount: label.value / 1000,
     };
   }
-  const labelPrice = convertMinorUnits(label.value, currencyDecimals);
+  const labelPrice = convertMinorUnits(label.value, catalog.labelDecimals);
   return {
     ...product,
     source: 'scaleLabel',

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
 import { createLocalizer } from '../i18n/localizer';
-import { createNumberFormats } from '../i18n/numberFormats';
 import { en } from '../i18n/translations/en';
 import { convertMinorUnits } from './money';
 import {
@@ -44,10 +43,12 @@ describe('parseTypedAmount', () => {
   )(
     'parses what %s prints with %i currency decimals',
     (locale, currencyDecimals) => {
-      const { formatPrice, decimalSeparator } = createNumberFormats(
+      const { formatPrice, decimalSeparator } = createLocalizer({
+        language: 'en',
+        translations: en,
         locale,
         currencyDecimals,
-      );
+      });
       fc.assert(
         fc.property(fc.integer(), minorUnits => {
           const value = convertMinorUnits(minorUnits, currencyDecimals);
@@ -113,7 +114,11 @@ describe('parseTypedQuantity', () => {
   });
 
   it.each(LOCALES)('parses a decimal quantity as %s prints it', locale => {
-    const { formatNumber, decimalSeparator } = createNumberFormats(locale, 2);
+    const { formatNumber, decimalSeparator } = createLocalizer({
+      language: 'en',
+      translations: en,
+      locale,
+    });
     const format = { decimalSeparator, allowDecimalQuantities: true };
     fc.assert(
       fc.property(fc.nat(), thousandths => {

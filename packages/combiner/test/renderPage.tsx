@@ -3,6 +3,7 @@ import {
   configure,
   render,
   screen,
+  waitFor,
   within,
 } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
@@ -59,4 +60,8 @@ export async function submitDialog(user, textsByLabel, buttonName = 'Save') {
 export async function clickText(user, text) {
   const [element] = await screen.findAllByText(text);
   await user.click(element);
+}
+
+export async function waitForQueries() {
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }

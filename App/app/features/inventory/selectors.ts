@@ -7,6 +7,7 @@ import {
 } from '@shelftally/data/counting/countingState';
 import { getCurrentLocation } from '@shelftally/data/counting/handleLocation';
 import type { RejectedScan } from '@shelftally/data/counting/rejectedScan';
+import { getCurrencyRules } from '@shelftally/data/currency/currencyRules';
 import { applyTrialLimit } from '@shelftally/data/licence/trialLimit';
 import {
   arePagesIdentical,
@@ -22,7 +23,10 @@ import { createCatalog } from '@shelftally/data/valuation/catalog';
 
 import { selectMasterIndex } from '@app/features/item-master/selectors';
 import { selectIsUnlocked } from '@app/features/licence/selectors';
-import { selectSettings } from '@app/features/settings/selectors';
+import {
+  selectCurrency,
+  selectSettings,
+} from '@app/features/settings/selectors';
 import type { RootState } from '@app/redux/store';
 
 export const selectAddedItems = createSelector(
@@ -35,9 +39,14 @@ export const selectCatalog = createSelector(
     selectMasterIndex,
     (state: RootState) => selectSettings(state).departments,
     selectAddedItems,
+    selectCurrency,
   ],
-  (masterIndex, departments, addedItems) =>
-    createCatalog(masterIndex, { departments, addedItems }),
+  (masterIndex, departments, addedItems, currency) =>
+    createCatalog(masterIndex, {
+      ...getCurrencyRules(currency, masterIndex.master.pages),
+      departments,
+      addedItems,
+    }),
 );
 
 export function selectEntryPages(state: RootState): Pages<Entry> {

@@ -170,6 +170,10 @@ export const inventorySlice = createSlice({
       state.exportedRevision = payload.revision;
       state.fullExportTime = payload.time;
     },
+    /** Dispatched when the same entries get another total, so that an earlier export is outdated. */
+    recordRevaluation: state => {
+      state.revision += 1;
+    },
     setLastExportedAt: (state, action: PayloadAction<number>) => {
       state.lastExportedAt = action.payload;
     },
@@ -200,6 +204,7 @@ export const {
   editEntry,
   endKeypadAmendments,
   recordFullExport,
+  recordRevaluation,
   renameScope,
   replaceReferences,
   setCountedDepartments,

@@ -1,3 +1,4 @@
+import { getImportCurrency } from '@shelftally/data/currency/currencyRules';
 import { createMessage, type DisplayText } from '@shelftally/data/i18n/message';
 import { InputError } from '@shelftally/data/InputError';
 import type { ImportOptions } from '@shelftally/data/item-master/import/importOptions';
@@ -13,6 +14,7 @@ import {
 import type { TextEncoding } from '@shelftally/data/tables/decodeText';
 import { checkFileSize } from '@shelftally/data/tables/limits';
 
+import { selectCurrency } from '@app/features/settings/selectors';
 import { type BatchOptions, runInBatches } from '@app/jobs/runInBatches';
 import { getErrorLog } from '@app/logger/errorLog';
 import type { AppThunk } from '@app/redux/store';
@@ -43,6 +45,7 @@ export function parsePickedFile(
         batchOptions,
       );
       const context: ImportContext = {
+        currency: getImportCurrency(selectCurrency(getState())),
         layouts: getState().columnLayouts.layouts,
       };
       const masterImport =

@@ -168,6 +168,8 @@ it('waits for a slow read, however long it takes', async () => {
   services.keyValueStore.getMany = keys =>
     new Promise(resolve => setTimeout(() => resolve(getMany(keys)), 60_000));
   await launchApp(services);
+  // The language, the manifests and the pages are read in turn.
+  await advanceTime(60_000);
   await advanceTime(119_000);
   expect(screen.getByText('Opening your count…')).toBeOnTheScreen();
   await advanceTime(1000);

@@ -1,3 +1,4 @@
+import { validateLabelCurrency } from '@shelftally/data/currency/currencyRules';
 import type { Message } from '@shelftally/data/i18n/message';
 import { decodeSchemaMessage } from '@shelftally/data/i18n/schemaMessages';
 import { type Settings, settingsSchema } from '@shelftally/data/schema';
@@ -28,11 +29,13 @@ export function updateSettings(
 /** Saves `text` as a normalized pattern and returns null, or returns the reason. */
 export function addLabelPattern(text: string): AppThunk<Message | null> {
   return (dispatch, getState) => {
-    const { labelPatterns } = selectSettings(getState());
+    const { labelPatterns, currency } = selectSettings(getState());
     const result = appendLabelPattern(labelPatterns, text);
-    return 'error' in result
-      ? result.error
-      : dispatch(updateSettings(result.changes));
+    if ('error' in result) return result.error;
+    return (
+      validateLabelCurrency(currency, result.changes.labelPatterns.slice(-1)) ??
+      dispatch(updateSettings(result.changes))
+    );
   };
 }
 

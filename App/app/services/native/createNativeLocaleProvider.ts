@@ -5,7 +5,11 @@ import {
   getNumberFormatSettings,
 } from 'react-native-localize';
 
+import type { Separators } from '@shelftally/data/i18n/numberFormats';
+
 import type { LocaleProvider } from '../LocaleProvider';
+
+const ARABIC_DECIMAL_SEPARATOR = '\u066b';
 
 export function createNativeLocaleProvider(): LocaleProvider {
   return {
@@ -20,11 +24,19 @@ export function createNativeLocaleProvider(): LocaleProvider {
         regionTag: restoreRegionCode(
           `${locales[0]?.languageCode ?? 'en'}-${getCountry()}`,
         ),
-        ...getNumberFormatSettings(),
+        ...getLatinSeparators(),
         currencyCode,
       };
     },
   };
+}
+
+/** The app shows Latin digits, with which Arabic and Persian use the point and the comma. */
+function getLatinSeparators(): Separators {
+  const separators = getNumberFormatSettings();
+  return separators.decimalSeparator === ARABIC_DECIMAL_SEPARATOR
+    ? { decimalSeparator: '.', groupingSeparator: ',' }
+    : separators;
 }
 
 /** The library reports Latin America (419) as `UN`, for which `Intl` uses Spain's formats. */

@@ -5,7 +5,11 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import { getCountry, getLocales } from 'react-native-localize';
+import {
+  getCountry,
+  getLocales,
+  getNumberFormatSettings,
+} from 'react-native-localize';
 
 import { createNativeServices } from './createNativeServices';
 
@@ -17,10 +21,10 @@ jest.mock('react-native-localize', () => ({
   getCountry: jest.fn(),
   getCurrencies: () => ['EUR', 'GBP'],
   getLocales: jest.fn(),
-  getNumberFormatSettings: () => ({
+  getNumberFormatSettings: jest.fn(() => ({
     decimalSeparator: ',',
     groupingSeparator: '.',
-  }),
+  })),
 }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest'),
@@ -110,6 +114,18 @@ describe('localeProvider', () => {
       decimalSeparator: ',',
       groupingSeparator: '.',
       currencyCode: 'EUR',
+    });
+  });
+
+  it('replaces Arabic separators with those of Latin digits', () => {
+    getLocales.mockReturnValue([{ languageCode: 'ar', languageTag: 'ar-KW' }]);
+    getNumberFormatSettings.mockReturnValueOnce({
+      decimalSeparator: '\u066b',
+      groupingSeparator: '\u066c',
+    });
+    expect(services.localeProvider.getLocale()).toMatchObject({
+      decimalSeparator: '.',
+      groupingSeparator: ',',
     });
   });
 

@@ -8,6 +8,7 @@ import combinerReview from './en/combinerReview';
 import common from './en/common';
 import components from './en/components';
 import crew from './en/crew';
+import currencyCommands from './en/currencyCommands';
 import departments from './en/departments';
 import entryEditing from './en/entryEditing';
 import exporting from './en/exporting';
@@ -22,6 +23,7 @@ import navigation from './en/navigation';
 import notices from './en/notices';
 import posFile from './en/posFile';
 import recovery from './en/recovery';
+import region from './en/region';
 import report from './en/report';
 import scannerTest from './en/scannerTest';
 import settings from './en/settings';
@@ -29,10 +31,8 @@ import shelfCheck from './en/shelfCheck';
 import startCommand from './en/startCommand';
 import totals from './en/totals';
 
-/** The text catalog: everything that users read, in English. */
-export const en = {
-  checkMasterCommand,
-  combinerCommands,
+/** The namespaces that every language has. */
+const translations = {
   combinerDevices,
   combinerExport,
   combinerMaster,
@@ -55,10 +55,21 @@ export const en = {
   notices,
   posFile,
   recovery,
+  region,
   report,
   scannerTest,
   settings,
   shelfCheck,
-  startCommand,
   totals,
+};
+
+export default translations;
+
+/** The whole text catalog. The commands' output exists only in English. */
+export const en = {
+  ...translations,
+  checkMasterCommand,
+  combinerCommands,
+  currencyCommands,
+  startCommand,
 };

@@ -201,3 +201,29 @@ describe('the error', () => {
     expect(getThrownText(() => checkFile())).toMatch('100 MB');
   });
 });
+
+describe('--currency', () => {
+  it.each([
+    ['kwd', '0.125', '0.125'],
+    ['EUR', '0.125', '0.13'],
+    ['JPY', '198', '198.00'],
+  ])('%s loads %s as %s', (code, priceText, price) => {
+    expect(readItems(`1,Bread,${priceText}`, '--currency', code)).toMatchObject(
+      [{ price }],
+    );
+  });
+
+  it('asks whether 1.350 is 1350 in dinars', () => {
+    expect(
+      getThrownText(() =>
+        readItems('1;Milk;1.350\n2;Oil;18,5\n3;Tea;2,25', '--currency', 'KWD'),
+      ),
+    ).toContain('--decimal');
+  });
+
+  it('rejects a code that is no currency', () => {
+    expect(() => readItems('1,Bread,2', '--currency', 'yen')).toThrow(
+      'Use an ISO 4217 code',
+    );
+  });
+});

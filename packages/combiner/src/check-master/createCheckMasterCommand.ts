@@ -1,8 +1,10 @@
 import { Command } from 'commander';
 
+import { getCurrencyDecimals } from '@shelftally/data/currency/currency';
 import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
 
 import { resolveArgumentPath } from '../commandLine';
+import { createCurrencyOption } from '../currencyOption';
 import { checkImportLoads } from './blockedImport';
 import { formatJsonReport, formatTextReport } from './formatReport';
 import { importMasterFile } from './importMasterFile';
@@ -28,6 +30,7 @@ export function createCheckMasterCommand(
       t('checkMasterCommand.fileArgument'),
       resolveArgumentPath,
     );
+  command.addOption(createCurrencyOption());
   addFormatOptions(command);
   command.option('--json', t('checkMasterCommand.options.json'));
   addColumnOptions(command);
@@ -36,6 +39,8 @@ export function createCheckMasterCommand(
     const masterImport = importMasterFile(filePath, options);
     checkImportLoads(masterImport);
     const formatReport = options.json ? formatJsonReport : formatTextReport;
-    printReport(formatReport(masterImport));
+    printReport(
+      formatReport(masterImport, getCurrencyDecimals(options.currency ?? null)),
+    );
   });
 }

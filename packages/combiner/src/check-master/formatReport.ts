@@ -11,7 +11,6 @@ import {
   type RowIssueKind,
   type RowReport,
 } from '@shelftally/data/item-master/import/rowReport';
-import { DEFAULT_CURRENCY_DECIMALS } from '@shelftally/data/valuation/catalog';
 import { type Price, roundPrice } from '@shelftally/data/valuation/money';
 import { formatPlainPrice } from '@shelftally/data/valuation/plainFormat';
 
@@ -20,17 +19,16 @@ import { formatSection, joinSections } from './formatSection';
 const { t, formatText } = englishLocalizer;
 
 /** An item has only the fields that its row gave it. `price` is null for "No price". */
-export function formatJsonReport({
-  pages,
-  report,
-  duplicateCount,
-}: MasterImport): string {
+export function formatJsonReport(
+  { pages, report, duplicateCount }: MasterImport,
+  currencyDecimals: number,
+): string {
   const items = pages
     .flat()
     .map(({ code, description, unitPrice, unitCost, ...otherFields }) => ({
       code,
       description,
-      price: formatSellingPrice(unitPrice),
+      price: formatSellingPrice(unitPrice, currencyDecimals),
       cost: unitCost === undefined ? undefined : formatPlainPrice(unitCost),
       ...otherFields,
     }));
@@ -48,12 +46,16 @@ export function formatJsonReport({
   });
 }
 
-export function formatTextReport(masterImport: MasterImport): string {
+export function formatTextReport(
+  masterImport: MasterImport,
+  currencyDecimals: number,
+): string {
   const { pages, loadedCount, duplicateCount, report } = masterImport;
   const firstRows = takePreviewItems(pages).map(item => [
     item.code,
     item.description,
-    formatSellingPrice(item.unitPrice) ?? t('common.notAvailable'),
+    formatSellingPrice(item.unitPrice, currencyDecimals) ??
+      t('common.notAvailable'),
   ]);
   return joinSections([
     formatSection(
@@ -88,10 +90,13 @@ export function formatIssues(report: RowReport, kind: RowIssueKind): string {
   );
 }
 
-function formatSellingPrice(unitPrice: Price | undefined): string | null {
+function formatSellingPrice(
+  unitPrice: Price | undefined,
+  currencyDecimals: number,
+): string | null {
   return unitPrice === undefined
     ? null
-    : formatPlainPrice(roundPrice(unitPrice, DEFAULT_CURRENCY_DECIMALS));
+    : formatPlainPrice(roundPrice(unitPrice, currencyDecimals));
 }
 
 function describeChoices(setup: ImportSetup): string[][] {

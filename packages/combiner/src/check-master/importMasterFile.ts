@@ -1,6 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 
 import { runToCompletion } from '@shelftally/data/batchJob';
+import { getImportCurrency } from '@shelftally/data/currency/currencyRules';
 import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
 import { createMessage } from '@shelftally/data/i18n/message';
 import { InputError } from '@shelftally/data/InputError';
@@ -46,17 +47,22 @@ export function importMasterFile(
     readMasterFile(readBytes(filePath), options.encoding),
   );
   return runToCompletion(
-    parseItemMaster(file, {
-      ...resolveReferences(file, options),
-      encoding: options.encoding,
-      decimalSeparator: options.decimal && SEPARATORS_BY_NAME[options.decimal],
-      // --decimal states how prices are written, so it rules out cents.
-      hasCentPrices: options.cents ?? (options.decimal && false),
-      addsRepeatedStock: options.addStock,
-      hasHeader: options.header,
-      omitsCheckDigits:
-        options.checkDigits === undefined ? undefined : !options.checkDigits,
-    }),
+    parseItemMaster(
+      file,
+      {
+        ...resolveReferences(file, options),
+        encoding: options.encoding,
+        decimalSeparator:
+          options.decimal && SEPARATORS_BY_NAME[options.decimal],
+        // --decimal states how prices are written, so it rules out cents.
+        hasCentPrices: options.cents ?? (options.decimal && false),
+        addsRepeatedStock: options.addStock,
+        hasHeader: options.header,
+        omitsCheckDigits:
+          options.checkDigits === undefined ? undefined : !options.checkDigits,
+      },
+      { currency: getImportCurrency(options.currency ?? null) },
+    ),
   );
 }
 

@@ -1,5 +1,6 @@
 import { type Command, InvalidArgumentError, Option } from 'commander';
 
+import type { Currency } from '@shelftally/data/currency/currency';
 import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
 import {
   MASTER_FIELDS,
@@ -26,6 +27,7 @@ export interface MasterFileOptions extends Partial<
   Record<MasterField, string>
 > {
   encoding: TextEncoding;
+  currency?: Currency;
   sheet?: string;
   decimal?: keyof typeof SEPARATORS_BY_NAME;
   cents?: boolean;

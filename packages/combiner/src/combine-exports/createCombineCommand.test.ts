@@ -208,3 +208,13 @@ describe.each([
     });
   });
 });
+
+it('values with the decimals of --currency', async () => {
+  const masterFile = createFile('dinars.csv', `${LABEL},Bread,0.124`);
+  const { rows } = await combineToSummary(
+    firstFile,
+    `--master=${masterFile}`,
+    '--currency=KWD',
+  );
+  expect(rows).toEqual([`${LABEL},Bread,2,0.124,0.248`]);
+});

@@ -3,6 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import { Command, InvalidArgumentError, Option } from 'commander';
 
 import { type BatchJob, runToCompletion } from '@shelftally/data/batchJob';
+import { getCurrencyRules } from '@shelftally/data/currency/currencyRules';
 import {
   EXPORT_MODES,
   type ExportMode,
@@ -24,6 +25,7 @@ import {
 import type { CombinedCount } from '../combining/combineUploads';
 import { CONFLICT_RESOLVERS } from '../combining/conflicts';
 import { resolveArgumentPath } from '../commandLine';
+import { createCurrencyOption } from '../currencyOption';
 import { hasErrorCode } from '../errors';
 import {
   COMBINED_FORMATS,
@@ -96,6 +98,7 @@ export function createCombineCommand(
       t('combinerCommands.help.labelPattern'),
       collectLabelPattern,
     )
+    .addOption(createCurrencyOption())
     .optionsGroup(t('combinerCommands.help.masterGroup'));
   addFormatOptions(command);
   addColumnOptions(command);
@@ -106,6 +109,7 @@ export function createCombineCommand(
       const master = loadMaster(options, printNote);
       const catalog = createCatalog(
         createMasterIndex(master, options.labelPattern ?? []),
+        getCurrencyRules(options.currency ?? null, master.pages),
       );
       const count = await combineFiles(files, options, printNote);
       const chunks = runToCompletion(formatCount(count, catalog));

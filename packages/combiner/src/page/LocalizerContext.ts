@@ -1,15 +1,11 @@
-import { createContext, useContext } from 'react';
+import { createContext, use } from 'react';
 
-import {
-  createLocalizer,
-  type Localizer,
-} from '@shelftally/data/i18n/localizer';
-import { en } from '@shelftally/data/i18n/translations/en';
+import type { Localizer } from '@shelftally/data/i18n/localizer';
 
-const LocalizerContext = createContext(
-  createLocalizer({ language: 'en', translations: en }),
-);
+export const LocalizerContext = createContext<Localizer | null>(null);
 
 export function useLocalizer(): Localizer {
-  return useContext(LocalizerContext);
+  const localizer = use(LocalizerContext);
+  if (!localizer) throw new Error('useLocalizer requires a LocalizerContext');
+  return localizer;
 }

@@ -5,6 +5,7 @@ import { OverviewContext, useOverviewPolling } from './api/queries';
 import { ErrorBanner } from './components/NoticeBanner';
 import { ErrorFallback } from './ErrorFallback';
 import { useLocalizer } from './LocalizerContext';
+import { CurrencyProvider } from './region/CurrencyProvider';
 import { findScreen } from './screens/screens';
 import { SectionScreen } from './screens/section/SectionScreen';
 import { Sidebar } from './Sidebar';
@@ -25,7 +26,9 @@ export function Shell(): ReactNode {
         <ErrorBanner error={error} />
         <ErrorBoundary FallbackComponent={ErrorFallback}>
           {overview !== undefined && (
-            <OverviewContext value={overview}>{content}</OverviewContext>
+            <OverviewContext value={overview}>
+              <CurrencyProvider>{content}</CurrencyProvider>
+            </OverviewContext>
           )}
         </ErrorBoundary>
       </>

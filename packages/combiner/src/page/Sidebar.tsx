@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { Overview } from '../server/createVisitApi';
 import iconUrl from './icon.svg';
 import { useLocalizer } from './LocalizerContext';
+import { LanguageRow } from './region/LanguageProvider';
 import { type Screen, SCREEN_GROUPS } from './screens/screens';
 
 interface Props {
@@ -40,6 +41,7 @@ export function Sidebar({ currentScreen, overview }: Props): ReactNode {
           ))}
         </nav>
       )}
+      <LanguageRow />
     </header>
   );
 }

@@ -1,9 +1,8 @@
 import { weakMapMemoize } from 'reselect';
 
-import {
-  createMasterIndex,
-  type MasterIndex,
-} from '@shelftally/data/item-master/masterIndex';
+import type { Currency } from '@shelftally/data/currency/currency';
+import { getCurrencyRules } from '@shelftally/data/currency/currencyRules';
+import { createMasterIndex } from '@shelftally/data/item-master/masterIndex';
 import type {
   AddedItem,
   Department,
@@ -37,16 +36,21 @@ export interface Review {
 
 // Totals are memoized per table and catalog, so both must outlive unrelated changes.
 const getProductTable = weakMapMemoize(
-  (master: ItemMaster, labelPatterns: string[]) =>
-    new ProductTable(createCatalog(createMasterIndex(master, labelPatterns))),
+  (master: ItemMaster, labelPatterns: string[], currency: Currency | null) =>
+    new ProductTable(
+      createCatalog(
+        createMasterIndex(master, labelPatterns),
+        getCurrencyRules(currency, master.pages),
+      ),
+    ),
 );
 
 const getCatalog = weakMapMemoize(
   (
-    masterIndex: MasterIndex,
+    baseCatalog: Catalog,
     departments: Department[],
     ...addedItems: AddedItem[]
-  ) => createCatalog(masterIndex, { departments, addedItems }),
+  ) => createCatalog(baseCatalog, { ...baseCatalog, departments, addedItems }),
 );
 
 export const getReview = weakMapMemoize((state: CountState): Review => {
@@ -63,7 +67,11 @@ export const getReview = weakMapMemoize((state: CountState): Review => {
   const addedItems = adjustments.flatMap(adjustment =>
     adjustment.kind === 'price' ? adjustment.item : [],
   );
-  const productTable = getProductTable(state.master, labelPatterns);
+  const productTable = getProductTable(
+    state.master,
+    labelPatterns,
+    visit.currency,
+  );
   const catalog = getCatalog(
     productTable.catalog,
     visit.departments,

@@ -1,5 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 
+import type { Currency } from '@shelftally/data/currency/currency';
+import type { Message } from '@shelftally/data/i18n/message';
+
 import { getPageFigures } from '../review/pageFigures';
 import { getReview } from '../review/review';
 import { CountStore } from '../storage/CountStore';
@@ -9,6 +12,10 @@ import {
   type VisitTemplate,
 } from '../visit/previousVisit';
 import { updateVisit } from '../visit/updateVisit';
+import {
+  acceptsDefaultCurrency,
+  previewCurrency,
+} from '../visit/visitCurrency';
 import {
   findVisitDirectory,
   listNamedDevices,
@@ -30,13 +37,20 @@ export class VisitHost {
   readonly parentDirectory: string;
   #uploadHost: string;
   #uploadPort: number;
+  #defaultCurrency: Currency;
   #openVisit: OpenVisit | null = null;
   #taskQueue: Promise<unknown> = Promise.resolve();
 
-  constructor(parentDirectory: string, uploadHost: string, uploadPort: number) {
+  constructor(
+    parentDirectory: string,
+    uploadHost: string,
+    uploadPort: number,
+    defaultCurrency: Currency,
+  ) {
     this.parentDirectory = parentDirectory;
     this.#uploadHost = uploadHost;
     this.#uploadPort = uploadPort;
+    this.#defaultCurrency = defaultCurrency;
   }
 
   /** The routes of the open visit. */
@@ -69,6 +83,15 @@ export class VisitHost {
     return this.#enqueueTask(() => this.#closeOpenVisit());
   }
 
+  /** Sets the open visit's currency. Resolves to how its total changed, or to null. */
+  async applyCurrency(currency: Currency): Promise<Message | null> {
+    const store = this.#openVisit?.store;
+    if (!store) return null;
+    const totalChange = previewCurrency(getReview(store.state), currency);
+    await store.updateManifest(state => updateVisit(state, { currency }));
+    return totalChange;
+  }
+
   readTemplate(name: string): Promise<VisitTemplate> {
     return this.#enqueueTask(async () => {
       const directory = await findVisitDirectory(this.parentDirectory, name);
@@ -88,6 +111,11 @@ export class VisitHost {
   ): Promise<void> {
     if (template) {
       await store.updateManifest(state => applyVisitTemplate(state, template));
+    }
+    if (acceptsDefaultCurrency(getReview(store.state))) {
+      await store.updateManifest(state =>
+        updateVisit(state, { currency: this.#defaultCurrency }),
+      );
     }
     if (store.state.manifest.devices.length === 0) {
       const rememberedDevices = await listNamedDevices(this.parentDirectory);

@@ -2,6 +2,8 @@ import type { FastifyInstance } from 'fastify';
 import type { z } from 'zod';
 
 import { labelPatternListSchema } from '@shelftally/data/codes/labelPattern';
+import { validateLabelCurrency } from '@shelftally/data/currency/currencyRules';
+import { InputError } from '@shelftally/data/InputError';
 
 import type { CountStore } from '../storage/CountStore';
 import { defineChange } from './defineChange';
@@ -13,7 +15,16 @@ const CHANGES = {
   ...VISIT_CHANGES,
   'label-patterns': defineChange(
     labelPatternListSchema,
-    ({ manifest }, labelPatterns) => ({ ...manifest, labelPatterns }),
+    ({ manifest }, labelPatterns) => {
+      const error = validateLabelCurrency(
+        manifest.visit.currency,
+        labelPatterns.filter(
+          pattern => !manifest.labelPatterns.includes(pattern),
+        ),
+      );
+      if (error) throw new InputError(error);
+      return { ...manifest, labelPatterns };
+    },
   ),
 };
 

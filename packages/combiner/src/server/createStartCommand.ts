@@ -2,12 +2,14 @@ import { homedir } from 'node:os';
 import path from 'node:path';
 import { Command, InvalidArgumentError } from 'commander';
 
+import type { Currency } from '@shelftally/data/currency/currency';
 import { DEFAULT_UPLOAD_PORT } from '@shelftally/data/exports/uploadPort';
 import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
 import { createMessage } from '@shelftally/data/i18n/message';
 import { InputError } from '@shelftally/data/InputError';
 
 import { resolveArgumentPath } from '../commandLine';
+import { createCurrencyOption } from '../currencyOption';
 import { startCombiner } from './startCombiner';
 import { ALL_INTERFACES, type UploadAddress } from './uploadAddress';
 
@@ -15,13 +17,14 @@ const DEFAULT_PAGE_PORT = 8451;
 const MAX_PORT = 65_535;
 const COUNTS_DIRECTORY_NAME = 'Shelftally';
 
-const { t } = englishLocalizer;
+const { t, formatText } = englishLocalizer;
 
 interface StartOptions {
   host: string;
   port: number;
   pagePort: number;
   counts: string;
+  currency?: Currency;
 }
 
 export function createStartCommand(
@@ -53,6 +56,7 @@ export function createStartCommand(
       DEFAULT_PAGE_PORT,
     )
     .option('--host <address>', t('startCommand.options.host'), ALL_INTERFACES)
+    .addOption(createCurrencyOption())
     .action(
       async (
         directory: string | undefined,
@@ -65,6 +69,7 @@ export function createStartCommand(
         const combiner = await startCombiner({
           directory: directory ?? options.counts,
           isParentDirectory: directory === undefined,
+          currency: options.currency,
           uploadHost: options.host,
           uploadPort: options.port,
           pagePort: options.pagePort,
@@ -73,7 +78,8 @@ export function createStartCommand(
         for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
           process.once(signal, () => void combiner.stop());
         }
-        const { pageUrl, uploadAddress } = combiner;
+        const { pageUrl, uploadAddress, totalChange } = combiner;
+        if (totalChange) console.log(formatText(totalChange));
         console.log(
           directory
             ? t('startCommand.startedWithCount', {

@@ -2,6 +2,7 @@ import path from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
+import type { Currency } from '@shelftally/data/currency/currency';
 import { createMessage } from '@shelftally/data/i18n/message';
 import { InputError } from '@shelftally/data/InputError';
 import type { ReportSettings } from '@shelftally/data/reports/reportSettings';
@@ -13,6 +14,7 @@ import type { VisitTemplate } from '../visit/previousVisit';
 import { updateVisit } from '../visit/updateVisit';
 import { addChangeRoutes } from './changeRoutes';
 import { createLocalServer } from './createLocalServer';
+import { addCurrencyRoutes } from './currencyRoutes';
 import { addExportRoutes } from './exportRoutes';
 import { addListRoutes } from './listRoutes';
 import { addMasterRoutes } from './masterRoutes';
@@ -23,6 +25,9 @@ import { addViewRoutes } from './viewRoutes';
 export interface Overview extends Summary {
   countName: string;
   hasPlan: boolean;
+  currency: Currency | null;
+  currencyDecimals: number;
+  displayDecimals: number;
   reportSettings: ReportSettings;
   countedDepartments: string[];
   previousVisitName: string | null;
@@ -56,6 +61,9 @@ export function createVisitApi(
       ...getSummary(review),
       countName: path.basename(store.directory),
       hasPlan: review.visit.plan.length > 0,
+      currency: review.visit.currency,
+      currencyDecimals: review.catalog.currencyDecimals,
+      displayDecimals: review.catalog.displayDecimals,
       reportSettings: review.visit.report,
       countedDepartments: review.visit.countedDepartments,
       previousVisitName: review.visit.previousVisit?.name ?? null,
@@ -90,6 +98,7 @@ export function createVisitApi(
   addChangeRoutes(server, store);
   addUploadFileRoutes(server, store);
   addMasterRoutes(server, store);
+  addCurrencyRoutes(server, store);
   addExportRoutes(server, store);
   return server;
 }

@@ -8,7 +8,6 @@ import {
   formatExportFileName,
   MIME_TYPES,
 } from '@shelftally/data/exports/exportOptions';
-import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
 import { formatWorkbook } from '@shelftally/data/workbook/formatWorkbook';
 
 import {
@@ -19,6 +18,10 @@ import {
   COMBINED_FORMATS,
   formatCombinedExport,
 } from '../exports/formatCombinedExport';
+import {
+  loadReportLocalizer,
+  pageLocaleSchema,
+} from '../exports/reportLocalizer';
 import type { CountStore } from '../storage/CountStore';
 import { addPosRoutes } from './posRoutes';
 import { addReportRoutes } from './reportRoutes';
@@ -44,14 +47,16 @@ export function addExportRoutes(
       .send(Readable.from(chunks));
   });
 
-  server.get('/api/exports/workbook', async (_request, reply) => {
-    const source = await runInBatches(
-      createWorkbookSource(
-        getExportableReview(store),
-        path.basename(store.directory),
-      ),
+  server.get('/api/exports/workbook', async (request, reply) => {
+    const review = getExportableReview(store);
+    const localizer = await loadReportLocalizer(
+      review,
+      pageLocaleSchema.parse(request.query),
     );
-    const chunks = await runInBatches(formatWorkbook(source, englishLocalizer));
+    const source = await runInBatches(
+      createWorkbookSource(review, path.basename(store.directory)),
+    );
+    const chunks = await runInBatches(formatWorkbook(source, localizer));
     return setFileName(reply, 'workbook', 'xlsx')
       .type(MIME_TYPES.xlsx)
       .send(Buffer.concat(chunks));

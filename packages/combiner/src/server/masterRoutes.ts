@@ -1,6 +1,7 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
+import { getImportCurrency } from '@shelftally/data/currency/currencyRules';
 import { columnLayoutSchema } from '@shelftally/data/item-master/import/columnLayouts';
 import { importOptionsSchema } from '@shelftally/data/item-master/import/importOptions';
 import {
@@ -39,11 +40,11 @@ export function addMasterRoutes(
   const routeOptions = { bodyLimit: MAX_FILE_BYTES };
 
   server.post('/api/master/preview', routeOptions, async request =>
-    createPreview(await importMaster(request)),
+    createPreview(await importMaster(request, store)),
   );
 
   server.post('/api/master', routeOptions, async request => {
-    const masterImport = await importMaster(request);
+    const masterImport = await importMaster(request, store);
     const { fileName } = parseMasterRequest(request);
     await store.replaceMaster(
       createItemMaster(masterImport, fileName, Date.now()),
@@ -57,12 +58,16 @@ function parseMasterRequest({ query }: FastifyRequest): MasterRequest {
   return parseJson(Buffer.from(request), masterRequestSchema);
 }
 
-async function importMaster(request: FastifyRequest): Promise<MasterImport> {
+async function importMaster(
+  request: FastifyRequest,
+  store: CountStore,
+): Promise<MasterImport> {
   const { options, layouts } = parseMasterRequest(request);
   const file = await runInBatches(
     readMasterFile(fileBodySchema.parse(request.body), options.encoding),
   );
-  return runInBatches(parseItemMaster(file, options, { layouts }));
+  const currency = getImportCurrency(store.state.manifest.visit.currency);
+  return runInBatches(parseItemMaster(file, options, { currency, layouts }));
 }
 
 function createPreview({ pages, ...report }: MasterImport): MasterPreview {

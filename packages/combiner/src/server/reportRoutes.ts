@@ -3,7 +3,6 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { weakMapMemoize } from 'reselect';
 import { z } from 'zod';
 
-import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
 import {
   formatReportHtml,
   REPORT_CONTENT_SECURITY_POLICY,
@@ -17,6 +16,10 @@ import {
   createReportSource,
   getExportableReview,
 } from '../exports/exportSources';
+import {
+  loadReportLocalizer,
+  pageLocaleSchema,
+} from '../exports/reportLocalizer';
 import type { Review } from '../review/review';
 import type { CountStore } from '../storage/CountStore';
 import { runInBatches } from './runInBatches';
@@ -24,7 +27,7 @@ import { runInBatches } from './runInBatches';
 /** About 500 pages, which a laptop's browser can still print. */
 const MAX_LIST_LINES = 25_000;
 
-const reportQuerySchema = z.object({
+const reportQuerySchema = pageLocaleSchema.extend({
   paperSize: z.enum(PAPER_SIZES).default('a4'),
 });
 
@@ -32,19 +35,25 @@ export function addReportRoutes(
   server: FastifyInstance,
   store: CountStore,
 ): void {
-  const formatHtml = weakMapMemoize((review: Review, paperSize: PaperSize) =>
-    runInBatches(
-      formatReportHtml(
-        createReportSource(review, path.basename(store.directory)),
-        englishLocalizer,
-        { paperSize, maxLineCount: MAX_LIST_LINES },
+  const formatHtml = weakMapMemoize(
+    async (
+      review: Review,
+      paperSize: PaperSize,
+      language: string | null,
+      locale: string,
+    ) =>
+      runInBatches(
+        formatReportHtml(
+          createReportSource(review, path.basename(store.directory)),
+          await loadReportLocalizer(review, { language, locale }),
+          { paperSize, maxLineCount: MAX_LIST_LINES },
+        ),
       ),
-    ),
   );
 
   function getHtml({ query }: FastifyRequest): Promise<string> {
-    const { paperSize } = reportQuerySchema.parse(query);
-    return formatHtml(getExportableReview(store), paperSize);
+    const { paperSize, language, locale } = reportQuerySchema.parse(query);
+    return formatHtml(getExportableReview(store), paperSize, language, locale);
   }
 
   // A frame cannot show why its document was rejected, so the page asks first.

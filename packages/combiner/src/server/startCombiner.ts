@@ -1,6 +1,10 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
+import type { Currency } from '@shelftally/data/currency/currency';
+import type { Message } from '@shelftally/data/i18n/message';
+
+import { guessCurrency } from '../visit/visitCurrency';
 import { createPageServer } from './createPageServer';
 import { limitHeapGrowth } from './limitHeapGrowth';
 import { listenOnPort } from './listenOnPort';
@@ -14,6 +18,8 @@ export interface CombinerOptions {
   /** The visit to open or, with `isParentDirectory`, the directory whose visits the page lists. */
   directory: string;
   isParentDirectory?: boolean;
+  /** For the visit in `directory`, and for each new visit. The default is a guess. */
+  currency?: Currency;
   uploadHost: string;
   /** For either port, 0 selects a free one. */
   uploadPort: number;
@@ -25,6 +31,8 @@ export interface CombinerOptions {
 export interface Combiner {
   readonly uploadAddress: UploadAddress;
   pageUrl: string;
+  /** How `currency` changed the total of the visit in `directory`. */
+  totalChange: Message | null;
   stop(): Promise<void>;
 }
 
@@ -37,6 +45,7 @@ export async function startCombiner(
     options.isParentDirectory ? directory : path.dirname(directory),
     options.uploadHost,
     options.uploadPort,
+    options.currency ?? guessCurrency(),
   );
   if (!options.isParentDirectory) await host.openVisit(directory);
   limitHeapGrowth();
@@ -53,6 +62,9 @@ export async function startCombiner(
         return host.uploadAddress;
       },
       pageUrl: `http://${PAGE_HOST}:${pagePort}`,
+      totalChange: options.currency
+        ? await host.applyCurrency(options.currency)
+        : null,
       async stop() {
         await pageServer.close();
         await host.closeVisit();

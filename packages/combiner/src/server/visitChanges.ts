@@ -38,6 +38,7 @@ import {
 } from '../visit/marks';
 import { updateVisit } from '../visit/updateVisit';
 import type { Visit } from '../visit/visitSchema';
+import { currencyChoiceSchema } from './currencyRoutes';
 import { type ChangeDefinition, defineChange } from './defineChange';
 
 /** Defines a change to the fields of `manifest.visit` that `getFields` returns. */
@@ -113,6 +114,9 @@ export const VISIT_CHANGES = {
     (_review, countedDepartments) => ({ countedDepartments }),
   ),
 
+  currency: defineVisitChange(currencyChoiceSchema, (_review, currency) => ({
+    currency,
+  })),
   'report-settings': defineVisitChange(
     reportSettingsSchema,
     (_review, report) => ({ report }),

@@ -49,10 +49,16 @@ export function applyVisitTemplate(
   state: CountState,
   { manifest, previousVisit }: VisitTemplate,
 ): Manifest {
-  const { plan, departments } = manifest.visit;
+  const { currency, plan, departments } = manifest.visit;
   const report = { ...manifest.visit.report, storeName: '', valuationDate: '' };
   return {
-    ...updateVisit(state, { plan, departments, report, previousVisit }),
+    ...updateVisit(state, {
+      currency,
+      plan,
+      departments,
+      report,
+      previousVisit,
+    }),
     labelPatterns: manifest.labelPatterns,
   };
 }

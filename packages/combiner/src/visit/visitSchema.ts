@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { currencySchema } from '@shelftally/data/currency/currency';
 import { planSchema } from '@shelftally/data/plan/plan';
 import { sectionRangeSchema } from '@shelftally/data/plan/sectionRange';
 import { reportSettingsSchema } from '@shelftally/data/reports/reportSettings';
@@ -34,6 +35,8 @@ export type PreviousVisit = z.infer<typeof previousVisitSchema>;
 
 /** What the leader sets up for one visit. Every field has a default. */
 export const visitSchema = z.object({
+  /** Null in a directory that was counted without one. */
+  currency: currencySchema.nullable().default(null),
   plan: planSchema.default([]),
   departments: z.array(departmentSchema).default([]),
   /** The master's departments whose uncounted items are taken as missing. */

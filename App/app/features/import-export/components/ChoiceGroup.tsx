@@ -10,7 +10,7 @@ interface Props<Value> {
   onSelect: (value: Value) => void;
 }
 
-export function ChoiceGroup<Value extends string>({
+export function ChoiceGroup<Value extends string | null>({
   header,
   footer,
   choices,
@@ -21,7 +21,7 @@ export function ChoiceGroup<Value extends string>({
     <RowGroup header={header} footer={footer}>
       {choices.map(({ value, label, detail }) => (
         <ChoiceRow
-          key={value}
+          key={String(value)}
           label={label}
           detail={detail}
           isSelected={value === selectedValue}

@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
 
+import {
+  listLanguageChoices,
+  translateLocalizer,
+} from '@shelftally/data/i18n/languages';
 import { REPORT_TEXT_FIELDS } from '@shelftally/data/reports/reportSettings';
 
 import { ActionRow, RowGroup, TextFieldRow } from '@app/components';
@@ -9,6 +13,7 @@ import { useExportJob } from '../hooks/useExportJob';
 import { useReportForm } from '../hooks/useReportForm';
 import type { ExportResult } from '../shareExportFile';
 import { exportReport, exportWorkbook } from '../thunks';
+import { ChoiceGroup } from './ChoiceGroup';
 import { ExportStep } from './ExportStep';
 import { PrintOptions } from './PrintOptions';
 
@@ -28,7 +33,13 @@ export function ReportStep({ output, onBack }: Props): ReactElement {
     if (!form.validateForm()) return;
     const exportFile =
       chosenOutput === 'report' ? exportReport : exportWorkbook;
-    job.startExport(options => exportFile(localizer, options));
+    job.startExport(options => async dispatch => {
+      const reportLocalizer = await translateLocalizer(
+        localizer,
+        form.values.language,
+      );
+      return dispatch(exportFile(reportLocalizer, options));
+    });
   }
 
   return (
@@ -70,6 +81,12 @@ export function ReportStep({ output, onBack }: Props): ReactElement {
         })}
       </RowGroup>
       {output === 'report' && <PrintOptions form={form} />}
+      <ChoiceGroup
+        header={t('region.reportLanguage.title')}
+        choices={listLanguageChoices(t('region.reportLanguage.sameAsApp'))}
+        selectedValue={form.values.language}
+        onSelect={value => form.changeValue('language', value)}
+      />
     </ExportStep>
   );
 }

@@ -10,6 +10,7 @@ import {
   type CodeSettingsProps,
 } from '../components/CodeSettings';
 import { QuantitySettings } from '../components/QuantitySettings';
+import { RegionSettings } from '../components/RegionSettings';
 import { SettingSwitchRow } from '../components/SettingSwitchRow';
 import { ToolLinks } from '../components/ToolLinks';
 import { WifiSettings } from '../components/WifiSettings';
@@ -32,6 +33,7 @@ export function SettingsScreen(props: CodeSettingsProps): ReactElement {
         <SettingSwitchRow name="playSavedTone" />
       </RowGroup>
       <WifiSettings />
+      <RegionSettings />
       <RowGroup header={t('settings.help.header')}>
         <ValueRow
           label={t('scannerTest.title')}

@@ -131,5 +131,7 @@ export default {
       'The price needs its decimal separator, as in {{example, price}}',
     tooManyDecimals:
       'The price has too many decimals. Key it as in {{example, price}}.',
+    unconfirmedCurrency:
+      'To key prices without decimals, confirm the currency in Settings',
   },
 } as const;

@@ -1,6 +1,4 @@
 export default {
-  /** The BCP 47 tag of this catalog, by which the renderer chooses its fonts. */
-  languageTag: 'en',
   title: 'Inventory report',
   details: {
     storeName: 'Store',

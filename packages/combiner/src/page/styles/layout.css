@@ -52,6 +52,19 @@ padding: 0 12px;
   color: var(--text-on-color);
 }
 
+.sidebar > .row {
+  flex-wrap: wrap;
+  gap: 4px 12px;
+  margin-top: 14px;
+  padding: 0 12px;
+  color: var(--secondary-text);
+  font-size: 0.8125rem;
+}
+
+.sidebar > .row select {
+  max-width: 100%;
+}
+
 .brand {
   display: grid;
   grid-template-columns: auto minmax(0, 1fr);

@@ -5,6 +5,7 @@ import { downloadFile } from '../../api/requests';
 import { ErrorBanner } from '../../components/NoticeBanner';
 import { useLocalizer } from '../../LocalizerContext';
 import { ExportActionRow } from './ExportActionRow';
+import { useLocaleQuery } from './useLocaleQuery';
 
 const DOWNLOAD_PATHS = {
   workbook: 'workbook',
@@ -20,8 +21,10 @@ export function DownloadRow({
   name: keyof typeof DOWNLOAD_PATHS;
 }): ReactNode {
   const { t } = useLocalizer();
+  const localeQuery = useLocaleQuery();
   const { mutate, error, isPending } = useMutation({
-    mutationFn: () => downloadFile(`exports/${DOWNLOAD_PATHS[name]}`),
+    mutationFn: () =>
+      downloadFile(`exports/${DOWNLOAD_PATHS[name]}?${localeQuery}`),
   });
   return (
     <>

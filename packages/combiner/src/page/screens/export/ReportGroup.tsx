@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { listLanguageChoices } from '@shelftally/data/i18n/languages';
 import {
   getPaperSize,
   LIST_BASES,
@@ -47,6 +48,12 @@ export function ReportGroup(): ReactNode {
           label: t(`report.settings.paperSizes.${value}`),
         }))}
         onChange={value => mutate({ ...settings, paperSize: value })}
+      />
+      <SelectRow
+        label={t('region.reportLanguage.title')}
+        value={settings.language}
+        options={listLanguageChoices(t('region.reportLanguage.sameAsPage'))}
+        onChange={language => mutate({ ...settings, language })}
       />
       <ErrorBanner error={error} />
       {isExportable && <ReportPreview paperSize={paperSize} />}

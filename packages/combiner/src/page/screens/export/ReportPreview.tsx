@@ -6,6 +6,7 @@ import { useCountQuery, useOverview } from '../../api/queries';
 import { ErrorBanner } from '../../components/NoticeBanner';
 import { useLocalizer } from '../../LocalizerContext';
 import { ExportActionRow } from './ExportActionRow';
+import { useLocaleQuery } from './useLocaleQuery';
 
 export function ReportPreview({
   paperSize,
@@ -14,13 +15,12 @@ export function ReportPreview({
 }): ReactNode {
   const { t } = useLocalizer();
   const { revision } = useOverview();
-  const { error, isFetching } = useCountQuery(
-    `report/check?paperSize=${paperSize}`,
-  );
+  const query = `paperSize=${paperSize}&${useLocaleQuery()}`;
+  const { error, isFetching } = useCountQuery(`report/check?${query}`);
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [loadedUrl, setLoadedUrl] = useState('');
   // The revision makes the frame load again when the count changes.
-  const url = `/api/report?${new URLSearchParams({ paperSize, revision })}`;
+  const url = `/api/report?${query}&${new URLSearchParams({ revision })}`;
   const isReady = !isFetching && loadedUrl === url;
 
   if (error) return <ErrorBanner error={error} />;

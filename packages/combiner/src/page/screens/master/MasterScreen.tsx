@@ -8,6 +8,7 @@ import { NoticeBanner } from '../../components/NoticeBanner';
 import { RowGroup } from '../../components/RowGroup';
 import { ValueRow } from '../../components/ValueRow';
 import { useLocalizer } from '../../LocalizerContext';
+import { CurrencyGroup } from '../../region/CurrencyGroup';
 import { LabelPatternsGroup } from './LabelPatternsGroup';
 import { MasterImportForm } from './MasterImportForm';
 import { RowIssueGroups } from './RowIssueGroups';
@@ -66,6 +67,7 @@ export function MasterScreen(): ReactNode {
         />
       </RowGroup>
       {result && <RowIssueGroups report={result.report} />}
+      <CurrencyGroup />
       <LabelPatternsGroup />
     </>
   );

@@ -1,0 +1,18 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import type { DeviceLocale } from '@app/services/LocaleProvider';
+import { useServices } from '@app/services/ServicesContext';
+
+/** Reads the locale again after a visit to the system's settings, since the counting rules always use the current one. */
+export function useDeviceLocale(): DeviceLocale {
+  const { localeProvider } = useServices();
+  const [locale, setLocale] = useState(() => localeProvider.getLocale());
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () =>
+      setLocale(localeProvider.getLocale()),
+    );
+    return () => subscription.remove();
+  }, [localeProvider]);
+  return locale;
+}

@@ -1,0 +1,79 @@
+import { weakMapMemoize } from 'reselect';
+
+import { createMessage, type Message } from '../i18n/message';
+import type { ImportCurrency } from '../item-master/import/importOptions';
+import type { Pages } from '../pages';
+import type { MasterItem } from '../schema';
+import {
+  type CurrencyRules,
+  DEFAULT_CURRENCY_DECIMALS,
+} from '../valuation/catalog';
+import { type Currency, getCurrencyDecimals } from './currency';
+
+/** A smaller share of prices with a third decimal is fuel, or three for a dollar. */
+const MIN_THREE_DECIMAL_SHARE = 0.05;
+
+/**
+ * A chosen currency decides every rule. A guess can keep a third decimal or hide
+ * a fraction of zero, but never drops cents or moves a label's decimal point.
+ */
+export function getCurrencyRules(
+  currency: Currency | null,
+  masterPages: Pages<MasterItem>,
+): CurrencyRules {
+  const decimals = getCurrencyDecimals(currency);
+  if (!currency || currency.isChosen) {
+    return {
+      currencyDecimals: decimals,
+      displayDecimals: decimals,
+      labelDecimals: decimals,
+    };
+  }
+  const displayDecimals = Math.max(decimals, inferDecimals(masterPages));
+  return {
+    currencyDecimals: Math.max(displayDecimals, DEFAULT_CURRENCY_DECIMALS),
+    displayDecimals,
+    labelDecimals: DEFAULT_CURRENCY_DECIMALS,
+  };
+}
+
+/** Returns the fewest decimals that the currency of the master's prices can have. */
+const inferDecimals = weakMapMemoize((pages: Pages<MasterItem>): number => {
+  let fractionCount = 0;
+  let thirdDecimalCount = 0;
+  let fourthDecimalCount = 0;
+  for (const page of pages) {
+    page.forEach(({ unitPrice = 0 }) => {
+      if (unitPrice % 10_000 === 0) return;
+      fractionCount += 1;
+      if (unitPrice % 10 !== 0) fourthDecimalCount += 1;
+      else if (unitPrice % 100 !== 0) thirdDecimalCount += 1;
+    });
+  }
+  if (fractionCount === 0) return 0;
+  // Calculated prices, such as those net of tax, mostly have a fourth decimal too.
+  const hasThreeDecimals =
+    thirdDecimalCount > fourthDecimalCount &&
+    thirdDecimalCount >= fractionCount * MIN_THREE_DECIMAL_SHARE;
+  return hasThreeDecimals ? 3 : DEFAULT_CURRENCY_DECIMALS;
+});
+
+export function getImportCurrency(currency: Currency | null): ImportCurrency {
+  return {
+    decimals: getCurrencyDecimals(currency),
+    isChosen: currency?.isChosen ?? false,
+  };
+}
+
+/** Returns why `addedPatterns` cannot be used yet: their prices would be read as cents, against the guess. */
+export function validateLabelCurrency(
+  currency: Currency | null,
+  addedPatterns: readonly string[],
+): Message | null {
+  const isInDoubt =
+    !currency?.isChosen &&
+    getCurrencyDecimals(currency) !== DEFAULT_CURRENCY_DECIMALS;
+  return isInDoubt && addedPatterns.some(pattern => pattern.includes('P'))
+    ? createMessage('region.currency.confirmForLabels')
+    : null;
+}
