@@ -84,6 +84,8 @@ export const masterMetadataSchema = z.object({
   hasDepartments: z.boolean(),
   hasCosts: z.boolean(),
   hasOnHandQuantities: z.boolean(),
+  /** Set on a device for a master that it received from a combiner. */
+  receivedVersion: z.string().optional(),
 });
 export type MasterMetadata = z.infer<typeof masterMetadataSchema>;
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ScanCapture } from '../ScanField/ScanCapture';
 import { useScanInput } from '../ScanField/useScanInput';
+import { usePairingCodeFilter } from './usePairingCodeFilter';
 
 // A move between two fields is a blur event and then a focus event. Mounting
 // between them would take the focus from the second field.
@@ -20,6 +21,7 @@ export function HiddenScanInput({
   onInterrupt,
 }: Props): ReactElement | null {
   const { inputRef, lineBuffer } = useScanInput();
+  const consumePairingCode = usePairingCodeFilter();
   const [isMounted, setIsMounted] = useState(false);
 
   useEffect(() => {
@@ -30,7 +32,7 @@ export function HiddenScanInput({
 
   function emitLine(onLine: (text: string) => void): void {
     const line = lineBuffer.takeLine();
-    if (line.trim() !== '') onLine(line);
+    if (line.trim() !== '' && !consumePairingCode(line)) onLine(line);
   }
 
   if (!isMounted) return null;

@@ -1,7 +1,14 @@
 import { useContext, useRef } from 'react';
 import type { TextInputChangeEvent } from 'react-native';
 
+import {
+  extractPairingText,
+  hasPairingText,
+  removePairingText,
+} from '@shelftally/data/pairing/pairingCode';
+
 import { StrayScanContext } from '../ScanRouter/StrayScanContext';
+import { usePairingCodeFilter } from '../ScanRouter/usePairingCodeFilter';
 import { diffText } from './diffText';
 import {
   appendEdit,
@@ -36,6 +43,7 @@ export function useKeyFilter(
   { acceptsScans, onScan, onSubmit }: Options,
 ): KeyFilter {
   const rejectScan = useContext(StrayScanContext);
+  const consumePairingCode = usePairingCodeFilter();
   const editsRef = useRef<TextEdit[]>([]);
   const nativeTextRef = useRef('');
 
@@ -73,19 +81,29 @@ export function useKeyFilter(
 
     endLine('lineBreak', event);
     // The submit can move the focus, so the lines after it have no known target.
-    laterLines.filter(line => line !== '').forEach(line => rejectScan(line));
+    laterLines
+      .filter(line => line !== '' && !consumePairingCode(line))
+      .forEach(line => rejectScan(line));
   }
 
   function endLine(kind: LineTerminator['kind'], event: TimedEvent): void {
     const edits = editsRef.current.splice(0);
+    const text = fieldText.getText();
+    const isPairing = hasPairingText(text);
     const scan =
-      !acceptsScans &&
+      (!acceptsScans || isPairing) &&
       edits.length > 0 &&
       findScan(edits, { kind, timestamp: event.timeStamp });
-    if (scan) {
+    if (scan && !hasPairingText(scan.previousText)) {
       fieldText.changeText(scan.previousText);
       if (scan.wasTextSelected && kind !== 'blur') fieldText.selectText();
-      (onScan ?? rejectScan)(scan.insertedText);
+      if (!consumePairingCode(scan.insertedText)) {
+        (onScan ?? rejectScan)(scan.insertedText);
+      }
+    } else if (isPairing) {
+      // A pairing code is recognized at any speed.
+      fieldText.changeText(removePairingText(text));
+      consumePairingCode(extractPairingText(text));
     } else if (kind !== 'blur') {
       onSubmit();
     }

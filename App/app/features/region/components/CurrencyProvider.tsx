@@ -6,6 +6,7 @@ import {
   selectCatalog,
   selectNewestEntry,
 } from '@app/features/inventory/selectors';
+import { selectIsPaired } from '@app/features/pairing/selectors';
 import { LocalizerContext, useLocalizer } from '@app/i18n/LocalizerContext';
 import { useDeviceLocale } from '@app/i18n/useDeviceLocale';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
@@ -22,11 +23,14 @@ export function CurrencyProvider({
   const { options } = useLocalizer();
   const { currencyCode } = useDeviceLocale();
   const { currencyDecimals, displayDecimals } = useAppSelector(selectCatalog);
-  const isCountEmpty = useAppSelector(state => !selectNewestEntry(state));
+  // A paired device has the combiner's currency, even when that is a guess.
+  const isGuessAllowed = useAppSelector(
+    state => !selectNewestEntry(state) && !selectIsPaired(state),
+  );
 
   useEffect(() => {
-    if (isCountEmpty) dispatch(guessCurrency(currencyCode));
-  }, [currencyCode, dispatch, isCountEmpty]);
+    if (isGuessAllowed) dispatch(guessCurrency(currencyCode));
+  }, [currencyCode, dispatch, isGuessAllowed]);
 
   const localizer = useMemo(
     () => createLocalizer({ ...options, currencyDecimals, displayDecimals }),
