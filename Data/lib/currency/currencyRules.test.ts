@@ -71,7 +71,7 @@ describe('a guessed currency', () => {
     ['KWD', 1.35, 0.5, '0.675'],
     ['USD', 0.125, 100, '12.500'],
   ])('values under %s %d × %d as %s', (code, price, quantity, expectedText) => {
-    expect(formatEntryAmount(createGuess(code), [price], quantity)).toBe(
+    expect(formatEntryAmount(createGuess(code), [price, price], quantity)).toBe(
       expectedText,
     );
   });
@@ -86,8 +86,9 @@ describe('a guessed currency', () => {
   });
 
   it.each([
-    ['one fuel price', [3.499, ...Array(30).fill(2.49)]],
-    ['calculated prices', [3.499, 2.0924, 1.6723]],
+    ['one odd price', [3.499, 2.49]],
+    ['a few fuel prices', [3.499, 3.899, ...Array(50).fill(2.49)]],
+    ['calculated prices', [3.499, 0.841, 2.0924, 1.6723]],
   ])('does not take %s for dinars', (_name, prices) => {
     expect(formatEntryAmount(createGuess('USD'), prices, 1)).toBe('3.50');
   });
@@ -108,8 +109,11 @@ describe('a guessed currency', () => {
   );
 });
 
-it('values a count that has no currency in cents', () => {
-  expect(formatEntryAmount(null, [3], 1)).toBe('3.00');
+it.each([
+  [3, '3.00'],
+  [0.125, '0.125'],
+])('values %d as %s with no currency', (price, expectedText) => {
+  expect(formatEntryAmount(null, [price, price], 1)).toBe(expectedText);
 });
 
 describe('describeTotalChange', () => {

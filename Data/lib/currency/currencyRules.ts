@@ -10,19 +10,21 @@ import {
 } from '../valuation/catalog';
 import { type Currency, getCurrencyDecimals } from './currency';
 
-/** A smaller share of prices with a third decimal is fuel, or three for a dollar. */
+// Fewer prices with a third decimal are fuel, a typing error, or three for a dollar.
+const MIN_THREE_DECIMAL_COUNT = 2;
 const MIN_THREE_DECIMAL_SHARE = 0.05;
 
 /**
  * A chosen currency decides every rule. A guess can keep a third decimal or hide
  * a fraction of zero, but never drops cents or moves a label's decimal point.
+ * No currency is treated as a guess of two decimals.
  */
 export function getCurrencyRules(
   currency: Currency | null,
   masterPages: Pages<MasterItem>,
 ): CurrencyRules {
   const decimals = getCurrencyDecimals(currency);
-  if (!currency || currency.isChosen) {
+  if (currency?.isChosen) {
     return {
       currencyDecimals: decimals,
       displayDecimals: decimals,
@@ -54,7 +56,11 @@ const inferDecimals = weakMapMemoize((pages: Pages<MasterItem>): number => {
   // Calculated prices, such as those net of tax, mostly have a fourth decimal too.
   const hasThreeDecimals =
     thirdDecimalCount > fourthDecimalCount &&
-    thirdDecimalCount >= fractionCount * MIN_THREE_DECIMAL_SHARE;
+    thirdDecimalCount >=
+      Math.max(
+        MIN_THREE_DECIMAL_COUNT,
+        fractionCount * MIN_THREE_DECIMAL_SHARE,
+      );
   return hasThreeDecimals ? 3 : DEFAULT_CURRENCY_DECIMALS;
 });
 

@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 
-import { getCurrencyDecimals } from '@shelftally/data/currency/currency';
+import { getCurrencyRules } from '@shelftally/data/currency/currencyRules';
 import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
 
 import { resolveArgumentPath } from '../commandLine';
@@ -38,9 +38,11 @@ export function createCheckMasterCommand(
   return command.action((filePath: string, options: CheckCommandOptions) => {
     const masterImport = importMasterFile(filePath, options);
     checkImportLoads(masterImport);
-    const formatReport = options.json ? formatJsonReport : formatTextReport;
-    printReport(
-      formatReport(masterImport, getCurrencyDecimals(options.currency ?? null)),
+    const { currencyDecimals } = getCurrencyRules(
+      options.currency ?? null,
+      masterImport.pages,
     );
+    const formatReport = options.json ? formatJsonReport : formatTextReport;
+    printReport(formatReport(masterImport, currencyDecimals));
   });
 }

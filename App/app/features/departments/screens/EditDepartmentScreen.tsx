@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { getExamplePrice } from '@shelftally/data/counting/keyedPrice';
 import {
   createDepartmentForm,
   type DepartmentErrors,
@@ -8,6 +7,7 @@ import {
   saveDepartment,
 } from '@shelftally/data/departments/departmentForm';
 import { removeDepartment } from '@shelftally/data/departments/departmentList';
+import { getExamplePrice } from '@shelftally/data/valuation/money';
 
 import {
   ActionRow,

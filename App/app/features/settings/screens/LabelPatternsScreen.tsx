@@ -1,18 +1,27 @@
 import type { ReactElement } from 'react';
 
+import { getCurrencyRules } from '@shelftally/data/currency/currencyRules';
+import { convertMinorUnits } from '@shelftally/data/valuation/money';
+
 import { NoticeBanner, RowGroup, ScreenLayout } from '@app/components';
 import { NotSavedBanner } from '@app/features/notices/components/NotSavedBanner';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
 import type { ScreenProps } from '@app/navigation/routes';
+import { useAppSelector } from '@app/redux/hooks';
 
 import { CustomPatternForm } from '../components/CustomPatternForm';
 import { LegendRow } from '../components/LegendRow';
 import { PresetList } from '../components/PresetList';
+import { selectCurrency } from '../selectors';
 
 export function LabelPatternsScreen({
   navigation,
 }: ScreenProps<'LabelPatterns'>): ReactElement {
   const { t } = useLocalizer();
+  const { labelDecimals } = getCurrencyRules(
+    useAppSelector(selectCurrency),
+    [],
+  );
   return (
     <ScreenLayout
       title={t('settings.labelPatterns.title')}
@@ -37,11 +46,13 @@ export function LabelPatternsScreen({
         />
         <LegendRow
           symbol="P"
-          meaning={t('settings.labelPatterns.legend.price')}
+          meaning={t('settings.labelPatterns.legend.price', {
+            example: convertMinorUnits(749, labelDecimals),
+          })}
         />
         <LegendRow
           symbol="W"
-          meaning={t('settings.labelPatterns.legend.weight')}
+          meaning={t('settings.labelPatterns.legend.weight', { example: 1.25 })}
         />
         <LegendRow
           symbol="X"

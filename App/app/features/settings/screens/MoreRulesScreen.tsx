@@ -21,7 +21,9 @@ export function MoreRulesScreen({
       onBack={navigation.goBack}
     >
       <NotSavedBanner />
-      <RowGroup footer={t('settings.moreRules.decimalsFooter')}>
+      <RowGroup
+        footer={t('settings.moreRules.decimalsFooter', { example: 12.5 })}
+      >
         <SettingSwitchRow name="allowDecimalQuantities" />
       </RowGroup>
       <RowGroup footer={t('settings.moreRules.departmentsFooter')}>

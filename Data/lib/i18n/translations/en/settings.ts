@@ -46,7 +46,7 @@ export default {
     title: 'More rules',
     summary: 'Decimal quantities, departments and scale labels.',
     decimalsFooter:
-      'When on, a quantity can have up to three decimals, as in 12.5 lb.',
+      'When on, a quantity can have up to three decimals, as in {{example, number}} lb.',
     noDepartments: 'None',
     departmentsFooter:
       'Departments give a name and a margin to what you count by price.',
@@ -106,8 +106,8 @@ export default {
       header: 'Legend',
       digit: 'A digit that every label has here',
       item: 'Item number',
-      price: 'Price in cents: 0749 is 7.49',
-      weight: 'Weight in thousandths: 01250 is 1.25',
+      price: 'Price: 0749 is {{example, price}}',
+      weight: 'Weight in thousandths: 01250 is {{example, number}}',
       ignored: 'Ignored',
       checkDigit: 'Check digit, always last',
     },

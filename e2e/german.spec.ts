@@ -1,0 +1,79 @@
+import { expect, test } from '@playwright/test';
+
+import { createLocalizer } from '@shelftally/data/i18n/localizer';
+import translations from '@shelftally/data/i18n/translations/en';
+
+import { openDevice } from './openDevice';
+
+const LANGUAGE = 'en';
+const MASTER = [
+  'Artikelnummer;Bezeichnung;Einheit;Verkaufspreis;Einkaufspreis',
+  'K-100;Bergkäse;kg;24,90;15,50',
+  'M-200;Kaffeemaschine;Stk;1.299,00;850,00',
+].join('\r\n');
+
+test.use({ locale: 'de-DE' });
+
+test('a German shop counts its year end, from the master to the list to sign', async ({
+  context,
+}) => {
+  const { t } = createLocalizer({ language: LANGUAGE, translations });
+  const device = await openDevice(context, 9);
+  const { page } = device;
+
+  await device.openTab(t('navigation.settings'));
+  await device.pressButton(t('settings.moreRules.title'));
+  await device
+    .getControl('switch', t('settings.switches.allowDecimalQuantities'))
+    .click();
+  await device.pressButton(t('common.back'));
+
+  await device.openTab(t('navigation.importExport'));
+  const fileChooser = page.waitForEvent('filechooser');
+  await device.pressButton(t('exporting.tab.import'));
+  await (
+    await fileChooser
+  ).setFiles({
+    name: 'artikel.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(MASTER),
+  });
+  await device.pressButton(t('masterImport.form.import'));
+  await device.pressButton(t('common.done'));
+
+  await device.openTab(t('navigation.inventory'));
+  await device.submitText(t('common.area'), 'Laden');
+  await device.submitText(t('common.section'), '1');
+  await expect(
+    device.getControl('textbox', t('inventory.scanField.label')),
+  ).toBeFocused();
+  await page.keyboard.type('K-100\n*4,2\nM-200\n*2\n');
+
+  await device.openTab(t('navigation.totals'));
+  await expect(device.getText('2.702,58')).toBeVisible();
+
+  await device.openTab(t('navigation.importExport'));
+  await device.pressButton(t('exporting.export'));
+  await device.getControl('radio', t('exporting.outputs.report.label')).click();
+  await device.pressButton(t('exporting.next'));
+  await device.submitText(t('report.details.storeName'), 'Feinkost am Markt');
+  await device.submitText(t('report.details.valuationDate'), '2026-12-31');
+  await device.getControl('radio', t('report.settings.listBases.cost')).click();
+  const printRequest = page.waitForRequest('**/print-pdf');
+  const download = page.waitForEvent('download');
+  await device.pressButton(t('exporting.export'));
+
+  expect((await download).suggestedFilename()).toMatch(/\.pdf$/);
+  const { html, paperSize } = (await printRequest).postDataJSON();
+  expect(paperSize).toBe('a4');
+  const report = await context.newPage();
+  await report.setContent(html);
+  await expect(report.locator('html')).toHaveAttribute('lang', LANGUAGE);
+  await expect(report.getByRole('row', { name: /Bergkäse/ })).toHaveText(
+    /4,2.*15,50.*65,10/s,
+  );
+  await expect(report.locator('body')).toContainText('1.765,10');
+  await expect(report.locator('body')).toContainText(
+    t('report.summary.signature'),
+  );
+});
