@@ -1,11 +1,18 @@
 import '@shopify/flash-list/jestSetup';
 
 import { Text, View } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createEntries, createItem } from '@shelftally/data/test/factories';
 
 import { renderApp } from './renderApp';
-import { advanceTime, openTab, sendKeys, sendLines } from './screenHelpers';
+import {
+  advanceTime,
+  fireFieldEvent,
+  openTab,
+  sendKeys,
+  sendLines,
+} from './screenHelpers';
 
 const CODE = '012345678905';
 const ITEMS = [createItem({ department: 'Grocery', onHandQuantity: 5 })];
@@ -38,6 +45,29 @@ it("renders only the scan field's line for a keystroke", async () => {
     textCount: 1,
     viewCount: 0,
   });
+});
+
+it("renders no text or view for a scanner's keys", async () => {
+  await renderApp({ entries: createEntries(20) });
+  const field = screen.getByLabelText('Scan field');
+  const renderCounts = await countRenders(async () => {
+    for (let length = 1; length <= CODE.length; length++) {
+      await fireFieldEvent(field, 'change', CODE.slice(0, length));
+      await advanceTime(30);
+    }
+  });
+  expect(renderCounts).toEqual({ textCount: 0, viewCount: 0 });
+});
+
+it('keeps the scan input, which renders at every key, next to the root view', async () => {
+  await renderApp();
+  expect(screen.getByLabelText('Scan field').parent.parent).toBe(
+    screen.container,
+  );
+});
+
+it('renders the texts of only the panel, the totals and the new row for a scan', async () => {
+  expect((await countScanRenders(20)).textCount).toBeLessThanOrEqual(12);
 });
 
 it('renders as much for a scan with 20,000 entries as with 20', async () => {

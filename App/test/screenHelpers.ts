@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
+import { LINE_DISPLAY_DELAY_MS } from '@app/components/ScanField/useDisplayedLine';
+
 export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
@@ -120,18 +122,24 @@ export async function blurScanField() {
 
 const nativeTextsByField = new WeakMap();
 
-/** Sends hardware keys to the scan field, whose native text accumulates. */
-export async function sendKeys(
-  keys,
-  field = screen.getByLabelText('Scan field'),
-) {
+/** The native text of a scan field accumulates. */
+async function appendNativeText(keys, field) {
   const text = (nativeTextsByField.get(field) ?? '') + keys;
   nativeTextsByField.set(field, text);
   await fireFieldEvent(field, 'change', text);
 }
 
+/** Sends hardware keys to the scan field, and waits until they are drawn. */
+export async function sendKeys(
+  keys,
+  field = screen.getByLabelText('Scan field'),
+) {
+  await appendNativeText(keys, field);
+  await advanceTime(LINE_DISPLAY_DELAY_MS);
+}
+
 async function sendLine(line, field) {
-  await sendKeys(line, field);
+  await appendNativeText(line, field);
   await fireFieldEvent(
     field,
     'submitEditing',

@@ -27,6 +27,7 @@ export { RowDivider } from './RowDivider/RowDivider';
 export { GroupHeader } from './RowGroup/GroupHeader';
 export { RowGroup } from './RowGroup/RowGroup';
 export { ScanField } from './ScanField/ScanField';
+export { useDisplayedLine } from './ScanField/useDisplayedLine';
 export { type ScanInput, useScanInput } from './ScanField/useScanInput';
 export { StrayScanContext } from './ScanRouter/StrayScanContext';
 export { ScreenFrame } from './ScreenLayout/ScreenFrame';

@@ -1,7 +1,11 @@
 import type { ShadowNode, View, ViewTree } from './createViewTree';
 
 /** The native side of the text fields, and a hardware keyboard that types into the focused one. */
-export function createKeyboard({ emitEvent, mountListeners }: ViewTree) {
+export function createKeyboard({
+  emitEvent,
+  emitEvents,
+  mountListeners,
+}: ViewTree) {
   const fieldStates = new WeakMap<View, { text: string; eventCount: number }>();
   let focusedField: View | null = null;
 
@@ -27,7 +31,8 @@ export function createKeyboard({ emitEvent, mountListeners }: ViewTree) {
   function changeText(field: View, text: string) {
     const state = { text, eventCount: getFieldState(field).eventCount + 1 };
     fieldStates.set(field, state);
-    emitEvent(field, 'topChange', state);
+    const selection = { start: text.length, end: text.length };
+    emitEvents(field, { topChange: state, topSelectionChange: { selection } });
   }
 
   /** As on a device, the key is lost when no field has the focus. */

@@ -36,14 +36,21 @@ export function createViewTree(eventLoop: EventLoop) {
   let eventPriority = DEFAULT_PRIORITY;
 
   function emitEvent(view: View, type: string, payload: Props = {}) {
+    emitEvents(view, { [type]: payload });
+  }
+
+  /** Delivers the events in one task, as Fabric does with those of one frame. */
+  function emitEvents(view: View, payloadsByType: Record<string, Props>) {
     const timeStamp = eventLoop.getMonotonicTime();
     eventLoop.scheduleTask(() => {
       eventPriority = DISCRETE_PRIORITY;
-      handleEvent(view.instanceHandle, type, {
-        target: view.tag,
-        timeStamp,
-        ...payload,
-      });
+      for (const [type, payload] of Object.entries(payloadsByType)) {
+        handleEvent(view.instanceHandle, type, {
+          target: view.tag,
+          timeStamp,
+          ...payload,
+        });
+      }
       eventPriority = DEFAULT_PRIORITY;
     });
   }
@@ -116,7 +123,14 @@ export function createViewTree(eventLoop: EventLoop) {
     setNativeProps: () => {},
   };
 
-  return { rootView, uiManager, domModule, mountListeners, emitEvent };
+  return {
+    rootView,
+    uiManager,
+    domModule,
+    mountListeners,
+    emitEvent,
+    emitEvents,
+  };
 }
 
 /** Returns `view` and its descendants, without covered screens and other hidden views. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { type ColorName, useThemeColors } from '@app/theme/colors';
@@ -20,7 +20,7 @@ interface Props extends TextProps {
   isCompact?: boolean;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   isCode,
@@ -44,7 +44,7 @@ export function AppText({
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   code: { fontFamily: MONOSPACE_FONT },

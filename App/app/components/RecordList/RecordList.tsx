@@ -2,18 +2,21 @@ import {
   type ReactElement,
   type ReactNode,
   useEffect,
+  useMemo,
   useRef,
   useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 
-import { useThemeColors } from '@app/theme/colors';
-import { CONTROL_SPACING, GROUP_RADIUS, SIDE_MARGIN } from '@app/theme/metrics';
+import { CONTROL_SPACING, SIDE_MARGIN } from '@app/theme/metrics';
 
-import { RowDivider } from '../RowDivider/RowDivider';
+import { RecordCell } from './RecordCell';
 
 const ROWS_PER_WINDOW = 50;
+
+/** In points beyond the viewport. A new first row moves every row that is drawn. */
+const DRAW_DISTANCE = 100;
 
 // By default FlashList keeps the scroll position, which hides a new first row.
 const MAINTAIN_POSITION = { disabled: true };
@@ -22,6 +25,7 @@ interface Props<Row> {
   /** Returns the first `limit` rows. The limit grows as the user scrolls. */
   getRows: (limit: number) => readonly Row[];
   getKey: (row: Row) => string;
+  /** With a stable function, a row that only moves is not rendered again. */
   renderRow: (row: Row) => ReactElement;
   /** The list returns to its top when this value changes. */
   scrollResetKey?: unknown;
@@ -40,10 +44,17 @@ export function RecordList<Row>({
   footer,
   emptyState,
 }: Props<Row>): ReactElement {
-  const colors = useThemeColors();
   const listRef = useRef<FlashListRef<Row>>(null);
   const [rowLimit, setRowLimit] = useState(ROWS_PER_WINDOW);
   const rows = getRows(rowLimit);
+  const headerView = useMemo(
+    () => <View style={styles.header}>{header}</View>,
+    [header],
+  );
+  const footerView = useMemo(
+    () => <View style={styles.footer}>{footer}</View>,
+    [footer],
+  );
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
@@ -54,29 +65,21 @@ export function RecordList<Row>({
     <FlashList
       ref={listRef}
       data={rows}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
-        <View
-          style={[
-            styles.cell,
-            { backgroundColor: colors.surface },
-            index === 0 && styles.firstCell,
-            index === rows.length - 1 && styles.lastCell,
-          ]}
-        >
-          {renderRow(item)}
-          {index > 0 && (
-            <View style={styles.divider}>
-              <RowDivider />
-            </View>
-          )}
-        </View>
+        <RecordCell
+          row={item}
+          renderRow={renderRow}
+          isFirst={index === 0}
+          isLast={index === rows.length - 1}
+        />
       )}
       onEndReached={() => {
         if (rows.length === rowLimit) setRowLimit(rowLimit * 2);
       }}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+      ListHeaderComponent={headerView}
+      ListFooterComponent={footerView}
       ListEmptyComponent={emptyState}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="always"
@@ -86,18 +89,6 @@ export function RecordList<Row>({
 }
 
 const styles = StyleSheet.create({
-  cell: { marginHorizontal: SIDE_MARGIN, overflow: 'hidden' },
-  // Takes no height, because FlashList ignores a size change of 1 point or less
-  // and would overlap the cell that gains a divider.
-  divider: { position: 'absolute', top: 0, left: 0, right: 0 },
-  firstCell: {
-    borderTopLeftRadius: GROUP_RADIUS,
-    borderTopRightRadius: GROUP_RADIUS,
-  },
-  lastCell: {
-    borderBottomLeftRadius: GROUP_RADIUS,
-    borderBottomRightRadius: GROUP_RADIUS,
-  },
   header: { paddingTop: CONTROL_SPACING },
   footer: { paddingTop: SIDE_MARGIN },
 });

@@ -1,15 +1,15 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../Icon/Icon';
 
-export function RowChevron(): ReactElement {
+export const RowChevron = memo(function RowChevron(): ReactElement {
   return (
     <View style={styles.chevron}>
       <Icon name="chevron-right" color="secondaryText" size={20} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The glyph has empty space on both sides.

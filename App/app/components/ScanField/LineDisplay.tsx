@@ -1,4 +1,4 @@
-import { type ReactElement, useSyncExternalStore } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useThemeColors } from '@app/theme/colors';
@@ -6,13 +6,14 @@ import { useThemeColors } from '@app/theme/colors';
 import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
 import type { LineBuffer } from './lineBuffer';
+import { useDisplayedLine } from './useDisplayedLine';
 
 interface Props {
   lineBuffer: LineBuffer;
   placeholder: string;
 }
 
-/** Covers the native input, whose accumulated text is not for display. */
+/** Draws the line. The native input is invisible, because its text accumulates. */
 export function LineDisplay(props: Props): ReactElement {
   const colors = useThemeColors();
 
@@ -26,7 +27,7 @@ export function LineDisplay(props: Props): ReactElement {
 
 /** Apart from `LineDisplay`, so that a key renders only this text. */
 function LineText({ lineBuffer, placeholder }: Props): ReactElement {
-  const line = useSyncExternalStore(lineBuffer.subscribe, lineBuffer.getLine);
+  const line = useDisplayedLine(lineBuffer);
   return (
     <AppText
       isCompact

@@ -3,7 +3,6 @@ import {
   type RefObject,
   useEffect,
   useEffectEvent,
-  useState,
   useSyncExternalStore,
 } from 'react';
 import {
@@ -15,13 +14,11 @@ import {
 
 import { useLocalizer } from '@app/i18n/LocalizerContext';
 
-import { useFocusClaim } from '../ScanRouter/useFocusClaim';
 import type { LineBuffer } from './lineBuffer';
 
-interface Props {
+export interface ScanCaptureProps {
   inputRef: RefObject<TextInputInstance | null>;
   lineBuffer: LineBuffer;
-
   /** Called at each Enter or line break, to take the line, which may be empty. */
   onEnter: () => void;
   onFocus: () => void;
@@ -29,19 +26,15 @@ interface Props {
   onBlur: () => void;
 }
 
-/** The uncontrolled native input that feeds hardware keys to a `LineBuffer`. */
+/** The invisible, uncontrolled native input that feeds hardware keys to a `LineBuffer`. */
 export function ScanCapture({
   inputRef,
   lineBuffer,
   onEnter,
   onFocus,
   onBlur,
-}: Props): ReactElement {
+}: ScanCaptureProps): ReactElement {
   const { t } = useLocalizer();
-  // True at first, because of `autoFocus`.
-  const [hasFocus, setHasFocus] = useState(true);
-  useFocusClaim(hasFocus);
-
   const lengthToClear = useSyncExternalStore(lineBuffer.subscribe, () =>
     lineBuffer.shouldClearNativeText() ? lineBuffer.getNativeLength() : 0,
   );
@@ -74,7 +67,6 @@ export function ScanCapture({
       }
       showSoftInputOnFocus={false}
       submitBehavior="submit"
-
       // `timeStamp` is the native event's, which a busy JavaScript thread does not delay.
       onChange={({ nativeEvent, timeStamp }) =>
         lineBuffer.applyNativeText(nativeEvent.text, timeStamp, onEnter)
@@ -90,15 +82,14 @@ export function ScanCapture({
           inputRef.current?.setSelection(end, end);
         }
       }}
-      onFocus={() => {
-        setHasFocus(true);
-        onFocus();
-      }}
-      onBlur={() => {
-        setHasFocus(false);
-        onBlur();
-      }}
-      style={StyleSheet.absoluteFill}
+      onFocus={onFocus}
+      onBlur={onBlur}
+      style={styles.input}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Android does not focus a view of zero size.
+  input: { width: 1, height: 1, padding: 0, opacity: 0 },
+});

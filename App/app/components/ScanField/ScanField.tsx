@@ -12,7 +12,7 @@ import { useKeypad } from '../Keypad/useKeypad';
 import { TextButton } from '../TextButton/TextButton';
 import { LineDisplay } from './LineDisplay';
 import { ResumeBar } from './ResumeBar';
-import { ScanCapture } from './ScanCapture';
+import { RootScanCapture } from './RootScanCapture';
 import { useFocusState } from './useFocusState';
 import type { ScanInput } from './useScanInput';
 
@@ -86,7 +86,7 @@ export function ScanField({
     <View style={[styles.container, { backgroundColor: colors.surface }]}>
       <View style={styles.field}>
         {isScreenFocused && (
-          <ScanCapture
+          <RootScanCapture
             inputRef={inputRef}
             lineBuffer={lineBuffer}
             onEnter={handleHardwareEnter}

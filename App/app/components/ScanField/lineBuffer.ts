@@ -9,6 +9,8 @@ const LINE_BREAK = /\r\n?|\n/;
 // A key of the in-app keypad has no native time, and is never part of a scan.
 const TOUCH_KEY_INTERVAL_MS = 1000;
 
+type LineListener = (isHardwareKey: boolean) => void;
+
 /**
  * The line being typed, kept in JavaScript.
  *
@@ -17,7 +19,7 @@ const TOUCH_KEY_INTERVAL_MS = 1000;
  * each event's text is diffed into the line.
  */
 export interface LineBuffer {
-  subscribe: (listener: () => void) => () => void;
+  subscribe: (listener: LineListener) => () => void;
   getLine: () => string;
   /** Applies a key of the in-app keypad, or empties the line. */
   setLine: (line: string) => void;
@@ -39,7 +41,7 @@ export interface LineBuffer {
 }
 
 export function createLineBuffer(): LineBuffer {
-  const listeners = new Set<() => void>();
+  const listeners = new Set<LineListener>();
   let line = '';
   let nativeText = '';
   const keyIntervals: number[] = [];
@@ -55,12 +57,12 @@ export function createLineBuffer(): LineBuffer {
     for (let index = 0; index < keys.length; index++) {
       keyIntervals.push(index === 0 ? intervalMs : 0);
     }
-    listeners.forEach(listener => listener());
   }
 
   function setLine(nextLine: string): void {
     const keptLength = getCommonPrefixLength(line, nextLine);
     updateLine(keptLength, nextLine.slice(keptLength), TOUCH_KEY_INTERVAL_MS);
+    listeners.forEach(listener => listener(false));
   }
 
   function applyNativeText(
@@ -88,6 +90,7 @@ export function createLineBuffer(): LineBuffer {
       onLineBreak();
       updateLine(0, laterLine, 0);
     }
+    listeners.forEach(listener => listener(true));
   }
 
   return {

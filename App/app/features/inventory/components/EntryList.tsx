@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import type { Entry } from '@shelftally/data/schema';
+
 import { EmptyState, RecordList } from '@app/components';
 import { NotSavedBanner } from '@app/features/notices/components/NotSavedBanner';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
@@ -11,6 +13,20 @@ import { EntryRow } from './EntryRow';
 import { RejectedScansSummary } from './RejectedScansSummary';
 import { RestoreBanner } from './RestoreBanner';
 
+// A scan renders the list. Stable props keep that render out of the header and the other rows.
+const HEADER = (
+  <>
+    <NotSavedBanner />
+    <RestoreBanner />
+    <DismissedScansBanner />
+    <RejectedScansSummary />
+  </>
+);
+
+function renderEntryRow(entry: Entry): ReactElement {
+  return <EntryRow entry={entry} />;
+}
+
 export function EntryList(): ReactElement {
   const { t } = useLocalizer();
   const getNewestEntries = useFocusedSelector(selectNewestEntriesGetter);
@@ -20,16 +36,9 @@ export function EntryList(): ReactElement {
     <RecordList
       getRows={getNewestEntries}
       getKey={entry => entry.id}
-      renderRow={entry => <EntryRow entry={entry} />}
+      renderRow={renderEntryRow}
       scrollResetKey={`${newestEntry?.id} ${newestRejectedScan?.id}`}
-      header={
-        <>
-          <NotSavedBanner />
-          <RestoreBanner />
-          <DismissedScansBanner />
-          <RejectedScansSummary />
-        </>
-      }
+      header={HEADER}
       emptyState={<EmptyState message={t('inventory.screen.emptyList')} />}
     />
   );

@@ -1,6 +1,10 @@
-import { type ReactElement, useSyncExternalStore } from 'react';
+import type { ReactElement } from 'react';
 
-import { type ScanInput, StrayScanContext } from '@app/components';
+import {
+  type ScanInput,
+  StrayScanContext,
+  useDisplayedLine,
+} from '@app/components';
 import { selectSettings } from '@app/features/settings/selectors';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
@@ -22,9 +26,7 @@ export function QuantityField({
     state => selectSettings(state).allowDecimalQuantities,
   );
   const isExpected = useAppSelector(selectIsQuantityExpected);
-  const lineText = useSyncExternalStore(lineBuffer.subscribe, () =>
-    isExpected ? lineBuffer.getLine() : '',
-  );
+  const lineText = useDisplayedLine(lineBuffer, isExpected);
 
   function rejectScan(text: string): void {
     void dispatch(rejectQuantityFieldScan(text));

@@ -15,10 +15,7 @@ export function useUnterminatedLine(
   const handleTimeout = useEffectEvent(() => onTimeout(lineBuffer.takeLine()));
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    let nativeLength = lineBuffer.getNativeLength();
-    const unsubscribe = lineBuffer.subscribe(() => {
-      const isHardwareKey = lineBuffer.getNativeLength() !== nativeLength;
-      nativeLength = lineBuffer.getNativeLength();
+    const unsubscribe = lineBuffer.subscribe(isHardwareKey => {
       clearTimeout(timer);
       if (isHardwareKey && lineBuffer.getLine() !== '') {
         timer = setTimeout(() => handleTimeout(), ENTER_TIMEOUT_MS);
