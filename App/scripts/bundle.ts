@@ -1,19 +1,21 @@
 // Runs every step of a release build that needs no platform SDK.
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 
-import { UNLOCK_SERVER_URL } from '../app/config';
 import { findDevelopmentSources } from './findDevelopmentSources';
+import {
+  MODULES_DIRECTORY,
+  OUTPUT_DIRECTORY,
+  ROOT_DIRECTORY,
+  runMetro,
+  runReactNativeCli,
+} from './reactNativeCli';
 
 const PLATFORMS = ['android', 'ios'] as const;
 type Platform = (typeof PLATFORMS)[number];
 
-const APP_DIRECTORY = path.resolve(__dirname, '..');
-const ROOT_DIRECTORY = path.dirname(APP_DIRECTORY);
-const OUTPUT_DIRECTORY = path.join(APP_DIRECTORY, 'build');
-const MODULES_DIRECTORY = path.join(ROOT_DIRECTORY, 'node_modules');
 const HERMES_EXECUTABLES: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
@@ -32,17 +34,6 @@ const sourceMapSchema = z.object({
     z.object({ map: z.object({ sources: z.array(z.string()) }) }),
   ),
 });
-
-/** Returns the command's standard output. */
-function runReactNativeCli(args: string[]): string {
-  const cliPath = path.join(MODULES_DIRECTORY, 'react-native/cli.js');
-  return execFileSync(process.execPath, [cliPath, ...args], {
-    cwd: APP_DIRECTORY,
-    env: { ...process.env, UNLOCK_SERVER_URL },
-    encoding: 'utf8',
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-}
 
 function checkAutolinking(): void {
   const { dependencies } = autolinkingSchema.parse(
@@ -90,24 +81,9 @@ function compileBytecode(bundlePath: string, bytecodePath: string): void {
 }
 
 function buildReleaseBundle(platform: Platform): void {
-  const platformDirectory = path.join(OUTPUT_DIRECTORY, platform);
-  const bundlePath = path.join(platformDirectory, 'index.bundle');
-  const sourceMapPath = `${bundlePath}.map`;
+  const bundlePath = runMetro(platform);
   const bytecodePath = `${bundlePath}.hbc`;
-
-  mkdirSync(platformDirectory, { recursive: true });
-  runReactNativeCli([
-    'bundle',
-    '--entry-file=index.js',
-    `--platform=${platform}`,
-    '--dev=false',
-    // As in Gradle and Xcode, hermesc does the minifying.
-    '--minify=false',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${sourceMapPath}`,
-    `--assets-dest=${platformDirectory}`,
-  ]);
-  checkSourceMap(sourceMapPath);
+  checkSourceMap(`${bundlePath}.map`);
   compileBytecode(bundlePath, bytecodePath);
 
   const sizeMegabytes = statSync(bytecodePath).size / 1e6;

@@ -1,3 +1,5 @@
+export const DEVICE_ID = 'device-1';
+
 export interface HttpRequest {
   method: string;
   url: string;
@@ -19,6 +21,8 @@ export interface Device {
   /** Null fails the connection. No socket is opened. */
   handleRequest(request: HttpRequest): { status: number; body: string } | null;
 
+  /** When each call to the file system library ended, by `performance.now`. */
+  fileCallTimesMs: number[];
   playedTones: string[];
   requests: HttpRequest[];
   sharedFiles: { name: string; bytes: Buffer }[];
@@ -36,6 +40,7 @@ export function createDevice(platform: Device['platform']): Device {
     isShareDismissed: false,
     pickedFile: null,
     handleRequest: () => ({ status: 200, body: '' }),
+    fileCallTimesMs: [],
     playedTones: [],
     requests: [],
     sharedFiles: [],

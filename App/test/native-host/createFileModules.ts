@@ -14,6 +14,16 @@ export function createFileModules(
 ) {
   const { files, storedValues } = device;
 
+  function createFileMethod<Args extends unknown[], Result>(
+    method: (...args: Args) => Result,
+  ) {
+    return createAsyncMethod((...args: Args) => {
+      const result = method(...args);
+      device.fileCallTimesMs.push(performance.now());
+      return result;
+    });
+  }
+
   function checkFreeSpace() {
     if (device.isDiskFull) throw new Error('ENOSPC: no space left on device');
   }
@@ -61,21 +71,21 @@ export function createFileModules(
 
     ReactNativeFs: {
       ...createConstantsModule({ CachesDirectoryPath: CACHES_DIRECTORY }),
-      stat: createAsyncMethod((filePath: string) => ({
+      stat: createFileMethod((filePath: string) => ({
         size: readFile(filePath).length,
       })),
-      read: createAsyncMethod(
+      read: createFileMethod(
         (filePath: string, length: number, offset: number) =>
           readFile(filePath).toString('base64', offset, offset + length),
       ),
-      writeFile: createAsyncMethod((filePath: string, base64: string) =>
+      writeFile: createFileMethod((filePath: string, base64: string) =>
         writeFile(filePath, Buffer.from(base64, 'base64')),
       ),
-      appendFile: createAsyncMethod((filePath: string, base64: string) => {
+      appendFile: createFileMethod((filePath: string, base64: string) => {
         checkFreeSpace();
         getChunks(filePath).push(Buffer.from(base64, 'base64'));
       }),
-      unlink: createAsyncMethod((pathPrefix: string) => {
+      unlink: createFileMethod((pathPrefix: string) => {
         for (const filePath of files.keys()) {
           if (filePath.startsWith(pathPrefix)) files.delete(filePath);
         }

@@ -1,7 +1,7 @@
 import path from 'node:path/posix';
 
 import { createConstantsModule, createNoopModule } from './createCoreModules';
-import type { Device } from './createDevice';
+import { type Device, DEVICE_ID } from './createDevice';
 import type { EventLoop } from './createEventLoop';
 import { WINDOW_SIZE } from './createViewTree';
 
@@ -27,7 +27,7 @@ export function createHardwareModules(device: Device, eventLoop: EventLoop) {
     }),
     RNDeviceInfo: {
       ...createConstantsModule({ appVersion: '1.2.3' }),
-      getUniqueId: eventLoop.createAsyncMethod(() => 'device-1'),
+      getUniqueId: eventLoop.createAsyncMethod(() => DEVICE_ID),
     },
     RNHapticFeedback: createNoopModule('trigger'),
     RNLocalize: {
