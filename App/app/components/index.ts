@@ -30,6 +30,7 @@ export { ScanField } from './ScanField/ScanField';
 export { useDisplayedLine } from './ScanField/useDisplayedLine';
 export { type ScanInput, useScanInput } from './ScanField/useScanInput';
 export { StrayScanContext } from './ScanRouter/StrayScanContext';
+export { PairingCodeContext } from './ScanRouter/usePairingCodeFilter';
 export { ScreenFrame } from './ScreenLayout/ScreenFrame';
 export { ScreenLayout } from './ScreenLayout/ScreenLayout';
 export { SummaryTile, SummaryTileGroup } from './SummaryTile/SummaryTile';

@@ -14,12 +14,13 @@ export interface BatchOptions {
 export async function runInBatches<Result>(
   job: BatchJob<Result>,
   { signal, onProgress }: BatchOptions = {},
+  timeSliceMs = TIME_SLICE_MS,
 ): Promise<Result | null> {
   let sliceStartTime = Date.now();
   while (!signal?.aborted) {
     const step = job.next();
     if (step.done) return step.value;
-    if (Date.now() - sliceStartTime >= TIME_SLICE_MS) {
+    if (Date.now() - sliceStartTime >= timeSliceMs) {
       onProgress?.(step.value);
       await new Promise<void>(resolve => setTimeout(resolve, 0));
       sliceStartTime = Date.now();

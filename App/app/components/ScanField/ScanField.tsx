@@ -9,6 +9,7 @@ import { useThemeColors } from '@app/theme/colors';
 import { GROUP_RADIUS, ROW_MIN_HEIGHT, SIDE_MARGIN } from '@app/theme/metrics';
 
 import { useKeypad } from '../Keypad/useKeypad';
+import { usePairingCodeFilter } from '../ScanRouter/usePairingCodeFilter';
 import { TextButton } from '../TextButton/TextButton';
 import { LineDisplay } from './LineDisplay';
 import { ResumeBar } from './ResumeBar';
@@ -44,6 +45,7 @@ export function ScanField({
   const { inputRef, lineBuffer, focusScanField } = scanInput;
   const colors = useThemeColors();
   const { t } = useLocalizer();
+  const consumePairingCode = usePairingCodeFilter();
   const isScreenFocused = useIsFocused();
   const [focusState, setFocusState] = useFocusState(isScreenFocused);
   const [keypadState, setKeypadState] = useState<KeypadState>('closed');
@@ -51,7 +53,9 @@ export function ScanField({
   function emitLine(origin: Line['origin']): void {
     const keyIntervals = lineBuffer.getKeyIntervals();
     const text = lineBuffer.takeLine();
-    if (text !== '') onLine({ text, origin, keyIntervals });
+    if (text !== '' && !consumePairingCode(text)) {
+      onLine({ text, origin, keyIntervals });
+    }
   }
 
   function handleHardwareEnter(): void {
@@ -64,7 +68,9 @@ export function ScanField({
     setFocusState('lost');
     setKeypadState('closed');
     const partialLine = lineBuffer.takeLine();
-    if (partialLine !== '') onInterrupt(partialLine);
+    if (partialLine !== '' && !consumePairingCode(partialLine)) {
+      onInterrupt(partialLine);
+    }
   }
 
   useKeypad(keypadState === 'closed' ? 'inactive' : 'open', {
