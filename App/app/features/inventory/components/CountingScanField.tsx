@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { getExamplePrice } from '@shelftally/data/counting/keyedPrice';
+import { getExamplePrice } from '@shelftally/data/valuation/money';
 
 import { ScanField, type ScanInput } from '@app/components';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
