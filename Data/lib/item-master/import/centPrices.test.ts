@@ -79,6 +79,19 @@ describe('"These are cents"', () => {
     },
   );
 
+  it.each([
+    ['180.5', 18_050],
+    ['2', 20_000],
+  ])(
+    'reads the cost %s in the unit that fits the price',
+    (cost, expectedCost) => {
+      expect(
+        importCsv(['Code,Name,Price,Cost', `1,Tea,249,${cost}`], CENTS).items[0]
+          .unitCost,
+      ).toBe(expectedCost);
+    },
+  );
+
   it('rejects a late price that has decimals', () => {
     const rows = createLines(1500, index => `A${index},Tea,250`);
     expect(importCsv([...rows, 'B,Jam,2.49'], CENTS).rejectedRows).toEqual([

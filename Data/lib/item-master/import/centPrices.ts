@@ -8,6 +8,9 @@ import { findNamedColumns, type Table } from './table';
 /** In fewer prices, a common last digit can be chance. */
 const MIN_PRICE_COUNT = 10;
 
+/** A cost below this fraction of the price is in another unit. */
+const MIN_COST_RATIO = 0.03;
+
 const CENT_PRICE_PATTERN = /^\d{2,9}9$/;
 const CENT_NAME_PATTERN = /cents?$|centavos|centimos|centimes|pence/;
 
@@ -19,22 +22,39 @@ export function getCentDecimals({
   return isChosen ? decimals : DEFAULT_CURRENCY_DECIMALS;
 }
 
-/** Lists the columns that can be in cents: whole prices, and whole costs beside them. */
-export function findCentColumns(
+/** Whether the prices can be cents: none in the sample is written with decimals. */
+export function hasWholePrices(
+  { sampleRows }: Table,
+  priceIndex: number | null,
+  decimalSeparator: DecimalSeparator,
+): boolean {
+  if (priceIndex === null) return false;
+  const readPrice = createNumberReader(
+    priceIndex,
+    parseNumber,
+    decimalSeparator,
+  );
+  return sampleRows.every(
+    row =>
+      Number.isInteger(readPrice(row) ?? 0) &&
+      !row.cells[priceIndex]?.includes(`${decimalSeparator}00`),
+  );
+}
+
+/** Beside a price of 249 cents, the cost `180.5` is in cents too, and the cost `2` is not. */
+export function hasCentCosts(
   { sampleRows }: Table,
   { price, cost }: ColumnMapping,
   decimalSeparator: DecimalSeparator,
-): number[] {
-  const hasOnlyIntegers = (index: number): boolean => {
-    const readNumber = createNumberReader(index, parseNumber, decimalSeparator);
-    return sampleRows.every(
-      row =>
-        Number.isInteger(readNumber(row) ?? 0) &&
-        !row.cells[index]?.includes(`${decimalSeparator}00`),
-    );
-  };
-  if (price === null || !hasOnlyIntegers(price)) return [];
-  return cost !== null && hasOnlyIntegers(cost) ? [price, cost] : [price];
+): boolean {
+  const readPrice = createNumberReader(price, parseNumber, decimalSeparator);
+  const readCost = createNumberReader(cost, parseNumber, decimalSeparator);
+  const ratios = sampleRows
+    .map(row => (readCost(row) ?? 0) / (readPrice(row) ?? 0))
+    .filter(ratio => ratio > 0 && Number.isFinite(ratio));
+  return (
+    ratios.filter(ratio => ratio > MIN_COST_RATIO).length * 2 >= ratios.length
+  );
 }
 
 /**

@@ -127,6 +127,14 @@ describe('the price column', () => {
     'UPC,Name,price_cents',
     'Foo,Bar,Cost',
     'UPC,Name,Old price',
+    'UPC,Name,Trade price',
+    'UPC,Name,Dealer price',
+    'UPC,Name,Landed price',
+    'UPC,Name,Invoice price',
+    'UPC,Name,Retail units',
+    'UPC,Name,Price %',
+    'UPC,Name,Price qty',
+    'SKU,Name,Retail UPC',
     'UPC,Name,Total retail value',
   ])('is not guessed in %s', header => {
     expect(importCsv([header, '1,Milk,249'])).toMatchObject({

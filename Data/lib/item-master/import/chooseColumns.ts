@@ -1,6 +1,5 @@
-import { isNumberText } from '../../tables/parseNumber';
 import { isBlankCell } from '../../tables/row';
-import { removeTextMarker } from './cleanCell';
+import { listOtherCodeColumns } from './codeColumns';
 import type { NamedField } from './columnNames';
 import {
   type ColumnChoices,
@@ -8,24 +7,19 @@ import {
   MASTER_FIELDS,
   type MasterField,
 } from './importOptions';
+import {
+  type Candidate,
+  isNumberField,
+  NUMBER_FIELDS,
+  rankColumns,
+} from './rankColumns';
 import { findNamedColumns, getColumnValues, type Table } from './table';
-import { findBarcodeColumn, suggestUnnamedColumns } from './unnamedColumns';
-
-interface Candidate {
-  index: number;
-  rank: number;
-  valueCount: number;
-}
-
-const NUMBER_FIELDS = ['price', 'cost', 'onHand', 'packSize'] as const;
+import { DEFAULT_FIELDS, suggestUnnamedColumns } from './unnamedColumns';
 
 /** The fields that can stay undecided, in the order of their questions. */
 const QUESTION_FIELDS = ['code', ...NUMBER_FIELDS] as const;
 
 const MIN_PRICE_QUANTITY_COUNT = 20;
-
-const ZERO_PATTERN = /^\D*0+(?:[.,]0+)?\D*$/;
-const INTERNAL_ID_PATTERN = /id$/i;
 
 /**
  * Maps each field to a column: by override, then by name, then by position. A
@@ -38,7 +32,7 @@ export function chooseColumns(
   const columns = { ...overrides };
   const isFree = (index: number): boolean =>
     !Object.values(columns).includes(index);
-  const ambiguousFields: MasterField[] = [];
+  const requiredFields: MasterField[] = ['code', 'price'];
 
   for (const field of MASTER_FIELDS) {
     if (columns[field] !== undefined || field === 'fallbackCode') continue;
@@ -46,39 +40,22 @@ export function chooseColumns(
       isFree(index),
     );
     if (!best) continue;
-    // Several stores' stock, or several price levels.
-    const isAmbiguous =
-      isNumberField(field) &&
-      others.some(
-        ({ rank, index }) =>
-          rank === best.rank && hasOtherValues(table, index, best.index),
-      );
-    if (
-      isAmbiguous ||
-      (field === 'onHand' && isPriceQuantity(table, best.index))
-    ) {
-      ambiguousFields.push(field);
-    } else columns[field] = best.index;
+    if (isAmbiguous(table, field, best, others)) requiredFields.push(field);
+    else columns[field] = best.index;
   }
-  for (const field of ['code', 'description', 'price'] as const) {
+  for (const field of DEFAULT_FIELDS) {
     if (columns[field] !== undefined) continue;
     columns[field] = suggestUnnamedColumns(table, field).find(isFree);
   }
   if (columns.fallbackCode === undefined) {
-    columns.fallbackCode = [
-      findBarcodeColumn(table),
-      ...listOtherCodeColumns(table, columns),
-    ].find(index => index !== undefined && isFree(index));
+    columns.fallbackCode = listOtherCodeColumns(table, columns)[0];
   }
   // Without a base item, a pack size is the supplier's case size.
   if (typeof columns.baseItem !== 'number') {
     columns.packSize = overrides.packSize ?? null;
   }
-
   for (const field of MASTER_FIELDS) {
-    const isAsked =
-      field === 'code' || field === 'price' || ambiguousFields.includes(field);
-    if (!isAsked) columns[field] ??= null;
+    if (!requiredFields.includes(field)) columns[field] ??= null;
   }
   return columns;
 }
@@ -96,66 +73,27 @@ export function isColumnMapping(
   return columns.code !== null && findUndecidedField(columns) === undefined;
 }
 
-/** Lists the columns that are named as codes and that no field uses, best first. */
-export function listOtherCodeColumns(
+function isAmbiguous(
   table: Table,
-  columns: ColumnChoices,
-): number[] {
-  // A database ID can equal another item's PLU, so it serves only where codes are missing.
-  const hasMissingCodes =
-    getColumnValues(table, columns.code ?? -1).length < table.sampleRows.length;
-  const allowsInternalId =
-    hasMissingCodes && columns.fallbackCode === undefined;
-  return rankColumns(table, 'code')
-    .map(({ index }) => index)
-    .filter(
-      index =>
-        !Object.values(columns).includes(index) &&
-        !table.nameMatches[index]?.isPartial &&
-        (allowsInternalId ||
-          !INTERNAL_ID_PATTERN.test(table.header?.cells[index]?.trim() ?? '')),
-    );
-}
-
-/** Whether the column has values of the kind that `field` needs. */
-export function isColumnUsable(
-  table: Table,
-  field: MasterField,
-  index: number,
+  field: NamedField,
+  best: Candidate,
+  others: Candidate[],
 ): boolean {
-  const values = getColumnValues(table, index);
-  if (field === 'unit') return values.some(value => !isNumberText(value));
-  return isNumberField(field)
-    ? values.some(value => isNumberText(removeTextMarker(value)))
-    : values.length > 0;
-}
-
-function isNumberField(field: MasterField): boolean {
-  return NUMBER_FIELDS.some(numberField => numberField === field);
-}
-
-/** Returns the usable columns that are named for `field`, best first. */
-function rankColumns(table: Table, field: NamedField): Candidate[] {
-  const candidates = table.nameMatches.flatMap((match, index) => {
-    if (match?.field !== field || match.isExcluded) return [];
-    if (!isColumnUsable(table, field, index)) return [];
-    const values = getColumnValues(table, index);
-    // Some systems export an unused price column as zeros.
-    const isUnused =
-      field === 'price' && values.every(value => ZERO_PATTERN.test(value));
-    const rank = isUnused ? Number.MAX_SAFE_INTEGER : match.rank;
-    return { index, rank, valueCount: values.length };
-  });
-  // A name that only contains a known one counts when it is the only candidate.
-  return candidates
-    .filter(
-      ({ index }) =>
-        candidates.length === 1 || !table.nameMatches[index]?.isPartial,
-    )
-    .sort(
-      (first, second) =>
-        first.rank - second.rank || second.valueCount - first.valueCount,
-    );
+  if (!isNumberField(field)) return false;
+  const differingColumns = others.filter(({ index }) =>
+    hasOtherValues(table, index, best.index),
+  );
+  // Several stores' stock, or several price levels.
+  if (differingColumns.some(({ rank }) => rank === best.rank)) return true;
+  if (field !== 'onHand') return false;
+  // "In stock" can be a flag, with the quantity in another column.
+  const canBeFlag = getColumnValues(table, best.index).every(value =>
+    /^[01]$/.test(value),
+  );
+  return (
+    (canBeFlag && differingColumns.length > 0) ||
+    isPriceQuantity(table, best.index)
+  );
 }
 
 function hasOtherValues(

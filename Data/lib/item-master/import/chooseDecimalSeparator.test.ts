@@ -53,6 +53,23 @@ describe('the decimal separator', () => {
     expect(importPrices('\t', prices).prices[0]).toBe(123400);
   });
 
+  it.each([
+    [['2.49'], 249],
+    [['2,49'], 249],
+    [['1.234', '2,49'], 123400],
+  ])(
+    'is decided by %j after thousands of whole prices',
+    (latePrices, expectedPrice) => {
+      const prices = [...Array(3000).fill('5'), ...latePrices];
+      expect(importPrices('\t', prices).prices[3000]).toBe(expectedPrice);
+    },
+  );
+
+  it('must be chosen for an ambiguous price after thousands of whole ones', () => {
+    const prices = [...Array(3000).fill('5'), '1.234'];
+    expect(importPrices('\t', prices).missingChoice).toBe('decimalSeparator');
+  });
+
   it('is not taken from the cost column for ambiguous prices', () => {
     expect(
       importCsv('Code|Name|Price|Cost\n1|Milk|1.990|1672.27').missingChoice,

@@ -1,47 +1,33 @@
 import type { BatchJob } from '../../batchJob';
 import { createMessage, type Message } from '../../i18n/message';
-import { type DecimalSeparator, parseNumber } from '../../tables/parseNumber';
-import { readRowBatches } from '../../tables/readTableFile';
-import type { Row } from '../../tables/row';
-import { createExcerpt, removeTextMarker } from './cleanCell';
+import type { DecimalSeparator } from '../../tables/parseNumber';
+import { createExcerpt } from './cleanCell';
 import { describeSplitPrices } from './describeSplitPrices';
 import type { ColumnMapping, ImportCurrency } from './importOptions';
+import {
+  collectEvidence,
+  countUnambiguous,
+  type Evidence,
+  type EvidenceScope,
+  type Example,
+  MAX_AMBIGUOUS_RATIO,
+} from './separatorEvidence';
 import type { Table } from './table';
 
+/** `isAssumed`: a row that was not examined can still contradict the separator. */
 type DecimalDecision =
-  { decimalSeparator: DecimalSeparator } | { question: Message };
+  | { decimalSeparator: DecimalSeparator; isAssumed?: boolean }
+  | { question: Message };
 
-interface Example {
-  line: number;
-  text: string;
-}
-
-interface Evidence {
-  /** The numbers that are valid only with a decimal point. */
-  pointCount: number;
-  commaCount: number;
-  /** Whether a nonzero number has no separator. */
-  hasInteger: boolean;
-  /** The numbers, such as `1.234`, whose value depends on the separator. */
-  ambiguousCount: number;
-  /** The first of those that contains each separator. */
-  ambiguousExamples: Partial<Record<DecimalSeparator, Example>>;
-}
-
-const OTHER_SEPARATORS = { '.': ',', ',': '.' } as const;
+export const OTHER_SEPARATORS = { '.': ',', ',': '.' } as const;
 const DIGITS_PER_GROUP = 3;
-
-/** Reading stops at this many unambiguous prices. */
-const SUFFICIENT_COUNT = 100;
-
-/** One mistyped `12.5` must not turn a whole file of `1.990` into 1.99. */
-const MAX_AMBIGUOUS_RATIO = 5;
 
 export function* chooseDecimalSeparator(
   table: Table,
   columns: ColumnMapping,
   override: DecimalSeparator | undefined,
   currency: ImportCurrency,
+  scope: EvidenceScope,
 ): BatchJob<DecimalDecision> {
   const question =
     override !== '.' && describeSplitPrices(table, columns.price);
@@ -50,10 +36,10 @@ export function* chooseDecimalSeparator(
 
   // In such a currency, only the user decides that a price has a group of thousands.
   const hasThreeDecimals = currency.decimals === DIGITS_PER_GROUP;
-  const { prices, otherNumbers } = yield* collectEvidence(
+  const { prices, otherNumbers, isPartial } = yield* collectEvidence(
     table,
     columns,
-    hasThreeDecimals,
+    hasThreeDecimals ? 'allRows' : scope,
   );
   // Columns can differ in format, so the others decide only for whole prices.
   const evidence =
@@ -62,78 +48,14 @@ export function* chooseDecimalSeparator(
       : otherNumbers;
   const delimiter = table.source.kind === 'csv' ? table.source.delimiter : null;
   const decision = evaluateEvidence(evidence, delimiter, currency);
-  if ('question' in decision || !hasThreeDecimals) return decision;
+  if ('question' in decision) return decision;
+  if (!hasThreeDecimals) return { ...decision, isAssumed: isPartial };
 
   const groupSeparator = OTHER_SEPARATORS[decision.decimalSeparator];
   const example =
     prices.ambiguousExamples[groupSeparator] ??
     otherNumbers.ambiguousExamples[groupSeparator];
   return example ? createQuestion(example) : decision;
-}
-
-function* collectEvidence(
-  table: Table,
-  columns: ColumnMapping,
-  readsAllRows: boolean,
-): BatchJob<{ prices: Evidence; otherNumbers: Evidence }> {
-  const prices = createEvidence();
-  const otherNumbers = createEvidence();
-  const isSufficient = (evidence: Evidence): boolean =>
-    !readsAllRows && countUnambiguous(evidence) >= SUFFICIENT_COUNT;
-  for (const { rows } of readRowBatches(table.source)) {
-    for (const row of rows) {
-      if (row.line < table.firstDataLine) continue;
-      addEvidence(prices, row, columns.price);
-      if (!isSufficient(otherNumbers)) {
-        addEvidence(otherNumbers, row, columns.cost);
-        addEvidence(otherNumbers, row, columns.onHand);
-      }
-      if (isSufficient(prices)) return { prices, otherNumbers };
-    }
-    yield 0;
-  }
-  return { prices, otherNumbers };
-}
-
-function createEvidence(): Evidence {
-  return {
-    pointCount: 0,
-    commaCount: 0,
-    hasInteger: false,
-    ambiguousCount: 0,
-    ambiguousExamples: {},
-  };
-}
-
-function countUnambiguous({ pointCount, commaCount }: Evidence): number {
-  return pointCount + commaCount;
-}
-
-function addEvidence(
-  evidence: Evidence,
-  row: Row,
-  columnIndex: number | null,
-): void {
-  if (columnIndex === null || row.numberIndexes?.includes(columnIndex)) return;
-  const cell = row.cells[columnIndex];
-  if (!cell) return;
-  if (!cell.includes('.') && !cell.includes(',')) {
-    evidence.hasInteger ||= cell !== '0' && Boolean(parseNumber(cell, '.'));
-    return;
-  }
-  const text = removeTextMarker(cell);
-  const pointValue = parseNumber(text, '.');
-  const commaValue = parseNumber(text, ',');
-  if (pointValue === commaValue) return;
-  if (commaValue === null) {
-    evidence.pointCount++;
-  } else if (pointValue === null) {
-    evidence.commaCount++;
-  } else {
-    evidence.ambiguousCount++;
-    const separator = Math.abs(pointValue) < Math.abs(commaValue) ? '.' : ',';
-    evidence.ambiguousExamples[separator] ??= { line: row.line, text };
-  }
 }
 
 function evaluateEvidence(

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
-import { chooseColumns, isColumnUsable } from './chooseColumns';
+import { chooseColumns } from './chooseColumns';
 import {
   type ColumnChoices,
   columnChoicesSchema,
   MASTER_FIELDS,
   type MasterField,
 } from './importOptions';
+import { isColumnUsable } from './rankColumns';
 import type { Table } from './table';
 
 /** The columns that the user chose for files with one exact header. */

@@ -23,9 +23,9 @@ interface NameRule {
 
 const MAX_NAME_LENGTH = 60;
 
-/** A word that gives a keyword another meaning: "Old price", "Low stock", "Vendor name". */
+/** A word that gives a keyword another meaning: "Old price", "Trade price", "Days of stock". */
 const QUALIFIER_PATTERN =
-  /^(min|max|old|prev|last|orig|avg|average|ext|total|low|opening|ini[ct]ial|ideal|optim|safety|(re)?order|out|new|tax|value|margin|markup|per$|pack|offer|ship|vendor|supplier|manufact|brand|store|location|option|attribute|variation|modifier|image|file|download|meta|colou?r|currency|country)/;
+  /^(min|max|old|prev|last|orig|avg|average|ext|total|low|opening|ini[ct]ial|ideal|optim|safety|(re)?order|out|new|tax|value|margin|markup|(per|days?|weeks?|is|has)$|manage|trade|dealer|distribut|landed|invoice|competit|pack|offer|ship|vendor|supplier|manufact|brand|store|location|option|attribute|variation|modifier|image|file|download|meta|colou?r|currency|country)/;
 
 // Patterns match the result of normalizeColumnName. The first matching rule
 // wins, so cost precedes price: "Cost price" is never a price.
@@ -67,7 +67,7 @@ const NAME_RULES: NameRule[] = [
       /^standardprice$/,
     ],
     exclusion:
-      /total|extended|account|method|cent(er|re|ro|s?$)|shipping|date|qty|quantity|code$|currency|percent/,
+      /total|extended|account|method|cent(er|re|ro|s?$)|shipping|date|qty|quantity|code$|currency|percent|value|margin|markup/,
   },
   {
     field: 'price',
@@ -86,7 +86,7 @@ const NAME_RULES: NameRule[] = [
       /^(saleprice|msrp|rrp|srp|mrp|uvp)$|^wholesale/,
     ],
     exclusion:
-      /cents?$|centavos|medio|case|caja|caixa|wholesale|mayor|atacado|promo|oferta|discount|special|compare|total|anterior|fournisseur|proveedor|fornecedor|^(price|preis)(type|unit|code|level|group|list|id|date|method|change|include[sd]|per(?!unit|item)|old|min|max|einheit|gruppe)/,
+      /cents?$|centavos|medio|case|caja|caixa|wholesale|mayor|atacado|promo|oferta|discount|special|compare|total|anterior|fournisseur|proveedor|fornecedor|(units|qty|quantity|code)$|^(price|preis)(lookup|margin|type|unit|code|level|group|list|id|date|method|change|include[sd]|per(?!unit|item)|old|min|max|einheit|gruppe)/,
     keyword: /^(price|retail|precio|preco|prix|preis|pvp)$/,
   },
   {
@@ -98,8 +98,9 @@ const NAME_RULES: NameRule[] = [
       /^(qty|quantity|cantidad|quantidade|qtde?|quantite|qte|menge)$/,
       /^(instock|inventory|available(qty|quantity|stock))|^(qty|quantity)(instock|available)/,
     ],
+    // In Square's and Loyverse's names, the store's name follows: "Value Mart".
     exclusion:
-      /value|account|asset|track|policy|date|alert|reorder|inventory(id|code|number)/,
+      /^(?!currentquantity|instock(?!value$)).*(value|valor|valeur|wert|retail|price|precio|account|asset|track|policy|date|alert|reorder|(inventory|stock)(id|code|number|bin|status|min|max))/,
     keyword: /^(stock|existencias?|estoque|bestand)$/,
   },
   {
@@ -116,11 +117,11 @@ const NAME_RULES: NameRule[] = [
   {
     field: 'code',
     patterns: [
-      /^(variant|item|product|codigo|cod|code)?(barcodes?|upca?|ean|gtin|isbn|scancode|jan(?=code|コード))+\d*(code|number|no|nr|nummer|コード)?$/,
+      /^(variant|item|product|retail|primary|codigo|cod|code)?(barcodes?|upca?|ean|gtin|isbn|scancode|jan(?=code|コード))+\d*(code|number|no|nr|nummer|コード)?$/,
       /barcode|strichcode|^cod(igo|e)?s?(de|a)?barr[ae]s?|^(upc|ean|gtin)/,
       // Clover's name for the barcode.
       /^productcode$/,
-      /^(variant|item|product|custom)?(sku|plu)(code|number|no|id)?$/,
+      /^(variant|item|product|retail|custom)?(sku|plu)(code|number|no|id)?$/,
       /^(item|article|stock|part|lookup|itemlookup)?code$|^(商品|品番)(コード|cd)$|^品番$/,
       /^(item|product|article|stock|part)(number|num|no|nbr)$|^art(ikel)?(nummer|nr)1?$/,
       /^(cod|codigo|code|clave|numero|ref|reference)(de|del|do|du|d)?(articulo|producto|produto|article|produit|item|interno|interne|no|number)?$/,
@@ -129,7 +130,7 @@ const NAME_RULES: NameRule[] = [
     ],
     // A case's barcode would value the whole case at the price of one unit.
     exclusion:
-      /type|format|symbology|image|vendor|supplier|upcharge|upcoming|case|[ck]arton|outer|caja|caixa|colis|koll?i/,
+      /type|format|symbology|image|vendor|supplier|upcharge|upcoming|case|[ck]arton|outer|caja|caixa|colis|koll?i|^(box|(multi)?pack|inner|pallet|parent|print|has)|(count|qty)$/,
     keyword: /^(sku|upc|ean\d*|gtin|isbn|plu|codigo)$/,
   },
   {
@@ -169,9 +170,10 @@ export function matchColumnName(name: string): ColumnMatch | null {
   const words = splitColumnName(name);
   const normalizedName = words.join('');
   if (!/^\D/.test(normalizedName)) return null;
-  // "In stock?" holds a flag, not a quantity.
+  // "In stock?" holds a flag, and "Price %" a rate. "Price with VAT 20%" is a price.
   const isExcludedBy = ({ exclusion }: NameRule): boolean =>
-    /\?\s*$/.test(name) || Boolean(exclusion?.test(normalizedName));
+    /(\?|[^\d\s]\s*%\)?)\s*$/.test(name) ||
+    Boolean(exclusion?.test(normalizedName));
 
   for (const rule of NAME_RULES) {
     const rank = rule.patterns.findIndex(pattern =>

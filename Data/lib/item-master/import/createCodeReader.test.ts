@@ -27,6 +27,20 @@ describe('the codes of an item', () => {
     ).toEqual([['3', '96385074']]);
   });
 
+  it.each([
+    ['UPC,Alt UPC', '96385074,012345678905', ['96385074', '012345678905']],
+    ['SKU,Shelf EAN', 'A1,96385074', ['A1', '96385074']],
+    ['SKU,Primary UPC', 'A1,96385074', ['96385074', 'A1']],
+    ['SKU,Case UPC,Scanner', 'A1,10012345678902,96385074', ['A1', '96385074']],
+  ])(
+    'include the barcodes of one unit under %s',
+    (names, cells, expectedCodes) => {
+      expect(importCodes([`${names},Name,Price`, `${cells},Tea,1`])).toEqual([
+        expectedCodes,
+      ]);
+    },
+  );
+
   it('come from one column when the second code is none', () => {
     expect(
       importCodes(['SKU,UPC,Name,Price', 'A1,96385074,Tea,1'], {
@@ -40,6 +54,11 @@ describe('the codes of an item', () => {
     ['SKU', '0'],
     ['SKU', 'N/A'],
     ['Product ID', '4011'],
+    ['Pack barcode', '4006381333931'],
+    ['Parent EAN', '4006381333931'],
+    ['ITF', '10012345678902'],
+    ['Barcode count', '2'],
+    ['Barcode on label', 'Yes'],
     ['Case barcode', '10012345678902'],
   ])('exclude the %s %j', (name, value) => {
     expect(

@@ -1,14 +1,14 @@
 import { createMessage, type Message } from '../../i18n/message';
 import { MAX_CODE_LENGTH } from '../../schema';
 import type { Row } from '../../tables/row';
-import { listOtherCodeColumns } from './chooseColumns';
 import { cleanCode, createExcerpt } from './cleanCell';
+import { listOtherCodeColumns } from './codeColumns';
 import type { ColumnMapping } from './importOptions';
 import { addRowIssue, type RowReport } from './rowReport';
 import type { Table } from './table';
 
 /** Keeps any one item far below the size limit of a page. */
-const MAX_CODE_COUNT = 1000;
+export const MAX_CODE_COUNT = 1000;
 
 // The fast path. A code with a nonzero digit is never a placeholder.
 const PLAIN_CODE_PATTERN = /^[A-Za-z0_-]*[1-9][\w-]*$/;

@@ -52,6 +52,21 @@ describe('a repeated barcode', () => {
     );
   });
 
+  it('keeps the other barcodes of every row', () => {
+    expect(
+      importCsv([HEADER, '96385074|012345678905,S,Cap,8', '96385074,S,Cap,8'])
+        .items,
+    ).toMatchObject([{ alternateCodes: ['012345678905', 'S'] }]);
+  });
+
+  it('keeps its priced row when a blank row at zero follows', () => {
+    expect(importCsv('96385074,Cap,8\n96385074,,0.00')).toMatchObject({
+      items: [{ description: 'Cap', unitPrice: 80_000 }],
+      duplicateCount: 1,
+      ignoredValues: [],
+    });
+  });
+
   it("that is another item's SKU keeps both items", () => {
     expect(
       importCsv([HEADER, ',1001,Pen,2', '1001,1002,Ink,5']).prices,

@@ -1,6 +1,7 @@
 import { createMessage, type Message } from '../../i18n/message';
 import type { MasterItem } from '../../schema';
 import { roundQuantity } from '../../valuation/money';
+import { MAX_CODE_COUNT } from './createCodeReader';
 import { addRowIssue, type RowReport } from './rowReport';
 
 export interface CollectedItems {
@@ -18,8 +19,9 @@ interface ItemCollector {
 }
 
 /**
- * The last row of a code wins. Rows with one barcode but different SKUs are
- * different items: each gets its SKU as `code`, and they share the barcode.
+ * The last row of a code wins, unless it has no description and a price of zero.
+ * Rows with one barcode but different SKUs are different items: each gets its SKU
+ * as `code`, and they share the barcode.
  */
 export function createItemCollector(
   report: RowReport,
@@ -53,14 +55,28 @@ export function createItemCollector(
 
   function storeItem(item: MasterItem, line: number): void {
     const earlierItem = itemsByCode.get(item.code);
-    itemsByCode.set(item.code, item);
-    if (!earlierItem) return;
+    itemsByCode.set(
+      item.code,
+      earlierItem ? mergeItems(earlierItem, item, line) : item,
+    );
+  }
+
+  function mergeItems(
+    earlierItem: MasterItem,
+    laterItem: MasterItem,
+    line: number,
+  ): MasterItem {
     duplicateCount++;
+    const isPlaceholder =
+      laterItem.unitPrice === 0 &&
+      laterItem.description === '' &&
+      earlierItem.description !== '';
+    const item = isPlaceholder ? earlierItem : laterItem;
+    const replacedItem = isPlaceholder ? laterItem : earlierItem;
     reportReplacedPrice(earlierItem, item, line);
-    mergeStock(earlierItem, item);
-    if (earlierItem.alternateCodes) {
-      item.alternateCodes ??= earlierItem.alternateCodes;
-    }
+    mergeStock(replacedItem, item);
+    addAlternateCodes(replacedItem, item);
+    return item;
   }
 
   function reportReplacedPrice(
@@ -100,6 +116,17 @@ export function createItemCollector(
       repeatedStockQuestion,
     }),
   };
+}
+
+/** Puts the added codes first, so that the SKU stays last. */
+function addAlternateCodes(
+  { alternateCodes }: MasterItem,
+  item: MasterItem,
+): void {
+  if (!alternateCodes) return;
+  const ownCodes = item.alternateCodes ?? [];
+  const addedCodes = alternateCodes.filter(code => !ownCodes.includes(code));
+  item.alternateCodes = [...addedCodes, ...ownCodes].slice(1 - MAX_CODE_COUNT);
 }
 
 function areDistinctItems(first: MasterItem, second: MasterItem): boolean {

@@ -11,12 +11,14 @@ export type NumberParser = (
 
 const MAX_CACHE_SIZE = 20_000;
 
-/** `decimalSeparator` applies to text. A sheet's number cell always has a point. */
+/** `decimalSeparator` and `checkText` apply to text. A sheet's number cell always has a point. */
 export function createNumberReader(
-  columnIndex: number,
+  columnIndex: number | null,
   parse: NumberParser,
   decimalSeparator: DecimalSeparator,
+  checkText?: (text: string) => void,
 ): NumberReader {
+  if (columnIndex === null) return () => null;
   // A store has few distinct prices, and without a JIT parsing one is slow.
   const textCache = new Map<string, number | null>();
   const numberCellCache = new Map<string, number | null>();
@@ -26,10 +28,9 @@ export function createNumberReader(
     const cache = isNumberCell ? numberCellCache : textCache;
     const cachedValue = cache.get(cell);
     if (cachedValue !== undefined) return cachedValue;
-    const value = parse(
-      removeTextMarker(cell),
-      isNumberCell ? '.' : decimalSeparator,
-    );
+    const text = removeTextMarker(cell);
+    if (!isNumberCell) checkText?.(text);
+    const value = parse(text, isNumberCell ? '.' : decimalSeparator);
     if (cache.size < MAX_CACHE_SIZE) cache.set(cell, value);
     return value;
   };

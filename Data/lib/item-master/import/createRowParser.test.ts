@@ -37,14 +37,26 @@ describe('optional columns', () => {
     ).toBe('onHand');
   });
 
-  it.each(['Low stock', 'Minimum stock', 'Opening stock', 'cost_qty'])(
-    'do not include %j',
-    name => {
-      expect(
-        importCsv([`Code,Name,Price,${name}`, '1,Milk,2.49,5']).items,
-      ).toEqual([MILK]);
-    },
-  );
+  it.each([
+    'Low stock',
+    'Minimum stock',
+    'Opening stock',
+    'cost_qty',
+    'Stock ID',
+    'Stock bin',
+    'Valor stock',
+    'Days of stock',
+    'Inventory minimum',
+    'manage_stock',
+    'is_in_stock',
+    'On hand retail',
+    'Cost value',
+    'Margin on cost %',
+  ])('do not include %j', name => {
+    expect(
+      importCsv([`Code,Name,Price,${name}`, '1,Milk,2.49,5']).items,
+    ).toEqual([MILK]);
+  });
 
   it('ask before taking a "Qty" that is always 1 as on hand', () => {
     expect(
@@ -53,6 +65,38 @@ describe('optional columns', () => {
         ...createLines(20, index => `A${index},Gin,9.50,1`),
       ]).missingChoice,
     ).toBe('onHand');
+  });
+
+  it.each([
+    'Current Quantity Value Mart',
+    'In stock [Retail Park]',
+    'Qtd.Estoque',
+  ])('include %j as the stock', name => {
+    expect(
+      importCsv([`Code,Name,Price,${name}`, '1,Milk,2.49,5']).items,
+    ).toEqual([{ ...MILK, onHandQuantity: 5 }]);
+  });
+
+  it('ask between a stock column that can be a flag and a quantity', () => {
+    expect(
+      importCsv('SKU,Name,Price,In stock,Quantity\n1,Milk,2,1,40')
+        .missingChoice,
+    ).toBe('onHand');
+  });
+
+  it('read quantities with their own decimal separator', () => {
+    const { items } = importCsv(
+      'SKU;Name;Price;Stock\n1;Milk;2,49;12.000\n2;Ham;9,90;0.250',
+    );
+    expect(items.map(item => item.onHandQuantity)).toEqual([12, 0.25]);
+  });
+
+  it('ask before reading the pack size 10.000 as ten thousand', () => {
+    expect(
+      importCsv(
+        'SKU;Name;Price;Base item;Pack size\n1;Can;1;;\n2;Tray;9;1;10.000',
+      ).missingChoice,
+    ).toBe('decimalSeparator');
   });
 
   it('add no property for an empty cell', () => {

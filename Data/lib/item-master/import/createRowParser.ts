@@ -1,31 +1,14 @@
 import { createMessage, type Message } from '../../i18n/message';
 import type { MasterItem } from '../../schema';
-import {
-  type DecimalSeparator,
-  isNumberText,
-  parseNumber,
-  parsePrice,
-} from '../../tables/parseNumber';
+import { isNumberText } from '../../tables/parseNumber';
 import type { Row } from '../../tables/row';
-import { convertMinorUnits, roundQuantity } from '../../valuation/money';
+import { roundQuantity } from '../../valuation/money';
 import { cleanCode, cleanLabel, createExcerpt } from './cleanCell';
 import { createCodeReader } from './createCodeReader';
-import {
-  createNumberReader,
-  type NumberParser,
-  type NumberReader,
-} from './createNumberReader';
+import { createFieldReaders, type NumberFormat } from './createFieldReaders';
 import type { ColumnMapping } from './importOptions';
 import { addRowIssue, type RowReport } from './rowReport';
 import type { Table } from './table';
-
-export interface RowFormat {
-  columns: ColumnMapping;
-  decimalSeparator: DecimalSeparator;
-  /** The columns that hold minor units, which have `centDecimals` decimals. */
-  centIndexes: number[];
-  centDecimals: number;
-}
 
 /** Returns the row's item, whose `pack.baseCode` is still as written, or why it is rejected. */
 type RowParser = (row: Row) => MasterItem | { fault: Message };
@@ -35,24 +18,18 @@ const MAX_UNIT_LENGTH = 20;
 /** The parser adds to `report` the values that it ignores. */
 export function createRowParser(
   table: Table,
-  format: RowFormat,
+  columns: ColumnMapping,
+  format: NumberFormat,
   report: RowReport,
 ): RowParser {
-  const {
-    description,
-    price,
-    department,
-    cost,
-    onHand,
-    unit,
-    baseItem,
-    packSize,
-  } = format.columns;
-  const readCodes = createCodeReader(table, format.columns, report);
-  const readPrice = createCellReader(price, parsePrice, format);
-  const readCost = createCellReader(cost, parsePrice, format);
-  const readOnHand = createCellReader(onHand, parseNumber, format);
-  const readPackSize = createCellReader(packSize, parseNumber, format);
+  const { description, price, department, cost, onHand, unit, baseItem } =
+    columns;
+  const readCodes = createCodeReader(table, columns, report);
+  const { readPrice, readCost, readOnHand, readPackSize } = createFieldReaders(
+    table,
+    columns,
+    format,
+  );
   const getDepartmentName = createDepartmentNamer();
 
   function reportUnreadable(
@@ -108,25 +85,6 @@ export function createRowParser(
   };
 }
 
-function createCellReader(
-  columnIndex: number | null,
-  parse: NumberParser,
-  { decimalSeparator, centIndexes, centDecimals }: RowFormat,
-): NumberReader {
-  if (columnIndex === null) return () => null;
-  const parseCents: NumberParser = (text, separator) => {
-    const cents = parseNumber(text, separator);
-    return cents !== null && Number.isInteger(cents)
-      ? convertMinorUnits(cents, centDecimals)
-      : null;
-  };
-  return createNumberReader(
-    columnIndex,
-    centIndexes.includes(columnIndex) ? parseCents : parse,
-    decimalSeparator,
-  );
-}
-
 /** Departments that differ only in letter case all get the first one's name. */
 function createDepartmentNamer(): (cell: string | undefined) => string {
   const namesByCell = new Map<string | undefined, string>();
@@ -145,14 +103,14 @@ function createDepartmentNamer(): (cell: string | undefined) => string {
 
 function describeInvalidPrice(
   cell: string,
-  { decimalSeparator, centIndexes }: RowFormat,
+  { decimalSeparator, centDecimals }: NumberFormat,
 ): Message {
   const text = createExcerpt(cell);
   if (text === '') return createMessage('masterImport.rows.emptyPrice');
   if (!isNumberText(cell)) {
     return createMessage('masterImport.rows.invalidPrice', { text });
   }
-  if (centIndexes.length > 0) {
+  if (centDecimals > 0) {
     return createMessage('masterImport.rows.notCents', { text });
   }
   return decimalSeparator === '.'

@@ -25,6 +25,7 @@ export function findHeader(rows: Row[], hasHeader?: boolean): TableStart {
     hasHeader === false
       ? undefined
       : (findNamedHeader(leadingRows) ??
+        findNamesAboveNumbers(leadingRows) ??
         findUnknownHeader(leadingRows, hasHeader));
   if (header) return { header, startLine: header.line };
   // Any other row is data, so that an invalid first item counts as rejected.
@@ -60,6 +61,35 @@ function listNamedFields(cells: string[]): Set<string> {
       .map(matchColumnName)
       .flatMap(match => (match && !match.isPartial ? match.field : [])),
   );
+}
+
+/**
+ * Finds a row with words above two of the next row's numbers, whatever its other
+ * cells and the titles hold. After an item, such a row is an invalid item.
+ */
+function findNamesAboveNumbers(rows: Row[]): Row | undefined {
+  return rows.find(({ cells }, rowIndex) => {
+    const nameIndexes = cells.flatMap((cell, index) =>
+      isWord(cell) && isNumeric(rows[rowIndex + 1]?.cells[index]) ? index : [],
+    );
+    const isItem = (row: Row): boolean =>
+      row.cells.length >= listFilledCells(cells).length &&
+      nameIndexes.some(index => isNumeric(row.cells[index]));
+    return (
+      nameIndexes.length > 1 &&
+      !isNumeric(cells[0]) &&
+      !rows.slice(0, rowIndex).some(isItem)
+    );
+  });
+}
+
+function isWord(cell: string): boolean {
+  return /^\D+$/.test(cell.trim()) && !ABSENT_PRICE_PATTERN.test(cell.trim());
+}
+
+/** Unlike `isNumberText`, accepts a barcode. */
+function isNumeric(cell = ''): boolean {
+  return /^\d+$/.test(cell.trim()) || isNumberText(cell);
 }
 
 /** The first full row is a header unless it resembles an item. */

@@ -19,6 +19,9 @@ const TOTAL_CODE_PATTERN = new RegExp(
   'i',
 );
 
+/** Matches "12 items" and "Qty: 12", but not the description "5W30 oil". */
+const FIGURE_PATTERN = /^(?:\D{1,20}: ?|\W{0,4})\d[^a-z]*(?:[a-z]\D*)?$/i;
+
 /** Whether the code cell can be the label of a total row. Cheaper than `isTotalRow`. */
 export function isTotalCode(cell: string): boolean {
   // Most codes start with a digit, and a comparison is cheaper than a pattern.
@@ -38,7 +41,10 @@ export function isTotalRow(
       ? isTotalCode(label)
       : TOTAL_LABEL_PATTERN.test(label.trim());
   return (
-    hasTotalLabel && values.every(value => /^\D{0,4}\d/.test(value.trim()))
+    hasTotalLabel &&
+    values.every(
+      value => isNumberText(value) || FIGURE_PATTERN.test(value.trim()),
+    )
   );
 }
 

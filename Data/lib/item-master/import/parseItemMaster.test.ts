@@ -134,6 +134,12 @@ describe('file layout', () => {
     ).toEqual({ 96385074: 200 });
   });
 
+  it('loads a product whose code starts with Total and whose name has digits', () => {
+    expect(importCsv([HEADER, 'TOTAL 5W30,5W30 oil,9']).prices).toEqual({
+      'TOTAL 5W30': 900,
+    });
+  });
+
   it('loads products named Total', () => {
     expect(
       importCsv([HEADER, '1,Total,4', 'TOTAL,Yoghurt,2']).loadedCount,

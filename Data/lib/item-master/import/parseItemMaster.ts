@@ -4,8 +4,8 @@ import { EncodingError } from '../../tables/decodeText';
 import { DEFAULT_CURRENCY_DECIMALS } from '../../valuation/catalog';
 import {
   describeCentPrices,
-  findCentColumns,
   getCentDecimals,
+  hasWholePrices,
 } from './centPrices';
 import { checkRowLimit } from './checkRowLimit';
 import {
@@ -15,7 +15,7 @@ import {
 } from './chooseColumns';
 import { chooseDecimalSeparator } from './chooseDecimalSeparator';
 import { applyColumnLayouts, type ColumnLayout } from './columnLayouts';
-import type { RowFormat } from './createRowParser';
+import { AssumedSeparatorError, type NumberFormat } from './createFieldReaders';
 import { describeColumns } from './describeColumns';
 import { detectOmittedCheckDigits } from './detectOmittedCheckDigits';
 import type {
@@ -26,13 +26,14 @@ import type {
 } from './importOptions';
 import type { ImportSetup, MasterImport } from './masterImport';
 import { paginateItems } from './paginateItems';
-import { readItems } from './readItems';
+import { readItems, type ReadItemsResult } from './readItems';
 import {
   findRowSource,
   listDataSheets,
   type MasterFile,
 } from './readMasterFile';
 import { createRowReport } from './rowReport';
+import type { EvidenceScope } from './separatorEvidence';
 import { inspectTable, type Table } from './table';
 
 /** What an import depends on besides the file and the user's answers. */
@@ -53,32 +54,66 @@ const DEFAULT_CURRENCY: ImportCurrency = {
 };
 
 /**
- * Parses an item master, or stops at the first question. Each step records its
- * decisions in `setup`. Throws an `InputError` for a fault that no option can
- * correct: an unclosed quote, a second table or an exceeded limit.
+ * Parses an item master, or stops at the first question. Throws an `InputError`
+ * for a fault that no option can correct: an unclosed quote, a second table or an
+ * exceeded limit.
  */
 export function* parseItemMaster(
   file: MasterFile,
   options: ImportOptions = {},
-  { currency = DEFAULT_CURRENCY, layouts = [] }: ImportContext = {},
+  context: ImportContext = {},
 ): BatchJob<MasterImport> {
-  const setup: ImportSetup = {
+  // Searching a file of whole prices for a decimal separator would read it twice.
+  // The search is left out until a number depends on it.
+  try {
+    return yield* runImportSteps(file, options, context, 'sample');
+  } catch (error) {
+    if (!(error instanceof AssumedSeparatorError)) throw error;
+    return yield* runImportSteps(file, options, context, 'sufficient');
+  }
+}
+
+/** Each step records its decisions in `setup`. */
+function* runImportSteps(
+  file: MasterFile,
+  options: ImportOptions,
+  { currency = DEFAULT_CURRENCY, layouts = [] }: ImportContext,
+  scope: EvidenceScope,
+): BatchJob<MasterImport> {
+  const setup = createSetup(file, options);
+
+  const table = yield* setUpTable(setup, file);
+  if (isBlocker(table)) return createBlockedImport(setup, table);
+
+  const columns = setUpColumns(setup, table, layouts);
+  if (isBlocker(columns)) return createBlockedImport(setup, columns);
+  yield 0;
+
+  const format = yield* setUpNumbers(setup, table, columns, currency, scope);
+  if (isBlocker(format)) return createBlockedImport(setup, format);
+
+  const result = yield* readItems(
+    table,
+    columns,
+    format,
+    options.addsRepeatedStock ?? false,
+  );
+  return yield* completeImport(setup, result);
+}
+
+function createSetup(
+  { encodingSamples }: MasterFile,
+  options: ImportOptions,
+): ImportSetup {
+  return {
     choices: { ...options },
-    fileOptionNames: file.encodingSamples.length > 0 ? ['encoding'] : [],
-    encodingSamples: file.encodingSamples,
+    fileOptionNames: encodingSamples.length > 0 ? ['encoding'] : [],
+    encodingSamples,
     sheets: [],
     fileColumns: [],
     rememberedFields: [],
     layout: null,
   };
-  const table = yield* setUpTable(setup, file);
-  if ('blockingReason' in table) return createBlockedImport(setup, table);
-  const columns = setUpColumns(setup, table, layouts);
-  if ('blockingReason' in columns) return createBlockedImport(setup, columns);
-  yield 0;
-  const format = yield* setUpNumbers(setup, table, columns, currency);
-  if ('blockingReason' in format) return createBlockedImport(setup, format);
-  return yield* loadItems(setup, table, format);
 }
 
 function* setUpTable(
@@ -141,13 +176,15 @@ function* setUpNumbers(
   table: Table,
   columns: ColumnMapping,
   currency: ImportCurrency,
-): BatchJob<RowFormat | Blocker> {
+  scope: EvidenceScope,
+): BatchJob<NumberFormat | Blocker> {
   fileOptionNames.push('decimalSeparator');
   const decision = yield* chooseDecimalSeparator(
     table,
     columns,
     choices.decimalSeparator,
     currency,
+    scope,
   );
   if ('question' in decision) {
     return createBlocker(decision.question, 'decimalSeparator');
@@ -156,9 +193,10 @@ function* setUpNumbers(
   choices.decimalSeparator = decimalSeparator;
 
   const centDecimals = getCentDecimals(currency);
-  const centIndexes = findCentColumns(table, columns, decimalSeparator);
+  const canBeCents =
+    centDecimals > 0 && hasWholePrices(table, columns.price, decimalSeparator);
   yield 0;
-  if (centDecimals > 0 && centIndexes.length > 0) {
+  if (canBeCents) {
     fileOptionNames.push('hasCentPrices');
     const question =
       choices.hasCentPrices === undefined &&
@@ -172,21 +210,16 @@ function* setUpNumbers(
     );
   }
   return {
-    columns,
-    decimalSeparator,
-    centDecimals,
-    centIndexes: choices.hasCentPrices ? centIndexes : [],
+    ...decision,
+    centDecimals: choices.hasCentPrices ? centDecimals : 0,
   };
 }
 
-function* loadItems(
+function* completeImport(
   setup: ImportSetup,
-  table: Table,
-  format: RowFormat,
+  { items, duplicateCount, report, repeatedStockQuestion }: ReadItemsResult,
 ): BatchJob<MasterImport> {
   const { choices } = setup;
-  const { items, duplicateCount, report, repeatedStockQuestion } =
-    yield* readItems(table, format, choices.addsRepeatedStock ?? false);
   choices.omitsCheckDigits ??= detectOmittedCheckDigits(items);
   if (repeatedStockQuestion) {
     setup.fileOptionNames.push('addsRepeatedStock');
@@ -209,6 +242,10 @@ function* loadItems(
         : createMessage('masterImport.file.noLoadableRow'),
     missingChoice: null,
   };
+}
+
+function isBlocker(result: object): result is Blocker {
+  return 'blockingReason' in result;
 }
 
 function createBlocker(

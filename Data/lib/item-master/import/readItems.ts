@@ -3,11 +3,12 @@ import { createMessage, type Message } from '../../i18n/message';
 import type { MasterItem } from '../../schema';
 import { readRowBatches } from '../../tables/readTableFile';
 import { isBlankCell, isBlankRow, type Row } from '../../tables/row';
+import type { NumberFormat } from './createFieldReaders';
 import {
   type CollectedItems,
   createItemCollector,
 } from './createItemCollector';
-import { createRowParser, type RowFormat } from './createRowParser';
+import { createRowParser } from './createRowParser';
 import {
   createVariantCompleter,
   findHandleColumn,
@@ -24,6 +25,10 @@ import { addRowIssue, createRowReport, type RowReport } from './rowReport';
 import { createShapeChecker } from './rowShape';
 import type { Table } from './table';
 
+export interface ReadItemsResult extends CollectedItems {
+  report: RowReport;
+}
+
 type SkippedRowKind =
   | 'title'
   | 'unknownHeader'
@@ -35,16 +40,17 @@ type SkippedRowKind =
 /** Reads every row as an item, or into the report. */
 export function* readItems(
   table: Table,
-  format: RowFormat,
+  columns: ColumnMapping,
+  format: NumberFormat,
   addsRepeatedStock: boolean,
-): BatchJob<CollectedItems & { report: RowReport }> {
+): BatchJob<ReadItemsResult> {
   const { header } = table;
-  const { columns } = format;
+
   const report = createRowReport();
   const findShapeFault = createShapeChecker(table, columns);
   yield 0;
   const completeVariant = yield* createVariantCompleter(table, columns);
-  const parseRow = createRowParser(table, format, report);
+  const parseRow = createRowParser(table, columns, format, report);
   const collector = createItemCollector(report, addsRepeatedStock);
   const linesByPackItem = new Map<MasterItem, number>();
   const codeColumnName = header?.cells[columns.code];

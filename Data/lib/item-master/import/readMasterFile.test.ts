@@ -39,6 +39,24 @@ describe('a workbook', () => {
     );
   });
 
+  it('keeps the default order in a table that starts in column B', () => {
+    expect(
+      importBytes(createXlsx({ Items: [['', 17, 'Tea', 2.5]] })).prices,
+    ).toEqual({ 17: 250 });
+  });
+
+  it('takes no other column for prices that are uncalculated formulas', () => {
+    const names = ['SKU', 'Retail price', 'Unit price'].map(
+      name => `<c t="str"><v>${name}</v></c>`,
+    );
+    const bytes = createXlsx({
+      Items: `<row>${names.join('')}</row><row><c><v>17</v></c><c><f>C2*2</f><v/></c><c><v>1.5</v></c></row>`,
+    });
+    expect(importBytes(bytes).rejectedRows).toEqual([
+      { line: 2, reason: 'The price "=C2*2" is not a number' },
+    ]);
+  });
+
   it('reads number cells beside text with decimal commas', () => {
     const bytes = createXlsx({
       Items: [HEADER, ['Tea', 1, 1.234, 3], ['Jam', 2, '2,49']],

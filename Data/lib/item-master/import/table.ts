@@ -7,6 +7,7 @@ import {
   listFilledCells,
   type Row,
 } from '../../tables/row';
+import { removeTextMarker } from './cleanCell';
 import {
   type ColumnMatch,
   matchColumnName,
@@ -28,7 +29,8 @@ export interface Table {
   columnCount: number;
 }
 
-const SAMPLE_ROW_COUNT = 1000;
+export const SAMPLE_ROW_COUNT = 1000;
+const FIRST_VALUE_COUNT = 100;
 
 export function* inspectTable(
   source: RowSource,
@@ -72,6 +74,13 @@ export function getColumnValues(
   columnIndex: number,
 ): string[] {
   return listFilledCells(sampleRows.map(row => row.cells[columnIndex] ?? ''));
+}
+
+/** Returns few enough of `getColumnValues` for a costly test, without text markers. */
+export function getFirstValues(table: Table, columnIndex: number): string[] {
+  return getColumnValues(table, columnIndex)
+    .slice(0, FIRST_VALUE_COUNT)
+    .map(value => removeTextMarker(value.trim()));
 }
 
 /** Returns the indexes of the columns whose `normalizeColumnName` matches `pattern`. */

@@ -20,6 +20,54 @@ describe('columns without known names', () => {
     ).toBe('price');
   });
 
+  it.each([
+    ['a name with a digit', 'EAN13;Nazwa;Stan;Cena;Rok'],
+    ['a year as a name', 'Kod;Nazwa;Stan;Cena;2026'],
+    ['a title of three cells', 'Raport;Sklep;Centrum\nKod;Nazwa;Stan;Cena;Rok'],
+    [
+      'a title with a number',
+      'Sklep;12;Data;dzisiaj;\nKod;Nazwa;Stan;Cena;Rok',
+    ],
+  ])('give no price under a wide header with %s', (_name, header) => {
+    const csv = `${header}\n17;Mleko;60;3,80;1\n18;Ser;40;9,10;1`;
+    expect(importCsv(csv).missingChoice).toBe('price');
+    expect(importCsv(csv, { columns: { price: 3 } })).toMatchObject({
+      prices: { 17: 380, 18: 910 },
+      rejectedCount: 0,
+    });
+  });
+
+  it('have no header in a row of words that follows an item', () => {
+    expect(importCsv('1,Milk,2\nnone,Jam,ask\n3,Tea,4')).toMatchObject({
+      prices: { 1: 200, 3: 400 },
+      rejectedCount: 1,
+    });
+  });
+
+  it('keep the default order when only the first of three names is known', () => {
+    expect(importCsv('EAN;Nazwa;Cena\n96385074;Mleko;3,80').prices).toEqual({
+      96385074: 380,
+    });
+  });
+
+  it('give no price when the second of three holds numbers too', () => {
+    expect(importCsv('Kod;Cena;Stan\n17;3,80;60').missingChoice).toBe('price');
+  });
+
+  it('give large prices with the endings of prices', () => {
+    expect(importCsv('A1,Phone,12999\nA2,Fridge,18495').prices).toEqual({
+      A1: 1_299_900,
+      A2: 1_849_500,
+    });
+  });
+
+  it.each([
+    'ID,Name,Price\n17,Milk,3',
+    'ID,Name,Price,Category\n17,Milk,3,Dairy',
+  ])('give the ID as the code when no other column of %j can be', csv => {
+    expect(importCsv(csv).prices).toEqual({ 17: 300 });
+  });
+
   it('keep the default order in a wide file without a header', () => {
     expect(importCsv('17;Milk;3,80;60;A').prices).toEqual({ 17: 380 });
   });
@@ -27,6 +75,7 @@ describe('columns without known names', () => {
   it.each([
     ['barcodes', '96385074', '4006381333931'],
     ['article numbers', '204517', '204518'],
+    ['short article numbers', '1020', '1025'],
     ['padded numbers', '0017', '0018'],
     ['text', 'Dairy', 'Drinks'],
   ])('give no price when the third holds %s', (_name, first, second) => {

@@ -46,9 +46,12 @@ function createNumberStyle(formatId: string, formatCode?: string): NumberStyle {
     return { isDate: DATE_FORMAT_ID_PATTERN.test(formatId), minDigitCount: 0 };
   }
   const placeholders = formatCode.replace(FORMAT_LITERALS, '');
+  // A barcode's format can group its digits, `0-00000-00000-0`, or have further sections.
+  const [zeros = ''] =
+    /^0+(?=;|$)/.exec(placeholders.replace(/[- ]/g, '')) ?? [];
   return {
     isDate: /[dmy]/i.test(placeholders) && !/[0#]/.test(placeholders),
-    minDigitCount: /^0+$/.test(formatCode) ? formatCode.length : 0,
+    minDigitCount: zeros.length,
   };
 }
 

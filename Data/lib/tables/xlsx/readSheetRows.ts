@@ -33,6 +33,7 @@ export function* readSheetRows(
   let row = createRow(0);
   let columnIndex = -1;
   let cell: Attributes = {};
+  let formula = '';
   let runs: string[] = [];
 
   function addCell(value: string): void {
@@ -58,6 +59,7 @@ export function* readSheetRows(
         cell = getAttributes();
         columnIndex = cell.r ? getColumnIndex(cell.r) : columnIndex + 1;
         runs = [];
+        formula = '';
       } else if (name === 'row') {
         row = createRow(Number(getAttributes().r ?? row.line + 1));
         columnIndex = -1;
@@ -65,10 +67,13 @@ export function* readSheetRows(
     },
     onClose(name, text) {
       if (name === 'c') {
-        const value = joinRuns(runs);
+        // Programs other than spreadsheets save no result. Only text (`str`) can be empty.
+        const value = joinRuns(runs) || (cell.t === 'str' ? '' : formula);
         if (value !== '') addCell(value);
       } else if (name === 'row') {
         if (row.cells.length > 0) rows.push(row);
+      } else if (name === 'f') {
+        formula = `=${text}`;
       } else {
         collectRun(runs, name, text);
       }

@@ -8,10 +8,11 @@ const STYLES = `<styleSheet>
     <numFmt numFmtId="164" formatCode="000000000000"/>
     <numFmt numFmtId="165" formatCode="dd\\.mm"/>
     <numFmt numFmtId="166" formatCode="0.00 &quot;DM&quot;;[Red]0.00"/>
+    <numFmt numFmtId="167" formatCode="0\\-00000\\-00000\\-0;@"/>
   </numFmts>
   <cellStyleXfs><xf numFmtId="14"/></cellStyleXfs>
   <cellXfs>
-    <xf numFmtId="0"/><xf numFmtId="164"/><xf numFmtId="165"/><xf numFmtId="166"/><xf numFmtId="16"/>
+    <xf numFmtId="0"/><xf numFmtId="164"/><xf numFmtId="165"/><xf numFmtId="166"/><xf numFmtId="16"/><xf numFmtId="167"/>
   </cellXfs>
 </styleSheet>`;
 const SHARED_STRINGS = `<sst>
@@ -50,6 +51,12 @@ describe('a cell', () => {
     ['a currency format', '<c s="3"><v>2.5</v></c>', '2.5'],
     ['a built-in date format', '<c s="4"><v>45413</v></c>', '2024-05-01'],
     ['a formula', '<c><f>B1*2</f><v>5</v></c>', '5'],
+    ['an uncalculated formula', '<c><f>B1*2</f><v/></c>', '=B1*2'],
+    [
+      'a format that groups padded digits',
+      '<c s="5"><v>12345678905</v></c>',
+      '012345678905',
+    ],
     ['an error', '<c t="e"><v>#N/A</v></c>', '#N/A'],
     ['a boolean', '<c t="b"><v>1</v></c>', 'TRUE'],
     ['rich text', '<c t="s"><v>0</v></c>', 'Salt & pepper'],
@@ -62,6 +69,10 @@ describe('a cell', () => {
     ['a namespace prefix', '<x:c><x:v>7</x:v></x:c>', '7'],
   ])('with %s is read as text', (_name, cellXml, expectedText) => {
     expect(readRows(`<row>${cellXml}</row>`)[0].cells).toEqual([expectedText]);
+  });
+
+  it('with a formula whose result is empty text is empty', () => {
+    expect(readRows('<row><c t="str"><f>B1</f><v></v></c></row>')).toEqual([]);
   });
 
   it('keeps its address after empty rows and cells', () => {
