@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { chooseColumns } from './chooseColumns';
+import { chooseColumns } from './columns/chooseColumns';
+import { isColumnUsable } from './columns/rankColumns';
 import {
   type ColumnChoices,
   columnChoicesSchema,
   MASTER_FIELDS,
   type MasterField,
 } from './importOptions';
-import { isColumnUsable } from './rankColumns';
 import type { Table } from './table';
 
 /** The columns that the user chose for files with one exact header. */

@@ -1,7 +1,7 @@
 import { createMessage, type DisplayText } from '../../i18n/message';
 import { isBlankCell } from '../../tables/row';
 import { createExcerpt } from './cleanCell';
-import { MIN_COLUMN_COUNT } from './findHeader';
+import { MIN_COLUMN_COUNT } from './columns/findHeader';
 import type { Table } from './table';
 
 export interface FileColumn {

@@ -2,38 +2,41 @@ import type { BatchJob } from '../../batchJob';
 import { createMessage, type Message } from '../../i18n/message';
 import { EncodingError } from '../../tables/decodeText';
 import { DEFAULT_CURRENCY_DECIMALS } from '../../valuation/catalog';
-import {
-  describeCentPrices,
-  getCentDecimals,
-  hasWholePrices,
-} from './centPrices';
 import { checkRowLimit } from './checkRowLimit';
+import { applyColumnLayouts, type ColumnLayout } from './columnLayouts';
 import {
   chooseColumns,
   findUndecidedField,
   isColumnMapping,
-} from './chooseColumns';
-import { chooseDecimalSeparator } from './chooseDecimalSeparator';
-import { applyColumnLayouts, type ColumnLayout } from './columnLayouts';
-import { AssumedSeparatorError, type NumberFormat } from './createFieldReaders';
+} from './columns/chooseColumns';
 import { describeColumns } from './describeColumns';
-import { detectOmittedCheckDigits } from './detectOmittedCheckDigits';
 import type {
   ColumnMapping,
   ImportCurrency,
   ImportOptions,
   OptionName,
 } from './importOptions';
+import { detectOmittedCheckDigits } from './items/detectOmittedCheckDigits';
+import { readItems, type ReadItemsResult } from './items/readItems';
 import type { ImportSetup, MasterImport } from './masterImport';
+import {
+  describeCentPrices,
+  getCentDecimals,
+  hasWholePrices,
+} from './numbers/centPrices';
+import { chooseDecimalSeparator } from './numbers/chooseDecimalSeparator';
+import {
+  AssumedSeparatorError,
+  type NumberFormat,
+} from './numbers/createFieldReaders';
+import type { EvidenceScope } from './numbers/separatorEvidence';
 import { paginateItems } from './paginateItems';
-import { readItems, type ReadItemsResult } from './readItems';
 import {
   findRowSource,
   listDataSheets,
   type MasterFile,
 } from './readMasterFile';
 import { createRowReport } from './rowReport';
-import type { EvidenceScope } from './separatorEvidence';
 import { inspectTable, type Table } from './table';
 
 /** What an import depends on besides the file and the user's answers. */

@@ -15,7 +15,7 @@ import {
 } from '../../tables/readTableFile';
 import { listFilledCells } from '../../tables/row';
 import { createExcerpt } from './cleanCell';
-import { isNamedHeader } from './findHeader';
+import { isNamedHeader } from './columns/findHeader';
 
 /** The part of an import that depends on no option but the encoding. */
 export interface MasterFile {

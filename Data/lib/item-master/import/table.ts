@@ -12,8 +12,8 @@ import {
   type ColumnMatch,
   matchColumnName,
   normalizeColumnName,
-} from './columnNames';
-import { findHeader, MIN_COLUMN_COUNT } from './findHeader';
+} from './columns/columnNames';
+import { findHeader, MIN_COLUMN_COUNT } from './columns/findHeader';
 
 /** A source of rows, and the layout that its first rows show. */
 export interface Table {

@@ -1,0 +1,149 @@
+import { createMessage, type Message } from '../../../i18n/message';
+import type { MasterItem } from '../../../schema';
+import { roundQuantity } from '../../../valuation/money';
+import { addRowIssue, type RowReport } from '../rowReport';
+import { MAX_CODE_COUNT } from './createCodeReader';
+
+export interface CollectedItems {
+  /** Their `code`s are unique. */
+  items: MasterItem[];
+  duplicateCount: number;
+  /** Set when `addsRepeatedStock` changes an on-hand quantity. */
+  repeatedStockQuestion: Message | null;
+}
+
+interface ItemCollector {
+  /** Takes ownership of `item`, which is mutated. */
+  addItem(item: MasterItem, line: number): void;
+  getResult(): CollectedItems;
+}
+
+/**
+ * The last row of a code wins, unless it has no description and a price of zero.
+ * Rows with one barcode but different SKUs are different items: each gets its SKU
+ * as `code`, and they share the barcode.
+ */
+export function createItemCollector(
+  report: RowReport,
+  addsRepeatedStock: boolean,
+): ItemCollector {
+  const itemsByCode = new Map<string, MasterItem>();
+  const sharedCodes = new Set<string>();
+  let duplicateCount = 0;
+  let repeatedStockQuestion: Message | null = null;
+
+  function addItem(item: MasterItem, line: number): void {
+    const { code } = item;
+    const earlierItem = itemsByCode.get(code);
+    if (!earlierItem && sharedCodes.size === 0) {
+      itemsByCode.set(code, item);
+      return;
+    }
+    if (earlierItem && areDistinctItems(earlierItem, item)) {
+      sharedCodes.add(code);
+      itemsByCode.delete(code);
+      storeItem(promoteLastCode(earlierItem), line);
+      addRowIssue(
+        report,
+        'ignored',
+        line,
+        createMessage('masterImport.rows.sharedCode', { code }),
+      );
+    }
+    storeItem(sharedCodes.has(code) ? promoteLastCode(item) : item, line);
+  }
+
+  function storeItem(item: MasterItem, line: number): void {
+    const earlierItem = itemsByCode.get(item.code);
+    itemsByCode.set(
+      item.code,
+      earlierItem ? mergeItems(earlierItem, item, line) : item,
+    );
+  }
+
+  function mergeItems(
+    earlierItem: MasterItem,
+    laterItem: MasterItem,
+    line: number,
+  ): MasterItem {
+    duplicateCount++;
+    const isPlaceholder =
+      laterItem.unitPrice === 0 &&
+      laterItem.description === '' &&
+      earlierItem.description !== '';
+    const item = isPlaceholder ? earlierItem : laterItem;
+    const replacedItem = isPlaceholder ? laterItem : earlierItem;
+    reportReplacedPrice(earlierItem, item, line);
+    mergeStock(replacedItem, item);
+    addAlternateCodes(replacedItem, item);
+    return item;
+  }
+
+  function reportReplacedPrice(
+    { unitPrice: earlierPrice = 0 }: MasterItem,
+    { code, unitPrice: price = 0 }: MasterItem,
+    line: number,
+  ): void {
+    if (price === earlierPrice) return;
+    const reason = createMessage('masterImport.rows.replacedPrice', {
+      code,
+      price,
+      earlierPrice,
+    });
+    addRowIssue(report, 'ignored', line, reason);
+  }
+
+  function mergeStock(
+    { onHandQuantity: earlierQuantity }: MasterItem,
+    item: MasterItem,
+  ): void {
+    if (!earlierQuantity) return;
+    const { code, onHandQuantity: quantity = 0 } = item;
+    repeatedStockQuestion ??= createMessage(
+      'masterImport.questions.repeatedStock',
+      { code, earlierQuantity, quantity },
+    );
+    if (addsRepeatedStock) {
+      item.onHandQuantity = roundQuantity(earlierQuantity + quantity);
+    }
+  }
+
+  return {
+    addItem,
+    getResult: () => ({
+      items: Array.from(itemsByCode.values()),
+      duplicateCount,
+      repeatedStockQuestion,
+    }),
+  };
+}
+
+/** Puts the added codes first, so that the SKU stays last. */
+function addAlternateCodes(
+  { alternateCodes }: MasterItem,
+  item: MasterItem,
+): void {
+  if (!alternateCodes) return;
+  const ownCodes = item.alternateCodes ?? [];
+  const addedCodes = alternateCodes.filter(code => !ownCodes.includes(code));
+  item.alternateCodes = [...addedCodes, ...ownCodes].slice(1 - MAX_CODE_COUNT);
+}
+
+function areDistinctItems(first: MasterItem, second: MasterItem): boolean {
+  const sku = first.alternateCodes?.at(-1);
+  if (sku && second.alternateCodes) return !second.alternateCodes.includes(sku);
+  // One item's barcode can be the only code of another.
+  return (
+    Boolean(sku ?? second.alternateCodes) &&
+    first.description !== second.description
+  );
+}
+
+/** Barcode columns rank first, so the last code is the SKU where a row has one. */
+function promoteLastCode(item: MasterItem): MasterItem {
+  if (!item.alternateCodes) return item;
+  const codes = [item.code, ...item.alternateCodes];
+  item.code = codes.pop() ?? item.code;
+  item.alternateCodes = codes;
+  return item;
+}

@@ -1,0 +1,122 @@
+import { createMessage, type Message } from '../../../i18n/message';
+import type { MasterItem } from '../../../schema';
+import { isNumberText } from '../../../tables/parseNumber';
+import type { Row } from '../../../tables/row';
+import { roundQuantity } from '../../../valuation/money';
+import { cleanCode, cleanLabel, createExcerpt } from '../cleanCell';
+import type { ColumnMapping } from '../importOptions';
+import {
+  createFieldReaders,
+  type NumberFormat,
+} from '../numbers/createFieldReaders';
+import { addRowIssue, type RowReport } from '../rowReport';
+import type { Table } from '../table';
+import { createCodeReader } from './createCodeReader';
+
+/** Returns the row's item, whose `pack.baseCode` is still as written, or why it is rejected. */
+type RowParser = (row: Row) => MasterItem | { fault: Message };
+
+const MAX_UNIT_LENGTH = 20;
+
+/** The parser adds to `report` the values that it ignores. */
+export function createRowParser(
+  table: Table,
+  columns: ColumnMapping,
+  format: NumberFormat,
+  report: RowReport,
+): RowParser {
+  const { description, price, department, cost, onHand, unit, baseItem } =
+    columns;
+  const readCodes = createCodeReader(table, columns, report);
+  const { readPrice, readCost, readOnHand, readPackSize } = createFieldReaders(
+    table,
+    columns,
+    format,
+  );
+  const getDepartmentName = createDepartmentNamer();
+
+  function reportUnreadable(
+    row: Row,
+    index: number,
+    fault: 'unreadableCost' | 'unreadableOnHand',
+  ): void {
+    const text = createExcerpt(row.cells[index]);
+    if (text === '') return;
+    addRowIssue(
+      report,
+      'ignored',
+      row.line,
+      createMessage(`masterImport.rows.${fault}`, { text }),
+    );
+  }
+
+  return row => {
+    const { cells } = row;
+    const codes = readCodes(row);
+    if (!Array.isArray(codes)) return { fault: codes };
+    const item: MasterItem = {
+      code: codes[0] ?? '',
+      description: description === null ? '' : cleanLabel(cells[description]),
+    };
+    if (price !== null) {
+      const unitPrice = readPrice(row);
+      if (unitPrice === null) {
+        return { fault: describeInvalidPrice(cells[price] ?? '', format) };
+      }
+      item.unitPrice = unitPrice;
+    }
+    const departmentName =
+      department !== null && getDepartmentName(cells[department]);
+    if (departmentName) item.department = departmentName;
+    if (cost !== null) {
+      const unitCost = readCost(row);
+      if (unitCost === null) reportUnreadable(row, cost, 'unreadableCost');
+      else item.unitCost = unitCost;
+    }
+    if (onHand !== null) {
+      const quantity = readOnHand(row);
+      if (quantity === null) reportUnreadable(row, onHand, 'unreadableOnHand');
+      else item.onHandQuantity = roundQuantity(quantity);
+    }
+    const unitName = unit !== null && cleanLabel(cells[unit], MAX_UNIT_LENGTH);
+    if (unitName) item.unit = unitName;
+    if (codes.length > 1) item.alternateCodes = codes.slice(1);
+    const baseCode =
+      baseItem !== null && cells[baseItem] && cleanCode(cells[baseItem]);
+    if (baseCode) item.pack = { baseCode, size: readPackSize(row) ?? 0 };
+    return item;
+  };
+}
+
+/** Departments that differ only in letter case all get the first one's name. */
+function createDepartmentNamer(): (cell: string | undefined) => string {
+  const namesByCell = new Map<string | undefined, string>();
+  const namesByKey = new Map<string, string>();
+  return cell => {
+    let name = namesByCell.get(cell);
+    if (name === undefined) {
+      const label = cleanLabel(cell);
+      name = namesByKey.get(label.toUpperCase()) ?? label;
+      namesByKey.set(label.toUpperCase(), name);
+      namesByCell.set(cell, name);
+    }
+    return name;
+  };
+}
+
+function describeInvalidPrice(
+  cell: string,
+  { decimalSeparator, centDecimals }: NumberFormat,
+): Message {
+  const text = createExcerpt(cell);
+  if (text === '') return createMessage('masterImport.rows.emptyPrice');
+  if (!isNumberText(cell)) {
+    return createMessage('masterImport.rows.invalidPrice', { text });
+  }
+  if (centDecimals > 0) {
+    return createMessage('masterImport.rows.notCents', { text });
+  }
+  return decimalSeparator === '.'
+    ? createMessage('masterImport.rows.notDecimalPoint', { text })
+    : createMessage('masterImport.rows.notDecimalComma', { text });
+}

@@ -1,0 +1,143 @@
+import type { BatchJob } from '../../../batchJob';
+import { createMessage, type Message } from '../../../i18n/message';
+import type { MasterItem } from '../../../schema';
+import { readRowBatches } from '../../../tables/readTableFile';
+import { isBlankCell, isBlankRow, type Row } from '../../../tables/row';
+import type { ColumnMapping } from '../importOptions';
+import type { NumberFormat } from '../numbers/createFieldReaders';
+import { addRowIssue, createRowReport, type RowReport } from '../rowReport';
+import type { Table } from '../table';
+import {
+  type CollectedItems,
+  createItemCollector,
+} from './createItemCollector';
+import { createRowParser } from './createRowParser';
+import {
+  createVariantCompleter,
+  findHandleColumn,
+} from './createVariantCompleter';
+import {
+  checkForSecondTable,
+  isRepeatedHeader,
+  isTotalCode,
+  isTotalRow,
+} from './nonItemRows';
+import { resolvePacks } from './resolvePacks';
+import { createShapeChecker } from './rowShape';
+
+export interface ReadItemsResult extends CollectedItems {
+  report: RowReport;
+}
+
+type SkippedRowKind =
+  | 'title'
+  | 'unknownHeader'
+  | 'repeatedHeader'
+  | 'total'
+  | 'component'
+  | 'continuation';
+
+/** Reads every row as an item, or into the report. */
+export function* readItems(
+  table: Table,
+  columns: ColumnMapping,
+  format: NumberFormat,
+  addsRepeatedStock: boolean,
+): BatchJob<ReadItemsResult> {
+  const { header } = table;
+
+  const report = createRowReport();
+  const findShapeFault = createShapeChecker(table, columns);
+  yield 0;
+  const completeVariant = yield* createVariantCompleter(table, columns);
+  const parseRow = createRowParser(table, columns, format, report);
+  const collector = createItemCollector(report, addsRepeatedStock);
+  const linesByPackItem = new Map<MasterItem, number>();
+  const codeColumnName = header?.cells[columns.code];
+  const hasHandles = findHandleColumn(table) !== undefined;
+  let previousItem: MasterItem | undefined;
+
+  function skipRow({ line }: Row, kind: SkippedRowKind): void {
+    addRowIssue(
+      report,
+      'skipped',
+      line,
+      createMessage(`masterImport.skippedRows.${kind}`),
+    );
+  }
+
+  function readLeadingRow(row: Row): void {
+    if (row.line !== header?.line) {
+      if (!isBlankRow(row)) skipRow(row, 'title');
+    } else if (table.nameMatches.every(match => match === null)) {
+      skipRow(row, 'unknownHeader');
+    }
+  }
+
+  function findNonItemKind(row: Row): SkippedRowKind | null {
+    if (isRepeatedHeader(row, header)) return 'repeatedHeader';
+    return isTotalRow(row, columns) ? 'total' : null;
+  }
+
+  /** A total or a header can parse as an item. `findNonItemKind` is too slow for every row. */
+  function hasLabelAsCode({ cells }: Row): boolean {
+    const cell =
+      cells[columns.code] || (cells[columns.fallbackCode ?? -1] ?? '');
+    return cell === codeColumnName || isTotalCode(cell);
+  }
+
+  function readDataRow(row: Row): void {
+    const nonItemKind = hasLabelAsCode(row) && findNonItemKind(row);
+    if (nonItemKind) return skipRow(row, nonItemKind);
+    const shapeFault = findShapeFault(row);
+    if (shapeFault) return readInvalidRow(row, shapeFault);
+    const result = parseRow(completeVariant(row));
+    if ('fault' in result) return readInvalidRow(row, result.fault);
+    if (result.pack) linesByPackItem.set(result, row.line);
+    collector.addItem(result, row.line);
+    previousItem = result;
+  }
+
+  function readInvalidRow(row: Row, fault: Message): void {
+    if (isBlankRow(row)) return;
+    const nonItemKind = findNonItemKind(row);
+    if (nonItemKind) return skipRow(row, nonItemKind);
+    if (isContinuationRow(row, columns, fault)) {
+      const isComponent = !isBlankCell(row.cells[columns.baseItem ?? -1]);
+      if (isComponent) {
+        // An item of several components is a recipe or a kit, and not a pack.
+        delete previousItem?.pack;
+        return skipRow(row, 'component');
+      }
+      if (hasHandles) return skipRow(row, 'continuation');
+    }
+    if (columns.price !== null) checkForSecondTable(row, columns.price);
+    addRowIssue(report, 'rejected', row.line, fault);
+    previousItem = undefined;
+  }
+
+  for (const { rows, progress } of readRowBatches(table.source)) {
+    yield progress;
+    // Without a JIT, forEach is faster than for-of.
+    rows.forEach(row =>
+      row.line < table.firstDataLine ? readLeadingRow(row) : readDataRow(row),
+    );
+  }
+  yield 1;
+  const collectedItems = collector.getResult();
+  yield* resolvePacks(collectedItems.items, linesByPackItem, report);
+  return { ...collectedItems, report };
+}
+
+/** Loyverse gives an item's further components rows of their own, as Shopify does for images. */
+function isContinuationRow(
+  { cells }: Row,
+  { description, price }: ColumnMapping,
+  fault: Message,
+): boolean {
+  return (
+    fault.code === 'masterImport.rows.emptyCode' &&
+    isBlankCell(cells[description ?? -1]) &&
+    isBlankCell(cells[price ?? -1])
+  );
+}

@@ -1,0 +1,86 @@
+import { importCsv } from '../test/importCsv';
+
+const HEADER = 'SKU,Barcode,Name,Price,Base item,Pack size';
+const CAN = 'CAN,012345678905,Can,1,,';
+
+function importPacks(lines) {
+  return importCsv(lines).items.map(item => item.pack);
+}
+
+describe('a pack', () => {
+  it.each(['CAN', '012345678905', '12345678905'])(
+    'finds a later base item by %j',
+    baseCode => {
+      expect(
+        importPacks([HEADER, `SIX,,Six-pack,5,${baseCode},6`, CAN]),
+      ).toEqual([{ baseCode: '012345678905', size: 6 }, undefined]);
+    },
+  );
+
+  it('of packs counts as single items', () => {
+    expect(
+      importPacks([
+        HEADER,
+        CAN,
+        'SIX,,Six-pack,5,CAN,6',
+        'TRAY,,Tray,18,SIX,4',
+      ])[2],
+    ).toEqual({ baseCode: '012345678905', size: 24 });
+  });
+
+  it('has a base item that names itself', () => {
+    expect(
+      importPacks([HEADER, 'CAN,,Can,1,CAN,1', 'SIX,,Six-pack,5,CAN,6']),
+    ).toEqual([undefined, { baseCode: 'CAN', size: 6 }]);
+  });
+
+  it.each([
+    ['an unknown base item', ['SIX,,Six-pack,5,JAR,6'], 'JAR is not loaded'],
+    [
+      'a shared base code',
+      ['TIN,012345678905,Tin,2,,', 'SIX,,Six-pack,5,012345678905,6'],
+      'not unique',
+    ],
+    ['no size', ['SIX,,Six-pack,5,CAN,'], 'pack size'],
+    ['a cycle', ['A,,Box,5,B,2', 'B,,Crate,5,A,2'], 'loop of packs'],
+  ])(
+    'with %s is a plain item, and is listed',
+    (_name, rows, expectedReason) => {
+      const { items, ignoredValues } = importCsv([HEADER, CAN, ...rows]);
+      expect(items.filter(item => item.pack)).toEqual([]);
+      expect(ignoredValues.at(-1).reason).toContain(expectedReason);
+    },
+  );
+
+  it('asks between two columns of sizes', () => {
+    expect(
+      importCsv([`${HEADER},Case qty`, `${CAN},`, 'SIX,,Six-pack,5,CAN,6,24'])
+        .missingChoice,
+    ).toBe('packSize');
+  });
+
+  it('needs a base item column', () => {
+    expect(
+      importCsv('SKU,Name,Price,Pack size\nA1,Can,1,24').choices.columns
+        .packSize,
+    ).toBeNull();
+  });
+});
+
+describe('a Loyverse composite item', () => {
+  const LINES = [
+    'SKU,Name,SKU of included item,Quantity of included item,Price',
+    '1,Can,,,1',
+    '2,Straw,,,0.10',
+    '3,Set,1,6.000,5',
+  ];
+
+  it('with one component is a pack', () => {
+    expect(importPacks(LINES)[2]).toEqual({ baseCode: '1', size: 6 });
+  });
+
+  it('with several components is a plain item', () => {
+    const { items, rejectedCount } = importCsv([...LINES, ',,2,6.000,']);
+    expect([items[2].pack, rejectedCount]).toEqual([undefined, 0]);
+  });
+});

@@ -1,0 +1,87 @@
+import type { BatchJob } from '../../../batchJob';
+import { stripLeadingZeros } from '../../../codes/digits';
+import { createMessage } from '../../../i18n/message';
+import type { MasterItem } from '../../../schema';
+import { createExcerpt } from '../cleanCell';
+import { addRowIssue, type RowReport } from '../rowReport';
+
+type Pack = NonNullable<MasterItem['pack']>;
+type PackFault = 'unknownBaseItem' | 'invalidPackSize' | 'circularPack';
+
+/** Null marks a code that several items have. */
+type BaseItems = Map<string, MasterItem | null>;
+
+const ITEMS_PER_BATCH = 5000;
+
+/** A pallet of cases of cartons has a depth of 3. A longer chain is taken for a cycle. */
+const MAX_PACK_DEPTH = 10;
+
+/**
+ * Replaces each `pack.baseCode`, which is any code of any item, with the `code`
+ * of an item that is no pack. A pack that cannot be resolved becomes a plain item.
+ */
+export function* resolvePacks(
+  items: MasterItem[],
+  linesByPackItem: ReadonlyMap<MasterItem, number>,
+  report: RowReport,
+): BatchJob<void> {
+  if (linesByPackItem.size === 0) return;
+  const baseItems = yield* indexItems(items);
+  let packCount = 0;
+  const results = new Map<MasterItem, Pack | PackFault | null>();
+  for (const item of linesByPackItem.keys()) {
+    results.set(item, resolvePack(item, baseItems));
+    if (++packCount % ITEMS_PER_BATCH === 0) yield 1;
+  }
+  // Only now, because a chain is followed through the packs as written.
+  results.forEach((result, item) => {
+    if (typeof result === 'string') {
+      const reason = createMessage(`masterImport.rows.${result}`, {
+        code: createExcerpt(item.pack?.baseCode),
+      });
+      addRowIssue(report, 'ignored', linesByPackItem.get(item) ?? 0, reason);
+    }
+    if (result === null || typeof result === 'string') delete item.pack;
+    else item.pack = result;
+  });
+}
+
+/** A spreadsheet can strip the leading zeros of one column and not of another. */
+function* indexItems(items: MasterItem[]): BatchJob<BaseItems> {
+  const baseItems: BaseItems = new Map();
+  for (let start = 0; start < items.length; start += ITEMS_PER_BATCH) {
+    items.slice(start, start + ITEMS_PER_BATCH).forEach(item => {
+      const addCode = (code: string): void => {
+        const key = stripLeadingZeros(code);
+        const otherItem = baseItems.get(key);
+        baseItems.set(
+          key,
+          otherItem === undefined || otherItem === item ? item : null,
+        );
+      };
+      addCode(item.code);
+      item.alternateCodes?.forEach(addCode);
+    });
+    yield 1;
+  }
+  return baseItems;
+}
+
+/** Returns null for a single unit that names itself as its base item. */
+function resolvePack(
+  packItem: MasterItem,
+  baseItems: BaseItems,
+): Pack | PackFault | null {
+  let item = packItem;
+  let size = 1;
+  for (let depth = 0; item.pack; depth++) {
+    const baseItem = baseItems.get(stripLeadingZeros(item.pack.baseCode));
+    if (baseItem === item) break;
+    if (!baseItem) return 'unknownBaseItem';
+    if (item.pack.size <= 0) return 'invalidPackSize';
+    if (depth === MAX_PACK_DEPTH) return 'circularPack';
+    size *= item.pack.size;
+    item = baseItem;
+  }
+  return item === packItem ? null : { baseCode: item.code, size };
+}
