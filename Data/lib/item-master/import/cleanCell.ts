@@ -1,6 +1,6 @@
 import { cleanText } from '../../codes/cleanText';
 import { hasValidCheckDigit } from '../../codes/gtin';
-import { convertFullwidth } from '../../tables/parseNumber';
+import { convertFullwidth, isNumberText } from '../../tables/parseNumber';
 
 /** Keeps any one item far below the size limit of a page. */
 const MAX_LABEL_LENGTH = 1000;
@@ -41,4 +41,10 @@ export function cleanLabel(cell = '', maxLength = MAX_LABEL_LENGTH): string {
 /** Shortens a cell for a column list or a message. */
 export function createExcerpt(cell: string | undefined): string {
   return cleanLabel(cell, MAX_EXCERPT_LENGTH);
+}
+
+/** Also true for a formula that no spreadsheet has calculated, such as `=B2*2`. */
+export function isNumberOrFormula(cell: string): boolean {
+  const text = removeTextMarker(cell);
+  return isNumberText(text) || text.startsWith('=');
 }

@@ -76,12 +76,14 @@ describe('file layout', () => {
     ]);
   });
 
-  it.each(['Dairy Total,,5', 'Total items: 2,,5', 'Gesamtsumme,,5'])(
-    'skips the total row %j',
-    row => {
-      expect(importCsv([HEADER, '1,Milk,2', row]).prices).toEqual({ 1: 200 });
-    },
-  );
+  it.each([
+    'Dairy Total,,5',
+    'Total items: 2,,5',
+    'Gesamtsumme,,5',
+    'Total,,=SUM(C2:C2)',
+  ])('skips the total row %j', row => {
+    expect(importCsv([HEADER, '1,Milk,2', row]).prices).toEqual({ 1: 200 });
+  });
 
   it('rejects an appended table with its price in another column', () => {
     const lines = [

@@ -1,5 +1,5 @@
 import { isNumberText } from '../../../tables/parseNumber';
-import { removeTextMarker } from '../cleanCell';
+import { isNumberOrFormula } from '../cleanCell';
 import type { MasterField } from '../importOptions';
 import { getColumnValues, type Table } from '../table';
 import type { NamedField } from './columnNames';
@@ -46,12 +46,7 @@ export function isColumnUsable(
   index: number,
 ): boolean {
   const values = getColumnValues(table, index);
-  if (isNumberField(field)) {
-    // An uncalculated formula is reported in its row; no other column replaces it.
-    return values.some(
-      value => isNumberText(removeTextMarker(value)) || /^=[^"]/.test(value),
-    );
-  }
+  if (isNumberField(field)) return values.some(isNumberOrFormula);
   if (field === 'unit') return values.some(value => !isNumberText(value));
   return values.some(value => !FLAG_PATTERN.test(value));
 }

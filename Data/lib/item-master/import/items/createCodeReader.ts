@@ -72,7 +72,7 @@ function findCodeFault(code: string): Message | null {
  * Returns the cleaned codes of one cell. An item number can contain any
  * separator, so only a list that holds a barcode is split.
  */
-function splitCodes(cell: string): string[] {
+export function splitCodes(cell: string): string[] {
   const text = cleanCode(cell.trim().replace(/[\r\n]+/g, ';'));
   if (text === '') return [];
   if (SPACED_BARCODES_PATTERN.test(text)) return text.split(/[\s/]+/);

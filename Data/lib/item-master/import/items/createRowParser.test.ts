@@ -91,6 +91,14 @@ describe('optional columns', () => {
     expect(items.map(item => item.onHandQuantity)).toEqual([12, 0.25]);
   });
 
+  it('read the pack size 10.000 as ten in a comma-separated file', () => {
+    expect(
+      importCsv(
+        'SKU,Name,Price,Base item,Pack size\n1,Can,1,,\n2,Tray,9,1,10.000',
+      ).items[1].pack.size,
+    ).toBe(10);
+  });
+
   it('ask before reading the pack size 10.000 as ten thousand', () => {
     expect(
       importCsv(

@@ -2,6 +2,7 @@ import { createMessage } from '../../../i18n/message';
 import { InputError } from '../../../InputError';
 import { isNumberText } from '../../../tables/parseNumber';
 import { listFilledCells, type Row } from '../../../tables/row';
+import { isNumberOrFormula } from '../cleanCell';
 import { matchColumnName } from '../columns/columnNames';
 import { isNamedHeader, MIN_COLUMN_COUNT } from '../columns/findHeader';
 import type { ColumnMapping } from '../importOptions';
@@ -43,7 +44,7 @@ export function isTotalRow(
   return (
     hasTotalLabel &&
     values.every(
-      value => isNumberText(value) || FIGURE_PATTERN.test(value.trim()),
+      value => isNumberOrFormula(value) || FIGURE_PATTERN.test(value.trim()),
     )
   );
 }

@@ -52,9 +52,12 @@ export function* collectEvidence(
 ): BatchJob<FileEvidence> {
   const prices = createEvidence();
   const otherNumbers = createEvidence();
+  // Loyverse writes a pack of ten as `10.000`, in a comma-separated file.
+  const isCommaSeparated =
+    table.source.kind === 'csv' && table.source.delimiter === ',';
   const counters = [
     createCounter(prices, price),
-    ...[cost, onHand, packSize].map(index =>
+    ...[cost, onHand, isCommaSeparated ? null : packSize].map(index =>
       createCounter(otherNumbers, index),
     ),
   ];
