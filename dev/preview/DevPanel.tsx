@@ -18,7 +18,7 @@ const SAMPLE_BARCODES = [
 
 /** The preview's stand-in for a scanner, a file and a network. Not part of the app. */
 export function DevPanel(): ReactElement {
-  const { isOffline, isSampleMasterOffered } = useSimulation();
+  const { isOffline, isOutOfRange, isSampleMasterOffered } = useSimulation();
   return (
     <aside className="panel">
       <link rel="icon" href={iconUrl} />
@@ -76,6 +76,16 @@ export function DevPanel(): ReactElement {
           }
         />
         Offline
+      </label>
+      <label>
+        <input
+          type="checkbox"
+          checked={isOutOfRange}
+          onChange={event =>
+            updateSimulation({ isOutOfRange: event.target.checked })
+          }
+        />
+        Out of the combiner&apos;s range
       </label>
       <p>
         <a href={`?phone=${DEVICE_NUMBER + 1}`} target="_blank">

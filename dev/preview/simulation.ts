@@ -3,6 +3,7 @@ import { useSyncExternalStore } from 'react';
 /** The conditions that the panel sets and the stand-ins read. */
 interface Simulation {
   isOffline: boolean;
+  isOutOfRange: boolean;
   isSampleMasterOffered: boolean;
 }
 
@@ -12,7 +13,11 @@ export const DEVICE_NUMBER = Number(
 );
 
 const listeners = new Set<() => void>();
-let simulation: Simulation = { isOffline: false, isSampleMasterOffered: false };
+let simulation: Simulation = {
+  isOffline: false,
+  isOutOfRange: false,
+  isSampleMasterOffered: false,
+};
 
 export function getSimulation(): Simulation {
   return simulation;

@@ -6,6 +6,7 @@ import {
   type Theme,
 } from '@react-navigation/native';
 
+import { CrewProvider } from '@app/features/crew/components/CrewProvider';
 import { CREW_SCREENS } from '@app/features/crew/routes';
 import { DEPARTMENTS_SCREENS } from '@app/features/departments/routes';
 import { ENTRY_EDITING_SCREENS } from '@app/features/entry-editing/routes';
@@ -26,21 +27,23 @@ import { TabNavigator } from './TabNavigator';
 export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={useNavigationTheme()}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        {CREW_SCREENS}
-        {DEPARTMENTS_SCREENS}
-        {ENTRY_EDITING_SCREENS}
-        {IMPORT_EXPORT_SCREENS}
-        {INVENTORY_SCREENS}
-        {LICENCE_SCREENS}
-        {MASTER_IMPORT_SCREENS}
-        {REGION_SCREENS}
-        {SCANNER_TEST_SCREENS}
-        {SETTINGS_SCREENS}
-        {SHELF_CHECK_SCREENS}
-        {TOTALS_SCREENS}
-      </Stack.Navigator>
+      <CrewProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {CREW_SCREENS}
+          {DEPARTMENTS_SCREENS}
+          {ENTRY_EDITING_SCREENS}
+          {IMPORT_EXPORT_SCREENS}
+          {INVENTORY_SCREENS}
+          {LICENCE_SCREENS}
+          {MASTER_IMPORT_SCREENS}
+          {REGION_SCREENS}
+          {SCANNER_TEST_SCREENS}
+          {SETTINGS_SCREENS}
+          {SHELF_CHECK_SCREENS}
+          {TOTALS_SCREENS}
+        </Stack.Navigator>
+      </CrewProvider>
     </NavigationContainer>
   );
 }

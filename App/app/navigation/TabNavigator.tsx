@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 
 import { Icon, type IconName } from '@app/components';
+import { SyncStatusLine } from '@app/features/crew/components/SyncStatusLine';
 import { ImportExportScreen } from '@app/features/import-export/screens/ImportExportScreen';
 import { InventoryScreen } from '@app/features/inventory/screens/InventoryScreen';
 import { ItemMasterScreen } from '@app/features/item-master/screens/ItemMasterScreen';
@@ -41,7 +42,7 @@ export function TabNavigator(): ReactElement {
     >
       <Tab.Screen
         name="Inventory"
-        component={InventoryScreen}
+        component={InventoryTab}
         options={createTabOptions(t('navigation.inventory'), 'barcode-scan')}
       />
       <Tab.Screen
@@ -69,6 +70,10 @@ export function TabNavigator(): ReactElement {
       />
     </Tab.Navigator>
   );
+}
+
+function InventoryTab(): ReactElement {
+  return <InventoryScreen statusLine={<SyncStatusLine />} />;
 }
 
 function ItemMasterTab(): ReactElement {

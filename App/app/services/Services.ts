@@ -1,4 +1,5 @@
 import type { ClipboardWriter } from './ClipboardWriter';
+import type { CrewClient } from './CrewClient';
 import type { DeviceInfoProvider } from './DeviceInfoProvider';
 import type { FileExporter } from './FileExporter';
 import type { FilePicker } from './FilePicker';
@@ -14,6 +15,7 @@ import type { WakeLock } from './WakeLock';
 /** Every capability that touches the device or the network. */
 export interface Services {
   clipboardWriter: ClipboardWriter;
+  crewClient: CrewClient;
   deviceInfoProvider: DeviceInfoProvider;
   fileExporter: FileExporter;
   filePicker: FilePicker;

@@ -1,3 +1,4 @@
+import { createFakeCrewClient } from './createFakeCrewClient';
 import { createFakeKeyValueStore } from './createFakeKeyValueStore';
 import { createFakeLicenceClient } from './createFakeLicenceClient';
 
@@ -6,6 +7,7 @@ export const DEVICE_ID = 'device-1';
 export function createFakeServices(overrides = {}) {
   return {
     clipboardWriter: { copyText: jest.fn() },
+    crewClient: createFakeCrewClient(),
     deviceInfoProvider: {
       getDeviceId: async () => DEVICE_ID,
       getAppVersion: () => '1.2.3',

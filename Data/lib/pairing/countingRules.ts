@@ -39,7 +39,12 @@ export type CountingRules = z.infer<typeof countingRulesSchema>;
 /** Every setting that a paired device takes from its visit. Parsing drops the others. */
 export const visitSettingsSchema = settingsSchema.transform(settings =>
   settingFieldsSchema
-    .pick({ ...RULE_MASK, labelPatterns: true, departments: true })
+    .pick({
+      ...RULE_MASK,
+      labelPatterns: true,
+      departments: true,
+      currency: true,
+    })
     .parse(settings),
 );
 export type VisitSettings = z.infer<typeof visitSettingsSchema>;

@@ -1,8 +1,8 @@
-import axios from 'axios';
+import axios, { type AxiosInstance } from 'axios';
 
+import { createHttpCrewClient } from '@app/services/http/createHttpCrewClient';
 import { createHttpInventoryUploader } from '@app/services/http/createHttpInventoryUploader';
 import { createHttpLicenceClient } from '@app/services/http/createHttpLicenceClient';
-import type { InventoryUploader } from '@app/services/InventoryUploader';
 import type { PdfRequest } from '@app/services/PdfRenderer';
 import type { Services } from '@app/services/Services';
 
@@ -15,17 +15,19 @@ import { createIndexedDbStore } from './createIndexedDbStore';
 
 export function createPreviewServices(): Services {
   const deviceId = `preview-phone-${DEVICE_NUMBER}`;
+  const proxiedClient = createProxiedClient();
   return {
     clipboardWriter: {
       copyText: text => void navigator.clipboard.writeText(text),
     },
+    crewClient: createHttpCrewClient(proxiedClient),
     deviceInfoProvider: {
       getDeviceId: async () => deviceId,
       getAppVersion: () => version,
     },
     fileExporter: browserFileExporter,
     filePicker: browserFilePicker,
-    inventoryUploader: createProxiedUploader(),
+    inventoryUploader: createHttpInventoryUploader(proxiedClient),
     keyValueStore: createIndexedDbStore(deviceId),
     licenceClient: createHttpLicenceClient(location.origin),
     localeProvider: browserLocaleProvider,
@@ -39,15 +41,14 @@ export function createPreviewServices(): Services {
   };
 }
 
-/** A page cannot post to another origin, so the dev server forwards the upload. */
-function createProxiedUploader(): InventoryUploader {
+/** A page cannot post to another origin, so the dev server forwards each request. */
+function createProxiedClient(): AxiosInstance {
   const httpClient = axios.create();
-  httpClient.interceptors.request.use(config => ({
-    ...config,
-    url: '/upload-proxy',
-    params: { target: config.url },
-  }));
-  return createHttpInventoryUploader(httpClient);
+  httpClient.interceptors.request.use(config => {
+    if (getSimulation().isOutOfRange) throw new Error('isOutOfRange is set');
+    return { ...config, url: '/upload-proxy', params: { target: config.url } };
+  });
+  return httpClient;
 }
 
 /** A page cannot print to a file, so the dev server does. */

@@ -23,3 +23,13 @@ export function getErrorMessage(error: unknown): string {
 export function hasErrorCode(error: unknown, code: string): boolean {
   return getErrorProperty(error, 'code') === code;
 }
+
+/** A server answers with `statusCode`. */
+export class HttpError extends Error {
+  readonly statusCode: number;
+
+  constructor(statusCode: number, message: string) {
+    super(message);
+    this.statusCode = statusCode;
+  }
+}

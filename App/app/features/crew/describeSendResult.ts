@@ -1,4 +1,5 @@
 import type { Localizer } from '@shelftally/data/i18n/localizer';
+import type { CrewFailure } from '@shelftally/data/pairing/CrewError';
 
 import type { NoticeBannerProps } from '@app/components';
 
@@ -18,6 +19,8 @@ export function describeSendResult(
         title: t('crew.results.unreachable.title', { address: result.address }),
         message: t('crew.results.unreachable.message'),
       };
+    case 'crewFailure':
+      return describeCrewFailure(result.failure, localizer);
     case 'httpError':
       return {
         level: 'error',
@@ -34,6 +37,7 @@ export function describeSendResult(
         message: t(`crew.results.${result.status}.message`),
       };
     case 'otherVisit':
+    case 'pairingRequired':
     case 'unavailable':
       return {
         level: 'attention',
@@ -43,6 +47,17 @@ export function describeSendResult(
     case 'cancelled':
       return { level: 'info', title: t('crew.results.cancelled') };
   }
+}
+
+export function describeCrewFailure(
+  failure: CrewFailure,
+  { t }: Localizer,
+): NoticeBannerProps {
+  return {
+    level: 'error',
+    title: t(`crew.failures.${failure}.title`),
+    message: t(`crew.failures.${failure}.message`),
+  };
 }
 
 function describeDelivery(

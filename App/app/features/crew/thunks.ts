@@ -1,6 +1,7 @@
 import { formatJsonExport } from '@shelftally/data/exports/formatJsonExport';
 import { isCompleteExport } from '@shelftally/data/exports/isCompleteExport';
 import { countRows } from '@shelftally/data/pages';
+import type { CrewFailure } from '@shelftally/data/pairing/CrewError';
 
 import {
   selectCatalog,
@@ -14,21 +15,25 @@ import {
   reserveExportedAt,
 } from '@app/features/inventory/thunks';
 import { selectDeviceId } from '@app/features/licence/selectors';
+import { selectIsPaired } from '@app/features/pairing/selectors';
 import { type BatchOptions, runInBatches } from '@app/jobs/runInBatches';
 import { getErrorLog } from '@app/logger/errorLog';
 import type { AppThunk } from '@app/redux/store';
 import type { UploadResult } from '@app/services/InventoryUploader';
 
 import { selectUploadTarget } from './selectors';
+import { syncWithCombiner } from './sync/syncWithCombiner';
 
 export type SendResult =
   /** `isConfirmed` means that a combiner's receipt has the same `entryCount`. */
   | { status: 'delivered'; entryCount: number; isConfirmed: boolean }
   | (Exclude<UploadResult, { status: 'delivered' }> & { address: string })
+  | { status: 'crewFailure'; failure: CrewFailure }
   | { status: 'unavailable' | 'permissionDenied' | 'cancelled' | 'failed' };
 
 /**
  * Posts the detailed JSON export. With no entries, that tests the connection.
+ * A paired device syncs instead.
  *
  * @param approvedVisitId A visit that may receive entries that another has received.
  */
@@ -43,6 +48,17 @@ export function sendInventory(
     const { host, port, address } = target;
     const pages = selectExportablePages(state);
     const entryCount = countRows(pages);
+    if (selectIsPaired(state)) {
+      const failure = await dispatch(
+        syncWithCombiner({
+          uploadPolicy: entryCount > 0 ? 'always' : 'ifChanged',
+        }),
+      );
+      if (failure === 'unreachable') return { status: failure, address };
+      return failure
+        ? { status: 'crewFailure', failure }
+        : { status: 'delivered', entryCount, isConfirmed: true };
+    }
     const exportedAt = dispatch(reserveExportedAt());
 
     async function recordVisit(visitId: string): Promise<void> {

@@ -175,6 +175,10 @@ export function selectLastExportedAt(state: RootState): number | null {
   return state.inventory.lastExportedAt;
 }
 
+export function selectInventoryId(state: RootState): string | null {
+  return state.inventory.inventoryId;
+}
+
 export function selectVisitId(state: RootState): string | null {
   return state.inventory.visitId;
 }

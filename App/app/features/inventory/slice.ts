@@ -52,6 +52,8 @@ const fieldsSchema = z.object({
   lastExportedAt: z.int().nullable().default(null),
   /** The combiner's visit that last received this count. */
   visitId: z.string().nullable().default(null),
+  /** Identifies this count to a paired combiner, even while it has no entries. */
+  inventoryId: z.string().nullable().default(null),
   references: z.array(sectionReferenceSchema).default([]),
   /** The departments counted in full, whose uncounted items are therefore missing. */
   countedDepartments: z.array(z.string()).default([]),
@@ -180,6 +182,9 @@ export const inventorySlice = createSlice({
     setVisitId: (state, action: PayloadAction<string>) => {
       state.visitId = action.payload;
     },
+    setInventoryId: (state, action: PayloadAction<string>) => {
+      state.inventoryId = action.payload;
+    },
     replaceReferences: (state, action: PayloadAction<SectionReference[]>) => {
       state.references = action.payload;
     },
@@ -209,6 +214,7 @@ export const {
   replaceReferences,
   setCountedDepartments,
   setCountingState,
+  setInventoryId,
   setLastExportedAt,
   setVisitId,
 } = inventorySlice.actions;

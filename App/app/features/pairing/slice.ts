@@ -15,7 +15,6 @@ import { isEntry } from '@app/redux/persistence/rowPredicates';
 import type { SliceFormat } from '@app/redux/persistence/storageFormat';
 
 const membershipSchema = pairingGrantSchema.extend({
-  deviceName: z.string(),
   /** Restored when the device leaves. */
   ownSettings: visitSettingsSchema,
   /** Set once every part of that setup is stored. */
@@ -43,12 +42,14 @@ const finalUploadSchema = z.object({
 });
 type FinalUploadHeader = z.infer<typeof finalUploadSchema>;
 
-export interface FinalUpload extends Omit<FinalUploadHeader, 'pageCount'> {
+export interface InventoryUpload extends Omit<FinalUploadHeader, 'pageCount'> {
   pages: Pages<Entry>;
 }
 
 const fieldsSchema = z.object({
   membership: membershipSchema.nullable().default(null),
+  /** The name of the last pairing, offered for the next. */
+  deviceName: z.string().default(''),
   /** Each stays until its visit has confirmed it, also after leaving. */
   finalUploads: z.array(finalUploadSchema).default([]),
 });
@@ -65,7 +66,7 @@ export const pairingFormat: SliceFormat = { fieldsSchema, isValidRow: isEntry };
 export function listFinalUploads({
   finalUploads,
   pages,
-}: PairingState): FinalUpload[] {
+}: PairingState): InventoryUpload[] {
   const remainingPages = [...pages];
   return finalUploads.map(({ pageCount, ...header }) => ({
     ...header,
@@ -76,7 +77,7 @@ export function listFinalUploads({
 function replaceFinalUpload(
   state: PairingState,
   inventoryId: string,
-  replacements: FinalUpload[],
+  replacements: InventoryUpload[],
 ): PairingState {
   const uploads = listFinalUploads(state)
     .filter(upload => upload.inventoryId !== inventoryId)
@@ -97,8 +98,11 @@ export const pairingSlice = createSlice({
   reducers: {
     startMembership: (
       state,
-      action: PayloadAction<z.input<typeof membershipSchema>>,
+      action: PayloadAction<
+        z.input<typeof membershipSchema> & { deviceName: string }
+      >,
     ) => {
+      state.deviceName = action.payload.deviceName;
       state.membership = membershipSchema.parse(action.payload);
     },
     mergeMembership: (state, action: PayloadAction<Partial<Membership>>) => {
@@ -107,7 +111,7 @@ export const pairingSlice = createSlice({
     endMembership: state => {
       state.membership = null;
     },
-    addFinalUpload: (state, { payload }: PayloadAction<FinalUpload>) =>
+    addFinalUpload: (state, { payload }: PayloadAction<InventoryUpload>) =>
       replaceFinalUpload(original(state), payload.inventoryId, [payload]),
     removeFinalUpload: (
       state,

@@ -46,6 +46,9 @@ export function createHttpInventoryUploader(
         timeoutMs: REQUEST_TIMEOUT_MS - elapsedMs,
         onProgress: request.onProgress,
       });
+      if (visitId && response?.status === 401) {
+        return { status: 'pairingRequired' };
+      }
       if (response) return getUploadResult(response);
       return { status: signal.aborted ? 'cancelled' : 'unreachable' };
     },

@@ -7,7 +7,7 @@ interface LocalRequest extends Pick<
   'method' | 'url' | 'headers'
 > {
   data?: string;
-  signal: AbortSignal;
+  signal?: AbortSignal;
   /** The longest time without upload progress. */
   timeoutMs: number;
   onProgress?: (progress: number) => void;
@@ -18,10 +18,10 @@ export async function sendLocalRequest(
   httpClient: AxiosInstance,
   { signal, timeoutMs, onProgress, ...config }: LocalRequest,
 ): Promise<AxiosResponse<unknown> | null> {
-  if (signal.aborted) return null;
+  if (signal?.aborted) return null;
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
-  signal.addEventListener('abort', abortRequest);
+  signal?.addEventListener('abort', abortRequest);
   const timeout = startRequestTimeout(controller, timeoutMs);
 
   try {
@@ -42,6 +42,6 @@ export async function sendLocalRequest(
     return null;
   } finally {
     timeout.clear();
-    signal.removeEventListener('abort', abortRequest);
+    signal?.removeEventListener('abort', abortRequest);
   }
 }

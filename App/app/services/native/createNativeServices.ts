@@ -4,6 +4,7 @@ import { getUniqueId, getVersion } from 'react-native-device-info';
 
 import { UNLOCK_SERVER_URL } from '@app/config';
 
+import { createHttpCrewClient } from '../http/createHttpCrewClient';
 import { createHttpInventoryUploader } from '../http/createHttpInventoryUploader';
 import { createHttpLicenceClient } from '../http/createHttpLicenceClient';
 import type { Services } from '../Services';
@@ -21,6 +22,7 @@ const DATABASE_NAME = 'shelftally';
 export function createNativeServices(): Services {
   return {
     clipboardWriter: { copyText: text => Clipboard.setString(text) },
+    crewClient: createHttpCrewClient(),
     deviceInfoProvider: { getDeviceId: getUniqueId, getAppVersion: getVersion },
     fileExporter: createNativeFileExporter(),
     filePicker: createNativeFilePicker(),

@@ -16,7 +16,8 @@ export interface DroppedRecord extends CountRecord {
 
 /**
  * The uploads that one device made between two deletions of its inventory:
- * those connected by shared records. A device's empty uploads are one count.
+ * those connected by shared records or by an `inventoryId`. A device's other
+ * empty uploads are one count.
  * Its size in memory is independent of the number of uploads.
  */
 export interface DeviceCount {
@@ -54,6 +55,18 @@ export function isEmptyCount({ latestUploads }: DeviceCount): boolean {
   return latestUploads[0].entries.length === 0;
 }
 
+/** True when its device has sent it with a credential. */
+export function isPairedCount({ headers }: DeviceCount): boolean {
+  return headers.some(header => header.inventoryId !== undefined);
+}
+
+export function hasInventoryId(
+  { headers }: DeviceCount,
+  inventoryId: string,
+): boolean {
+  return headers.some(header => header.inventoryId === inventoryId);
+}
+
 /** Adds `upload` to the count that it continues, or starts a new count. */
 export function addUpload(
   counts: readonly DeviceCount[],
@@ -68,7 +81,12 @@ export function addUpload(
 
 function isPartOfCount(upload: ReceivedUpload, count: DeviceCount): boolean {
   if (upload.deviceId !== count.deviceId) return false;
-  if (upload.entries.length === 0) return isEmptyCount(count);
+  if (upload.inventoryId && hasInventoryId(count, upload.inventoryId)) {
+    return true;
+  }
+  if (upload.entries.length === 0) {
+    return isEmptyCount(count) && !upload.inventoryId && !isPairedCount(count);
+  }
   return (
     count.latestUploads.some(other => hasSharedRecord(upload, other)) ||
     hasSharedRecord(upload, { mode: 'detailed', entries: count.droppedRecords })

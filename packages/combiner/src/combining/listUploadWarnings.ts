@@ -10,6 +10,8 @@ export function listUploadWarnings({
   status,
 }: ClassifiedUpload): Message[] {
   if (!isCounted(status)) return [];
+  // A paired device is unlocked, and its `exportedAt` always increases.
+  if (upload.inventoryId !== undefined) return [];
   const warnings: Message[] = [];
   if (upload.entries.length === TRIAL_ENTRY_LIMIT) {
     warnings.push(

@@ -10,7 +10,7 @@ import {
   type ReceivedUpload,
   type UploadHeader,
 } from '../uploads/receivedUpload';
-import { type DeviceCount, isEmptyCount } from './deviceCounts';
+import { type DeviceCount, isEmptyCount, isPairedCount } from './deviceCounts';
 import { mergeTimeRanges, type Segment, splitIntoSegments } from './segments';
 
 /**
@@ -135,6 +135,8 @@ export function findClearQuestion(
   const [upload] = count.latestUploads;
   const kinds = deviceCounts
     .filter(other => other !== count)
+    // A paired device empties a deleted count that does not belong in the total.
+    .filter(other => !(isPairedCount(count) && isPairedCount(other)))
     .flatMap(other => {
       const headers = isEmptyCount(other)
         ? other.headers

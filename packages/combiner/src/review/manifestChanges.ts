@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { createMessage } from '@shelftally/data/i18n/message';
-import { encodeSchemaMessage } from '@shelftally/data/i18n/schemaMessages';
 import { InputError } from '@shelftally/data/InputError';
 import { isSameName } from '@shelftally/data/locations/locationKey';
+import { deviceNameSchema } from '@shelftally/data/pairing/pairingApi';
 import { getSectionKey } from '@shelftally/data/plan/sectionKey';
 
 import { createDecision } from '../combining/decisions';
@@ -12,20 +12,9 @@ import type { CountState } from '../storage/CountStore';
 import { exclusionSchema, type Manifest } from '../storage/manifestFile';
 import { getReview } from './review';
 
-const MAX_DEVICE_NAME_LENGTH = 40;
-
 export const deviceChangeSchema = z.object({
   deviceId: z.string(),
-  name: z
-    .string()
-    .trim()
-    .min(1, encodeSchemaMessage('combinerDevices.changes.nameRequired'))
-    .max(
-      MAX_DEVICE_NAME_LENGTH,
-      encodeSchemaMessage('combinerDevices.changes.nameTooLong', {
-        limit: MAX_DEVICE_NAME_LENGTH,
-      }),
-    ),
+  name: deviceNameSchema,
 });
 
 export const exclusionChangeSchema = exclusionSchema.extend({

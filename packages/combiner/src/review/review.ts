@@ -19,6 +19,7 @@ import {
   listCurrentAdjustments,
 } from '../adjustments/applyAdjustments';
 import { combineStoredUploads } from '../combining/combineStoredUploads';
+import { listCountedItemLists, mergeItemLists } from '../pairing/addedItems';
 import type { CountState } from '../storage/CountStore';
 import type { Visit } from '../visit/visitSchema';
 import { ProductTable } from './ProductTable';
@@ -54,7 +55,7 @@ const getCatalog = weakMapMemoize(
 );
 
 export const getReview = weakMapMemoize((state: CountState): Review => {
-  const { devices, labelPatterns, visit } = state.manifest;
+  const { crew, devices, labelPatterns, visit } = state.manifest;
   const deviceNames = new Map(
     devices.map(device => [device.deviceId, device.name]),
   );
@@ -64,9 +65,13 @@ export const getReview = weakMapMemoize((state: CountState): Review => {
     combineStoredUploads(state),
     adjustments.filter(adjustment => adjustment.kind !== 'price'),
   );
-  const addedItems = adjustments.flatMap(adjustment =>
-    adjustment.kind === 'price' ? adjustment.item : [],
-  );
+  // The later item of a code applies, so the leader's price overrides a device's.
+  const addedItems = [
+    ...mergeItemLists(listCountedItemLists(crew, count)),
+    ...adjustments.flatMap(adjustment =>
+      adjustment.kind === 'price' ? adjustment.item : [],
+    ),
+  ];
   const productTable = getProductTable(
     state.master,
     labelPatterns,

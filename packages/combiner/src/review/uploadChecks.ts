@@ -1,4 +1,4 @@
-import type { Message } from '@shelftally/data/i18n/message';
+import { createMessage, type Message } from '@shelftally/data/i18n/message';
 import {
   groupByLocation,
   type LocationGroup,
@@ -6,11 +6,13 @@ import {
 import { getLocationKey } from '@shelftally/data/locations/locationKey';
 import { sortNaturally } from '@shelftally/data/locations/sortNaturally';
 import type { Location } from '@shelftally/data/schema';
+import { findAddedItem } from '@shelftally/data/valuation/catalog';
 
 import { sumQuantities } from '../collections';
 import type { DroppedRecord } from '../combining/deviceCounts';
 import { listUploadWarnings } from '../combining/listUploadWarnings';
 import { isCounted } from '../combining/uploadStatus';
+import { listCountedItemLists } from '../pairing/addedItems';
 import { getDeviceName, type Review } from './review';
 
 export interface WarningRow {
@@ -27,12 +29,39 @@ export interface DroppedSectionRow extends Location {
 }
 
 export function listWarnings(review: Review): WarningRow[] {
-  return review.count.uploads.flatMap(classifiedUpload =>
+  const uploadWarnings = review.count.uploads.flatMap(classifiedUpload =>
     listUploadWarnings(classifiedUpload).map(message => ({
       deviceName: getDeviceName(review, classifiedUpload.upload.deviceId),
       exportedAt: classifiedUpload.upload.exportedAt,
       message,
     })),
+  );
+  return [...uploadWarnings, ...listPriceWarnings(review)];
+}
+
+/** Returns a warning for each keyed price that another keyed price overrides. */
+function listPriceWarnings(review: Review): WarningRow[] {
+  const lists = listCountedItemLists(review.state.manifest.crew, review.count);
+  return lists.flatMap(({ deviceId, exportedAt, items }) =>
+    items.flatMap(({ code, unitPrice: price }) => {
+      const usedPrice = findAddedItem(review.catalog, code)?.unitPrice;
+      if (
+        price === undefined ||
+        usedPrice === undefined ||
+        usedPrice === price
+      ) {
+        return [];
+      }
+      return {
+        deviceName: getDeviceName(review, deviceId),
+        exportedAt,
+        message: createMessage('combinerDevices.warnings.priceOverridden', {
+          code,
+          price,
+          usedPrice,
+        }),
+      };
+    }),
   );
 }
 

@@ -7,12 +7,14 @@ import { InputError } from '@shelftally/data/InputError';
 
 import type { CountStore } from '../storage/CountStore';
 import { defineChange } from './defineChange';
+import { RULE_CHANGES } from './ruleChanges';
 import { UPLOAD_CHANGES } from './uploadChanges';
 import { VISIT_CHANGES } from './visitChanges';
 
 const CHANGES = {
   ...UPLOAD_CHANGES,
   ...VISIT_CHANGES,
+  ...RULE_CHANGES,
   'label-patterns': defineChange(
     labelPatternListSchema,
     ({ manifest }, labelPatterns) => {

@@ -10,14 +10,16 @@ import { InputError } from '@shelftally/data/InputError';
 import { getErrorMessage } from '../errors';
 import type { CountStore } from '../storage/CountStore';
 import { MAX_UPLOAD_BYTES } from '../uploads/uploadLimit';
+import { getBodyBytes } from './jsonBody';
+import { addPairedDeviceRoutes } from './pairedDeviceRoutes';
+import { addPairingRoute } from './pairingRoute';
 
 // Long enough for the largest body on slow Wi-Fi; it frees a stalled request.
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
 
 /**
- * Creates the server that is open to the store's network. A response depends
- * only on its own request and the opaque `visitId`, so it reveals nothing about
- * the count.
+ * Creates the server that is open to the store's network. Without a credential
+ * or the PIN, a response reveals nothing about the count but the opaque `visitId`.
  */
 export function createUploadServer(store: CountStore): FastifyInstance {
   const server = Fastify({
@@ -39,26 +41,26 @@ export function createUploadServer(store: CountStore): FastifyInstance {
     if (request.is404) return reply.code(404).send();
     // The next visit answers at the same address.
     reply.header('Cache-Control', 'no-store');
+    const { visitId } = store.state.manifest;
+    if ((request.headers[EXPECTED_VISIT_HEADER] ?? visitId) !== visitId) {
+      return reply.code(409).send({ visitId } satisfies VisitInfo);
+    }
   });
 
   server.get('/visit', (): VisitInfo => ({
     visitId: store.state.manifest.visitId,
   }));
 
-  server.post<{ Body?: Buffer }>('/', async (request, reply) => {
-    const { visitId } = store.state.manifest;
-    if ((request.headers[EXPECTED_VISIT_HEADER] ?? visitId) !== visitId) {
-      return reply.code(409).send({ visitId } satisfies VisitInfo);
-    }
-    const { upload } = await store.addUpload(
-      request.body ?? Buffer.alloc(0),
-      'network',
-    );
+  server.post('/', async (request): Promise<UploadReceipt> => {
+    const { upload } = await store.addUpload(getBodyBytes(request), 'network');
     return {
-      visitId,
+      visitId: store.state.manifest.visitId,
       entryCount: upload.entries.length,
-    } satisfies UploadReceipt;
+    };
   });
+
+  void server.register(scope => addPairingRoute(scope, store));
+  void server.register(async scope => addPairedDeviceRoutes(scope, store));
 
   server.setErrorHandler<FastifyError>((error, _request, reply) => {
     const statusCode = error.statusCode ?? 500;

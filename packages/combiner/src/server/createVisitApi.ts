@@ -5,8 +5,13 @@ import { z } from 'zod';
 import type { Currency } from '@shelftally/data/currency/currency';
 import { createMessage } from '@shelftally/data/i18n/message';
 import { InputError } from '@shelftally/data/InputError';
+import type { CountingRules } from '@shelftally/data/pairing/countingRules';
 import type { ReportSettings } from '@shelftally/data/reports/reportSettings';
 
+import {
+  listPairedDeviceRows,
+  type PairedDeviceRow,
+} from '../pairing/pairedDeviceRows';
 import { getReview } from '../review/review';
 import { getSummary, type Summary } from '../review/summary';
 import type { ConnectionTest, CountStore } from '../storage/CountStore';
@@ -33,6 +38,10 @@ export interface Overview extends Summary {
   previousVisitName: string | null;
   uploadAddress: UploadAddress;
   lastConnectionTest: ConnectionTest | null;
+  pin: string;
+  pairedDevices: PairedDeviceRow[];
+  rules: CountingRules;
+  sharesCosts: boolean;
 }
 
 interface VisitEnvironment {
@@ -69,6 +78,10 @@ export function createVisitApi(
       previousVisitName: review.visit.previousVisit?.name ?? null,
       uploadAddress: environment.uploadAddress,
       lastConnectionTest: store.lastConnectionTest,
+      pin: store.state.manifest.crew.pin,
+      pairedDevices: listPairedDeviceRows(store),
+      rules: review.visit.rules,
+      sharesCosts: review.visit.sharesCosts,
     };
   });
 

@@ -1,3 +1,6 @@
+import { z } from 'zod';
+
+import { removePairedDevice } from '../pairing/crewChanges';
 import {
   answerChangeSchema,
   answerQuestions,
@@ -18,5 +21,9 @@ export const UPLOAD_CHANGES = {
   exclusions: defineChange(exclusionChangeSchema, setExclusion),
   answers: defineChange(answerChangeSchema, answerQuestions),
   decisions: defineChange(decisionChangeSchema, decideConflict),
+  'device-removals': defineChange(
+    z.object({ deviceId: z.string() }),
+    ({ manifest }, { deviceId }) => removePairedDevice(manifest, deviceId),
+  ),
   'failed-saves': defineChange(failedSaveChangeSchema, dismissFailedSave),
 };

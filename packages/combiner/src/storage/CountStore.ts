@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 
+import { createMessage } from '@shelftally/data/i18n/message';
+import { InputError } from '@shelftally/data/InputError';
+import type { DeviceStatus } from '@shelftally/data/pairing/pairingApi';
 import type { ItemMaster } from '@shelftally/data/schema';
 
 import { hasUpload } from '../combining/deviceCounts';
+import { HttpError } from '../errors';
 import { parseUpload, type Upload } from '../uploads/parseUpload';
 import type { Arrival } from '../uploads/receivedUpload';
 import { lockDirectory } from './lockDirectory';
@@ -24,10 +28,20 @@ export interface ConnectionTest {
   receivedAt: number;
 }
 
+export interface PairedSender {
+  deviceId: string;
+  inventoryId: string;
+}
+
 /** A count directory. A change appears in `state` only once it is on disk. */
 export class CountStore {
   readonly directory: string;
   lastConnectionTest: ConnectionTest | null = null;
+  /** Each paired device's last status request. These are too frequent to store. */
+  readonly heartbeats = new Map<
+    string,
+    DeviceStatus & { receivedAt: number }
+  >();
   #state: CountState;
   #releaseLock: () => Promise<void>;
   #writeQueue: Promise<unknown> = Promise.resolve();
@@ -68,8 +82,10 @@ export class CountStore {
   async addUpload(
     bytes: Buffer,
     source: Arrival['source'],
+    sender?: PairedSender,
   ): Promise<{ upload: Upload; isDuplicate: boolean }> {
     const upload = parseUpload(bytes);
+    if (source === 'network') this.#checkSender(upload, sender);
     let isDuplicate = false;
     await this.#commitChange(async state => {
       isDuplicate = hasUpload(state.counts, upload.id);
@@ -79,13 +95,14 @@ export class CountStore {
           upload,
           bytes,
           source,
+          inventoryId: sender?.inventoryId,
         });
       } catch (error) {
         await this.#recordFailedSave(upload);
         throw error;
       }
     });
-    if (source === 'network' && upload.entries.length === 0) {
+    if (source === 'network' && !sender && upload.entries.length === 0) {
       const { deviceId } = upload;
       this.lastConnectionTest = { deviceId, receivedAt: Date.now() };
     }
@@ -111,6 +128,19 @@ export class CountStore {
     await this.#writeQueue;
     if (this.#hasUnwrittenFailure) await this.#tryWriteManifest();
     await this.#releaseLock();
+  }
+
+  /** Once a device has paired, only its credential can upload under its `deviceId`. */
+  #checkSender({ deviceId }: Upload, sender: PairedSender | undefined): void {
+    if (sender && sender.deviceId !== deviceId) {
+      throw new InputError(
+        createMessage('combinerDevices.invalid.otherDevice'),
+      );
+    }
+    const { pairedDevices } = this.#state.manifest.crew;
+    if (!sender && pairedDevices.some(device => device.deviceId === deviceId)) {
+      throw new HttpError(401, 'A paired deviceId requires its credential');
+    }
   }
 
   /** Unlike any other change, this applies even when the disk refuses it too. */

@@ -7,6 +7,7 @@ import { InputError } from '@shelftally/data/InputError';
 
 import { decisionSchema } from '../combining/decisions';
 import { answerSchema } from '../combining/questions';
+import { crewSchema } from '../pairing/crewSchema';
 import { uploadHeaderSchema } from '../uploads/receivedUpload';
 import { visitSchema } from '../visit/visitSchema';
 import { readJsonFile } from './readJsonFile';
@@ -41,6 +42,7 @@ const manifestSchema = z.object({
   damagedFileNames: z.array(z.string()).default([]),
   labelPatterns: z.array(z.string()).default([]),
   visit: visitSchema.prefault({}),
+  crew: crewSchema.prefault({}),
 });
 
 /** The visit's identity and the crew leader's choices. */

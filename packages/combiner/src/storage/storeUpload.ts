@@ -25,8 +25,11 @@ export async function storeUpload(
   {
     upload,
     bytes,
-    source,
-  }: { upload: Upload; bytes: Buffer; source: Arrival['source'] },
+    ...arrival
+  }: { upload: Upload; bytes: Buffer } & Pick<
+    Arrival,
+    'source' | 'inventoryId'
+  >,
 ): Promise<Pick<DirectoryContent, 'manifest' | 'counts'>> {
   const fileName = createUploadFileName();
   // It increases for each device, also when this computer's clock is set back.
@@ -36,8 +39,8 @@ export async function storeUpload(
   );
   const mergedCounts = addUpload(stored.counts, {
     ...upload,
+    ...arrival,
     fileName,
-    source,
     receivedAt,
   });
   const expiredNames = mergedCounts.flatMap(listExpiredFileNames);

@@ -42,13 +42,14 @@ export class UploadReader {
   }
 
   readIndexedUpload(header: UploadHeader): Promise<ReceivedUpload | undefined> {
-    const { id, fileName, source, receivedAt } = header;
+    const { id, fileName, source, receivedAt, inventoryId } = header;
     return this.#readFile(fileName, async filePath => ({
       ...parseExport(await readUploadFile(filePath)),
       id,
       fileName,
       source,
       receivedAt,
+      inventoryId,
     }));
   }
 

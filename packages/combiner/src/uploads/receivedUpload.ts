@@ -10,6 +10,8 @@ const arrivalSchema = z.object({
   /** A file can be added long after its export, so its `receivedAt` proves no order. */
   source: z.enum(['network', 'file']),
   receivedAt: z.number(),
+  /** Set when a paired device sent it. The device chooses a new ID after each deletion. */
+  inventoryId: z.string().optional(),
 });
 export type Arrival = z.infer<typeof arrivalSchema>;
 
@@ -25,9 +27,19 @@ export const uploadHeaderSchema = arrivalSchema.extend({
 export type UploadHeader = z.infer<typeof uploadHeaderSchema>;
 
 export function getUploadHeader(upload: ReceivedUpload): UploadHeader {
-  const { id, exportedAt, mode, fileName, source, receivedAt } = upload;
+  const { id, exportedAt, mode, fileName, source, receivedAt, inventoryId } =
+    upload;
   const entryCount = upload.entries.length;
-  return { fileName, source, receivedAt, id, exportedAt, mode, entryCount };
+  return {
+    fileName,
+    source,
+    receivedAt,
+    inventoryId,
+    id,
+    exportedAt,
+    mode,
+    entryCount,
+  };
 }
 
 /** Sorts newest first. At equal `exportedAt` the longer is newer, since a count grows. */

@@ -49,13 +49,14 @@ export function applyVisitTemplate(
   state: CountState,
   { manifest, previousVisit }: VisitTemplate,
 ): Manifest {
-  const { currency, plan, departments } = manifest.visit;
+  const { currency, plan, departments, rules } = manifest.visit;
   const report = { ...manifest.visit.report, storeName: '', valuationDate: '' };
   return {
     ...updateVisit(state, {
       currency,
       plan,
       departments,
+      rules,
       report,
       previousVisit,
     }),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { currencySchema } from '@shelftally/data/currency/currency';
+import { countingRulesSchema } from '@shelftally/data/pairing/countingRules';
 import { planSchema } from '@shelftally/data/plan/plan';
 import { sectionRangeSchema } from '@shelftally/data/plan/sectionRange';
 import { reportSettingsSchema } from '@shelftally/data/reports/reportSettings';
@@ -45,6 +46,9 @@ export const visitSchema = z.object({
   sectionMarks: z.array(sectionMarkSchema).default([]),
   /** Oldest first. */
   adjustments: z.array(adjustmentSchema).default([]),
+  rules: countingRulesSchema.prefault({}),
+  /** Whether paired devices receive costs, margins and on-hand quantities. */
+  sharesCosts: z.boolean().default(false),
   report: reportSettingsSchema.prefault({}),
   previousVisit: previousVisitSchema.nullable().default(null),
   /** The names that devices had in earlier visits. A name does not accept its device. */

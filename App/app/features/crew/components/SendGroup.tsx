@@ -7,6 +7,7 @@ import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppSelector, useFocusedSelector } from '@app/redux/hooks';
 
 import { selectUploadTarget } from '../selectors';
+import { CrewGroup } from './CrewGroup';
 
 export function SendGroup(): ReactElement {
   const { t } = useLocalizer();
@@ -17,24 +18,27 @@ export function SendGroup(): ReactElement {
     ? t('crew.sendGroup.needsAddress')
     : t('crew.sendGroup.needsUnlock');
   return (
-    <RowGroup
-      footer={
-        target
-          ? t('crew.sendGroup.footer', { address: target.address })
-          : disabledReason
-      }
-    >
-      <ActionRow
-        label={t('crew.send.title')}
-        isDisabled={!target}
-        onPress={() => navigation.navigate('SendInventory')}
-      />
-      {isUnlocked && !target && (
-        <ValueRow
-          label={t('crew.sendGroup.setAddress')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
+    <>
+      <RowGroup
+        footer={
+          target
+            ? t('crew.sendGroup.footer', { address: target.address })
+            : disabledReason
+        }
+      >
+        <ActionRow
+          label={t('crew.send.title')}
+          isDisabled={!target}
+          onPress={() => navigation.navigate('SendInventory')}
         />
-      )}
-    </RowGroup>
+        {isUnlocked && !target && (
+          <ValueRow
+            label={t('crew.sendGroup.setAddress')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
+          />
+        )}
+      </RowGroup>
+      {isUnlocked && <CrewGroup />}
+    </>
   );
 }

@@ -10,12 +10,15 @@ import {
   TextFieldRow,
   ValueRow,
 } from '@app/components';
+import { DeletionChoiceGroup } from '@app/features/crew/components/DeletionChoiceGroup';
+import { queueFinalUpload } from '@app/features/crew/sync/sendChanges';
 import {
   selectEntryCount,
   selectExportStatus,
 } from '@app/features/inventory/selectors';
 import { deleteInventory } from '@app/features/inventory/thunks';
 import { announceNotice } from '@app/features/notices/thunks';
+import { selectIsPaired } from '@app/features/pairing/selectors';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
@@ -30,9 +33,13 @@ export function DeleteInventoryScreen({
   const entryCount = useAppSelector(selectEntryCount);
   const exportStatus = useAppSelector(selectExportStatus);
   const [confirmation, setConfirmation] = useState('');
+  const isPaired = useAppSelector(selectIsPaired);
+  const [isKept, setIsKept] = useState<boolean | null>(null);
+  const needsChoice = isPaired && entryCount > 0;
   const isExported = exportStatus === 'current';
 
   async function confirmDeletion(): Promise<void> {
+    if (isPaired && !(await dispatch(queueFinalUpload(isKept ?? true)))) return;
     navigation.goBack();
     if (await dispatch(deleteInventory())) {
       dispatch(
@@ -57,6 +64,9 @@ export function DeleteInventoryScreen({
           }
         />
       )}
+      {needsChoice && (
+        <DeletionChoiceGroup isKept={isKept} onChange={setIsKept} />
+      )}
       <RowGroup footer={t('exporting.delete.help')}>
         <ValueRow
           label={t('exporting.delete.currentInventory')}
@@ -74,7 +84,10 @@ export function DeleteInventoryScreen({
         <ActionRow
           isDestructive
           label={t('exporting.delete.confirm')}
-          isDisabled={confirmation.trim() !== CONFIRMATION_WORD}
+          isDisabled={
+            confirmation.trim() !== CONFIRMATION_WORD ||
+            (needsChoice && isKept === null)
+          }
           onPress={confirmDeletion}
         />
       </RowGroup>

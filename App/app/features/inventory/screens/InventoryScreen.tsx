@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ScreenFrame, StrayScanContext, useScanInput } from '@app/components';
@@ -15,7 +15,11 @@ import { PreviousItemSwitch } from '../components/PreviousItemSwitch';
 import { QuantityField } from '../components/QuantityField';
 import { rejectPausedScan } from '../thunks';
 
-export function InventoryScreen(): ReactElement {
+export function InventoryScreen({
+  statusLine,
+}: {
+  statusLine: ReactNode;
+}): ReactElement {
   const dispatch = useAppDispatch();
   const scanInput = useScanInput();
   useWakeLock();
@@ -29,6 +33,7 @@ export function InventoryScreen(): ReactElement {
         <QuantityField scanInput={scanInput} />
         <PreviousItemSwitch />
       </FieldCardRow>
+      {statusLine}
     </View>
   );
   return (

@@ -117,7 +117,7 @@ export default {
     status: 'Status',
     statusFooter:
       'The phone sends at each change of section and after a pause. Out of range, it keeps counting and sends later.',
-    sendNow: 'Send now',
+
     finish: 'I have finished',
     finishFooter:
       'Tells the leader that your count is complete. Counting again undoes it.',

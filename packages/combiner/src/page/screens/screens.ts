@@ -12,6 +12,7 @@ import { DevicesScreen } from './devices/DevicesScreen';
 import { ExportScreen } from './export/ExportScreen';
 import { MasterScreen } from './master/MasterScreen';
 import { PlanScreen } from './plan/PlanScreen';
+import { RulesScreen } from './rules/RulesScreen';
 import { TotalsScreen } from './totals/TotalsScreen';
 import { VarianceScreen } from './variance/VarianceScreen';
 import { VerifyScreen } from './verify/VerifyScreen';
@@ -77,6 +78,7 @@ export const SCREEN_GROUPS: ScreenGroup[] = [
     screens: [
       { name: 'plan', Content: PlanScreen },
       { name: 'item-master', Content: MasterScreen },
+      { name: 'rules', Content: RulesScreen },
       { name: 'departments', Content: DepartmentsScreen },
       { name: 'counts', Content: VisitsScreen },
     ],

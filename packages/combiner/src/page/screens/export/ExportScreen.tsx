@@ -5,6 +5,7 @@ import { BlockersBanner } from '../../components/BlockersBanner';
 import { FilePickerRow } from '../../components/FilePickerRow';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { RowGroup } from '../../components/RowGroup';
+import { UnfinishedDevicesBanner } from '../../components/UnfinishedDevicesBanner';
 import { useLocalizer } from '../../LocalizerContext';
 import { DownloadRow } from './DownloadRow';
 import { ExportActionRow } from './ExportActionRow';
@@ -18,6 +19,7 @@ export function ExportScreen(): ReactNode {
   return (
     <>
       <BlockersBanner />
+      <UnfinishedDevicesBanner />
       {warningCount > 0 && (
         <NoticeBanner tone="warning">
           {t('combinerExport.checkBeforeLeaving')}

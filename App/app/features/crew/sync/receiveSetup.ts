@@ -1,0 +1,87 @@
+import { freezePages } from '@shelftally/data/pages';
+import type { VisitSettings } from '@shelftally/data/pairing/countingRules';
+import { CrewError } from '@shelftally/data/pairing/CrewError';
+import type { VisitSetup } from '@shelftally/data/pairing/pairingApi';
+import {
+  EMPTY_ITEM_MASTER,
+  type ItemMaster,
+  type MasterItem,
+} from '@shelftally/data/schema';
+
+import { selectItemMaster } from '@app/features/item-master/selectors';
+import { replaceItemMaster } from '@app/features/item-master/slice';
+import { mergeMembership } from '@app/features/pairing/slice';
+import { applyCurrency } from '@app/features/region/thunks';
+import { selectSettings } from '@app/features/settings/selectors';
+import { mergeSettings } from '@app/features/settings/slice';
+import { isMasterItem } from '@app/redux/persistence/rowPredicates';
+import type { AppThunk } from '@app/redux/store';
+import type { CrewSession } from '@app/services/CrewClient';
+
+import { requireCommit } from './crewTask';
+
+/**
+ * Changes nothing until the whole master has arrived. `setupVersion` is stored
+ * last, so the next sync repeats a setup that was interrupted.
+ */
+export function receiveSetup(
+  session: CrewSession,
+  onProgress?: (progress: number) => void,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { version, settings, plan, master } = await session.fetchSetup();
+    // An imported master has no `receivedVersion`, so it stays while the visit has none.
+    if (
+      master?.version !== selectItemMaster(getState()).metadata?.receivedVersion
+    ) {
+      dispatch(
+        replaceItemMaster(
+          master
+            ? await fetchMaster(session, master, onProgress)
+            : EMPTY_ITEM_MASTER,
+        ),
+      );
+    }
+    await dispatch(applyVisitSettings(settings));
+    await dispatch(requireCommit('itemMaster'));
+    dispatch(mergeMembership({ setupVersion: version, plan }));
+    await dispatch(requireCommit('pairing'));
+  };
+}
+
+async function fetchMaster(
+  session: CrewSession,
+  { version, metadata, pageCount }: NonNullable<VisitSetup['master']>,
+  onProgress?: (progress: number) => void,
+): Promise<ItemMaster> {
+  const pages: MasterItem[][] = [];
+  while (pages.length < pageCount) {
+    const rows = await session.fetchMasterPage(version, pages.length);
+    if (!rows.every(isMasterItem)) throw new CrewError('unexpectedResponse');
+    pages.push(rows as MasterItem[]);
+    onProgress?.(pages.length / pageCount);
+  }
+  return {
+    pages: freezePages(pages),
+    metadata: { ...metadata, receivedVersion: version },
+  };
+}
+
+export function applyVisitSettings(
+  settings: VisitSettings,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const currentSettings: Record<string, unknown> = selectSettings(getState());
+    // An equal list keeps its reference, or the master's index and every total would be rebuilt.
+    const changes: Partial<VisitSettings> = Object.fromEntries(
+      Object.entries(settings).filter(
+        ([name, value]) =>
+          JSON.stringify(value) !== JSON.stringify(currentSettings[name]),
+      ),
+    );
+    // This comes first, since it compares the total before and after the change.
+    if (changes.currency) await dispatch(applyCurrency(changes.currency));
+    dispatch(mergeSettings(changes));
+    await dispatch(requireCommit('settings'));
+  };
+}
