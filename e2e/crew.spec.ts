@@ -1,30 +1,11 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import { buildPage } from '../packages/combiner/src/buildPage';
-import { startCombiner } from '../packages/combiner/src/server/startCombiner';
+import { openScreen, openUnlockedDevice, test } from './crewFixtures';
 import { downloadCsvRows } from './downloadCsvRows';
-import { openDevice } from './openDevice';
 import { MILK, OATS, OTHER_OATS } from './sampleMaster';
 
-let combiner;
-
-test.beforeEach(async () => {
-  combiner = await startCombiner({
-    directory: test.info().outputPath('count'),
-    uploadHost: '127.0.0.1',
-    uploadPort: 0,
-    pagePort: 0,
-    pageDirectory: await buildPage(test.info().outputPath('page')),
-  });
-});
-
-test.afterEach(() => combiner.stop());
-
-async function openCrewDevice(context, deviceNumber) {
-  const device = await openDevice(context, deviceNumber);
-  await device.downloadToken('crew@shelftally.test');
-  await expect(device.getText('This phone is unlocked')).toBeVisible();
-  await device.pressButton('Back');
+async function openCrewDevice(context, combiner, deviceNumber) {
+  const device = await openUnlockedDevice(context, deviceNumber);
   await device.openTab('Settings');
   await device.submitText(
     'Wi-Fi host',
@@ -43,10 +24,11 @@ async function sendCount(device) {
 }
 
 test("a crew leader combines two devices' counts without doubling", async ({
+  combiner,
   context,
   page,
 }) => {
-  const firstDevice = await openCrewDevice(context, 6);
+  const firstDevice = await openCrewDevice(context, combiner, 6);
   await firstDevice.setLocation('A1', 'S1');
   await firstDevice.sendLines(OATS, '*4');
   await sendCount(firstDevice);
@@ -54,7 +36,7 @@ test("a crew leader combines two devices' counts without doubling", async ({
   await firstDevice.sendLines('/', MILK, '*9');
   await sendCount(firstDevice);
 
-  const secondDevice = await openCrewDevice(context, 7);
+  const secondDevice = await openCrewDevice(context, combiner, 7);
   await secondDevice.setLocation('A1', 'S2');
   await secondDevice.sendLines(MILK, '*10', '/', OTHER_OATS, '*2');
   await sendCount(secondDevice);
@@ -68,18 +50,12 @@ test("a crew leader combines two devices' counts without doubling", async ({
     await deviceItem.getByLabel('Name').fill(name);
     await deviceItem.getByRole('button', { name: 'Accept' }).click();
   }
-  await page
-    .getByRole('navigation')
-    .getByRole('link', { name: 'Conflicts' })
-    .click();
+  await openScreen(page, 'Conflicts');
   await page
     .getByRole('group', { name: 'Recount' })
     .getByRole('button', { name: 'Keep only this count' })
     .click();
-  await page
-    .getByRole('navigation')
-    .getByRole('link', { name: 'Export' })
-    .click();
+  await openScreen(page, 'Export');
 
   expect(
     await downloadCsvRows(page.getByRole('button', { name: /Detailed CSV/ })),

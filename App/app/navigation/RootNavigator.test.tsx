@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { formatPairingCode } from '@shelftally/data/pairing/pairingCode';
 import { createEntry, createItem } from '@shelftally/data/test/factories';
 import {
   addPseudoLanguage,
@@ -212,3 +213,21 @@ it.each([
     expect(findUntranslatedTexts(texts, allowedPattern)).toEqual([]);
   },
 );
+
+it('opens PairDevice for a pairing code on every route, and keeps no copy of it', async () => {
+  const code = formatPairingCode({
+    host: '127.0.0.1',
+    port: 8450,
+    pin: '004217',
+  });
+  const { store } = await renderApp({
+    entries: [ENTRY],
+    items: [createItem()],
+  });
+  const routeNames = await walkRoutes(mockNavigationRef, async () => {
+    await scanOnScreen(code);
+    return mockNavigationRef.getCurrentRoute().name;
+  });
+  expect(new Set(Object.values(routeNames))).toEqual(new Set(['PairDevice']));
+  expect(JSON.stringify(store.getState())).not.toContain(code);
+});

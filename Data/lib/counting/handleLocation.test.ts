@@ -1,5 +1,6 @@
 import { countLines, OATS } from '../../test/countLines';
 import { createEntry, createItem } from '../../test/factories';
+import { getSectionKey } from '../plan/sectionKey';
 
 it.each([
   ['S9', 'S10'],
@@ -134,5 +135,45 @@ describe('a location tag', () => {
       settings: { currentSection: 'S1' },
       rejectedTexts: [`/2/205${OATS}`],
     });
+  });
+});
+
+describe('on a paired device', () => {
+  const options = {
+    plan: [
+      { area: 'A1', firstSection: 'S1', lastSection: 'S3', description: '' },
+    ],
+    countedSections: [
+      {
+        deviceName: 'Ben',
+        sectionKeys: [getSectionKey({ area: 'a1', section: 's03' })],
+      },
+    ],
+  };
+
+  it.each([
+    ['/A1/S02', [], 'location'],
+    ['/A1/S3', ['Ben has already counted A1/S3'], 'attention'],
+    ['/A1/S4', ['A1/S4 is not in the plan'], 'attention'],
+  ])('enters %s with the warnings %j', (tag, messages, level) => {
+    expect(countLines([tag, OATS], options)).toMatchObject({
+      messages,
+      feedbackLevels: [level, 'success'],
+      entries: [{ section: tag.split('/')[2] }],
+    });
+  });
+
+  it('warns once about a section that this device has entries in', () => {
+    const entries = [createEntry({ section: 'S3' })];
+    expect(countLines(['/A1/S3'], { ...options, entries }).messages).toEqual([
+      'A1/S3 already has entries',
+    ]);
+  });
+
+  it('does not warn about an area that has no section yet', () => {
+    const inputs = [{ field: 'area', text: 'B' }];
+    expect(
+      countLines(inputs, { ...options, currentSection: '' }).messages,
+    ).toEqual([]);
   });
 });

@@ -14,9 +14,10 @@ const STEP_COUNT = 40;
  * Simulates one night. Returns the uploads in their order of arrival, the
  * quantity on the shelves, and a test for the entries that are not on
  * them. Without `hasInputErrors` the crew only counts, corrects and
- * sends, and requests are still repeated and reordered.
+ * sends, and requests are still repeated and reordered. With `hasPairedDevices`, every
+ * other device is paired, and deleting its count is routine.
  */
-export function simulateCrew(seed, hasInputErrors) {
+export function simulateCrew(seed, { hasInputErrors, hasPairedDevices }) {
   const getRandom = createRandom(seed);
   const pickRandom = values => values[getRandom(values.length)];
   const arrivals = [];
@@ -85,14 +86,27 @@ export function simulateCrew(seed, hasInputErrors) {
         createdAt: new Date(record.createdAt),
       })),
     });
-    return { bytes, source };
+    // A paired device's file can show a count that the device has not sent, which raises a question.
+    if (!device.isPaired || (source === 'file' && hasInputErrors)) {
+      return { bytes, source };
+    }
+    const { deviceId, deletionCount } = device;
+    return {
+      bytes,
+      source: 'network',
+      sender: { deviceId, inventoryId: `inventory-${deletionCount}` },
+    };
   }
 
   function deliverUpload(arrival, delayMs = 0) {
     arrivals.push({ ...arrival, arrivalTime: time + delayMs });
   }
 
-  function clearDevice(device) {
+  /** A paired device's final upload arrives late, as from out of range. */
+  function clearDevice(device, isKept = true) {
+    if (!isKept) device.entries = [];
+    if (device.isPaired) deliverUpload(exportCount(device), getRandom(HOUR_MS));
+    device.deletionCount += 1;
     device.entries = [];
     device.exportedAt = -Infinity;
   }
@@ -132,6 +146,29 @@ export function simulateCrew(seed, hasInputErrors) {
     },
   };
 
+  const pairedActions = {
+    deleteKeptCount(device) {
+      clearDevice(device);
+      countSection(device);
+    },
+    deleteDiscardedCount(device) {
+      clearDevice(device);
+      markStale(
+        device,
+        addEntries(device, `T${++sectionCount}`, createItems()),
+      );
+      deliverUpload(exportCount(device), getRandom(HOUR_MS));
+      clearDevice(device, false);
+      countSection(device);
+    },
+    removeEveryEntry(device) {
+      clearDevice(device);
+      routineActions.deleteEntries(device);
+      if (getRandom(2) === 0) deliverUpload(exportCount(device));
+      countSection(device);
+    },
+  };
+
   const inputErrors = {
     changeClock(device) {
       device.clockOffset += pickRandom(CLOCK_SHIFTS_MS);
@@ -149,7 +186,7 @@ export function simulateCrew(seed, hasInputErrors) {
       const { section, items } = createShelf();
       markStale(device, addEntries(device, `W${section}`, items));
       deliverUpload(exportCount(device));
-      clearDevice(device);
+      clearDevice(device, false);
       if (getRandom(2) === 0) inputErrors.changeClock(device);
       addEntries(device, section, items);
     },
@@ -176,6 +213,8 @@ export function simulateCrew(seed, hasInputErrors) {
 
   const devices = Array.from({ length: 2 + getRandom(3) }, (_, index) => ({
     deviceId: `d${index}`,
+    isPaired: hasPairedDevices && index % 2 === 0,
+    deletionCount: 0,
     clockOffset: 0,
     exportedAt: -Infinity,
     entries: [],
@@ -194,7 +233,9 @@ export function simulateCrew(seed, hasInputErrors) {
     ...(hasInputErrors && inputErrors),
   });
   for (let step = 0; step < STEP_COUNT; step++) {
-    pickRandom(actions)(pickRandom(devices));
+    const device = pickRandom(devices);
+    const extraActions = device.isPaired ? Object.values(pairedActions) : [];
+    pickRandom([...actions, ...extraActions])(device);
   }
   for (const device of devices) {
     deliverUpload(exportCount(device, pickRandom(['network', 'file'])));

@@ -46,8 +46,8 @@ async function runNight(night) {
     devices: night.deviceIds.map(deviceId => ({ deviceId, name: deviceId })),
   }));
   let answerCount = 0;
-  for (const [index, { bytes, source }] of night.arrivals.entries()) {
-    await store.addUpload(bytes, source);
+  for (const [index, { bytes, source, sender }] of night.arrivals.entries()) {
+    await store.addUpload(bytes, source, sender);
     if (index % 7 === 3) answerCount += await answerTruthfully(store, night);
     if (index % 20 === 19) {
       await store.close();
@@ -62,18 +62,29 @@ async function runNight(night) {
   };
 }
 
-it.each(SEEDS)(
-  'totals the shelves on night %i, with input errors',
-  async seed => {
-    const night = simulateCrew(seed, true);
-    expect((await runNight(night)).quantity).toBe(night.shelfQuantity);
-  },
-);
+describe.each([false, true])('with hasPairedDevices %s', hasPairedDevices => {
+  it.each(SEEDS)(
+    'totals the shelves on night %i, with input errors',
+    async seed => {
+      const night = simulateCrew(seed, {
+        hasInputErrors: true,
+        hasPairedDevices,
+      });
+      expect((await runNight(night)).quantity).toBe(night.shelfQuantity);
+    },
+  );
 
-it.each(SEEDS)('asks nothing on night %i, without input errors', async seed => {
-  const night = simulateCrew(seed, false);
-  expect(await runNight(night)).toEqual({
-    answerCount: 0,
-    quantity: night.shelfQuantity,
-  });
+  it.each(SEEDS)(
+    'asks nothing on night %i, without input errors',
+    async seed => {
+      const night = simulateCrew(seed, {
+        hasInputErrors: false,
+        hasPairedDevices,
+      });
+      expect(await runNight(night)).toEqual({
+        answerCount: 0,
+        quantity: night.shelfQuantity,
+      });
+    },
+  );
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react';
-import { BitArray, Code128Reader } from '@zxing/library';
 
+import { decodeBarcode } from '../../../../test/decodeBarcode';
 import {
   clickText,
   findGroup,
@@ -9,22 +9,6 @@ import {
 } from '../../../../test/renderPage';
 import { startTestCombiner } from '../../../../test/testCombiner';
 import { startCountedVisit } from '../../../../test/testVisit';
-
-const PIXELS_PER_MODULE = 3;
-
-/** Reads one line across the drawn bars, as a laser does. */
-function decodeBarcode(svg) {
-  const moduleCount = Number(svg.getAttribute('viewBox').split(' ')[2]);
-  const row = new BitArray(moduleCount * PIXELS_PER_MODULE);
-  const path = svg.querySelector('path').getAttribute('d');
-  for (const match of path.matchAll(/M(\d+) 0h(\d+)/g)) {
-    const [start, width] = match
-      .slice(1)
-      .map(text => Number(text) * PIXELS_PER_MODULE);
-    row.setRange(start, start + width);
-  }
-  return new Code128Reader().decodeRow(0, row).getText();
-}
 
 async function addRange(user, area, firstSection, lastSection) {
   await clickText(user, 'Add sections…');

@@ -1,0 +1,17 @@
+import { BitArray, Code128Reader } from '@zxing/library';
+
+const PIXELS_PER_MODULE = 3;
+
+/** Reads one line across the drawn bars, as a laser does. */
+export function decodeBarcode(svg) {
+  const moduleCount = Number(svg.getAttribute('viewBox').split(' ')[2]);
+  const row = new BitArray(moduleCount * PIXELS_PER_MODULE);
+  const path = svg.querySelector('path').getAttribute('d');
+  for (const match of path.matchAll(/M(\d+) 0h(\d+)/g)) {
+    const [start, width] = match
+      .slice(1)
+      .map(text => Number(text) * PIXELS_PER_MODULE);
+    row.setRange(start, start + width);
+  }
+  return new Code128Reader().decodeRow(0, row).getText();
+}
