@@ -4,6 +4,7 @@ import { START_TIME } from '../../test/factories';
 import { runToCompletion } from '../batchJob';
 import { formatXlsx } from './formatXlsx';
 import { createSheets } from './worksheet';
+import { STYLE_INDEXES } from './xlsxParts';
 
 function createColumns(kind = 'text') {
   return [{ header: 'Code', kind, getValue: row => row }];
@@ -17,10 +18,12 @@ function formatArchive(rows, kind) {
   );
 }
 
+function formatPartXml(path, rows, kind) {
+  return strFromU8(unzipSync(formatArchive(rows, kind))[path]);
+}
+
 function formatSheetXml(rows, kind) {
-  return strFromU8(
-    unzipSync(formatArchive(rows, kind))['xl/worksheets/sheet1.xml'],
-  );
+  return formatPartXml('xl/worksheets/sheet1.xml', rows, kind);
 }
 
 it.each([
@@ -30,9 +33,28 @@ it.each([
   ['_x0041_', '_x005F_x0041_'],
   ['Café 寿司', 'Café 寿司'],
 ])('stores %j as text', (value, expectedXml) => {
-  expect(formatSheetXml([value])).toContain(
-    `t="inlineStr"><is><t>${expectedXml}</t>`,
+  expect(formatPartXml('xl/sharedStrings.xml', [value, value])).toContain(
+    `<si><t>Code</t></si><si><t>${expectedXml}</t></si></sst>`,
   );
+});
+
+it.each(['0123', '=1+1'])('gives %j the Text style', value => {
+  expect(formatSheetXml([value])).toContain(
+    `<c s="${STYLE_INDEXES.text}" t="s"><v>1</v></c>`,
+  );
+});
+
+it.each([null, ''])('keeps the position of a cell that holds %j', value => {
+  expect(formatSheetXml([value])).toContain('<row r="2"><c/></row>');
+});
+
+it('reports progress that rises to 1', () => {
+  const sheets = ['A', 'B'].flatMap(name =>
+    createSheets(name, Array(300).fill(name), createColumns()),
+  );
+  const steps = [...formatXlsx(sheets, 2)];
+  expect(steps).toEqual([...steps].sort((first, second) => first - second));
+  expect(steps.at(-1)).toBe(1);
 });
 
 it('stores a time as local time', () => {
@@ -42,7 +64,7 @@ it('stores a time as local time', () => {
 
 it('numbers rows consecutively across batches', () => {
   const rows = Array.from({ length: 2500 }, (_, index) => index + 2);
-  const cells = [...formatSheetXml(rows).matchAll(/r="A(\d+)"[^>]*><v>/g)];
+  const cells = [...formatSheetXml(rows).matchAll(/<row r="(\d+)"><c><v>/g)];
   expect(cells.map(([, rowNumber]) => Number(rowNumber))).toEqual(rows);
 });
 

@@ -6,7 +6,7 @@ import { describeTrialLimit, listReportDetails } from '../reports/reportFields';
 import type { ReportModel } from '../reports/reportModel';
 import { getKnownCost, getPricedAmount, type Totals } from '../totals/totals';
 import { describeDepartment } from '../valuation/describeProduct';
-import type { CellValue } from './formatCell';
+import type { CellValue } from './createCellFormatter';
 import {
   COLUMN_WIDTHS,
   createAmountColumn,

@@ -1,18 +1,12 @@
 import { type Pages, splitIntoPages } from '../pages';
 import { estimateWidth } from '../reports/measureText';
-import {
-  type CellKind,
-  type CellValue,
-  formatCell,
-  formatTextCell,
-} from './formatCell';
-import { MAIN_NAMESPACE, STYLE_INDEXES, XML_DECLARATION } from './xlsxParts';
-import type { ChunkedText } from './zipTextFiles';
+import type { CellFormatter, CellKind, CellValue } from './createCellFormatter';
+import type { ChunkedText } from './createZipWriter';
+import { MAIN_NAMESPACE, XML_DECLARATION } from './xlsxParts';
 
 // Excel's limit, less the header row.
 const MAX_ROWS_PER_SHEET = 1_048_575;
-const ROWS_PER_CHUNK = 40;
-const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+const ROWS_PER_CHUNK = 120;
 const DEFAULT_COLUMN_WIDTH = 14;
 const DIGITS_PER_EM = 2;
 
@@ -25,8 +19,10 @@ export interface SheetColumn<Row> {
   getValue: (row: Row) => CellValue;
 }
 
-export interface Worksheet extends ChunkedText {
+export interface Worksheet {
   name: string;
+  rowCount: number;
+  formatXml: (cellFormatter: CellFormatter) => ChunkedText;
 }
 
 /** Returns no sheet for no rows, and several past Excel's row limit. */
@@ -39,8 +35,11 @@ export function createSheets<Row>(
     const batches = splitIntoPages(sheetRows, ROWS_PER_CHUNK);
     return {
       name: index === 0 ? name : `${name} ${index + 1}`,
-      chunks: formatSheet(batches, columns),
-      chunkCount: batches.length + 2,
+      rowCount: sheetRows.length,
+      formatXml: cellFormatter => ({
+        chunks: formatSheet(batches, columns, cellFormatter),
+        chunkCount: batches.length + 2,
+      }),
     };
   });
 }
@@ -48,18 +47,25 @@ export function createSheets<Row>(
 function* formatSheet<Row>(
   batches: Pages<Row>,
   columns: SheetColumn<Row>[],
+  { formatCell, formatHeaderCell }: CellFormatter,
 ): Generator<string> {
-  let rowNumber = 1;
+  let rowNumber = 0;
 
-  function formatRow(row: Row): string {
+  function joinCells(cells: string[]): string {
     rowNumber += 1;
-    const cells = columns.map(({ kind, getValue }, index) =>
-      formatCell(`${COLUMN_LETTERS[index]}${rowNumber}`, getValue(row), kind),
-    );
     return `<row r="${rowNumber}">${cells.join('')}</row>`;
   }
 
-  yield formatSheetStart(columns);
+  function formatRow(row: Row): string {
+    return joinCells(
+      columns.map(({ kind, getValue }) => formatCell(getValue(row), kind)),
+    );
+  }
+
+  yield (
+    formatSheetStart(columns) +
+    joinCells(columns.map(({ header, kind }) => formatHeaderCell(header, kind)))
+  );
   for (const batch of batches) yield batch.map(formatRow).join('');
   yield '</sheetData><pageSetup orientation="landscape" fitToHeight="0"/></worksheet>';
 }
@@ -69,18 +75,11 @@ function formatSheetStart<Row>(columns: SheetColumn<Row>[]): string {
     ({ header, width = DEFAULT_COLUMN_WIDTH }, index) =>
       `<col min="${index + 1}" max="${index + 1}" width="${Math.max(width, Math.ceil(estimateWidth(header, DIGITS_PER_EM)))}" customWidth="1"/>`,
   );
-  const headerCells = columns.map(({ header, kind }, index) =>
-    formatTextCell(
-      `${COLUMN_LETTERS[index]}1`,
-      header,
-      kind === 'text' ? STYLE_INDEXES.textHeader : STYLE_INDEXES.figureHeader,
-    ),
-  );
   return `${XML_DECLARATION}<worksheet xmlns="${MAIN_NAMESPACE}">
     <sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>
     <sheetViews><sheetView workbookViewId="0">
       <pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/>
     </sheetView></sheetViews>
     <cols>${widths.join('')}</cols>
-    <sheetData><row r="1">${headerCells.join('')}</row>`;
+    <sheetData>`;
 }

@@ -12,9 +12,10 @@ export const MAIN_NAMESPACE = `${SCHEMAS}/spreadsheetml/2006/main`;
 export const XML_DECLARATION =
   '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 
-/** Indexes into the `cellXfs` of `formatStyles`. */
+export const SHARED_STRINGS_PATH = 'xl/sharedStrings.xml';
+
+/** Indexes into the `cellXfs` of `formatStyles`. A cell with no style has index 0. */
 export const STYLE_INDEXES = {
-  number: 0,
   textHeader: 1,
   figureHeader: 2,
   text: 3,
@@ -75,6 +76,7 @@ export function createWorkbookParts(
       path: getSheetPath(index),
     })),
     { type: 'styles', path: 'xl/styles.xml' },
+    { type: 'sharedStrings', path: SHARED_STRINGS_PATH },
   ];
   const overrides = [
     { type: 'sheet.main', path: 'xl/workbook.xml' },

@@ -8,8 +8,11 @@ export interface ChunkedText {
   chunkCount: number;
 }
 
-interface TextFile extends ChunkedText {
-  path: string;
+interface ZipWriter {
+  /** Compresses one chunk of `text` per step. */
+  addFile: (path: string, text: ChunkedText) => BatchJob<void>;
+  /** Returns the bytes of the archive, in consecutive parts. */
+  finishArchive: () => Uint8Array[];
 }
 
 // Offsets in a central directory header (APPNOTE.TXT, section 4.3.12).
@@ -19,28 +22,30 @@ const NAME_LENGTH_OFFSET = 28;
 const NAME_OFFSET = 46;
 const DATA_DESCRIPTOR_FLAG = 0b1000;
 
-/** Compresses one chunk of text per step, and returns the archive in parts. */
-export function* zipTextFiles(files: TextFile[]): BatchJob<Uint8Array[]> {
+export function createZipWriter(): ZipWriter {
   const archiveChunks: Uint8Array[] = [];
   const archive = new Zip((error, chunk, isFinal) => {
     if (error) throw error;
     if (isFinal) setDataDescriptorFlags(chunk);
     archiveChunks.push(chunk);
   });
-  const totalCount = files.reduce((sum, file) => sum + file.chunkCount, 0);
-  let writtenCount = 0;
-  for (const { path, chunks } of files) {
-    const file = new ZipDeflate(path, { level: 1 });
-    archive.add(file);
-    for (const chunk of chunks) {
-      file.push(strToU8(chunk));
-      writtenCount += 1;
-      yield writtenCount / totalCount;
-    }
-    file.push(new Uint8Array(), true);
-  }
-  archive.end();
-  return archiveChunks;
+  return {
+    *addFile(path, { chunks, chunkCount }) {
+      const file = new ZipDeflate(path, { level: 1 });
+      archive.add(file);
+      let writtenCount = 0;
+      for (const chunk of chunks) {
+        file.push(strToU8(chunk));
+        writtenCount += 1;
+        yield writtenCount / chunkCount;
+      }
+      file.push(new Uint8Array(), true);
+    },
+    finishArchive() {
+      archive.end();
+      return archiveChunks;
+    },
+  };
 }
 
 /**
