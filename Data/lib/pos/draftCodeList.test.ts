@@ -69,6 +69,23 @@ it("zeroes a pack's own stock when its base item is written", () => {
   ]);
 });
 
+it("keeps a pack's own stock when its base item is omitted", () => {
+  const items = ITEMS.map(item => ({
+    ...item,
+    onHandQuantity: 5,
+    alternateCodes: item.pack ? [] : ['96385074'],
+  }));
+  expect(
+    listLines(
+      [
+        ['CRATE', 2],
+        ['96385074', 1],
+      ],
+      { items },
+    ),
+  ).toEqual([]);
+});
+
 it('counts scale labels as their weight', () => {
   const pricing = { labelPatterns: ['2IIIIIWWWW'] };
   expect(
@@ -192,6 +209,35 @@ describe('a department counted in full', () => {
         .rowCount,
     ).toBe(0);
   });
+
+  it('gets no zero for the base item of a pack that shares a counted barcode', () => {
+    const items = ITEMS.slice(0, 3).map((item, index) =>
+      index === 0 ? item : { ...item, alternateCodes: ['96385074'] },
+    );
+    expect(listLines([['96385074', 3]], { items, countedDepartments })).toEqual(
+      [],
+    );
+  });
+
+  it("gets no zeros for the items that share a counted scale label's code", () => {
+    const items = ['HAM', 'BRIE'].map(code =>
+      createItem({ code, alternateCodes: ['2123450000'] }),
+    );
+    const pricing = { labelPatterns: ['2IIIIIWWWW'] };
+    expect(
+      listLines([['2123450250', 1]], {
+        items,
+        pricing,
+        countedDepartments: [''],
+      }),
+    ).toEqual([]);
+  });
+});
+
+it('writes no byte order mark before the first code', () => {
+  expect(
+    listLines([['KÄSE', 1]], { items: [createItem({ code: 'KÄSE' })] }),
+  ).toEqual(['KÄSE;1']);
 });
 
 it('escapes a code that a spreadsheet would evaluate', () => {

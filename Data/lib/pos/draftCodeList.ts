@@ -1,17 +1,16 @@
 import Papa from 'papaparse';
 
 import type { BatchJob } from '../batchJob';
-import { addByteOrderMark, escapeFormulas } from '../exports/csv';
+import { escapeFormulas } from '../exports/csv';
 import { formatPages } from '../exports/formatPages';
-import { mapInBatches } from '../exports/rowBatches';
 import { createMessage } from '../i18n/message';
 import { InputError } from '../InputError';
 import { findUniqueCode } from '../item-master/findMasterItem';
 import { isMasterLoaded } from '../item-master/masterIndex';
 import { ENTRIES_PER_PAGE, splitIntoPages } from '../pages';
 import type { CountSource } from '../reports/reportModel';
-import { checkTrialLimit, countStock } from './countStock';
-import { planStockUpdate } from './planStockUpdate';
+import { checkTrialLimit, countStock, type StockCount } from './countStock';
+import { planStockUpdate, type PosRow } from './planStockUpdate';
 import type { PosDraft } from './posDraft';
 import {
   askDecimalSeparator,
@@ -28,6 +27,7 @@ const SEPARATORS = [
 
 /**
  * Drafts a file of two columns and no header: the master's code and the quantity.
+ * It has no byte order mark, which a POS could read as part of the first code.
  * @throws InputError when there is no master, or the trial truncates the count.
  */
 export function* draftCodeList(
@@ -52,10 +52,7 @@ export function* draftCodeList(
   if (delimiter === null) return draft;
 
   const stock = yield* countStock(source);
-  const rows = yield* mapInBatches(catalog.master.pages.flat(), item => {
-    const code = findUniqueCode(catalog, item);
-    return { codes: code === undefined ? [] : [code] };
-  });
+  const rows = yield* listRows(stock);
   const { rowUpdates, summary } = yield* planStockUpdate(stock, rows);
   const decimalSeparator = askDecimalSeparator(questionnaire, rowUpdates);
   if (decimalSeparator === null) return draft;
@@ -73,6 +70,24 @@ export function* draftCodeList(
   const { priceLineNotice } = stock;
   return {
     ...draft,
-    file: { ...summary, priceLineNotice, chunks: addByteOrderMark(chunks) },
+    file: { ...summary, priceLineNotice, chunks },
   };
+}
+
+/** Returns a row for each item that has a quantity and a code of its own, in the master's order. */
+function* listRows({
+  catalog,
+  lines,
+  zeroLines,
+}: StockCount): BatchJob<PosRow[]> {
+  const rows: PosRow[] = [];
+  for (const page of catalog.master.pages) {
+    page.forEach(item => {
+      if (!lines.has(item) && !zeroLines.has(item)) return;
+      const code = findUniqueCode(catalog, item);
+      if (code !== undefined) rows.push({ codes: [code] });
+    });
+    yield 0;
+  }
+  return rows;
 }

@@ -10,6 +10,8 @@ import {
   SQUARE_HEADER,
 } from './test/fillExport';
 
+const COUNTED_IN_FULL = { countedDepartments: [''] };
+
 it.each([
   ['Square', SQUARE_HEADER, 'Oats,OATS,,3,', 'Oats,OATS,,3,7'],
   ['Square', SQUARE_HEADER, `Oats,,${BARCODE},3,`, `Oats,,${BARCODE},3,7`],
@@ -24,6 +26,18 @@ it.each([
     'Handle,SKU,Location,Available,On hand',
     'oats,OATS,Shop,3,3',
     'oats,OATS,Shop,3,7',
+  ],
+  [
+    'Shopify',
+    'Handle,Title,Option1 Value,SKU,HS Code,COO,Shop',
+    'oats,Oats,1 kg,OATS,,,3',
+    'oats,Oats,1 kg,OATS,,,7',
+  ],
+  [
+    'Loyverse',
+    'REF,Nombre,Codigo de barras,En inventario [Centro]',
+    `10001,Avena,${BARCODE},3.000`,
+    `10001,Avena,${BARCODE},7`,
   ],
   [
     'Loyverse',
@@ -47,7 +61,7 @@ it('omits an uncounted row', () => {
 
 it('never zeroes a row that the master lacks', () => {
   const lines = [SQUARE_HEADER, 'Rice,RICE,,9,', 'Tea,TEA,,3,'];
-  expect(fillLines(lines, {}, { countedDepartments: [''] })).toEqual([
+  expect(fillLines(lines, {}, COUNTED_IN_FULL)).toEqual([
     SQUARE_HEADER,
     'Rice,RICE,,9,0',
   ]);
@@ -74,8 +88,7 @@ it.each([
   ['a row with the codes of two items', `Oats,RICE,${BARCODE},3,`],
 ])('omits and lists %s', (_title, rows) => {
   expect(
-    draftFile(`${SQUARE_HEADER}\n${rows}`, {}, { countedDepartments: [''] })
-      .file,
+    draftFile(`${SQUARE_HEADER}\n${rows}`, {}, COUNTED_IN_FULL).file,
   ).toMatchObject({
     rowCount: 0,
     ambiguousLines: [{ code: BARCODE }],
@@ -91,6 +104,12 @@ describe.each([
     'OATS,1,7',
   ],
   [
+    'a Shopify column',
+    ['Handle,SKU,HS Code,COO,North,South', 'oats,OATS,,,1,2'],
+    {},
+    'oats,OATS,,,1,7',
+  ],
+  [
     'a row',
     ['Handle,SKU,Location,On hand', 'oats,OATS,North,1', 'oats,OATS,South,2'],
     {},
@@ -102,20 +121,82 @@ describe.each([
     FIRST_TWO_COLUMNS,
     'OATS,7,South',
   ],
+  [
+    'a row of a German layout',
+    ['Artikel,Bestand,Filiale', 'OATS,1,North', 'OATS,2,South'],
+    FIRST_TWO_COLUMNS,
+    'OATS,7,South',
+  ],
+  [
+    'other items',
+    ['Code,Stock,Store name', 'RICE,1,North', 'OATS,2,South'],
+    FIRST_TWO_COLUMNS,
+    'OATS,7,South',
+  ],
 ])('a file with %s per location', (_title, lines, selections, expectedRow) => {
   it('asks which was counted', () => {
-    expect(getOpenQuestion(lines.join('\n'), selections)).toEqual([
-      'location',
-      'North',
-      'South',
-    ]);
+    const [name, ...labels] = getOpenQuestion(lines.join('\n'), selections);
+    expect([name, ...labels.slice(-2)]).toEqual(['location', 'North', 'South']);
   });
 
   it('fills in only that one', () => {
-    expect(fillLines(lines, { ...selections, location: 'South' })).toEqual([
-      lines[0],
-      expectedRow,
+    expect(
+      fillLines(lines, { ...selections, location: 'South' }, COUNTED_IN_FULL),
+    ).toEqual([lines[0], expectedRow]);
+  });
+});
+
+it.each([
+  [
+    'Handle,SKU,Location,On hand (current),On hand (new)',
+    'rice,RICE,Shop,not stocked,',
+  ],
+  ['Handle,SKU,HS Code,COO,Shop', 'rice,RICE,,,not stocked'],
+  ['SKU,Name,Track stock,In stock [Shop]', 'RICE,Rice,N,'],
+  ['SKU,Name,Track stock,In stock [Shop]', 'TEA,Tea,N,\nRICE,,,'],
+])('does not zero untracked stock under %s: %j', (header, rows) => {
+  expect(
+    draftFile(`${header}\n${rows}`, {}, COUNTED_IN_FULL).file,
+  ).toMatchObject({ rowCount: 0, orphanedLines: [] });
+});
+
+it('omits and lists a fraction for Shopify', () => {
+  const entries = [createEntry({ quantity: 1.5 })];
+  expect(
+    draftFile('Handle,SKU,Location,On hand\noats,OATS,Shop,3', {}, { entries })
+      .file,
+  ).toMatchObject({ rowCount: 0, fractionalLines: [{ quantity: 1.5 }] });
+});
+
+describe('a Loyverse item with several rows', () => {
+  const header = 'Handle,SKU,Name,SKU of included item,In stock [Shop]';
+  const variantLines = [header, 'grain,RICE,Grain,,9', 'grain,OATS,,,3'];
+
+  it('omits and lists a variant whose named row is not written', () => {
+    expect(draftFile(variantLines.join('\n')).file).toMatchObject({
+      rowCount: 0,
+      orphanedLines: [{ code: BARCODE, quantity: 7 }],
+    });
+  });
+
+  it('writes a variant after its named row', () => {
+    expect(fillLines(variantLines, {}, COUNTED_IN_FULL)).toEqual([
+      header,
+      'grain,RICE,Grain,,0',
+      'grain,OATS,,,7',
     ]);
+  });
+
+  it('keeps every component of a composite item that it writes', () => {
+    expect(
+      fillLines([
+        header,
+        'mix,OATS,Mix,101,3',
+        ',,,102,',
+        'box,RICE,Box,103,9',
+        ',,,104,',
+      ]),
+    ).toEqual([header, 'mix,OATS,Mix,101,7', ',,,102,']);
   });
 });
 
@@ -131,10 +212,30 @@ describe('an unknown layout', () => {
     ]);
   });
 
-  it('asks for the quantity column among the others', () => {
+  it('offers no code, name, price or cost as the quantity column', () => {
     expect(
-      getOpenQuestion(text, { codeColumn: '0', quantityColumn: '0' }),
-    ).toEqual(['quantityColumn', 'Bestand', 'Name']);
+      getOpenQuestion(
+        'Key,Barcode,Name,Price,Cost,Stock,Counted\nOATS,,,,,,1',
+        {
+          codeColumn: '0',
+          quantityColumn: '3',
+        },
+      ),
+    ).toEqual(['quantityColumn', 'Stock', 'Counted']);
+  });
+
+  it('keeps a header whose quantity column is named by a date', () => {
+    expect(fillLines(['SKU,31.12.2027', 'OATS,3'], FIRST_TWO_COLUMNS)).toEqual([
+      'SKU,31.12.2027',
+      'OATS,7',
+    ]);
+  });
+
+  it('finds a row by one of the barcodes in its cell', () => {
+    const cell = `96385074|${BARCODE}`;
+    expect(
+      fillLines(['Barcode,Stock', `${cell},3`], FIRST_TWO_COLUMNS)[1],
+    ).toBe(`${cell},7`);
   });
 
   it('does not copy a first row of data as the header', () => {
@@ -151,13 +252,44 @@ describe('an unknown layout', () => {
     ]);
   });
 
-  it('takes a location column as shelves when no code repeats', () => {
+  it('fills in every location when they are in one store', () => {
+    const lines = ['Code,Stock,Location', 'OATS,1,A1', 'RICE,2,B4'];
+    const { options } = draftFile(
+      lines.join('\n'),
+      FIRST_TWO_COLUMNS,
+    ).questions.at(-1);
+    const selections = { ...FIRST_TWO_COLUMNS, location: options[0].value };
+    expect(fillLines(lines, selections, COUNTED_IN_FULL)).toEqual([
+      lines[0],
+      'OATS,7,A1',
+      'RICE,0,B4',
+    ]);
+  });
+
+  it('takes more than 50 locations as shelves when no code repeats', () => {
+    const rows = Array.from(
+      { length: 51 },
+      (_, index) => `ITEM${index},1,A${index}`,
+    );
     expect(
       getOpenQuestion(
-        'Code,Stock,Location\nOATS,1,A1\nRICE,2,B4',
+        ['Code,Stock,Location', ...rows].join('\n'),
         FIRST_TWO_COLUMNS,
       ),
     ).toBeNull();
+  });
+
+  it('lists, and does not zero, an uncounted item that has several rows', () => {
+    expect(
+      draftFile(
+        'Code,Stock,Sklep\nRICE,1,North\nRICE,2,South',
+        FIRST_TWO_COLUMNS,
+        COUNTED_IN_FULL,
+      ).file,
+    ).toMatchObject({
+      rowCount: 0,
+      ambiguousLines: [{ code: 'RICE', quantity: 0 }],
+    });
   });
 
   it('quotes a decimal comma between commas', () => {
@@ -174,6 +306,18 @@ describe('an unknown layout', () => {
 
 it.each([
   ['an empty file', '', {}, /^This file has no table/],
+  [
+    'a price list',
+    'Code,Description,Price\nOATS,Oats,2.50',
+    {},
+    /^This file has no table/,
+  ],
+  [
+    "Shopify's product export",
+    'Handle,Title,Variant SKU,Variant Inventory Qty\noats,Oats,OATS,3',
+    {},
+    /^This is Shopify's product export/,
+  ],
   [
     'a shifted row',
     'SKU,Name,In stock [Shop]\nOATS,Oats, rolled,3',

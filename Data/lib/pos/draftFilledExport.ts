@@ -1,8 +1,6 @@
 import type { BatchJob } from '../batchJob';
 import { createMessage } from '../i18n/message';
 import type { CountSource } from '../reports/reportModel';
-import { EncodingError, findEncoding } from '../tables/decodeText';
-import { listEncodingSamples } from '../tables/listEncodingSamples';
 import { checkTrialLimit, countStock } from './countStock';
 import { formatFilledRows } from './formatFilledRows';
 import { planStockUpdate } from './planStockUpdate';
@@ -11,7 +9,6 @@ import {
   askDecimalSeparator,
   createQuestionnaire,
   type PosSelections,
-  type Questionnaire,
 } from './posQuestions';
 import { type PosTable, readPosTable } from './readPosTable';
 import { readStockRows, type StockRows } from './readStockRows';
@@ -28,13 +25,17 @@ export function* draftFilledExport(
   checkTrialLimit(source);
   const questionnaire = createQuestionnaire(selections);
   const draft = { facts: [], questions: questionnaire.questions, file: null };
-  const table = yield* readTableInChosenEncoding(bytes, questionnaire);
+  const table = yield* readPosTable(bytes, questionnaire);
   if (!table) return draft;
   const stockRows = yield* readStockRows(table, questionnaire);
   if (!stockRows) return draft;
 
   const stock = yield* countStock(source);
-  const { rowUpdates, summary } = yield* planStockUpdate(stock, stockRows.rows);
+  const { rowUpdates, summary } = yield* planStockUpdate(
+    stock,
+    stockRows.rows,
+    { requiresIntegers: table.layout?.requiresIntegers },
+  );
   const decimalSeparator = table.layout
     ? '.'
     : askDecimalSeparator(questionnaire, rowUpdates);
@@ -53,29 +54,6 @@ export function* draftFilledExport(
   };
 }
 
-function* readTableInChosenEncoding(
-  bytes: Uint8Array,
-  { addQuestion }: Questionnaire,
-): BatchJob<PosTable | null> {
-  try {
-    return yield* readPosTable(bytes);
-  } catch (error) {
-    if (!(error instanceof EncodingError)) throw error;
-  }
-  const samples = yield* listEncodingSamples(bytes);
-  const encoding = addQuestion(
-    'encoding',
-    samples.map(({ encoding: value, sample }) => ({
-      value,
-      label: createMessage(`masterImport.encodings.${value}`),
-      sample,
-    })),
-  );
-  return encoding === null
-    ? null
-    : yield* readPosTable(bytes, findEncoding(encoding));
-}
-
 function listFileFacts(
   { source, layout, header }: PosTable,
   { quantityIndex }: StockRows,
@@ -89,7 +67,7 @@ function listFileFacts(
   }
   if (source.kind === 'sheet') {
     facts.push({
-      name: 'sheet',
+      name: 'file',
       value: createMessage('posFile.convertedSheet', { sheet: source.name }),
     });
   }

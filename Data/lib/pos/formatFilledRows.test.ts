@@ -65,18 +65,35 @@ describe('a file that is not UTF-8', () => {
   });
 });
 
-it('writes a workbook back as CSV', () => {
-  const columns = SQUARE_HEADER.split(',').map((header, index) => ({
-    header,
-    kind: 'text',
-    getValue: row => row[index] ?? null,
-  }));
-  const sheets = createSheets(
-    'Items',
-    [['Oats, rolled', 'OATS', '', 3]],
-    columns,
-  );
-  expect(
-    fillBytes(Buffer.concat(runToCompletion(formatXlsx(sheets, 2)))).toString(),
-  ).toBe(`${SQUARE_HEADER}\r\n"Oats, rolled",OATS,,3,7\r\n`);
+describe('a workbook', () => {
+  function formatArchive(rowsBySheetName) {
+    const columns = SQUARE_HEADER.split(',').map((header, index) => ({
+      header,
+      kind: 'text',
+      getValue: row => row[index] ?? null,
+    }));
+    const sheets = Object.entries(rowsBySheetName).flatMap(([name, row]) =>
+      createSheets(name, [row], columns),
+    );
+    return Buffer.concat(runToCompletion(formatXlsx(sheets, 2)));
+  }
+
+  it.each([
+    ['Oats, rolled', '"Oats, rolled"'],
+    ['=1+1', `"'=1+1"`],
+  ])('is written back as CSV, with %j as text', (name, expectedCell) => {
+    const bytes = formatArchive({ Items: [name, 'OATS', '', -3] });
+    expect(fillBytes(bytes).toString()).toBe(
+      `${SQUARE_HEADER}\r\n${expectedCell},OATS,,-3,7\r\n`,
+    );
+  });
+
+  it('asks which of several sheets to fill in', () => {
+    const bytes = formatArchive({
+      North: ['Oats', 'OATS', '', 1],
+      South: ['Oats', 'OATS', '', 2],
+    });
+    expect(getOpenQuestion(bytes)).toEqual(['sheet', 'North', 'South']);
+    expect(fillBytes(bytes, { sheet: '1' }).toString()).toContain('OATS,,2,7');
+  });
 });

@@ -42,7 +42,10 @@ export function* formatFilledRows(
       }
       const digits = String(quantity).replace('.', decimalSeparator);
       const cell = digits.includes(delimiter) ? `"${digits}"` : digits;
-      return replaceQuantity(row.getText(), cell) + lineEnding;
+      const texts = [replaceQuantity(row.getText(), cell)];
+      return (
+        texts.concat(row.componentTexts ?? []).join(lineEnding) + lineEnding
+      );
     },
   );
   const chunks =

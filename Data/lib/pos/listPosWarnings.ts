@@ -1,4 +1,5 @@
 import { createMessage, type Message } from '../i18n/message';
+import { OMITTED_LIST_NAMES } from './planStockUpdate';
 import type { PosFile } from './posDraft';
 
 interface PosWarning {
@@ -18,8 +19,10 @@ export function listPosWarnings(file: Omit<PosFile, 'chunks'>): PosWarning[] {
           title: createMessage('posFile.review.warningTitle'),
           message: createMessage('posFile.review.warning', {
             zeroedCount: file.zeroedLines.length,
-            omittedCount:
-              file.unmatchedLines.length + file.ambiguousLines.length,
+            omittedCount: OMITTED_LIST_NAMES.reduce(
+              (sum, name) => sum + file[name].length,
+              0,
+            ),
           }),
         },
   ];

@@ -1,11 +1,15 @@
 import type { BatchJob } from '../batchJob';
 import { getProductKey } from '../codes/matchKeys';
-import { forEachInBatches, mapInBatches } from '../exports/rowBatches';
+import { forEachInBatches } from '../exports/rowBatches';
 import { findListedItem } from '../item-master/findMasterItem';
-import { findItemByCode } from '../item-master/masterIndex';
 import type { MasterItem } from '../schema';
 import { roundQuantity } from '../valuation/money';
-import type { StockCount, StockKey, StockLine } from './countStock';
+import {
+  findBaseLine,
+  type StockCount,
+  type StockKey,
+  type StockLine,
+} from './countStock';
 
 /** What the user reviews before the file is written. */
 export interface StockUpdateSummary {
@@ -13,16 +17,30 @@ export interface StockUpdateSummary {
   zeroedLines: StockLine[];
   /** Counted, but in no row. */
   unmatchedLines: StockLine[];
-  /** Counted, but not attributable to exactly one row. Those rows are omitted. */
+  /** Not attributable to exactly one row. */
   ambiguousLines: StockLine[];
+  /** Fractions, when the POS takes only integers. */
+  fractionalLines: StockLine[];
+  /** Variants whose `parentRow` is not written. */
+  orphanedLines: StockLine[];
 }
 
-export const STOCK_LIST_NAMES = [
-  'zeroedLines',
+export const OMITTED_LIST_NAMES = [
   'unmatchedLines',
   'ambiguousLines',
+  'fractionalLines',
+  'orphanedLines',
 ] as const;
+export const STOCK_LIST_NAMES = ['zeroedLines', ...OMITTED_LIST_NAMES] as const;
 export type StockListName = (typeof STOCK_LIST_NAMES)[number];
+
+export interface PosRow {
+  codes: string[];
+  /** The POS keeps no stock for this row, so there is none to set to zero. */
+  isUntracked?: boolean;
+  /** An earlier row that holds this variant's name, without which it cannot be imported. */
+  parentRow?: PosRow;
+}
 
 export interface RowUpdate<Row> {
   row: Row;
@@ -35,90 +53,106 @@ interface StockUpdate<Row> {
   summary: StockUpdateSummary;
 }
 
-interface RowMatch<Row> {
-  row: Row;
+interface RowMatch<Row> extends RowUpdate<Row> {
   items: MasterItem[];
+  /** Not empty. `quantity` is their sum. */
   lines: StockLine[];
 }
 
 /** Decides which of the POS's `rows` get a quantity. The others keep their stock. */
-export function* planStockUpdate<Row extends { codes: string[] }>(
+export function* planStockUpdate<Row extends PosRow>(
   stock: StockCount,
   rows: readonly Row[],
+  { requiresIntegers = false }: { requiresIntegers?: boolean } = {},
 ): BatchJob<StockUpdate<Row>> {
+  const matches: RowMatch<Row>[] = [];
   const rowCountsByLine = new Map<StockLine, number>();
-  const matches = yield* mapInBatches(rows, row => {
+  yield* forEachInBatches(rows, row => {
     const match = matchRow(stock, row);
-    for (const line of match.lines) {
-      rowCountsByLine.set(line, (rowCountsByLine.get(line) ?? 0) + 1);
-    }
-    return match;
+    if (!match) return;
+    matches.push(match);
+    match.lines.forEach(line =>
+      rowCountsByLine.set(line, (rowCountsByLine.get(line) ?? 0) + 1),
+    );
   });
 
-  function isZeroed({
-    pack,
-    onHandQuantity,
-    department = '',
-  }: MasterItem): boolean {
-    if (pack && !onHandQuantity) return false;
-    // A pack's own stock would be counted twice once its base item's row includes it.
-    const baseItem = pack && findItemByCode(stock.catalog, pack.baseCode);
-    const baseLine = baseItem && stock.lines.get(baseItem);
-    return baseLine
-      ? rowCountsByLine.get(baseLine) === 1
-      : stock.zeroedDepartments.has(department);
+  const summary: StockUpdateSummary = {
+    rowCount: 0,
+    zeroedLines: [],
+    unmatchedLines: [],
+    ambiguousLines: [],
+    fractionalLines: [],
+    orphanedLines: [],
+  };
+  const omittedLines = new Set<StockLine | undefined>();
+  const acceptedRows = new Set<PosRow>();
+
+  function omitLine(line: StockLine, listName: StockListName): void {
+    if (!omittedLines.has(line)) summary[listName].push(line);
+    omittedLines.add(line);
   }
 
-  const rowUpdates: RowUpdate<Row>[] = [];
-  const zeroedLines: StockLine[] = [];
-  const ambiguousLines = new Set<StockLine>();
-  yield* forEachInBatches(matches, ({ row, items, lines }) => {
+  function findOmissionList(match: RowMatch<Row>): StockListName | null {
+    const { row, items, lines, quantity } = match;
     const isAmbiguous =
       items.length > 1 ||
       items.some(item => stock.ambiguousItems.has(item)) ||
       lines.some(line => rowCountsByLine.get(line) !== 1);
-    if (isAmbiguous) {
-      lines.forEach(line => ambiguousLines.add(line));
-      return;
+    if (isAmbiguous) return 'ambiguousLines';
+    if (requiresIntegers && !Number.isInteger(quantity)) {
+      return 'fractionalLines';
     }
-    const subject = lines[0] ?? items.find(isZeroed);
-    if (!subject) return;
+    const isOrphaned = row.parentRow && !acceptedRows.has(row.parentRow);
+    return isOrphaned ? 'orphanedLines' : null;
+  }
 
-    const quantity = roundQuantity(
-      lines.reduce((sum, line) => sum + line.quantity, 0),
-    );
-    rowUpdates.push({ row, quantity });
-    if (quantity === 0) {
-      const { code, description } = subject;
-      zeroedLines.push({ code, description, quantity });
-    }
+  yield* forEachInBatches([...stock.lines.values()], line => {
+    if (!rowCountsByLine.has(line)) omitLine(line, 'unmatchedLines');
+  });
+  yield* forEachInBatches(matches, match => {
+    const listName = findOmissionList(match);
+    if (listName) match.lines.forEach(line => omitLine(line, listName));
+    else acceptedRows.add(match.row);
   });
 
-  return {
-    rowUpdates,
-    summary: {
-      rowCount: rowUpdates.length,
-      zeroedLines,
-      unmatchedLines: [...stock.lines.values()].filter(
-        line => !rowCountsByLine.has(line),
-      ),
-      ambiguousLines: [...ambiguousLines],
-    },
-  };
+  const rowUpdates: RowUpdate<Row>[] = [];
+  yield* forEachInBatches(matches, ({ row, quantity, items, lines }) => {
+    // A pack gives up its own stock only when its base item's row receives it.
+    const isBaseOmitted = items.some(item =>
+      omittedLines.has(findBaseLine(stock, item)),
+    );
+    if (!acceptedRows.has(row) || isBaseOmitted) return;
+    rowUpdates.push({ row, quantity });
+    if (quantity === 0) summary.zeroedLines.push(...lines.slice(0, 1));
+  });
+  return { rowUpdates, summary: { ...summary, rowCount: rowUpdates.length } };
 }
 
-function matchRow<Row extends { codes: string[] }>(
-  { catalog, lines }: StockCount,
+/** Returns null when the count says nothing about `row`. */
+function matchRow<Row extends PosRow>(
+  stock: StockCount,
   row: Row,
-): RowMatch<Row> {
+): RowMatch<Row> | null {
   const keys = row.codes
     .map(
-      (code): StockKey => findListedItem(catalog, code) ?? getProductKey(code),
+      (code): StockKey =>
+        findListedItem(stock.catalog, code) ?? getProductKey(code),
     )
     .filter((key, index, allKeys) => allKeys.indexOf(key) === index);
+  const linesByKey =
+    row.isUntracked || keys.some(key => stock.lines.has(key))
+      ? stock.lines
+      : stock.zeroLines;
+  const lines = keys
+    .map(key => linesByKey.get(key))
+    .filter(line => line !== undefined);
+  if (lines.length === 0) return null;
   return {
     row,
+    quantity: roundQuantity(
+      lines.reduce((sum, line) => sum + line.quantity, 0),
+    ),
     items: keys.filter(key => typeof key !== 'string'),
-    lines: keys.flatMap(key => lines.get(key) ?? []),
+    lines,
   };
 }

@@ -14,7 +14,7 @@ export interface PosFile extends StockUpdateSummary {
 
 /** A property of the picked file that was recognized, and so needs no question. */
 export interface FileFact {
-  name: 'system' | 'sheet' | 'quantityColumn';
+  name: 'system' | 'file' | 'quantityColumn';
   value: DisplayText;
 }
 

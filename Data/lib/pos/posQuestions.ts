@@ -5,6 +5,7 @@ import type { RowUpdate } from './planStockUpdate';
 
 const questionNameSchema = z.enum([
   'encoding',
+  'sheet',
   'codeColumn',
   'quantityColumn',
   'location',

@@ -3,15 +3,23 @@ import Papa from 'papaparse';
 import type { BatchJob } from '../batchJob';
 import { createMessage } from '../i18n/message';
 import { InputError } from '../InputError';
-import type { TextEncoding } from '../tables/decodeText';
+import { isNamedHeader } from '../item-master/import/columns/findHeader';
+import { EncodingError, findEncoding } from '../tables/decodeText';
+import { listEncodingSamples } from '../tables/listEncodingSamples';
 import {
   type CsvFile,
   readRowBatches,
   readTableFile,
   type RowSource,
+  type TableFile,
 } from '../tables/readTableFile';
 import { isBlankCell, isBlankRow, type Row } from '../tables/row';
-import { type RecognizedLayout, recognizeLayout } from './recognizeLayout';
+import type { Questionnaire } from './posQuestions';
+import {
+  isShopifyProductHeader,
+  type RecognizedLayout,
+  recognizeLayout,
+} from './recognizeLayout';
 
 export interface PosTable {
   source: RowSource;
@@ -24,21 +32,71 @@ export interface PosTable {
 
 const HEADER_SEARCH_ROW_COUNT = 20;
 
-/** @throws InputError, or its subclass EncodingError */
+/**
+ * Returns null while a question about the encoding or the sheet is open.
+ * @throws InputError when `bytes` holds no table that can be filled in.
+ */
 export function* readPosTable(
   bytes: Uint8Array,
-  encoding?: TextEncoding,
-): BatchJob<PosTable> {
-  const file = yield* readTableFile(bytes, isKnownHeader, encoding);
+  questionnaire: Questionnaire,
+): BatchJob<PosTable | null> {
+  const file = yield* readInChosenEncoding(bytes, questionnaire);
+  if (!file) return null;
   const sources = file.kind === 'csv' ? [file] : file.sheets;
   const tables = sources.flatMap(source => findTable(source) ?? []);
-  const table = tables.find(({ layout }) => layout) ?? tables[0];
-  if (!table) throw new InputError(createMessage('posFile.errors.noTable'));
+  if (tables.length === 0) {
+    throw new InputError(createMessage('posFile.errors.noTable'));
+  }
+  const table = askSheet(tables, questionnaire);
+  if (table && isShopifyProductHeader(table.header.cells)) {
+    throw new InputError(createMessage('posFile.errors.shopifyProducts'));
+  }
   return table;
 }
 
+function* readInChosenEncoding(
+  bytes: Uint8Array,
+  { addQuestion }: Questionnaire,
+): BatchJob<TableFile | null> {
+  try {
+    return yield* readTableFile(bytes, isAnyHeader);
+  } catch (error) {
+    if (!(error instanceof EncodingError)) throw error;
+  }
+  const samples = yield* listEncodingSamples(bytes);
+  const encoding = addQuestion(
+    'encoding',
+    samples.map(({ encoding: value, sample }) => ({
+      value,
+      label: createMessage(`masterImport.encodings.${value}`),
+      sample,
+    })),
+  );
+  return encoding === null
+    ? null
+    : yield* readTableFile(bytes, isAnyHeader, findEncoding(encoding));
+}
+
+/** A workbook can have a sheet of notes, or a sheet per location. */
+function askSheet(
+  allTables: PosTable[],
+  { addQuestion }: Questionnaire,
+): PosTable | null {
+  const recognizedTables = allTables.filter(({ layout }) => layout);
+  const tables = recognizedTables.length > 0 ? recognizedTables : allTables;
+  const options = tables.flatMap(({ source }, index) =>
+    source.kind === 'sheet' ? { value: String(index), label: source.name } : [],
+  );
+  const tableIndex = options.length > 1 ? addQuestion('sheet', options) : 0;
+  return tableIndex === null ? null : (tables[Number(tableIndex)] ?? null);
+}
+
+function isAnyHeader(cells: string[]): boolean {
+  return isKnownHeader(cells) || isNamedHeader(cells);
+}
+
 function isKnownHeader(cells: string[]): boolean {
-  return recognizeLayout(cells) !== null;
+  return recognizeLayout(cells) !== null || isShopifyProductHeader(cells);
 }
 
 function findTable(source: RowSource): PosTable | null {
@@ -106,10 +164,11 @@ function createTextReader({ text }: CsvFile): (row: Row) => string {
   };
 }
 
-/** A sheet omits a row's trailing empty cells. */
+/** A sheet omits a row's trailing empty cells, and its text can start with `=`. */
 function formatSheetRow({ cells }: Row, columnCount: number): string {
   const length = Math.max(cells.length, columnCount);
-  return Papa.unparse([
-    Array.from({ length }, (_, index) => cells[index] ?? ''),
-  ]);
+  return Papa.unparse(
+    [Array.from({ length }, (_, index) => cells[index] ?? '')],
+    { escapeFormulae: /^=/ },
+  );
 }

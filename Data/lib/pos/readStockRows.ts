@@ -1,21 +1,23 @@
 import type { BatchJob } from '../batchJob';
 import { forEachInBatches } from '../exports/rowBatches';
 import { createMessage } from '../i18n/message';
-import { cleanCode } from '../item-master/import/cleanCell';
-import { isBlankCell, type Row } from '../tables/row';
+import { splitCodes } from '../item-master/import/items/createCodeReader';
+import { isBlankCell, isBlankRow, type Row } from '../tables/row';
+import { askColumns } from './askColumns';
+import type { PosRow } from './planStockUpdate';
 import type { PosOption, Questionnaire } from './posQuestions';
 import { forEachPosRow, type PosTable } from './readPosTable';
-import type { RecognizedLayout } from './recognizeLayout';
 
 /** A row of the POS's export. */
-export interface StockRow {
+export interface StockRow extends PosRow {
   line: number;
-  codes: string[];
   /** Empty unless the file has a location column. */
   location: string;
   /** Its quotes or its number of cells make the position of the quantity uncertain. */
   isMalformed: boolean;
   getText: () => string;
+  /** The following rows that list a composite item's other components. They hold no stock. */
+  componentTexts?: string[];
 }
 
 export interface StockRows {
@@ -26,88 +28,59 @@ export interface StockRows {
   rows: StockRow[];
 }
 
-interface StockColumns {
-  codeIndexes: number[];
-  quantityIndex: number;
-}
-
-const LOCATION_HEADER = /^\s*(location|store|warehouse|outlet)\s*$/i;
-const MAX_SAMPLE_LENGTH = 60;
+const UNTRACKED_MARKER = /^(n|not stocked)$/i;
+/** A file with more locations than this, and one row per code, lists shelves. */
+const MAX_STORE_COUNT = 50;
+/** Locations are trimmed, so none has this value. */
+const ALL_LOCATIONS = ' all';
 
 /** Returns null while a question about the columns or the location is open. */
 export function* readStockRows(
   table: PosTable,
   questionnaire: Questionnaire,
 ): BatchJob<StockRows | null> {
-  const { layout, header } = table;
-  const columns = layout
-    ? askLocationColumn(layout, questionnaire)
-    : askColumns(table, questionnaire);
+  const columns = askColumns(table, questionnaire);
   if (!columns) return null;
-  const { codeIndexes, quantityIndex } = columns;
-  // Copying a first row of data as the header would import its old quantity.
-  const hasHeader = /^\P{N}*\p{L}/u.test(header.cells[quantityIndex] ?? '');
-  const locationIndex = header.cells.findIndex(cell =>
-    LOCATION_HEADER.test(cell),
-  );
+  const { hasHeader, codeIndexes, quantityIndex, locationIndex } = columns;
+  const { trackingIndex = -1, parentNameIndex = -1 } = table.layout ?? {};
+  const headerLine = hasHeader ? table.header.line : 0;
+  const markerIndex = trackingIndex < 0 ? quantityIndex : trackingIndex;
 
   let headerText: string | null = null;
+  let lastNamedRow: StockRow | undefined;
   const allRows: StockRow[] = [];
   yield* forEachPosRow(table, (row, getText) => {
     const { line, cells } = row;
-    if (hasHeader && line === header.line) headerText = getText();
-    if (hasHeader && line <= header.line) return;
-    const codes = codeIndexes
-      .map(index => cleanCode(cells[index] ?? ''))
-      .filter(code => code !== '');
-    if (codes.length === 0) return;
-    const location = cells[locationIndex]?.trim() ?? '';
-    const isMalformed = isMalformedRow(row, table);
-    allRows.push({ line, codes, location, isMalformed, getText });
+    if (line === headerLine) headerText = getText();
+    if (line <= headerLine) return;
+
+    const isContinuation =
+      parentNameIndex >= 0 && isBlankCell(cells[parentNameIndex]);
+    const parentRow = isContinuation ? lastNamedRow : undefined;
+    const codes = codeIndexes.flatMap(index => splitCodes(cells[index] ?? ''));
+    if (codes.length > 0) {
+      allRows.push({
+        line,
+        codes,
+        location: locationIndex < 0 ? '' : (cells[locationIndex] ?? '').trim(),
+        isMalformed: isMalformedRow(row, table),
+        isUntracked:
+          parentRow?.isUntracked ??
+          UNTRACKED_MARKER.test(cells[markerIndex] ?? ''),
+        parentRow,
+        getText,
+      });
+      if (!isContinuation) lastNamedRow = allRows.at(-1);
+    } else if (parentRow && isComponentRow(row, quantityIndex)) {
+      (parentRow.componentTexts ??= []).push(getText());
+    }
   });
 
   const rows = yield* askLocationRows(allRows, table, questionnaire);
   return rows && { headerText, quantityIndex, rows };
 }
 
-function askLocationColumn(
-  { codeIndexes, quantityColumns }: RecognizedLayout,
-  { addQuestion }: Questionnaire,
-): StockColumns | null {
-  const locations = quantityColumns.map(column => column.location);
-  const location =
-    locations.length > 1
-      ? addQuestion('location', locations.map(createLocationOption))
-      : locations[0];
-  const column = quantityColumns.find(other => other.location === location);
-  return column ? { codeIndexes, quantityIndex: column.index } : null;
-}
-
-function askColumns(
-  { header, sampleRow }: PosTable,
-  { addQuestion }: Questionnaire,
-): StockColumns | null {
-  const options = header.cells.map((name, index) => ({
-    value: String(index),
-    label:
-      name.trim() ||
-      createMessage('posFile.unnamedColumn', { number: index + 1 }),
-    sample: sampleRow?.cells[index]?.slice(0, MAX_SAMPLE_LENGTH),
-  }));
-  const codeColumn = addQuestion('codeColumn', options);
-  if (codeColumn === null) return null;
-  const quantityColumn = addQuestion(
-    'quantityColumn',
-    options.filter(option => option.value !== codeColumn),
-  );
-  if (quantityColumn === null) return null;
-  return {
-    codeIndexes: [Number(codeColumn)],
-    quantityIndex: Number(quantityColumn),
-  };
-}
-
-/** In an unknown layout where no code repeats, the location is the item's shelf. */
+/** In an unknown layout, a location can be a store or a shelf. */
 function* askLocationRows(
   rows: StockRow[],
   { layout }: PosTable,
@@ -115,24 +88,34 @@ function* askLocationRows(
 ): BatchJob<StockRow[] | null> {
   const locations = new Set<string>();
   const firstCodes = new Set<string | undefined>();
+  let hasRepeatedCode = false;
   yield* forEachInBatches(rows, ({ location, codes }) => {
-    if (location !== '') locations.add(location);
+    if (location === '') return;
+    locations.add(location);
+    hasRepeatedCode ||= firstCodes.has(codes[0]);
     firstCodes.add(codes[0]);
   });
-  const hasRowPerLocation = layout !== null || firstCodes.size < rows.length;
-  if (locations.size < 2 || !hasRowPerLocation) return rows;
+  const hasShelves =
+    !layout && !hasRepeatedCode && locations.size > MAX_STORE_COUNT;
+  if (locations.size < 2 || hasShelves) return rows;
 
-  const location = addQuestion(
-    'location',
-    Array.from(locations, createLocationOption),
-  );
-  return location === null
-    ? null
+  const options = Array.from(locations, (value): PosOption => ({
+    value,
+    label: value,
+  }));
+  if (!layout) {
+    const label = createMessage('posFile.allLocations');
+    options.unshift({ value: ALL_LOCATIONS, label });
+  }
+  const location = addQuestion('location', options);
+  if (location === null) return null;
+  return location === ALL_LOCATIONS
+    ? rows
     : rows.filter(row => row.location === location);
 }
 
-function createLocationOption(location: string): PosOption {
-  return { value: location, label: location };
+function isComponentRow(row: Row, quantityIndex: number): boolean {
+  return isBlankCell(row.cells[quantityIndex]) && !isBlankRow(row);
 }
 
 function isMalformedRow(

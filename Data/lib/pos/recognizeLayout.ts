@@ -1,37 +1,66 @@
 interface LayoutDefinition {
   systemName: string;
-  /** The first that any column matches applies. Group 1 is the location. */
-  quantityPatterns: RegExp[];
-  codePattern: RegExp;
+  /** In lower case. */
   requiredNames: string[];
+  codePattern: RegExp;
+  /** Group 1 is the location. */
+  quantityPattern: RegExp;
+  /** For a file with a row per location. */
+  locationPattern?: RegExp;
+  /** The column that says whether a row's stock is tracked, unless its quantity does. */
+  trackingPattern?: RegExp;
+  /** For a file in which only an item's first row has its name. */
+  parentNamePattern?: RegExp;
+  requiresIntegers?: boolean;
 }
 
+const SHOPIFY = {
+  systemName: 'Shopify',
+  requiredNames: ['handle', 'location'],
+  codePattern: /^sku$/i,
+  locationPattern: /^location$/i,
+  trackingPattern: /^on hand \(current\)$/i,
+  requiresIntegers: true,
+};
+
+// The first that fits applies.
 const LAYOUTS: LayoutDefinition[] = [
   {
     systemName: 'Square',
-    quantityPatterns: [/^new quantity\b\s*(.*)$/i],
-    codePattern: /^(sku|gtin)$/i,
     requiredNames: ['item name'],
+    codePattern: /^(sku|gtin)$/i,
+    quantityPattern: /^new quantity\b\s*(.*)$/i,
   },
+  { ...SHOPIFY, quantityPattern: /^on hand \(new\)$/i },
+  { ...SHOPIFY, quantityPattern: /^on hand$/i },
+  // The "Available" export names a column after each location.
   {
-    systemName: 'Shopify',
-    quantityPatterns: [/^on hand \(new\)$/i, /^on hand$/i],
-    codePattern: /^sku$/i,
-    requiredNames: ['handle', 'location'],
+    ...SHOPIFY,
+    requiredNames: ['handle', 'hs code', 'coo'],
+    quantityPattern:
+      /^(?!(?:handle|title|option\d \w+|sku|hs code|coo|location)$)(.+)$/i,
   },
+  // Loyverse translates its header. These are the English and Spanish names.
   {
     systemName: 'Loyverse',
-    quantityPatterns: [/^in stock \[(.*)\]$/i],
-    codePattern: /^(sku|barcode)$/i,
     requiredNames: [],
+    codePattern: /^(sku|barcode|ref|c[oó]digo de barras)$/i,
+    quantityPattern: /^(?:in stock|en inventario) \[(.*)\]$/i,
+    trackingPattern: /^(track stock|seguir el inventario)$/i,
+    parentNamePattern: /^(name|nombre)$/i,
   },
 ];
 
+/** An index is -1 when the file has no such column; see `LayoutDefinition`. */
 export interface RecognizedLayout {
   systemName: string;
   codeIndexes: number[];
-  /** One per location, except for Shopify, which has a row per location. */
+  /** Several when the file has a column per location. */
   quantityColumns: { index: number; location: string }[];
+  locationIndex: number;
+  trackingIndex: number;
+  parentNameIndex: number;
+  requiresIntegers: boolean;
 }
 
 /** Returns the layout of the POS whose export has the header `cells`, or null. */
@@ -46,20 +75,31 @@ export function recognizeLayout(cells: string[]): RecognizedLayout | null {
     });
   }
 
-  for (const layout of LAYOUTS) {
-    const codeIndexes = findColumns(layout.codePattern).map(
-      ({ index }) => index,
-    );
-    const quantityColumns = layout.quantityPatterns
-      .map(findColumns)
-      .find(columns => columns.length > 0);
-    if (
-      quantityColumns &&
-      codeIndexes.length > 0 &&
-      layout.requiredNames.every(name => lowerCaseNames.includes(name))
-    ) {
-      return { systemName: layout.systemName, codeIndexes, quantityColumns };
-    }
+  function findColumnIndex(pattern?: RegExp): number {
+    return names.findIndex(name => pattern?.test(name));
   }
-  return null;
+
+  const layout = LAYOUTS.find(
+    ({ requiredNames, codePattern, quantityPattern }) =>
+      requiredNames.every(name => lowerCaseNames.includes(name)) &&
+      findColumnIndex(codePattern) >= 0 &&
+      findColumnIndex(quantityPattern) >= 0,
+  );
+  if (!layout) return null;
+  return {
+    systemName: layout.systemName,
+    codeIndexes: findColumns(layout.codePattern).map(({ index }) => index),
+    quantityColumns: findColumns(layout.quantityPattern),
+    locationIndex: findColumnIndex(layout.locationPattern),
+    trackingIndex: findColumnIndex(layout.trackingPattern),
+    parentNameIndex: findColumnIndex(layout.parentNamePattern),
+    requiresIntegers: layout.requiresIntegers ?? false,
+  };
+}
+
+/** Importing some of this file's rows overwrites whole products, variants included. */
+export function isShopifyProductHeader(cells: string[]): boolean {
+  return [/^(url )?handle$/i, /^(variant sku|inventory tracker)$/i].every(
+    pattern => cells.some(cell => pattern.test(cell.trim())),
+  );
 }

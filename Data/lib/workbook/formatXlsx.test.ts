@@ -58,7 +58,9 @@ it('reports progress that rises to 1', () => {
 });
 
 it('stores a time as local time', () => {
-  const [, serialDate] = /<v>(.*?)</.exec(formatSheetXml([START_TIME], 'time'));
+  const [, serialDate] = /<row r="2">.*<v>(.*?)</.exec(
+    formatSheetXml([START_TIME], 'time'),
+  );
   expect((serialDate % 1) * 24).toBeCloseTo(9.5);
 });
 

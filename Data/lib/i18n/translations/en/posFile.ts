@@ -10,6 +10,7 @@ export default {
 
   labels: {
     system: 'System',
+    file: 'File',
     sheet: 'Sheet',
     encoding: 'Encoding',
     codeColumn: 'Code column',
@@ -20,6 +21,7 @@ export default {
   },
   questions: {
     encoding: 'Which of these reads correctly?',
+    sheet: 'Which sheet has the stock that you counted?',
     codeColumn: "Which column has the item's code?",
     quantityColumn: 'Which column takes the quantity?',
     location: 'Which location did you count?',
@@ -28,6 +30,7 @@ export default {
   },
   convertedSheet: '{{sheet}}, written as CSV',
   unnamedColumn: 'Column {{number}}',
+  allLocations: 'All: they are places in one store',
   separators: {
     comma: 'Comma',
     semicolon: 'Semicolon',
@@ -62,6 +65,16 @@ export default {
       footer:
         "The code fits several rows or items, so these are left out. Enter them in the store's system by hand.",
     },
+    fractionalLines: {
+      title: 'Counted, but not a whole number ({{total, number}})',
+      footer:
+        "The store's system takes only whole quantities, so these are left out. Enter them there by hand.",
+    },
+    orphanedLines: {
+      title: 'Counted, but without the first variant ({{total, number}})',
+      footer:
+        "A variant needs the row of the item's first variant, which is not in the file, so these are left out. If you counted their department in full, say so above. Otherwise enter them in the store's system by hand.",
+    },
   },
   priceLines: {
     title: 'Price lines are not in the file',
@@ -78,6 +91,8 @@ export default {
       "This file uses the item master's codes. Import an item master first, or export a summarized CSV.",
     noTable:
       "This file has no table with a code and a quantity. Choose the item list or the inventory that the store's system exported.",
+    shopifyProducts:
+      "This is Shopify's product export, and importing part of it can delete variants. Choose the file from Products > Inventory > Export.",
     trial:
       "The trial exports only the first {{limit, number}} entries, which would set the store's stock too low. Unlock Shelftally to write this file.",
     unreadable: 'Could not read the file. Choose it again.',

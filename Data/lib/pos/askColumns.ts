@@ -1,0 +1,107 @@
+import { createMessage } from '../i18n/message';
+import { InputError } from '../InputError';
+import { createExcerpt } from '../item-master/import/cleanCell';
+import {
+  matchColumnName,
+  type NamedField,
+  normalizeColumnName,
+} from '../item-master/import/columns/columnNames';
+import type { Questionnaire } from './posQuestions';
+import type { PosTable } from './readPosTable';
+import type { RecognizedLayout } from './recognizeLayout';
+
+export interface StockColumns {
+  hasHeader: boolean;
+  codeIndexes: number[];
+  quantityIndex: number;
+  /** -1 when the file has no location column. */
+  locationIndex: number;
+}
+
+// Matches the result of normalizeColumnName.
+const LOCATION_NAME =
+  /^(location|store|shop|warehouse|outlet|branch|site|filiale?|lager(ort)?|standort|sucursal|tienda|almacen|ubicacion|magasin|entrepot|emplacement|loja|armazem|店舗|倉庫)(name|id|code|no|nr|number|名|コード)?$/;
+
+/**
+ * Returns null while a question is open.
+ * @throws InputError when no column can take a quantity.
+ */
+export function askColumns(
+  table: PosTable,
+  questionnaire: Questionnaire,
+): StockColumns | null {
+  return table.layout
+    ? askLocationColumn(table.layout, questionnaire)
+    : askUnknownColumns(table, questionnaire);
+}
+
+function askLocationColumn(
+  { codeIndexes, quantityColumns, locationIndex }: RecognizedLayout,
+  { addQuestion }: Questionnaire,
+): StockColumns | null {
+  const options = quantityColumns.map(({ location }) => ({
+    value: location,
+    label: location,
+  }));
+  const location =
+    options.length > 1 ? addQuestion('location', options) : options[0]?.value;
+  const column = quantityColumns.find(other => other.location === location);
+  if (!column) return null;
+  const quantityIndex = column.index;
+  return { hasHeader: true, codeIndexes, quantityIndex, locationIndex };
+}
+
+function askUnknownColumns(
+  { header: { cells }, sampleRow }: PosTable,
+  { addQuestion }: Questionnaire,
+): StockColumns | null {
+  const options = cells.map((name, index) => ({
+    value: String(index),
+    label:
+      name.trim() ||
+      createMessage('posFile.unnamedColumn', { number: index + 1 }),
+    sample: createExcerpt(sampleRow?.cells[index]),
+  }));
+  // A wrong choice must not overwrite the prices, the names or the other codes.
+  const quantityOptions = options.filter(
+    (_, index) => (findNamedField(cells[index]) ?? 'onHand') === 'onHand',
+  );
+  if (quantityOptions.length === 0) {
+    throw new InputError(createMessage('posFile.errors.noTable'));
+  }
+
+  const codeColumn = addQuestion('codeColumn', options);
+  if (codeColumn === null) return null;
+  const quantityColumn = addQuestion(
+    'quantityColumn',
+    quantityOptions.filter(option => option.value !== codeColumn),
+  );
+  if (quantityColumn === null) return null;
+
+  const codeIndex = Number(codeColumn);
+  const quantityIndex = Number(quantityColumn);
+  return {
+    hasHeader: isHeader(cells[codeIndex], cells[quantityIndex]),
+    codeIndexes: [codeIndex],
+    quantityIndex,
+    locationIndex: cells.findIndex(
+      (name, index) =>
+        index !== quantityIndex &&
+        LOCATION_NAME.test(normalizeColumnName(name)),
+    ),
+  };
+}
+
+/** Copying a first row of data as the header would import its old quantity. */
+function isHeader(codeCell = '', quantityCell = ''): boolean {
+  return (
+    /^\P{N}*\p{L}/u.test(quantityCell) ||
+    (findNamedField(codeCell) === 'code' && !/\d/.test(codeCell))
+  );
+}
+
+/** Returns null unless the whole of `columnName` names a field. */
+function findNamedField(columnName = ''): NamedField | null {
+  const match = matchColumnName(columnName);
+  return match && !match.isPartial && !match.isExcluded ? match.field : null;
+}
