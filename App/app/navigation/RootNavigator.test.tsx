@@ -23,6 +23,7 @@ import {
   fireFieldEvent,
   openTab,
   pressButton,
+  pressElement,
   scanIntoField,
   scanOnScreen,
   sendKeys,
@@ -170,6 +171,27 @@ function listScreenTexts() {
     .filter(value => typeof value === 'string');
 }
 
+/** Also lists the texts of each view that a choice selects, and of the step that follows it. */
+async function listTextsOfEveryChoice() {
+  const texts = listScreenTexts();
+  if (
+    ['Currency', 'Language'].includes(mockNavigationRef.getCurrentRoute().name)
+  ) {
+    return texts;
+  }
+  const nextButton = { name: translateToPseudo('Next') };
+  // A choice can add or remove others, so they are queried again each time.
+  for (let index = 0; index < screen.queryAllByRole('radio').length; index++) {
+    await pressElement(screen.getAllByRole('radio')[index]);
+    texts.push(...listScreenTexts());
+    if (!screen.queryByRole('button', nextButton)) continue;
+    await pressButton(nextButton.name);
+    texts.push(...listScreenTexts());
+    await pressButton(translateToPseudo('Cancel'));
+  }
+  return texts;
+}
+
 it.each([
   ['an empty trial', {}],
   [
@@ -205,7 +227,10 @@ it.each([
     // The device ID, a file name, currency codes, label patterns, and the word that confirms Delete.
     const allowedPattern =
       /device-1|items.csv|^[A-Z]{3}$|EUR|\d[IPWXC]{7,}|DELETE/g;
-    const textsByRoute = await walkRoutes(mockNavigationRef, listScreenTexts);
+    const textsByRoute = await walkRoutes(
+      mockNavigationRef,
+      listTextsOfEveryChoice,
+    );
     const texts = Object.values(textsByRoute).flat();
     expect(texts).toContain(
       translateToPseudo('Type {{word}}').replace('{{word}}', 'DELETE'),

@@ -6,7 +6,7 @@ import { createMasterIndex } from '../item-master/masterIndex';
 import { createCatalog } from '../valuation/catalog';
 import { valueEntry } from '../valuation/valueEntry';
 import { getCurrencyRules, validateLabelCurrency } from './currencyRules';
-import { describeTotalChange } from './describeCurrency';
+import { describeTotalChange } from './describeTotalChange';
 
 const PRICE_PATTERN = '2IIIPPPP';
 const ITEM_CODE = '21230000';

@@ -4,7 +4,6 @@ import path from 'node:path';
 import { LANGUAGES, loadLanguage } from './languages';
 import englishTranslations, { en } from './translations/en';
 
-const SOURCE_DIRECTORIES = ['App/app', 'Data/lib', 'packages/combiner/src'];
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 const SAMPLE_COUNTS = [0.5, 1.5, ...Array(200).keys()];
 
@@ -83,10 +82,9 @@ describe.each(Object.keys(LANGUAGES))('language %s:', language => {
   });
 });
 
-function readShippedSource() {
-  return SOURCE_DIRECTORIES.map(directory =>
-    path.resolve(__dirname, '../../..', directory),
-  )
+function readShippedSource(...directories) {
+  return directories
+    .map(directory => path.resolve(__dirname, '../../..', directory))
     .flatMap(directory =>
       readdirSync(directory, { recursive: true })
         .filter(
@@ -102,7 +100,9 @@ function readShippedSource() {
 it('has no English key that the shipped source does not use', () => {
   // A key is a string literal, or a template in which each `${…}` stands for one name.
   const keyPatterns = Array.from(
-    readShippedSource().matchAll(/['"`](\w+\.(?:[\w.-]|\$\{[^}]+\})+)['"`]/g),
+    readShippedSource('App/app', 'Data/lib', 'packages/combiner/src').matchAll(
+      /['"`](\w+\.(?:[\w.-]|\$\{[^}]+\})+)['"`]/g,
+    ),
     ([, key]) =>
       key.replace(/\$\{[^}]+\}|\./g, part => (part === '.' ? '\\.' : '[^.]+')),
   );
@@ -111,4 +111,16 @@ it('has no English key that the shipped source does not use', () => {
     .map(([key]) => key.replace(PLURAL_SUFFIX, ''))
     .filter(key => !usedKeyPattern.test(key));
   expect(unusedKeys).toEqual([]);
+});
+
+it('has no static import that would load a catalog when the app or the page starts', () => {
+  const source = readShippedSource(
+    'App/app',
+    'Data/lib',
+    'packages/combiner/src/page',
+  );
+  // The one match is in englishLocalizer.ts, which only the commands and the server import.
+  expect(
+    source.match(/^import (?!type ).*\/(englishLocalizer|translations\/).*/gm),
+  ).toEqual(["import { en } from './translations/en';"]);
 });

@@ -1,5 +1,5 @@
 import type { Currency } from '@shelftally/data/currency/currency';
-import { describeTotalChange } from '@shelftally/data/currency/describeCurrency';
+import { describeTotalChange } from '@shelftally/data/currency/describeTotalChange';
 import type { Message } from '@shelftally/data/i18n/message';
 
 import {

@@ -1,7 +1,7 @@
 import { runToCompletion } from '@shelftally/data/batchJob';
 import type { Currency } from '@shelftally/data/currency/currency';
 import { findRegionCurrencyCode } from '@shelftally/data/currency/currencyList';
-import { describeTotalChange } from '@shelftally/data/currency/describeCurrency';
+import { describeTotalChange } from '@shelftally/data/currency/describeTotalChange';
 import type { Message } from '@shelftally/data/i18n/message';
 
 import type { Review } from '../review/review';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
-import { describeCurrency } from '@shelftally/data/currency/describeCurrency';
 import { LANGUAGES } from '@shelftally/data/i18n/languages';
 
 import { RowGroup, ValueRow } from '@app/components';
@@ -11,7 +10,7 @@ import { useAppSelector } from '@app/redux/hooks';
 import { selectCurrency } from '../selectors';
 
 export function RegionSettings(): ReactElement {
-  const { t, formatText, options } = useLocalizer();
+  const { t, options } = useLocalizer();
   const navigation = useNavigation();
   const currency = useAppSelector(selectCurrency);
   return (
@@ -23,7 +22,12 @@ export function RegionSettings(): ReactElement {
       />
       <ValueRow
         label={t('region.currency.title')}
-        value={formatText(describeCurrency(currency))}
+        detail={
+          currency?.isChosen === false
+            ? t('region.currency.notConfirmed')
+            : undefined
+        }
+        value={currency?.code ?? t('region.currency.notSet')}
         onPress={() => navigation.navigate('Currency')}
       />
     </RowGroup>

@@ -17,7 +17,7 @@ export default {
   currency: {
     title: 'Currency',
     notSet: 'Not set',
-    guessed: '{{code}}, not confirmed',
+    notConfirmed: 'Not confirmed',
     choose: 'Choose the currency…',
     footer:
       'The currency decides how many decimals a price has. No amount is converted.',

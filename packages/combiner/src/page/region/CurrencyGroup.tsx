@@ -4,7 +4,6 @@ import {
   findRegionCurrencyCode,
   listCurrencies,
 } from '@shelftally/data/currency/currencyList';
-import { describeCurrency } from '@shelftally/data/currency/describeCurrency';
 
 import type { CurrencyPreview } from '../../server/currencyRoutes';
 import { putChange, useCountQuery, useOverview } from '../api/queries';
@@ -16,7 +15,7 @@ import { useForm } from '../components/useForm';
 import { useLocalizer } from '../LocalizerContext';
 
 export function CurrencyGroup(): ReactNode {
-  const { t, formatText } = useLocalizer();
+  const { t } = useLocalizer();
   const { currency } = useOverview();
   const [isEditing, setIsEditing] = useState(false);
   return (
@@ -26,7 +25,12 @@ export function CurrencyGroup(): ReactNode {
     >
       <button className="row action" onClick={() => setIsEditing(true)}>
         <span className="grow">{t('region.currency.choose')}</span>
-        <span className="detail">{formatText(describeCurrency(currency))}</span>
+        {currency?.isChosen === false && (
+          <span className="detail">{t('region.currency.notConfirmed')}</span>
+        )}
+        <span className="detail">
+          {currency?.code ?? t('region.currency.notSet')}
+        </span>
       </button>
       {isEditing && (
         <CurrencyDialog

@@ -136,7 +136,7 @@ it.each([
     }
     // The visit's name and path, the master's file name, and the currency code.
     const allowedPattern = new RegExp(
-      `${path.dirname(combiner.directory)}|monday|items.csv|\\b[A-Z]{3},`,
+      `${path.dirname(combiner.directory)}|monday|items.csv|^[A-Z]{3}$`,
       'g',
     );
     expect(texts).toContain(translateToPseudo('Choose the currency…'));

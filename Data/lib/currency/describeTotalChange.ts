@@ -1,5 +1,5 @@
 import type { BatchJob } from '../batchJob';
-import { createMessage, type DisplayText, type Message } from '../i18n/message';
+import { createMessage, type Message } from '../i18n/message';
 import type { Pages } from '../pages';
 import type { CountRecord } from '../schema';
 import { calculateTotals } from '../totals/totals';
@@ -7,12 +7,6 @@ import type { Catalog } from '../valuation/catalog';
 import { convertToPrice } from '../valuation/money';
 import type { Currency } from './currency';
 import { getCurrencyRules } from './currencyRules';
-
-export function describeCurrency(currency: Currency | null): DisplayText {
-  if (!currency) return createMessage('region.currency.notSet');
-  const { code, isChosen } = currency;
-  return isChosen ? code : createMessage('region.currency.guessed', { code });
-}
 
 /** Returns how `currency` would change the retail total of `pages`, or null when it stays. */
 export function* describeTotalChange(
