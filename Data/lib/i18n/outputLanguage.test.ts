@@ -37,7 +37,10 @@ function listReportTexts(localizer) {
 function listWorkbookTexts(localizer) {
   const sheets = exportSheets(SOURCE, localizer);
   const cells = Object.values(sheets).flat().map(Object.entries).flat(2);
-  return [...Object.keys(sheets), ...cells.map(String)];
+  return [
+    ...Object.keys(sheets),
+    ...cells.filter(cell => typeof cell === 'string'),
+  ];
 }
 
 it.each([
