@@ -133,7 +133,7 @@ export default {
     noCollectionDetail: 'There are no accounts, adverts or analytics.',
     localCount: 'Your count stays on this phone',
     localCountDetail:
-      'It leaves only when you share an export, or send it over Wi-Fi to the host that you set.',
+      'It leaves only when you share an export, send it over Wi-Fi to the host that you set, or join a crew.',
     unlockRequest: 'Unlocking makes one request',
     unlockRequestDetail:
       'It sends the purchase e-mail and the device ID, so that the unlock server can tie the purchase to this phone. The app never stores the e-mail.',
