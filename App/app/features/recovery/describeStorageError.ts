@@ -42,6 +42,7 @@ export function describeDamage(
     case 'addedItems':
     case 'itemMaster':
     case 'licence':
+    case 'pairing':
     case 'references':
     case 'rejectedScans':
     case 'settings':

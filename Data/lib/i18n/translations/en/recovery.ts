@@ -31,6 +31,8 @@ export default {
       'Your count is whole. Import the item master again afterwards, or prices will be missing.',
     licence:
       'Your count is whole. Download your token again afterwards; it costs nothing.',
+    pairing:
+      'The entries on this phone are whole. You may need to join the crew again, and a deleted count that was not sent yet may be lost. Tell the crew leader.',
     references:
       "Your count is whole. The outside company's figures will need typing again.",
     rejectedScans:
