@@ -142,6 +142,12 @@ describe('file layout', () => {
     });
   });
 
+  it('skips a total row whose figures precede its label', () => {
+    expect(
+      importCsv(['Stock,Price,Code,Name', '5,2,1,Milk', '5,2,Total,']).prices,
+    ).toEqual({ 1: 200 });
+  });
+
   it('loads products named Total', () => {
     expect(
       importCsv([HEADER, '1,Total,4', 'TOTAL,Yoghurt,2']).loadedCount,

@@ -30,11 +30,13 @@ export function createCodeReader(
       : [codeIndex, fallbackCode, ...listOtherCodeColumns(table, columns)];
 
   return ({ cells, line }) => {
-    const codes: string[] = [];
-    for (let position = 0; position < indexes.length; position++) {
+    const firstCell = cells[codeIndex] ?? '';
+    // A literal is cheaper than a push, which allocates spare capacity.
+    const codes = isPlainCode(firstCell) ? [firstCell] : [];
+    for (let position = codes.length; position < indexes.length; position++) {
       const cell = cells[indexes[position] ?? codeIndex];
       if (!cell) continue;
-      if (cell.length <= MAX_CODE_LENGTH && PLAIN_CODE_PATTERN.test(cell)) {
+      if (isPlainCode(cell)) {
         if (!codes.includes(cell)) codes.push(cell);
         continue;
       }
@@ -55,6 +57,10 @@ export function createCodeReader(
       ? codes
       : createMessage('masterImport.rows.emptyCode');
   };
+}
+
+function isPlainCode(cell: string): boolean {
+  return cell.length <= MAX_CODE_LENGTH && PLAIN_CODE_PATTERN.test(cell);
 }
 
 function findCodeFault(code: string): Message | null {

@@ -84,3 +84,36 @@ describe('a repeated barcode', () => {
     },
   );
 });
+
+describe('a repeated SKU', () => {
+  const LINES = ['Barcode,SKU,Name,Price,Stock', '96385074,T1,Tea,2,40'];
+  const SECOND_BARCODE_LINE = '012345678905,T1,Tea,2,40';
+
+  it('in a row that differs only in its barcode asks about the stock', () => {
+    expect(importCsv([...LINES, SECOND_BARCODE_LINE]).blockingReason).toContain(
+      'Code T1 is listed more than once, with 40 and 40',
+    );
+  });
+
+  it('in such a row is one item with both barcodes', () => {
+    expect(
+      importCsv([...LINES, SECOND_BARCODE_LINE], { addsRepeatedStock: false })
+        .items,
+    ).toMatchObject([
+      {
+        code: '96385074',
+        alternateCodes: ['012345678905', 'T1'],
+        onHandQuantity: 40,
+      },
+    ]);
+  });
+
+  it.each(['Mint tea,2,40', 'Tea,3,40', 'Tea,2,7'])(
+    'with the other values %j is a second item',
+    values => {
+      expect(
+        importCsv([...LINES, `012345678905,T1,${values}`]).loadedCount,
+      ).toBe(2);
+    },
+  );
+});

@@ -28,11 +28,15 @@ export function createItemCollector(
   addsRepeatedStock: boolean,
 ): ItemCollector {
   const itemsByCode = new Map<string, MasterItem>();
+  const stockedItemsBySku = new Map<string, MasterItem>();
   const sharedCodes = new Set<string>();
   let duplicateCount = 0;
   let repeatedStockQuestion: Message | null = null;
 
   function addItem(item: MasterItem, line: number): void {
+    if (item.alternateCodes && item.onHandQuantity) {
+      joinBarcodeRow(item, item.alternateCodes);
+    }
     const { code } = item;
     const earlierItem = itemsByCode.get(code);
     if (!earlierItem && sharedCodes.size === 0) {
@@ -51,6 +55,24 @@ export function createItemCollector(
       );
     }
     storeItem(sharedCodes.has(code) ? promoteLastCode(item) : item, line);
+  }
+
+  /**
+   * Some systems repeat an item's row, stock included, for each of its barcodes.
+   * Such a row gets the first row's `code`, so that the stock is not doubled unasked.
+   */
+  function joinBarcodeRow(item: MasterItem, alternateCodes: string[]): void {
+    const sku = alternateCodes.at(-1) ?? '';
+    const firstItem = stockedItemsBySku.get(sku);
+    if (!firstItem) {
+      stockedItemsBySku.set(sku, item);
+    } else if (firstItem.code !== sku && hasSameValues(firstItem, item)) {
+      askAboutStock(sku, firstItem, item);
+      item.alternateCodes = [item.code, ...alternateCodes].filter(
+        code => code !== firstItem.code,
+      );
+      item.code = firstItem.code;
+    }
   }
 
   function storeItem(item: MasterItem, line: number): void {
@@ -93,19 +115,24 @@ export function createItemCollector(
     addRowIssue(report, 'ignored', line, reason);
   }
 
-  function mergeStock(
-    { onHandQuantity: earlierQuantity }: MasterItem,
-    item: MasterItem,
+  function mergeStock(earlierItem: MasterItem, item: MasterItem): void {
+    if (!earlierItem.onHandQuantity) return;
+    askAboutStock(item.code, earlierItem, item);
+    if (!addsRepeatedStock) return;
+    item.onHandQuantity = roundQuantity(
+      earlierItem.onHandQuantity + (item.onHandQuantity ?? 0),
+    );
+  }
+
+  function askAboutStock(
+    code: string,
+    { onHandQuantity: earlierQuantity = 0 }: MasterItem,
+    { onHandQuantity: quantity = 0 }: MasterItem,
   ): void {
-    if (!earlierQuantity) return;
-    const { code, onHandQuantity: quantity = 0 } = item;
     repeatedStockQuestion ??= createMessage(
       'masterImport.questions.repeatedStock',
       { code, earlierQuantity, quantity },
     );
-    if (addsRepeatedStock) {
-      item.onHandQuantity = roundQuantity(earlierQuantity + quantity);
-    }
   }
 
   return {
@@ -127,6 +154,14 @@ function addAlternateCodes(
   const ownCodes = item.alternateCodes ?? [];
   const addedCodes = alternateCodes.filter(code => !ownCodes.includes(code));
   item.alternateCodes = [...addedCodes, ...ownCodes].slice(1 - MAX_CODE_COUNT);
+}
+
+function hasSameValues(first: MasterItem, second: MasterItem): boolean {
+  return (
+    first.description === second.description &&
+    first.unitPrice === second.unitPrice &&
+    first.onHandQuantity === second.onHandQuantity
+  );
 }
 
 function areDistinctItems(first: MasterItem, second: MasterItem): boolean {

@@ -29,24 +29,30 @@ export function isTotalCode(cell: string): boolean {
   return (cell < '0' || cell >= ':') && TOTAL_CODE_PATTERN.test(cell);
 }
 
-/** A total row has its label and then only figures, such as "12 items". */
-export function isTotalRow(
-  { cells }: Row,
-  { code, fallbackCode, description }: ColumnMapping,
-): boolean {
-  const [label = '', ...values] = listFilledCells(cells);
+/** A total row has its label, as the code or first, and otherwise only figures. */
+export function isTotalRow({ cells }: Row, columns: ColumnMapping): boolean {
+  const filledCells = listFilledCells(cells);
+  const codeCell = getCodeCell(cells, columns);
+  const label = isTotalCode(codeCell) ? codeCell : (filledCells[0] ?? '');
   // Without a description column the codes are names, such as "Colgate Total".
   const hasTotalLabel =
-    [cells[code], cells[fallbackCode ?? code]].includes(label) &&
-    description !== null
+    label === codeCell && columns.description !== null
       ? isTotalCode(label)
       : TOTAL_LABEL_PATTERN.test(label.trim());
   return (
-    hasTotalLabel &&
-    values.every(
-      value => isNumberOrFormula(value) || FIGURE_PATTERN.test(value.trim()),
-    )
+    hasTotalLabel && filledCells.every(cell => cell === label || isFigure(cell))
   );
+}
+
+export function getCodeCell(
+  cells: string[],
+  { code, fallbackCode }: ColumnMapping,
+): string {
+  return cells[code] || (cells[fallbackCode ?? code] ?? '');
+}
+
+function isFigure(cell: string): boolean {
+  return isNumberOrFormula(cell) || FIGURE_PATTERN.test(cell.trim());
 }
 
 export function isRepeatedHeader(row: Row, header: Row | null): boolean {

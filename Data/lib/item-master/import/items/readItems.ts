@@ -18,6 +18,7 @@ import {
 } from './createVariantCompleter';
 import {
   checkForSecondTable,
+  getCodeCell,
   isRepeatedHeader,
   isTotalCode,
   isTotalRow,
@@ -81,8 +82,7 @@ export function* readItems(
 
   /** A total or a header can parse as an item. `findNonItemKind` is too slow for every row. */
   function hasLabelAsCode({ cells }: Row): boolean {
-    const cell =
-      cells[columns.code] || (cells[columns.fallbackCode ?? -1] ?? '');
+    const cell = getCodeCell(cells, columns);
     return cell === codeColumnName || isTotalCode(cell);
   }
 
