@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { decodeBars } from '../packages/combiner/test/decodeBarcode';
 import { openScreen, openUnlockedDevice, test } from './crewFixtures';
 import { MILK, OATS, OTHER_OATS, SAMPLE_MASTER_PATH } from './sampleMaster';
 
@@ -40,10 +41,11 @@ async function prepareVisit(page) {
   await page.getByRole('button', { name: 'Import', exact: true }).click();
   await expect(page.getByText(/16 items loaded/)).toBeVisible();
   await openScreen(page, 'Phones');
-  return page
-    .getByRole('group', { name: 'Join code' })
-    .getByRole('img')
-    .getAttribute('aria-label');
+  const barcode = page.getByRole('img', { name: 'Join code' });
+  return decodeBars(
+    await barcode.getAttribute('viewBox'),
+    await barcode.locator('path').getAttribute('d'),
+  );
 }
 
 async function openPairedDevice(context, deviceNumber, name, pairingCode) {

@@ -157,7 +157,7 @@ describe('10. Delete', () => {
     const app = await renderApp({
       entries: createEntries(30),
       items: [createItem()],
-      settings: { maxQty: 50 },
+      settings: { maxQty: 50, currency: { code: 'EUR', isChosen: true } },
     });
     await openTab('Settings');
     await pressButton(/^Delete inventory/);

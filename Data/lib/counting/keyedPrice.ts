@@ -12,7 +12,6 @@ export type PriceErrorCause = (typeof PRICE_ERROR_CAUSES)[number];
 const KEYED_PRICE = /^(?=.*\d)(\d{0,10})(?:[.,](\d*))?$/;
 const PRICE_LINE = /^([\d.,]+)\*(.*)$/;
 const JOINED_PRICE_LINE = /[*+-]\d*[.,](\d+)\*/;
-const EXAMPLE_PRICE = 24_900;
 
 /** Parses a price with either separator. It needs one unless `currencyDecimals` is 0. */
 export function parseKeyedPrice(
@@ -58,9 +57,4 @@ export function hasJoinedPriceLine(
   const decimalCount = JOINED_PRICE_LINE.exec(text)?.[1]?.length;
   // Under a guess of three decimals, `labelDecimals` is 2, and the store's prices can have either.
   return decimalCount === currencyDecimals || decimalCount === labelDecimals;
-}
-
-/** The price that help texts show: 2.49, or 249 in a currency without decimals. */
-export function getExamplePrice(currencyDecimals: number): Price {
-  return currencyDecimals === 0 ? EXAMPLE_PRICE * 100 : EXAMPLE_PRICE;
 }

@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { createMessage, type Message } from '../i18n/message';
 import { locationSchema } from '../schema';
-import { getExamplePrice, PRICE_ERROR_CAUSES } from './keyedPrice';
+import { getExamplePrice } from '../valuation/money';
+import { PRICE_ERROR_CAUSES } from './keyedPrice';
 import { describeQuantityError, quantityErrorSchema } from './quantity';
 
 /** Why an input is missing from the count. */

@@ -7,6 +7,7 @@ import { addedItemSchema, masterMetadataSchema } from '../schema';
 import { visitSettingsSchema } from './countingRules';
 
 const MAX_DEVICE_NAME_LENGTH = 40;
+const MAX_ADDED_ITEMS = 10_000;
 
 /** Safe in a URL and in a header. */
 export const tokenSchema = z.string().regex(/^[\w-]{1,64}$/);
@@ -74,8 +75,8 @@ export type VisitSetup = z.infer<typeof visitSetupSchema>;
 /** The body of `PUT /crew/inventories/ID/added-items`. */
 export const addedItemsUploadSchema = z.object({
   exportedAt: z.int(),
-  items: z.array(
-    addedItemSchema.extend({ unitPrice: z.int().min(0).optional() }),
-  ),
+  items: z
+    .array(addedItemSchema.extend({ unitPrice: z.int().min(0).optional() }))
+    .max(MAX_ADDED_ITEMS),
 });
 export type AddedItemsUpload = z.infer<typeof addedItemsUploadSchema>;

@@ -2,11 +2,18 @@ import { BitArray, Code128Reader } from '@zxing/library';
 
 const PIXELS_PER_MODULE = 3;
 
-/** Reads one line across the drawn bars, as a laser does. */
 export function decodeBarcode(svg) {
-  const moduleCount = Number(svg.getAttribute('viewBox').split(' ')[2]);
+  return decodeBars(
+    svg.getAttribute('viewBox'),
+    svg.querySelector('path').getAttribute('d'),
+  );
+}
+
+/** Reads one line across the drawn bars, as a laser does. */
+export function decodeBars(viewBox, path) {
+  const moduleCount = Number(viewBox.split(' ')[2]);
   const row = new BitArray(moduleCount * PIXELS_PER_MODULE);
-  const path = svg.querySelector('path').getAttribute('d');
+
   for (const match of path.matchAll(/M(\d+) 0h(\d+)/g)) {
     const [start, width] = match
       .slice(1)

@@ -1,9 +1,13 @@
 import { runToCompletion } from '@shelftally/data/batchJob';
 import { getProductKey } from '@shelftally/data/codes/matchKeys';
+import { getPricingKind } from '@shelftally/data/entry-editing/pricingForm';
 import type { DisplayText } from '@shelftally/data/i18n/message';
 import { searchMasterItems } from '@shelftally/data/item-master/searchMasterItems';
-import type { CountRecord, Location } from '@shelftally/data/schema';
-import type { Catalog } from '@shelftally/data/valuation/catalog';
+import type { AddedItem, CountRecord, Location } from '@shelftally/data/schema';
+import {
+  type Catalog,
+  findAddedItem,
+} from '@shelftally/data/valuation/catalog';
 import { describeProduct } from '@shelftally/data/valuation/describeProduct';
 import { findProduct } from '@shelftally/data/valuation/findProduct';
 import type { Amount, Price } from '@shelftally/data/valuation/money';
@@ -29,6 +33,8 @@ export interface EntryRow extends CountRecord {
   unitPrice: Price | null;
   retailAmount: Amount | null;
   isInMaster: boolean;
+  /** What a device or the leader has keyed for the code. Absent once the master prices it. */
+  addedItem?: AddedItem;
   isAdjusted: boolean;
 }
 
@@ -182,6 +188,9 @@ function createEntryRow(
     unitPrice: product.unitPrice,
     retailAmount,
     isInMaster: product.source === 'master',
+    addedItem: getPricingKind(review.catalog, record.code)
+      ? findAddedItem(review.catalog, record.code)
+      : undefined,
     isAdjusted:
       findAppliedAdjustment(review.count, sectionCount, record) !== undefined,
   };

@@ -8,6 +8,7 @@ import { sortNaturally } from '@shelftally/data/locations/sortNaturally';
 import type { Location } from '@shelftally/data/schema';
 import { findAddedItem } from '@shelftally/data/valuation/catalog';
 
+import { listCurrentAdjustments } from '../adjustments/applyAdjustments';
 import { sumQuantities } from '../collections';
 import type { DroppedRecord } from '../combining/deviceCounts';
 import { listUploadWarnings } from '../combining/listUploadWarnings';
@@ -39,16 +40,25 @@ export function listWarnings(review: Review): WarningRow[] {
   return [...uploadWarnings, ...listPriceWarnings(review)];
 }
 
-/** Returns a warning for each keyed price that another keyed price overrides. */
+/** Returns a warning for each keyed price that another device's overrides. */
 function listPriceWarnings(review: Review): WarningRow[] {
   const lists = listCountedItemLists(review.state.manifest.crew, review.count);
+  const adjustedItems = new Set(
+    listCurrentAdjustments(review.visit.adjustments).flatMap(adjustment =>
+      adjustment.kind === 'price'
+        ? findAddedItem(review.catalog, adjustment.item.code)
+        : [],
+    ),
+  );
   return lists.flatMap(({ deviceId, exportedAt, items }) =>
     items.flatMap(({ code, unitPrice: price }) => {
-      const usedPrice = findAddedItem(review.catalog, code)?.unitPrice;
+      const usedItem = findAddedItem(review.catalog, code);
+      const usedPrice = usedItem?.unitPrice;
       if (
         price === undefined ||
         usedPrice === undefined ||
-        usedPrice === price
+        usedPrice === price ||
+        adjustedItems.has(usedItem)
       ) {
         return [];
       }

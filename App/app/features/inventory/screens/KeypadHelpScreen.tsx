@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { COMMANDS } from '@shelftally/data/counting/handleCommand';
-import { getExamplePrice } from '@shelftally/data/counting/keyedPrice';
 import type { Localizer } from '@shelftally/data/i18n/localizer';
+import { getExamplePrice } from '@shelftally/data/valuation/money';
 
 import { NoticeBanner, RowGroup, ScreenLayout } from '@app/components';
 import { LegendRow } from '@app/features/settings/components/LegendRow';

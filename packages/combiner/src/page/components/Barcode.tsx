@@ -9,8 +9,10 @@ const HEIGHT_MM = 16;
 /** Draws ASCII `text` as Code 128, which a 1D laser scanner reads. It narrows to fit its parent. */
 export const Barcode = memo(function Barcode({
   text,
+  label = text,
 }: {
   text: string;
+  label?: string;
 }): ReactNode {
   let position = QUIET_ZONE_MODULES;
   let path = '';
@@ -23,7 +25,7 @@ export const Barcode = memo(function Barcode({
     <svg
       className="barcode"
       role="img"
-      aria-label={text}
+      aria-label={label}
       viewBox={`0 0 ${moduleCount} 1`}
       preserveAspectRatio="none"
       width={`${moduleCount * MODULE_WIDTH_MM}mm`}

@@ -60,7 +60,7 @@ export function EntryTable({
           AMOUNT_COLUMN,
           createActionsColumn<EntryRow>(row => (
             <>
-              {row.unitPrice === null && (
+              {(row.unitPrice === null || row.addedItem) && (
                 <button onClick={() => setPricedEntry(row)}>
                   {t('combinerReview.adjustments.price')}
                 </button>

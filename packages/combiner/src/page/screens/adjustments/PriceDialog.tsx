@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import type { AddedItem } from '@shelftally/data/schema';
 import { describeDepartment } from '@shelftally/data/valuation/describeProduct';
 
 import { putChange, useView } from '../../api/queries';
@@ -12,18 +13,19 @@ import { useLocalizer } from '../../LocalizerContext';
 
 interface Props {
   /** A master item keeps its description and department, and needs only a price. */
-  item: { code: string; isInMaster: boolean };
+  item: { code: string; isInMaster: boolean; addedItem?: AddedItem };
   onClose: () => void;
 }
 
 export function PriceDialog({
-  item: { code, isInMaster },
+  item: { code, isInMaster, addedItem },
   onClose,
 }: Props): ReactNode {
   const { t, decimalSeparator, formatText } = useLocalizer();
   const departmentNames = useView('departments').data?.names ?? [];
+  const { description = '', department = '' } = addedItem ?? {};
   const form = useForm(
-    { price: '', description: '', department: '', reason: '' },
+    { price: '', description, department, reason: '' },
     onClose,
   );
   return (
@@ -56,10 +58,12 @@ export function PriceDialog({
           />
           <SelectRow
             label={t('common.department')}
-            options={['', ...departmentNames].map(name => ({
-              value: name,
-              label: formatText(describeDepartment(name)),
-            }))}
+            options={[...new Set(['', ...departmentNames, department])].map(
+              name => ({
+                value: name,
+                label: formatText(describeDepartment(name)),
+              }),
+            )}
             {...form.getFieldProps('department')}
           />
         </>

@@ -61,13 +61,13 @@ function PairingRows(): ReactNode {
   return hosts.map(host => {
     const pairingCode = formatPairingCode({ host, port, pin });
     return (
-      <div
-        key={host}
-        className="pairing"
-        role="group"
-        aria-label={t('combinerDevices.pairing.codeLabel', { host })}
-      >
-        {pairingCode && <Barcode text={pairingCode} />}
+      <div key={host} className="pairing">
+        {pairingCode && (
+          <Barcode
+            text={pairingCode}
+            label={t('combinerDevices.pairing.codeLabel', { host })}
+          />
+        )}
         <div>
           <ValueRow label={t('combinerDevices.pairing.address')}>
             <span className="address">

@@ -3,6 +3,7 @@ import { screen, within } from '@testing-library/react';
 import { parsePairingCode } from '@shelftally/data/pairing/pairingCode';
 
 import { decodeBarcode } from '../../../../test/decodeBarcode';
+import { createRecord } from '../../../../test/factories';
 import { pairTestDevice } from '../../../../test/pairTestDevice';
 import {
   clickText,
@@ -47,4 +48,20 @@ it('names only the unfinished devices before an export', async () => {
   expect(banner.getAllByRole('link').map(link => link.textContent)).toEqual([
     expect.stringMatching(/^Cy, last heard /),
   ]);
+});
+
+it("corrects a device's keyed price, and keeps its description", async () => {
+  const device = await pairTestDevice(combiner);
+  await device.sendAddedItems('i1', 1, [
+    { code: '777', description: 'Lighter', unitPrice: 1_990_000 },
+  ]);
+  await device.sendInventory('i1', 10, [createRecord('777', 1)]);
+  const user = renderPage(combiner, 'board?area=A1&section=S1');
+  await clickText(user, 'Price…');
+  await submitDialog(user, { Price: '1.99', Reason: 'Mis-keyed' });
+  await screen.findAllByText('1.99');
+  expect(await combiner.listRows('matching-entries?search=777')).toMatchObject([
+    { description: 'Lighter', unitPrice: 19_900 },
+  ]);
+  expect(await combiner.listRows('warnings')).toEqual([]);
 });
