@@ -31,8 +31,8 @@ const LEADING_LETTER = /^\p{L}/u;
 
 const SECONDS_PER_DAY = 86_400;
 const UNIX_EPOCH_SERIAL_DATE = 25_569;
-/** Resolves a tenth of a second. */
-const SERIAL_DATE_DECIMALS = 6;
+/** Six decimals of a day resolve a tenth of a second. */
+const SERIAL_DATE_SCALE = 1_000_000;
 
 export function createCellFormatter(): CellFormatter {
   const sharedStrings: string[] = [];
@@ -83,9 +83,12 @@ function formatAmountCell(amount: Amount): string {
 function formatTimeCell(timestamp: number): string {
   const localSeconds =
     Math.floor(timestamp / 1000) - new Date(timestamp).getTimezoneOffset() * 60;
-  const serialDate = UNIX_EPOCH_SERIAL_DATE + localSeconds / SECONDS_PER_DAY;
+  // Rounds up, because LibreOffice truncates the seconds that it shows.
+  const scaledDate =
+    UNIX_EPOCH_SERIAL_DATE * SERIAL_DATE_SCALE +
+    Math.ceil((localSeconds * SERIAL_DATE_SCALE) / SECONDS_PER_DAY);
   return formatStyledCell(
-    serialDate.toFixed(SERIAL_DATE_DECIMALS),
+    String(scaledDate / SERIAL_DATE_SCALE),
     STYLE_INDEXES.time,
   );
 }

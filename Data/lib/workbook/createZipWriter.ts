@@ -9,8 +9,12 @@ export interface ChunkedText {
 }
 
 interface ZipWriter {
-  /** Compresses one chunk of `text` per step. */
-  addFile: (path: string, text: ChunkedText) => BatchJob<void>;
+  /** Writes one chunk of `text` per step. `isCompressed` defaults to true. */
+  addFile: (
+    path: string,
+    text: ChunkedText,
+    isCompressed?: boolean,
+  ) => BatchJob<void>;
   /** Returns the bytes of the archive, in consecutive parts. */
   finishArchive: () => Uint8Array[];
 }
@@ -30,8 +34,9 @@ export function createZipWriter(): ZipWriter {
     archiveChunks.push(chunk);
   });
   return {
-    *addFile(path, { chunks, chunkCount }) {
-      const file = new ZipDeflate(path, { level: 1 });
+    *addFile(path, { chunks, chunkCount }, isCompressed = true) {
+      // Level 0 is still DEFLATE: some readers reject a stored file with a data descriptor.
+      const file = new ZipDeflate(path, { level: isCompressed ? 1 : 0 });
       archive.add(file);
       let writtenCount = 0;
       for (const chunk of chunks) {

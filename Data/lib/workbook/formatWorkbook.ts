@@ -17,14 +17,15 @@ import {
 } from './totalsSheets';
 import type { Worksheet } from './worksheet';
 
-/** Returns the bytes of the count's .xlsx workbook, in consecutive parts. */
+/** Returns the bytes of the count's .xlsx workbook, in consecutive parts. See `formatXlsx` for `byteBudget`. */
 export function* formatWorkbook(
   source: ReportSource,
   localizer: Localizer,
+  byteBudget?: number,
 ): BatchJob<Uint8Array[]> {
   // Writing takes nearly all of the time, so it alone reports progress.
   const sheets = yield* scaleProgress(listSheets(source, localizer), 0, 0);
-  return yield* formatXlsx(sheets, source.catalog.currencyDecimals);
+  return yield* formatXlsx(sheets, source.catalog.currencyDecimals, byteBudget);
 }
 
 function* listSheets(

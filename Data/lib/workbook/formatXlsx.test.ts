@@ -48,6 +48,20 @@ it.each([null, ''])('keeps the position of a cell that holds %j', value => {
   expect(formatSheetXml([value])).toContain('<row r="2"><c/></row>');
 });
 
+it('compresses only the sheets that would exceed the byte budget', () => {
+  const sheets = ['A', 'B'].flatMap(name =>
+    createSheets(name, Array(1000).fill(name), createColumns()),
+  );
+  const archive = Buffer.concat(runToCompletion(formatXlsx(sheets, 2, 45_000)));
+  expect(archive.toString('latin1').match(/<row r="1001">/g)).toHaveLength(1);
+  expect(archive.length).toBeLessThan(50_000);
+  expect(unzipSync(new Uint8Array(archive))).toEqual(
+    unzipSync(
+      new Uint8Array(Buffer.concat(runToCompletion(formatXlsx(sheets, 2)))),
+    ),
+  );
+});
+
 it('reports progress that rises to 1', () => {
   const sheets = ['A', 'B'].flatMap(name =>
     createSheets(name, Array(300).fill(name), createColumns()),
@@ -57,12 +71,21 @@ it('reports progress that rises to 1', () => {
   expect(steps.at(-1)).toBe(1);
 });
 
-it('stores a time as local time', () => {
-  const [, serialDate] = /<row r="2">.*<v>(.*?)</.exec(
-    formatSheetXml([START_TIME], 'time'),
-  );
-  expect((serialDate % 1) * 24).toBeCloseTo(9.5);
-});
+it.each([
+  [0, 0],
+  [1900, 1],
+  [59_000, 59],
+])(
+  'stores the local time %d ms after 09:30 as second %d',
+  (offsetMs, expectedSecond) => {
+    const [, serialDate] = /<row r="2">.*<v>(.*?)</.exec(
+      formatSheetXml([START_TIME + offsetMs], 'time'),
+    );
+    expect(Math.floor((serialDate % 1) * 86_400) - 9.5 * 3600).toBe(
+      expectedSecond,
+    );
+  },
+);
 
 it('numbers rows consecutively across batches', () => {
   const rows = Array.from({ length: 2500 }, (_, index) => index + 2);

@@ -14,13 +14,21 @@ import {
 /** The sheets' share of the time. The shared strings take the rest. */
 const SHEETS_PROGRESS = 0.85;
 
+// The typical size of a cell in the file, with its share of the shared strings.
+const COMPRESSED_CELL_BYTES = 5;
+const UNCOMPRESSED_CELL_BYTES = 25;
+
 /**
  * Formats and compresses the sheets one batch of rows at a time. The workbook
  * libraries build a whole sheet in memory, which blocks for seconds.
+ *
+ * Without a JIT, compression takes most of the time, so a sheet is left
+ * uncompressed when the file's estimated size stays within `byteBudget`.
  */
 export function* formatXlsx(
   sheets: Worksheet[],
   currencyDecimals: number,
+  byteBudget = 0,
 ): BatchJob<Uint8Array[]> {
   const { addFile, finishArchive } = createZipWriter();
   const parts = createWorkbookParts(
@@ -33,12 +41,24 @@ export function* formatXlsx(
   }
 
   const cellFormatter = createCellFormatter();
-  const totalRowCount = sheets.reduce((sum, sheet) => sum + sheet.rowCount, 0);
+  const totalCellCount = sheets.reduce(
+    (sum, sheet) => sum + sheet.cellCount,
+    0,
+  );
+  let spareBytes = byteBudget - totalCellCount * COMPRESSED_CELL_BYTES;
   let progress = 0;
-  for (const [index, { rowCount, formatXml }] of sheets.entries()) {
+  for (const [index, { cellCount, formatXml }] of sheets.entries()) {
+    const extraBytes =
+      cellCount * (UNCOMPRESSED_CELL_BYTES - COMPRESSED_CELL_BYTES);
+    const isCompressed = extraBytes > spareBytes;
+    if (!isCompressed) spareBytes -= extraBytes;
+    const job = addFile(
+      getSheetPath(index),
+      formatXml(cellFormatter),
+      isCompressed,
+    );
     const startProgress = progress;
-    progress += (SHEETS_PROGRESS * rowCount) / totalRowCount;
-    const job = addFile(getSheetPath(index), formatXml(cellFormatter));
+    progress += (SHEETS_PROGRESS * cellCount) / totalCellCount;
     yield* scaleProgress(job, startProgress, progress);
   }
 

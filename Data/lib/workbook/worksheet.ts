@@ -21,7 +21,7 @@ export interface SheetColumn<Row> {
 
 export interface Worksheet {
   name: string;
-  rowCount: number;
+  cellCount: number;
   formatXml: (cellFormatter: CellFormatter) => ChunkedText;
 }
 
@@ -35,7 +35,7 @@ export function createSheets<Row>(
     const batches = splitIntoPages(sheetRows, ROWS_PER_CHUNK);
     return {
       name: index === 0 ? name : `${name} ${index + 1}`,
-      rowCount: sheetRows.length,
+      cellCount: sheetRows.length * columns.length,
       formatXml: cellFormatter => ({
         chunks: formatSheet(batches, columns, cellFormatter),
         chunkCount: batches.length + 2,

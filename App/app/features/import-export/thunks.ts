@@ -37,6 +37,9 @@ import { setReport } from './slice';
 /** About 100 pages. Android's renderer fails after 30 seconds. */
 export const MAX_DEVICE_LIST_LINES = 5000;
 
+/** Fits a mail limit of 20 MB after base64 encoding. */
+const WORKBOOK_BYTE_BUDGET = 12_000_000;
+
 export type ExportThunk = AppThunk<Promise<ExportResult>>;
 
 interface ExportRequest extends BatchOptions {
@@ -78,7 +81,8 @@ export function exportWorkbook(
       ...batchOptions,
       contentName: 'workbook',
       format: 'xlsx',
-      formatChunks: () => formatWorkbook(source, localizer),
+      formatChunks: () =>
+        formatWorkbook(source, localizer, WORKBOOK_BYTE_BUDGET),
     });
     return dispatch(recordCompleteExport(shareFile));
   };
