@@ -113,12 +113,13 @@ describe('exportInventory', () => {
 });
 
 it.each([
-  ['workbook', 'current', exportWorkbook],
-  ['report', 'never', exportReport],
+  ['workbook', 'current', exportWorkbook, true],
+  ['workbook that the trial truncates', 'never', exportWorkbook, false],
+  ['report', 'never', exportReport, true],
 ])(
   'leaves the export status after a %s as %s',
-  async (_name, expectedStatus, exportFile) => {
-    const { store } = await createTestStore(DATASET);
+  async (_name, expectedStatus, exportFile, isUnlocked) => {
+    const { store } = await createTestStore({ ...DATASET, isUnlocked });
     await store.dispatch(exportFile(englishLocalizer));
     expect(selectExportStatus(store.getState())).toBe(expectedStatus);
   },
@@ -164,6 +165,7 @@ describe("the report's details", () => {
     valuationDate: '2026-12-31',
     paperSize: 'a4',
     listBasis: 'cost',
+    language: 'en',
   };
 
   it('survive a restart', async () => {
