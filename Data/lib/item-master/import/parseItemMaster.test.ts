@@ -148,6 +148,12 @@ describe('file layout', () => {
     ).toEqual({ 1: 200 });
   });
 
+  it('skips a total row that has a note', () => {
+    expect(
+      importCsv([`${HEADER},Note`, '1,Milk,2,', 'Total,,2,checked']).prices,
+    ).toEqual({ 1: 200 });
+  });
+
   it('loads products named Total', () => {
     expect(
       importCsv([HEADER, '1,Total,4', 'TOTAL,Yoghurt,2']).loadedCount,

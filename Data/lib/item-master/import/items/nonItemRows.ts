@@ -1,7 +1,7 @@
 import { createMessage } from '../../../i18n/message';
 import { InputError } from '../../../InputError';
 import { isNumberText } from '../../../tables/parseNumber';
-import { listFilledCells, type Row } from '../../../tables/row';
+import { isBlankCell, listFilledCells, type Row } from '../../../tables/row';
 import { isNumberOrFormula } from '../cleanCell';
 import { matchColumnName } from '../columns/columnNames';
 import { isNamedHeader, MIN_COLUMN_COUNT } from '../columns/findHeader';
@@ -29,10 +29,12 @@ export function isTotalCode(cell: string): boolean {
   return (cell < '0' || cell >= ':') && TOTAL_CODE_PATTERN.test(cell);
 }
 
-/** A total row has its label, as the code or first, and otherwise only figures. */
+/** A total row has "Total" as its code and no description, or a label and otherwise only figures. */
 export function isTotalRow({ cells }: Row, columns: ColumnMapping): boolean {
   const filledCells = listFilledCells(cells);
   const codeCell = getCodeCell(cells, columns);
+  const hasDescription = !isBlankCell(cells[columns.description ?? -1]);
+  if (!hasDescription && TOTAL_LABEL_PATTERN.test(codeCell.trim())) return true;
   const label = isTotalCode(codeCell) ? codeCell : (filledCells[0] ?? '');
   // Without a description column the codes are names, such as "Colgate Total".
   const hasTotalLabel =
