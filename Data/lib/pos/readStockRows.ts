@@ -47,7 +47,7 @@ export function* readStockRows(
   const markerIndex = trackingIndex < 0 ? quantityIndex : trackingIndex;
 
   let headerText: string | null = null;
-  let lastNamedRow: StockRow | undefined;
+  let parentRow: StockRow | undefined;
   const allRows: StockRow[] = [];
   yield* forEachPosRow(table, (row, getText) => {
     const { line, cells } = row;
@@ -56,7 +56,7 @@ export function* readStockRows(
 
     const isContinuation =
       parentNameIndex >= 0 && isBlankCell(cells[parentNameIndex]);
-    const parentRow = isContinuation ? lastNamedRow : undefined;
+    if (!isContinuation) parentRow = undefined;
     const codes = codeIndexes.flatMap(index => splitCodes(cells[index] ?? ''));
     if (codes.length > 0) {
       allRows.push({
@@ -70,7 +70,7 @@ export function* readStockRows(
         parentRow,
         getText,
       });
-      if (!isContinuation) lastNamedRow = allRows.at(-1);
+      if (!isContinuation) parentRow = allRows.at(-1);
     } else if (parentRow && isComponentRow(row, quantityIndex)) {
       (parentRow.componentTexts ??= []).push(getText());
     }

@@ -11,6 +11,7 @@ export const DATASET = {
     createItem({ code: 'RICE' }),
   ],
 };
+export const COUNTED_IN_FULL = { countedDepartments: [''] };
 export const FIRST_TWO_COLUMNS = { codeColumn: '0', quantityColumn: '1' };
 export const SQUARE_HEADER =
   'Item Name,SKU,GTIN,Current Quantity Main,New Quantity Main';

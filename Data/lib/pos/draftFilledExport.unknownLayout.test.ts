@@ -1,0 +1,113 @@
+import { createEntry } from '../../test/factories';
+import {
+  BARCODE,
+  COUNTED_IN_FULL,
+  draftFile,
+  fillLines,
+  FIRST_TWO_COLUMNS,
+  getOpenQuestion,
+} from './test/fillExport';
+
+describe('an unknown layout', () => {
+  const text = 'Stock list\n\nArtikel;Bestand;Name\nOATS;3;Hafer';
+
+  it('asks for the code column', () => {
+    expect(getOpenQuestion(text)).toEqual([
+      'codeColumn',
+      'Artikel',
+      'Bestand',
+      'Name',
+    ]);
+  });
+
+  it('offers no code, name, price or cost as the quantity column', () => {
+    expect(
+      getOpenQuestion(
+        'Key,Barcode,Name,Price,Cost,Stock,Counted\nOATS,,,,,,1',
+        {
+          codeColumn: '0',
+          quantityColumn: '3',
+        },
+      ),
+    ).toEqual(['quantityColumn', 'Stock', 'Counted']);
+  });
+
+  it('keeps a header whose quantity column is named by a date', () => {
+    expect(fillLines(['SKU,31.12.2027', 'OATS,3'], FIRST_TWO_COLUMNS)).toEqual([
+      'SKU,31.12.2027',
+      'OATS,7',
+    ]);
+  });
+
+  it('finds a row by one of the barcodes in its cell', () => {
+    const cell = `96385074|${BARCODE}`;
+    expect(
+      fillLines(['Barcode,Stock', `${cell},3`], FIRST_TWO_COLUMNS)[1],
+    ).toBe(`${cell},7`);
+  });
+
+  it('does not copy a first row of data as the header', () => {
+    expect(fillLines(['RICE;9 kg', 'OATS;3'], FIRST_TWO_COLUMNS)).toEqual([
+      'OATS;7',
+    ]);
+  });
+
+  it('keeps a header that has an unnamed column', () => {
+    const header = 'Code,Stock,,Name';
+    expect(fillLines([header, 'OATS,3,kg,Oats'], FIRST_TWO_COLUMNS)).toEqual([
+      header,
+      'OATS,7,kg,Oats',
+    ]);
+  });
+
+  it('fills in every location when they are in one store', () => {
+    const lines = ['Code,Stock,Location', 'OATS,1,A1', 'RICE,2,B4'];
+    const { options } = draftFile(
+      lines.join('\n'),
+      FIRST_TWO_COLUMNS,
+    ).questions.at(-1);
+    const selections = { ...FIRST_TWO_COLUMNS, location: options[0].value };
+    expect(fillLines(lines, selections, COUNTED_IN_FULL)).toEqual([
+      lines[0],
+      'OATS,7,A1',
+      'RICE,0,B4',
+    ]);
+  });
+
+  it('takes more than 50 locations as shelves when no code repeats', () => {
+    const rows = Array.from(
+      { length: 51 },
+      (_, index) => `ITEM${index},1,A${index}`,
+    );
+    expect(
+      getOpenQuestion(
+        ['Code,Stock,Location', ...rows].join('\n'),
+        FIRST_TWO_COLUMNS,
+      ),
+    ).toBeNull();
+  });
+
+  it('lists, and does not zero, an uncounted item that has several rows', () => {
+    expect(
+      draftFile(
+        'Code,Stock,Sklep\nRICE,1,North\nRICE,2,South',
+        FIRST_TWO_COLUMNS,
+        COUNTED_IN_FULL,
+      ).file,
+    ).toMatchObject({
+      rowCount: 0,
+      ambiguousLines: [{ code: 'RICE', quantity: 0 }],
+    });
+  });
+
+  it('quotes a decimal comma between commas', () => {
+    const entries = [createEntry({ quantity: 1.5 })];
+    expect(
+      fillLines(
+        ['Code,Stock', 'OATS,3'],
+        { ...FIRST_TWO_COLUMNS, decimalSeparator: ',' },
+        { entries },
+      )[1],
+    ).toBe('OATS,"1,5"');
+  });
+});
