@@ -15,18 +15,16 @@ export type CellValue = string | number | Amount | null;
 export type CellKind = 'text' | 'figure' | 'price' | 'time';
 
 /**
- * Formats the cells of one workbook. The export's time is proportional to the
- * length of the XML, so a cell has no optional attribute: its position in the row
- * implies its reference (ECMA-376 Part 1, section 18.3.1.4).
+ * Formats the cells of one workbook. `reference`, such as `B7`, is optional in
+ * ECMA-376, but some viewers show no cell that lacks it.
  */
 export interface CellFormatter {
-  formatCell: (value: CellValue, kind: CellKind) => string;
-  formatHeaderCell: (text: string, kind: CellKind) => string;
+  formatCell: (value: CellValue, kind: CellKind, reference: string) => string;
+  formatHeaderCell: (text: string, kind: CellKind, reference: string) => string;
   /** The texts that the cells formatted so far refer to, by index. */
   sharedStrings: readonly string[];
 }
 
-const EMPTY_CELL = '<c/>';
 const LEADING_LETTER = /^\p{L}/u;
 
 const SECONDS_PER_DAY = 86_400;
@@ -38,9 +36,9 @@ export function createCellFormatter(): CellFormatter {
   const sharedStrings: string[] = [];
 
   function addTextCell(text: string, styleIndex?: number): string {
-    if (text === '') return EMPTY_CELL;
+    if (text === '') return '';
     const style = styleIndex === undefined ? '' : ` s="${styleIndex}"`;
-    return `<c${style} t="s"><v>${sharedStrings.push(text) - 1}</v></c>`;
+    return `${style} t="s"><v>${sharedStrings.push(text) - 1}</v></c>`;
   }
 
   // Without the Text style, editing a cell would convert `0123` or `=1+1`.
@@ -53,22 +51,30 @@ export function createCellFormatter(): CellFormatter {
     formatStyledCell(formatPlainPrice(price), STYLE_INDEXES.price),
   );
 
+  function formatContent(value: CellValue, kind: CellKind): string {
+    if (value === null) return '';
+    if (typeof value === 'string') return formatTextCell(value);
+    if (typeof value === 'bigint') return formatAmountCell(value);
+    if (kind === 'price') return formatPriceCell(value);
+    if (kind === 'time') return formatTimeCell(value);
+    return `><v>${value}</v></c>`;
+  }
+
   return {
     sharedStrings,
-    formatCell(value, kind) {
-      if (value === null) return EMPTY_CELL;
-      if (typeof value === 'string') return formatTextCell(value);
-      if (typeof value === 'bigint') return formatAmountCell(value);
-      if (kind === 'price') return formatPriceCell(value);
-      if (kind === 'time') return formatTimeCell(value);
-      return `<c><v>${value}</v></c>`;
+    formatCell: (value, kind, reference) =>
+      prependReference(reference, formatContent(value, kind)),
+    formatHeaderCell(text, kind, reference) {
+      const styleIndex =
+        kind === 'text' ? STYLE_INDEXES.textHeader : STYLE_INDEXES.figureHeader;
+      return prependReference(reference, addTextCell(text, styleIndex));
     },
-    formatHeaderCell: (text, kind) =>
-      addTextCell(
-        text,
-        kind === 'text' ? STYLE_INDEXES.textHeader : STYLE_INDEXES.figureHeader,
-      ),
   };
+}
+
+/** `content` is the rest of the `c` element, which is empty for a cell with no value. */
+function prependReference(reference: string, content: string): string {
+  return content && `<c r="${reference}"${content}`;
 }
 
 /** Only the display is rounded, so that a column of costs sums to the total. */
@@ -94,5 +100,5 @@ function formatTimeCell(timestamp: number): string {
 }
 
 function formatStyledCell(digits: string, styleIndex: number): string {
-  return `<c s="${styleIndex}"><v>${digits}</v></c>`;
+  return ` s="${styleIndex}"><v>${digits}</v></c>`;
 }

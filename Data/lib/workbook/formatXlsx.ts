@@ -15,8 +15,8 @@ import {
 const SHEETS_PROGRESS = 0.85;
 
 // The typical size of a cell in the file, with its share of the shared strings.
-const COMPRESSED_CELL_BYTES = 5;
-const UNCOMPRESSED_CELL_BYTES = 25;
+const COMPRESSED_CELL_BYTES = 8;
+const UNCOMPRESSED_CELL_BYTES = 34;
 
 /**
  * Formats and compresses the sheets one batch of rows at a time. The workbook

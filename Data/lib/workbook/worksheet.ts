@@ -9,6 +9,7 @@ const MAX_ROWS_PER_SHEET = 1_048_575;
 const ROWS_PER_CHUNK = 120;
 const DEFAULT_COLUMN_WIDTH = 14;
 const DIGITS_PER_EM = 2;
+const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 export interface SheetColumn<Row> {
   header: string;
@@ -49,23 +50,21 @@ function* formatSheet<Row>(
   columns: SheetColumn<Row>[],
   { formatCell, formatHeaderCell }: CellFormatter,
 ): Generator<string> {
-  let rowNumber = 0;
-
-  function joinCells(cells: string[]): string {
-    rowNumber += 1;
-    return `<row r="${rowNumber}">${cells.join('')}</row>`;
-  }
+  let rowNumber = 1;
 
   function formatRow(row: Row): string {
-    return joinCells(
-      columns.map(({ kind, getValue }) => formatCell(getValue(row), kind)),
+    rowNumber += 1;
+    const digits = String(rowNumber);
+    const cells = columns.map(({ kind, getValue }, index) =>
+      formatCell(getValue(row), kind, COLUMN_LETTERS[index] + digits),
     );
+    return `<row r="${digits}">${cells.join('')}</row>`;
   }
 
-  yield (
-    formatSheetStart(columns) +
-    joinCells(columns.map(({ header, kind }) => formatHeaderCell(header, kind)))
+  const headerCells = columns.map(({ header, kind }, index) =>
+    formatHeaderCell(header, kind, `${COLUMN_LETTERS[index]}1`),
   );
+  yield `${formatSheetStart(columns)}<row r="1">${headerCells.join('')}</row>`;
   for (const batch of batches) yield batch.map(formatRow).join('');
   yield '</sheetData><pageSetup orientation="landscape" fitToHeight="0"/></worksheet>';
 }
