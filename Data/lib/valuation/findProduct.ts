@@ -82,8 +82,16 @@ function createAddedProduct(catalog: Catalog, item: AddedItem): Product {
   };
 }
 
-function getDepartmentKey(catalog: Catalog, number: number): DepartmentKey {
-  return catalog.departmentNamesByNumber.get(number) ?? number;
+/** A number that is not in the list stands for the master's department with that number as its name. */
+export function getDepartmentKey(
+  catalog: Catalog,
+  number: number,
+): string | number {
+  return (
+    catalog.departmentNamesByNumber.get(number) ??
+    getMasterDepartments(catalog.master).get(String(number)) ??
+    number
+  );
 }
 
 function createPriceLineProduct(

@@ -23,8 +23,9 @@ export function PriceDepartmentBar(): ReactElement | null {
       <AppText
         isCompact
         aria-live="polite"
-        variant="headline"
-        ellipsizeMode="middle"
+        variant="recordTitle"
+        adjustsFontSizeToFit
+        numberOfLines={2}
         style={styles.title}
       >
         {name === undefined
@@ -47,5 +48,5 @@ const styles = StyleSheet.create({
     paddingRight: 4,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  title: { flex: 1 },
+  title: { flex: 1, fontWeight: '600' },
 });
