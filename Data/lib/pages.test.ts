@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 
-import { appendRow, takeFirstRows, takeLastRows } from './pages';
+import {
+  appendRow,
+  getEarlierPages,
+  listChangedIndexes,
+  replacePage,
+  takeFirstRows,
+  takeLastRows,
+} from './pages';
 
 const pagesArbitrary = fc.array(fc.array(fc.integer()));
 
@@ -39,6 +46,28 @@ it('takes the last rows as a reversed flat list would', () => {
       expect(takeLastRows(pages, limit)).toEqual(
         pages.flat().reverse().slice(0, limit),
       );
+    }),
+  );
+});
+
+it('keeps the earlier pages by reference while only the last page changes', () => {
+  const pages = [[1, 2], [3]];
+  expect(getEarlierPages(appendRow(pages, 4, 2))).toBe(getEarlierPages(pages));
+});
+
+it('lists exactly the replaced and appended pages after any replacements', () => {
+  fc.assert(
+    fc.property(pagesArbitrary, fc.array(fc.nat(2)), (pages, offsets) => {
+      const replacedIndexes = new Set();
+      const nextPages = offsets.reduce((currentPages, offset) => {
+        const pageIndex = Math.max(0, currentPages.length - offset);
+        replacedIndexes.add(pageIndex);
+        return replacePage(currentPages, pageIndex, [offset]);
+      }, pages);
+      expect(new Set(listChangedIndexes(pages, nextPages))).toEqual(
+        replacedIndexes,
+      );
+      expect(getEarlierPages(nextPages)).toEqual(nextPages.slice(0, -1));
     }),
   );
 });

@@ -5,7 +5,13 @@
 export type Pages<Row> = readonly Page<Row>[];
 export type Page<Row> = readonly Row[];
 
+/** The most entries that a page holds. */
 export const ENTRIES_PER_PAGE = 200;
+
+/** A scan writes the whole last page, so a count starts a new one at this size. */
+export const ENTRIES_PER_NEW_PAGE = 100;
+
+const earlierPagesCache = new WeakMap<Pages<unknown>, Pages<unknown>>();
 
 /** Immer walks every row of a new array unless the array is frozen. */
 export function freezePages<Row>(pages: Page<Row>[]): Pages<Row> {
@@ -23,6 +29,17 @@ export function splitIntoPages<Row>(
   return freezePages(pages);
 }
 
+/**
+ * Returns every page but the last. The result keeps its reference while only the
+ * last page is replaced, so a scan need not compare the others.
+ */
+export function getEarlierPages<Row>(pages: Pages<Row>): Pages<Row> {
+  if (!earlierPagesCache.has(pages)) {
+    earlierPagesCache.set(pages, pages.slice(0, -1));
+  }
+  return earlierPagesCache.get(pages) as Pages<Row>;
+}
+
 export function replacePage<Row>(
   pages: Pages<Row>,
   pageIndex: number,
@@ -30,6 +47,9 @@ export function replacePage<Row>(
 ): Pages<Row> {
   const nextPages = [...pages];
   nextPages[pageIndex] = Object.freeze(page);
+  if (pageIndex === pages.length - 1) {
+    earlierPagesCache.set(nextPages, getEarlierPages(pages));
+  }
   return Object.freeze(nextPages);
 }
 
@@ -74,21 +94,14 @@ export function listChangedIndexes(
   previousPages: Pages<unknown>,
   pages: Pages<unknown>,
 ): number[] {
+  const earlierPages = getEarlierPages(pages);
+  const startIndex =
+    earlierPages === getEarlierPages(previousPages) ? earlierPages.length : 0;
   const changedIndexes: number[] = [];
-  for (let pageIndex = 0; pageIndex < pages.length; pageIndex++) {
+  for (let pageIndex = startIndex; pageIndex < pages.length; pageIndex++) {
     if (pages[pageIndex] !== previousPages[pageIndex]) {
       changedIndexes.push(pageIndex);
     }
   }
   return changedIndexes;
-}
-
-export function arePagesIdentical(
-  first: Pages<unknown>,
-  second: Pages<unknown>,
-): boolean {
-  return (
-    first.length === second.length &&
-    listChangedIndexes(first, second).length === 0
-  );
 }

@@ -29,10 +29,12 @@ export function announceOutcomes(outcomes: Outcome[]): AppThunk<Promise<void>> {
     const state = getState();
     const level = getFeedbackLevel(outcomes, selectCatalog(state));
     const notice = createNotice(outcomes, level, state);
-    // An earlier error would seem to be about this line.
-    dispatch(
-      notice.messages.length > 0 ? showNotice(notice) : dismissErrorNotice(),
-    );
+    if (notice.messages.length > 0) {
+      dispatch(showNotice(notice));
+    } else if (state.notices.latestNotice?.level === 'error') {
+      // An earlier error would seem to be about this line.
+      dispatch(dismissErrorNotice());
+    }
 
     const isImmediate = level === 'error' || level === 'attention';
     if (isImmediate) scanFeedback.playFeedback(level);

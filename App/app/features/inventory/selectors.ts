@@ -1,4 +1,4 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 
 import {
   type CountingState,
@@ -10,8 +10,8 @@ import type { RejectedScan } from '@shelftally/data/counting/rejectedScan';
 import { getCurrencyRules } from '@shelftally/data/currency/currencyRules';
 import { applyTrialLimit } from '@shelftally/data/licence/trialLimit';
 import {
-  arePagesIdentical,
   countRows,
+  getEarlierPages,
   type Pages,
   takeLastRows,
 } from '@shelftally/data/pages';
@@ -72,15 +72,9 @@ export const selectCurrentLocation = createSelector(
   getCurrentLocation,
 );
 
-/** Every page but the last. A scan changes only the last, so this keeps its reference. */
-const selectEarlierPages = createSelector(
-  [selectEntryPages],
-  pages => pages.slice(0, -1),
-  {
-    memoize: lruMemoize,
-    memoizeOptions: { resultEqualityCheck: arePagesIdentical },
-  },
-);
+function selectEarlierPages(state: RootState): Pages<Entry> {
+  return getEarlierPages(state.inventory.pages);
+}
 
 const selectEarlierSectionTotals = createSelector(
   [selectEarlierPages, selectCatalog, selectCurrentLocation],

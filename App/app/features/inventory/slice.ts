@@ -21,7 +21,7 @@ import {
 import type { LocationScope } from '@shelftally/data/locations/locationScope';
 import {
   appendRow,
-  ENTRIES_PER_PAGE,
+  ENTRIES_PER_NEW_PAGE,
   type Pages,
   takeLastRows,
 } from '@shelftally/data/pages';
@@ -116,7 +116,9 @@ export const inventorySlice = createSlice({
   initialState,
   reducers: {
     addEntry: (state, { payload: entry }: PayloadAction<Entry>) =>
-      transformPages(state, pages => appendRow(pages, entry, ENTRIES_PER_PAGE)),
+      transformPages(state, pages =>
+        appendRow(pages, entry, ENTRIES_PER_NEW_PAGE),
+      ),
 
     editEntry: (
       state,
@@ -157,9 +159,10 @@ export const inventorySlice = createSlice({
       revision: state.revision + 1,
     }),
 
-    setCountingState: (state, action: PayloadAction<CountingState>) => {
-      state.counting = action.payload;
-    },
+    setCountingState: (state, action: PayloadAction<CountingState>) => ({
+      ...original(state),
+      counting: action.payload,
+    }),
 
     /** Dispatched when entries are moved or deleted by touch. */
     endKeypadAmendments: state => finishTouchChange(original(state)),
