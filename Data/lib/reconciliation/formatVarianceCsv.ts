@@ -6,6 +6,7 @@ import {
   formatCsvText,
 } from '../exports/csv';
 import { formatPages } from '../exports/formatPages';
+import { memoizeFormatter } from '../exports/memoizeFormatter';
 import { ENTRIES_PER_PAGE, splitIntoPages } from '../pages';
 import type { Catalog } from '../valuation/catalog';
 import { createItemProduct } from '../valuation/findProduct';
@@ -29,32 +30,28 @@ export function* formatVarianceCsv(
   const sortedRows = yield* sortByDifference(rows);
   const chunks = yield* formatPages(
     splitIntoPages(sortedRows, ENTRIES_PER_PAGE),
-    row => formatLine(row, catalog),
+    createLineFormatter(catalog),
   );
   return addByteOrderMark([HEADER, ...chunks]);
 }
 
-function formatLine(row: VarianceCsvRow, catalog: Catalog): string {
-  const { item } = row;
-  const cells = [
-    formatCsvText(item.code),
-    formatCsvText(item.description),
-    formatCsvText(item.department ?? ''),
-    formatCsvPrice(createItemProduct(catalog, item).unitPrice),
-    roundQuantity(row.countedQuantity),
-    item.onHandQuantity,
-    ...formatResultCells(row, catalog),
-  ];
-  return `${cells.join(',')}\r\n`;
+function createLineFormatter(
+  catalog: Catalog,
+): (row: VarianceCsvRow) => string {
+  const formatDepartment = memoizeFormatter(formatCsvText);
+  const formatPrice = memoizeFormatter(formatCsvPrice);
+  return row => {
+    const { item } = row;
+    const { unitPrice } = createItemProduct(catalog, item);
+    const itemCells = `${formatCsvText(item.code)},${formatCsvText(item.description)},${formatDepartment(item.department ?? '')},${formatPrice(unitPrice)}`;
+    return `${itemCells},${roundQuantity(row.countedQuantity)},${item.onHandQuantity},${formatResultCells(row, catalog)}\r\n`;
+  };
 }
 
-function formatResultCells(row: VarianceCsvRow, catalog: Catalog): string[] {
-  if (row.isPartial) return ['', '', '', 'Trial: later entries are left out'];
-
-  return [
-    String(row.quantityDifference),
-    formatCsvAmount(row.retailDifference, catalog),
-    formatCsvAmount(calculateCostDifference(catalog, row), catalog),
-    row.entryCount === 0 ? 'Not counted' : '',
-  ];
+function formatResultCells(row: VarianceCsvRow, catalog: Catalog): string {
+  if (row.isPartial) return ',,,Trial: later entries are left out';
+  const retail = formatCsvAmount(row.retailDifference, catalog);
+  const cost = formatCsvAmount(calculateCostDifference(catalog, row), catalog);
+  const note = row.entryCount === 0 ? 'Not counted' : '';
+  return `${row.quantityDifference},${retail},${cost},${note}`;
 }

@@ -12,20 +12,23 @@ export function* sortByDifference<Row extends VarianceRow>(
 ): BatchJob<Row[]> {
   const buckets = new Map<number, Row[]>();
   for (const page of splitIntoPages(rows, ENTRIES_PER_PAGE)) {
-    for (const row of page) {
+    page.forEach(row => {
       const magnitude = getMagnitude(row);
       const bucket = buckets.get(magnitude);
       if (bucket) bucket.push(row);
       else buckets.set(magnitude, [row]);
-    }
+    });
     yield 0;
   }
-  const sortedBuckets: Row[][] = [];
+  const sortedRows: Row[] = [];
   for (const magnitude of Float64Array.from(buckets.keys()).sort().reverse()) {
-    sortedBuckets.push(buckets.get(magnitude)?.sort(compareRows) ?? []);
+    buckets
+      .get(magnitude)
+      ?.sort(compareQuantities)
+      .forEach(row => sortedRows.push(row));
     yield 0;
   }
-  return sortedBuckets.flat();
+  return sortedRows;
 }
 
 /**
@@ -52,6 +55,12 @@ export function takeLargestDifferences(
 function compareRows(first: VarianceRow, second: VarianceRow): number {
   return (
     getMagnitude(second) - getMagnitude(first) ||
+    compareQuantities(first, second)
+  );
+}
+
+function compareQuantities(first: VarianceRow, second: VarianceRow): number {
+  return (
     Math.abs(second.quantityDifference) - Math.abs(first.quantityDifference)
   );
 }

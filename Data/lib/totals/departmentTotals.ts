@@ -2,9 +2,14 @@ import { sortNaturally } from '../locations/sortNaturally';
 import type { Pages } from '../pages';
 import type { CountRecord } from '../schema';
 import type { Catalog } from '../valuation/catalog';
-import type { DepartmentKey } from '../valuation/findProduct';
-import { valueEntry } from '../valuation/valueEntry';
-import { addToTotals, createEmptyTotals, type Totals } from './totals';
+import { type DepartmentKey, findProduct } from '../valuation/findProduct';
+import {
+  accumulateEntry,
+  createTotalsAccumulator,
+  getAccumulatedTotals,
+  type Totals,
+  type TotalsAccumulator,
+} from './totals';
 
 export interface DepartmentTotals extends Totals {
   department: DepartmentKey;
@@ -15,20 +20,24 @@ export function listDepartmentTotals(
   pages: Pages<CountRecord>,
   catalog: Catalog,
 ): DepartmentTotals[] {
-  const departments = new Map<DepartmentKey, DepartmentTotals>();
+  const accumulators = new Map<DepartmentKey, TotalsAccumulator>();
   for (const page of pages) {
-    page.forEach(record => {
-      const value = valueEntry(catalog, record);
-      const { department } = value.product;
-      let totals = departments.get(department);
-      if (!totals) {
-        totals = { ...createEmptyTotals(), department };
-        departments.set(department, totals);
+    page.forEach(({ code, quantity }) => {
+      const product = findProduct(catalog, code);
+      let accumulator = accumulators.get(product.department);
+      if (!accumulator) {
+        accumulator = createTotalsAccumulator();
+        accumulators.set(product.department, accumulator);
       }
-      addToTotals(totals, record.quantity, value);
+      accumulateEntry(accumulator, catalog, product, quantity);
     });
   }
-  return sortDepartments([...departments.values()]);
+  return sortDepartments(
+    Array.from(accumulators, ([department, accumulator]) => ({
+      ...getAccumulatedTotals(accumulator),
+      department,
+    })),
+  );
 }
 
 /** Sorts naturally, with the items of no department and then the unknown items last. */

@@ -1,7 +1,17 @@
 import type { CountRecord } from '../schema';
 import type { Catalog } from '../valuation/catalog';
-import { type Amount, roundQuantity } from '../valuation/money';
-import { type EntryValue, valueEntry } from '../valuation/valueEntry';
+import { findProduct, type Product } from '../valuation/findProduct';
+import {
+  type Amount,
+  convertToAmount,
+  roundQuantity,
+} from '../valuation/money';
+import { type EntryValue, valueProduct } from '../valuation/valueEntry';
+import {
+  createWholeUnitSum,
+  tryAddWholeUnits,
+  type WholeUnitSum,
+} from '../valuation/wholeUnitSum';
 
 export interface Totals {
   entryCount: number;
@@ -39,15 +49,63 @@ export function addToTotals(
   else totals.costAmount += costAmount;
 }
 
+/** Totals many entries faster than `addToTotals`, with the same result. */
+export interface TotalsAccumulator {
+  wholeUnitSum: WholeUnitSum;
+  otherTotals: Totals;
+}
+
+export function createTotalsAccumulator(): TotalsAccumulator {
+  return {
+    wholeUnitSum: createWholeUnitSum(),
+    otherTotals: createEmptyTotals(),
+  };
+}
+
+export function accumulateEntry(
+  accumulator: TotalsAccumulator,
+  catalog: Catalog,
+  product: Product,
+  quantity: number,
+): void {
+  if (tryAddWholeUnits(accumulator.wholeUnitSum, catalog, product, quantity)) {
+    return;
+  }
+  addToTotals(
+    accumulator.otherTotals,
+    quantity,
+    valueProduct(catalog, product, quantity),
+  );
+}
+
+export function getAccumulatedTotals({
+  wholeUnitSum,
+  otherTotals,
+}: TotalsAccumulator): Totals {
+  const { entryCount, uncostedEntryCount, quantity, retail, cost } =
+    wholeUnitSum;
+  return sumTotals([
+    otherTotals,
+    {
+      entryCount,
+      quantity,
+      retailAmount: convertToAmount(retail),
+      costAmount: convertToAmount(cost),
+      unpricedEntryCount: 0,
+      uncostedEntryCount,
+    },
+  ]);
+}
+
 export function calculateTotals(
   records: readonly CountRecord[],
   catalog: Catalog,
 ): Totals {
-  const totals = createEmptyTotals();
-  records.forEach(record =>
-    addToTotals(totals, record.quantity, valueEntry(catalog, record)),
+  const accumulator = createTotalsAccumulator();
+  records.forEach(({ code, quantity }) =>
+    accumulateEntry(accumulator, catalog, findProduct(catalog, code), quantity),
   );
-  return totals;
+  return getAccumulatedTotals(accumulator);
 }
 
 export function sumTotals(subtotals: readonly Totals[]): Totals {
