@@ -25,8 +25,11 @@ export type MatchKey = number | string;
 /** Applies `unwrapCode`, and removes letter case and leading zeros. */
 export function getMatchKey(code: string): MatchKey {
   const bareCode = unwrapCode(code);
-  if (!isNumeric(bareCode)) return bareCode.toUpperCase();
   const value = Number(bareCode);
+  // The first test spares most SKUs the slower pattern.
+  if (Number.isNaN(value) || !isNumeric(bareCode)) {
+    return bareCode.toUpperCase();
+  }
   return value <= Number.MAX_SAFE_INTEGER ? value : stripLeadingZeros(bareCode);
 }
 

@@ -1,7 +1,7 @@
 import { isPlainGtin, removeLastDigit } from '../codes/matchKeys';
 import { parseScaleLabel, type ScaleLabel } from '../codes/parseScaleLabel';
 import type { MasterItem } from '../schema';
-import { listMatchingItems } from './listMatchingItems';
+import { isBlankItem, listMatchingItems } from './listMatchingItems';
 import { listItemCodes, type MasterIndex } from './masterIndex';
 
 export interface LabelMatch {
@@ -31,7 +31,7 @@ export function findListedItem(
   const value = Number(code);
   const listed = itemsByKey.getRows(value || code);
   if (listed) {
-    if ('code' in listed && listed.code === code && listed.description) {
+    if ('code' in listed && listed.code === code && !isBlankItem(listed)) {
       return listed;
     }
   } else if (master.metadata.omitsCheckDigits && isPlainGtin(code, value)) {

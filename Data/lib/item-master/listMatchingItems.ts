@@ -55,7 +55,7 @@ function preferItems(
   return preferredItems.length > 0 ? preferredItems : items;
 }
 
-function isBlankItem({ description, unitPrice }: MasterItem): boolean {
+export function isBlankItem({ description, unitPrice }: MasterItem): boolean {
   return !unitPrice && description === '';
 }
 

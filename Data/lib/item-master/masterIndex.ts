@@ -1,24 +1,32 @@
 import { weakMapMemoize } from 'reselect';
 
+import { type BatchJob, runToCompletion } from '../batchJob';
 import { MatchKeyIndex } from '../codes/MatchKeyIndex';
 import { getMatchKey } from '../codes/matchKeys';
 import type { Pages } from '../pages';
 import type { ItemMaster, MasterItem } from '../schema';
 
-/** An item master, indexed by code, with the patterns of its scale labels. */
-export interface MasterIndex {
-  master: ItemMaster;
-  labelPatterns: readonly string[];
+interface CodeIndex {
   /** Keyed by the `getMatchKey` of each of an item's codes. */
   itemsByKey: MatchKeyIndex<MasterItem>;
   packItems: readonly MasterItem[];
+}
+
+/** An item master, indexed by code, with the patterns of its scale labels. */
+export interface MasterIndex extends CodeIndex {
+  master: ItemMaster;
+  labelPatterns: readonly string[];
 }
 
 export function createMasterIndex(
   master: ItemMaster,
   labelPatterns: readonly string[],
 ): MasterIndex {
-  return { master, labelPatterns, ...getCodeIndex(master.pages) };
+  return {
+    master,
+    labelPatterns,
+    ...runToCompletion(buildCodeIndex(master.pages)),
+  };
 }
 
 export function isMasterLoaded(masterIndex: MasterIndex): boolean {
@@ -52,10 +60,16 @@ export function hasExactCode(
     .some(item => listItemCodes(item).includes(code));
 }
 
-const getCodeIndex = weakMapMemoize((pages: Pages<MasterItem>) => {
+const codeIndexCache = new WeakMap<Pages<MasterItem>, CodeIndex>();
+
+/** Memoized by `pages`, so an import can run it in batches before the master is used. */
+export function* buildCodeIndex(pages: Pages<MasterItem>): BatchJob<CodeIndex> {
+  const cachedIndex = codeIndexCache.get(pages);
+  if (cachedIndex) return cachedIndex;
+
   const itemsByKey = new MatchKeyIndex<MasterItem>(countCodes(pages));
   const packItems: MasterItem[] = [];
-  for (const page of pages) {
+  for (const [pageIndex, page] of pages.entries()) {
     page.forEach(item => {
       itemsByKey.addRow(getMatchKey(item.code), item);
       if (item.pack) packItems.push(item);
@@ -64,9 +78,12 @@ const getCodeIndex = weakMapMemoize((pages: Pages<MasterItem>) => {
         itemsByKey.addRow(getMatchKey(code), item);
       }
     });
+    yield (pageIndex + 1) / pages.length;
   }
-  return { itemsByKey, packItems };
-});
+  const codeIndex = { itemsByKey, packItems };
+  codeIndexCache.set(pages, codeIndex);
+  return codeIndex;
+}
 
 function countCodes(pages: Pages<MasterItem>): number {
   return pages.reduce(

@@ -2,10 +2,12 @@ import {
   createItemMaster,
   type MasterImport,
 } from '@shelftally/data/item-master/import/masterImport';
+import { buildCodeIndex } from '@shelftally/data/item-master/masterIndex';
 
 import { questionExportedCount } from '@app/features/inventory/thunks';
 import { selectItemMaster } from '@app/features/item-master/selectors';
 import { replaceItemMaster } from '@app/features/item-master/slice';
+import { runInBatches } from '@app/jobs/runInBatches';
 import type { AppThunk } from '@app/redux/store';
 
 import { rememberColumnLayout } from './slice';
@@ -16,6 +18,7 @@ export function commitMasterImport(
   fileName: string,
 ): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services, waitForCommit }) => {
+    await runInBatches(buildCodeIndex(masterImport.pages));
     const previousMaster = selectItemMaster(getState());
     dispatch(
       replaceItemMaster(createItemMaster(masterImport, fileName, Date.now())),
