@@ -41,10 +41,20 @@ function* encodeChunks(
   chunks: readonly (string | Uint8Array)[],
 ): Generator<string> {
   const encoder = new TextEncoder();
+  // Each write opens the file on a native thread, so small chunks share one.
+  const buffer = new Uint8Array(WRITE_CHUNK_BYTES);
+  let byteCount = 0;
   for (const chunk of chunks) {
-    const bytes = typeof chunk === 'string' ? encoder.encode(chunk) : chunk;
-    for (let offset = 0; offset < bytes.length; offset += WRITE_CHUNK_BYTES) {
-      yield toBase64(bytes.subarray(offset, offset + WRITE_CHUNK_BYTES));
+    let bytes = typeof chunk === 'string' ? encoder.encode(chunk) : chunk;
+    while (byteCount + bytes.length >= buffer.length) {
+      const freeByteCount = buffer.length - byteCount;
+      buffer.set(bytes.subarray(0, freeByteCount), byteCount);
+      yield toBase64(buffer);
+      bytes = bytes.subarray(freeByteCount);
+      byteCount = 0;
     }
+    buffer.set(bytes, byteCount);
+    byteCount += bytes.length;
   }
+  if (byteCount > 0) yield toBase64(buffer.subarray(0, byteCount));
 }

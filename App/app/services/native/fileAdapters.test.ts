@@ -90,9 +90,21 @@ describe('createNativeFileExporter', () => {
     expect(files.get(EXPORT_PATH).equals(LARGE_CONTENT)).toBe(true);
   });
 
-  it.each([[['first']], [['first', 'second']]])(
-    'stops without sharing when aborted during the first write of %j',
-    async chunks => {
+  it('joins small chunks into few writes', async () => {
+    const chunks = Array.from({ length: 3000 }, (_, index) =>
+      `${index},緑茶\r\n`.repeat(10),
+    );
+    await shareChunks(chunks);
+    expect(fs.appendFile).toHaveBeenCalledTimes(2);
+    expect(files.get(EXPORT_PATH).toString()).toBe(chunks.join(''));
+  });
+
+  it.each([
+    ['the only', ['code']],
+    ['the first', [new Uint8Array(LARGE_CONTENT)]],
+  ])(
+    'stops without sharing when aborted during %s write',
+    async (_name, chunks) => {
       const controller = new AbortController();
       fs.appendFile.mockImplementation(async () => controller.abort());
       expect(await shareChunks(chunks, controller.signal)).toBe('cancelled');
