@@ -46,5 +46,12 @@ it('gives the time since the previous event to the first key of each event', () 
   lineBuffer.applyNativeText('5', 100, jest.fn());
   lineBuffer.applyNativeText('5012', 700, jest.fn());
   lineBuffer.applyNativeText('50123', 710, jest.fn());
-  expect(lineBuffer.getKeyIntervals()).toEqual([100, 600, 0, 0, 10]);
+  expect(lineBuffer.getKeyIntervals()).toEqual([100, 600, 0, 0, 10, 0]);
+});
+
+it('ends the intervals with the time before a submit event', () => {
+  const lineBuffer = createLineBuffer();
+  lineBuffer.applyNativeText('120', 500, jest.fn());
+  lineBuffer.applyNativeText('120', 650, jest.fn());
+  expect(lineBuffer.getKeyIntervals()).toEqual([500, 0, 0, 150]);
 });

@@ -25,7 +25,7 @@ export interface LineBuffer {
   setLine: (line: string) => void;
   /** Returns the line and empties it. */
   takeLine: () => string;
-  /** Returns the milliseconds before each character of the line. */
+  /** Returns the milliseconds before each character of the line, and before its Enter. */
   getKeyIntervals: () => number[];
   /** Calls `onLineBreak`, which takes the line, at each line break in the new text. */
   applyNativeText: (
@@ -45,6 +45,7 @@ export function createLineBuffer(): LineBuffer {
   let line = '';
   let nativeText = '';
   const keyIntervals: number[] = [];
+  let enterIntervalMs = 0;
   let lastTimestamp = 0;
 
   function updateLine(
@@ -85,9 +86,12 @@ export function createLineBuffer(): LineBuffer {
       keys,
       timestamp - lastTimestamp,
     );
+    // An interval of 0 means that the Enter shared its event with the keys.
+    enterIntervalMs = keys === '' ? Math.max(1, timestamp - lastTimestamp) : 0;
     lastTimestamp = timestamp;
     for (const laterLine of laterLines) {
       onLineBreak();
+      enterIntervalMs = 0;
       updateLine(0, laterLine, 0);
     }
     listeners.forEach(listener => listener(true));
@@ -105,7 +109,7 @@ export function createLineBuffer(): LineBuffer {
       setLine('');
       return completedLine;
     },
-    getKeyIntervals: () => [...keyIntervals],
+    getKeyIntervals: () => [...keyIntervals, enterIntervalMs],
     applyNativeText,
     resetNativeText: () => {
       nativeText = '';
