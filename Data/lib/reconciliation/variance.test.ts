@@ -47,6 +47,20 @@ describe('counted items', () => {
     },
   );
 
+  it('values a price label at its price, not at its rounded weight', () => {
+    const item = createItem({
+      code: '212345000000',
+      unitPrice: 109_900,
+      onHandQuantity: 0,
+    });
+    const entries = [createEntry({ code: '212345000749' })];
+    expect(
+      calculateRows([item], entries, { labelPatterns: ['2IIIIIPPPPPP'] }),
+    ).toMatchObject([
+      { quantityDifference: 0.682, retailDifference: 74_900_000n },
+    ]);
+  });
+
   it('counts the omitted entries by reason', () => {
     const catalog = createTestCatalog([OATS, createItem({ code: '4011' })]);
     const entries = ['999', '999', '4011', 'D5@2.49'].map(code =>

@@ -10,9 +10,9 @@ import {
 } from '../valuation/findProduct';
 import { type Amount, roundQuantity } from '../valuation/money';
 import {
-  calculateRetailAmount,
   getStockUnits,
   valueProduct,
+  valueUnits,
 } from '../valuation/valueEntry';
 import { findOnHandItem, type OnHandItem } from './onHandItems';
 
@@ -190,19 +190,12 @@ export function createVarianceRow(
   countedQuantity: number,
   itemProduct: Product = createItemProduct(catalog, item),
 ): VarianceRow {
-  const quantityDifference = roundQuantity(
-    countedQuantity - item.onHandQuantity,
-  );
-  const retailDifference = calculateRetailAmount(
-    catalog,
-    itemProduct,
-    quantityDifference,
-  );
+  const unitCount = countedQuantity - item.onHandQuantity;
   return {
     item,
     entryCount,
     countedQuantity,
-    quantityDifference,
-    retailDifference,
+    quantityDifference: roundQuantity(unitCount),
+    retailDifference: valueUnits(catalog, itemProduct, unitCount),
   };
 }

@@ -8,6 +8,7 @@ import {
   multiplyPrice,
   type Price,
   roundAmount,
+  roundQuantity,
 } from './money';
 
 export interface EntryValue {
@@ -21,6 +22,9 @@ export interface EntryValue {
 }
 
 const BASIS_POINTS = 10_000n;
+
+/** The binary error of a sum of quantities. */
+const MAX_SUM_ERROR = 1e-7;
 
 /** Values an entry. Every total, view, export and report gets its figures here. */
 export function valueEntry(
@@ -53,6 +57,22 @@ export function calculateRetailAmount(
   if (unitPrice === null) return null;
   const amount = multiplyPrice(unitPrice, quantity);
   return quantity % 1 === 0 ? amount : roundAmount(amount, currencyDecimals);
+}
+
+/** Values a sum of `unitCount`s. Those of price labels can have any number of decimals. */
+export function valueUnits(
+  catalog: Catalog,
+  product: Product,
+  unitCount: number,
+): Amount | null {
+  const quantity = roundQuantity(unitCount);
+  return product.unitPrice === null ||
+    Math.abs(unitCount - quantity) < MAX_SUM_ERROR
+    ? calculateRetailAmount(catalog, product, quantity)
+    : roundAmount(
+        convertToThousandths(product.unitPrice * unitCount),
+        catalog.currencyDecimals,
+      );
 }
 
 function calculateCost(
