@@ -15,6 +15,22 @@ import { openAppStore } from './openAppStore';
 import { quarantineDamagedValues } from './persistence/quarantineDamagedValues';
 import { createAppStore } from './store';
 
+it('leaves a stored page of 200 entries unchanged, and starts a new one', async () => {
+  const { services } = await createTestStore({ entries: createEntries(1) });
+  const pageText = JSON.stringify(createEntries(200));
+  const keyValueStore = createFakeKeyValueStore(
+    new Map(services.keyValueStore.values).set('inventory/page/0/0', pageText),
+  );
+  await dispatchLine(
+    await createAppStore(createFakeServices({ keyValueStore })),
+    'LATER',
+  );
+  expect(keyValueStore.values.get('inventory/page/0/0')).toBe(pageText);
+  expect(listEntries(await reopenStore(keyValueStore.values))).toHaveLength(
+    201,
+  );
+});
+
 describe('after continuing without the newest page', () => {
   async function reopenWithoutNewestPage() {
     const { store, services } = await createTestStore({
@@ -22,7 +38,7 @@ describe('after continuing without the newest page', () => {
     });
     await dispatchLine(store, 'LOST');
     const keyValueStore = createFakeKeyValueStore(
-      new Map(services.keyValueStore.values).set('inventory/page/0/1', '[{'),
+      new Map(services.keyValueStore.values).set('inventory/page/0/2', '[{'),
     );
     const nextServices = createFakeServices({ keyValueStore });
     await createAppStore(nextServices).catch(error =>

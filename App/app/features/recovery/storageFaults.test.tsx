@@ -26,7 +26,7 @@ import { listEntries } from '../../../test/storeHelpers';
 const CODE = '012345678905';
 const ITEMS = [{ code: 'UNCOUNTED', description: 'Oats' }];
 
-/** Returns unopened services whose storage holds 203 entries on two pages. */
+/** Returns unopened services whose storage holds 203 entries on three pages. */
 async function createServicesWithCount() {
   const { services } = await createTestStore({
     entries: createEntries(203),
@@ -104,7 +104,7 @@ it('opens the count on Retry after a failed read', async () => {
 
 it('continues with the intact pages when the user accepts the damage', async () => {
   const services = await createServicesWithCount();
-  services.keyValueStore.values.delete('inventory/page/0/1');
+  services.keyValueStore.values.delete('inventory/page/0/2');
   await launchApp(services);
   await skipDamage();
   expect(queryRunningTotal(200)).toBeOnTheScreen();
