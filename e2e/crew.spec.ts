@@ -41,7 +41,7 @@ test("a crew leader combines two devices' counts without doubling", async ({
   await secondDevice.sendLines(MILK, '*10', '/', OTHER_OATS, '*2');
   await sendCount(secondDevice);
 
-  await page.goto(`${combiner.pageUrl}/#phones`);
+  await openScreen(page, 'Phones');
   for (const [deviceId, name] of [
     ['preview-phone-6', 'First count'],
     ['preview-phone-7', 'Recount'],

@@ -5,7 +5,8 @@ import { startCombiner } from '../packages/combiner/src/server/startCombiner';
 import { openDevice } from './openDevice';
 
 export const test = baseTest.extend({
-  combiner: async ({}, runTest, testInfo) => {
+  /** Starts a combiner, and opens its page in `page`. */
+  combiner: async ({ page }, runTest, testInfo) => {
     const combiner = await startCombiner({
       directory: testInfo.outputPath('Main Street'),
       uploadHost: '127.0.0.1',
@@ -13,6 +14,7 @@ export const test = baseTest.extend({
       pagePort: 0,
       pageDirectory: await buildPage(testInfo.outputPath('page')),
     });
+    await page.goto(combiner.pageUrl);
     await runTest(combiner);
     await combiner.stop();
   },

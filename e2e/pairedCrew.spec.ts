@@ -68,8 +68,8 @@ test('three joined devices count a planned store with nobody tapping Send', asyn
 }) => {
   test.slow();
   const getTile = name => page.getByRole('link', { name });
-  await page.goto(combiner.pageUrl);
   const pairingCode = await prepareVisit(page);
+  expect(pairingCode).toContain(String(combiner.uploadAddress.port));
   const ana = await openPairedDevice(context, 11, 'Ana', pairingCode);
   const ben = await openPairedDevice(context, 12, 'Ben', pairingCode);
   const cy = await openPairedDevice(context, 13, 'Cy', pairingCode);

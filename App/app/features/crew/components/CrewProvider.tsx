@@ -12,7 +12,7 @@ import {
   removePairingText,
 } from '@shelftally/data/pairing/pairingCode';
 
-import { PairingCodeContext } from '@app/components/ScanRouter/usePairingCodeFilter';
+import { PairingCodeContext } from '@app/components';
 import { rejectInterruptedLine } from '@app/features/inventory/thunks';
 import { announceNotice } from '@app/features/notices/thunks';
 import { selectIsPaired } from '@app/features/pairing/selectors';
