@@ -1,3 +1,4 @@
+import { buildCodeIndex } from '@shelftally/data/item-master/masterIndex';
 import { freezePages } from '@shelftally/data/pages';
 import type { VisitSettings } from '@shelftally/data/pairing/countingRules';
 import { CrewError } from '@shelftally/data/pairing/CrewError';
@@ -14,6 +15,7 @@ import { mergeMembership } from '@app/features/pairing/slice';
 import { applyCurrency } from '@app/features/region/thunks';
 import { selectSettings } from '@app/features/settings/selectors';
 import { mergeSettings } from '@app/features/settings/slice';
+import { runInBatches } from '@app/jobs/runInBatches';
 import { isMasterItem } from '@app/redux/persistence/rowPredicates';
 import type { AppThunk } from '@app/redux/store';
 import type { CrewSession } from '@app/services/CrewClient';
@@ -61,8 +63,11 @@ async function fetchMaster(
     pages.push(rows as MasterItem[]);
     onProgress?.(pages.length / pageCount);
   }
+  const frozenPages = freezePages(pages);
+  // Otherwise the next scan would build the index in one block.
+  await runInBatches(buildCodeIndex(frozenPages));
   return {
-    pages: freezePages(pages),
+    pages: frozenPages,
     metadata: { ...metadata, receivedVersion: version },
   };
 }
