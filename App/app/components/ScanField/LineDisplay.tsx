@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useThemeColors } from '@app/theme/colors';
-
 import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
 import type { LineBuffer } from './lineBuffer';
@@ -15,10 +13,8 @@ interface Props {
 
 /** Draws the line. The native input is invisible, because its text accumulates. */
 export function LineDisplay(props: Props): ReactElement {
-  const colors = useThemeColors();
-
   return (
-    <View style={[styles.display, { backgroundColor: colors.surface }]}>
+    <View style={styles.display}>
       <Icon name="barcode-scan" color="green" />
       <LineText {...props} />
     </View>
@@ -31,6 +27,7 @@ function LineText({ lineBuffer, placeholder }: Props): ReactElement {
   return (
     <AppText
       isCompact
+      adjustsFontSizeToFit={line === ''}
       isCode={line !== ''}
       color={line === '' ? 'secondaryText' : 'text'}
       ellipsizeMode={line === '' ? 'tail' : 'head'}
@@ -48,7 +45,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
     paddingLeft: 12,
-    pointerEvents: 'none',
   },
   text: { flex: 1 },
 });

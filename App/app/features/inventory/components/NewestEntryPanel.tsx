@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { parsePriceLineCode } from '@shelftally/data/valuation/priceLine';
+
 import { AppText } from '@app/components';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppSelector, useFocusedSelector } from '@app/redux/hooks';
@@ -19,7 +21,12 @@ export function NewestEntryPanel(): ReactElement {
   if (!entry) {
     return (
       <View style={styles.panel}>
-        <AppText isCompact color="secondaryText">
+        <AppText
+          isCompact
+          numberOfLines={2}
+          color="secondaryText"
+          style={styles.emptyText}
+        >
           {t('inventory.panel.empty')}
         </AppText>
       </View>
@@ -64,7 +71,7 @@ export function NewestEntryPanel(): ReactElement {
             >
               {entry.code}
             </AppText>
-            {unitPrice !== null && (
+            {unitPrice !== null && !parsePriceLineCode(entry.code) && (
               <AppText
                 isCompact
                 isFigure
@@ -111,6 +118,7 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingHorizontal: 12,
   },
+  emptyText: { textAlign: 'center' },
   description: { flex: 1, gap: 2 },
   details: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
   code: { flexShrink: 1 },

@@ -23,6 +23,7 @@ export function PreviousItemSwitch(): ReactElement {
         onChange={value => dispatch(setPreviousItemOn(value))}
       >
         <AppText
+          adjustsFontSizeToFit
           isCompact
           aria-hidden
           numberOfLines={2}
