@@ -4,12 +4,20 @@ import { describeImportOption } from '@shelftally/data/item-master/import/descri
 import {
   type ImportOptions,
   MASTER_FIELDS,
+  type MasterField,
   type OptionName,
 } from '@shelftally/data/item-master/import/importOptions';
 import type { ImportSetup } from '@shelftally/data/item-master/import/masterImport';
 
 import { RowGroup, SwitchRow, ValueRow } from '@app/components';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
+
+const SECONDARY_FIELDS: MasterField[] = [
+  'unit',
+  'fallbackCode',
+  'baseItem',
+  'packSize',
+];
 
 interface Props {
   setup: ImportSetup;
@@ -52,7 +60,12 @@ export function ImportOptionGroups({
         header={t('masterImport.form.columns')}
         footer={t('masterImport.form.columnsFooter')}
       >
-        {MASTER_FIELDS.map(renderOptionRow)}
+        {MASTER_FIELDS.filter(field => !SECONDARY_FIELDS.includes(field)).map(
+          renderOptionRow,
+        )}
+      </RowGroup>
+      <RowGroup footer={t('masterImport.form.moreColumnsFooter')}>
+        {SECONDARY_FIELDS.map(renderOptionRow)}
       </RowGroup>
       <RowGroup
         header={t('masterImport.form.fileFormat')}

@@ -113,6 +113,8 @@ export default {
     notCents: 'The price "{{text}}" is not a whole number of cents',
     notDecimalComma: `The price "{{text}}" does not fit the file's decimal comma`,
     notDecimalPoint: `The price "{{text}}" does not fit the file's decimal point`,
+    repeatedPackStock:
+      'The on-hand quantity repeats that of base item {{code}}, so it is counted once',
     replacedPrice:
       'Code {{code}} is listed again, so its price is {{price, price}} and not {{earlierPrice, price}}',
     sharedCode:
@@ -157,7 +159,9 @@ export default {
       'All prices are whole numbers. Some store systems write 2.49 as 249.',
     columns: 'Columns',
     columnsFooter:
-      'Department, cost and on hand add the department and variance views to Totals. A second code, such as the SKU, finds the item too. A pack counts as that many of its base item against the books.',
+      'Department, cost and on hand add the department and variance views to Totals.',
+    moreColumnsFooter:
+      'A second code, such as the SKU, also finds the item. A pack counts as its base items against the books.',
     fileFormat: 'File format',
     fileFormatFooter:
       'Some store systems leave out the last digit of each barcode, the check digit.',

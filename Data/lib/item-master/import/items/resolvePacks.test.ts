@@ -84,3 +84,47 @@ describe('a Loyverse composite item', () => {
     expect([items[2].pack, rejectedCount]).toEqual([undefined, 0]);
   });
 });
+
+describe("a pack's stock", () => {
+  function importStock(canQuantity, cartonQuantity, ...otherLines) {
+    return importCsv([
+      'SKU,Name,Price,On hand,Base item,Pack size',
+      `CAN,Can,1.10,${canQuantity},,`,
+      `CARTON,Carton,9.50,${cartonQuantity},CAN,10`,
+      ...otherLines,
+    ]);
+  }
+
+  it.each([
+    [420, 42],
+    [427, 42],
+    [427, 42.7],
+  ])(
+    'is omitted when it repeats %d cans as %d cartons of 10',
+    (canQuantity, cartonQuantity) => {
+      const { items, report } = importStock(canQuantity, cartonQuantity);
+      expect(items.map(item => item.onHandQuantity)).toEqual([
+        canQuantity,
+        undefined,
+      ]);
+      expect(report.ignored.issues).toMatchObject([{ line: 3 }]);
+    },
+  );
+
+  it.each([
+    [20, 40],
+    ['', 42],
+  ])(
+    'is kept for %j cans and %d cartons of 10',
+    (canQuantity, cartonQuantity) => {
+      expect(
+        importStock(canQuantity, cartonQuantity).items[1].onHandQuantity,
+      ).toBe(cartonQuantity);
+    },
+  );
+
+  it('is kept when another pack has stock of its own', () => {
+    const { items } = importStock(12, 1, 'TRAY,Tray,22.50,7,CAN,24');
+    expect(items.map(item => item.onHandQuantity)).toEqual([12, 1, 7]);
+  });
+});

@@ -2,6 +2,7 @@ import type { BatchJob } from '../../../batchJob';
 import { stripLeadingZeros } from '../../../codes/digits';
 import { createMessage } from '../../../i18n/message';
 import type { MasterItem } from '../../../schema';
+import { roundQuantity } from '../../../valuation/money';
 import { createExcerpt } from '../cleanCell';
 import { addRowIssue, type RowReport } from '../rowReport';
 
@@ -44,6 +45,46 @@ export function* resolvePacks(
     if (result === null || typeof result === 'string') delete item.pack;
     else item.pack = result;
   });
+  removeRepeatedStock(linesByPackItem, baseItems, report);
+}
+
+/**
+ * Some systems list as a pack's stock the packs that its base item's stock would
+ * fill. That is a property of the system, so it must hold for every pack.
+ */
+function removeRepeatedStock(
+  linesByPackItem: ReadonlyMap<MasterItem, number>,
+  baseItems: BaseItems,
+  report: RowReport,
+): void {
+  const repeatingPacks = new Map<MasterItem, number>();
+  for (const [item, line] of linesByPackItem) {
+    const { pack, onHandQuantity } = item;
+    if (!pack || onHandQuantity === undefined) continue;
+    const baseQuantity = baseItems.get(
+      stripLeadingZeros(pack.baseCode),
+    )?.onHandQuantity;
+    if (baseQuantity === undefined) continue;
+    if (
+      countWholePacks(baseQuantity / pack.size) !==
+      countWholePacks(onHandQuantity)
+    ) {
+      return;
+    }
+    if (onHandQuantity !== 0) repeatingPacks.set(item, line);
+  }
+
+  repeatingPacks.forEach((line, item) => {
+    const reason = createMessage('masterImport.rows.repeatedPackStock', {
+      code: createExcerpt(item.pack?.baseCode),
+    });
+    addRowIssue(report, 'ignored', line, reason);
+    delete item.onHandQuantity;
+  });
+}
+
+function countWholePacks(quantity: number): number {
+  return Math.trunc(roundQuantity(quantity));
 }
 
 /** A spreadsheet can strip the leading zeros of one column and not of another. */

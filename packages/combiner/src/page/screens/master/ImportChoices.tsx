@@ -43,7 +43,10 @@ export function ImportChoices({ preview, onChange }: Props): ReactNode {
         <div className="columns">
           <RowGroup
             title={t('masterImport.form.columns')}
-            footer={t('masterImport.form.columnsFooter')}
+            footer={[
+              t('masterImport.form.columnsFooter'),
+              t('masterImport.form.moreColumnsFooter'),
+            ].join(' ')}
           >
             {renderOtherRows(MASTER_FIELDS)}
           </RowGroup>
