@@ -5,7 +5,11 @@ import { createLocalizer } from '../i18n/localizer';
 import { createMasterIndex } from '../item-master/masterIndex';
 import { createCatalog } from '../valuation/catalog';
 import { valueEntry } from '../valuation/valueEntry';
-import { getCurrencyRules, validateLabelCurrency } from './currencyRules';
+import {
+  getCurrencyRules,
+  needsConfirmation,
+  validateLabelCurrency,
+} from './currencyRules';
 import { describeTotalChange } from './describeTotalChange';
 
 const PRICE_PATTERN = '2IIIPPPP';
@@ -135,4 +139,18 @@ describe('describeTotalChange', () => {
       expectedText,
     );
   });
+});
+
+it('rounds unrounded markups to cents when no currency is chosen', () => {
+  expect(formatEntryAmount(null, [1344.534, 820.125, 12.345], 10)).toBe(
+    '13,445.30',
+  );
+});
+
+it.each([
+  [createGuess('USD'), false],
+  [createGuess('JPY'), true],
+  [createChoice('JPY'), false],
+])('needsConfirmation(%j) is %s', (currency, expectedResult) => {
+  expect(needsConfirmation(currency)).toBe(expectedResult);
 });

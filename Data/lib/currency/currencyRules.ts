@@ -8,11 +8,14 @@ import {
   type CurrencyRules,
   DEFAULT_CURRENCY_DECIMALS,
 } from '../valuation/catalog';
+import type { Price } from '../valuation/money';
 import { type Currency, getCurrencyDecimals } from './currency';
 
 // Fewer prices with a third decimal are fuel, a typing error, or three for a dollar.
 const MIN_THREE_DECIMAL_COUNT = 2;
 const MIN_THREE_DECIMAL_SHARE = 0.05;
+// A currency with three decimals has a large unit, so most of its prices are under 100.
+const MAX_THREE_DECIMAL_PRICE: Price = 1_000_000;
 
 /**
  * A chosen currency decides every rule. A guess can keep a third decimal or hide
@@ -43,19 +46,23 @@ export function getCurrencyRules(
 const inferDecimals = weakMapMemoize((pages: Pages<MasterItem>): number => {
   let fractionCount = 0;
   let thirdDecimalCount = 0;
-  let fourthDecimalCount = 0;
+  let unroundedCount = 0;
   for (const page of pages) {
     page.forEach(({ unitPrice = 0 }) => {
       if (unitPrice % 10_000 === 0) return;
       fractionCount += 1;
-      if (unitPrice % 10 !== 0) fourthDecimalCount += 1;
-      else if (unitPrice % 100 !== 0) thirdDecimalCount += 1;
+      if (unitPrice % 100 === 0) return;
+      if (unitPrice % 10 === 0 && unitPrice < MAX_THREE_DECIMAL_PRICE) {
+        thirdDecimalCount += 1;
+      } else {
+        unroundedCount += 1;
+      }
     });
   }
   if (fractionCount === 0) return 0;
   // Calculated prices, such as those net of tax, mostly have a fourth decimal too.
   const hasThreeDecimals =
-    thirdDecimalCount > fourthDecimalCount &&
+    thirdDecimalCount > unroundedCount &&
     thirdDecimalCount >=
       Math.max(
         MIN_THREE_DECIMAL_COUNT,
@@ -71,15 +78,21 @@ export function getImportCurrency(currency: Currency | null): ImportCurrency {
   };
 }
 
+/** True for a guess that does not have two decimals, whose rules apply in full only once it is chosen. */
+export function needsConfirmation(currency: Currency | null): boolean {
+  return (
+    !currency?.isChosen &&
+    getCurrencyDecimals(currency) !== DEFAULT_CURRENCY_DECIMALS
+  );
+}
+
 /** Returns why `addedPatterns` cannot be used yet: their prices would be read as cents, against the guess. */
 export function validateLabelCurrency(
   currency: Currency | null,
   addedPatterns: readonly string[],
 ): Message | null {
-  const isInDoubt =
-    !currency?.isChosen &&
-    getCurrencyDecimals(currency) !== DEFAULT_CURRENCY_DECIMALS;
-  return isInDoubt && addedPatterns.some(pattern => pattern.includes('P'))
+  return needsConfirmation(currency) &&
+    addedPatterns.some(pattern => pattern.includes('P'))
     ? createMessage('region.currency.confirmForLabels')
     : null;
 }

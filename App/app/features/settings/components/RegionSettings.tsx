@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
+import { needsConfirmation } from '@shelftally/data/currency/currencyRules';
 import { LANGUAGES } from '@shelftally/data/i18n/languages';
 
 import { RowGroup, ValueRow } from '@app/components';
@@ -14,7 +15,7 @@ export function RegionSettings(): ReactElement {
   const navigation = useNavigation();
   const currency = useAppSelector(selectCurrency);
   return (
-    <RowGroup header={t('region.header')}>
+    <RowGroup>
       <ValueRow
         label={t('region.language.title')}
         value={LANGUAGES[options.language]?.name}
@@ -23,7 +24,7 @@ export function RegionSettings(): ReactElement {
       <ValueRow
         label={t('region.currency.title')}
         detail={
-          currency?.isChosen === false
+          needsConfirmation(currency)
             ? t('region.currency.notConfirmed')
             : undefined
         }

@@ -1,5 +1,4 @@
 export default {
-  header: 'Language and currency',
   language: {
     title: 'Language',
     sameAsPhone: 'Same as the phone',
