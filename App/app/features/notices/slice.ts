@@ -1,10 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { DisplayText } from '@shelftally/data/i18n/message';
+import type { Message } from '@shelftally/data/i18n/message';
 
 export interface Notice {
   level: 'info' | 'attention' | 'error';
-  messages: DisplayText[];
+  messages: Message[];
 }
 
 interface NoticesState {

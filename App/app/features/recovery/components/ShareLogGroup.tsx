@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 
 import { ActionRow, NoticeBanner, RowGroup } from '@app/components';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
-import { getErrorLog } from '@app/logger/errorLog';
 import { shareErrorLog } from '@app/logger/shareErrorLog';
 import { useServices } from '@app/services/ServicesContext';
 
@@ -12,12 +11,9 @@ export function ShareLogGroup({ footer }: { footer?: string }): ReactElement {
   const services = useServices();
   const [hasFailed, setHasFailed] = useState(false);
 
-  function shareLog(): void {
+  async function shareLog(): Promise<void> {
     setHasFailed(false);
-    shareErrorLog(services).catch(error => {
-      getErrorLog(services).logError('share log', error);
-      setHasFailed(true);
-    });
+    setHasFailed(!(await shareErrorLog(services)));
   }
 
   return (

@@ -23,12 +23,10 @@ export function ErrorLogScreen({
     void getErrorLog(services).readRecords().then(setRecords);
   }, [services]);
 
-  function shareLog(): void {
-    shareErrorLog(services).catch(error => {
-      getErrorLog(services).logError('share log', error);
-      const messages = [createMessage('log.shareFailed')];
-      dispatch(announceNotice({ level: 'error', messages }));
-    });
+  async function shareLog(): Promise<void> {
+    if (await shareErrorLog(services)) return;
+    const messages = [createMessage('log.shareFailed')];
+    dispatch(announceNotice({ level: 'error', messages }));
   }
 
   return (
