@@ -1,3 +1,4 @@
+export { ActionPair } from './ActionRow/ActionPair';
 export { ActionRow, type ActionRowProps } from './ActionRow/ActionRow';
 export { DestructiveActionRow } from './ActionRow/DestructiveActionRow';
 export { AppText } from './AppText/AppText';

@@ -4,6 +4,7 @@ export const TEXT_STYLES = StyleSheet.create({
   display: { fontSize: 44, fontWeight: '700' },
   largeTitle: { fontSize: 32, fontWeight: '700' },
   figure: { fontSize: 24, fontWeight: '700' },
+  appBarTitle: { fontSize: 22 },
   title: { fontSize: 20, fontWeight: '600' },
   headline: { fontSize: 17, fontWeight: '600' },
   body: { fontSize: 17 },

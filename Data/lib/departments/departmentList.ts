@@ -8,6 +8,8 @@ import {
   type ItemMaster,
   MAX_DEPARTMENT_NUMBER,
 } from '../schema';
+import type { Catalog } from '../valuation/catalog';
+import { getDepartmentKey } from '../valuation/findProduct';
 
 export interface DepartmentList {
   departments: readonly Department[];
@@ -69,6 +71,16 @@ export function addMasterDepartments(
     departmentsByNumber.set(number, { number, name });
   }
   return sortByNumber([...departmentsByNumber.values()]);
+}
+
+/** Returns the master's department that the price lines of `number` add to. */
+export function findMasterDepartment(
+  catalog: Catalog,
+  number: number,
+): string | undefined {
+  return getMasterDepartments(catalog.master).get(
+    String(getDepartmentKey(catalog, number)).toUpperCase(),
+  );
 }
 
 /** Returns the added items whose department is renamed in `nextDepartments`, with the new name. */

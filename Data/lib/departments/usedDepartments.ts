@@ -3,6 +3,7 @@ import { weakMapMemoize } from 'reselect';
 import type { Page, Pages } from '../pages';
 import type { CountRecord } from '../schema';
 import type { Catalog } from '../valuation/catalog';
+import { getDepartmentKey } from '../valuation/findProduct';
 import { parsePriceLineCode } from '../valuation/priceLine';
 
 type CodedRecord = Pick<CountRecord, 'code'>;
@@ -26,11 +27,11 @@ export function listUsedDepartmentNumbers(
 /** Returns the names of the departments that have price lines. */
 export function listUsedDepartmentNames(
   pages: Pages<CodedRecord>,
-  { departmentNamesByNumber }: Catalog,
+  catalog: Catalog,
 ): Set<string> {
   return new Set(
-    [...listUsedDepartmentNumbers(pages)].flatMap(
-      number => departmentNamesByNumber.get(number) ?? [],
-    ),
+    Array.from(listUsedDepartmentNumbers(pages), number =>
+      getDepartmentKey(catalog, number),
+    ).filter(key => typeof key === 'string'),
   );
 }

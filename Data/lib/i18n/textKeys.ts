@@ -4,13 +4,15 @@ import type { en } from './translations/en';
 
 type PluralSuffix = '_one' | '_other';
 
-/** One `[key, template]` pair for each text under `Node`. A key has no plural suffix. */
+/**
+ * One `[key, template]` pair for each text under `Node`. A plural's key has no
+ * suffix, and its template requires `count` even when the text omits it.
+ */
 type TextPairs<Node, Prefix extends string = ''> = {
   [Name in keyof Node & string]: Node[Name] extends string
-    ? [
-        `${Prefix}${Name extends `${infer Stem}${PluralSuffix}` ? Stem : Name}`,
-        Node[Name],
-      ]
+    ? Name extends `${infer Stem}${PluralSuffix}`
+      ? [`${Prefix}${Stem}`, Node[Name] | '{{count, number}}']
+      : [`${Prefix}${Name}`, Node[Name]]
     : TextPairs<Node[Name], `${Prefix}${Name}.`>;
 }[keyof Node & string];
 

@@ -24,21 +24,29 @@ export function NoticeBanner({
 }: NoticeBannerProps): ReactElement {
   const colors = useThemeColors();
   const { color, icon } = LEVEL_STYLES[level];
+  // Tinted text would look like an action.
+  const titleColor = color === 'tint' ? 'text' : color;
   return (
     <View style={[styles.banner, { backgroundColor: colors.surface }]}>
       <Icon name={icon} color={color} />
-      <View
-        accessible
-        role={level === 'error' ? 'alert' : 'status'}
-        aria-live="polite"
-        style={styles.text}
-      >
-        <AppText variant="recordTitle" color={color} style={styles.title}>
-          {title}
-        </AppText>
-        {message ? <AppText variant="footnote">{message}</AppText> : null}
+      <View style={styles.content}>
+        <View
+          accessible
+          role={level === 'error' ? 'alert' : 'status'}
+          aria-live="polite"
+          style={styles.text}
+        >
+          <AppText
+            variant="recordTitle"
+            color={titleColor}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {message ? <AppText variant="footnote">{message}</AppText> : null}
+        </View>
+        {action && <TextButton {...action} />}
       </View>
-      {action && <TextButton {...action} />}
     </View>
   );
 }
@@ -55,6 +63,20 @@ const styles = StyleSheet.create({
     paddingRight: 8,
     borderRadius: GROUP_RADIUS,
   },
-  text: { flex: 1, gap: 2, paddingVertical: 10 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  // An action that would leave the text less than this basis moves below it.
+  text: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 150,
+    gap: 2,
+    paddingVertical: 10,
+  },
   title: { fontWeight: '600' },
 });

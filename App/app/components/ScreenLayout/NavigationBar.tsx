@@ -17,7 +17,14 @@ export function NavigationBar({
   return (
     <View style={styles.bar}>
       <View style={styles.side}>{leftButton}</View>
-      <AppText isCompact role="heading" variant="headline" style={styles.title}>
+      <AppText
+        isCompact
+        adjustsFontSizeToFit
+        numberOfLines={2}
+        role="heading"
+        variant="headline"
+        style={styles.title}
+      >
         {title}
       </AppText>
       <View style={[styles.side, styles.rightSide]}>{rightButton}</View>
@@ -29,10 +36,11 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    height: 52,
+    minHeight: 52,
     paddingHorizontal: 8,
   },
-  side: { flex: 1, flexDirection: 'row', minWidth: 92 },
+  // Equal sides centre the title. A longer label takes its width from the title.
+  side: { flexDirection: 'row', minWidth: 82 },
   rightSide: { justifyContent: 'flex-end' },
-  title: { flexShrink: 1 },
+  title: { flex: 1, textAlign: 'center' },
 });

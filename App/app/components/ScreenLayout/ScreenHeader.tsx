@@ -37,7 +37,19 @@ export function ScreenHeader({
             onPress={handleBack}
           />
         )}
-        <Appbar.Content title={title} />
+        <Appbar.Content
+          title={
+            <AppText
+              isCompact
+              adjustsFontSizeToFit
+              numberOfLines={2}
+              role="heading"
+              variant="appBarTitle"
+            >
+              {title}
+            </AppText>
+          }
+        />
         {actionButton}
       </Appbar.Header>
     );
@@ -62,6 +74,7 @@ export function ScreenHeader({
     <View style={styles.largeTitleBar}>
       <AppText
         isCompact
+        adjustsFontSizeToFit
         role="heading"
         variant="largeTitle"
         style={styles.largeTitle}

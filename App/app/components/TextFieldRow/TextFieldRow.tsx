@@ -7,6 +7,8 @@ import { AppText } from '../AppText/AppText';
 import { Row } from '../Row/Row';
 import { TextField, type TextFieldProps } from '../TextField/TextField';
 
+const MEAN_CHARACTER_WIDTH = 8.5;
+
 export interface TextFieldRowProps extends TextFieldProps {
   error?: string | null;
 }
@@ -15,17 +17,23 @@ export function TextFieldRow({
   error,
   ...fieldProps
 }: TextFieldRowProps): ReactElement {
+  // A field whose placeholder does not fit beside the label moves below it.
+  const flexBasis =
+    (fieldProps.placeholder?.length ?? 0) * MEAN_CHARACTER_WIDTH;
+
   return (
     <View>
       <Row>
-        <AppText
-          aria-hidden
-          color={fieldProps.editable === false ? 'secondaryText' : 'text'}
-          style={styles.label}
-        >
-          {fieldProps.label}
-        </AppText>
-        <TextField {...fieldProps} style={styles.field} />
+        <View style={styles.line}>
+          <AppText
+            aria-hidden
+            color={fieldProps.editable === false ? 'secondaryText' : 'text'}
+            style={styles.label}
+          >
+            {fieldProps.label}
+          </AppText>
+          <TextField {...fieldProps} style={[styles.field, { flexBasis }]} />
+        </View>
       </Row>
       {error ? (
         <AppText
@@ -42,7 +50,14 @@ export function TextFieldRow({
 }
 
 const styles = StyleSheet.create({
+  line: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
   label: { flexShrink: 0, maxWidth: '60%', paddingVertical: 8 },
-  field: { flex: 1, minWidth: 0, textAlign: 'right' },
+  field: { flexGrow: 1, flexShrink: 1, minWidth: 0, textAlign: 'right' },
   error: { paddingHorizontal: SIDE_MARGIN, paddingBottom: 10 },
 });

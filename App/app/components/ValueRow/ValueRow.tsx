@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@app/theme/colors';
 
 import { AppText } from '../AppText/AppText';
 import { Row } from '../Row/Row';
 import { RowChevron } from '../Row/RowChevron';
-import { RowLabel } from '../Row/RowLabel';
 
 interface Props {
   label: string;
@@ -28,22 +27,36 @@ export function ValueRow({
 }: Props): ReactElement {
   return (
     <Row onPress={onPress}>
-      <RowLabel label={label} detail={detail} color={labelColor} />
-      {value ? (
-        <AppText isFigure color={valueColor} style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
+      <View style={styles.content}>
+        <View style={styles.line}>
+          <AppText color={labelColor} style={styles.text}>
+            {label}
+          </AppText>
+          {value ? (
+            <AppText isFigure color={valueColor} style={styles.text}>
+              {value}
+            </AppText>
+          ) : null}
+        </View>
+        {detail ? (
+          <AppText variant="footnote" color="secondaryText">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
       {onPress && <RowChevron />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  value: {
-    flexShrink: 0,
-    maxWidth: '60%',
-    paddingVertical: 8,
-    textAlign: 'right',
+  content: { flex: 1, paddingVertical: 8 },
+  // A value that does not fit beside its label moves below it.
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 8,
   },
+  text: { maxWidth: '100%' },
 });

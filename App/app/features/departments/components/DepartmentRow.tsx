@@ -17,7 +17,11 @@ export function DepartmentRow({
   const navigation = useNavigation();
   return (
     <RecordRow
-      title={name || t('common.numberedDepartment', { number })}
+      title={
+        name === '' || name === String(number)
+          ? t('common.numberedDepartment', { number })
+          : name
+      }
       code={`//${number}`}
       detail={
         marginBasisPoints === undefined

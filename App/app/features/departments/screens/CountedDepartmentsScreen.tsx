@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { describeDepartment } from '@shelftally/data/valuation/describeProduct';
 
 import {
+  ActionPair,
   ChoiceRow,
   EmptyState,
   ModalLayout,
@@ -19,7 +20,6 @@ import {
   useFocusedSelector,
 } from '@app/redux/hooks';
 
-import { ActionPair } from '../components/ActionPair';
 import { selectMasterDepartmentRows } from '../selectors';
 import { commitCountedDepartments } from '../thunks';
 

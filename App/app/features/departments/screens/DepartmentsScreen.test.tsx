@@ -71,3 +71,15 @@ it('starts counting by price on Inventory', async () => {
   await sendLines('2.49*24');
   expect(getButton(/Candy at 2.49/)).toBeOnTheScreen();
 });
+
+it("warns of a name that separates a department from the master's", async () => {
+  const warning = 'The item master calls this department "Candy"';
+  await openDepartments({
+    items: [createItem({ department: 'Candy' })],
+    settings: { departments: [CANDY] },
+  });
+  await pressButton(/Candy/);
+  expect(screen.queryByText(warning)).not.toBeOnTheScreen();
+  await typeText('Name', 'Sweets');
+  expect(screen.getByText(warning)).toBeOnTheScreen();
+});

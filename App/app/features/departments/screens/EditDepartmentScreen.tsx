@@ -1,12 +1,17 @@
 import { type ReactElement, useState } from 'react';
 
+import { cleanText } from '@shelftally/data/codes/cleanText';
 import {
   createDepartmentForm,
   type DepartmentErrors,
   type DepartmentForm,
   saveDepartment,
 } from '@shelftally/data/departments/departmentForm';
-import { removeDepartment } from '@shelftally/data/departments/departmentList';
+import {
+  findMasterDepartment,
+  removeDepartment,
+} from '@shelftally/data/departments/departmentList';
+import { isSameName } from '@shelftally/data/locations/locationKey';
 import { getExamplePrice } from '@shelftally/data/valuation/money';
 
 import {
@@ -39,13 +44,17 @@ export function EditDepartmentScreen({
   const localizer = useLocalizer();
   const { t, formatText } = localizer;
   const dispatch = useAppDispatch();
-  const { currencyDecimals } = useAppSelector(selectCatalog);
+  const catalog = useAppSelector(selectCatalog);
   const list = useFocusedSelector(selectDepartmentList);
   const [initialForm] = useState(() =>
     createDepartmentForm(list, editedNumber, localizer),
   );
   const [form, setForm] = useState(initialForm);
   const [errors, setErrors] = useState<Partial<DepartmentErrors>>({});
+  const masterName =
+    editedNumber === null
+      ? undefined
+      : findMasterDepartment(catalog, editedNumber);
   const removal =
     editedNumber === null ? null : removeDepartment(list, editedNumber);
   const removalError = removal && 'error' in removal ? removal.error : null;
@@ -109,9 +118,16 @@ export function EditDepartmentScreen({
           {...getFieldProps('margin')}
         />
       </RowGroup>
+      {masterName && !isSameName(masterName, cleanText(form.name)) && (
+        <NoticeBanner
+          level="attention"
+          title={t('departments.form.masterName', { name: masterName })}
+          message={t('departments.form.masterNameHelp')}
+        />
+      )}
       <RowGroup
         footer={t('departments.form.countByPriceHelp', {
-          price: getExamplePrice(currencyDecimals),
+          price: getExamplePrice(catalog.currencyDecimals),
         })}
       >
         <ActionRow

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { createPricingForm } from '@shelftally/data/entry-editing/pricingForm';
 import { findUniqueCode } from '@shelftally/data/item-master/findMasterItem';
@@ -48,7 +49,7 @@ export function CandidateGroup({
             key={item.code}
             label={item.description || item.code}
             detail={`${item.code} · ${formatPrice(product.unitPrice)}`}
-            isSelected={form.chosenCode === chosenCode}
+            isSelected={shallowEqual(form, { ...form, ...changes })}
             onPress={() => changeForm(changes)}
           />
         );

@@ -148,6 +148,7 @@ describe('a code that is listed twice', () => {
   it('takes the values of a chosen item that has no other code', async () => {
     const { store } = await openEditScreen({ items });
     await pressRadio('Rolled Oats');
+    expect(screen.getByRole('radio', { name: 'Rolled Oats' })).toBeChecked();
     await pressButton('Save');
     expect(selectAddedItems(store.getState())).toEqual([createItem()]);
   });

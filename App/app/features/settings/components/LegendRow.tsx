@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useThemeColors } from '@app/theme/colors';
 import { GROUP_RADIUS, ROW_MIN_HEIGHT, SIDE_MARGIN } from '@app/theme/metrics';
 
@@ -14,9 +15,17 @@ interface Props {
 
 /** A key sequence, pattern letter or step number beside its explanation. */
 export function LegendRow({ symbol, meaning, isWide }: Props): ReactElement {
+  const { t } = useLocalizer();
   const colors = useThemeColors();
   return (
-    <View accessible aria-label={`${symbol}: ${meaning}`} style={styles.row}>
+    <View
+      accessible
+      aria-label={t('components.labelledValue', {
+        label: symbol,
+        value: meaning,
+      })}
+      style={styles.row}
+    >
       <View
         style={[
           styles.symbol,
@@ -51,6 +60,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: GROUP_RADIUS,
   },
-  wideSymbol: { minWidth: 80 },
+  wideSymbol: { minWidth: 88 },
   meaning: { flex: 1 },
 });

@@ -15,8 +15,9 @@ import {
   SummaryTileGroup,
   ValueRow,
 } from '@app/components';
+import { selectItemCount } from '@app/features/item-master/selectors';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
-import { useFocusedSelector } from '@app/redux/hooks';
+import { useAppSelector, useFocusedSelector } from '@app/redux/hooks';
 
 import { describeComparisons } from '../describeDifferences';
 import { describeTotals } from '../describeTotals';
@@ -36,43 +37,38 @@ export function SectionsView(): ReactElement {
   const navigation = useNavigation();
   const { rows, areaCount, sectionCount, grandTotal, comparisons } =
     useFocusedSelector(selectSectionReport);
+  const hasMaster = useAppSelector(selectItemCount) > 0;
+
   if (rows.length === 0) return <NoEntriesState />;
 
   const { entryCount, unpricedEntryCount } = grandTotal;
+  const hasPricedEntries = unpricedEntryCount < entryCount;
+  // A count with no master and no price is a count of quantities.
+  const usesPrices = hasMaster || hasPricedEntries;
   const columnLabels = [t('common.quantity'), t('common.amount')] as const;
   const differences = describeComparisons(comparisons, localizer);
   const header = (
     <>
       <SummaryTileGroup>
         <SummaryTile
-          label={
-            areaCount === 1 ? t('common.area') : t('totals.sections.areas')
-          }
+          label={t('totals.sections.areas', { count: areaCount })}
           value={formatNumber(areaCount)}
         />
         <SummaryTile
-          label={
-            sectionCount === 1
-              ? t('common.section')
-              : t('totals.sections.sections')
-          }
+          label={t('totals.sections.sections', { count: sectionCount })}
           value={formatNumber(sectionCount)}
         />
         <SummaryTile
-          label={
-            entryCount === 1
-              ? t('totals.sections.entry')
-              : t('totals.sections.entries')
-          }
+          label={t('totals.sections.entries', { count: entryCount })}
           value={formatNumber(entryCount)}
         />
       </SummaryTileGroup>
-      {unpricedEntryCount > 0 && (
+      {unpricedEntryCount > 0 && usesPrices && (
         <RowGroup>
           <ValueRow
             label={t('totals.unpriced.row')}
             value={t('common.entryCount', { count: unpricedEntryCount })}
-            valueColor={unpricedEntryCount < entryCount ? 'amber' : undefined}
+            valueColor={hasPricedEntries ? 'amber' : undefined}
             onPress={() => navigation.navigate('UnpricedItems')}
           />
         </RowGroup>
@@ -103,7 +99,8 @@ export function SectionsView(): ReactElement {
         renderRow={row => <SectionRow row={row} columnLabels={columnLabels} />}
         header={header}
         footer={
-          unpricedEntryCount > 0 && (
+          unpricedEntryCount > 0 &&
+          !usesPrices && (
             <NoticeBanner
               level="info"
               title={t('totals.sections.noPriceTitle')}

@@ -10,6 +10,7 @@ import type { TotalsDescription } from '../describeTotals';
 
 /** The width that a chevron and its gap take from a row. */
 const CHEVRON_INSET = 18;
+const COLUMN_GAP = 14;
 
 export type ColumnTexts = readonly [string, string];
 
@@ -30,14 +31,12 @@ export function TotalsHeader({
 }: TableProps & { title: string }): ReactElement {
   const textProps = {
     isCompact: true,
+    adjustsFontSizeToFit: true,
     variant: 'groupHeader',
     color: 'secondaryText',
   } as const;
   return (
-    <View
-      aria-hidden
-      style={[styles.line, styles.header, hasChevronInset && styles.inset]}
-    >
+    <View aria-hidden style={[styles.header, hasChevronInset && styles.inset]}>
       <AppText {...textProps} style={styles.title}>
         {title}
       </AppText>
@@ -45,7 +44,7 @@ export function TotalsHeader({
         <AppText
           key={index}
           {...textProps}
-          style={index > 0 && styles.lastColumn}
+          style={[styles.figures, index > 0 && styles.lastColumn]}
         >
           {label}
         </AppText>
@@ -146,14 +145,20 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    columnGap: 14,
+    columnGap: COLUMN_GAP,
   },
   title: { flexGrow: 1, flexShrink: 1 },
   // The title wraps in the width that the figures leave, down to this basis.
   multilineTitle: { flexBasis: 88 },
   figures: { flexShrink: 1 },
   lastColumn: { minWidth: 84, textAlign: 'right' },
-  header: { marginHorizontal: SIDE_MARGIN * 2, marginBottom: 8 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: COLUMN_GAP,
+    marginHorizontal: SIDE_MARGIN * 2,
+    marginBottom: 8,
+  },
   inset: { paddingRight: CHEVRON_INSET },
   bar: { paddingRight: SIDE_MARGIN },
 });

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { createEntry } from '@shelftally/data/test/factories';
+import { createEntry, createItem } from '@shelftally/data/test/factories';
 
 import { SEARCH_DEBOUNCE_MS } from '@app/features/item-master/hooks/useItemSearch';
 
@@ -82,6 +82,19 @@ describe('variance view', () => {
     await typeText('Search', 'banan');
     await advanceTime(SEARCH_DEBOUNCE_MS);
     expect(getButton(/book/)).toHaveTextContent(/Bananas/);
+  });
+
+  it("shows the base item's row for a search that matches its pack", async () => {
+    await openView('Variance', {
+      items: [
+        ...ON_HAND_ITEMS,
+        createItem({ code: 'CARTON', pack: { baseCode: '4011', size: 10 } }),
+      ],
+      entries: [createEntry(), createEntry({ code: 'CARTON', quantity: 3 })],
+    });
+    await typeText('Search', 'carton');
+    await advanceTime(SEARCH_DEBOUNCE_MS);
+    expect(getButton(/book/)).toHaveTextContent(/Bananas.*Counted 30, book 50/);
   });
 
   it('adds uncounted items by a switch when the master has no departments', async () => {

@@ -29,7 +29,9 @@ export function VarianceView(): ReactElement {
 
   // Every key in the search field renders this view, and must not sort again.
   const getRows = useMemo(() => {
-    const codes = new Set(matches?.map(item => item.code));
+    const codes = new Set(
+      matches?.map(item => item.pack?.baseCode ?? item.code),
+    );
     const shownRows = matches
       ? rows.filter(row => codes.has(row.item.code))
       : rows;

@@ -51,6 +51,7 @@ export function ViewSelector({
           >
             <AppText
               isCompact
+              adjustsFontSizeToFit
               variant="footnote"
               color={isSelected ? 'onAccent' : 'tint'}
               style={styles.label}
@@ -73,9 +74,11 @@ const styles = StyleSheet.create({
   },
   segment: {
     flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 6,
     borderRadius: GROUP_RADIUS,
   },
   pressed: { opacity: PRESSED_OPACITY },

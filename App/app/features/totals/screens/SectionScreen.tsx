@@ -5,6 +5,7 @@ import { compareSection } from '@shelftally/data/reconciliation/compareSections'
 import { hasFigures } from '@shelftally/data/reconciliation/sectionReferences';
 
 import {
+  ActionPair,
   DestructiveActionRow,
   EmptyState,
   GroupHeader,
@@ -13,7 +14,6 @@ import {
   ScreenLayout,
   ValueRow,
 } from '@app/components';
-import { ActionPair } from '@app/features/departments/components/ActionPair';
 import { EntryRow } from '@app/features/inventory/components/EntryRow';
 import { NotSavedBanner } from '@app/features/notices/components/NotSavedBanner';
 import { useLocalizer } from '@app/i18n/LocalizerContext';

@@ -34,6 +34,13 @@ describe('sections view', () => {
     }
   });
 
+  it('labels each tile in the plural form of its figure', async () => {
+    await openTotals();
+    for (const label of ['Area: 1', 'Sections: 3', 'Entries: 4']) {
+      expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    }
+  });
+
   it('shows the grand total', async () => {
     await openTotals();
     const bar = within(screen.getByLabelText('Grand total'));
@@ -123,6 +130,12 @@ describe('items with no price', () => {
     createItem(),
     createItem({ code: '4011', description: 'Bananas' }),
   ];
+
+  it('are not offered for a count with no master and no price', async () => {
+    await openTotals({ entries, items: [] });
+    expect(screen.queryByText('Items with no price')).not.toBeOnTheScreen();
+    expect(screen.getByText('n/a means no price')).toBeOnTheScreen();
+  });
 
   it('says where to find an item again', async () => {
     await openTotals({ entries, items });

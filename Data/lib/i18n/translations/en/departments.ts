@@ -6,8 +6,7 @@ export default {
     addFromMaster_other:
       'Add {{count, number}} departments from the item master',
     help: 'To count by price, tap a department, or key its number on Inventory, as in //5.',
-    empty:
-      'No departments yet. Add one to give it a name, and a margin for its cost.',
+    empty: 'No departments yet. Add the ones that you count by price.',
     margin: '{{ratio, percent}} margin',
     counting: 'Counting',
   },
@@ -17,7 +16,10 @@ export default {
     margin: 'Margin in %',
     optional: 'Optional',
     marginHelp:
-      'The margin is a share of the retail price. It gives the cost of what has none.',
+      'Where the cost is unknown, it is the selling price less this margin.',
+    masterName: 'The item master calls this department "{{name}}"',
+    masterNameHelp:
+      'Under another name, its price lines get a total of their own, and its margin does not apply to the scanned items.',
     countByPrice: 'Count by price',
     countByPriceHelp:
       'Saves the department and opens Inventory, where you key {{price, price}}*24 for 24 at that price.',

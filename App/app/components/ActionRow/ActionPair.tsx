@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionRow, type ActionRowProps } from '@app/components';
 import { useThemeColors } from '@app/theme/colors';
+
+import { ActionRow, type ActionRowProps } from './ActionRow';
 
 /** Two actions in one row, to save height on a small screen. */
 export function ActionPair({
