@@ -1,5 +1,6 @@
 import { countLines, OATS } from '../../test/countLines';
 import { createItem } from '../../test/factories';
+import { createTimedLine, SCANNER } from './test/createTimedLine';
 
 const UPC_A = '021078012795';
 const CASE_BARCODE = '10021078012792';
@@ -9,13 +10,8 @@ const items = [UPC_A, 'SKU-4471B', '4011', '94011'].map(code =>
   createItem({ code }),
 );
 
-/** A line whose characters arrive at a scanner's speed, except for one pause before `code`. */
-function createPausedLine(keys, code, pauseMs = 300) {
-  const text = keys + code;
-  const keyIntervals = Array.from(text, (_, index) =>
-    index === keys.length ? pauseMs : 10,
-  );
-  return { text, origin: 'scan', keyIntervals };
+function createPausedLine(keys, code, pauseMs) {
+  return createTimedLine(`${keys}|${code}`, { ...SCANNER, pauseMs });
 }
 
 describe('keys joined to a scan', () => {

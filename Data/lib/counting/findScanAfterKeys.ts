@@ -1,137 +1,242 @@
 import { isNumeric } from '../codes/digits';
-import { hasValidCheckDigit, MAX_GTIN_LENGTH } from '../codes/gtin';
+import { hasValidCheckDigit, MIN_GTIN_LENGTH } from '../codes/gtin';
 import { getProductKey } from '../codes/matchKeys';
 import { removeAddOn } from '../codes/relatedCodes';
 import { hasExactCode } from '../item-master/masterIndex';
+import { isLocationTag } from '../locations/locationTag';
+import type { Pages } from '../pages';
+import type { Entry } from '../schema';
 import type { Catalog } from '../valuation/catalog';
 import { findProduct } from '../valuation/findProduct';
 import { hasScannedCode, isKeypadText } from './classifyLine';
+import {
+  getKeySpeed,
+  getMeanInterval,
+  getPauseTime,
+  isLongBarcode,
+  isScan,
+  MAX_SCANNER_INTERVAL_MS,
+  MAX_STALL_MS,
+  mayFollowPause,
+  MIN_PAUSE_MS,
+  MIN_SCAN_LENGTH,
+  type TimedText,
+} from './keyTiming';
 import type { Line } from './line';
+import type { CountingContext } from './transition';
 
 interface ScanAfterKeys {
-  /** The end of the line, which the scanner probably sent. */
+  /** The suffix of the line that the scanner probably sent. */
   code: string;
-  /** False when only the text suggests the keys, and the timing does not. */
+  /** False when only the text indicates the keys, and the timing does not. */
   isAfterPause: boolean;
 }
 
-/** A hand needs at least this long between its last key and the scanner's first. */
-const MIN_PAUSE_MS = 200;
-/** A Bluetooth scanner sends keys faster than this, and a hand does not. */
-const MAX_SCANNER_INTERVAL_MS = 60;
-/** A pause up to this long inside a valid barcode may be a stall of the connection. */
-const MAX_STALL_MS = 500;
+/** One way to read a line as `keys` of the ten-key pad, followed by a scanned `code`. */
+interface Split {
+  keys: string;
+  code: string;
+}
+
 const MAX_KEYED_LENGTH = 20;
-const MIN_SCANNED_LENGTH = 3;
-/** A shorter number is the end of many barcodes by chance. */
+/** A shorter number is the suffix of many barcodes by chance. */
 const MIN_DISTINCTIVE_DIGIT_COUNT = 7;
-const UPC_A_LENGTH = 12;
-const BARCODE_LENGTHS = [8, 12, 13, 14];
+/** Two digits and an EAN-13. A longer number is more likely a store's own code. */
+const MAX_JOINED_NUMBER_LENGTH = 15;
+/** Bounds the number of check digits that one line computes. */
+const RECENT_PAGE_COUNT = 2;
+const COMMAND_KEYS = /[*+]\d|^(--|\+\+)$/;
 
 /**
- * Detects a forgotten Enter: keys of the ten-key pad, joined to a scan. No one
- * sign suffices. `24` before any UPC-A is a valid GTIN-14, and coalesced key
+ * Detects a missing Enter: keys of the ten-key pad, joined to a scan. No single
+ * test suffices. `24` before any UPC-A is a valid GTIN-14, and coalesced key
  * events can both hide a pause and create one inside a scan.
  */
 export function findScanAfterKeys(
   { text, keyIntervals = [] }: Line,
-  catalog: Catalog,
+  context: CountingContext,
 ): ScanAfterKeys | null {
-  const codeAfterPause = listSuffixes(text, index =>
-    isPauseBeforeScan(keyIntervals, index),
-  )
-    .reverse()
-    .find(suffix => isLikelierCode(suffix, { text, keyIntervals }, catalog));
-  const code = codeAfterPause ?? findCodeByText(text, catalog);
-  return code ? { code, isAfterPause: code === codeAfterPause } : null;
+  const line = { text, keyIntervals };
+  const splitAtPause = findSplitAtPause(line, context.catalog);
+  const split = splitAtPause ?? findSplitByText(line, context);
+  return split
+    ? { code: split.code, isAfterPause: split === splitAtPause }
+    : null;
 }
 
-/** True when `suffix`, which follows a pause, is at least as plausible a code as the whole `text`. */
+/** Returns the split at a measured pause that a scan follows. */
+export function findSplitAtPause(
+  line: TimedText,
+  catalog: Catalog,
+): Split | undefined {
+  return listSplits(line.text)
+    .filter(({ keys }) => (line.keyIntervals[keys.length] ?? 0) >= MIN_PAUSE_MS)
+    .reverse()
+    .find(split => {
+      const pauseMs = getPauseTime(getTimedCode(split, line.keyIntervals));
+      return (
+        pauseMs >= MIN_PAUSE_MS &&
+        mayEndInScan(split, line.keyIntervals) &&
+        (pauseMs <= MAX_STALL_MS && mayBeOneScan(split, line)
+          ? isDistinctive(split.code) && isKnown(split.code, catalog)
+          : isLikelierCode(split.code, line.text, catalog))
+      );
+    });
+}
+
+function getTimedCode(
+  { keys, code }: Split,
+  keyIntervals: number[],
+): TimedText {
+  return { text: code, keyIntervals: keyIntervals.slice(keys.length) };
+}
+
+/** Decides by the timing of `split.code`, or by its characters when it has no timing. */
+function mayEndInScan(split: Split, keyIntervals: number[]): boolean {
+  const timedCode = getTimedCode(split, keyIntervals);
+  return getKeySpeed(timedCode) === 'unknown'
+    ? hasScannedCode(split.code)
+    : isScan(timedCode);
+}
+
+/** True when the events allow a pause after `keys`, and a scan after the pause. */
+function mayHidePause(split: Split, keyIntervals: number[]): boolean {
+  return (
+    mayFollowPause(keyIntervals, split.keys.length) &&
+    mayEndInScan(split, keyIntervals)
+  );
+}
+
+/** True when `keys` can be the start of the scan, by their speed or by the check digit of `text`. */
+function mayBeOneScan(
+  { keys, code }: Split,
+  { text, keyIntervals }: TimedText,
+): boolean {
+  const intervals = keyIntervals.slice(0, keys.length);
+  const meanInterval = getMeanInterval({ text: keys, keyIntervals: intervals });
+  if (isBarcode(code) || (meanInterval ?? 0) > MAX_SCANNER_INTERVAL_MS) {
+    return false;
+  }
+  return (
+    isBarcode(text) || (meanInterval !== null && keys.length > MIN_SCAN_LENGTH)
+  );
+}
+
+/** True when `suffix` is at least as plausible a code as the whole `text`. */
 function isLikelierCode(
   suffix: string,
-  { text, keyIntervals }: Required<Omit<Line, 'origin'>>,
+  text: string,
   catalog: Catalog,
 ): boolean {
   if (isKnown(suffix, catalog)) return true;
-  if (isKnown(text, catalog)) return false;
-  const pauseMs = keyIntervals[text.length - suffix.length] ?? 0;
-  return isBarcode(text) && pauseMs <= MAX_STALL_MS
-    ? isBarcode(suffix)
-    : isNumeric(suffix) || hasScannedCode(suffix);
+  return (
+    !isKnown(text, catalog) &&
+    (isNumeric(suffix) || hasScannedCode(suffix) || isLocationTag(suffix))
+  );
 }
 
-function findCodeByText(text: string, catalog: Catalog): string | undefined {
-  if (hasExactCode(catalog, text)) return undefined;
-  const suffixes = hasScannedCode(text) ? listSuffixes(text, () => true) : [];
-  // A command is never looked up, because the first code that is not a number indexes the whole master.
-  if (suffixes.length === 0 || isKnown(text, catalog)) return undefined;
-  if (isBarcode(text)) {
-    return suffixes.find(
-      suffix => isLongBarcode(suffix) && isKnown(suffix, catalog),
-    );
-  }
+function findSplitByText(
+  line: TimedText,
+  { catalog, pages }: CountingContext,
+): Split | undefined {
+  const { text, keyIntervals } = line;
+  const mayBeCode = isNumeric(text) || hasScannedCode(text);
+  const splits = listSplits(text).filter(
+    ({ code }) => mayBeCode || isLocationTag(code),
+  );
+  // A command is never looked up, because the first non-numeric code indexes the whole master.
+  if (splits.length === 0) return undefined;
+  if (hasExactCode(catalog, text) || isKnown(text, catalog)) return undefined;
 
-  const knownCode = suffixes.find(
-    suffix => isDistinctive(suffix) && isKnown(suffix, catalog),
-  );
-  // A store's own long code, or a magazine's barcode with its add-on, has no check digit at its end.
-  const mayBeCode =
-    !/[*+]|^[-/]/.test(text) &&
-    (text.length > MAX_GTIN_LENGTH || removeAddOn(text) !== null);
+  const isWholeBarcode = isBarcode(text);
+  const isPlausible = (split: Split): boolean => {
+    if (isWholeBarcode) return isLongBarcode(split.code);
+    return hasScannedCode(text)
+      ? isDistinctive(split.code)
+      : split.code.length > MIN_SCAN_LENGTH &&
+          mayHidePause(split, keyIntervals);
+  };
+  const split =
+    splits.filter(isPlausible).find(({ code }) => isKnown(code, catalog)) ??
+    findSplitByFormat(splits, line, pages);
+  // An entry of `text` means that a second scan has confirmed it as a code.
+  return split && !hasEntryCode(pages, code => code === text)
+    ? split
+    : undefined;
+}
+
+/**
+ * One number in ten ends in a valid barcode, so the format alone is weak evidence.
+ * It needs an event that can hide a pause, or a `text` that is unusual in this count.
+ */
+function findSplitByFormat(
+  splits: Split[],
+  { text, keyIntervals }: TimedText,
+  pages: Pages<Entry>,
+): Split | undefined {
+  const candidates = splits.filter(hasScanFormat).reverse();
   return (
-    knownCode ?? (mayBeCode ? undefined : suffixes.filter(isLongBarcode).at(-1))
+    candidates.find(split => mayHidePause(split, keyIntervals)) ??
+    candidates.find(
+      ({ code }) => isLongBarcode(code) && !hasUsualFormat(text, pages),
+    )
   );
+}
+
+/** True for a barcode, and for a number as long as a store's own code in `pages`. */
+function hasUsualFormat(text: string, pages: Pages<Entry>): boolean {
+  const isSimilarCode = (code: string): boolean =>
+    code.length === text.length && isNumeric(code) && !isBarcode(code);
+  return (
+    isBarcode(text) ||
+    (isNumeric(text) &&
+      hasEntryCode(pages.slice(-RECENT_PAGE_COUNT), isSimilarCode))
+  );
+}
+
+function hasEntryCode(
+  pages: Pages<Entry>,
+  isMatch: (code: string) => boolean,
+): boolean {
+  return pages.some(page => page.some(entry => isMatch(entry.code)));
+}
+
+/** True when `code` is a location tag, a barcode, or text that follows a command. */
+function hasScanFormat({ keys, code }: Split): boolean {
+  if (isLocationTag(code)) return true;
+  if (!isLongBarcode(code)) {
+    return COMMAND_KEYS.test(keys) && !isKeypadText(code.charAt(0));
+  }
+  const text = keys + code;
+  // A magazine's barcode with its add-on has no check digit at its end.
+  return (
+    !isNumeric(keys) ||
+    (text.length <= MAX_JOINED_NUMBER_LENGTH && removeAddOn(text) === null)
+  );
+}
+
+/** Lists a split after each keypad character that starts `text`, longest `code` first. */
+function listSplits(text: string): Split[] {
+  const splits: Split[] = [];
+  const lastIndex = Math.min(MAX_KEYED_LENGTH, text.length - MIN_SCAN_LENGTH);
+  for (let index = 1; index <= lastIndex; index++) {
+    const keys = text.slice(0, index);
+    if (!isKeypadText(keys)) break;
+    // Leading zeros do not change a code, and one slash starts a location tag.
+    if (!/^(0+|\/)$/.test(keys)) splits.push({ keys, code: text.slice(index) });
+  }
+  return splits;
 }
 
 function isKnown(code: string, catalog: Catalog): boolean {
   return findProduct(catalog, code).source !== 'unknown';
 }
 
-/** Lists what follows each run of keypad characters that starts `text`, longest first. */
-function listSuffixes(
-  text: string,
-  isStartIndex: (index: number) => boolean,
-): string[] {
-  const suffixes: string[] = [];
-  const lastIndex = Math.min(
-    MAX_KEYED_LENGTH,
-    text.length - MIN_SCANNED_LENGTH,
-  );
-  for (let index = 1; index <= lastIndex; index++) {
-    if (!isStartIndex(index)) continue;
-    const keys = text.slice(0, index);
-    if (!isKeypadText(keys)) break;
-    // Leading zeros do not change a code, and one slash starts a location tag.
-    if (!/^(0+|\/)$/.test(keys)) suffixes.push(text.slice(index));
-  }
-  return suffixes;
-}
-
-function isPauseBeforeScan(keyIntervals: number[], index: number): boolean {
-  return (
-    (keyIntervals[index] ?? 0) >= MIN_PAUSE_MS &&
-    !isKeyedByHand(keyIntervals.slice(index + 1))
-  );
-}
-
-/** True when a third of the keys or more came too slowly for a scanner, which can stall once or twice. */
-export function isKeyedByHand(keyIntervals: number[]): boolean {
-  const slowKeyCount = keyIntervals.filter(
-    interval => interval > MAX_SCANNER_INTERVAL_MS,
-  ).length;
-  return slowKeyCount > 0 && slowKeyCount * 3 >= keyIntervals.length;
-}
-
 function isBarcode(code: string): boolean {
   // `getProductKey` expands a UPC-E, whose check digit is that of its UPC-A.
-  return (
-    BARCODE_LENGTHS.includes(code.length) &&
-    hasValidCheckDigit(getProductKey(code))
-  );
-}
-
-function isLongBarcode(code: string): boolean {
-  return code.length >= UPC_A_LENGTH && isBarcode(code);
+  return code.length === MIN_GTIN_LENGTH
+    ? hasValidCheckDigit(getProductKey(code))
+    : isLongBarcode(code);
 }
 
 function isDistinctive(code: string): boolean {

@@ -34,7 +34,7 @@ export function handleCode(
 ): Transition {
   const code = normalizeCode(text, context.settings);
   const { prompt } = state;
-  // A second scan of the item that awaits its quantity loses nothing.
+  // A repeated scan of `prompt.item` keeps the prompt open, and is not listed.
   if (prompt?.kind === 'quantity' && prompt.item.code === code) {
     return openPrompt(state, prompt);
   }
@@ -62,7 +62,7 @@ export function handleConfirmationCode(
   }
   const transition = acceptItem(state, item, context.settings);
   const count = transition.state.automaticEntryCount;
-  // An auditor who scans each unit once gets only every second unit counted.
+  // Each entry takes two scans, so one scan per unit counts half of the units.
   return count < 2
     ? transition
     : appendMessage(

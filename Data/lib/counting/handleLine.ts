@@ -80,7 +80,7 @@ function cleanLine(line: Line): Line {
     SMART_DASH,
     COMMANDS.removeNewestEntry,
   );
-  // `keyIntervals` holds only while each character keeps its index.
+  // `keyIntervals` is valid only while each character keeps its index.
   return line.text.startsWith(text)
     ? { ...line, text }
     : { text, origin: line.origin };

@@ -81,12 +81,16 @@ it('keeps a pending item when the same section is typed again', () => {
 });
 
 describe('an item code in the Section field', () => {
-  const items = ['SKU-4471B', '4011', '205'].map(code => createItem({ code }));
+  const items = ['SKU-4471B', '4011', '205', '0004046', '0000104'].map(code =>
+    createItem({ code }),
+  );
 
   it.each([
     ['SKU-4471B', 'S1', 'error'],
     ['4011', '4011', 'attention'],
+    ['4046', '4046', 'attention'],
     ['205', '205', 'location'],
+    ['0104', '0104', 'location'],
   ])(
     '%s leaves section %s, with the %s sound',
     (text, currentSection, level) => {

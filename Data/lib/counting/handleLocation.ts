@@ -1,5 +1,6 @@
 import { cleanText } from '../codes/cleanText';
 import { createMessage } from '../i18n/message';
+import { findListedItem } from '../item-master/findMasterItem';
 import { hasExactCode } from '../item-master/masterIndex';
 import { findLocationGroups } from '../locations/groupByLocation';
 import { formatLocation, getLocationKey } from '../locations/locationKey';
@@ -12,6 +13,7 @@ import {
   resolveLocation,
   validateLocationName,
 } from '../locations/locationName';
+import { isLocationTag, parseLocationTag } from '../locations/locationTag';
 import {
   findCountedWarning,
   findPlanWarning,
@@ -31,8 +33,6 @@ import {
   type Transition,
 } from './transition';
 
-// No name in a tag has an operator, which would be the next line after a forgotten Enter.
-const LOCATION_TAG = /^\/([^/*+]+)\/([^/*+]+)$/;
 /** Sections are often numbered like short item codes, such as 205 or 4011. */
 const MIN_AMBIGUOUS_CODE_LENGTH = 4;
 const MIN_CERTAIN_CODE_LENGTH = 6;
@@ -48,10 +48,6 @@ export function hasCurrentLocation({
   return currentArea !== '' && currentSection !== '';
 }
 
-export function isLocationTag(text: string): boolean {
-  return LOCATION_TAG.test(cleanText(text));
-}
-
 /** Handles the text submitted in the Area or Section field, which may be empty. */
 export function handleLocationName(
   state: CountingState,
@@ -62,7 +58,11 @@ export function handleLocationName(
   const name = cleanText(text);
   if (isLocationTag(name)) return handleLocationTag(state, name, context);
 
-  const isItemCode = hasExactCode(context.catalog, name);
+  // A master can pad 4011 with zeros, but a section 0104 is not its item 104.
+  const isItemCode =
+    hasExactCode(context.catalog, name) ||
+    (/^[1-9]\d*$/.test(name) &&
+      findListedItem(context.catalog, name) !== undefined);
   if (
     isScannedProduct(name) ||
     (isItemCode && name.length >= MIN_CERTAIN_CODE_LENGTH)
@@ -94,18 +94,19 @@ export function handleLocationTag(
   text: string,
   context: CountingContext,
 ): Transition {
-  const [, area = '', section = ''] = LOCATION_TAG.exec(text) ?? [];
-  if (isScannedProduct(text) || (area === '' && hasScannedCode(text))) {
+  const location = parseLocationTag(text);
+  if (isScannedProduct(text) || (!location && hasScannedCode(text))) {
     return rejectMisplacedScan(state, text, { kind: 'missingEnter' }, context);
   }
+  if (!location) {
+    return rejectInput(state, createMessage('locations.invalidTag'));
+  }
   const error =
-    area === ''
-      ? createMessage('locations.invalidTag')
-      : (validateLocationName('area', area) ??
-        validateLocationName('section', section));
+    validateLocationName('area', location.area) ??
+    validateLocationName('section', location.section);
   return error
     ? rejectInput(state, error)
-    : changeLocation(state, { area, section }, context);
+    : changeLocation(state, location, context);
 }
 
 export function advanceSection(

@@ -40,7 +40,7 @@ export function acceptEntry(
       amendableEntryCount: state.amendableEntryCount + 1,
       automaticEntryCount,
       removedEntries: [],
-      suspectedText: state.suspectedText === item.code ? item.code : null,
+      suspectedText: null,
     },
     outcomes: [{ kind: 'addEntry', item, quantity }],
   };
@@ -70,7 +70,7 @@ export function amendNewestEntry(
   if (state.prompt) {
     return rejectInput(state, createMessage('inventory.errors.promptIsOpen'));
   }
-  // After `--` the auditor has the removed entry in mind, not the one before it.
+  // After `--`, an amendment refers to the removed entry, and must not change the one before it.
   const entry =
     state.removedEntries.length === 0 && findAmendableEntry(state, context);
   return entry
@@ -187,8 +187,8 @@ function rejectQuantity(
   text: string,
   reason: RejectionReason,
 ): Transition {
-  // An open prompt still counts its item, and without an item nothing is missing.
-  return state.prompt || !state.lastItem
+  // Nothing is missing while a prompt stays open, without an item, or when `text` has no amount.
+  return state.prompt || !state.lastItem || !/[1-9]/.test(text)
     ? rejectInput(state, describeRejectionReason(reason))
     : rejectScan(state, {
         text,

@@ -3,9 +3,9 @@ import { hasExactCode } from '../item-master/masterIndex';
 import { findProduct } from '../valuation/findProduct';
 import { classifyLine, isKeypadText, type LineShape } from './classifyLine';
 import { type CountingState, isQuantityExpected } from './countingState';
-import { isKeyedByHand } from './findScanAfterKeys';
 import { isLengthAllowed, isQuantityAutomatic } from './handleCode';
 import { isShapedLikePriceLine, splitPriceLine } from './keyedPrice';
+import { isScan } from './keyTiming';
 import type { Line } from './line';
 import type { CountingContext } from './transition';
 
@@ -19,7 +19,7 @@ type Interpretation =
 
 const MAX_QUESTIONED_DIGIT_COUNT = 4;
 const MAX_STRAY_DECIMAL_LENGTH = 6;
-/** Quantities of 3 digits are common, and a practised hand keys them as fast as a scanner. */
+/** At any speed, 3 digits are far more often a quantity than a barcode. */
 const MIN_LIKELY_CODE_LENGTH = 4;
 
 /** Decides what a line means that is neither a command nor an answer. */
@@ -70,21 +70,22 @@ export function interpretLine(
 
 /** True for keys such as `2/205` or `24//5`, which only a scanner would send as a code. */
 function isMistypedCommand(
-  { text, origin, keyIntervals = [] }: Line,
+  { text, origin, keyIntervals }: Line,
   { catalog }: CountingContext,
 ): boolean {
   return (
     origin === 'scan' &&
     text.includes('/') &&
     isKeypadText(text) &&
-    isKeyedByHand(keyIntervals.slice(1)) &&
+    keyIntervals !== undefined &&
+    !isScan({ text, keyIntervals }) &&
     findProduct(catalog, text).source === 'unknown'
   );
 }
 
 function interpretExpectedQuantity(
   { isPreviousItemOn, prompt }: CountingState,
-  { text, keyIntervals }: Line,
+  { text, keyIntervals = [] }: Line,
   shape: LineShape,
   { catalog }: CountingContext,
 ): Interpretation {
@@ -96,13 +97,12 @@ function interpretExpectedQuantity(
   const isScanned =
     shape === 'longNumber' &&
     text.length >= MIN_LIKELY_CODE_LENGTH &&
-    keyIntervals &&
-    !isKeyedByHand(keyIntervals.slice(1));
+    isScan({ text, keyIntervals });
   const isListed =
     shape === 'longNumber'
       ? findMasterItem(catalog, text)
       : hasExactCode(catalog, text);
-  // Nothing but a code ends Previous item, so there any long number may be one.
+  // Only a code turns `isPreviousItemOn` off, so any long number may then be a code.
   return isScanned || isListed || (isPreviousItemOn && shape !== 'decimal')
     ? 'quantityOrCode'
     : 'quantity';

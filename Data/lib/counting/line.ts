@@ -11,6 +11,6 @@ export const lineSchema = z.object({
 
 /** The text before one Enter. */
 export interface Line extends z.infer<typeof lineSchema> {
-  /** Milliseconds before each character; 0 when it shared an event with the previous one. */
+  /** See `TimedText`. Undefined for a line that did not come from the scan field. */
   keyIntervals?: number[];
 }

@@ -1,5 +1,6 @@
 import { countLines, OATS, RICE } from '../../test/countLines';
 import { START_TIME } from '../../test/factories';
+import { rejectUndeliveredLine } from './rejectLine';
 
 const options = { idleExportTime: START_TIME };
 
@@ -38,4 +39,12 @@ it('lists the held scan when the section changes before the answer', () => {
     counts: [],
     rejectedScans: [{ text: OATS, section: 'S1' }],
   });
+});
+
+it('lists a scan on another screen like those that follow the held one', () => {
+  const scanOnOtherScreen = (state, context) =>
+    rejectUndeliveredLine(state, RICE, 'otherScreen', context);
+  expect(
+    countLines([OATS, scanOnOtherScreen], options).rejectedScans,
+  ).toMatchObject([{ text: RICE, reason: { kind: 'newCountUnanswered' } }]);
 });

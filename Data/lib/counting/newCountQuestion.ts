@@ -3,12 +3,12 @@ import type { Line } from './line';
 import { rejectLine } from './rejectLine';
 import type { CountingContext, Transition } from './transition';
 
-/** Longer than a meal break, and shorter than the way to the day's next store and its setup. */
+/** Longer than a break within a count, and shorter than the interval between two visits. */
 export const IDLE_EXPORT_MS = 2 * 60 * 60 * 1000;
 
 /**
- * Returns `exportTime`, when the count as it stands was exported in full, if
- * the count has been left for hours since. Otherwise returns null.
+ * Returns `exportTime`, the time of the current revision's full export, if it is
+ * at least IDLE_EXPORT_MS before `now`. Otherwise returns null.
  */
 export function getIdleExportTime(
   exportTime: number | null,

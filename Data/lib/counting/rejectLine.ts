@@ -44,18 +44,19 @@ export function rejectLine(
     : rejectInput(state, describeRejectionReason(reason));
 }
 
-/** Returns null for a command or a number, which by itself is nothing to count. */
+/** Returns null when `text` is a command, a location tag or a quantity. */
 function findSubject(
   { priceDepartmentNumber }: CountingState,
   text: string,
-  { settings, catalog }: CountingContext,
+  context: CountingContext,
 ): RejectionSubject | null {
+  const { settings, catalog } = context;
   if (hasScannedCode(text)) {
-    const scan = findScanAfterKeys({ text, origin: 'scan' }, catalog);
-    if (scan) return { kind: 'item', code: scan.code };
-    return /^\/.*\//.test(text)
+    const code =
+      findScanAfterKeys({ text, origin: 'scan' }, context)?.code ?? text;
+    return /^\/.*\//.test(code)
       ? null
-      : { kind: 'item', code: text.replace(/^\//, '') };
+      : { kind: 'item', code: code.replace(/^\//, '') };
   }
   const { currencyDecimals } = catalog;
   const priceText = splitPriceLine(text)?.priceText;
@@ -132,6 +133,10 @@ export function rejectUndeliveredLine(
 ): Transition {
   const text = cleanText(rawText);
   if (text === '') return { state, outcomes: [] };
+  // Only the rows with this reason are kept when the answer deletes the count.
+  if (state.newCountQuestion?.heldLine) {
+    return rejectLine(state, text, { kind: 'newCountUnanswered' }, context);
+  }
   // Keys may have been meant for the open prompt, which can still be answered.
   return state.prompt &&
     !hasScannedCode(text) &&

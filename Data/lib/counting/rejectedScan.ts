@@ -11,7 +11,6 @@ const reasonSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.enum([
       'codesDoNotMatch',
-
       'interrupted',
       'joinedPriceLine',
       'lengthNotAllowed',

@@ -1,4 +1,5 @@
 import { createMessage } from '../i18n/message';
+import { isLocationTag } from '../locations/locationTag';
 import { classifyLine, hasScannedCode } from './classifyLine';
 import {
   closeQuestion,
@@ -9,12 +10,13 @@ import {
 import { findScanAfterKeys } from './findScanAfterKeys';
 import { handleCode, handleConfirmationCode } from './handleCode';
 import { COMMANDS, handleCommand } from './handleCommand';
-import { hasCurrentLocation, isLocationTag } from './handleLocation';
+import { hasCurrentLocation } from './handleLocation';
 import { handlePriceLine } from './handlePrice';
 import { handleQuantity, setNewestQuantity } from './handleQuantity';
 import { interpretLine } from './interpretLine';
 import { hasJoinedPriceLine } from './keyedPrice';
 import type { Line } from './line';
+import { describeRejectionReason } from './rejectedScan';
 import {
   rejectCode,
   rejectLine,
@@ -75,21 +77,37 @@ function handleMisplacedScan(
     return rejectScanAsQuantity(state, text, context);
   }
 
-  const reason = { kind: 'missingEnter' } as const;
-  const scan = findScanAfterKeys(line, context.catalog);
-  // The same text twice, with no pause in it, is a code that only resembles keys before a scan.
+  const scan = findScanAfterKeys(line, context);
+  // A repeat of `suspectedText` without a pause confirms it as a code.
   if (scan && (scan.isAfterPause || text !== state.suspectedText)) {
-    return chainTransitions(rejectPendingInput(state), nextState =>
-      rejectScan(
-        { ...discardPendingItem(nextState), suspectedText: text },
-        { text, reason, subject: { kind: 'item', code: scan.code } },
-      ),
-    );
+    return rejectScanAfterKeys(state, text, scan.code);
   }
   return hasScannedCode(text) &&
     classifyLine(text, context.settings.maxQty) === 'expression'
-    ? rejectMisplacedScan(state, text, reason, context)
+    ? rejectMisplacedScan(state, text, { kind: 'missingEnter' }, context)
     : null;
+}
+
+/** Rejects `text` and any open prompt's input. Lists the scanned `code`, unless it is a location tag. */
+function rejectScanAfterKeys(
+  state: CountingState,
+  text: string,
+  code: string,
+): Transition {
+  const reason = { kind: 'missingEnter' } as const;
+  return chainTransitions(rejectPendingInput(state), closedState => {
+    const nextState = {
+      ...discardPendingItem(closedState),
+      suspectedText: text,
+    };
+    return isLocationTag(code)
+      ? rejectInput(nextState, describeRejectionReason(reason))
+      : rejectScan(nextState, {
+          text,
+          reason,
+          subject: { kind: 'item', code },
+        });
+  });
 }
 
 function handleJoinedPriceLine(
@@ -138,7 +156,7 @@ function handleValue(
   }
 }
 
-/** Handles a number that the user has called a quantity, by its field or by an answer. */
+/** Handles `text` from the Quantity field, or after the answer `+`. */
 function handleExplicitQuantity(
   state: CountingState,
   text: string,

@@ -54,7 +54,7 @@ export function getNextSection(section: string): string | null {
   );
 }
 
-/** Cleans a typed location and spells it as the count does: a1 joins A1. */
+/** Cleans `location`, and gives each name the letter case that it has in `pages`: a1 becomes A1. */
 export function resolveLocation(
   pages: Pages<Location>,
   location: Location,

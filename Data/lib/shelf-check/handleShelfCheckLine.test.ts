@@ -3,6 +3,7 @@ import {
   createTestCatalog,
   START_TIME,
 } from '../../test/factories';
+import { createTimedLine, SCANNER } from '../counting/test/createTimedLine';
 import { DEFAULT_SETTINGS } from '../schema';
 import {
   handleShelfCheckLine,
@@ -14,12 +15,13 @@ const OTHER_CODE = '012345678912';
 
 function handleLines(
   lines,
-  { settings = {}, catalog = createTestCatalog() } = {},
+  { settings = {}, catalog = createTestCatalog(), keyIntervals } = {},
 ) {
   const context = {
     settings: { ...DEFAULT_SETTINGS, ...settings },
     catalog,
     timestamp: START_TIME,
+    keyIntervals,
   };
   return lines.reduce(
     ({ state }, text) => handleShelfCheckLine(state, text, context),
@@ -33,6 +35,18 @@ describe('handleShelfCheckLine', () => {
       pendingProductCode: CODE,
       results: [],
     });
+  });
+
+  it('rejects a key joined to a scan', () => {
+    const { text, keyIntervals } = createTimedLine(`5|${CODE}`, SCANNER);
+    expect(handleLines([text], { keyIntervals })).toEqual({
+      state: INITIAL_SHELF_CHECK_STATE,
+      outcome: 'missingEnter',
+    });
+  });
+
+  it('rejects a decimal number', () => {
+    expect(handleLines(['2.5']).outcome).toBe('notCode');
   });
 
   it('records two different codes as a mismatch', () => {

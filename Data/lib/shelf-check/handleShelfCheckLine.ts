@@ -1,7 +1,9 @@
 import { normalizeCode } from '../codes/normalizeCode';
 import { classifyLine } from '../counting/classifyLine';
+import { findSplitAtPause } from '../counting/findScanAfterKeys';
 import { COMMANDS } from '../counting/handleCommand';
 import { isSameProduct } from '../item-master/isSameProduct';
+import { hasExactCode } from '../item-master/masterIndex';
 import type { Settings } from '../schema';
 import type { Catalog } from '../valuation/catalog';
 
@@ -35,19 +37,22 @@ export type ShelfCheckOutcome =
   | 'mismatch'
   | 'cancelled'
   | 'nothingToCancel'
+  | 'missingEnter'
   | 'notCode';
 
 interface ShelfCheckContext {
   settings: Settings;
   catalog: Catalog;
   timestamp: number;
+  /** See `TimedText`. */
+  keyIntervals?: number[];
 }
 
 /** Takes lines alternately as a product's code and its shelf label's code. */
 export function handleShelfCheckLine(
   state: ShelfCheckState,
   text: string,
-  { settings, catalog, timestamp }: ShelfCheckContext,
+  { settings, catalog, timestamp, keyIntervals = [] }: ShelfCheckContext,
 ): { state: ShelfCheckState; outcome: ShelfCheckOutcome } {
   const { pendingProductCode, results } = state;
   const code = normalizeCode(text, settings);
@@ -57,9 +62,16 @@ export function handleShelfCheckLine(
       ? { state, outcome: 'nothingToCancel' }
       : { state: { pendingProductCode: null, results }, outcome: 'cancelled' };
   }
+  if (findSplitAtPause({ text, keyIntervals }, catalog)) {
+    return { state, outcome: 'missingEnter' };
+  }
   // Taken as a code, a stray key would shift every later pair.
   const shape = classifyLine(code, settings.maxQty);
-  if (shape === 'expression' || shape === 'shortNumber') {
+  if (
+    shape === 'expression' ||
+    shape === 'shortNumber' ||
+    (shape === 'decimal' && !hasExactCode(catalog, code))
+  ) {
     return { state, outcome: 'notCode' };
   }
   if (pendingProductCode === null) {

@@ -88,6 +88,16 @@ describe('a scan', () => {
     expect(calls).toEqual([['reject', BARCODE]]);
   });
 
+  it('of a barcode is rejected whole when the connection stalls', async () => {
+    const { field, calls } = await renderField('');
+    await sendNativeTexts(field, ['0', '01', '012'], 10);
+    await sendNativeTexts(field, ['0123'], 400);
+    await sendNativeTexts(field, [BARCODE], 80);
+    await pressEnter(field, 10);
+    expect(calls).toEqual([['reject', BARCODE]]);
+    expect(field).toHaveDisplayValue('');
+  });
+
   it('restores the selected text that it replaced, each time', async () => {
     const { field, calls } = await renderField('41', {
       selectTextOnFocus: true,
@@ -147,6 +157,28 @@ describe('typed text', () => {
     await sendFieldKeys(field, '4011', 80);
     await pressEnter(field, 80);
     expect(calls).toEqual([['submit', '4011']]);
+  });
+
+  it.each([
+    ['its keys coalesce', ['5000'], 80],
+    ['its last keys coalesce', ['5', '5000'], 100],
+    ['its three keys overlap', ['1', '12', '120'], 45],
+  ])('is submitted when %s', async (_title, nativeTexts, intervalMs) => {
+    const { field, calls } = await renderField('');
+    for (const text of nativeTexts) {
+      const keyCount = text.length - field.props.value.length;
+      await sendNativeTexts(field, [text], keyCount * intervalMs);
+    }
+    await pressEnter(field, intervalMs);
+    expect(calls).toEqual([['submit', nativeTexts.at(-1)]]);
+  });
+
+  it('is submitted when only its last keys are fast', async () => {
+    const { field, calls } = await renderField('');
+    await sendNativeTexts(field, ['a', 'a@', 'a@b', 'a@b.'], 180);
+    await sendNativeTexts(field, ['a@b.c', 'a@b.co', 'a@b.com'], 50);
+    await pressEnter(field, 50);
+    expect(calls).toEqual([['submit', 'a@b.com']]);
   });
 
   it.each(['http://127.0.0.1:9000', BARCODE])(

@@ -106,8 +106,11 @@ export function TextField({
   useKeypad(hasFocus && editable ? 'available' : 'inactive', {
     onCharacter: character => changeText(getUnselectedText() + character),
     onBackspace: () => changeText(getUnselectedText().slice(0, -1)),
-    onEnter: submitText,
-    onClose: onKeypadClose ?? blurInput,
+    onEnter: () => endLine('enter'),
+    onClose: () => {
+      endLine('blur');
+      (onKeypadClose ?? blurInput)();
+    },
   });
 
   // A field on a hidden tab would keep the focus, and its unsaved text.

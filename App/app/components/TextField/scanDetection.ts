@@ -1,13 +1,11 @@
-import { isValidGtin } from '@shelftally/data/codes/gtin';
-
-// The mean over a line and its Enter. 14 keys a second is faster than typing.
-const MAX_SCAN_KEY_INTERVAL_MS = 70;
-// Only this delay separates a paste from a scan whose events coalesced.
-const MAX_TERMINATOR_DELAY_MS = 140;
-const MIN_PAUSE_MS = 250;
-const MIN_SCAN_LENGTH = 3;
-// A typed amount can have 8 digits, and a valid check digit by chance.
-const MIN_BARCODE_LENGTH = 12;
+import { MIN_GTIN_LENGTH } from '@shelftally/data/codes/gtin';
+import {
+  isLongBarcode,
+  isScan,
+  MAX_SCANNER_INTERVAL_MS,
+  MAX_STALL_MS,
+  MIN_PAUSE_MS,
+} from '@shelftally/data/counting/keyTiming';
 
 /** One change of a field's text: a key, several coalesced keys, or a paste. */
 export interface TextEdit {
@@ -23,14 +21,12 @@ export interface LineTerminator {
   timestamp: number;
 }
 
-/** Returns the edits since the last pause, ending in `edit`. */
+/** Returns the edits that can belong to one scan, ending in `edit`. */
 export function appendEdit(
   edits: readonly TextEdit[],
   edit: TextEdit,
 ): TextEdit[] {
-  const startTime =
-    edit.timestamp - edit.insertedText.length * MAX_SCAN_KEY_INTERVAL_MS;
-  return getIdleTime(edits, startTime) < MIN_PAUSE_MS
+  return getMinPauseTime(edits, edit) <= MAX_STALL_MS
     ? [...edits, edit]
     : [edit];
 }
@@ -41,26 +37,55 @@ export function findScan(
   { kind, timestamp }: LineTerminator,
 ): TextEdit | null {
   const idleTime = getIdleTime(edits, timestamp);
-  // A paste can end in a line break, and autofill moves the focus at once.
-  const minEditCount = kind === 'enter' ? 1 : 2;
+  if (idleTime >= MIN_PAUSE_MS) return null;
+  // Autofill moves the focus at once, so the time of a blur is not a key interval.
+  const enterInterval = {
+    enter: Math.max(1, idleTime),
+    lineBreak: idleTime,
+    blur: 0,
+  }[kind];
 
   for (const [index, firstEdit] of edits.entries()) {
     const scanEdits = edits.slice(index);
-    const insertedText = scanEdits.map(edit => edit.insertedText).join('');
-    const hasScannerSpeed =
-      scanEdits.length >= minEditCount &&
-      insertedText.length >= MIN_SCAN_LENGTH &&
-      idleTime <= MAX_TERMINATOR_DELAY_MS &&
-      timestamp - firstEdit.timestamp <=
-        insertedText.length * MAX_SCAN_KEY_INTERVAL_MS;
-    // A scanner can be set to delay its keys.
-    const isBarcode =
-      idleTime < MIN_PAUSE_MS &&
-      insertedText.length >= MIN_BARCODE_LENGTH &&
-      isValidGtin(insertedText);
-    if (hasScannerSpeed || isBarcode) return { ...firstEdit, insertedText };
+    const text = scanEdits.map(edit => edit.insertedText).join('');
+    // The last few keys of typed text can be as fast as a scan.
+    const mayStartScan =
+      text.length >= MIN_GTIN_LENGTH ||
+      getIdleTime(edits.slice(0, index), firstEdit.timestamp) >= MIN_PAUSE_MS;
+    if (!mayStartScan || (hasPause(scanEdits) && !isLongBarcode(text))) {
+      continue;
+    }
+
+    const keyIntervals = [...listKeyIntervals(scanEdits), enterInterval];
+    if (isScan({ text, keyIntervals })) {
+      return { ...firstEdit, insertedText: text };
+    }
   }
   return null;
+}
+
+function listKeyIntervals(edits: readonly TextEdit[]): number[] {
+  return edits.flatMap(({ insertedText, timestamp }, editIndex) => {
+    const interval = timestamp - (edits[editIndex - 1]?.timestamp ?? timestamp);
+    return Array.from({ length: insertedText.length }, (_, keyIndex) =>
+      keyIndex === 0 ? interval : 0,
+    );
+  });
+}
+
+function hasPause(edits: readonly TextEdit[]): boolean {
+  return edits.some(
+    (edit, index) =>
+      index > 0 && getMinPauseTime(edits.slice(0, index), edit) >= MIN_PAUSE_MS,
+  );
+}
+
+/** Returns the time from `edits` to `edit`, less the time that a scanner may need for its keys. */
+function getMinPauseTime(edits: readonly TextEdit[], edit: TextEdit): number {
+  return (
+    getIdleTime(edits, edit.timestamp) -
+    edit.insertedText.length * MAX_SCANNER_INTERVAL_MS
+  );
 }
 
 function getIdleTime(edits: readonly TextEdit[], timestamp: number): number {

@@ -33,8 +33,11 @@ interface Options {
 
 interface KeyFilter {
   handleChange: (event: TextInputChangeEvent) => void;
-  /** Takes a scan out of the text, or else submits the text unless `kind` is `blur`. */
-  endLine: (kind: LineTerminator['kind'], event: TimedEvent) => void;
+  /**
+   * Removes a scan from the text, or else submits the text unless `kind` is `blur`.
+   * A key of the in-app keypad has no `event`.
+   */
+  endLine: (kind: LineTerminator['kind'], event?: TimedEvent) => void;
 }
 
 /** Applies a native input's events to `fieldText`, without scans and line breaks. */
@@ -86,13 +89,13 @@ export function useKeyFilter(
       .forEach(line => rejectScan(line));
   }
 
-  function endLine(kind: LineTerminator['kind'], event: TimedEvent): void {
+  function endLine(kind: LineTerminator['kind'], event?: TimedEvent): void {
     const edits = editsRef.current.splice(0);
     const text = fieldText.getText();
     const isPairing = hasPairingText(text);
     const scan =
       (!acceptsScans || isPairing) &&
-      edits.length > 0 &&
+      event &&
       findScan(edits, { kind, timestamp: event.timeStamp });
     if (scan && !hasPairingText(scan.previousText)) {
       fieldText.changeText(scan.previousText);

@@ -73,7 +73,7 @@ export function applyTransition(
   };
 }
 
-/** Removes the rows under Not counted that `entry` makes up for. */
+/** Removes the rejected scans that `entry` resolves. */
 export function removeResolvedScans(
   entry: Pick<Entry, 'code' | 'area' | 'section'>,
 ): AppThunk {

@@ -24,13 +24,20 @@ const OUTCOME_NOTICES: Partial<Record<ShelfCheckOutcome, Notice>> = {
     level: 'error',
     messages: [createMessage('shelfCheck.notices.nothingToCancel')],
   },
+  missingEnter: {
+    level: 'error',
+    messages: [createMessage('inventory.rejections.missingEnter')],
+  },
   notCode: {
     level: 'error',
     messages: [createMessage('shelfCheck.notices.notCode')],
   },
 };
 
-export function submitShelfCheckLine(text: string): AppThunk {
+export function submitShelfCheckLine(
+  text: string,
+  keyIntervals?: number[],
+): AppThunk {
   return (dispatch, getState, { services }) => {
     const rootState = getState();
     const { state, outcome } = handleShelfCheckLine(
@@ -40,6 +47,7 @@ export function submitShelfCheckLine(text: string): AppThunk {
         settings: selectSettings(rootState),
         catalog: selectCatalog(rootState),
         timestamp: Date.now(),
+        keyIntervals,
       },
     );
     dispatch(setShelfCheckState(state));

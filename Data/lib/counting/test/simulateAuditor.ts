@@ -99,19 +99,27 @@ function isExpected({ entries, addedItems }, { expected }) {
   return isDeepStrictEqual(stored, expected);
 }
 
-/** A scanner's keys sometimes coalesce. The first key of a scan follows a pause. */
+/** Any key but the first can share its event with the previous one. Enter never does. */
 function createLine({ keyedPrefix = '', text, isScanned }, random) {
-  const getHandInterval = () => random.getInteger(110, 700);
-  const getScannerInterval = (_key, index) =>
-    index === 0
-      ? random.getInteger(250, 3000)
-      : random.pickValue([0, 0, 8, 15, 30, 50]);
+  const maxTypingInterval = random.pickValue([100, 700]);
+  const getTypingInterval = () => random.getInteger(70, maxTypingInterval);
+  const getInterval = isScanned
+    ? () => random.pickValue([8, 15, 30, 50])
+    : getTypingInterval;
+  const keyIntervals = [random.getInteger(250, 3000)];
+  let eventIndex = 0;
+  for (let index = 1; index < text.length; index++) {
+    if (random.getInteger(0, 2) > 0) eventIndex = index;
+    keyIntervals.push(0);
+    keyIntervals[eventIndex] += getInterval();
+  }
   return {
     text: keyedPrefix + text,
     origin: 'scan',
     keyIntervals: [
-      ...Array.from(keyedPrefix, getHandInterval),
-      ...Array.from(text, isScanned ? getScannerInterval : getHandInterval),
+      ...Array.from(keyedPrefix, getTypingInterval),
+      ...keyIntervals,
+      getInterval(),
     ],
   };
 }

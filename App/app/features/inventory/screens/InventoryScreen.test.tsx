@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { IDLE_EXPORT_MS } from '@shelftally/data/counting/newCountQuestion';
+import { formatPairingCode } from '@shelftally/data/pairing/pairingCode';
 import {
   createEntries,
   createEntry,
@@ -220,6 +221,22 @@ describe('in-app keypad', () => {
     await sendLines(CODE);
     expect(listEntries(store)).toMatchObject([{ code: CODE, source: 'scan' }]);
   });
+
+  it.each(['Enter', 'Hide keypad'])(
+    'stores no pairing code that %s ends',
+    async label => {
+      const code = formatPairingCode({
+        host: '127.0.0.1',
+        port: 8450,
+        pin: '004217',
+      });
+      const { store } = await renderApp();
+      await fireEvent(screen.getByLabelText('Quantity'), 'focus');
+      await typeText('Quantity', code);
+      await pressKeys('Show keypad', label);
+      expect(JSON.stringify(store.getState())).not.toContain(code);
+    },
+  );
 
   it('replaces the area with letters and digits', async () => {
     const { store } = await renderApp();

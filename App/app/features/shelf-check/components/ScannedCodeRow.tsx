@@ -43,6 +43,7 @@ export function ScannedCodeRow({ label, code, action }: Props): ReactElement {
           ) : null}
         </AppText>
         <AppText
+          adjustsFontSizeToFit={!code}
           isCompact
           isCode={name === null}
           variant={code ? 'headline' : 'body'}

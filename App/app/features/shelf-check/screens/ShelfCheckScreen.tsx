@@ -65,7 +65,9 @@ export function ShelfCheckScreen({
               ? t('shelfCheck.scanProduct')
               : t('shelfCheck.scanLabel')
           }
-          onLine={({ text }) => dispatch(submitShelfCheckLine(text))}
+          onLine={({ text, keyIntervals }) =>
+            dispatch(submitShelfCheckLine(text, keyIntervals))
+          }
           onInterrupt={() => dispatch(announceInterruptedScan())}
         />
       </View>
