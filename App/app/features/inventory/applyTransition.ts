@@ -26,6 +26,7 @@ import {
   selectCurrentExportTime,
   selectCurrentLocation,
   selectEntryPages,
+  selectRevision,
 } from './selectors';
 import { addEntry, deleteEntry, editEntry, setCountingState } from './slice';
 
@@ -43,6 +44,10 @@ export function applyTransition(
     const rootState = getState();
     const location = selectCurrentLocation(rootState);
     const membership = selectMembership(rootState);
+    // An automatic upload is a full export, but does not end the count while the combiner has the visit open.
+    const isVisitOngoing =
+      membership?.lastFailure === null &&
+      membership.finishedRevision !== selectRevision(rootState);
     const { state, outcomes } = getTransition(selectCountingState(rootState), {
       settings: selectSettings(rootState),
       catalog: selectCatalog(rootState),
@@ -52,7 +57,7 @@ export function applyTransition(
         return services.localeProvider.getLocale().groupingSeparator;
       },
       idleExportTime: getIdleExportTime(
-        selectCurrentExportTime(rootState),
+        isVisitOngoing ? null : selectCurrentExportTime(rootState),
         Date.now(),
       ),
       plan: membership?.plan ?? [],
