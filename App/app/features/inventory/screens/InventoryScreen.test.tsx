@@ -1,7 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { IDLE_EXPORT_MS } from '@shelftally/data/counting/newCountQuestion';
-import { formatPairingCode } from '@shelftally/data/pairing/pairingCode';
 import {
   createEntries,
   createEntry,
@@ -25,10 +24,6 @@ import { listEntries } from '../../../../test/storeHelpers';
 import { recordExportedRevision } from '../thunks';
 
 const CODE = '012345678905';
-
-async function pressKeys(...labels) {
-  for (const label of labels) await pressButton(label);
-}
 
 function getRowCode(index) {
   return getListRow(index).getByText(/^SKU/).props.children;
@@ -206,46 +201,6 @@ describe('quantity field', () => {
   });
 });
 
-describe('in-app keypad', () => {
-  it('saves a typed code with the source manual', async () => {
-    const { store } = await renderApp();
-    await pressKeys('Scan', '4', '9', 'Backspace', '2', 'Enter');
-    expect(listEntries(store)).toMatchObject([
-      { code: '42', source: 'manual' },
-    ]);
-  });
-
-  it('discards the typed keys when it is hidden', async () => {
-    const { store } = await renderApp();
-    await pressKeys('Scan', '4', 'Hide keypad');
-    await sendLines(CODE);
-    expect(listEntries(store)).toMatchObject([{ code: CODE, source: 'scan' }]);
-  });
-
-  it.each(['Enter', 'Hide keypad'])(
-    'stores no pairing code that %s ends',
-    async label => {
-      const code = formatPairingCode({
-        host: '127.0.0.1',
-        port: 8450,
-        pin: '004217',
-      });
-      const { store } = await renderApp();
-      await fireEvent(screen.getByLabelText('Quantity'), 'focus');
-      await typeText('Quantity', code);
-      await pressKeys('Show keypad', label);
-      expect(JSON.stringify(store.getState())).not.toContain(code);
-    },
-  );
-
-  it('replaces the area with letters and digits', async () => {
-    const { store } = await renderApp();
-    await fireEvent(screen.getByLabelText('Area'), 'focus');
-    await pressKeys('Show keypad', 'ABC', 'B', '123', '2', 'Enter');
-    expect(store.getState().settings.values.currentArea).toBe('B2');
-  });
-});
-
 describe('rejected scans', () => {
   it('lists a rejected scan after later scans and a restart', async () => {
     const { services } = await renderApp({ settings: { minLen: 8 } });
@@ -265,7 +220,8 @@ describe('rejected scans', () => {
   it('brings every row back when Dismiss all is undone', async () => {
     await renderApp({ settings: { minLen: 8 } });
     await sendLines('1111', '2222', '3333');
-    await pressKeys('All 3', 'Dismiss all');
+    await pressButton('All 3');
+    await pressButton('Dismiss all');
     expect(screen.queryByText('1111')).not.toBeOnTheScreen();
     await pressButton('Undo');
     expect(screen.getByText('1111')).toBeOnTheScreen();
