@@ -5,7 +5,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 
-import { Icon, type IconName } from '@app/components';
+import { AppText, Icon, type IconName } from '@app/components';
 import { SyncStatusLine } from '@app/features/crew/components/SyncStatusLine';
 import { ImportExportScreen } from '@app/features/import-export/screens/ImportExportScreen';
 import { InventoryScreen } from '@app/features/inventory/screens/InventoryScreen';
@@ -17,7 +17,7 @@ import { SettingsScreen } from '@app/features/settings/screens/SettingsScreen';
 import { TotalsScreen } from '@app/features/totals/screens/TotalsScreen';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
-import { useThemeColors } from '@app/theme/colors';
+import type { ColorName } from '@app/theme/colors';
 import { MIN_TOUCH_SIZE } from '@app/theme/metrics';
 
 import type { TabRoutes } from './routes';
@@ -26,7 +26,6 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactElement {
   const { t } = useLocalizer();
-  const colors = useThemeColors();
   const dispatch = useAppDispatch();
   return (
     <Tab.Navigator
@@ -34,8 +33,6 @@ export function TabNavigator(): ReactElement {
       screenListeners={{ tabPress: () => dispatch(dismissNotice()) }}
       screenOptions={{
         headerShown: false,
-        tabBarAllowFontScaling: false,
-        tabBarInactiveTintColor: colors.secondaryText,
         tabBarLabelPosition: 'below-icon',
         tabBarItemStyle: styles.tab,
       }}
@@ -94,10 +91,25 @@ function createTabOptions(
   return {
     title,
     tabBarAccessibilityLabel: title,
+    tabBarLabel: ({ focused }) => (
+      <AppText
+        isCompact
+        adjustsFontSizeToFit
+        allowFontScaling={false}
+        variant="tabLabel"
+        color={getTabColor(focused)}
+      >
+        {title}
+      </AppText>
+    ),
     tabBarIcon: ({ focused }) => (
-      <Icon name={icon} color={focused ? 'tint' : 'secondaryText'} />
+      <Icon name={icon} color={getTabColor(focused)} />
     ),
   };
+}
+
+function getTabColor(isFocused: boolean): ColorName {
+  return isFocused ? 'tint' : 'secondaryText';
 }
 
 const styles = StyleSheet.create({

@@ -12,6 +12,7 @@ export const TEXT_STYLES = StyleSheet.create({
   footnote: { fontSize: 14 },
   groupHeader: { fontSize: 13, textTransform: 'uppercase' },
   detail: { fontSize: 12 },
+  tabLabel: { fontSize: 10, fontWeight: '500' },
 });
 
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -11,7 +11,7 @@ import {
 import type { Price } from '../valuation/money';
 import { type Currency, getCurrencyDecimals } from './currency';
 
-// Fewer prices with a third decimal are fuel, a typing error, or three for a dollar.
+// Below these thresholds, a third decimal is an outlier, such as a fuel price.
 const MIN_THREE_DECIMAL_COUNT = 2;
 const MIN_THREE_DECIMAL_SHARE = 0.05;
 // A currency with three decimals has a large unit, so most of its prices are under 100.
