@@ -1,5 +1,5 @@
 import { cleanText } from '../codes/cleanText';
-import { createMessage, type DisplayText } from '../i18n/message';
+import { createMessage, type Message } from '../i18n/message';
 import { formatLocation } from '../locations/locationKey';
 import {
   type LocationField,
@@ -21,7 +21,7 @@ import {
 } from './sectionRange';
 import { isValidTagName, MAX_TAG_NAME_LENGTH } from './sectionTag';
 
-type RangeErrors = Partial<Record<keyof PlanRange, DisplayText | null>>;
+type RangeErrors = Partial<Record<keyof PlanRange, Message | null>>;
 
 const MAX_DESCRIPTION_LENGTH = 80;
 
@@ -80,16 +80,13 @@ function validateFields(range: PlanRange): RangeErrors {
   };
 }
 
-function validateName(field: LocationField, name: string): DisplayText | null {
+function validateName(field: LocationField, name: string): Message | null {
   return isValidTagName(name)
     ? validateLocationName(field, name)
     : createMessage('combinerReview.plan.errors.invalidCharacter');
 }
 
-function validateRange(
-  range: PlanRange,
-  otherRanges: Plan,
-): DisplayText | null {
+function validateRange(range: PlanRange, otherRanges: Plan): Message | null {
   const { area, firstSection, lastSection } = range;
   if (countRangeSections(range) === 0) {
     return createMessage('combinerReview.plan.errors.invalidRange');

@@ -2,14 +2,14 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
-import { createMessage, type DisplayText } from '@shelftally/data/i18n/message';
+import { createMessage, type Message } from '@shelftally/data/i18n/message';
 import { decodeSchemaMessage } from '@shelftally/data/i18n/schemaMessages';
 import { InputError } from '@shelftally/data/InputError';
 
 import { type FieldErrors, FormError } from '../visit/FormError';
 
 export interface ApiErrorBody {
-  reason: DisplayText;
+  reason: Message;
   /** `reason` in English. */
   message: string;
   fieldErrors?: FieldErrors;
@@ -22,7 +22,7 @@ export function sendApiError(
 ): FastifyReply {
   function sendReason(
     statusCode: number,
-    reason: DisplayText,
+    reason: Message,
     fieldErrors?: FieldErrors,
   ): FastifyReply {
     const message = englishLocalizer.formatText(reason);

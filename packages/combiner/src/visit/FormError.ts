@@ -1,7 +1,7 @@
-import { createMessage, type DisplayText } from '@shelftally/data/i18n/message';
+import { createMessage, type Message } from '@shelftally/data/i18n/message';
 import { InputError } from '@shelftally/data/InputError';
 
-export type FieldErrors = Record<string, DisplayText | null | undefined>;
+export type FieldErrors = Record<string, Message | null | undefined>;
 
 /** Invalid input, with a reason for each field that has one. */
 export class FormError extends InputError {
