@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -8,8 +8,11 @@ afterAll(() => {
   for (const directory of directories) rmSync(directory, { recursive: true });
 });
 
+/** Each has a parent of its own, since a visit reads the visits beside it. */
 export function createTemporaryDirectory() {
-  const directory = mkdtempSync(path.join(tmpdir(), 'combiner-test-'));
-  directories.push(directory);
+  const parentDirectory = mkdtempSync(path.join(tmpdir(), 'combiner-test-'));
+  directories.push(parentDirectory);
+  const directory = path.join(parentDirectory, 'directory');
+  mkdirSync(directory);
   return directory;
 }

@@ -24,7 +24,11 @@ import {
   requireCommit,
 } from './sync/crewTask';
 import { applyVisitSettings } from './sync/receiveSetup';
-import { sendCurrentInventory, sendFinalUploads } from './sync/sendChanges';
+import {
+  reserveInventoryId,
+  sendCurrentInventory,
+  sendFinalUploads,
+} from './sync/sendChanges';
 import { syncWithCombiner } from './sync/syncWithCombiner';
 
 /** Stores the host and a credential. The next sync receives the visit's setup. */
@@ -47,6 +51,8 @@ export function pairDevice(
     await dispatch(requireCommit('settings'));
     const ownSettings =
       selectMembership(getState())?.ownSettings ?? selectSettings(getState());
+    // With an ID, an empty inventory is sent too, which shows that an earlier count was deleted.
+    dispatch(reserveInventoryId());
     dispatch(startMembership({ ...grant, deviceName: name, ownSettings }));
     await dispatch(requireCommit('pairing'));
   });

@@ -214,6 +214,14 @@ describe('leaving', () => {
     expect(app.selectValue(selectSettings)).toMatchObject(OWN_SETTINGS);
   });
 
+  it('has the leader asked about a count that is deleted before pairing again', async () => {
+    await app.dispatch(leaveCrew());
+    await app.dispatch(deleteInventory());
+    await app.pairDevice();
+    await app.runSync();
+    expect(await getTotal()).toEqual({ quantity: 0, hasQuestions: true });
+  });
+
   it('does not happen out of range unless the user insists', async () => {
     app.blockedUrl = EVERY_URL;
     expect(await app.dispatch(leaveCrew())).toBe('unreachable');

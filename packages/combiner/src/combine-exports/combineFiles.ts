@@ -25,8 +25,8 @@ import {
   isEmptyCount,
 } from '../combining/deviceCounts';
 import { listUploadWarnings } from '../combining/listUploadWarnings';
-import type { Question } from '../combining/questions';
-import { mergeTimeRanges } from '../combining/segments';
+import type { Question, QuestionKind } from '../combining/questions';
+import { countSegmentEntries, mergeTimeRanges } from '../combining/segments';
 import { resolveArgumentPath } from '../commandLine';
 import { getErrorReason } from '../errors';
 import { parseUpload } from '../uploads/parseUpload';
@@ -43,7 +43,14 @@ export interface PolicyOptions {
   onGap?: AnswerChoice;
   onCleared?: AnswerChoice;
   onNewerSummary?: AnswerChoice;
+  onSummary?: AnswerChoice;
 }
+
+/** The other kinds need an order of arrival or another visit, which files lack. */
+type FileQuestionKind = Exclude<
+  QuestionKind,
+  'unordered' | 'lateUpload' | 'otherVisit'
+>;
 
 /** @throws InputError naming the questions or conflicts that `options` do not settle. */
 export async function combineFiles(
@@ -83,11 +90,13 @@ function getAnswerPolicy({
   onGap,
   onCleared,
   onNewerSummary,
+  onSummary,
 }: PolicyOptions): AnswerPolicy {
   return {
     beforeGap: onGap && onGap === 'keep',
     cleared: onCleared && onCleared === 'keep',
     newerSummary: onNewerSummary && onNewerSummary === 'keep',
+    overlappingSummary: onSummary && onSummary === 'keep',
   };
 }
 
@@ -139,7 +148,7 @@ function describeFile(fileName: string, note: DisplayText): Message {
 
 function describeEntries({ segments }: Question): Message {
   return createMessage('combinerCommands.entryRange', {
-    count: segments.reduce((sum, { entries }) => sum + entries.length, 0),
+    count: countSegmentEntries(segments),
     ...mergeTimeRanges(segments),
   });
 }
@@ -152,7 +161,7 @@ function describeQuestions(questions: Question[]): Message {
       deviceId: upload.deviceId,
       entries: describeEntries(question),
       question: createMessage(
-        `combinerCommands.questions.${kind === 'unordered' ? 'cleared' : kind}`,
+        `combinerCommands.questions.${kind as FileQuestionKind}`,
       ),
     });
   });

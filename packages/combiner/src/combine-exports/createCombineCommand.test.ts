@@ -188,6 +188,15 @@ describe.each([
     ['X,,10,,', 'Y,,1,,'],
     ['X,,10,,'],
   ],
+  [
+    '--on-summary',
+    [
+      createExportFile('detailed', 10, [X]),
+      createExportFile('overlap', 20, [X], 'summarized'),
+    ],
+    ['X,,20,,'],
+    ['X,,10,,'],
+  ],
 ])('%s', (option, files, keptRows, omittedRows) => {
   it('is named when it is needed', async () => {
     await expect(combineToSummary(...files)).rejects.toThrow(

@@ -72,21 +72,25 @@ export function createCombineCommand(
       ).choices(Object.keys(CONFLICT_RESOLVERS)),
     )
     .addOption(
-      new Option('--on-gap <answer>', t('combinerCommands.help.onGap')).choices(
-        ANSWER_CHOICES,
+      createAnswerOption('--on-gap <answer>', t('combinerCommands.help.onGap')),
+    )
+    .addOption(
+      createAnswerOption(
+        '--on-cleared <answer>',
+        t('combinerCommands.help.onCleared'),
       ),
     )
     .addOption(
-      new Option(
-        '--on-cleared <answer>',
-        t('combinerCommands.help.onCleared'),
-      ).choices(ANSWER_CHOICES),
-    )
-    .addOption(
-      new Option(
+      createAnswerOption(
         '--on-newer-summary <answer>',
         t('combinerCommands.help.onNewerSummary'),
-      ).choices(ANSWER_CHOICES),
+      ),
+    )
+    .addOption(
+      createAnswerOption(
+        '--on-summary <answer>',
+        t('combinerCommands.help.onSummary'),
+      ),
     )
     .option(
       '--master <file>',
@@ -119,6 +123,10 @@ export function createCombineCommand(
       });
     },
   );
+}
+
+function createAnswerOption(flags: string, description: string): Option {
+  return new Option(flags, description).choices(ANSWER_CHOICES);
 }
 
 function getFormatter({

@@ -74,6 +74,27 @@ describe.each([
     17,
   ],
   [
+    'a summary that shares a product with another device',
+    [SENT_X, createUpload('d2', 20, [createRecord('x', 5)], 'summarized')],
+    'overlappingSummary',
+    10,
+    11,
+  ],
+  [
+    'an upload with an earlier time and a new entry, received last',
+    [SENT_X, createUpload('d1', 5, [X, createRecord('Z', 3)])],
+    'lateUpload',
+    0,
+    10,
+  ],
+  [
+    'an upload that is older than its own entries, received last',
+    [SENT_X, createUpload('d1', -HOUR, [{ ...X, quantity: 4 }])],
+    'lateUpload',
+    0,
+    10,
+  ],
+  [
     'a summary that spans a gap',
     [createUpload('d1', 10, [OLD, X], 'summarized')],
     'beforeGap',
@@ -115,6 +136,21 @@ it.each([
       ]),
     ),
     3,
+  ],
+  [
+    "a summary with none of another device's products",
+    [SENT_X, createUpload('d2', 20, [Y], 'summarized')],
+    17,
+  ],
+  [
+    'two uploads that were reordered',
+    [createUpload('d1', 20, [X, Y]), SENT_X],
+    17,
+  ],
+  [
+    'a clock that was set back, once it has caught up',
+    [SENT_X, createUpload('d1', -HOUR, [X, Y]), createUpload('d1', 20, [X, Y])],
+    17,
   ],
   [
     'an older summary',

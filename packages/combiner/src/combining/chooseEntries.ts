@@ -1,14 +1,25 @@
 import { groupRows } from '../collections';
 import type { ReceivedUpload } from '../uploads/receivedUpload';
 import type { DeviceCount } from './deviceCounts';
+import type { Answer, Question } from './questions';
 import {
-  type Answer,
-  findClearQuestion,
-  findSummaryQuestion,
+  isQuestionAsked,
   listSegmentQuestions,
-  type Question,
-} from './questions';
-import { findVisitStart, type Segment, splitIntoSegments } from './segments';
+  type OtherVisitCount,
+} from './segmentQuestions';
+import { findVisitStart, type Segment } from './segments';
+import {
+  findClearQuestion,
+  findLateUploadQuestion,
+} from './successionQuestions';
+import { findOverlapQuestion, findSummaryQuestion } from './summaryQuestions';
+
+/** What a count directory knows besides its uploads. */
+export interface VisitHistory {
+  otherVisitCounts?: readonly OtherVisitCount[];
+  /** See `crewSchema`. */
+  unconfirmedUploadIds?: readonly string[];
+}
 
 /** What one count adds to the total, before conflicts. */
 export interface CountOutcome {
@@ -30,6 +41,7 @@ export function chooseEntries(
   includedCounts: readonly DeviceCount[],
   counts: readonly DeviceCount[],
   answerList: readonly Answer[],
+  { otherVisitCounts = [], unconfirmedUploadIds = [] }: VisitHistory = {},
 ): CountOutcome[] {
   const answers = new Map(
     answerList.map(answer => [answer.questionId, answer]),
@@ -37,8 +49,11 @@ export function chooseEntries(
   const countsByDevice = groupRows(counts, count => count.deviceId);
   const candidates = includedCounts.map(count => {
     const deviceCounts = countsByDevice.get(count.deviceId) ?? [];
-    const clearQuestion = findClearQuestion(count, deviceCounts, answers);
-    const isLeftOut = clearQuestion?.isKept === false;
+    const countQuestion =
+      findClearQuestion(count, deviceCounts, answers, unconfirmedUploadIds) ??
+      findLateUploadQuestion(count, answers) ??
+      findOverlapQuestion(count, includedCounts, answers);
+    const isLeftOut = countQuestion?.isKept === false;
     const summaryQuestion = isLeftOut
       ? undefined
       : findSummaryQuestion(count, answers);
@@ -48,8 +63,8 @@ export function chooseEntries(
         count.latestUploads[0]);
     const segmentQuestions = isLeftOut
       ? []
-      : listSegmentQuestions(upload, answers);
-    return { count, upload, clearQuestion, summaryQuestion, segmentQuestions };
+      : listSegmentQuestions(upload, answers, otherVisitCounts);
+    return { count, upload, countQuestion, summaryQuestion, segmentQuestions };
   });
 
   const visitStart = findVisitStart(
@@ -60,41 +75,27 @@ export function chooseEntries(
   );
 
   return candidates.map(candidate => {
-    const { count, upload, clearQuestion, summaryQuestion } = candidate;
+    const { count, upload, countQuestion, summaryQuestion, segmentQuestions } =
+      candidate;
     const questions = summaryQuestion ? [summaryQuestion] : [];
-    const segments = candidate.segmentQuestions.flatMap(question => {
-      const isAsked =
-        question.isKept !== null || isBeforeGap(question, visitStart);
+    const segments = segmentQuestions.flatMap(question => {
+      const isAsked = isQuestionAsked(question, segmentQuestions, visitStart);
       if (isAsked) questions.push(question);
       return !isAsked || question.isKept ? question.segments : [];
     });
-    if (!clearQuestion) return { count, upload, segments, questions };
+    if (!countQuestion) return { count, upload, segments, questions };
 
     // Last week's count was also cleared, but one question about it is enough.
     if (segments.length > 0) {
-      questions.push({ ...clearQuestion, upload, segments });
-    } else if (clearQuestion.isKept !== null) {
-      questions.push(clearQuestion);
+      questions.push({ ...countQuestion, upload, segments });
+    } else if (countQuestion.isKept !== null) {
+      questions.push(countQuestion);
     }
     return {
       count,
       upload,
-      segments: clearQuestion.isKept ? segments : [],
+      segments: countQuestion.isKept ? segments : [],
       questions,
     };
   });
-}
-
-/** Tests for a gap before the device's own later entries, or before the visit. */
-function isBeforeGap(
-  { upload, segments }: Question,
-  visitStart: number,
-): boolean {
-  const allSegments = splitIntoSegments(upload);
-  return segments.some(
-    segment =>
-      segment !== allSegments.at(-1) ||
-      segment.endTime < visitStart ||
-      allSegments.some(other => other.startTime > segment.endTime),
-  );
 }

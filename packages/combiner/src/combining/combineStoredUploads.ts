@@ -18,7 +18,7 @@ export function combineStoredUploads({
 }
 
 export function getCombineOptions(manifest: Manifest): CombineOptions {
-  const { devices, answers, decisions } = manifest;
+  const { devices, answers, decisions, visit, crew } = manifest;
   const decisionsByKey = new Map(
     decisions.map(decision => [getSectionKey(decision), decision]),
   );
@@ -29,6 +29,8 @@ export function getCombineOptions(manifest: Manifest): CombineOptions {
       hasExclusion(manifest, 'count', id) ||
       hasExclusion(manifest, 'device', deviceId),
     answers,
+    otherVisitCounts: visit.otherVisitCounts,
+    unconfirmedUploadIds: crew.unconfirmedUploadIds,
     resolveConflict(conflict) {
       const decision = decisionsByKey.get(getSectionKey(conflict));
       return decision ? applyDecision(conflict, decision) : [];

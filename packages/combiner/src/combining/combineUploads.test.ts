@@ -63,11 +63,14 @@ describe('conflicts', () => {
     expect(combineAll(uploads, { answers }).conflicts).toHaveLength(1);
   });
 
-  it('adds summarized exports from two devices without a conflict', () => {
+  it('adds kept summaries of two devices without a conflict', () => {
     const uploads = ['d1', 'd2'].map(deviceId =>
       createUpload(deviceId, 10, [createRecord('X', 1)], 'summarized'),
     );
-    expect(listCodes(combineAll(uploads))).toEqual(['X', 'X']);
+    const answers = combineAll(uploads).questions.map(question =>
+      createAnswer(question, true),
+    );
+    expect(listCodes(combineAll(uploads, { answers }))).toEqual(['X', 'X']);
   });
 });
 

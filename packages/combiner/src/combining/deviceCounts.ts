@@ -8,6 +8,7 @@ import {
   type UploadHeader,
 } from '../uploads/receivedUpload';
 import { diffRecords, hasSharedRecord } from './compareRecords';
+import { getTimeRange } from './segments';
 
 export interface DroppedRecord extends CountRecord {
   /** That of the last upload that held the record at this location. */
@@ -30,6 +31,8 @@ export interface DeviceCount {
   latestUploads: [ReceivedUpload, ...ReceivedUpload[]];
   /** The records of earlier detailed uploads that were deleted or moved. */
   droppedRecords: readonly DroppedRecord[];
+  /** An upload that arrived after the newest detailed one, and may be from a clock that was set back. */
+  lateUploadId?: string;
 }
 
 export function hasUpload(
@@ -41,14 +44,23 @@ export function hasUpload(
   );
 }
 
+export function listDeviceHeaders(
+  counts: readonly DeviceCount[],
+  deviceId: string,
+): UploadHeader[] {
+  return counts
+    .filter(count => count.deviceId === deviceId)
+    .flatMap(count => count.headers);
+}
+
 export function getLastReceivedAt(
   counts: readonly DeviceCount[],
   deviceId: string,
 ): number {
-  return counts
-    .filter(count => count.deviceId === deviceId)
-    .flatMap(count => count.headers)
-    .reduce((time, header) => Math.max(time, header.receivedAt), 0);
+  return listDeviceHeaders(counts, deviceId).reduce(
+    (time, header) => Math.max(time, header.receivedAt),
+    0,
+  );
 }
 
 export function isEmptyCount({ latestUploads }: DeviceCount): boolean {
@@ -141,9 +153,30 @@ function applyUpload(count: DeviceCount, upload: ReceivedUpload): DeviceCount {
       ? missingRecords.map(record => ({ ...record, exportedAt }))
       : [],
   );
-  return setLatestUpload(
-    { ...count, droppedRecords },
-    isNewer ? { ...upload, entries: laterRecords } : current,
+  if (isNewer) {
+    const lateUploadId = mode === 'detailed' ? undefined : count.lateUploadId;
+    return setLatestUpload(
+      { ...count, droppedRecords, lateUploadId },
+      { ...upload, entries: laterRecords },
+    );
+  }
+  const hasNewRecords = droppedRecords.length > count.droppedRecords.length;
+  const isOrderUncertain =
+    isPostedAfter(upload, current) &&
+    (hasNewRecords || getTimeRange(upload.entries).endTime > exportedAt);
+  return {
+    ...count,
+    droppedRecords,
+    lateUploadId: isOrderUncertain ? upload.id : count.lateUploadId,
+  };
+}
+
+/** A file's arrival proves no order, and a paired device's `exportedAt` always increases. */
+function isPostedAfter(upload: ReceivedUpload, other: ReceivedUpload): boolean {
+  return (
+    upload.source === 'network' &&
+    !upload.inventoryId &&
+    upload.receivedAt > other.receivedAt
   );
 }
 

@@ -7,7 +7,7 @@ import {
 import type { CountRecord } from '@shelftally/data/schema';
 
 import type { ReceivedUpload } from '../uploads/receivedUpload';
-import { type Segment, splitIntoSegments } from './segments';
+import { countSegmentEntries, type Segment } from './segments';
 
 /** The records that one count holds for one section. */
 export interface SectionCount extends LocationGroup<CountRecord> {
@@ -20,21 +20,16 @@ export function listSectionCounts(
   upload: ReceivedUpload,
   segments: Segment[],
 ): SectionCount[] {
-  const segmentSet = new Set(segments);
-  const segmentMask = splitIntoSegments(upload)
-    .map(segment => (segmentSet.has(segment) ? '1' : '0'))
-    .join('');
-  return groupMaskedSegments(upload, segmentMask);
+  return groupSegments(upload, ...segments);
 }
 
-// The mask is a string, so that an equal choice of segments is a cache hit.
-const groupMaskedSegments = weakMapMemoize(
-  (upload: ReceivedUpload, segmentMask: string): SectionCount[] => {
-    const records = segmentMask.includes('0')
-      ? splitIntoSegments(upload).flatMap(({ entries }, index) =>
-          segmentMask[index] === '1' ? entries : [],
-        )
-      : upload.entries;
+const groupSegments = weakMapMemoize(
+  (upload: ReceivedUpload, ...segments: Segment[]): SectionCount[] => {
+    // `groupByLocation` is memoized, and other lists group `upload.entries` too.
+    const records =
+      countSegmentEntries(segments) === upload.entries.length
+        ? upload.entries
+        : segments.flatMap(({ entries }) => entries);
     return Array.from(groupByLocation(records).values(), group => ({
       ...group,
       rows: internRows(group.rows),

@@ -35,7 +35,7 @@ export const splitIntoSegments = weakMapMemoize(
         : startIndexes.map((start, index) =>
             entries.slice(start, startIndexes[index + 1]),
           );
-    return entryLists.map(list => ({ entries: list, ...getTimeRange(list) }));
+    return entryLists.map(createSegment);
   },
 );
 
@@ -75,4 +75,23 @@ export function mergeTimeRanges(ranges: TimeRange[]): TimeRange {
       -Infinity,
     ),
   };
+}
+
+/** Splits `segment` before its first entry that was created after `time`. */
+export const splitSegment = weakMapMemoize(
+  (segment: Segment, time: number): Segment[] => {
+    const { entries } = segment;
+    const index = entries.findIndex(({ createdAt }) => createdAt > time);
+    return index > 0
+      ? [entries.slice(0, index), entries.slice(index)].map(createSegment)
+      : [segment];
+  },
+);
+
+function createSegment(entries: readonly CountRecord[]): Segment {
+  return { entries, ...getTimeRange(entries) };
+}
+
+export function countSegmentEntries(segments: Segment[]): number {
+  return segments.reduce((sum, { entries }) => sum + entries.length, 0);
 }

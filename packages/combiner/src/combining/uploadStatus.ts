@@ -1,6 +1,7 @@
 import type { ReceivedUpload } from '../uploads/receivedUpload';
 import type { CountOutcome } from './chooseEntries';
 import type { DeviceCount } from './deviceCounts';
+import { countSegmentEntries } from './segments';
 
 export type UploadStatus =
   | 'counted'
@@ -25,10 +26,7 @@ export function getUploadStatus(
 ): UploadStatus {
   const { segments, questions } = outcome;
   if (upload === outcome.upload && segments.length > 0) {
-    const entryCount = segments.reduce(
-      (sum, { entries }) => sum + entries.length,
-      0,
-    );
+    const entryCount = countSegmentEntries(segments);
     return entryCount === upload.entries.length ? 'counted' : 'partlyCounted';
   }
   const reasons = questions.filter(

@@ -3,8 +3,10 @@ import { isDeepStrictEqual } from 'node:util';
 import { isSameName } from '@shelftally/data/locations/locationKey';
 import type { PairingRequest } from '@shelftally/data/pairing/pairingApi';
 
+import { listDeviceHeaders } from '../combining/deviceCounts';
 import { HttpError } from '../errors';
 import { hashJson } from '../hashJson';
+import type { CountState } from '../storage/CountStore';
 import type { Manifest } from '../storage/manifestFile';
 import {
   type AddedItemList,
@@ -33,7 +35,7 @@ export function findDeviceByCredential(
  * @throws HttpError when another device has that name.
  */
 export function pairDevice(
-  manifest: Manifest,
+  { manifest, counts }: CountState,
   { deviceId, name }: PairingRequest,
   credential: string,
 ): Manifest {
@@ -49,9 +51,18 @@ export function pairDevice(
     status: 'counting',
     lastHeardAt: Date.now(),
   };
+  const lastUploadIds = listDeviceHeaders(counts, deviceId)
+    .filter(header => header.inventoryId)
+    .sort((first, second) => first.receivedAt - second.receivedAt)
+    .slice(-1)
+    .map(header => header.id);
+  const { pairedDevices, unconfirmedUploadIds } = manifest.crew;
   return updateCrew(
     { ...manifest, devices: [...otherDevices, { deviceId, name }] },
-    { pairedDevices: [...manifest.crew.pairedDevices.filter(isOther), device] },
+    {
+      pairedDevices: [...pairedDevices.filter(isOther), device],
+      unconfirmedUploadIds: [...unconfirmedUploadIds, ...lastUploadIds],
+    },
   );
 }
 

@@ -18,6 +18,11 @@ export type PairedDevice = z.infer<typeof pairedDeviceSchema>;
 export const crewSchema = z.object({
   pin: z.string().default(createPin),
   pairedDevices: z.array(pairedDeviceSchema).default([]),
+  /**
+   * The last upload of each device before it paired again. The device may have
+   * deleted that inventory meanwhile, without its user saying whether it counts.
+   */
+  unconfirmedUploadIds: z.array(z.string()).default([]),
   addedItemLists: z
     .array(
       addedItemsUploadSchema.extend({

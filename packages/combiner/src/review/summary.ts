@@ -8,6 +8,7 @@ import {
   listOpenQuestions,
   listUndecidedConflicts,
 } from '../combining/combineUploads';
+import { listPriceConflicts } from '../pairing/priceConflicts';
 import { countAdjustmentQuestions } from './adjustmentRows';
 import { countCoverageWarnings } from './checks';
 import {
@@ -25,6 +26,7 @@ export interface Blockers {
   pendingDeviceCount: number;
   openQuestionCount: number;
   undecidedConflictCount: number;
+  priceConflictCount: number;
   adjustmentQuestionCount: number;
   failedSaveCount: number;
   damagedFileCount: number;
@@ -82,6 +84,7 @@ function countBlockers(review: Review): Blockers {
     pendingDeviceCount: devices.filter(row => row.status === 'pending').length,
     openQuestionCount: listOpenQuestions(review.count).length,
     undecidedConflictCount: listUndecidedConflicts(review.count).length,
+    priceConflictCount: listPriceConflicts(review).length,
     adjustmentQuestionCount: countAdjustmentQuestions(review),
     failedSaveCount: listFailedSaves(review).length,
     damagedFileCount: damagedFiles.filter(row => !row.isExcluded).length,

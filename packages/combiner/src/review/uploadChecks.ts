@@ -1,4 +1,4 @@
-import { createMessage, type Message } from '@shelftally/data/i18n/message';
+import type { Message } from '@shelftally/data/i18n/message';
 import {
   groupByLocation,
   type LocationGroup,
@@ -6,14 +6,11 @@ import {
 import { getLocationKey } from '@shelftally/data/locations/locationKey';
 import { sortNaturally } from '@shelftally/data/locations/sortNaturally';
 import type { Location } from '@shelftally/data/schema';
-import { findAddedItem } from '@shelftally/data/valuation/catalog';
 
-import { listCurrentAdjustments } from '../adjustments/applyAdjustments';
 import { sumQuantities } from '../collections';
 import type { DroppedRecord } from '../combining/deviceCounts';
 import { listUploadWarnings } from '../combining/listUploadWarnings';
 import { isCounted } from '../combining/uploadStatus';
-import { listCountedItemLists } from '../pairing/addedItems';
 import { getDeviceName, type Review } from './review';
 
 export interface WarningRow {
@@ -30,48 +27,12 @@ export interface DroppedSectionRow extends Location {
 }
 
 export function listWarnings(review: Review): WarningRow[] {
-  const uploadWarnings = review.count.uploads.flatMap(classifiedUpload =>
+  return review.count.uploads.flatMap(classifiedUpload =>
     listUploadWarnings(classifiedUpload).map(message => ({
       deviceName: getDeviceName(review, classifiedUpload.upload.deviceId),
       exportedAt: classifiedUpload.upload.exportedAt,
       message,
     })),
-  );
-  return [...uploadWarnings, ...listPriceWarnings(review)];
-}
-
-/** Returns a warning for each keyed price that another device's overrides. */
-function listPriceWarnings(review: Review): WarningRow[] {
-  const lists = listCountedItemLists(review.state.manifest.crew, review.count);
-  const adjustedItems = new Set(
-    listCurrentAdjustments(review.visit.adjustments).flatMap(adjustment =>
-      adjustment.kind === 'price'
-        ? findAddedItem(review.catalog, adjustment.item.code)
-        : [],
-    ),
-  );
-  return lists.flatMap(({ deviceId, exportedAt, items }) =>
-    items.flatMap(({ code, unitPrice: price }) => {
-      const usedItem = findAddedItem(review.catalog, code);
-      const usedPrice = usedItem?.unitPrice;
-      if (
-        price === undefined ||
-        usedPrice === undefined ||
-        usedPrice === price ||
-        adjustedItems.has(usedItem)
-      ) {
-        return [];
-      }
-      return {
-        deviceName: getDeviceName(review, deviceId),
-        exportedAt,
-        message: createMessage('combinerDevices.warnings.priceOverridden', {
-          code,
-          price,
-          usedPrice,
-        }),
-      };
-    }),
   );
 }
 

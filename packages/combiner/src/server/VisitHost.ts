@@ -16,10 +16,7 @@ import {
   acceptsDefaultCurrency,
   previewCurrency,
 } from '../visit/visitCurrency';
-import {
-  findVisitDirectory,
-  listNamedDevices,
-} from '../visit/visitDirectories';
+import { findVisitDirectory, readOtherVisits } from '../visit/visitDirectories';
 import { createUploadServer } from './createUploadServer';
 import { createVisitApi } from './createVisitApi';
 import { listenOnPort } from './listenOnPort';
@@ -118,10 +115,8 @@ export class VisitHost {
       );
     }
     if (store.state.manifest.devices.length === 0) {
-      const rememberedDevices = await listNamedDevices(this.parentDirectory);
-      await store.updateManifest(state =>
-        updateVisit(state, { rememberedDevices }),
-      );
+      const fields = await readOtherVisits(this.parentDirectory);
+      await store.updateManifest(state => updateVisit(state, fields));
     }
     await valuePages(store);
   }

@@ -1,5 +1,3 @@
-import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
-
 import { createExport, createRecord } from '../../test/factories';
 import { pairTestDevice } from '../../test/pairTestDevice';
 import { startCountedVisit } from '../../test/testVisit';
@@ -150,12 +148,67 @@ describe('added items', () => {
     expect(await getAmount()).toBe(0n);
   });
 
-  it('raise a warning when two devices disagree on a price', async () => {
-    await otherDevice.sendAddedItems('i1', 3, createItems(20_000));
-    const [{ deviceName, message }] = await visit.listRows('warnings');
-    expect([deviceName, englishLocalizer.formatText(message)]).toEqual([
-      'Ana',
-      '777 was priced at 1.50 here, but the total uses 2.00. Correct the wrong price on its phone.',
-    ]);
+  describe('with different prices on two devices', () => {
+    const isExportable = async () =>
+      (await visit.getJson('overview')).isExportable;
+
+    beforeEach(() => otherDevice.sendAddedItems('i1', 3, createItems(20_000)));
+
+    it('hold the exports', async () => {
+      expect(await isExportable()).toBe(false);
+    });
+
+    it.each([
+      [
+        'the devices agree',
+        () => otherDevice.sendAddedItems('i1', 4, createItems(15_000)),
+      ],
+      [
+        'the master has a price',
+        () => visit.postMaster('code,description,price\n777,Lighter,1.50'),
+      ],
+    ])('allow the exports once %s', async (_description, settlePrice) => {
+      await settlePrice();
+      expect([await isExportable(), await getAmount()]).toEqual([
+        true,
+        45_000_000n,
+      ]);
+    });
+
+    it('allow the exports once no entry has the code', async () => {
+      await device.sendInventory('i1', 20, [createRecord('TEA', 3)]);
+      await otherDevice.sendInventory('i1', 20, [
+        createRecord('TEA', 4, { section: 'S2' }),
+      ]);
+      expect(await isExportable()).toBe(true);
+    });
+  });
+});
+
+describe('a device that pairs again', () => {
+  const RECOUNT = createRecord('777', 15, { section: 'S2', quantity: 2 });
+
+  beforeEach(async () => {
+    await device.sendInventory('i1', 10, [LIGHTER]);
+    device = await pairTestDevice(visit);
+  });
+
+  it.each([[[]], [[RECOUNT]]])(
+    'raises a question about the count that it lost, when it sends %j',
+    async records => {
+      await device.sendInventory('i2', 20, records);
+      expect(await visit.listRows('questions')).toMatchObject([
+        { kind: 'cleared', sectionNames: ['A1/S1'] },
+      ]);
+    },
+  );
+
+  it('raises no question about a count that it still held, and deleted afterwards', async () => {
+    await device.sendInventory('i1', 12, [LIGHTER]);
+    await device.sendInventory('i2', 20, [RECOUNT]);
+    expect(await visit.getJson('overview')).toMatchObject({
+      totals: { quantity: 4 },
+      hasQuestions: false,
+    });
   });
 });

@@ -52,8 +52,8 @@ export async function addPairingRoute(
       }
 
       const credential = randomBytes(CREDENTIAL_BYTES).toString('base64url');
-      await store.updateManifest(({ manifest }) =>
-        pairDevice(manifest, pairingRequest, credential),
+      await store.updateManifest(state =>
+        pairDevice(state, pairingRequest, credential),
       );
       return {
         visitId: store.state.manifest.visitId,

@@ -52,7 +52,7 @@ it.each([
     createRecords(25, { area: 'C' }),
     'detailed',
   ],
-  ['has no sections', 'd2', 50, [OATS], 'summarized'],
+  ['has no sections', 'd2', 50, createRecords(1), 'summarized'],
   ['earlier time arrived after this one', 'd1', 5, [OATS], 'detailed'],
 ])('warns "%s"', async (expectedText, ...exportArguments) => {
   await combiner.sendAcceptedUpload(...exportArguments);

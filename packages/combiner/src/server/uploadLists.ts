@@ -1,3 +1,4 @@
+import { listPriceConflicts } from '../pairing/priceConflicts';
 import { listConflicts, listDifferences } from '../review/conflicts';
 import { listDamagedFiles, listDevices } from '../review/devices';
 import { listDroppedSections, listWarnings } from '../review/uploadChecks';
@@ -13,6 +14,7 @@ export const UPLOAD_LISTS = {
     listConflicts(review).filter(({ status }) => status !== 'decided'),
   'decided-conflicts': review =>
     listConflicts(review).filter(({ status }) => status === 'decided'),
+  'price-conflicts': listPriceConflicts,
   differences: (review, query) => listDifferences(review, query.conflictId),
   warnings: listWarnings,
   'dropped-sections': listDroppedSections,

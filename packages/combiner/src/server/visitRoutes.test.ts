@@ -2,7 +2,7 @@ import { readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { createRecord } from '../../test/factories';
-import { startCountedVisit } from '../../test/testVisit';
+import { OATS, startCountedVisit, WINE } from '../../test/testVisit';
 
 let visit;
 beforeEach(async () => {
@@ -19,6 +19,45 @@ describe('after a second visit is started', () => {
     expect(await visit.getQuantity()).toBe(1);
     await visit.putChange('visits/open', { name: 'monday' });
     expect(await visit.getQuantity()).toBe(4020);
+  });
+
+  it.each([
+    [false, 1],
+    [true, 4014],
+  ])(
+    "holds back the first visit's entries of the same hour, and totals isKept %s as %i",
+    async (isKept, expectedQuantity) => {
+      await visit.sendAcceptedUpload('d1', 70, [OATS, WINE, TEA]);
+      const questions = await visit.listRows('questions');
+      expect(questions).toMatchObject([
+        { kind: 'otherVisit', quantity: 4013, isKept: null },
+      ]);
+      await visit.putChange('answers', {
+        questionIds: [questions[0].id],
+        isKept,
+      });
+      await visit.sendUpload('d1', 80, [OATS, WINE, TEA]);
+      expect(await visit.getJson('overview')).toMatchObject({
+        totals: { quantity: expectedQuantity },
+        isExportable: true,
+      });
+    },
+  );
+
+  it('asks nothing in the first visit about entries that the second received too', async () => {
+    await visit.sendAcceptedUpload('d1', 70, [OATS, WINE, TEA]);
+    await visit.putChange('visits/open', { name: 'monday' });
+    expect(await visit.listRows('questions')).toEqual([]);
+  });
+
+  it('still asks about a late upload when a visit is opened again', async () => {
+    await visit.sendAcceptedUpload('d1', 70, [TEA]);
+    await visit.sendUpload('d1', 20, [{ ...TEA, quantity: 5 }]);
+    await visit.putChange('visits/open', { name: 'monday' });
+    await visit.putChange('visits/open', { name: 'tuesday' });
+    expect(await visit.listRows('questions')).toMatchObject([
+      { kind: 'lateUpload' },
+    ]);
   });
 
   it("remembers a device's name, and still waits for it to be accepted", async () => {

@@ -6,7 +6,9 @@ import { createMessage } from '@shelftally/data/i18n/message';
 import { InputError } from '@shelftally/data/InputError';
 
 import { decisionSchema } from '../combining/decisions';
+import { type DeviceCount, isEmptyCount } from '../combining/deviceCounts';
 import { answerSchema } from '../combining/questions';
+import { getTimeRange } from '../combining/segments';
 import { crewSchema } from '../pairing/crewSchema';
 import { uploadHeaderSchema } from '../uploads/receivedUpload';
 import { visitSchema } from '../visit/visitSchema';
@@ -55,6 +57,7 @@ const countIndexSchema = z.object({
   headers: z.array(
     uploadHeaderSchema.extend({ fileName: z.string().regex(/^[^/\\]+$/) }),
   ),
+  lateUploadId: z.string().optional(),
 });
 
 /** The files of one count, so that a start reads only its latest uploads. */
@@ -117,15 +120,18 @@ export async function readManifestFile(
 export function writeManifestFile(
   directory: string,
   manifest: Manifest,
-  counts: readonly CountIndex[],
+  counts: readonly DeviceCount[],
 ): Promise<void> {
   const content = {
     formatVersion: FORMAT_VERSION,
     ...manifest,
-    counts: counts.map(({ id, deviceId, headers }) => ({
-      id,
-      deviceId,
-      headers,
+    counts: counts.map(count => ({
+      id: count.id,
+      deviceId: count.deviceId,
+      // Only a later visit reads the period; see `readOtherVisits`.
+      ...(!isEmptyCount(count) && getTimeRange(count.latestUploads[0].entries)),
+      headers: count.headers,
+      lateUploadId: count.lateUploadId,
     })),
   };
   const text = `${JSON.stringify(content, null, 2)}\n`;

@@ -6,6 +6,7 @@ import { createMessage } from '@shelftally/data/i18n/message';
 import { encodeSchemaMessage } from '@shelftally/data/i18n/schemaMessages';
 import { InputError } from '@shelftally/data/InputError';
 
+import { otherVisitCountSchema } from '../combining/segmentQuestions';
 import { hasErrorCode } from '../errors';
 import { FormError } from './FormError';
 import { type Visit, visitSchema } from './visitSchema';
@@ -86,33 +87,47 @@ export async function createVisitDirectory(
   return directory;
 }
 
-const namedDevicesSchema = z.object({
+const otherManifestSchema = z.object({
   devices: visitSchema.shape.rememberedDevices,
+  // An empty count has no period, and version 1 has no `counts`.
+  counts: z.array(otherVisitCountSchema.nullable().catch(null)).default([]),
 });
 const MAX_REMEMBERED_VISITS = 20;
 
-/** Returns the latest name of each device in the most recent visits. */
-export async function listNamedDevices(
+/** Returns the latest name and the counts of each device that the most recent visits accepted. */
+export async function readOtherVisits(
   parentDirectory: string,
-): Promise<Visit['rememberedDevices']> {
+): Promise<Pick<Visit, 'rememberedDevices' | 'otherVisitCounts'>> {
   const visits = (await listVisits(parentDirectory)).slice(
     0,
     MAX_REMEMBERED_VISITS,
   );
-  const manifests = await Promise.allSettled(
+  const results = await Promise.allSettled(
     visits.toReversed().map(async ({ name }) => {
       const text = await readFile(
         path.join(parentDirectory, name, MANIFEST_FILE_NAME),
         'utf8',
       );
-      return namedDevicesSchema.parse(JSON.parse(text));
+      return otherManifestSchema.parse(JSON.parse(text));
     }),
   );
   // A damaged manifest is reported when its own visit is opened.
-  const devices = manifests.flatMap(result =>
-    result.status === 'fulfilled' ? result.value.devices : [],
+  const manifests = results.flatMap(result =>
+    result.status === 'fulfilled' ? result.value : [],
   );
-  return [
-    ...new Map(devices.map(device => [device.deviceId, device])).values(),
-  ];
+  const devicesById = new Map(
+    manifests
+      .flatMap(({ devices }) => devices)
+      .map(device => [device.deviceId, device]),
+  );
+  return {
+    rememberedDevices: [...devicesById.values()],
+    otherVisitCounts: manifests.flatMap(({ devices, counts }) =>
+      counts
+        .filter(count => count !== null)
+        .filter(count =>
+          devices.some(({ deviceId }) => deviceId === count.deviceId),
+        ),
+    ),
+  };
 }

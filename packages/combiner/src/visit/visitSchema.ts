@@ -7,6 +7,7 @@ import { sectionRangeSchema } from '@shelftally/data/plan/sectionRange';
 import { reportSettingsSchema } from '@shelftally/data/reports/reportSettings';
 import { departmentSchema, locationSchema } from '@shelftally/data/schema';
 
+import { otherVisitCountSchema } from '../combining/segmentQuestions';
 import { adjustmentSchema } from './adjustmentSchema';
 
 export const sectionMarkSchema = locationSchema.extend({
@@ -55,5 +56,7 @@ export const visitSchema = z.object({
   rememberedDevices: z
     .array(z.object({ deviceId: z.string(), name: z.string() }))
     .default([]),
+  /** The counts that earlier visits held when this one began. */
+  otherVisitCounts: z.array(otherVisitCountSchema).default([]),
 });
 export type Visit = z.infer<typeof visitSchema>;

@@ -33,7 +33,7 @@ export function FirstSyncStep({
   useEffect(
     () =>
       startJob(({ onProgress }) =>
-        dispatch(syncWithCombiner({ uploadPolicy: 'never', onProgress })),
+        dispatch(syncWithCombiner({ uploadPolicy: 'ifChanged', onProgress })),
       ),
     [dispatch, startJob],
   );

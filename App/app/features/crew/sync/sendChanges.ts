@@ -6,6 +6,7 @@ import { CrewError } from '@shelftally/data/pairing/CrewError';
 
 import {
   selectAddedItems,
+  selectEntryCount,
   selectExportablePages,
   selectInventoryId,
   selectRevision,
@@ -65,12 +66,11 @@ export function sendCurrentInventory(
 
     const { inventoryId, pages } = upload;
     if (inventoryId !== selectInventoryId(getState())) return;
+    const entryCount = countRows(pages);
     dispatch(
-      mergeMembership({
-        receipt: { inventoryId, revision, entryCount: countRows(pages) },
-      }),
+      mergeMembership({ receipt: { inventoryId, revision, entryCount } }),
     );
-    dispatch(recordExportedRevision(revision));
+    if (entryCount > 0) dispatch(recordExportedRevision(revision));
   };
 }
 
@@ -113,15 +113,22 @@ function selectIsDeletionPending(state: RootState): boolean {
   );
 }
 
+/** Returns the current inventory's ID, and creates one if it has none. */
+export function reserveInventoryId(): AppThunk<string> {
+  return (dispatch, getState) => {
+    const inventoryId = selectInventoryId(getState()) ?? uuid.v4();
+    dispatch(setInventoryId(inventoryId));
+    return inventoryId;
+  };
+}
+
 function createUpload(visitId: string): AppThunk<InventoryUpload> {
   return (dispatch, getState) => {
     const state = getState();
-    const inventoryId = selectInventoryId(state) ?? uuid.v4();
-    dispatch(setInventoryId(inventoryId));
-    dispatch(setVisitId(visitId));
+    if (selectEntryCount(state) > 0) dispatch(setVisitId(visitId));
     return {
       visitId,
-      inventoryId,
+      inventoryId: dispatch(reserveInventoryId()),
       exportedAt: dispatch(reserveExportedAt()),
       addedItems: selectAddedItems(state),
       pages: selectExportablePages(state),

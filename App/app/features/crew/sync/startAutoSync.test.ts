@@ -1,10 +1,14 @@
 import { AppState } from 'react-native';
 
+import { IDLE_EXPORT_MS } from '@shelftally/data/counting/newCountQuestion';
 import { CrewError } from '@shelftally/data/pairing/CrewError';
+
+import { selectIsNewCountQuestionOpen } from '@app/features/inventory/selectors';
 
 import { createTestStore } from '../../../../test/createTestStore';
 import { listFeedbackLevels } from '../../../../test/fakes/createFakeServices';
 import { dispatchLine } from '../../../../test/storeHelpers';
+import { finishCounting } from '../membershipThunks';
 import { selectProgress } from '../selectors';
 import { pairStore } from '../test/pairStore';
 import { startAutoSync } from './startAutoSync';
@@ -21,6 +25,7 @@ beforeEach(async () => {
   await pairStore(store);
   stopAutoSync = store.dispatch(startAutoSync());
   await waitSeconds(1);
+  session.sendInventory.mockClear();
 });
 afterEach(() => stopAutoSync());
 
@@ -95,3 +100,26 @@ it('writes nothing to storage while nothing changes', async () => {
   await waitSeconds(60);
   expect(setMany).not.toHaveBeenCalled();
 });
+
+it.each([
+  ['goes on', false, () => {}],
+  ['is finished', true, () => store.dispatch(finishCounting())],
+  [
+    'has been closed',
+    true,
+    () => session.sendStatus.mockRejectedValue(new CrewError('otherVisit')),
+  ],
+])(
+  'in a visit that %s, questions a scan after idle hours: %s',
+  async (_description, isQuestionExpected, changeVisit) => {
+    await dispatchLine(store, OATS);
+    await waitSeconds(10);
+    await changeVisit();
+    await waitSeconds(5);
+    jest.setSystemTime(Date.now() + IDLE_EXPORT_MS);
+    await dispatchLine(store, OATS);
+    expect(selectIsNewCountQuestionOpen(store.getState())).toBe(
+      isQuestionExpected,
+    );
+  },
+);

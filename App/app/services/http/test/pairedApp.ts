@@ -33,6 +33,13 @@ export async function pairApp(combiner, dataset = {}) {
     async sendLines(...lines) {
       for (const line of lines) await dispatchLine(app.store, line);
     },
+    async pairDevice() {
+      const { pin } = await combiner.getJson('overview');
+      const { port } = combiner.uploadAddress;
+      await app.dispatch(
+        pairDevice({ host: '127.0.0.1', port, pin, name: 'Ana' }),
+      );
+    },
     async restartStore() {
       const keyValueStore = createFakeKeyValueStore(
         app.services.keyValueStore.values,
@@ -42,8 +49,6 @@ export async function pairApp(combiner, dataset = {}) {
     },
   };
   jest.useRealTimers();
-  const { pin } = await combiner.getJson('overview');
-  const { port } = combiner.uploadAddress;
-  await app.dispatch(pairDevice({ host: '127.0.0.1', port, pin, name: 'Ana' }));
+  await app.pairDevice();
   return app;
 }

@@ -9,6 +9,8 @@ export default {
     onCleared: 'keep or omit the earlier counts of a phone that was cleared',
     onNewerSummary:
       "keep a phone's newer summarized file in place of its detailed one, or omit it",
+    onSummary:
+      'keep or omit a summarized file that shares items with another phone',
     master: 'the item master, for descriptions and prices',
     labelPattern: 'a scale-label pattern; can be repeated',
     masterGroup: 'Reading the item master:',
@@ -36,6 +38,8 @@ export default {
       'This phone was cleared. Keep its earlier count? Use --on-cleared keep or --on-cleared omit.',
     newerSummary:
       "This summary is newer than the phone's detailed export, and differs. Use --on-newer-summary keep or --on-newer-summary omit.",
+    overlappingSummary:
+      'This summary shares items with another phone, and has no sections to show a recount. Use --on-summary keep or --on-summary omit.',
   },
   conflicts:
     'These sections are in more than one count:\n{{lines}}\nUse --on-conflict add to add the counts, or --on-conflict latest to keep the one counted last.',

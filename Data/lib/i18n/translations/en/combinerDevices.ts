@@ -8,6 +8,8 @@ export default {
     openQuestionCount_other: 'Answer {{count, number}} questions',
     undecidedConflictCount_one: 'Decide {{count, number}} conflict',
     undecidedConflictCount_other: 'Decide {{count, number}} conflicts',
+    priceConflictCount_one: 'Decide {{count, number}} price',
+    priceConflictCount_other: 'Decide {{count, number}} prices',
     adjustmentQuestionCount_one: 'Decide {{count, number}} correction',
     adjustmentQuestionCount_other: 'Decide {{count, number}} corrections',
     damagedFileCount_one: 'Check {{count, number}} damaged file',
@@ -139,20 +141,29 @@ export default {
     moreSections: '{{names}} and {{remainder, number}} more',
     titles: {
       beforeGap: 'Are these earlier entries part of this count?',
+      otherVisit: 'Another count has these entries. Are they part of this one?',
       cleared: 'This phone was cleared. Keep its earlier count?',
       unordered: 'This phone may have been cleared. Keep this count?',
       newerSummary:
         "Use this summarized file in place of the phone's detailed count?",
+      overlappingSummary: 'Add this summarized file to the total?',
+      lateUpload: "This may not be the phone's newest count. Keep it?",
     },
     hints: {
       beforeGap:
         "More than 8 hours separate them from the rest. Leave them out if they are from another visit. Keep them if the count paused, or a phone's clock was wrong.",
+      otherVisit:
+        'The phone already sent them to another count on this computer. Leave them out if they are from the last store.',
       cleared:
         'Leave it out if it was a mistake, or was counted again under another name.',
       unordered:
         "Its uploads arrived in another order than the phone's clock gives. Leave this count out if it was deleted as a mistake.",
       newerSummary:
-        'It is newer and its quantities differ, but it has no sections. It is better to send the detailed count again, which settles this.',
+        'It is newer and its quantities differ, but it has no sections, so one that was counted twice would be doubled. It is better to send the detailed count again, which settles this.',
+      overlappingSummary:
+        'Another phone counted some of the same items. The file has no sections, so one that was counted twice would be doubled. It is better to send the detailed count, which settles this.',
+      lateUpload:
+        "A different upload with an earlier time arrived after it. If the phone's clock was set back, have it send again once the clock has caught up, which settles this.",
     },
   },
 
@@ -176,10 +187,9 @@ export default {
     trialLength: 'Exactly {{limit}} entries: possibly cut by the trial.',
     noSections:
       'A summarized file has no sections, so a section counted twice cannot be found.',
-    priceOverridden:
-      '{{code}} was priced at {{price, price}} here, but the total uses {{usedPrice, price}}. Correct the wrong price on its phone.',
+
     lateUpload:
-      'An upload with an earlier time arrived after this one, and is not used. Update the app on this phone, and send again.',
+      "An upload with an earlier time arrived after this one, and is not used. If the phone's clock was set back, have it send again once the clock has caught up.",
   },
 
   conflicts: {
@@ -201,6 +211,14 @@ export default {
     counted: '✓ Counted',
     differences: 'Items that differ',
     noDifferences: 'The counts agree on every item.',
+  },
+
+  priceConflicts: {
+    title: 'Prices to decide',
+    footer:
+      'The phones keyed different prices for these codes. Enter the right price here, or correct the wrong one on its phone.',
+    empty: 'The phones agree on every price.',
+    keyedPrice: '{{deviceName}} keyed {{price, price}}',
   },
 
   changes: {

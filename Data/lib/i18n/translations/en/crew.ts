@@ -140,7 +140,7 @@ export default {
   },
 
   deletion: {
-    header: "The store's total",
+    header: 'The total of {{visitName}}',
     keep: 'Keep these entries in the total',
     keepDetail: 'They are a real count.',
     discard: 'Take them out of the total',

@@ -8,6 +8,7 @@ const BLOCKER_LINKS = [
   ['pendingDeviceCount', '#phones'],
   ['openQuestionCount', '#phones'],
   ['undecidedConflictCount', '#conflicts'],
+  ['priceConflictCount', '#conflicts'],
   ['adjustmentQuestionCount', '#corrections'],
   ['damagedFileCount', '#phones'],
 ] as const;

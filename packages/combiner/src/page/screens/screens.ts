@@ -50,7 +50,8 @@ export const SCREEN_GROUPS: ScreenGroup[] = [
       {
         name: 'conflicts',
         Content: ConflictsScreen,
-        getBadgeCount: ({ blockers }) => blockers.undecidedConflictCount,
+        getBadgeCount: ({ blockers }) =>
+          blockers.undecidedConflictCount + blockers.priceConflictCount,
       },
     ],
   },

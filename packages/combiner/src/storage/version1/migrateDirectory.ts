@@ -25,6 +25,8 @@ const VERSION_1_POLICY = {
   cleared: true,
   unordered: true,
   newerSummary: false,
+  overlappingSummary: true,
+  lateUpload: true,
 };
 
 /** Returns the choices that give version 1's total, with no new question. Writes nothing. */

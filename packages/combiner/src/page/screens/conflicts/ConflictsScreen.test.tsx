@@ -1,6 +1,7 @@
-import { screen, within } from '@testing-library/react';
+import { screen, waitFor, within } from '@testing-library/react';
 
 import { createRecord } from '../../../../test/factories';
+import { pairTestDevice } from '../../../../test/pairTestDevice';
 import {
   findGroup,
   findTableRows,
@@ -43,4 +44,30 @@ it('keeps one count of a section', async () => {
 it('adds both counts of a section', async () => {
   await user.click(await screen.findByRole('button', { name: 'Add both' }));
   expect(await getQuantityOnceDecided()).toBe(19);
+});
+
+it('settles two keyed prices of one code', async () => {
+  for (const [name, unitPrice] of [
+    ['Ana', 15_000],
+    ['Ben', 1_500_000],
+  ]) {
+    const device = await pairTestDevice(combiner, name, name);
+    await device.sendAddedItems('i1', 1, [
+      { code: '777', description: '', unitPrice },
+    ]);
+    await device.sendInventory('i1', 10, [
+      createRecord('777', 1, { section: name }),
+    ]);
+  }
+  const group = await findGroup('Prices to decide');
+  await group.findByText('Ben keyed 150.00');
+  await user.click(group.getByRole('button', { name: 'Price…' }));
+  await user.type(screen.getByLabelText('Price'), '1.50');
+  await user.type(screen.getByLabelText('Reason'), 'Tag{Enter}');
+  await waitFor(async () =>
+    expect(await combiner.getJson('overview')).toMatchObject({
+      blockers: { priceConflictCount: 0 },
+      totals: { retailAmount: 30_000_000n },
+    }),
+  );
 });

@@ -7,11 +7,13 @@ import { PagedList } from '../../components/PagedList';
 import { RowGroup } from '../../components/RowGroup';
 import { useLocalizer } from '../../LocalizerContext';
 import { ConflictItem } from './ConflictItem';
+import { PriceConflictsGroup } from './PriceConflictsGroup';
 
 export function ConflictsScreen(): ReactNode {
   const { t } = useLocalizer();
   return (
     <>
+      <PriceConflictsGroup />
       <RowGroup
         title={t('combinerDevices.conflicts.undecidedTitle')}
         footer={t('combinerDevices.conflicts.undecidedFooter')}
