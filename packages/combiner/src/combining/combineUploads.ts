@@ -7,7 +7,11 @@ import type { CountRecord } from '@shelftally/data/schema';
 
 import { groupRows } from '../collections';
 import { compareUploads } from '../uploads/receivedUpload';
-import { chooseEntries, type CountOutcome } from './chooseEntries';
+import {
+  chooseEntries,
+  type CountOutcome,
+  type VisitHistory,
+} from './chooseEntries';
 import {
   type Conflict,
   type ConflictResolver,
@@ -29,7 +33,7 @@ import {
 } from './uploadStatus';
 
 /** The leader's choices. */
-export interface CombineOptions {
+export interface CombineOptions extends VisitHistory {
   isAccepted: (deviceId: string) => boolean;
   isExcluded: (count: DeviceCount) => boolean;
   answers: readonly Answer[];
@@ -55,7 +59,13 @@ export interface CombinedCount {
 
 export function combineUploads(
   counts: readonly DeviceCount[],
-  { isAccepted, isExcluded, answers, resolveConflict }: CombineOptions,
+  {
+    isAccepted,
+    isExcluded,
+    answers,
+    resolveConflict,
+    ...history
+  }: CombineOptions,
 ): CombinedCount {
   const sortedCounts = counts
     .filter(count => !isEmptyCount(count))
@@ -70,6 +80,7 @@ export function combineUploads(
     ),
     counts,
     answers,
+    history,
   );
   const outcomesByCount = new Map(
     outcomes.map(outcome => [outcome.count, outcome]),
