@@ -1,12 +1,12 @@
-import type { DisplayText } from './i18n/message';
+import type { Message } from './i18n/message';
 
 /** A fault in the user's input. `reason` is what the user reads. */
 export class InputError extends Error {
   override name = 'InputError';
-  readonly reason: DisplayText;
+  readonly reason: Message;
 
-  constructor(reason: DisplayText) {
-    super(typeof reason === 'string' ? reason : reason.code);
+  constructor(reason: Message) {
+    super(reason.code);
     this.reason = reason;
   }
 }
