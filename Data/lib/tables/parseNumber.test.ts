@@ -121,3 +121,18 @@ describe('parseNumber', () => {
     expect(parseNumber('-1.012,375', ',')).toBe(-1012.375);
   });
 });
+
+it('parses a plain number as it does with a space before it', () => {
+  fc.assert(
+    fc.property(
+      fc.stringMatching(/^\d{0,11}[.,]?\d{0,5}$/),
+      fc.constantFrom('.', ','),
+      (text, separator) => {
+        expect(parsePrice(text, separator)).toBe(
+          parsePrice(` ${text}`, separator),
+        );
+      },
+    ),
+    { numRuns: 1000 },
+  );
+});

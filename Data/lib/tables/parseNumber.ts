@@ -13,6 +13,10 @@ interface Decimal {
 /** A longer number is a barcode in the wrong column. */
 const MAX_INTEGER_DIGITS = 10;
 
+// Nearly every cell has this form, which needs none of the slower patterns. Three
+// digits after the separator could be a group.
+const PLAIN_NUMBER_PATTERN = /^(\d{1,9})(?:([.,])(\d\d?|\d{4}))?$/;
+
 // The last group has three digits. Earlier groups have three, or two in India.
 const NUMBER_PATTERNS = {
   '.': /^(\d*|[1-9]\d{0,2}([,'’\s])(?:\d{2,3}\2)*\d{3})(?:\.(\d*))?$/,
@@ -69,6 +73,20 @@ export function convertFullwidth(text: string): string {
 }
 
 function parseDecimal(
+  text: string,
+  decimalSeparator: DecimalSeparator,
+): Decimal | null {
+  const plainParts = PLAIN_NUMBER_PATTERN.exec(text);
+  if (!plainParts) return parseFormattedDecimal(text, decimalSeparator);
+  if (plainParts[2] && plainParts[2] !== decimalSeparator) return null;
+  return {
+    isNegative: false,
+    integerDigits: plainParts[1] ?? '',
+    fractionDigits: plainParts[3] ?? '',
+  };
+}
+
+function parseFormattedDecimal(
   text: string,
   decimalSeparator: DecimalSeparator,
 ): Decimal | null {

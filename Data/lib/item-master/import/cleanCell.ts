@@ -12,6 +12,7 @@ const GROUPED_DIGITS_PATTERN = /^\d{1,3}([,.'\s])\d{3}(?:\1\d{3})+$/;
 
 /** Removes what forces a spreadsheet cell to text: `="0123"` or `'0123`. */
 export function removeTextMarker(text: string): string {
+  if (text[0] !== '=' && text[0] !== "'") return text;
   return text.replace(/^="(.*)"$|^'(.*?)'?$/, '$1$2');
 }
 

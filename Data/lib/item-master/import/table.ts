@@ -1,3 +1,5 @@
+import { weakMapMemoize } from 'reselect';
+
 import type { BatchJob } from '../../batchJob';
 import { checkColumnCount } from '../../tables/limits';
 import { readRowBatches, type RowSource } from '../../tables/readTableFile';
@@ -69,12 +71,10 @@ export function* inspectTable(
 }
 
 /** Returns the column's non-blank cells in the sample. */
-export function getColumnValues(
-  { sampleRows }: Table,
-  columnIndex: number,
-): string[] {
-  return listFilledCells(sampleRows.map(row => row.cells[columnIndex] ?? ''));
-}
+export const getColumnValues = weakMapMemoize(
+  ({ sampleRows }: Table, columnIndex: number): readonly string[] =>
+    listFilledCells(sampleRows.map(row => row.cells[columnIndex] ?? '')),
+);
 
 /** Returns few enough of `getColumnValues` for a costly test, without text markers. */
 export function getFirstValues(table: Table, columnIndex: number): string[] {
@@ -106,15 +106,16 @@ function* findLaterRows(table: Table): BatchJob<Row[]> {
         : [],
     ),
   );
+  if (emptyIndexes.size === 0) return [];
   const laterRows: Row[] = [];
   for (const { rows } of readRowBatches(table.source)) {
-    if (emptyIndexes.size === 0) break;
     for (const index of emptyIndexes) {
       const row = findFilledRow(rows, index);
       if (!row) continue;
       laterRows.push(row);
       emptyIndexes.delete(index);
     }
+    if (emptyIndexes.size === 0) break;
     yield 0;
   }
   return laterRows;
