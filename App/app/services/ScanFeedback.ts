@@ -1,4 +1,4 @@
-export type FeedbackLevel =
+type FeedbackLevel =
   /** Saved. */
   | 'success'
   /** Saved, with the saved tone switched off. */
