@@ -252,3 +252,19 @@ describe('a priced code', () => {
     expect(await listStatuses()).toEqual(['inactive']);
   });
 });
+
+it.each(['S2', null])(
+  'rejects the new section %j for a count that was kept over another',
+  async newSection => {
+    await visit.sendAcceptedUpload('d2', 50, [createRecord('TEA', 45)]);
+    const [{ id, sides }] = await visit.listRows('undecided-conflicts');
+    await visit.putChange('decisions', {
+      conflictId: id,
+      keptSideIds: [sides[0].id],
+    });
+    const response = await visit.adjustSection('S1', newSection);
+    expect((await response.json()).message).toMatch(
+      'Another count of this section is left out.',
+    );
+  },
+);

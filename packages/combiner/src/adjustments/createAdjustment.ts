@@ -139,6 +139,17 @@ export function createSectionAdjustment(
   ) {
     throw createOutdatedError();
   }
+  // The discarded count would stay out of the total, although it may be the section's only one.
+  const hasDiscardedSide = review.count.conflicts.some(
+    ({ sides, keptSides }) =>
+      keptSides.length < sides.length &&
+      keptSides.some(side => side === sectionCount.original),
+  );
+  if (hasDiscardedSide) {
+    throw new InputError(
+      createMessage('combinerReview.adjustments.errors.otherCountLeftOut'),
+    );
+  }
   return {
     ...createLogFields(
       request.reason,

@@ -3,6 +3,7 @@ import { weakMapMemoize } from 'reselect';
 import type { CountRecord, Location } from '@shelftally/data/schema';
 
 import type { SectionCount } from '../combining/sectionCounts';
+import { getTimeRange } from '../combining/segments';
 import type { SectionAdjustment } from '../visit/adjustmentSchema';
 import type {
   AdjustmentOutcome,
@@ -24,10 +25,7 @@ export function createSectionTarget(
     section,
     code,
     createdAt,
-    lastCountedAt: rows.reduce(
-      (max, record) => Math.max(max, record.createdAt),
-      createdAt,
-    ),
+    lastCountedAt: getTimeRange(rows).endTime,
     digest: digestRecords(rows),
   };
 }

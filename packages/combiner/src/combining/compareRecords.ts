@@ -38,7 +38,7 @@ export function diffRecords(
 ): RecordDiff {
   // Only what follows the first deleted or moved record needs an index.
   let prefixLength = 0;
-  while (isSameEntry(earlier[prefixLength], later[prefixLength])) {
+  while (isEqualExceptQuantity(earlier[prefixLength], later[prefixLength])) {
     prefixLength++;
   }
   const stacksByTime = groupRows(
@@ -47,7 +47,9 @@ export function diffRecords(
   );
   function takeMatch(record: CountRecord): CountRecord | undefined {
     const stack = stacksByTime.get(record.createdAt);
-    return isSameEntry(stack?.at(-1), record) ? stack?.pop() : undefined;
+    return isEqualExceptQuantity(stack?.at(-1), record)
+      ? stack?.pop()
+      : undefined;
   }
 
   const laterRecords = later.map((record, index) => {
@@ -57,8 +59,10 @@ export function diffRecords(
   return { laterRecords, missingRecords: [...stacksByTime.values()].flat() };
 }
 
-/** Compares every field but the quantity. */
-function isSameEntry(first?: CountRecord, second?: CountRecord): boolean {
+function isEqualExceptQuantity(
+  first?: CountRecord,
+  second?: CountRecord,
+): boolean {
   return (
     first !== undefined &&
     first.createdAt === second?.createdAt &&

@@ -127,6 +127,7 @@ describe('a paired device', () => {
     ({ session } = app.services.crewClient);
     await act(() => pairStore(store));
     await advanceTime(1000);
+    session.sendInventory.mockClear();
     await sendLines(OATS, OATS);
   });
 

@@ -197,7 +197,7 @@ export default {
     undecidedFooter:
       'Keep one count when a section was recounted. Add them when people shared the section. Until you decide, it is not in the total.',
     undecidedEmpty:
-      'Nothing to decide. A section appears here when two counts hold it.',
+      'No section to decide. One appears here when two counts hold it.',
     decidedTitle: 'Decided',
     decidedEmpty: 'No decisions yet.',
     changed: 'A count changed after your decision. Decide again.',

@@ -159,6 +159,8 @@ export default {
     },
     errors: {
       missingReason: 'Enter the reason for this correction',
+      otherCountLeftOut:
+        'Another count of this section is left out. First choose Add this count too under Conflicts, then rename or remove either count.',
       sameQuantity: 'The entry already has this quantity',
       sameName: 'The section already has this name',
       alreadyCounted:
