@@ -12,6 +12,8 @@ interface Props {
   isSelected: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';
+  /** Also marks an unselected row, for a choice with no default. */
+  hasCircle?: boolean;
 }
 
 export function ChoiceRow({
@@ -21,6 +23,7 @@ export function ChoiceRow({
   isSelected,
   onPress,
   role = 'radio',
+  hasCircle = role === 'checkbox',
 }: Props): ReactElement {
   return (
     <Row
@@ -30,10 +33,10 @@ export function ChoiceRow({
       onPress={onPress}
     >
       <RowLabel label={label} detail={detail} isDetailCode={isDetailCode} />
-      {role === 'checkbox' && (
+      {hasCircle && (
         <Icon name={isSelected ? 'check-circle' : 'circle-outline'} />
       )}
-      {role === 'radio' && isSelected && <Icon name="check" />}
+      {!hasCircle && isSelected && <Icon name="check" />}
     </Row>
   );
 }
