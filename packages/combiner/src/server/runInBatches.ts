@@ -2,13 +2,19 @@ import { setImmediate } from 'node:timers/promises';
 
 import type { BatchJob } from '@shelftally/data/batchJob';
 
+const TIME_SLICE_MS = 4;
+
 /** Runs a job while the servers keep answering between its batches. */
 export async function runInBatches<Result>(
   job: BatchJob<Result>,
 ): Promise<Result> {
+  let sliceStartTime = performance.now();
   let step = job.next();
   while (!step.done) {
-    await setImmediate();
+    if (performance.now() - sliceStartTime >= TIME_SLICE_MS) {
+      await setImmediate();
+      sliceStartTime = performance.now();
+    }
     step = job.next();
   }
   return step.value;

@@ -8,6 +8,8 @@ import {
   roundQuantity,
 } from '@shelftally/data/valuation/money';
 
+import { parseIsoTime } from './parseIsoTime';
+
 const MAX_TEXT_LENGTH = 1000;
 // The largest power of ten whose thousandths are a safe integer.
 const MAX_SUMMARIZED_QUANTITY = 1e12;
@@ -34,7 +36,7 @@ const timestampSchema = z.iso
     offset: true,
     error: encodeSchemaMessage('combinerDevices.rules.time'),
   })
-  .transform(text => Date.parse(text));
+  .transform(parseIsoTime);
 
 function createQuantitySchema(limit: number): z.ZodNumber {
   return z
@@ -78,7 +80,13 @@ export const RECORD_SCHEMAS = {
         },
         RECORD_RULE,
       )
-      .transform(record => ({ area: '', section: '', ...record })),
+      .transform(({ code, quantity, createdAt }) => ({
+        area: '',
+        section: '',
+        code,
+        quantity,
+        createdAt,
+      })),
   ),
 };
 

@@ -10,9 +10,11 @@ import {
   encodeJson,
 } from '../../test/factories';
 import { getErrorMessage } from '../errors';
+import { hashJson } from '../hashJson';
 import { parseUpload } from './parseUpload';
 
 const VALID_EXPORT = createExport('d1', 5, [createRecord('X', 0)]);
+const RECORD_TEXT = JSON.stringify(createRecord('X', 0));
 const EXPECTED_RECORD = {
   area: 'A1',
   section: 'S1',
@@ -66,6 +68,10 @@ it.each([
     }),
   ],
   [
+    'fields after its entries',
+    JSON.stringify({ ...VALID_EXPORT, tags: [{}, {}] }),
+  ],
+  [
     'an escaped key',
     JSON.stringify(VALID_EXPORT).replace('entries', '\\u0065ntries'),
   ],
@@ -79,15 +85,30 @@ it.each([
   );
 });
 
-it('parses the entries of many batches, whatever their codes contain', () => {
-  const records = createRecords(3000, { code: '],"[{\\é倉' });
-  expect(createUpload('d1', 5, records).entries).toEqual(
-    records.map(record => ({
-      ...record,
-      createdAt: Date.parse(record.createdAt),
-    })),
-  );
-});
+it.each(['X', '},'.repeat(20), '{', '],"[{\\é倉'])(
+  'parses many batches of entries with the code %s',
+  code => {
+    const records = createRecords(3000, { code });
+    expect(createUpload('d1', 5, records).entries).toEqual(
+      records.map(record => ({
+        ...record,
+        createdAt: Date.parse(record.createdAt),
+      })),
+    );
+  },
+);
+
+it.each([0, 1, 1200])(
+  'derives the ID of %d entries as stored choices expect',
+  entryCount => {
+    const { id, deviceId, exportedAt, mode, entries } = createUpload(
+      'd1',
+      5,
+      createRecords(entryCount),
+    );
+    expect(id).toBe(hashJson([deviceId, exportedAt, mode, entries]));
+  },
+);
 
 it.each([0.001, 1.005, 12.5, 9_999_998.999])(
   'accepts the quantity %d',
@@ -159,6 +180,34 @@ it.each([
   [
     'deep nesting',
     createBody('['.repeat(100_000) + ']'.repeat(100_000)),
+    'damaged',
+  ],
+  [
+    'deep nesting in a field that is ignored',
+    createBody(
+      `{"extra":${'{"a":'.repeat(40)}0${'}'.repeat(40)},${RECORD_TEXT.slice(1)},${RECORD_TEXT}`,
+    ),
+    'damaged',
+  ],
+  ['a comma after the last entry', createBody(`${RECORD_TEXT},`), 'damaged'],
+  [
+    'two commas between entries',
+    createBody(`${RECORD_TEXT},,${RECORD_TEXT}`),
+    'damaged',
+  ],
+  [
+    'a file that ends after an entry',
+    createBody(RECORD_TEXT).subarray(0, -2),
+    'damaged',
+  ],
+  [
+    'a second list of entries',
+    createBody(`${RECORD_TEXT}],"entries":[`),
+    'damaged',
+  ],
+  [
+    'a second mode after the entries',
+    createBody(`${RECORD_TEXT}],"mode":"summarized","tags":[`),
     'damaged',
   ],
   [

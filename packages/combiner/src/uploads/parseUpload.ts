@@ -1,15 +1,18 @@
 import { isUtf8 } from 'node:buffer';
+import { createHash } from 'node:crypto';
 import { z } from 'zod';
 
+import { type BatchJob, runToCompletion } from '@shelftally/data/batchJob';
 import type { JsonExportHeader } from '@shelftally/data/exports/formatJsonExport';
 import { createMessage } from '@shelftally/data/i18n/message';
 import { decodeSchemaMessage } from '@shelftally/data/i18n/schemaMessages';
 import { InputError } from '@shelftally/data/InputError';
 import type { CountRecord } from '@shelftally/data/schema';
 
-import { hashJson } from '../hashJson';
+import { ExportJsonReader } from './ExportJsonReader';
 import { exportSchema, RECORD_SCHEMAS } from './exportSchemas';
-import { splitExportJson } from './splitExportJson';
+
+const ENTRIES_PER_HASH_UPDATE = 500;
 
 export interface JsonExport extends JsonExportHeader {
   /** In the order in which they were counted. */
@@ -24,21 +27,39 @@ export interface Upload extends JsonExport {
 
 /** @throws InputError naming the first fault. */
 export function parseUpload(bytes: Buffer): Upload {
-  const { deviceId, exportedAt, mode, entries } = parseExport(bytes);
-  const id = hashJson([deviceId, exportedAt, mode, entries]);
-  return { id, deviceId, exportedAt, mode, entries };
+  return runToCompletion(parseUploadInBatches(bytes));
+}
+
+/** @throws InputError naming the first fault. */
+export function* parseUploadInBatches(bytes: Buffer): BatchJob<Upload> {
+  const jsonExport = yield* parseExportInBatches(bytes);
+  return { id: yield* hashExport(jsonExport), ...jsonExport };
 }
 
 /** @throws InputError naming the first fault. */
 export function parseExport(bytes: Buffer): JsonExport {
+  return runToCompletion(parseExportInBatches(bytes));
+}
+
+function* parseExportInBatches(bytes: Buffer): BatchJob<JsonExport> {
   if (!isUtf8(bytes)) {
     throw new InputError(createMessage('combinerDevices.invalid.notUtf8'));
   }
-  const fragments = parseFragments(bytes);
-  const header = exportSchema.safeParse(fragments.next().value);
-  if (!header.success) throw createFieldError(header.error, []);
+  try {
+    return yield* readExport(new ExportJsonReader(bytes));
+  } catch (error) {
+    if (!(error instanceof SyntaxError)) throw error;
+    throw new InputError(createMessage('combinerDevices.invalid.notJson'));
+  }
+}
 
-  const recordSchema = RECORD_SCHEMAS[header.data.mode];
+function* readExport(reader: ExportJsonReader): BatchJob<JsonExport> {
+  // The app writes `entries` last, so its mode is known without scanning them.
+  const header =
+    exportSchema.safeParse(reader.leadingFields).data ??
+    parseHeader(reader.readAllFields());
+
+  const recordSchema = RECORD_SCHEMAS[header.mode];
   const entries: CountRecord[] = [];
   function appendRecords(values: unknown[]): void {
     for (const value of values) {
@@ -49,21 +70,45 @@ export function parseExport(bytes: Buffer): JsonExport {
       entries.push(record.data);
     }
   }
-  // The first fragment keeps the entries when their key is written with escapes.
-  appendRecords(header.data.entries);
-  for (const batch of fragments) appendRecords(batch as unknown[]);
-  return { ...header.data, entries };
+  // The header keeps the entries when their key is written with escapes.
+  appendRecords(header.entries);
+  for (const batch of reader.readEntryBatches()) {
+    appendRecords(batch);
+    yield 0;
+  }
+  return { ...parseHeader(reader.readAllFields()), entries };
 }
 
-function* parseFragments(bytes: Buffer): Generator<unknown, undefined> {
-  try {
-    // trimStart removes a byte order mark.
-    for (const text of splitExportJson(bytes)) {
-      yield JSON.parse(text.trimStart());
-    }
-  } catch {
-    throw new InputError(createMessage('combinerDevices.invalid.notJson'));
+function parseHeader(fields: unknown): z.infer<typeof exportSchema> {
+  const header = exportSchema.safeParse(fields);
+  if (!header.success) throw createFieldError(header.error, []);
+  return header.data;
+}
+
+/** Equals `hashJson([deviceId, exportedAt, mode, entries])`, which stored choices refer to. */
+function* hashExport({
+  deviceId,
+  exportedAt,
+  mode,
+  entries,
+}: JsonExport): BatchJob<string> {
+  const formatValues = (values: unknown[]): string =>
+    JSON.stringify(values).slice(1, -1);
+  const hash = createHash('sha256').update(
+    `[${formatValues([deviceId, exportedAt, mode])},[`,
+  );
+  for (
+    let start = 0;
+    start < entries.length;
+    start += ENTRIES_PER_HASH_UPDATE
+  ) {
+    if (start > 0) hash.update(',');
+    hash.update(
+      formatValues(entries.slice(start, start + ENTRIES_PER_HASH_UPDATE)),
+    );
+    yield 0;
   }
+  return hash.update(']]').digest('hex');
 }
 
 function createFieldError(
