@@ -1,12 +1,16 @@
+import { weakMapMemoize } from 'reselect';
+
 import {
   findOnHandItem,
   type OnHandItem,
 } from '@shelftally/data/reconciliation/onHandItems';
 import type { Catalog } from '@shelftally/data/valuation/catalog';
 import {
+  type DepartmentKey,
   findProduct,
   type Product,
 } from '@shelftally/data/valuation/findProduct';
+import { parsePriceLineCode } from '@shelftally/data/valuation/priceLine';
 import { getStockUnits } from '@shelftally/data/valuation/valueEntry';
 
 export interface ProductRow {
@@ -14,8 +18,17 @@ export interface ProductRow {
   index: number;
   code: string;
   product: Product;
+  /** False when an added item can change `product`. */
+  isPriced: boolean;
+  group: ProductGroup;
   /** Null when the books have no quantity for the code. */
   stock: StockUnits | null;
+}
+
+/** The products of one department that all have a cost, or all lack one. */
+export interface ProductGroup {
+  /** For price lines it is the number, since the department list can name it. */
+  department: DepartmentKey;
 }
 
 /** What a quantity of 1 adds to an item on the books. */
@@ -36,6 +49,11 @@ export class ProductTable {
   readonly onHandItems: OnHandItem[] = [];
   #rowsByCode = new Map<string, ProductRow>();
   #indexesByItem = new Map<OnHandItem, number>();
+  #getGroup = weakMapMemoize(
+    (department: DepartmentKey, _hasCost: boolean): ProductGroup => ({
+      department,
+    }),
+  );
 
   constructor(catalog: Catalog) {
     this.catalog = catalog;
@@ -43,18 +61,26 @@ export class ProductTable {
 
   /** Adds the row on first use. */
   getRow(code: string): ProductRow {
-    let row = this.#rowsByCode.get(code);
-    if (!row) {
-      const product = findProduct(this.catalog, code);
-      row = {
-        index: this.rows.length,
-        code,
-        product,
-        stock: this.#getStockUnits(product),
-      };
-      this.rows.push(row);
-      this.#rowsByCode.set(code, row);
-    }
+    return this.#rowsByCode.get(code) ?? this.#addRow(code);
+  }
+
+  #addRow(code: string): ProductRow {
+    const product = findProduct(this.catalog, code);
+    const priceLine = parsePriceLineCode(code);
+    const row = {
+      index: this.rows.length,
+      code,
+      product,
+      isPriced:
+        product.source === 'priceLine' || product.item?.unitPrice !== undefined,
+      group: this.#getGroup(
+        priceLine?.departmentNumber ?? product.department,
+        product.item?.unitCost !== undefined,
+      ),
+      stock: this.#getStockUnits(product),
+    };
+    this.rows.push(row);
+    this.#rowsByCode.set(code, row);
     return row;
   }
 

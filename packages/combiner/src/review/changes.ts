@@ -14,7 +14,6 @@ import {
   type SectionStatus,
 } from './board';
 import { listDepartments } from './departments';
-import { getAmountMagnitude } from './pageFigures';
 import type { Review } from './review';
 import { indexSections } from './totals';
 
@@ -136,8 +135,8 @@ type Figures = Pick<BoardSection, 'quantity' | 'retailAmount'>;
 /** Orders by absolute amount, then by absolute quantity, largest first. */
 function compareMagnitudes(first: Figures, second: Figures): number {
   return (
-    getAmountMagnitude(second.retailAmount) -
-      getAmountMagnitude(first.retailAmount) ||
+    Math.abs(Number(second.retailAmount)) -
+      Math.abs(Number(first.retailAmount)) ||
     Math.abs(second.quantity) - Math.abs(first.quantity)
   );
 }

@@ -1,5 +1,6 @@
 import { weakMapMemoize } from 'reselect';
 
+import { type BatchJob, runToCompletion } from '@shelftally/data/batchJob';
 import {
   addMasterDepartments,
   type DepartmentList,
@@ -11,17 +12,19 @@ import {
 } from '@shelftally/data/departments/usedDepartments';
 import { countItemsByDepartment } from '@shelftally/data/item-master/masterIndex';
 import { sortNaturally } from '@shelftally/data/locations/sortNaturally';
-import { splitIntoPages } from '@shelftally/data/pages';
-import type { Department } from '@shelftally/data/schema';
+import { type Page, splitIntoPages } from '@shelftally/data/pages';
+import type { CountRecord, Department } from '@shelftally/data/schema';
 import {
   type DepartmentTotals,
   sortDepartments,
 } from '@shelftally/data/totals/departmentTotals';
 import { sumTotals } from '@shelftally/data/totals/totals';
+import type { Catalog } from '@shelftally/data/valuation/catalog';
 
 import { groupRows } from '../collections';
 import { listPriceLines } from './codeTotals';
-import { getPageFigures, type PageFigures } from './pageFigures';
+import { listDepartmentSubtotals } from './departmentSubtotals';
+import { ProductTable } from './ProductTable';
 import type { Review } from './review';
 
 /** A department of the list or, with an empty name, one that only a price line has. */
@@ -40,38 +43,43 @@ export interface DepartmentSetup {
 // A send changes only a device's last sections, so its earlier batches stay memoized.
 const SECTIONS_PER_BATCH = 10;
 
-function mergeDepartments(tables: DepartmentTotals[][]): DepartmentTotals[] {
-  return Array.from(
-    groupRows(tables.flat(), row => row.department),
-    ([department, rows]) => ({ department, ...sumTotals(rows) }),
+const sumBatch = weakMapMemoize(
+  (
+    productTable: ProductTable,
+    catalog: Catalog,
+    ...pages: Page<CountRecord>[]
+  ) => listDepartmentSubtotals(productTable, catalog, pages),
+);
+
+/** Returns the subtotals of each batch of sections. */
+export function* sumDepartmentBatches({
+  count,
+  productTable,
+  catalog,
+}: Review): BatchJob<DepartmentTotals[][]> {
+  const countsByDevice = groupRows(
+    count.sectionCounts,
+    ({ deviceId }) => deviceId,
   );
+  const tables: DepartmentTotals[][] = [];
+  for (const sectionCounts of countsByDevice.values()) {
+    for (const batch of splitIntoPages(sectionCounts, SECTIONS_PER_BATCH)) {
+      tables.push(
+        sumBatch(productTable, catalog, ...batch.map(({ rows }) => rows)),
+      );
+      yield 0;
+    }
+  }
+  return tables;
 }
-
-function mergeBatch(...batch: PageFigures[]): DepartmentTotals[] {
-  return mergeDepartments(batch.flatMap(figures => figures.departmentTables));
-}
-
-const mergeFullBatch = weakMapMemoize(mergeBatch);
 
 /** Returns no rows while no entry has a department. */
 export const listDepartments = weakMapMemoize(
   (review: Review): DepartmentTotals[] => {
-    const countsByDevice = groupRows(
-      review.count.sectionCounts,
-      ({ deviceId }) => deviceId,
-    );
-    const batches = [...countsByDevice.values()].flatMap(sectionCounts =>
-      splitIntoPages(
-        sectionCounts.map(({ rows }) => getPageFigures(review, rows)),
-        SECTIONS_PER_BATCH,
-      ),
-    );
-    const rows = mergeDepartments(
-      batches.map(batch =>
-        batch.length === SECTIONS_PER_BATCH
-          ? mergeFullBatch(...batch)
-          : mergeBatch(...batch),
-      ),
+    const subtotals = runToCompletion(sumDepartmentBatches(review)).flat();
+    const rows = Array.from(
+      groupRows(subtotals, row => row.department),
+      ([department, group]) => ({ department, ...sumTotals(group) }),
     );
     return rows.some(
       ({ department }) => department !== null && department !== '',

@@ -19,7 +19,8 @@ import {
 } from '../adjustments/applyAdjustments';
 import { getSectionCountId } from '../adjustments/createAdjustment';
 import type { RowList } from '../server/listQuery';
-import { getAmountMagnitude, getPageFigures } from './pageFigures';
+import { getPageFigures } from './pageFigures';
+import { getAmountRank } from './pageIndex';
 import type { ProductRow } from './ProductTable';
 import { getDeviceName, type Review } from './review';
 import { indexSections, listSectionCounts } from './totals';
@@ -126,15 +127,15 @@ export function listLargestQuantities(review: Review): RowList<EntryRow> {
 }
 
 export function listLargestAmounts(review: Review): RowList<EntryRow> {
-  return listLargestEntries(review, 'maxAmount', record =>
-    getAmountMagnitude(valueEntry(review.catalog, record).retailAmount),
+  return listLargestEntries(review, 'maxAmountRank', ({ code, quantity }) =>
+    getAmountRank(findProduct(review.catalog, code), quantity),
   );
 }
 
 /** The N largest entries are all within the N pages that have the largest maximum. */
 function listLargestEntries(
   review: Review,
-  maximumName: 'maxQuantity' | 'maxAmount',
+  maximumName: 'maxQuantity' | 'maxAmountRank',
   getRank: (record: CountRecord) => number,
 ): RowList<EntryRow> {
   const candidates = takeLargestRows(
