@@ -11,7 +11,7 @@ import { listAdjustmentRows } from '../review/adjustmentRows';
 import { getDeviceName, getReview, type Review } from '../review/review';
 import { getSummary } from '../review/summary';
 import type { CountStore } from '../storage/CountStore';
-import { listPagesOldestFirst } from './formatCombinedExport';
+import { sortOldestFirst } from './sortOldestFirst';
 
 /** @throws InputError while the count is empty, or anything awaits the leader. */
 export function getExportableReview(store: CountStore): Review {
@@ -22,13 +22,13 @@ export function getExportableReview(store: CountStore): Review {
   return review;
 }
 
-export function createCountSource({
+export function* createCountSource({
   count,
   catalog,
   visit,
-}: Review): CountSource {
+}: Review): BatchJob<CountSource> {
   return {
-    pages: listPagesOldestFirst(count),
+    pages: yield* sortOldestFirst(count.pages),
     catalog,
     countedDepartments: visit.countedDepartments,
     omittedEntryCount: 0,
@@ -36,13 +36,13 @@ export function createCountSource({
 }
 
 /** `visitName` stands in for a store name that the leader has not typed. */
-export function createReportSource(
+export function* createReportSource(
   review: Review,
   visitName: string,
-): ReportSource {
+): BatchJob<ReportSource> {
   const { report } = review.visit;
   return {
-    ...createCountSource(review),
+    ...(yield* createCountSource(review)),
     settings: { ...report, storeName: report.storeName || visitName },
   };
 }
@@ -59,7 +59,7 @@ export function* createWorkbookSource(
     yield 0;
   }
   return {
-    ...createReportSource(review, visitName),
+    ...(yield* createReportSource(review, visitName)),
     getCounterName: record => namesByRecord.get(record) ?? '',
     adjustments: listAdjustmentRows(review),
   };

@@ -2,20 +2,12 @@ import type { BatchJob } from '@shelftally/data/batchJob';
 import type { ExportMode } from '@shelftally/data/exports/exportOptions';
 import { formatExport } from '@shelftally/data/exports/formatExport';
 import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
-import {
-  ENTRIES_PER_PAGE,
-  type Pages,
-  splitIntoPages,
-} from '@shelftally/data/pages';
 import { reportSettingsSchema } from '@shelftally/data/reports/reportSettings';
-import type { CountRecord } from '@shelftally/data/schema';
 import type { Catalog } from '@shelftally/data/valuation/catalog';
 import { formatWorkbook } from '@shelftally/data/workbook/formatWorkbook';
 
-import {
-  type CombinedCount,
-  listRecordsOldestFirst,
-} from '../combining/combineUploads';
+import type { CombinedCount } from '../combining/combineUploads';
+import { sortOldestFirst } from './sortOldestFirst';
 
 export const COMBINED_FORMATS = ['csv', 'asc'] as const;
 
@@ -24,16 +16,16 @@ export interface CombinedExportOptions {
   mode: ExportMode;
 }
 
-export function formatCombinedExport(
+export function* formatCombinedExport(
   count: CombinedCount,
   catalog: Catalog,
   { format, mode }: CombinedExportOptions,
 ): BatchJob<string[]> {
   // Only the JSON format writes deviceId and exportedAt.
-  return formatExport({
+  return yield* formatExport({
     format,
     mode,
-    pages: listPagesOldestFirst(count),
+    pages: yield* sortOldestFirst(count.pages),
     catalog,
     deviceId: '',
     exportedAt: 0,
@@ -41,13 +33,13 @@ export function formatCombinedExport(
 }
 
 /** For a count outside a visit, which has no store, names or adjustments. */
-export function formatCombinedWorkbook(
+export function* formatCombinedWorkbook(
   count: CombinedCount,
   catalog: Catalog,
 ): BatchJob<Uint8Array[]> {
-  return formatWorkbook(
+  return yield* formatWorkbook(
     {
-      pages: listPagesOldestFirst(count),
+      pages: yield* sortOldestFirst(count.pages),
       catalog,
       countedDepartments: [],
       omittedEntryCount: 0,
@@ -55,8 +47,4 @@ export function formatCombinedWorkbook(
     },
     englishLocalizer,
   );
-}
-
-export function listPagesOldestFirst(count: CombinedCount): Pages<CountRecord> {
-  return splitIntoPages(listRecordsOldestFirst(count), ENTRIES_PER_PAGE);
 }

@@ -33,22 +33,22 @@ export interface PosDraftBody extends Omit<PosDraft, 'file'> {
 
 /** The query parameters of both routes are the `PosSelections`. */
 export function addPosRoutes(server: FastifyInstance, store: CountStore): void {
-  const getSource = (): CountSource =>
-    createCountSource(getExportableReview(store));
+  const getSource = (): Promise<CountSource> =>
+    runInBatches(createCountSource(getExportableReview(store)));
 
-  server.get('/api/pos/code-list', ({ query }) =>
+  server.get('/api/pos/code-list', async ({ query }) =>
     createDraftBody(
-      draftCodeList(getSource(), posSelectionsSchema.parse(query)),
+      draftCodeList(await getSource(), posSelectionsSchema.parse(query)),
     ),
   );
 
   server.post(
     '/api/pos/filled-export',
     { bodyLimit: MAX_FILE_BYTES },
-    ({ query, body }) =>
+    async ({ query, body }) =>
       createDraftBody(
         draftFilledExport(
-          getSource(),
+          await getSource(),
           fileBodySchema.parse(body),
           posSelectionsSchema.parse(query),
         ),

@@ -44,7 +44,9 @@ export function addReportRoutes(
     ) =>
       runInBatches(
         formatReportHtml(
-          createReportSource(review, path.basename(store.directory)),
+          await runInBatches(
+            createReportSource(review, path.basename(store.directory)),
+          ),
           await loadReportLocalizer(review, { language, locale }),
           { paperSize, maxLineCount: MAX_LIST_LINES },
         ),
