@@ -1,13 +1,17 @@
 import fc from 'fast-check';
 
+import { runToCompletion } from '@shelftally/data/batchJob';
+
 import { combineAll } from '../../test/combineAll';
 import { createRecord, createUpload } from '../../test/factories';
-import { listRecordsOldestFirst } from './combineUploads';
+import { sortOldestFirst } from '../exports/sortOldestFirst';
 import { CONFLICT_RESOLVERS } from './conflicts';
 import { createAnswer } from './questions';
 
 function listCodes(count) {
-  return listRecordsOldestFirst(count).map(record => record.code);
+  return runToCompletion(sortOldestFirst(count.pages))
+    .flat()
+    .map(record => record.code);
 }
 
 describe('conflicts', () => {

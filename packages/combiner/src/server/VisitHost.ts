@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Currency } from '@shelftally/data/currency/currency';
 import type { Message } from '@shelftally/data/i18n/message';
 
-import { getPageFigures } from '../review/pageFigures';
+import { prepareReview, valuePages } from '../review/prepareReview';
 import { getReview } from '../review/review';
 import { CountStore } from '../storage/CountStore';
 import {
@@ -12,14 +12,13 @@ import {
   type VisitTemplate,
 } from '../visit/previousVisit';
 import { updateVisit } from '../visit/updateVisit';
-import {
-  acceptsDefaultCurrency,
-  previewCurrency,
-} from '../visit/visitCurrency';
+import { acceptsDefaultCurrency } from '../visit/visitCurrency';
 import { findVisitDirectory, readOtherVisits } from '../visit/visitDirectories';
 import { createUploadServer } from './createUploadServer';
 import { createVisitApi } from './createVisitApi';
+import { previewCurrency } from './currencyRoutes';
 import { listenOnPort } from './listenOnPort';
+import { runInBatches } from './runInBatches';
 import { resolveUploadAddress, type UploadAddress } from './uploadAddress';
 
 interface OpenVisit {
@@ -84,7 +83,7 @@ export class VisitHost {
   async applyCurrency(currency: Currency): Promise<Message | null> {
     const store = this.#openVisit?.store;
     if (!store) return null;
-    const totalChange = previewCurrency(getReview(store.state), currency);
+    const totalChange = await previewCurrency(store, currency);
     await store.updateManifest(state => updateVisit(state, { currency }));
     return totalChange;
   }
@@ -118,20 +117,23 @@ export class VisitHost {
       const fields = await readOtherVisits(this.parentDirectory);
       await store.updateManifest(state => updateVisit(state, fields));
     }
-    await valuePages(store);
+    await runInBatches(valuePages(getReview(store.state)));
   }
 
   async #serveStore(store: CountStore): Promise<OpenVisit> {
+    store.prepareState = state => runInBatches(prepareReview(state));
     const api = createVisitApi(store, this);
     await api.ready();
     const uploadServer = createUploadServer(store);
-    uploadServer.addHook('onResponse', () => valuePages(store));
+
     // After port 0, later visits reuse the selected port, which the devices have stored.
     this.#uploadPort = await listenOnPort(
       uploadServer,
       { host: this.#uploadHost, port: this.#uploadPort },
       '--port',
     );
+    // Not awaited, so that the total does not wait for what only other screens need.
+    void Promise.allSettled([store.prepareState(store.state)]);
     return { store, api, uploadServer };
   }
 
@@ -148,10 +150,4 @@ export class VisitHost {
     this.#taskQueue = Promise.allSettled([result]);
     return result;
   }
-}
-
-/** Values new entries as they arrive, so that the next page request finds them memoized. */
-async function valuePages(store: CountStore): Promise<void> {
-  const review = getReview(store.state);
-  review.count.pages.forEach(page => getPageFigures(review, page));
 }

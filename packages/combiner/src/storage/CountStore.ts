@@ -8,7 +8,8 @@ import type { ItemMaster } from '@shelftally/data/schema';
 
 import { hasUpload } from '../combining/deviceCounts';
 import { HttpError } from '../errors';
-import { parseUpload, type Upload } from '../uploads/parseUpload';
+import { runInBatches } from '../server/runInBatches';
+import { parseUploadInBatches, type Upload } from '../uploads/parseUpload';
 import type { Arrival } from '../uploads/receivedUpload';
 import { lockDirectory } from './lockDirectory';
 import { type Manifest, writeManifestFile } from './manifestFile';
@@ -33,6 +34,11 @@ export interface PairedSender {
   inventoryId: string;
 }
 
+interface AddedUpload {
+  upload: Upload;
+  isDuplicate: boolean;
+}
+
 /** A count directory. A change appears in `state` only once it is on disk. */
 export class CountStore {
   readonly directory: string;
@@ -42,9 +48,12 @@ export class CountStore {
     string,
     DeviceStatus & { receivedAt: number }
   >();
+  /** Awaited before a change appears in `state`, so that readers do not wait for what derives from it. */
+  prepareState?: (state: CountState) => Promise<void>;
   #state: CountState;
   #releaseLock: () => Promise<void>;
   #writeQueue: Promise<unknown> = Promise.resolve();
+  #uploadQueue: Promise<unknown> = Promise.resolve();
   #hasUnwrittenFailure = false;
 
   private constructor(
@@ -79,12 +88,25 @@ export class CountStore {
   }
 
   /** Resolves once the upload is on disk. A duplicate is not stored again. */
-  async addUpload(
+  addUpload(
     bytes: Buffer,
     source: Arrival['source'],
     sender?: PairedSender,
-  ): Promise<{ upload: Upload; isDuplicate: boolean }> {
-    const upload = parseUpload(bytes);
+  ): Promise<AddedUpload> {
+    // One at a time, so that simultaneous sends neither fill memory nor delay the leader's changes.
+    const result = this.#uploadQueue.then(() =>
+      this.#addUpload(bytes, source, sender),
+    );
+    this.#uploadQueue = Promise.allSettled([result]);
+    return result;
+  }
+
+  async #addUpload(
+    bytes: Buffer,
+    source: Arrival['source'],
+    sender?: PairedSender,
+  ): Promise<AddedUpload> {
+    const upload = await runInBatches(parseUploadInBatches(bytes));
     if (source === 'network') this.#checkSender(upload, sender);
     let isDuplicate = false;
     await this.#commitChange(async state => {
@@ -125,6 +147,7 @@ export class CountStore {
   }
 
   async close(): Promise<void> {
+    await this.#uploadQueue;
     await this.#writeQueue;
     if (this.#hasUnwrittenFailure) await this.#tryWriteManifest();
     await this.#releaseLock();
@@ -164,7 +187,10 @@ export class CountStore {
   ): Promise<void> {
     const commit = this.#writeQueue.then(async () => {
       const change = await writeChange(this.#state);
-      this.#state = { ...this.#state, ...change, revision: randomUUID() };
+      const state = { ...this.#state, ...change, revision: randomUUID() };
+      // The change is on disk, so it applies even when its preparation fails.
+      await Promise.allSettled([this.prepareState?.(state)]);
+      this.#state = state;
     });
     this.#writeQueue = Promise.allSettled([commit]);
     return commit;

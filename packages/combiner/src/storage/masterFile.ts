@@ -18,10 +18,12 @@ import { writeFileDurably } from './writeFileDurably';
 const FILE_NAME = 'master.json';
 const RECOVERY_HINT = createMessage('combinerDevices.directory.masterHint');
 
-const masterSchema = z.object({
-  metadata: masterMetadataSchema,
-  pages: z.array(z.array(version1ItemSchema.transform(migrateMasterItem))),
-});
+const masterSchema = z.compile(
+  z.object({
+    metadata: masterMetadataSchema,
+    pages: z.array(z.array(version1ItemSchema.transform(migrateMasterItem))),
+  }),
+);
 
 export async function readMaster(directory: string): Promise<ItemMaster> {
   const filePath = path.join(directory, FILE_NAME);
