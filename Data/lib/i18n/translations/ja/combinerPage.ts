@@ -1,0 +1,80 @@
+export default {
+  title: 'Shelftally 集計ツール',
+  sidebar: {
+    label: '画面',
+    badge: '要確認{{number, number}}件',
+    groups: { counting: '棚卸', review: '確認', setup: '準備' },
+  },
+  screens: {
+    board: '進捗',
+    phones: '端末',
+    conflicts: '重複',
+    totals: '集計',
+    checks: '退店前チェック',
+    'item-master': '商品マスタ',
+    export: '出力',
+    verify: '検数',
+    corrections: '修正履歴',
+    variance: '棚卸差異',
+    plan: '計画',
+    rules: 'カウントルール',
+    departments: '部門',
+    counts: '棚卸一覧',
+  },
+  errors: {
+    notAnswering:
+      '集計ツールが応答しません。起動し直してください。受信したデータはすべて保存されています。',
+    fileChanged: 'ファイルが変更または移動されました。選び直してください。',
+    unexpected: '問題が発生しました：{{cause}}',
+    tooLong: '{{max, number}}文字以内で入力してください',
+    portInUse:
+      'ポート{{port}}は使用中です。使っているプログラムを終了するか、{{optionName}} で別のポートを指定してください。',
+    screenFailed:
+      'この画面を表示できませんでした。棚卸データは保存されています。',
+  },
+  list: {
+    loading: '読み込み中…',
+    failed: '一覧を読み込めませんでした。',
+    range: '{{total, number}}件中 {{first, number}}〜{{last, number}}件',
+    previous: '前へ',
+    next: '次へ',
+  },
+  visits: {
+    listTitle: 'このパソコンの棚卸',
+    location: '棚卸ごとのフォルダーが {{directory}} にあります。',
+    empty: '棚卸はまだありません。店舗を訪問するごとに1つ作成してください。',
+    changedAt: '更新日時 {{time, dateTime}}',
+    open: '開く',
+    isOpen: '使用中',
+    add: '新しい棚卸…',
+    newTitle: '新しい棚卸',
+    create: '開始',
+    name: '棚卸名',
+    nameHelp: '「駅前店 2027-01-15」のように、店舗名と日付を入れてください。',
+    previous: '同じ店舗の棚卸',
+    noPrevious: 'なし',
+    previousHelp:
+      '同じ店舗の以前の棚卸から計画、カウントルール、部門、計量ラベルを引き継ぎ、結果を比較します。',
+    switchHelp:
+      '端末は、開いている棚卸に送信します。別の棚卸は、端末の作業が完了してから開いてください。',
+    errors: {
+      missingName: '棚卸名を入力してください',
+      invalidName:
+        'フォルダー名に使えない名前です。文字、数字、スペース、ハイフンを使ってください',
+      duplicateName:
+        'この名前はすでに使われています。日付や時刻を加えてください',
+      notFound: '「{{name}}」という棚卸はありません。',
+    },
+  },
+  actions: '操作',
+  choose: '選択…',
+  edit: '編集…',
+  print: '印刷',
+  status: '状態',
+  entries: '明細',
+  item: '商品',
+  phone: '端末',
+  sections: '棚番',
+  time: '時刻',
+  unpricedEntries_other: '売価なし{{count, number}}件',
+};

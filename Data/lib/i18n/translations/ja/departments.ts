@@ -1,0 +1,50 @@
+export default {
+  list: {
+    title: '部門',
+    add: '部門を追加',
+    addFromMaster_other: '商品マスタから{{count, number}}部門を追加',
+    help: '売価でカウントするには、部門をタップするか、「棚卸」画面で //5 のように部門番号を入力します。',
+    empty: '部門がありません。売価でカウントする部門を追加してください。',
+    margin: '値入率{{ratio, percent}}',
+    counting: 'カウント中',
+  },
+  form: {
+    number: '部門番号',
+    name: '部門名',
+    margin: '値入率（%）',
+    optional: '任意',
+    marginHelp:
+      '原価が不明なときは、売価からこの値入分を引いた額を原価とします。',
+    masterName: '商品マスタでの部門名は「{{name}}」です',
+    masterNameHelp:
+      '別の名前にすると売価明細が別に集計され、スキャンした商品には値入率が適用されません。',
+    countByPrice: '売価でカウント',
+    countByPriceHelp:
+      '部門を保存して「棚卸」画面を開きます。{{price, price}}*24 と入力すると、その売価で24点を計上します。',
+    remove: '部門を削除',
+    removeQuestion: '「{{name}}」を一覧から削除しますか？',
+    confirmRemove: '削除する',
+  },
+  errors: {
+    invalidNumber: '0〜{{max}}の整数を入力してください',
+    duplicateNumber: 'この番号は「{{name}}」で使われています',
+    numberInUse: '明細がある部門の番号は変更できません',
+    missingName: '部門名を入力してください',
+    nameTooLong: '部門名は{{max}}文字以内にしてください',
+    duplicateName: 'この名前は部門{{number}}で使われています',
+    invalidMargin: '0〜100の値を小数第2位までで入力してください',
+  },
+  counted: {
+    title: '全数カウント',
+    help: '全数をカウントした部門を選んでください。その部門の未カウント商品は在庫なしとして扱います。',
+    find: '部門を検索',
+    selectAll: 'すべて選択',
+    selectMatches: '検索結果を選択',
+    selectNone: '選択を解除',
+    noMatch: '該当する部門がありません。',
+    hasPriceLines: '売価明細があるため、在庫なしとして扱いません',
+    row: '未カウント商品',
+    notIncluded: '含めない',
+    include: '未カウント商品を含める',
+  },
+};
