@@ -22,12 +22,14 @@ export function DeletionChoiceGroup({ isKept, onChange }: Props): ReactElement {
       footer={t('crew.deletion.footer')}
     >
       <ChoiceRow
+        hasCircle
         label={t('crew.deletion.keep')}
         detail={t('crew.deletion.keepDetail')}
         isSelected={isKept === true}
         onPress={() => onChange(true)}
       />
       <ChoiceRow
+        hasCircle
         label={t('crew.deletion.discard')}
         detail={t('crew.deletion.discardDetail')}
         isSelected={isKept === false}
