@@ -1,0 +1,7 @@
+export default {
+  inventory: 'Inventur',
+  totals: 'Summen',
+  itemMaster: 'Artikel',
+  importExport: 'Dateien',
+  settings: 'Optionen',
+};
