@@ -1,11 +1,11 @@
 import { expect, test } from '@playwright/test';
 
 import { createLocalizer } from '@shelftally/data/i18n/localizer';
-import translations from '@shelftally/data/i18n/translations/en';
+import translations from '@shelftally/data/i18n/translations/de';
 
 import { openDevice } from './openDevice';
 
-const LANGUAGE = 'en';
+const LANGUAGE = 'de';
 const MASTER = [
   'Artikelnummer;Bezeichnung;Einheit;Verkaufspreis;Einkaufspreis',
   'K-100;Bergkäse;kg;24,90;15,50',
