@@ -1,0 +1,7 @@
+export default {
+  inventory: 'Inventario',
+  totals: 'Totales',
+  itemMaster: 'Artículos',
+  importExport: 'Archivos',
+  settings: 'Ajustes',
+};

@@ -1,0 +1,7 @@
+export default {
+  inventory: 'Inventaire',
+  totals: 'Totaux',
+  itemMaster: 'Articles',
+  importExport: 'Fichiers',
+  settings: 'Réglages',
+};

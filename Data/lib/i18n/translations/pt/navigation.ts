@@ -1,0 +1,7 @@
+export default {
+  inventory: 'Inventário',
+  totals: 'Totais',
+  itemMaster: 'Itens',
+  importExport: 'Arquivos',
+  settings: 'Ajustes',
+};
