@@ -2,6 +2,7 @@ import { groupRows } from '../collections';
 import type { ReceivedUpload } from '../uploads/receivedUpload';
 import type { DeviceCount } from './deviceCounts';
 import type { Answer, Question } from './questions';
+import type { Recount } from './recounts';
 import {
   isQuestionAsked,
   listSegmentQuestions,
@@ -17,6 +18,7 @@ import { findOverlapQuestion, findSummaryQuestion } from './summaryQuestions';
 /** What a count directory knows besides its uploads. */
 export interface VisitHistory {
   otherVisitCounts?: readonly OtherVisitCount[];
+  recounts?: readonly Recount[];
   /** See `crewSchema`. */
   unconfirmedUploadIds?: readonly string[];
 }

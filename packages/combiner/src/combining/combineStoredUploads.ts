@@ -30,6 +30,7 @@ export function getCombineOptions(manifest: Manifest): CombineOptions {
       hasExclusion(manifest, 'device', deviceId),
     answers,
     otherVisitCounts: visit.otherVisitCounts,
+    recounts: visit.recounts,
     unconfirmedUploadIds: crew.unconfirmedUploadIds,
     resolveConflict(conflict) {
       const decision = decisionsByKey.get(getSectionKey(conflict));

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
 
 import { createMessage } from '@shelftally/data/i18n/message';
@@ -5,10 +6,11 @@ import { InputError } from '@shelftally/data/InputError';
 import { getSectionKey } from '@shelftally/data/plan/sectionKey';
 import { sectionRangeSchema } from '@shelftally/data/plan/sectionRange';
 
+import { getTimeRange } from '../combining/segments';
 import { digestSection } from '../review/board';
 import { isWithinGap } from '../review/findSectionGaps';
 import type { Review } from '../review/review';
-import { indexSections } from '../review/totals';
+import { indexSections, listSectionCounts } from '../review/totals';
 import { sectionMarkSchema, type Visit } from './visitSchema';
 
 /** A null `status` removes the mark. */
@@ -23,12 +25,27 @@ export const gapChangeSchema = sectionRangeSchema.extend({
 export function markSection(
   review: Review,
   { status, ...mark }: z.infer<typeof markChangeSchema>,
-): Pick<Visit, 'sectionMarks'> {
+): Pick<Visit, 'sectionMarks' | 'recounts'> {
   const key = getSectionKey(mark);
   const otherMarks = review.visit.sectionMarks.filter(
     other => getSectionKey(other) !== key,
   );
-  if (status === null) return { sectionMarks: otherMarks };
+  const currentRecounts = listSectionCounts(review, mark).map(
+    ({ deviceId, area, section, rows }) => ({
+      deviceId,
+      area,
+      section,
+      endTime: getTimeRange(rows).endTime,
+    }),
+  );
+  // A recount that has not begun ends with its mark.
+  const recounts = review.visit.recounts
+    .filter(
+      recount =>
+        !currentRecounts.some(other => isDeepStrictEqual(recount, other)),
+    )
+    .concat(status === 'recount' ? currentRecounts : []);
+  if (status === null) return { sectionMarks: otherMarks, recounts };
 
   const hasEntries = indexSections(review).has(key);
   if (
@@ -39,7 +56,7 @@ export function markSection(
       createMessage('combinerReview.adjustments.errors.outdated'),
     );
   }
-  return { sectionMarks: [...otherMarks, { ...mark, status }] };
+  return { sectionMarks: [...otherMarks, { ...mark, status }], recounts };
 }
 
 export function markGap(

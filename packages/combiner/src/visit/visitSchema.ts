@@ -7,6 +7,7 @@ import { sectionRangeSchema } from '@shelftally/data/plan/sectionRange';
 import { reportSettingsSchema } from '@shelftally/data/reports/reportSettings';
 import { departmentSchema, locationSchema } from '@shelftally/data/schema';
 
+import { recountSchema } from '../combining/recounts';
 import { otherVisitCountSchema } from '../combining/segmentQuestions';
 import { adjustmentSchema } from './adjustmentSchema';
 
@@ -45,6 +46,8 @@ export const visitSchema = z.object({
   countedDepartments: z.array(z.string()).default([]),
   checkedGaps: z.array(sectionRangeSchema).default([]),
   sectionMarks: z.array(sectionMarkSchema).default([]),
+  /** These outlast their marks, which end with the first new entry. */
+  recounts: z.array(recountSchema).default([]),
   /** Oldest first. */
   adjustments: z.array(adjustmentSchema).default([]),
   rules: countingRulesSchema.prefault({}),
