@@ -16,6 +16,9 @@ interface LanguageDefinition {
 /** Keyed by ISO 639-1 code. A catalog is evaluated only when its `load` is called. */
 export const LANGUAGES: Record<string, LanguageDefinition> = {
   en: { name: 'English', load: () => import('./translations/en') },
+  es: { name: 'Español', load: () => import('./translations/es') },
+  pt: { name: 'Português', load: () => import('./translations/pt') },
+  fr: { name: 'Français', load: () => import('./translations/fr') },
   de: { name: 'Deutsch', load: () => import('./translations/de') },
   ja: { name: '日本語', load: () => import('./translations/ja') },
 };
