@@ -4,9 +4,9 @@ export default {
   amount: '金額 {{amount, amount}}',
   quantityIn: '数量（{{unit}}）',
   source: {
-    scan: '{{createdAt, dateTime}}にスキャンしました。',
-    manual: '{{createdAt, dateTime}}に手入力しました。',
-    previous: '{{createdAt, dateTime}}に直前の商品へ追加しました。',
+    scan: '{{createdAt, dateTime}}にスキャン',
+    manual: '{{createdAt, dateTime}}に手入力',
+    previous: '{{createdAt, dateTime}}に直前の商品へ追加',
   },
   delete: '明細を削除',
   deleteQuestion: 'この明細を削除しますか？',
@@ -19,7 +19,7 @@ export default {
       missingPrice: '商品マスタに売価なし',
       listedTwice: 'またはコード自体に売価を登録',
     },
-    sharedHelp: 'この商品のすべての明細に適用されます。',
+    sharedHelp: 'この商品の全明細に適用されます。',
     candidates: 'どの商品ですか？',
     candidatesHelp:
       '同じコードの商品が複数あります。この明細でカウントした商品を選んでください。',

@@ -1,10 +1,9 @@
 export default {
   screen: {
-    emptyList:
-      'まだ明細がありません。エリアと棚番を入力して、スキャンしてください。',
+    emptyList: '明細はまだありません。エリアと棚番を入力してスキャンします。',
     previousItem: '直前の商品',
     ready: '読取待ち',
-    readyForPrice: '売価か {{example, price}}*24',
+    readyForPrice: '例：{{example, price}}*24',
     required: '必須',
   },
   scanField: {
@@ -13,7 +12,7 @@ export default {
     scan: 'スキャン',
   },
   panel: {
-    empty: '最後にカウントした商品を表示します',
+    empty: '最新の明細を表示します',
     newestEntry: '最新の明細：{{name}}、数量{{quantity}}',
     runningTotal_other: '累計：{{count, number}}点、金額{{amount}}',
     sectionUnits: 'この棚番の点数',
@@ -23,7 +22,7 @@ export default {
     unitPrice: '売価{{price, price}}',
   },
   priceDepartment: {
-    named: '売価入力：{{name}}（{{number}}）',
+    named: '売価入力：{{name}} ({{number}})',
     numbered: '売価入力：部門{{number}}',
     stop: '終了',
   },
@@ -95,7 +94,7 @@ export default {
     codesDoNotMatch: 'コードが一致しません',
     interrupted: 'スキャンが中断されました',
     joinedPriceLine: '売価明細の前にEnterが押されていません',
-    lengthNotAllowed: 'コードの桁数が範囲外です',
+    lengthNotAllowed: '桁数が範囲外です',
     missingEnter:
       'キー入力のあと、Enterを押さずにスキャンしました。もう一度スキャンしてください。',
     newCountUnanswered: '先に、新しい棚卸かどうかを選んでください',

@@ -8,7 +8,7 @@ export default {
     footer: '数値と日付は端末の地域設定に従います。翻訳は機械翻訳です。',
   },
   reportLanguage: {
-    title: '棚卸表とExcelブックの言語',
+    title: '棚卸表とブックの言語',
     sameAsApp: 'アプリと同じ',
     sameAsPage: 'このページと同じ',
   },
@@ -17,8 +17,7 @@ export default {
     notSet: '未設定',
     notConfirmed: '未確定',
     choose: '通貨を選択…',
-    footer:
-      '通貨によって売価の小数の桁数が決まります。金額の換算は行いません。',
+    footer: '通貨によって売価の小数の桁数が決まります。金額は換算しません。',
     search: '検索',
     searchPlaceholder: '通貨名またはコード',
     noMatch: '該当する通貨がありません。',

@@ -53,7 +53,7 @@ export default {
   list: {
     pageTotal: 'ページ小計',
     lineTotal: '全ページ計',
-    closingLine: '以上、No.{{lineNumber}}まで。以下余白',
+    closingLine: '以上、全{{lineNumber}}行（以下余白）',
   },
 
   sheets: {
@@ -72,7 +72,7 @@ export default {
     datePattern: 'YYYY-MM-DD',
     optional: '任意',
     dateFooter:
-      '日付は2027-12-31の形式で入力します。空欄なら最後の明細の日付になります。店舗名と日付は今回の棚卸にのみ使われます。',
+      '日付は2027-12-31の形式で入力します。空欄なら最後の明細の日付になります。店舗名と日付は今回の棚卸限りです。',
     invalidDate: '日付は2027-12-31のように年-月-日で入力してください',
     nameTooLong: '{{limit, number}}文字以内で入力してください',
     list: '商品一覧',

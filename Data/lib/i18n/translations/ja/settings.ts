@@ -44,7 +44,7 @@ export default {
     'オフにすると、保存時は振動のみになります。ほかの音は鳴ります。',
   moreRules: {
     title: '詳細ルール',
-    summary: '小数の数量、部門、計量ラベルの設定です。',
+    summary: '小数の数量、部門、計量ラベル',
     decimalsFooter:
       'オンにすると、{{example, number}} kgのように小数第3位までの数量を入力できます。',
     noDepartments: 'なし',

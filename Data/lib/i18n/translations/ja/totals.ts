@@ -1,6 +1,6 @@
 export default {
   title: '集計',
-  empty: '商品をカウントすると、ここに集計が表示されます。',
+  empty: '商品をカウントすると、その合計がここに表示されます。',
   startCounting: 'カウントを開始',
   exportCsv: 'CSVを出力',
   cancelExport: '出力をキャンセル',
@@ -87,19 +87,19 @@ export default {
     areaHelp: 'エリア「{{area}}」の名前を、そのすべての棚番で変更します。',
     sectionHelp: 'エリア「{{area}}」の棚番「{{section}}」だけを変更します。',
     hasEntries: {
-      area_other: 'エリア「{{name}}」には明細が{{count, number}}件あります',
-      section_other: '棚番「{{name}}」には明細が{{count, number}}件あります',
+      area_other: 'エリア「{{name}}」に明細{{count, number}}件あり',
+      section_other: '棚番「{{name}}」に明細{{count, number}}件あり',
     },
     mergeMessage:
       '統合すると、「{{name}}」の明細がそこに移動します。元には戻せません。',
-    referenceTitle: '統合後に業者カウントを確認してください',
+    referenceTitle: '統合後は業者カウントを確認',
     referenceMessage:
-      '統合した棚番の業者カウントは、入力済みの数値の合計になります。片方にしか数値がない場合も同様です。',
+      '統合した棚番の業者カウントは、入力済みの数値の合計になります。片方にしかない場合も同様です。',
   },
   unpriced: {
     row: '売価のない商品',
     title: '売価なし',
-    help: '商品をタップして売価を登録すると、そのすべての明細に適用されます。',
+    help: 'タップして売価を登録すると、その商品の全明細に適用されます。',
     empty: 'カウントしたすべての商品に売価があります。',
     moreSections_other: '{{location}}、ほか棚番{{count, number}}件',
     previousItem: '直前のスキャン：{{description}}',
