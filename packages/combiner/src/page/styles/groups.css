@@ -137,6 +137,8 @@ thead th[scope] {
   font:
     0.875em system-ui,
     sans-serif;
+  /* Japanese can otherwise break after each character. */
+  word-break: keep-all;
 }
 
 td {
