@@ -1,4 +1,4 @@
-import { isNumeric, stripLeadingZeros } from './digits';
+import { isNumeric, parseDigits, stripLeadingZeros } from './digits';
 import { extractGtin, MIN_GS1_LENGTH } from './gs1';
 import {
   hasValidCheckDigit,
@@ -24,6 +24,9 @@ export type MatchKey = number | string;
 
 /** Applies `unwrapCode`, and removes letter case and leading zeros. */
 export function getMatchKey(code: string): MatchKey {
+  const plainValue = parseDigits(code);
+  if (plainValue !== null && code.length < MIN_GS1_LENGTH) return plainValue;
+
   const bareCode = unwrapCode(code);
   const value = Number(bareCode);
   // The first test spares most SKUs the slower pattern.
@@ -76,14 +79,14 @@ export function removeLastDigit(value: number): number {
   return Math.floor(value / 10);
 }
 
-/** True when `listMatchKeys` has only `value` and, for omitted check digits, `removeLastDigit(value)`. */
-export function isPlainGtin(code: string, value: number): boolean {
-  return (
-    code.length <= MAX_GTIN_LENGTH &&
-    !mayHaveUpcEForm(code) &&
-    isNumeric(code) &&
-    isValidGtinNumber(value)
-  );
+/**
+ * Returns the value of a barcode whose `listMatchKeys` are at most that value
+ * and its `removeLastDigit`, or null for any other code.
+ */
+export function parsePlainBarcode(code: string): number | null {
+  return code.length > MAX_GTIN_LENGTH || mayHaveUpcEForm(code)
+    ? null
+    : parseDigits(code);
 }
 
 /** Excludes most codes cheaply: a UPC-E padded or expanded to 12 digits has a run of 4 zeros. */

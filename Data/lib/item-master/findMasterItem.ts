@@ -1,4 +1,5 @@
-import { isPlainGtin, removeLastDigit } from '../codes/matchKeys';
+import { isValidGtinNumber } from '../codes/gtin';
+import { parsePlainBarcode, removeLastDigit } from '../codes/matchKeys';
 import { parseScaleLabel, type ScaleLabel } from '../codes/parseScaleLabel';
 import type { MasterItem } from '../schema';
 import { isBlankItem, listMatchingItems } from './listMatchingItems';
@@ -28,15 +29,25 @@ export function findListedItem(
   if (!master.metadata) return undefined;
 
   // Totals match every entry, so the two usual cases are settled without building lists.
-  const value = Number(code);
-  const listed = itemsByKey.getRows(value || code);
-  if (listed) {
-    if ('code' in listed && listed.code === code && !isBlankItem(listed)) {
+  const value = parsePlainBarcode(code);
+  if (value === null) {
+    const listed = itemsByKey.getRows(Number(code) || code);
+    if (
+      listed &&
+      'code' in listed &&
+      listed.code === code &&
+      !isBlankItem(listed)
+    ) {
       return listed;
     }
-  } else if (master.metadata.omitsCheckDigits && isPlainGtin(code, value)) {
-    const shortened = itemsByKey.getRows(removeLastDigit(value));
-    if (shortened && 'code' in shortened) return shortened;
+  } else {
+    const listed = itemsByKey.getRows(value);
+    const shortened =
+      master.metadata.omitsCheckDigits &&
+      isValidGtinNumber(value) &&
+      itemsByKey.getRows(removeLastDigit(value));
+    const match = listed ? !shortened && listed : shortened;
+    if (match && 'code' in match) return match;
   }
 
   const items = listMatchingItems(masterIndex, code);
