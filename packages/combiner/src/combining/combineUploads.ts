@@ -174,12 +174,3 @@ export function listOpenQuestions(count: CombinedCount): Question[] {
 export function listUndecidedConflicts(count: CombinedCount): Conflict[] {
   return count.conflicts.filter(conflict => conflict.keptSides.length === 0);
 }
-
-/** A section's records with equal `createdAt` keep the order that they had on the device. */
-export function listRecordsOldestFirst({
-  pages,
-}: Pick<CombinedCount, 'pages'>): CountRecord[] {
-  return pages
-    .flat()
-    .sort((first, second) => first.createdAt - second.createdAt);
-}

@@ -1,4 +1,5 @@
 import type { BatchJob } from '@shelftally/data/batchJob';
+import { forEachInBatches } from '@shelftally/data/exports/rowBatches';
 import { createMessage } from '@shelftally/data/i18n/message';
 import { InputError } from '@shelftally/data/InputError';
 import type {
@@ -10,6 +11,7 @@ import type { CountRecord } from '@shelftally/data/schema';
 import { listAdjustmentRows } from '../review/adjustmentRows';
 import { getDeviceName, getReview, type Review } from '../review/review';
 import { getSummary } from '../review/summary';
+import { indexSections, listSectionCounts } from '../review/totals';
 import type { CountStore } from '../storage/CountStore';
 import { sortOldestFirst } from './sortOldestFirst';
 
@@ -52,15 +54,24 @@ export function* createWorkbookSource(
   review: Review,
   visitName: string,
 ): BatchJob<ReportSource> {
-  const namesByRecord = new Map<CountRecord, string>();
-  for (const { deviceId, rows } of review.count.sectionCounts) {
-    const name = getDeviceName(review, deviceId);
-    rows.forEach(record => namesByRecord.set(record, name));
-    yield 0;
+  // Any other record belongs to the first count of its section.
+  const deviceIdsByRecord = new Map<CountRecord, string>();
+  for (const { sectionCounts } of indexSections(review).values()) {
+    for (const { deviceId, rows } of sectionCounts.slice(1)) {
+      yield* forEachInBatches(rows, record =>
+        deviceIdsByRecord.set(record, deviceId),
+      );
+    }
+  }
+  function getCounterName(record: CountRecord): string {
+    const deviceId =
+      deviceIdsByRecord.get(record) ??
+      listSectionCounts(review, record)[0]?.deviceId;
+    return getDeviceName(review, deviceId ?? '');
   }
   return {
     ...(yield* createReportSource(review, visitName)),
-    getCounterName: record => namesByRecord.get(record) ?? '',
+    getCounterName,
     adjustments: listAdjustmentRows(review),
   };
 }

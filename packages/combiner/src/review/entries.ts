@@ -68,33 +68,29 @@ export function searchEntries(
     createProductMatcher(review.catalog, query.trim()),
   );
   const matches = sectionCounts.map(sectionCount => {
-    const recordIndexes: number[] = [];
-    getPageFigures(review, sectionCount.rows).productIndexes.forEach(
-      (productIndex, recordIndex) => {
-        if (matchesByIndex[productIndex]) recordIndexes.push(recordIndex);
-      },
-    );
-    return { sectionCount, recordIndexes };
+    const { productIndexes } = getPageFigures(review, sectionCount.rows);
+    let matchCount = 0;
+    for (const productIndex of productIndexes) {
+      if (matchesByIndex[productIndex]) matchCount++;
+    }
+    return { sectionCount, matchCount };
   });
 
   function takeEntries(limit: number): CountedEntry[] {
     const entries: CountedEntry[] = [];
-    for (const { sectionCount, recordIndexes } of matches) {
+    for (const { sectionCount, matchCount } of matches) {
       if (entries.length >= limit) break;
-      for (const record of recordIndexes.flatMap(
-        index => sectionCount.rows[index] ?? [],
-      )) {
-        entries.push({ sectionCount, record });
+      if (matchCount === 0) continue;
+      for (const record of sectionCount.rows) {
+        const { index } = review.productTable.getRow(record.code);
+        if (matchesByIndex[index]) entries.push({ sectionCount, record });
       }
     }
     return entries;
   }
 
   return {
-    length: matches.reduce(
-      (sum, { recordIndexes }) => sum + recordIndexes.length,
-      0,
-    ),
+    length: matches.reduce((sum, { matchCount }) => sum + matchCount, 0),
     slice: (start, end = Infinity) =>
       createEntryList(review, takeEntries(end)).slice(start, end),
   };

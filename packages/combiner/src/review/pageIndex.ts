@@ -39,8 +39,12 @@ export const indexPage = weakMapMemoize(
     let lastCountedAt = -Infinity;
     let recordIndex = 0;
     for (const record of page) {
-      const { code, quantity, createdAt } = record;
-      const { index, product, isPriced } = productTable.getRow(code);
+      const { quantity, createdAt } = record;
+      const { index, code, product, isPriced } = productTable.getRow(
+        record.code,
+      );
+      // The text is equal. Sharing one string frees over a quarter of a record's memory.
+      record.code = code;
       productIndexes[recordIndex] = index;
       quantities[recordIndex++] = quantity;
       maxQuantity = Math.max(maxQuantity, quantity);

@@ -85,7 +85,7 @@ it('names the area of a summarized export in the workbook', async () => {
   await combiner.sendAcceptedUpload(
     'd3',
     10,
-    [createRecord(CODE, 3)],
+    [createRecord('OTHER', 3)],
     'summarized',
   );
   expect(await downloadWorkbookXml()).toContain('<t>No section</t>');
@@ -135,4 +135,16 @@ it("fills in a POS's export", async () => {
   );
   const { file } = await response.json();
   expect(atob(file.base64Content)).toBe(`${header}\n${CODE},1,5\n`);
+});
+
+it('names both counters of a section whose counts are added', async () => {
+  await combiner.sendAcceptedUpload('d3', 10, [createRecord(CODE, 3)]);
+  const [{ id, sides }] = await combiner.listRows('undecided-conflicts');
+  await combiner.putChange('decisions', {
+    conflictId: id,
+    keptSideIds: sides.map(side => side.id),
+  });
+  const xml = await downloadWorkbookXml();
+  expect(xml).toContain('<t>Phone d1</t>');
+  expect(xml).toContain('<t>Phone d3</t>');
 });

@@ -71,22 +71,14 @@ export const RECORD_SCHEMAS = {
     ),
   ),
   summarized: z.compile(
-    z
-      .object(
-        {
-          code: textSchema,
-          quantity: createQuantitySchema(MAX_SUMMARIZED_QUANTITY),
-          createdAt: timestampSchema,
-        },
-        RECORD_RULE,
-      )
-      .transform(({ code, quantity, createdAt }) => ({
-        area: '',
-        section: '',
-        code,
-        quantity,
-        createdAt,
-      })),
+    z.object(
+      {
+        code: textSchema,
+        quantity: createQuantitySchema(MAX_SUMMARIZED_QUANTITY),
+        createdAt: timestampSchema,
+      },
+      RECORD_RULE,
+    ),
   ),
 };
 

@@ -7,7 +7,7 @@ import type { JsonExportHeader } from '@shelftally/data/exports/formatJsonExport
 import { createMessage } from '@shelftally/data/i18n/message';
 import { decodeSchemaMessage } from '@shelftally/data/i18n/schemaMessages';
 import { InputError } from '@shelftally/data/InputError';
-import type { CountRecord } from '@shelftally/data/schema';
+import type { CountRecord, Location } from '@shelftally/data/schema';
 
 import { ExportJsonReader } from './ExportJsonReader';
 import { exportSchema, RECORD_SCHEMAS } from './exportSchemas';
@@ -18,6 +18,9 @@ export interface JsonExport extends JsonExportHeader {
   /** In the order in which they were counted. */
   entries: readonly CountRecord[];
 }
+
+/** A summarized record has no location. */
+type ParsedRecord = Omit<CountRecord, keyof Location> & Partial<Location>;
 
 /** A device's JSON export, however it arrived. */
 export interface Upload extends JsonExport {
@@ -67,7 +70,15 @@ function* readExport(reader: ExportJsonReader): BatchJob<JsonExport> {
       if (!record.success) {
         throw createFieldError(record.error, ['entries', entries.length]);
       }
-      entries.push(record.data);
+      // One literal takes a third less memory than zod's object, which gains a field at a time.
+      const {
+        area = '',
+        section = '',
+        code,
+        quantity,
+        createdAt,
+      }: ParsedRecord = record.data;
+      entries.push({ area, section, code, quantity, createdAt });
     }
   }
   // The header keeps the entries when their key is written with escapes.
