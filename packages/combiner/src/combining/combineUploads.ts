@@ -7,13 +7,10 @@ import type { CountRecord } from '@shelftally/data/schema';
 
 import { groupRows } from '../collections';
 import { compareUploads } from '../uploads/receivedUpload';
-import {
-  chooseEntries,
-  type CountOutcome,
-  type VisitHistory,
-} from './chooseEntries';
+import { chooseEntries, type VisitHistory } from './chooseEntries';
 import {
   type Conflict,
+  type ConflictCandidate,
   type ConflictResolver,
   type ConflictSide,
   createConflict,
@@ -25,7 +22,8 @@ import {
   type Question,
   type QuestionKind,
 } from './questions';
-import { listSectionCounts, type SectionCount } from './sectionCounts';
+import { listConflictCandidates } from './recounts';
+import type { SectionCount } from './sectionCounts';
 import {
   type ClassifiedUpload,
   getUploadStatus,
@@ -99,22 +97,21 @@ export function combineUploads(
   return {
     uploads,
     questions: outcomes.flatMap(outcome => outcome.questions),
-    ...combineSections(outcomes, resolveConflict),
+    ...combineSections(
+      outcomes.flatMap(outcome =>
+        listConflictCandidates(outcome, history.recounts ?? []),
+      ),
+      resolveConflict,
+    ),
   };
 }
 
 function combineSections(
-  outcomes: CountOutcome[],
+  allCandidates: ConflictCandidate[],
   resolveConflict: ConflictResolver,
 ): Pick<CombinedCount, 'conflicts' | 'sectionCounts' | 'pages'> {
-  const candidatesByKey = groupRows(
-    outcomes.flatMap(({ count, upload, segments }) =>
-      listSectionCounts(upload, segments).map(sectionCount => ({
-        countId: count.id,
-        sectionCount,
-      })),
-    ),
-    ({ sectionCount }) => getSectionKey(sectionCount),
+  const candidatesByKey = groupRows(allCandidates, ({ sectionCount }) =>
+    getSectionKey(sectionCount),
   );
   const sectionCounts: SectionCount[] = [];
   const conflicts: ConflictOutcome[] = [];
