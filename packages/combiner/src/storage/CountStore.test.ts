@@ -98,3 +98,20 @@ describe('a damaged upload file', () => {
     expect((await combiner.getJson('overview')).isExportable).toBe(true);
   });
 });
+
+it('caches only the latest upload of a count', async () => {
+  const combiner = await startTestCombiner();
+  for (const minute of [10, 30, 20]) {
+    await combiner.sendUpload('d1', minute, [createRecord('4011', 1)]);
+  }
+  expect(readdirSync(path.join(combiner.directory, 'cache'))).toHaveLength(1);
+});
+
+it('stores an upload whose cache file cannot be written', async () => {
+  const combiner = await startTestCombiner();
+  writeFileSync(path.join(combiner.directory, 'cache'), '');
+  const response = await combiner.sendUpload('d1', 10, [
+    createRecord('4011', 1),
+  ]);
+  expect(response.status).toBe(200);
+});

@@ -10,6 +10,7 @@ import { commitCounts, type DirectoryContent } from './openDirectory';
 import {
   createUploadFileName,
   removeUploadFiles,
+  updateUploadCache,
   writeUploadFile,
 } from './uploadFiles';
 
@@ -63,7 +64,19 @@ export async function storeUpload(
     throw error;
   }
   await removeUploadFiles(directory, expiredNames);
+  await updateUploadCache(
+    directory,
+    { upload, bytes, fileName },
+    listLatestFileNames(counts),
+    listLatestFileNames(stored.counts),
+  );
   return content;
+}
+
+function listLatestFileNames(counts: readonly DeviceCount[]): string[] {
+  return counts.flatMap(({ latestUploads }) =>
+    latestUploads.map(({ fileName }) => fileName),
+  );
 }
 
 /** The last upload received is retained too: its `receivedAt` orders the device's counts. */

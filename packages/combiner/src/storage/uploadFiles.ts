@@ -6,7 +6,8 @@ import dayjs from 'dayjs';
 import type { DisplayText } from '@shelftally/data/i18n/message';
 
 import { getErrorReason } from '../errors';
-import { parseExport, parseUpload } from '../uploads/parseUpload';
+import { readExportCache, writeExportCache } from '../uploads/exportCache';
+import { parseExport, parseUpload, type Upload } from '../uploads/parseUpload';
 import { readUploadFile } from '../uploads/readUploadFile';
 import type { ReceivedUpload, UploadHeader } from '../uploads/receivedUpload';
 import { writeFileDurably } from './writeFileDurably';
@@ -21,6 +22,10 @@ export interface DamagedFile {
 
 function getUploadPath(directory: string, fileName = ''): string {
   return path.join(directory, 'uploads', fileName);
+}
+
+function getCachePath(directory: string, fileName: string): string {
+  return path.join(directory, 'cache', `${fileName}.gz`);
 }
 
 /** Creates the subdirectory if necessary. */
@@ -43,14 +48,13 @@ export class UploadReader {
 
   readIndexedUpload(header: UploadHeader): Promise<ReceivedUpload | undefined> {
     const { id, fileName, source, receivedAt, inventoryId } = header;
-    return this.#readFile(fileName, async filePath => ({
-      ...parseExport(await readUploadFile(filePath)),
-      id,
-      fileName,
-      source,
-      receivedAt,
-      inventoryId,
-    }));
+    return this.#readFile(fileName, async filePath => {
+      const bytes = await readUploadFile(filePath);
+      const cachePath = getCachePath(this.#directory, fileName);
+      const jsonExport =
+        (await readExportCache(cachePath, bytes)) ?? parseExport(bytes);
+      return { ...jsonExport, id, fileName, source, receivedAt, inventoryId };
+    });
   }
 
   readUnindexedUpload(fileName: string): Promise<ReceivedUpload | undefined> {
@@ -96,4 +100,21 @@ export async function removeUploadFiles(
   await Promise.allSettled(
     fileNames.map(fileName => rm(getUploadPath(directory, fileName))),
   );
+}
+
+/** Keeps a cache file for each latest upload. Never rejects: a start only takes longer without one. */
+export async function updateUploadCache(
+  directory: string,
+  added: { upload: Upload; bytes: Buffer; fileName: string },
+  latestNames: string[],
+  previousNames: string[],
+): Promise<void> {
+  const { upload, bytes, fileName } = added;
+  await Promise.allSettled([
+    latestNames.includes(fileName) &&
+      writeExportCache(getCachePath(directory, fileName), bytes, upload),
+    ...previousNames
+      .filter(name => !latestNames.includes(name))
+      .map(name => rm(getCachePath(directory, name))),
+  ]);
 }
