@@ -21,7 +21,7 @@ export default {
     title: 'Dem Team beitreten',
     footer:
       'Scannen Sie den Code mit jedem Handy oder geben Sie Host und PIN unter Dateien > Team beitreten ein. Wer die PIN kennt, kann den Artikelstamm lesen.',
-    address: 'Host zum Eintippen',
+    address: 'Host',
     pin: 'PIN',
     codeLabel: 'Beitrittscode für {{host}}',
     print: 'Beitrittscode drucken…',

@@ -25,7 +25,7 @@ export default {
     },
   },
   fillInExport:
-    'Export des Systems ausfüllen (Square, Shopify, Loyverse und andere)…',
+    'Systemexport ausfüllen (Square, Shopify, Loyverse und andere)…',
   optionWithSample: '{{option}}: {{sample}}',
   reportDetails: 'Geschäft, Inventurfirma und Stichtag',
   printReport: 'Bericht drucken',

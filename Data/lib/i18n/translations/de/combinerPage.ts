@@ -78,6 +78,6 @@ export default {
   phone: 'Handy',
   sections: 'Abschnitte',
   time: 'Zeit',
-  unpricedEntries_one: '{{count, number}} Eintrag k.\u00a0A.',
-  unpricedEntries_other: '{{count, number}} Einträge k.\u00a0A.',
+  unpricedEntries_one: '{{count, number}} Eintrag ohne Preis',
+  unpricedEntries_other: '{{count, number}} Einträge ohne Preis',
 };

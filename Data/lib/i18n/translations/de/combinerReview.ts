@@ -162,7 +162,7 @@ export default {
     errors: {
       missingReason: 'Geben Sie den Grund für diese Korrektur ein',
       otherCountLeftOut:
-        'Eine andere Zählung dieses Abschnitts ist weggelassen. Wählen Sie zuerst unter „Konflikte“ „Auch diese Zählung addieren“. Danach können Sie eine der beiden umbenennen oder entfernen.',
+        'Eine andere Zählung dieses Abschnitts ist weggelassen. Wählen Sie unter „Konflikte“ zuerst „Auch diese Zählung addieren“. Danach können Sie eine der beiden umbenennen oder entfernen.',
       sameQuantity: 'Der Eintrag hat diese Menge bereits',
       sameName: 'Der Abschnitt heißt bereits so',
       alreadyCounted:

@@ -146,7 +146,7 @@ export default {
 
   deletion: {
     header: 'Summe von {{visitName}}',
-    keep: 'Einträge in der Summe lassen',
+    keep: 'In der Summe lassen',
     keepDetail: 'Es ist eine echte Zählung.',
     discard: 'Aus der Summe nehmen',
     discardDetail: 'Es war ein Versehen oder ein Test.',

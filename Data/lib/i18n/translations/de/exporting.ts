@@ -27,11 +27,11 @@ export default {
     csv: { label: 'CSV', detail: 'Text für jede Tabellenkalkulation' },
     workbook: {
       label: 'Excel-Mappe',
-      detail: 'Summen, Artikel und Einträge, mit EK-Preisen',
+      detail: 'Summen, Artikel und Einträge, mit Einkaufspreisen',
     },
     report: { label: 'Inventurbericht', detail: 'Ein PDF zum Unterschreiben' },
     filledExport: {
-      label: 'Deren Export, ausgefüllt',
+      label: 'Systemexport, ausgefüllt',
       detail: 'Square, Shopify, Loyverse und andere',
     },
     codeList: {

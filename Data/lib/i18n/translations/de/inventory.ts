@@ -13,7 +13,7 @@ export default {
     scan: 'Scan',
   },
   panel: {
-    empty: 'Hier erscheint der zuletzt gezählte Artikel',
+    empty: 'Hier erscheint der letzte Artikel',
     newestEntry: 'Neuester Eintrag: {{name}}, Menge {{quantity}}',
     runningTotal_one:
       'Zwischensumme: {{count, number}} Einheit, Wert {{amount}}',
@@ -38,8 +38,8 @@ export default {
     },
     newCount: {
       title: 'Neue Zählung?',
-      exportedEntries_one: '{{count, number}} Eintrag exportiert',
-      exportedEntries_other: '{{count, number}} Einträge exportiert',
+      exportedEntries_one: '{{count, number}} exportiert',
+      exportedEntries_other: '{{count, number}} exportiert',
       no: 'Nein (-)',
       yes: 'Ja',
     },
@@ -56,13 +56,13 @@ export default {
   },
   removedEntry: {
     title: 'Eintrag entfernt',
-    message: '{{quantity, number}} × {{name}}. ++ holt ihn zurück.',
+    message: '{{quantity, number}} × {{name}}. Mit\u00a0++ zurückholen.',
     restore: 'Zurückholen',
   },
   notCounted: {
     title: 'Nicht gezählt',
     all: 'Alle {{rowCount, number}}',
-    dismissAll: 'Alle verwerfen',
+    dismissAll: 'Leeren',
     dismissRow: '{{name}} verwerfen',
     dismissed_one: '{{count, number}} Zeile verworfen',
     dismissed_other: '{{count, number}} Zeilen verworfen',

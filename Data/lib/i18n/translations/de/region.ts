@@ -9,7 +9,7 @@ export default {
       'Zahlen und Datum richten sich nach der Region des Handys. Die Übersetzungen sind maschinell erstellt.',
   },
   reportLanguage: {
-    title: 'Sprache von Bericht und Excel-Mappe',
+    title: 'Sprache für Bericht und Excel',
     sameAsApp: 'Wie die App',
     sameAsPage: 'Wie diese Seite',
   },

@@ -9,7 +9,7 @@ export default {
   notScanned: 'Nicht gescannt',
   cancel: 'Abbrechen ({{keys}})',
   scanProduct: 'Produkt scannen',
-  scanLabel: 'Regaletikett scannen',
+  scanLabel: 'Etikett scannen',
   recentResults: 'Letzte Ergebnisse',
   empty:
     'Scannen Sie ein Produkt und dann sein Regaletikett. Die letzten {{limit, number}} Ergebnisse bleiben hier, bis die App geschlossen wird. Es wird nichts gezählt.',

@@ -138,8 +138,8 @@ export default {
     sharedCodes:
       'Ein anderer Artikel hat denselben Code. Geben Sie diesem einen eigenen und importieren Sie den Artikelstamm erneut.',
     otherCodes: 'Weitere Codes',
-    counted: 'Istbestand',
-    book: 'Sollbestand',
+    counted: 'Ist',
+    book: 'Soll',
     difference: 'Differenz',
     retailDifference: 'Differenz zum VK',
     costDifference: 'Differenz zum EK',
