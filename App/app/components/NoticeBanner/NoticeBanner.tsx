@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     flexBasis: 150,
     gap: 2,
     paddingVertical: 10,
+    paddingRight: 4,
   },
   title: { fontWeight: '600' },
 });

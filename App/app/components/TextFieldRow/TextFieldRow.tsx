@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SIDE_MARGIN } from '@app/theme/metrics';
+import { MEAN_CHARACTER_WIDTH, SIDE_MARGIN } from '@app/theme/metrics';
 
 import { AppText } from '../AppText/AppText';
 import { Row } from '../Row/Row';
 import { TextField, type TextFieldProps } from '../TextField/TextField';
-
-const MEAN_CHARACTER_WIDTH = 8.5;
 
 export interface TextFieldRowProps extends TextFieldProps {
   error?: string | null;

@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, BottomBar, Row, RowChevron } from '@app/components';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useThemeColors } from '@app/theme/colors';
-import { SIDE_MARGIN } from '@app/theme/metrics';
+import { MEAN_CHARACTER_WIDTH, SIDE_MARGIN } from '@app/theme/metrics';
 
 import type { TotalsDescription } from '../describeTotals';
 
 /** The width that a chevron and its gap take from a row. */
 const CHEVRON_INSET = 18;
 const COLUMN_GAP = 14;
+const MIN_TITLE_WIDTH = 88;
 
 export type ColumnTexts = readonly [string, string];
 
@@ -84,7 +85,10 @@ export function TotalsRow({
         <View style={styles.line}>
           <AppText
             {...textProps}
-            style={[styles.title, !isGrandTotal && styles.multilineTitle]}
+            style={[
+              styles.title,
+              !isGrandTotal && { flexBasis: getTitleBasis(title) },
+            ]}
           >
             {title}
           </AppText>
@@ -120,6 +124,14 @@ export function TotalsRow({
   );
 }
 
+/** Returns the least width in which `title` wraps without breaking a word. */
+function getTitleBasis(title: string): number {
+  return Math.max(
+    MIN_TITLE_WIDTH,
+    ...title.split(' ').map(word => word.length * MEAN_CHARACTER_WIDTH),
+  );
+}
+
 /** Stays under the list, however long the list is. */
 export function GrandTotalBar({
   hasChevronInset,
@@ -148,8 +160,6 @@ const styles = StyleSheet.create({
     columnGap: COLUMN_GAP,
   },
   title: { flexGrow: 1, flexShrink: 1 },
-  // The title wraps in the width that the figures leave, down to this basis.
-  multilineTitle: { flexBasis: 88 },
   figures: { flexShrink: 1 },
   lastColumn: { minWidth: 84, textAlign: 'right' },
   header: {
