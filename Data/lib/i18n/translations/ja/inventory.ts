@@ -44,7 +44,7 @@ export default {
       hint: 'Enterで確定',
     },
     quantityOrCode: {
-      title: '数量と商品のどちらですか？',
+      title: '数量か商品かを選択',
       item: '商品 (*)',
       quantity: '数量 (+)',
     },
@@ -106,7 +106,7 @@ export default {
     notConfirmed: '2回目のスキャンがありませんでした',
     otherScreen: 'スキャンは「棚卸」画面でのみ計上されます',
     quantityExpected: '売価明細ではなく数量を入力してください',
-    quantityOrCodeUnanswered: '「数量と商品のどちらですか？」が未回答です',
+    quantityOrCodeUnanswered: '「数量か商品かを選択」が未回答です',
     scanningPaused:
       'スキャンは一時停止中でした。スキャン入力欄をタップして再開してください。',
     strayQuantity: '数量の入力を待っている商品はありません',
