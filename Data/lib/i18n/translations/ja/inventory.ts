@@ -34,7 +34,7 @@ export default {
     },
     newCount: {
       title: '新しい棚卸ですか？',
-      exportedEntries_other: '明細{{count, number}}件を出力済み',
+      exportedEntries_other: '{{count, number}}件出力済',
       no: 'いいえ (-)',
       yes: 'はい',
     },
