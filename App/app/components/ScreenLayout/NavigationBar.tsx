@@ -3,6 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../AppText/AppText';
 
+// On two lines, a word that is too wide would break instead of shrinking.
+const SINGLE_LATIN_WORD = /^[a-zß-ÿ]+$/i;
+
 interface Props {
   title: string;
   leftButton: ReactNode;
@@ -20,7 +23,7 @@ export function NavigationBar({
       <AppText
         isCompact
         adjustsFontSizeToFit
-        numberOfLines={2}
+        numberOfLines={SINGLE_LATIN_WORD.test(title) ? 1 : 2}
         role="heading"
         variant="headline"
         style={styles.title}
