@@ -19,7 +19,7 @@ export default {
     title: 'Unirse al equipo',
     footer:
       'Escanee el código con cada teléfono, o escriba el host y el PIN en Archivos > Unirse a un equipo. Quien tenga el PIN puede leer el maestro de artículos.',
-    address: 'Host para escribir',
+    address: 'Host que debe escribir',
     pin: 'PIN',
     codeLabel: 'Código de acceso de {{host}}',
     print: 'Imprimir el código de acceso…',

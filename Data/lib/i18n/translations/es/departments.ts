@@ -42,7 +42,7 @@ export default {
   counted: {
     title: 'Contados por completo',
     help: 'Elija los departamentos que contó por completo. Sus artículos sin contar se consideran faltantes.',
-    find: 'Buscar departamento',
+    find: 'Buscar depto.',
     selectAll: 'Marcar todos',
     selectMatches: 'Marcar resultados',
     selectNone: 'Desmarcar todos',

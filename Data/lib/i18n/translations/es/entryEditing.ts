@@ -4,9 +4,9 @@ export default {
   amount: 'Importe {{amount, amount}}',
   quantityIn: 'Cantidad ({{unit}})',
   source: {
-    scan: 'Escaneado el {{createdAt, dateTime}}.',
-    manual: 'Tecleado el {{createdAt, dateTime}}.',
-    previous: 'Añadido al artículo anterior el {{createdAt, dateTime}}.',
+    scan: 'Escaneado el {{createdAt, dateTime}}',
+    manual: 'Tecleado el {{createdAt, dateTime}}',
+    previous: 'Añadido al artículo anterior el {{createdAt, dateTime}}',
   },
   delete: 'Eliminar registro',
   deleteQuestion: '¿Eliminar este registro del conteo?',

@@ -4,7 +4,7 @@ export default {
       'Aún no hay artículos contados. Indique una zona y una sección, y escanee.',
     previousItem: 'Artículo anterior',
     ready: 'Listo',
-    readyForPrice: 'Precio, o {{example, price}}*24',
+    readyForPrice: 'Precio: {{example, price}}*24',
     required: 'Obligatorio',
   },
   scanField: {
@@ -62,7 +62,7 @@ export default {
   notCounted: {
     title: 'No contados',
     all: 'Todos ({{rowCount, number}})',
-    dismissAll: 'Descartar todo',
+    dismissAll: 'Vaciar',
     dismissRow: 'Descartar {{name}}',
     dismissed_one: '{{count, number}} fila descartada',
     dismissed_other: '{{count, number}} filas descartadas',

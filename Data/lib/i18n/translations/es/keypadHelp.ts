@@ -10,7 +10,7 @@ export default {
     footer:
       'Primero se multiplica. Una resta corta como 24-3 también funciona, pero una larga como 500-120 se lee como un código.',
     number: 'La cantidad, cuando se pide o con “Artículo anterior” activado',
-    expression: '12 filas de 8, y 3 más: 99',
+    expression: '12 filas de 8 y 3 más son 99',
     fraction:
       'Un peso o parte de una unidad, con cantidades decimales activadas',
     add: 'Añade otro registro de 5 al último artículo',

@@ -3,7 +3,7 @@ export default {
   details: {
     storeName: 'Tienda',
     companyName: 'Empresa de inventario',
-    valuationDate: 'Fecha de valoración',
+    valuationDate: 'Fecha de corte',
     countingPeriod: 'Conteo',
   },
   timeRange: 'Del {{start, dateTime}} al {{end, dateTime}}',

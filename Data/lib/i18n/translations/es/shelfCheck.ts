@@ -8,8 +8,8 @@ export default {
   shelfLabel: 'Etiqueta de estante',
   notScanned: 'Sin escanear',
   cancel: 'Cancelar ({{keys}})',
-  scanProduct: 'Escanee un producto',
-  scanLabel: 'Escanee la etiqueta de estante',
+  scanProduct: 'Lea un producto',
+  scanLabel: 'Lea la etiqueta',
   recentResults: 'Resultados recientes',
   empty:
     'Escanee un producto y luego su etiqueta de estante. Los últimos {{limit, number}} resultados quedan aquí hasta cerrar la app. No se cuenta nada.',

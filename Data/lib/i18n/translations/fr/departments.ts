@@ -41,7 +41,7 @@ export default {
   counted: {
     title: 'Comptés en entier',
     help: 'Choisissez les rayons que vous avez comptés en entier. Leurs articles non comptés sont considérés comme manquants.',
-    find: 'Rechercher un rayon',
+    find: 'Chercher un rayon',
     selectAll: 'Tout cocher',
     selectMatches: 'Cocher les résultats',
     selectNone: 'Tout décocher',

@@ -62,7 +62,7 @@ export default {
   notCounted: {
     title: 'Non comptés',
     all: 'Tous ({{rowCount, number}})',
-    dismissAll: 'Tout effacer',
+    dismissAll: 'Vider',
     dismissRow: 'Effacer {{name}}',
     dismissed_one: '{{count, number}} ligne effacée',
     dismissed_other: '{{count, number}} lignes effacées',

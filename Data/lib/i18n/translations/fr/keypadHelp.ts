@@ -11,7 +11,7 @@ export default {
       'La multiplication est prioritaire. Une soustraction courte comme 24-3 fonctionne aussi, mais une longue comme 500-120 est lue comme un code.',
     number:
       'La quantité, si elle est demandée ou si «\u00a0Article précédent\u00a0» est activé',
-    expression: '12 rangées de 8, plus 3\u00a0: 99',
+    expression: '12 rangées de 8 plus 3, soit 99',
     fraction:
       'Un poids ou une fraction d’unité, si les quantités décimales sont activées',
     add: 'Ajoute une saisie de 5 pour le dernier article',

@@ -3,7 +3,7 @@ export default {
   details: {
     storeName: 'Magasin',
     companyName: 'Société d’inventaire',
-    valuationDate: 'Date de valorisation',
+    valuationDate: 'Date d’arrêté',
     countingPeriod: 'Comptage',
   },
   timeRange: 'Du {{start, dateTime}} au {{end, dateTime}}',

@@ -8,8 +8,8 @@ export default {
   shelfLabel: 'Étiquette de gondole',
   notScanned: 'En attente du scan',
   cancel: 'Annuler ({{keys}})',
-  scanProduct: 'Scannez un produit',
-  scanLabel: 'Scannez l’étiquette de gondole',
+  scanProduct: 'Scan produit',
+  scanLabel: 'Scan étiquette',
   recentResults: 'Résultats récents',
   empty:
     'Scannez un produit, puis son étiquette de gondole. Les {{limit, number}} derniers résultats restent ici jusqu’à la fermeture de l’app. Rien n’est compté.',

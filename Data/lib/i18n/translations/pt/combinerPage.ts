@@ -78,6 +78,6 @@ export default {
   phone: 'Celular',
   sections: 'Seções',
   time: 'Hora',
-  unpricedEntries_one: '{{count, number}} lançamento n/d',
-  unpricedEntries_other: '{{count, number}} lançamentos n/d',
+  unpricedEntries_one: '{{count, number}} lanç. n/d',
+  unpricedEntries_other: '{{count, number}} lanç. n/d',
 };

@@ -36,8 +36,8 @@ export default {
     title: 'Conferentes',
     help: 'O ritmo é medido entre o primeiro e o último lançamento de cada celular.',
     lastSection: 'Última seção',
-    lastEntry: 'Último lançamento',
-    entriesPerHour: 'Lançamentos por hora',
+    lastEntry: 'Último lanç.',
+    entriesPerHour: 'Lanç. por hora',
   },
   comparison: {
     title: 'Visita anterior',

@@ -41,7 +41,7 @@ export default {
   counted: {
     title: 'Contados por completo',
     help: 'Escolha os departamentos que você contou por completo. Os itens não contados deles são considerados em falta.',
-    find: 'Buscar departamento',
+    find: 'Buscar depto.',
     selectAll: 'Marcar todos',
     selectMatches: 'Marcar resultados',
     selectNone: 'Desmarcar todos',

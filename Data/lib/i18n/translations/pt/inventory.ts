@@ -62,7 +62,7 @@ export default {
   notCounted: {
     title: 'Não contados',
     all: 'Todos ({{rowCount, number}})',
-    dismissAll: 'Descartar tudo',
+    dismissAll: 'Limpar',
     dismissRow: 'Descartar {{name}}',
     dismissed_one: '{{count, number}} linha descartada',
     dismissed_other: '{{count, number}} linhas descartadas',

@@ -10,7 +10,7 @@ export default {
     footer:
       'A multiplicação vem primeiro. Uma subtração curta como 24-3 também funciona, mas uma longa como 500-120 é lida como código.',
     number: 'A quantidade, quando é pedida ou com “Item anterior” ativado',
-    expression: '12 fileiras de 8, e mais 3: 99',
+    expression: '12 fileiras de 8 mais 3 são 99',
     fraction:
       'Um peso ou parte de uma unidade, com quantidades decimais ativadas',
     add: 'Adiciona outro lançamento de 5 ao último item',

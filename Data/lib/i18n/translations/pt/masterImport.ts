@@ -193,7 +193,7 @@ export default {
     saveFailed:
       'Não foi possível salvar o novo cadastro de itens, por isso nada mudou. Libere espaço no celular e importe de novo.',
     saving: 'Salvando os itens…',
-    title: 'Cadastro de itens',
+    title: 'Cadastro',
     unlistedRows_one: 'E mais {{count, number}}',
     unlistedRows_other: 'E mais {{count, number}}',
     unreadableFile:

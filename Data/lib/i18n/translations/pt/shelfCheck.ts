@@ -9,7 +9,7 @@ export default {
   notScanned: 'Aguardando leitura',
   cancel: 'Cancelar ({{keys}})',
   scanProduct: 'Leia um produto',
-  scanLabel: 'Leia a etiqueta de gôndola',
+  scanLabel: 'Leia a etiqueta',
   recentResults: 'Resultados recentes',
   empty:
     'Leia um produto e depois a etiqueta de gôndola. Os últimos {{limit, number}} resultados ficam aqui até o app fechar. Nada é contado.',
