@@ -68,7 +68,7 @@ export function FirstSyncStep({
       <RowGroup>
         {hasSetup ? (
           <ValueRow
-            label={t('navigation.itemMaster')}
+            label={t('itemMaster.title')}
             value={t('common.itemCount', { count: itemCount })}
           />
         ) : (
