@@ -30,9 +30,9 @@ export async function startCountedVisit(records = [OATS, WINE, UNKNOWN]) {
       const [entry] = await combiner.listRows(
         `matching-entries?search=${code}`,
       );
-      const { sectionCountId } = entry;
+      const { deviceSectionId } = entry;
       return combiner.putChange('entry-adjustments', {
-        sectionCountId,
+        deviceSectionId,
         entry,
         quantity,
         reason: 'Recounted',
@@ -43,7 +43,7 @@ export async function startCountedVisit(records = [OATS, WINE, UNKNOWN]) {
     async adjustSection(section, newSection) {
       const [{ id, digest }] = (await getSection(section)).counts;
       return combiner.putChange('section-adjustments', {
-        sectionCountId: id,
+        deviceSectionId: id,
         digest,
         newLocation: newSection && { area: 'A1', section: newSection },
         reason: 'Wrong tag',

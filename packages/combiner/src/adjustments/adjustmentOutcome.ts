@@ -1,6 +1,6 @@
 import type { Location } from '@shelftally/data/schema';
 
-import type { SectionCount } from '../combining/sectionCounts';
+import type { DeviceSection } from '../combining/deviceSections';
 import type {
   Adjustment,
   EntryAdjustment,
@@ -33,7 +33,7 @@ export type AdjustmentOutcome =
 export interface Resolution {
   outcome: AdjustmentOutcome;
   /** The count that holds the adjustment's subject. */
-  sectionCount: SectionCount;
+  deviceSection: DeviceSection;
 }
 
 export type CountAdjustment = EntryAdjustment | SectionAdjustment;

@@ -1,6 +1,6 @@
 import { groupRows } from '../collections';
 import type { CombinedCount } from '../combining/combineUploads';
-import type { SectionCount } from '../combining/sectionCounts';
+import type { DeviceSection } from '../combining/deviceSections';
 import type { Adjustment, EntryAdjustment } from '../visit/adjustmentSchema';
 import type {
   AdjustmentOutcome,
@@ -15,15 +15,15 @@ import { type EntryIdentity, groupByDevice, isSameEntry } from './findTarget';
 import { questionCollisions, settleConflicts } from './renameConflicts';
 import { moveRecords, resolveSectionAdjustment } from './sectionAdjustment';
 
-export interface AdjustedSectionCount extends SectionCount {
+export interface AdjustedDeviceSection extends DeviceSection {
   /** The same count as its device sent it. */
-  original: SectionCount;
+  original: DeviceSection;
   /** The adjustments whose subject it holds, whatever their outcome. */
   adjustments: CountAdjustment[];
 }
 
 export interface AdjustedCount extends CombinedCount {
-  sectionCounts: AdjustedSectionCount[];
+  deviceSections: AdjustedDeviceSection[];
   /** An adjustment whose subject is not counted has none. */
   adjustmentOutcomes: ReadonlyMap<Adjustment, AdjustmentOutcome>;
 }
@@ -47,26 +47,26 @@ export function applyAdjustments(
 ): AdjustedCount {
   const allResolutions = resolveAdjustments(combinedCount, adjustments);
   const count = settleConflicts(combinedCount, allResolutions);
-  const includedCounts = new Set(count.sectionCounts);
+  const includedCounts = new Set(count.deviceSections);
   const resolutions = questionCollisions(
     count,
-    allResolutions.filter(({ sectionCount }) =>
-      includedCounts.has(sectionCount),
+    allResolutions.filter(({ deviceSection }) =>
+      includedCounts.has(deviceSection),
     ),
   );
   const resolutionsByCount = groupRows(
     resolutions,
-    ({ sectionCount }) => sectionCount,
+    ({ deviceSection }) => deviceSection,
   );
-  const sectionCounts = count.sectionCounts
+  const deviceSections = count.deviceSections
     .map(original =>
-      adjustSectionCount(original, resolutionsByCount.get(original) ?? []),
+      adjustDeviceSection(original, resolutionsByCount.get(original) ?? []),
     )
     .filter(({ rows }) => rows.length > 0);
   return {
     ...count,
-    sectionCounts,
-    pages: sectionCounts.map(({ rows }) => rows),
+    deviceSections,
+    pages: deviceSections.map(({ rows }) => rows),
     adjustmentOutcomes: new Map(
       resolutions.map(({ adjustment, outcome }) => [adjustment, outcome]),
     ),
@@ -88,10 +88,10 @@ function resolveAdjustments(
   });
 }
 
-function adjustSectionCount(
-  original: SectionCount,
+function adjustDeviceSection(
+  original: DeviceSection,
   resolutions: ResolvedAdjustment[],
-): AdjustedSectionCount {
+): AdjustedDeviceSection {
   const appliedAdjustments = resolutions
     .filter(({ outcome }) => outcome.status === 'applied')
     .map(({ adjustment }) => adjustment);
@@ -122,7 +122,7 @@ export function isApplied(
 /** Returns the adjustment that gave `entry` its quantity. */
 export function findAppliedAdjustment(
   count: AdjustedCount,
-  { adjustments }: AdjustedSectionCount,
+  { adjustments }: AdjustedDeviceSection,
   entry: EntryIdentity & { quantity: number },
 ): EntryAdjustment | undefined {
   return adjustments

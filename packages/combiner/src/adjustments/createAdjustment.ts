@@ -27,7 +27,7 @@ import type {
 import { FormError } from '../visit/FormError';
 import { createLogFields, reasonSchema } from './adjustmentLog';
 import {
-  type AdjustedSectionCount,
+  type AdjustedDeviceSection,
   findAppliedAdjustment,
   isApplied,
   listCurrentAdjustments,
@@ -35,9 +35,9 @@ import {
 import { digestRecords, isSameEntry, isSameSection } from './findTarget';
 import { createSectionTarget } from './sectionAdjustment';
 
-/** Identifies one device's count of a section, as `getSectionCountId` does. */
+/** Identifies one device's count of a section, as `getDeviceSectionId` does. */
 const requestSchema = z.object({
-  sectionCountId: z.string(),
+  deviceSectionId: z.string(),
   reason: reasonSchema,
 });
 
@@ -70,7 +70,9 @@ export const priceRequestSchema = z.object({
 });
 
 /** Stays the same while the device adds entries to the section. */
-export function getSectionCountId({ original }: AdjustedSectionCount): string {
+export function getDeviceSectionId({
+  original,
+}: AdjustedDeviceSection): string {
   const { area, section, rows } = original;
   return JSON.stringify([original.deviceId, area, section, rows[0]?.createdAt]);
 }
@@ -80,8 +82,8 @@ export function createEntryAdjustment(
   request: z.infer<typeof entryRequestSchema>,
 ): EntryAdjustment {
   const { entry } = request;
-  const sectionCount = findSectionCount(review, request.sectionCountId);
-  const { original, rows, adjustments } = sectionCount;
+  const deviceSection = findDeviceSection(review, request.deviceSectionId);
+  const { original, rows, adjustments } = deviceSection;
   if (
     !rows.some(
       record =>
@@ -102,7 +104,7 @@ export function createEntryAdjustment(
 
   const appliedAdjustment = findAppliedAdjustment(
     review.count,
-    sectionCount,
+    deviceSection,
     entry,
   );
   const unappliedAdjustment = adjustments.find(
@@ -132,10 +134,10 @@ export function createSectionAdjustment(
   review: Review,
   request: z.infer<typeof sectionRequestSchema>,
 ): SectionAdjustment {
-  const sectionCount = findSectionCount(review, request.sectionCountId);
+  const deviceSection = findDeviceSection(review, request.deviceSectionId);
   if (
     !request.newLocation &&
-    digestRecords(sectionCount.rows) !== request.digest
+    digestRecords(deviceSection.rows) !== request.digest
   ) {
     throw createOutdatedError();
   }
@@ -143,7 +145,7 @@ export function createSectionAdjustment(
   const hasDiscardedSide = review.count.conflicts.some(
     ({ sides, keptSides }) =>
       keptSides.length < sides.length &&
-      keptSides.some(side => side === sectionCount.original),
+      keptSides.some(side => side === deviceSection.original),
   );
   if (hasDiscardedSide) {
     throw new InputError(
@@ -153,13 +155,13 @@ export function createSectionAdjustment(
   return {
     ...createLogFields(
       request.reason,
-      sectionCount.adjustments.find(({ kind }) => kind === 'section'),
+      deviceSection.adjustments.find(({ kind }) => kind === 'section'),
     ),
     kind: 'section',
-    target: createSectionTarget(sectionCount.original),
+    target: createSectionTarget(deviceSection.original),
     newLocation:
       request.newLocation &&
-      readNewLocation(review, sectionCount, request.newLocation),
+      readNewLocation(review, deviceSection, request.newLocation),
     isMerged: false,
   };
 }
@@ -196,9 +198,12 @@ export function createPriceAdjustment(
   };
 }
 
-function findSectionCount({ count }: Review, id: string): AdjustedSectionCount {
-  const match = count.sectionCounts.find(
-    sectionCount => getSectionCountId(sectionCount) === id,
+function findDeviceSection(
+  { count }: Review,
+  id: string,
+): AdjustedDeviceSection {
+  const match = count.deviceSections.find(
+    deviceSection => getDeviceSectionId(deviceSection) === id,
   );
   if (!match) throw createOutdatedError();
   return match;
@@ -225,7 +230,7 @@ function readQuantity(text: string, groupingSeparator: string): number {
 
 function readNewLocation(
   { count }: Review,
-  renamedCount: AdjustedSectionCount,
+  renamedCount: AdjustedDeviceSection,
   typedLocation: Location,
 ): Location {
   const location = {
@@ -243,7 +248,7 @@ function readNewLocation(
     });
   }
   const isCounted = [
-    ...count.sectionCounts,
+    ...count.deviceSections,
     ...listUndecidedConflicts(count),
   ].some(other => other !== renamedCount && isSameSection(other, location));
   if (isCounted) {

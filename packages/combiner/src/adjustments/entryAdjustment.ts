@@ -2,7 +2,7 @@ import { weakMapMemoize } from 'reselect';
 
 import type { CountRecord } from '@shelftally/data/schema';
 
-import type { SectionCount } from '../combining/sectionCounts';
+import type { DeviceSection } from '../combining/deviceSections';
 import type { EntryAdjustment } from '../visit/adjustmentSchema';
 import type {
   AdjustmentOutcome,
@@ -14,26 +14,26 @@ import { findCountOfEntry, isSameEntry, isSameSection } from './findTarget';
 /** Compares the adjustment with its device's counts. Returns undefined when its section is gone. */
 export function resolveEntryAdjustment(
   adjustment: EntryAdjustment,
-  deviceCounts: SectionCount[],
+  deviceCounts: DeviceSection[],
 ): Resolution | undefined {
   const { target } = adjustment;
-  const sectionCount =
+  const deviceSection =
     findCountOfEntry(deviceCounts, target) ??
     deviceCounts.find(count => isSameSection(count, target));
   return (
-    sectionCount && {
-      sectionCount,
-      outcome: getOutcome(adjustment, sectionCount),
+    deviceSection && {
+      deviceSection,
+      outcome: getOutcome(adjustment, deviceSection),
     }
   );
 }
 
 function getOutcome(
   adjustment: EntryAdjustment,
-  sectionCount: SectionCount,
+  deviceSection: DeviceSection,
 ): AdjustmentOutcome {
   const { target, newQuantity } = adjustment;
-  const { area, section, rows } = sectionCount;
+  const { area, section, rows } = deviceSection;
   // Entries of one code can share their `createdAt`.
   const records = rows.filter(record => isSameEntry(record, target));
   const record =
@@ -50,7 +50,7 @@ function getOutcome(
   });
 
   if (quantity === target.quantity) {
-    return isSameSection(sectionCount, target)
+    return isSameSection(deviceSection, target)
       ? { status: 'applied' }
       : createQuestion({ kind: 'moved', location: { area, section } });
   }

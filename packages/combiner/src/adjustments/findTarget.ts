@@ -6,7 +6,7 @@ import type { CountRecord, Location } from '@shelftally/data/schema';
 
 import { groupRows } from '../collections';
 import type { CombinedCount } from '../combining/combineUploads';
-import type { SectionCount } from '../combining/sectionCounts';
+import type { DeviceSection } from '../combining/deviceSections';
 import { hashJson } from '../hashJson';
 
 export type EntryIdentity = Pick<CountRecord, 'code' | 'createdAt'>;
@@ -39,22 +39,22 @@ export const digestRecords = weakMapMemoize(
 /** Returns each device's section counts, with those that a conflict omits. */
 export function groupByDevice(
   count: CombinedCount,
-): ReadonlyMap<string, SectionCount[]> {
+): ReadonlyMap<string, DeviceSection[]> {
   const omittedCounts = count.conflicts.flatMap(({ sides, keptSides }) =>
     sides.filter(side => !keptSides.includes(side)),
   );
   return groupRows(
-    [...count.sectionCounts, ...omittedCounts],
-    sectionCount => sectionCount.deviceId,
+    [...count.deviceSections, ...omittedCounts],
+    deviceSection => deviceSection.deviceId,
   );
 }
 
 /** Returns the count that holds `entry`: at its location, or wherever the device moved it. */
 export function findCountOfEntry(
-  deviceCounts: SectionCount[],
+  deviceCounts: DeviceSection[],
   entry: EntryIdentity & Location,
-): SectionCount | undefined {
-  const hasEntry = ({ rows }: SectionCount): boolean =>
+): DeviceSection | undefined {
+  const hasEntry = ({ rows }: DeviceSection): boolean =>
     rows.some(record => isSameEntry(record, entry));
   return (
     deviceCounts.filter(count => isSameSection(count, entry)).find(hasEntry) ??

@@ -6,7 +6,7 @@ import {
   type CombinedCount,
   listUndecidedConflicts,
 } from '../combining/combineUploads';
-import type { SectionCount } from '../combining/sectionCounts';
+import type { DeviceSection } from '../combining/deviceSections';
 import type { SectionAdjustment } from '../visit/adjustmentSchema';
 import type { ResolvedAdjustment } from './adjustmentOutcome';
 import { isSameSection } from './findTarget';
@@ -19,7 +19,7 @@ export function settleConflicts(
   resolutions: ResolvedAdjustment[],
 ): CombinedCount {
   const newLocations = indexNewLocations(resolutions);
-  const isRemaining = (side: SectionCount): boolean => {
+  const isRemaining = (side: DeviceSection): boolean => {
     const location = newLocations.get(side);
     return location !== null && isSameSection(location ?? side, side);
   };
@@ -31,8 +31,8 @@ export function settleConflicts(
     conflicts: count.conflicts.filter(
       conflict => !settledConflicts.includes(conflict),
     ),
-    sectionCounts: [
-      ...count.sectionCounts,
+    deviceSections: [
+      ...count.deviceSections,
       ...settledConflicts.flatMap(({ sides }) => sides),
     ],
   };
@@ -48,8 +48,8 @@ export function questionCollisions(
 
   const locationsByKey = groupRows(
     [
-      ...count.sectionCounts.filter(
-        sectionCount => !newLocations.has(sectionCount),
+      ...count.deviceSections.filter(
+        deviceSection => !newLocations.has(deviceSection),
       ),
       ...[...newLocations.values()].filter(location => location !== null),
     ],
@@ -83,11 +83,11 @@ export function questionCollisions(
 /** Returns the new location of each renamed count, and null for each removed one. */
 function indexNewLocations(
   resolutions: ResolvedAdjustment[],
-): Map<SectionCount, Location | null> {
-  const locations = new Map<SectionCount, Location | null>();
-  for (const { adjustment, outcome, sectionCount } of resolutions) {
+): Map<DeviceSection, Location | null> {
+  const locations = new Map<DeviceSection, Location | null>();
+  for (const { adjustment, outcome, deviceSection } of resolutions) {
     if (adjustment.kind === 'section' && outcome.status === 'applied') {
-      locations.set(sectionCount, adjustment.newLocation);
+      locations.set(deviceSection, adjustment.newLocation);
     }
   }
   return locations;

@@ -2,7 +2,7 @@ import { weakMapMemoize } from 'reselect';
 
 import type { CountRecord, Location } from '@shelftally/data/schema';
 
-import type { SectionCount } from '../combining/sectionCounts';
+import type { DeviceSection } from '../combining/deviceSections';
 import { getTimeRange } from '../combining/segments';
 import type { SectionAdjustment } from '../visit/adjustmentSchema';
 import type {
@@ -13,14 +13,14 @@ import type {
 import { digestRecords, findCountOfEntry, isSameSection } from './findTarget';
 
 export function createSectionTarget(
-  sectionCount: SectionCount,
+  deviceSection: DeviceSection,
 ): SectionAdjustment['target'] {
-  const { area, section, rows } = sectionCount;
+  const { area, section, rows } = deviceSection;
   const { code, createdAt } = rows.reduce((earliest, record) =>
     record.createdAt < earliest.createdAt ? record : earliest,
   );
   return {
-    deviceId: sectionCount.deviceId,
+    deviceId: deviceSection.deviceId,
     area,
     section,
     code,
@@ -33,29 +33,29 @@ export function createSectionTarget(
 /** Compares the adjustment with its device's counts. Returns undefined when its entries are gone. */
 export function resolveSectionAdjustment(
   adjustment: SectionAdjustment,
-  deviceCounts: SectionCount[],
+  deviceCounts: DeviceSection[],
 ): Resolution | undefined {
-  const sectionCount = findTargetCount(deviceCounts, adjustment.target);
+  const deviceSection = findTargetCount(deviceCounts, adjustment.target);
   return (
-    sectionCount && {
-      sectionCount,
-      outcome: getOutcome(adjustment, sectionCount),
+    deviceSection && {
+      deviceSection,
+      outcome: getOutcome(adjustment, deviceSection),
     }
   );
 }
 
 /** The device may have moved or deleted the earliest entry alone, or renamed the whole section. */
 function findTargetCount(
-  deviceCounts: SectionCount[],
+  deviceCounts: DeviceSection[],
   target: SectionAdjustment['target'],
-): SectionCount | undefined {
-  const sameSectionCounts = deviceCounts.filter(count =>
+): DeviceSection | undefined {
+  const sameDeviceSections = deviceCounts.filter(count =>
     isSameSection(count, target),
   );
 
   return (
-    findCountOfEntry(sameSectionCounts, target) ??
-    sameSectionCounts.find(({ rows }) =>
+    findCountOfEntry(sameDeviceSections, target) ??
+    sameDeviceSections.find(({ rows }) =>
       rows.some(record => isInPeriod(record, target)),
     ) ??
     findCountOfEntry(deviceCounts, target)
@@ -64,22 +64,22 @@ function findTargetCount(
 
 function getOutcome(
   adjustment: SectionAdjustment,
-  sectionCount: SectionCount,
+  deviceSection: DeviceSection,
 ): AdjustmentOutcome {
   const { target, newLocation } = adjustment;
-  const { area, section, rows } = sectionCount;
+  const { area, section, rows } = deviceSection;
 
   const createQuestion = (deviceEdit: DeviceEdit): AdjustmentOutcome => ({
     status: 'questioned',
     deviceEdit,
     rebasedAdjustment: {
       ...adjustment,
-      target: createSectionTarget(sectionCount),
+      target: createSectionTarget(deviceSection),
     },
   });
 
-  if (!isSameSection(sectionCount, target)) {
-    return newLocation && isSameSection(sectionCount, newLocation)
+  if (!isSameSection(deviceSection, target)) {
+    return newLocation && isSameSection(deviceSection, newLocation)
       ? { status: 'inactive' }
       : createQuestion({ kind: 'moved', location: { area, section } });
   }

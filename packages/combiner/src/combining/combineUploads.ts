@@ -16,6 +16,7 @@ import {
   createConflict,
 } from './conflicts';
 import { type DeviceCount, isEmptyCount } from './deviceCounts';
+import type { DeviceSection } from './deviceSections';
 import {
   type Answer,
   createAnswer,
@@ -23,7 +24,6 @@ import {
   type QuestionKind,
 } from './questions';
 import { listConflictCandidates } from './recounts';
-import type { SectionCount } from './sectionCounts';
 import {
   type ClassifiedUpload,
   getUploadStatus,
@@ -50,8 +50,8 @@ export interface CombinedCount {
   /** In natural order of area and section. */
   conflicts: ConflictOutcome[];
   /** What the store total consists of. It omits undecided sections and held-back entries. */
-  sectionCounts: SectionCount[];
-  /** The rows of `sectionCounts`. Memoize by page: an unchanged one keeps its identity. */
+  deviceSections: DeviceSection[];
+  /** The rows of `deviceSections`. Memoize by page: an unchanged one keeps its identity. */
   pages: Pages<CountRecord>;
 }
 
@@ -109,28 +109,28 @@ export function combineUploads(
 function combineSections(
   allCandidates: ConflictCandidate[],
   resolveConflict: ConflictResolver,
-): Pick<CombinedCount, 'conflicts' | 'sectionCounts' | 'pages'> {
-  const candidatesByKey = groupRows(allCandidates, ({ sectionCount }) =>
-    getSectionKey(sectionCount),
+): Pick<CombinedCount, 'conflicts' | 'deviceSections' | 'pages'> {
+  const candidatesByKey = groupRows(allCandidates, ({ deviceSection }) =>
+    getSectionKey(deviceSection),
   );
-  const sectionCounts: SectionCount[] = [];
+  const deviceSections: DeviceSection[] = [];
   const conflicts: ConflictOutcome[] = [];
   for (const candidates of candidatesByKey.values()) {
-    const [{ countId, sectionCount }] = candidates;
-    const hasSection = sectionCount.upload.mode === 'detailed';
+    const [{ countId, deviceSection }] = candidates;
+    const hasSection = deviceSection.upload.mode === 'detailed';
     if (hasSection && candidates.some(other => other.countId !== countId)) {
       const conflict = createConflict(candidates);
       const keptSides = resolveConflict(conflict);
       conflicts.push({ ...conflict, keptSides });
-      sectionCounts.push(...keptSides);
+      deviceSections.push(...keptSides);
     } else {
-      sectionCounts.push(...candidates.map(other => other.sectionCount));
+      deviceSections.push(...candidates.map(other => other.deviceSection));
     }
   }
   return {
     conflicts: sortNaturally(conflicts, getLocationKey),
-    sectionCounts,
-    pages: sectionCounts.map(({ rows }) => rows),
+    deviceSections,
+    pages: deviceSections.map(({ rows }) => rows),
   };
 }
 

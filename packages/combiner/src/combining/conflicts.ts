@@ -4,10 +4,10 @@ import { getLocationKey } from '@shelftally/data/locations/locationKey';
 import type { CountRecord, Location } from '@shelftally/data/schema';
 
 import { hashJson } from '../hashJson';
-import type { SectionCount } from './sectionCounts';
+import type { DeviceSection } from './deviceSections';
 import { getTimeRange, type TimeRange } from './segments';
 
-export interface ConflictSide extends SectionCount, TimeRange {
+export interface ConflictSide extends DeviceSection, TimeRange {
   /** Identifies the count and the section, whatever their entries. */
   id: string;
 }
@@ -37,18 +37,18 @@ export const CONFLICT_RESOLVERS = {
 
 export interface ConflictCandidate {
   countId: string;
-  sectionCount: SectionCount;
+  deviceSection: DeviceSection;
 }
 
 export function createConflict(
   candidates: [ConflictCandidate, ...ConflictCandidate[]],
 ): Conflict {
-  const { area, section } = candidates[0].sectionCount;
+  const { area, section } = candidates[0].deviceSection;
   const sides = candidates
-    .map(({ countId, sectionCount }) => ({
-      ...sectionCount,
-      ...getTimeRange(sectionCount.rows),
-      id: hashJson([countId, getLocationKey(sectionCount)]),
+    .map(({ countId, deviceSection }) => ({
+      ...deviceSection,
+      ...getTimeRange(deviceSection.rows),
+      id: hashJson([countId, getLocationKey(deviceSection)]),
     }))
     .sort((first, second) => first.startTime - second.startTime);
   const id = hashJson(sides.map(side => [side.id, hashRows(side.rows)]));

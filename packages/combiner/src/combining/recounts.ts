@@ -7,7 +7,7 @@ import { type CountRecord, locationSchema } from '@shelftally/data/schema';
 import { groupRows } from '../collections';
 import type { CountOutcome } from './chooseEntries';
 import type { ConflictCandidate } from './conflicts';
-import { listSectionCounts } from './sectionCounts';
+import { splitIntoSections } from './deviceSections';
 
 /** A device's count of a section, as it was when the leader marked the section to recount. */
 export const recountSchema = locationSchema.extend({
@@ -25,19 +25,20 @@ export function listConflictCandidates(
   { count, upload, segments }: CountOutcome,
   recounts: readonly Recount[],
 ): ConflictCandidate[] {
-  const deviceRecounts = recounts.filter(
-    ({ deviceId }) => deviceId === count.deviceId,
+  const recountsByKey = groupRows(
+    recounts.filter(({ deviceId }) => deviceId === count.deviceId),
+    getSectionKey,
   );
-  return listSectionCounts(upload, segments).flatMap(sectionCount => {
-    const endTimes = deviceRecounts
-      .filter(recount => getSectionKey(recount) === getSectionKey(sectionCount))
-      .map(recount => recount.endTime);
-    if (endTimes.length === 0) return { countId: count.id, sectionCount };
+  return splitIntoSections(upload, segments).flatMap(deviceSection => {
+    const endTimes = recountsByKey
+      .get(getSectionKey(deviceSection))
+      ?.map(recount => recount.endTime);
+    if (!endTimes) return { countId: count.id, deviceSection };
     return Array.from(
-      groupByRecountIndex(sectionCount.rows, ...endTimes),
+      groupByRecountIndex(deviceSection.rows, ...endTimes),
       ([recountIndex, rows]) => ({
         countId: recountIndex === 0 ? count.id : `${count.id}:${recountIndex}`,
-        sectionCount: { ...sectionCount, rows },
+        deviceSection: { ...deviceSection, rows },
       }),
     );
   });

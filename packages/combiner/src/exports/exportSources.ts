@@ -11,7 +11,7 @@ import type { CountRecord } from '@shelftally/data/schema';
 import { listAdjustmentRows } from '../review/adjustmentRows';
 import { getDeviceName, getReview, type Review } from '../review/review';
 import { getSummary } from '../review/summary';
-import { indexSections, listSectionCounts } from '../review/totals';
+import { indexSections, listDeviceSections } from '../review/totals';
 import type { CountStore } from '../storage/CountStore';
 import { sortOldestFirst } from './sortOldestFirst';
 
@@ -56,8 +56,8 @@ export function* createWorkbookSource(
 ): BatchJob<ReportSource> {
   // Any other record belongs to the first count of its section.
   const deviceIdsByRecord = new Map<CountRecord, string>();
-  for (const { sectionCounts } of indexSections(review).values()) {
-    for (const { deviceId, rows } of sectionCounts.slice(1)) {
+  for (const { deviceSections } of indexSections(review).values()) {
+    for (const { deviceId, rows } of deviceSections.slice(1)) {
       yield* forEachInBatches(rows, record =>
         deviceIdsByRecord.set(record, deviceId),
       );
@@ -66,7 +66,7 @@ export function* createWorkbookSource(
   function getCounterName(record: CountRecord): string {
     const deviceId =
       deviceIdsByRecord.get(record) ??
-      listSectionCounts(review, record)[0]?.deviceId;
+      listDeviceSections(review, record)[0]?.deviceId;
     return getDeviceName(review, deviceId ?? '');
   }
   return {

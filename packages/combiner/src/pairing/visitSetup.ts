@@ -74,18 +74,18 @@ export function findMasterPage(
 
 export const listCountedSections = weakMapMemoize(
   (review: Review): CountedSections => {
-    const sectionCounts = [
-      ...review.count.sectionCounts,
+    const deviceSections = [
+      ...review.count.deviceSections,
       ...listUndecidedConflicts(review.count).flatMap(({ sides }) => sides),
     ];
     return Array.from(
       groupRows(
-        sectionCounts.filter(({ section }) => section !== ''),
+        deviceSections.filter(({ section }) => section !== ''),
         ({ deviceId }) => deviceId,
       ),
-      ([deviceId, deviceSections]) => ({
+      ([deviceId, sections]) => ({
         deviceName: getDeviceName(review, deviceId),
-        sectionKeys: deviceSections.map(getSectionKey),
+        sectionKeys: sections.map(getSectionKey),
       }),
     );
   },

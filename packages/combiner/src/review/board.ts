@@ -116,8 +116,8 @@ function getSectionStatus(review: Review, key: string): SectionStatus {
 
 /** Changes with any of the section's entries. It is empty when there are none. */
 export function digestSection(review: Review, key: string): string {
-  const sectionCounts = indexSections(review).get(key)?.sectionCounts ?? [];
-  return sectionCounts
+  const deviceSections = indexSections(review).get(key)?.deviceSections ?? [];
+  return deviceSections
     .map(({ rows }) => digestRecords(rows))
     .sort()
     .join();

@@ -31,7 +31,7 @@ export const listGapRows = weakMapMemoize(
   ({ count, visit }: Review): GapRow[] => {
     if (visit.plan.length > 0) return [];
     return findSectionGaps([
-      ...count.sectionCounts,
+      ...count.deviceSections,
       ...listUndecidedConflicts(count),
     ]).map(gap => ({
       ...gap,

@@ -24,7 +24,7 @@ import type { Catalog } from '@shelftally/data/valuation/catalog';
 import { groupRows } from '../collections';
 import { listPriceLines } from './codeTotals';
 import { listDepartmentSubtotals } from './departmentSubtotals';
-import { ProductTable } from './ProductTable';
+import type { ProductTable } from './ProductTable';
 import type { Review } from './review';
 
 /** A department of the list or, with an empty name, one that only a price line has. */
@@ -58,12 +58,12 @@ export function* sumDepartmentBatches({
   catalog,
 }: Review): BatchJob<DepartmentTotals[][]> {
   const countsByDevice = groupRows(
-    count.sectionCounts,
+    count.deviceSections,
     ({ deviceId }) => deviceId,
   );
   const tables: DepartmentTotals[][] = [];
-  for (const sectionCounts of countsByDevice.values()) {
-    for (const batch of splitIntoPages(sectionCounts, SECTIONS_PER_BATCH)) {
+  for (const deviceSections of countsByDevice.values()) {
+    for (const batch of splitIntoPages(deviceSections, SECTIONS_PER_BATCH)) {
       tables.push(
         sumBatch(productTable, catalog, ...batch.map(({ rows }) => rows)),
       );

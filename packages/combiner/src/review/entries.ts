@@ -14,21 +14,21 @@ import type { Amount, Price } from '@shelftally/data/valuation/money';
 import { valueEntry } from '@shelftally/data/valuation/valueEntry';
 
 import {
-  type AdjustedSectionCount,
+  type AdjustedDeviceSection,
   findAppliedAdjustment,
 } from '../adjustments/applyAdjustments';
-import { getSectionCountId } from '../adjustments/createAdjustment';
+import { getDeviceSectionId } from '../adjustments/createAdjustment';
 import type { RowList } from '../server/listQuery';
 import { getPageFigures } from './pageFigures';
 import { getAmountRank } from './pageIndex';
 import type { ProductRow } from './ProductTable';
 import { getDeviceName, type Review } from './review';
-import { indexSections, listSectionCounts } from './totals';
+import { indexSections, listDeviceSections } from './totals';
 
 const LARGEST_ENTRY_COUNT = 10;
 
 export interface EntryRow extends CountRecord {
-  sectionCountId: string;
+  deviceSectionId: string;
   deviceName: string;
   description: DisplayText;
   unitPrice: Price | null;
@@ -40,7 +40,7 @@ export interface EntryRow extends CountRecord {
 }
 
 interface CountedEntry {
-  sectionCount: AdjustedSectionCount;
+  deviceSection: AdjustedDeviceSection;
   record: CountRecord;
 }
 
@@ -51,7 +51,7 @@ export function listSectionEntries(
 ): RowList<EntryRow> {
   return createEntryList(
     review,
-    listSectionCounts(review, location).flatMap(listEntries),
+    listDeviceSections(review, location).flatMap(listEntries),
   );
 }
 
@@ -61,29 +61,29 @@ export function searchEntries(
   query: string,
 ): RowList<EntryRow> {
   if (query.trim() === '') return [];
-  const sectionCounts = [...indexSections(review).values()].flatMap(
-    section => section.sectionCounts,
+  const deviceSections = [...indexSections(review).values()].flatMap(
+    section => section.deviceSections,
   );
   const matchesByIndex = review.productTable.rows.map(
     createProductMatcher(review.catalog, query.trim()),
   );
-  const matches = sectionCounts.map(sectionCount => {
-    const { productIndexes } = getPageFigures(review, sectionCount.rows);
+  const matches = deviceSections.map(deviceSection => {
+    const { productIndexes } = getPageFigures(review, deviceSection.rows);
     let matchCount = 0;
     for (const productIndex of productIndexes) {
       if (matchesByIndex[productIndex]) matchCount++;
     }
-    return { sectionCount, matchCount };
+    return { deviceSection, matchCount };
   });
 
   function takeEntries(limit: number): CountedEntry[] {
     const entries: CountedEntry[] = [];
-    for (const { sectionCount, matchCount } of matches) {
+    for (const { deviceSection, matchCount } of matches) {
       if (entries.length >= limit) break;
       if (matchCount === 0) continue;
-      for (const record of sectionCount.rows) {
+      for (const record of deviceSection.rows) {
         const { index } = review.productTable.getRow(record.code);
-        if (matchesByIndex[index]) entries.push({ sectionCount, record });
+        if (matchesByIndex[index]) entries.push({ deviceSection, record });
       }
     }
     return entries;
@@ -135,7 +135,7 @@ function listLargestEntries(
   getRank: (record: CountRecord) => number,
 ): RowList<EntryRow> {
   const candidates = takeLargestRows(
-    review.count.sectionCounts,
+    review.count.deviceSections,
     ({ rows }) => getPageFigures(review, rows)[maximumName],
   ).flatMap(listEntries);
   return createEntryList(
@@ -156,8 +156,8 @@ function takeLargestRows<Row>(
     .map(({ row }) => row);
 }
 
-function listEntries(sectionCount: AdjustedSectionCount): CountedEntry[] {
-  return sectionCount.rows.map(record => ({ sectionCount, record }));
+function listEntries(deviceSection: AdjustedDeviceSection): CountedEntry[] {
+  return deviceSection.rows.map(record => ({ deviceSection, record }));
 }
 
 /** Values only the rows that are sliced. */
@@ -174,13 +174,13 @@ function createEntryList(
 
 function createEntryRow(
   review: Review,
-  { sectionCount, record }: CountedEntry,
+  { deviceSection, record }: CountedEntry,
 ): EntryRow {
   const { product, retailAmount } = valueEntry(review.catalog, record);
   return {
     ...record,
-    sectionCountId: getSectionCountId(sectionCount),
-    deviceName: getDeviceName(review, sectionCount.deviceId),
+    deviceSectionId: getDeviceSectionId(deviceSection),
+    deviceName: getDeviceName(review, deviceSection.deviceId),
     description: describeProduct(product),
     unitPrice: product.unitPrice,
     retailAmount,
@@ -189,6 +189,6 @@ function createEntryRow(
       ? findAddedItem(review.catalog, record.code)
       : undefined,
     isAdjusted:
-      findAppliedAdjustment(review.count, sectionCount, record) !== undefined,
+      findAppliedAdjustment(review.count, deviceSection, record) !== undefined,
   };
 }

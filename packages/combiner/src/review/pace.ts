@@ -20,15 +20,15 @@ export interface PaceRow extends Location, Totals {
 
 export function listPaceRows(review: Review): PaceRow[] {
   const countsByDevice = groupRows(
-    review.count.sectionCounts,
-    sectionCount => sectionCount.deviceId,
+    review.count.deviceSections,
+    deviceSection => deviceSection.deviceId,
   );
   const rows = Array.from(
     countsByDevice,
-    ([deviceId, sectionCounts]): PaceRow => {
-      const sections = sectionCounts.map(sectionCount => ({
-        sectionCount,
-        figures: getPageFigures(review, sectionCount.rows),
+    ([deviceId, deviceSections]): PaceRow => {
+      const sections = deviceSections.map(deviceSection => ({
+        deviceSection,
+        figures: getPageFigures(review, deviceSection.rows),
       }));
       const newest = sections.reduce((first, second) =>
         second.figures.lastCountedAt > first.figures.lastCountedAt
@@ -44,8 +44,8 @@ export function listPaceRows(review: Review): PaceRow[] {
       const totals = sumTotals(sections.map(({ figures }) => figures.totals));
       return {
         ...totals,
-        area: newest.sectionCount.area,
-        section: newest.sectionCount.section,
+        area: newest.deviceSection.area,
+        section: newest.deviceSection.section,
         deviceName: getDeviceName(review, deviceId),
         lastCountedAt,
         entriesPerHour:

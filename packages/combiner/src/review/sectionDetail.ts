@@ -2,7 +2,7 @@ import { getSectionKey } from '@shelftally/data/plan/sectionKey';
 import type { Location } from '@shelftally/data/schema';
 import { sumTotals, type Totals } from '@shelftally/data/totals/totals';
 
-import { getSectionCountId } from '../adjustments/createAdjustment';
+import { getDeviceSectionId } from '../adjustments/createAdjustment';
 import { digestRecords } from '../adjustments/findTarget';
 import {
   type BoardSection,
@@ -14,10 +14,10 @@ import { indexSectionChanges, type TotalsChange } from './changes';
 import { type EntryRow, listSectionEntries } from './entries';
 import { getPageFigures } from './pageFigures';
 import { getDeviceName, type Review } from './review';
-import { listSectionCounts } from './totals';
+import { listDeviceSections } from './totals';
 
 /** One device's count of a section. */
-export interface SectionCountRow extends Location, Totals {
+export interface DeviceSectionRow extends Location, Totals {
   id: string;
   digest: string;
   deviceName: string;
@@ -28,7 +28,7 @@ export interface SectionDetail extends BoardSection {
   /** Pass it with a mark, so that the mark is for the entries that the leader saw. */
   digest: string;
   entryCount: number;
-  counts: SectionCountRow[];
+  counts: DeviceSectionRow[];
   /** Null without a previous visit. */
   change: TotalsChange | null;
 }
@@ -43,16 +43,16 @@ export function getSectionDetail(
   location: Location,
 ): SectionDetail {
   const key = getSectionKey(location);
-  const counts = listSectionCounts(review, location).map(sectionCount => {
-    const { area, section, rows } = sectionCount;
+  const counts = listDeviceSections(review, location).map(deviceSection => {
+    const { area, section, rows } = deviceSection;
     const { totals, lastCountedAt } = getPageFigures(review, rows);
     return {
       ...totals,
       area,
       section,
-      id: getSectionCountId(sectionCount),
+      id: getDeviceSectionId(deviceSection),
       digest: digestRecords(rows),
-      deviceName: getDeviceName(review, sectionCount.deviceId),
+      deviceName: getDeviceName(review, deviceSection.deviceId),
       lastCountedAt,
     };
   });

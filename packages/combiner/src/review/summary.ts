@@ -54,7 +54,7 @@ export const getSummary = weakMapMemoize((review: Review): Summary => {
   const { metadata, pages } = state.master;
   const sections = listSections(review);
   const blockers = countBlockers(review);
-  const deviceIds = count.sectionCounts.map(({ deviceId }) => deviceId);
+  const deviceIds = count.deviceSections.map(({ deviceId }) => deviceId);
   return {
     revision: state.revision,
     totals: sumTotals(sections),

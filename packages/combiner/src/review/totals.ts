@@ -7,7 +7,7 @@ import type { Location } from '@shelftally/data/schema';
 import type { SectionTotals } from '@shelftally/data/totals/sectionTotals';
 import { sumTotals, type Totals } from '@shelftally/data/totals/totals';
 
-import type { AdjustedSectionCount } from '../adjustments/applyAdjustments';
+import type { AdjustedDeviceSection } from '../adjustments/applyAdjustments';
 import { groupRows } from '../collections';
 import { getPageFigures } from './pageFigures';
 import type { Review } from './review';
@@ -21,31 +21,38 @@ export interface AreaTotals extends Totals {
 /** A section of the total. It has several counts when the leader added them. */
 export interface CountedSection {
   totals: SectionTotals;
-  sectionCounts: AdjustedSectionCount[];
+  deviceSections: AdjustedDeviceSection[];
 }
 
 /** Returns the sections in natural order, keyed by `getSectionKey`. */
 export const indexSections = weakMapMemoize(
   (review: Review): ReadonlyMap<string, CountedSection> => {
-    const countsByKey = groupRows(review.count.sectionCounts, getSectionKey);
+    const countsByKey = groupRows(review.count.deviceSections, getSectionKey);
     return new Map(
-      sortNaturally(countsByKey, ([key]) => key).map(([key, sectionCounts]) => {
-        const [{ area, section }] = sectionCounts;
-        const totals = sumTotals(
-          sectionCounts.map(({ rows }) => getPageFigures(review, rows).totals),
-        );
-        return [key, { totals: { area, section, ...totals }, sectionCounts }];
-      }),
+      sortNaturally(countsByKey, ([key]) => key).map(
+        ([key, deviceSections]) => {
+          const [{ area, section }] = deviceSections;
+          const totals = sumTotals(
+            deviceSections.map(
+              ({ rows }) => getPageFigures(review, rows).totals,
+            ),
+          );
+          return [
+            key,
+            { totals: { area, section, ...totals }, deviceSections },
+          ];
+        },
+      ),
     );
   },
 );
 
-export function listSectionCounts(
+export function listDeviceSections(
   review: Review,
   location: Location,
-): AdjustedSectionCount[] {
+): AdjustedDeviceSection[] {
   return (
-    indexSections(review).get(getSectionKey(location))?.sectionCounts ?? []
+    indexSections(review).get(getSectionKey(location))?.deviceSections ?? []
   );
 }
 

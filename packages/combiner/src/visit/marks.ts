@@ -10,7 +10,7 @@ import { getTimeRange } from '../combining/segments';
 import { digestSection } from '../review/board';
 import { isWithinGap } from '../review/findSectionGaps';
 import type { Review } from '../review/review';
-import { indexSections, listSectionCounts } from '../review/totals';
+import { indexSections, listDeviceSections } from '../review/totals';
 import { sectionMarkSchema, type Visit } from './visitSchema';
 
 /** A null `status` removes the mark. */
@@ -30,7 +30,7 @@ export function markSection(
   const otherMarks = review.visit.sectionMarks.filter(
     other => getSectionKey(other) !== key,
   );
-  const currentRecounts = listSectionCounts(review, mark).map(
+  const currentRecounts = listDeviceSections(review, mark).map(
     ({ deviceId, area, section, rows }) => ({
       deviceId,
       area,

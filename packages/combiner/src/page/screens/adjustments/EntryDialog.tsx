@@ -16,14 +16,14 @@ interface Props {
 
 export function EntryDialog({ entry, onClose }: Props): ReactNode {
   const { t, decimalSeparator, groupingSeparator, formatText } = useLocalizer();
-  const { sectionCountId, code, createdAt, quantity } = entry;
+  const { deviceSectionId, code, createdAt, quantity } = entry;
   const form = useForm(
     { quantity: String(quantity).replace('.', decimalSeparator), reason: '' },
     onClose,
   );
   const request = {
     ...form.values,
-    sectionCountId,
+    deviceSectionId,
     entry: { code, createdAt, quantity },
     groupingSeparator,
   };

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Location } from '@shelftally/data/schema';
 
 import { describeLocation } from '../../../labels';
-import type { SectionCountRow } from '../../../review/sectionDetail';
+import type { DeviceSectionRow } from '../../../review/sectionDetail';
 import { putChange } from '../../api/queries';
 import { FormDialog } from '../../components/FormDialog';
 import { TextFieldRow } from '../../components/TextFieldRow';
@@ -12,17 +12,17 @@ import { useLocalizer } from '../../LocalizerContext';
 import { formatRoute, useRoute } from '../../useRoute';
 
 interface Props {
-  count: SectionCountRow;
+  count: DeviceSectionRow;
   onClose: () => void;
 }
 
 function putAdjustment(
-  { id, digest }: SectionCountRow,
+  { id, digest }: DeviceSectionRow,
   newLocation: Location | null,
   reason: string,
 ): Promise<void> {
   return putChange('section-adjustments', {
-    sectionCountId: id,
+    deviceSectionId: id,
     digest,
     newLocation,
     reason,

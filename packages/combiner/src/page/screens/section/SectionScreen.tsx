@@ -14,7 +14,7 @@ import { formatAmountChange } from '../../formatChange';
 import { useLocalizer } from '../../LocalizerContext';
 import { formatRoute, useRoute } from '../../useRoute';
 import { EntryTable } from '../adjustments/EntryTable';
-import { SectionCountsGroup } from './SectionCountsGroup';
+import { DeviceSectionsGroup } from './DeviceSectionsGroup';
 import { SectionPrintout } from './SectionPrintout';
 import { SectionStatusGroup } from './SectionStatusGroup';
 
@@ -38,7 +38,7 @@ export function SectionScreen({ location }: { location: Location }): ReactNode {
             <SectionTiles section={section} />
             <div className="columns">
               <SectionStatusGroup section={section} />
-              <SectionCountsGroup counts={section.counts} />
+              <DeviceSectionsGroup counts={section.counts} />
             </div>
           </>
         )}

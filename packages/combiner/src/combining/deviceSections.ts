@@ -10,21 +10,21 @@ import type { ReceivedUpload } from '../uploads/receivedUpload';
 import { countSegmentEntries, type Segment } from './segments';
 
 /** The records that one count holds for one section. */
-export interface SectionCount extends LocationGroup<CountRecord> {
+export interface DeviceSection extends LocationGroup<CountRecord> {
   deviceId: string;
   upload: ReceivedUpload;
 }
 
 /** A section's `rows` keep their identity, also in later uploads, until they change. */
-export function listSectionCounts(
+export function splitIntoSections(
   upload: ReceivedUpload,
   segments: Segment[],
-): SectionCount[] {
+): DeviceSection[] {
   return groupSegments(upload, ...segments);
 }
 
 const groupSegments = weakMapMemoize(
-  (upload: ReceivedUpload, ...segments: Segment[]): SectionCount[] => {
+  (upload: ReceivedUpload, ...segments: Segment[]): DeviceSection[] => {
     // `groupByLocation` is memoized, and other lists group `upload.entries` too.
     const records =
       countSegmentEntries(segments) === upload.entries.length

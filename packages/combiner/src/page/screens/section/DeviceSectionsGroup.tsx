@@ -1,21 +1,21 @@
 import { type ReactNode, useState } from 'react';
 
-import type { SectionCountRow } from '../../../review/sectionDetail';
+import type { DeviceSectionRow } from '../../../review/sectionDetail';
 import { EmptyState } from '../../components/EmptyState';
 import { RowGroup } from '../../components/RowGroup';
 import { useLocalizer } from '../../LocalizerContext';
 import { RemoveSectionDialog, RenameSectionDialog } from './SectionDialogs';
 
-export function SectionCountsGroup({
+export function DeviceSectionsGroup({
   counts,
 }: {
-  counts: SectionCountRow[];
+  counts: DeviceSectionRow[];
 }): ReactNode {
   const { t } = useLocalizer();
-  const [renamedCount, setRenamedCount] = useState<SectionCountRow | null>(
+  const [renamedCount, setRenamedCount] = useState<DeviceSectionRow | null>(
     null,
   );
-  const [removedCount, setRemovedCount] = useState<SectionCountRow | null>(
+  const [removedCount, setRemovedCount] = useState<DeviceSectionRow | null>(
     null,
   );
   return (
