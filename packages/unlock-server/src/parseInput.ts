@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 
-import { InputError } from '@shelftally/data/InputError';
+import { ValidationError } from './ValidationError';
 
-/** Throws an `InputError` with one line for each distinct message of `schema`. */
+/** Throws a `ValidationError` with one line for each distinct message of `schema`. */
 export function parseInput<Output>(
   schema: z.ZodType<Output>,
   input: unknown,
@@ -10,7 +10,7 @@ export function parseInput<Output>(
   const result = schema.safeParse(input);
   if (!result.success) {
     const messages = new Set(result.error.issues.map(({ message }) => message));
-    throw new InputError([...messages].join('\n'));
+    throw new ValidationError([...messages].join('\n'));
   }
   return result.data;
 }

@@ -1,14 +1,13 @@
 import { Command } from 'commander';
 import type { Pool } from 'pg';
 
-import { InputError } from '@shelftally/data/InputError';
-
 import { migrateDatabase } from '../database/migrateDatabase';
 import { runWithPool } from '../database/pool';
 import { formatPurchasesCsv } from '../purchases/formatPurchasesCsv';
 import { addOrder, listPurchases, removeOrder } from '../purchases/orders';
 import { readEnvironment } from '../readEnvironment';
 import { parseDatabaseUrl } from '../settings';
+import { ValidationError } from '../ValidationError';
 import { reportFailure } from './reportFailure';
 
 /** Migrates first, so that a sale can be recorded before the server has run. */
@@ -51,10 +50,10 @@ async function runRemoveCommand({
     removeOrder(pool, order, { force }),
   );
   if (status === 'notFound') {
-    throw new InputError(`No order has the reference ${order}.`);
+    throw new ValidationError(`No order has the reference ${order}.`);
   }
   if (status === 'bound') {
-    throw new InputError(
+    throw new ValidationError(
       `Order ${order} has unlocked a device, which could not download its token again. Add --force to remove it.`,
     );
   }

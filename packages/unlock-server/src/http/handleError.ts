@@ -1,9 +1,8 @@
 import { STATUS_CODES } from 'node:http';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { InputError } from '@shelftally/data/InputError';
-
 import { TransactionError } from '../database/runTransaction';
+import { ValidationError } from '../ValidationError';
 
 export function sendError(
   reply: FastifyReply,
@@ -14,7 +13,7 @@ export function sendError(
 }
 
 function getStatusCode(error: FastifyError): number {
-  if (error instanceof InputError) return 400;
+  if (error instanceof ValidationError) return 400;
   if (error instanceof TransactionError) return 503;
   return error.statusCode ?? 500;
 }

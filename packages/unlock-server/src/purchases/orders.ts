@@ -2,11 +2,11 @@ import type { Pool } from 'pg';
 import { z } from 'zod';
 
 import { cleanText } from '@shelftally/data/codes/cleanText';
-import { InputError } from '@shelftally/data/InputError';
 
 import { createIntegerSchema } from '../createIntegerSchema';
 import { runTransaction } from '../database/runTransaction';
 import { parseInput } from '../parseInput';
+import { ValidationError } from '../ValidationError';
 import { MAX_EMAIL_LENGTH, normalizeEmail } from './normalizeEmail';
 
 const MAX_ORDER_REFERENCE_LENGTH = 200;
@@ -57,7 +57,7 @@ async function assertMatchesStoredOrder(
   );
   const storedEmail = rows[0]?.email;
   if (storedEmail !== email || rows.length !== quantity) {
-    throw new InputError(
+    throw new ValidationError(
       `Order ${orderReference} is already recorded for ${storedEmail} with quantity ${rows.length}. Nothing was added.`,
     );
   }
@@ -65,7 +65,7 @@ async function assertMatchesStoredOrder(
 
 /**
  * Adds `quantity` purchases. Repeating an order adds nothing; reusing its
- * reference with another e-mail or quantity throws an `InputError`.
+ * reference with another e-mail or quantity throws a `ValidationError`.
  */
 export async function addOrder(
   pool: Pool,
