@@ -39,7 +39,7 @@ function* listSheets(
     ...createAreaSheets(model, localizer),
     ...(yield* createSectionSheets(model, localizer)),
     ...createItemSheets(model, localizer),
-    ...(yield* createEntrySheets(model, localizer)),
+    ...createEntrySheets(model, localizer),
     ...(yield* createVarianceSheets(model, localizer)),
     ...createNoPriceSheets(model, localizer),
     ...createAdjustmentSheets(model, localizer),

@@ -1,10 +1,9 @@
-import type { BatchJob } from '../batchJob';
 import { describeList } from '../exports/describeList';
-import { mapInBatches } from '../exports/rowBatches';
 import type { Localizer } from '../i18n/localizer';
 import { formatLocation } from '../locations/locationKey';
 import { calculateUnitCost, getQuantityUnit } from '../reports/reportFields';
 import type { ProductRow, ReportModel } from '../reports/reportModel';
+import type { CountRecord } from '../schema';
 import { getKnownCost, getPricedAmount } from '../totals/totals';
 import type { Catalog } from '../valuation/catalog';
 import {
@@ -23,13 +22,24 @@ import {
   createTextColumn,
   createTimeColumn,
 } from './sheetColumns';
-import { createSheets, type SheetColumn, type Worksheet } from './worksheet';
+import {
+  createLazySheets,
+  createSheets,
+  type SheetColumn,
+  type Worksheet,
+} from './worksheet';
 
 /** A quantity of one product: an entry, or the sum of its entries. */
 interface ItemRow {
   code: string;
   quantity: number;
   product: Product;
+}
+
+interface EntryRow extends ItemRow, CountRecord {
+  retailAmount: Amount | null;
+  costAmount: Amount | null;
+  counterName: string;
 }
 
 export function createItemSheets(
@@ -47,12 +57,12 @@ export function createItemSheets(
   ]);
 }
 
-export function* createEntrySheets(
+export function createEntrySheets(
   { pages, catalog, getCounterName }: ReportModel,
   localizer: Localizer,
-): BatchJob<Worksheet[]> {
+): Worksheet[] {
   const { t } = localizer;
-  const rows = yield* mapInBatches(pages.flat(), record => {
+  function createRow(record: CountRecord): EntryRow {
     const { area, section, code, quantity, createdAt } = record;
     const { product, retailAmount, costAmount } = valueEntry(catalog, record);
     const counterName = getCounterName?.(record) ?? '';
@@ -67,17 +77,17 @@ export function* createEntrySheets(
       costAmount,
       counterName,
     };
-  });
+  }
   const counterColumn = createTextColumn<{ counterName: string }>(
     t('report.columns.countedBy'),
     row => row.counterName,
     COLUMN_WIDTHS.name,
   );
-  return createSheets(t('report.sheets.entries'), rows, [
+  return createLazySheets(t('report.sheets.entries'), pages.flat(), createRow, [
     ...createLocationColumns(localizer),
     ...(getCounterName ? [counterColumn] : []),
     ...createItemColumns(localizer),
-    ...createValueColumns<(typeof rows)[number]>(
+    ...createValueColumns<EntryRow>(
       catalog,
       localizer,
       row => row.retailAmount,

@@ -1,6 +1,5 @@
 import type { BatchJob } from '../batchJob';
 import type { Localizer } from '../i18n/localizer';
-import { groupByLocation } from '../locations/groupByLocation';
 import { getLocationKey } from '../locations/locationKey';
 import { describeTrialLimit, listReportDetails } from '../reports/reportFields';
 import type { ReportModel } from '../reports/reportModel';
@@ -75,12 +74,10 @@ export function* createSectionSheets(
   if (getCounterName) {
     const namesByKey = new Map<string, Set<string>>();
     for (const page of pages) {
-      for (const [key, { rows }] of groupByLocation(page)) {
-        const earlierNames = namesByKey.get(key) ?? [];
-        namesByKey.set(
-          key,
-          new Set([...earlierNames, ...rows.map(getCounterName)]),
-        );
+      for (const record of page) {
+        const key = getLocationKey(record);
+        const names = namesByKey.get(key) ?? new Set();
+        namesByKey.set(key, names.add(getCounterName(record)));
       }
       yield 0;
     }

@@ -32,27 +32,39 @@ export function createSheets<Row>(
   rows: readonly Row[],
   columns: SheetColumn<NoInfer<Row>>[],
 ): Worksheet[] {
-  return splitIntoPages(rows, MAX_ROWS_PER_SHEET).map((sheetRows, index) => {
+  return createLazySheets<Row, Row>(name, rows, row => row, columns);
+}
+
+/** Like `createSheets`, but a row exists only while it is written. */
+export function createLazySheets<Source, Row>(
+  name: string,
+  sources: readonly Source[],
+  createRow: (source: Source) => Row,
+  columns: SheetColumn<NoInfer<Row>>[],
+): Worksheet[] {
+  return splitIntoPages(sources, MAX_ROWS_PER_SHEET).map((sheetRows, index) => {
     const batches = splitIntoPages(sheetRows, ROWS_PER_CHUNK);
     return {
       name: index === 0 ? name : `${name} ${index + 1}`,
       cellCount: sheetRows.length * columns.length,
       formatXml: cellFormatter => ({
-        chunks: formatSheet(batches, columns, cellFormatter),
+        chunks: formatSheet(batches, createRow, columns, cellFormatter),
         chunkCount: batches.length + 2,
       }),
     };
   });
 }
 
-function* formatSheet<Row>(
-  batches: Pages<Row>,
+function* formatSheet<Source, Row>(
+  batches: Pages<Source>,
+  createRow: (source: Source) => Row,
   columns: SheetColumn<Row>[],
   { formatCell, formatHeaderCell }: CellFormatter,
 ): Generator<string> {
   let rowNumber = 1;
 
-  function formatRow(row: Row): string {
+  function formatRow(source: Source): string {
+    const row = createRow(source);
     rowNumber += 1;
     const digits = String(rowNumber);
     const cells = columns.map(({ kind, getValue }, index) =>

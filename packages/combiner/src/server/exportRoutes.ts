@@ -59,7 +59,7 @@ export function addExportRoutes(
     const chunks = await runInBatches(formatWorkbook(source, localizer));
     return setFileName(reply, 'workbook', 'xlsx')
       .type(MIME_TYPES.xlsx)
-      .send(Buffer.concat(chunks));
+      .send(Readable.from(chunks));
   });
 
   addReportRoutes(server, store);
