@@ -38,8 +38,8 @@ export default {
     },
     newCount: {
       title: 'É uma nova contagem?',
-      exportedEntries_one: '{{count, number}} lançamento exportado',
-      exportedEntries_other: '{{count, number}} lançamentos exportados',
+      exportedEntries_one: '{{count, number}} exportado',
+      exportedEntries_other: '{{count, number}} exportados',
       no: 'Não (-)',
       yes: 'Sim',
     },
