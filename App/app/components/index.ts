@@ -1,5 +1,5 @@
 export { ActionPair } from './ActionRow/ActionPair';
-export { ActionRow, type ActionRowProps } from './ActionRow/ActionRow';
+export { ActionRow } from './ActionRow/ActionRow';
 export { DestructiveActionRow } from './ActionRow/DestructiveActionRow';
 export { AppText } from './AppText/AppText';
 export {

@@ -65,12 +65,8 @@ export function listFeedbackLevels(services) {
   return services.scanFeedback.playFeedback.mock.calls.map(([level]) => level);
 }
 
-/** Returns the content of the last file that reached the share sheet. */
-export function getSharedBytes(services) {
-  const [{ chunks }] = services.fileExporter.shareFile.mock.lastCall;
-  return Buffer.concat(chunks.map(chunk => Buffer.from(chunk)));
-}
-
+/** Returns the text of the last file that reached the share sheet. */
 export function getSharedText(services) {
-  return getSharedBytes(services).toString();
+  const [{ chunks }] = services.fileExporter.shareFile.mock.lastCall;
+  return Buffer.concat(chunks.map(chunk => Buffer.from(chunk))).toString();
 }

@@ -57,14 +57,15 @@ export function createQuestion(
   { subjectId = upload.id, segments = splitIntoSegments(upload) } = {},
 ): Question {
   const id = `${kind}:${subjectId}`;
-  const answer = answers.get(id);
+  const storedAnswer = answers.get(id);
   const isAnswered =
-    answer && mergeTimeRanges(segments).endTime <= (answer.endTime ?? Infinity);
+    storedAnswer &&
+    mergeTimeRanges(segments).endTime <= (storedAnswer.endTime ?? Infinity);
   return {
     id,
     kind,
     upload,
     segments,
-    isKept: isAnswered ? answer.isKept : null,
+    isKept: isAnswered ? storedAnswer.isKept : null,
   };
 }
