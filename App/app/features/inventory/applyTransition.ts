@@ -64,9 +64,11 @@ export function applyTransition(
       countedSections: membership?.countedSections ?? [],
     });
 
-    dispatch(setCountingState(state));
+    if (!outcomes.some(({ kind }) => kind === 'addEntry')) {
+      dispatch(setCountingState(state));
+    }
     for (const outcome of outcomes) {
-      const action = createOutcomeAction(outcome, location);
+      const action = createOutcomeAction(outcome, location, state);
       if (action) dispatch(action);
       if (outcome.kind === 'addEntry') {
         dispatch(removeResolvedScans({ code: outcome.item.code, ...location }));
@@ -98,18 +100,22 @@ export function removeResolvedScans(
 function createOutcomeAction(
   outcome: Outcome,
   location: Location,
+  countingState: CountingState,
 ): UnknownAction | null {
   const now = Date.now();
   switch (outcome.kind) {
     case 'addEntry':
-      return addEntry({
-        id: uuid.v4(),
-        ...outcome.item,
-        quantity: outcome.quantity,
-        ...location,
-        createdAt: now,
-        updatedAt: now,
-      });
+      return addEntry(
+        {
+          id: uuid.v4(),
+          ...outcome.item,
+          quantity: outcome.quantity,
+          ...location,
+          createdAt: now,
+          updatedAt: now,
+        },
+        countingState,
+      );
     case 'setQuantity':
       return editEntry({
         id: outcome.entry.id,

@@ -115,10 +115,21 @@ export const inventorySlice = createSlice({
   name: 'inventory',
   initialState,
   reducers: {
-    addEntry: (state, { payload: entry }: PayloadAction<Entry>) =>
-      transformPages(state, pages =>
-        appendRow(pages, entry, ENTRIES_PER_NEW_PAGE),
-      ),
+    /** With `counting`, it also does `setCountingState`, which saves a scan a dispatch. */
+    addEntry: {
+      prepare: (entry: Entry, counting?: CountingState) => ({
+        payload: { entry, counting },
+      }),
+      reducer: (
+        state,
+        { payload }: PayloadAction<{ entry: Entry; counting?: CountingState }>,
+      ) => ({
+        ...transformPages(state, pages =>
+          appendRow(pages, payload.entry, ENTRIES_PER_NEW_PAGE),
+        ),
+        counting: payload.counting ?? original(state).counting,
+      }),
+    },
 
     editEntry: (
       state,
