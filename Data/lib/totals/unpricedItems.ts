@@ -40,6 +40,7 @@ export function listUnpricedItems<Row extends CountRecord>(
       addUnpricedEntry(entry, getProductKey(item?.code ?? entry.code));
     } else if (item?.description) {
       previousItem = item;
+      if (pendingRows.length === 0) return;
       for (const row of pendingRows.splice(0)) row.nextItem = item;
     }
   }
