@@ -13,7 +13,10 @@ export async function printPdf(
   const { html, paperSize } = (await json(request)) as PdfRequest;
   const browser = await chromium.launch({ executablePath: findChromium() });
   try {
-    const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
+    const page = await browser.newPage({
+      javaScriptEnabled: false,
+      offline: true,
+    });
     await page.setContent(html);
     response.setHeader('content-type', 'application/pdf');
     response.end(await page.pdf({ format: paperSize, printBackground: true }));

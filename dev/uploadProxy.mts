@@ -22,14 +22,14 @@ export function forwardUpload(
   }
 
   const headers = { ...request.headers };
- delete headers.origin;
- const upstreamRequest = createRequest(
+  delete headers.origin;
+  const upstreamRequest = createRequest(
     {
       host: '127.0.0.1',
       port: target.port,
       method: request.method,
- path: target.pathname + target.search,
- headers,
+      path: target.pathname + target.search,
+      headers,
     },
     upstreamResponse => {
       response.statusCode = upstreamResponse.statusCode ?? 502;

@@ -27,7 +27,9 @@ export default defineConfig({
       name: 'stand-in-routes',
       configureServer: server => {
         server.middlewares.use('/upload-proxy', forwardUpload);
-server.middlewares.use('/print-pdf', (request, response, next) => { printPdf(request, response).catch(next); });
+        server.middlewares.use('/print-pdf', (request, response, next) => {
+          printPdf(request, response).catch(next);
+        });
       },
     },
   ],

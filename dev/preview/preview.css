@@ -95,5 +95,3 @@ body {
   flex-wrap: wrap;
   gap: 6px;
 }
-
-

@@ -5,9 +5,15 @@ declare module 'saxen' {
   export class Parser {
     on(
       event: 'openTag',
-      listener: (name: string, getAttributes: () => Record<string, string>) => void,
+      listener: (
+        name: string,
+        getAttributes: () => Record<string, string>,
+      ) => void,
     ): this;
-    on(event: 'closeTag' | 'text' | 'cdata', listener: (text: string) => void): this;
+    on(
+      event: 'closeTag' | 'text' | 'cdata',
+      listener: (text: string) => void,
+    ): this;
     on(event: 'error', listener: (error: Error) => void): this;
     write(xml: string): this;
     end(): void;

@@ -10,11 +10,11 @@
     <link rel="stylesheet" href="./styles/groups.css" />
     <link rel="stylesheet" href="./styles/controls.css" />
     <link rel="stylesheet" href="./styles/dialog.css" />
-<link rel="stylesheet" href="./styles/board.css" />
-<link rel="stylesheet" href="./styles/printout.css" />
-<link rel="stylesheet" href="./styles/report.css" />
-  <link rel="stylesheet" href="./screens/devices/devices.css" />
-</head>
+    <link rel="stylesheet" href="./styles/board.css" />
+    <link rel="stylesheet" href="./styles/printout.css" />
+    <link rel="stylesheet" href="./styles/report.css" />
+    <link rel="stylesheet" href="./screens/devices/devices.css" />
+  </head>
   <body>
     <div id="root"></div>
     <script type="module" src="./main.tsx"></script>

@@ -45,9 +45,13 @@ button.outlined {
   cursor: pointer;
 }
 
-a.action:hover { text-decoration: none; }
+a.action:hover {
+  text-decoration: none;
+}
 
-.destructive { color: var(--red); }
+.destructive {
+  color: var(--red);
+}
 
 button:disabled {
   color: var(--secondary-text);
@@ -115,13 +119,22 @@ summary {
   cursor: pointer;
 }
 
-summary.action { font-size: inherit; }
+summary.action {
+  font-size: inherit;
+}
 
-summary.action::after { margin-left: auto; color: var(--secondary-text); content: '›' / ''; }
+summary.action::after {
+  margin-left: auto;
+  color: var(--secondary-text);
+  content: '›' / '';
+}
 
-[open] > summary.action::after { rotate: 90deg; }
+[open] > summary.action::after {
+  rotate: 90deg;
+}
 
-.segments { display: inline-flex;
+.segments {
+  display: inline-flex;
   margin-bottom: 20px;
   padding: 3px;
   border-radius: 10px;

@@ -154,9 +154,14 @@ td.code {
   text-align: right;
 }
 
-td.actions { padding: 0 4px; text-align: right; }
+td.actions {
+  padding: 0 4px;
+  text-align: right;
+}
 
-td.actions a { padding: 8px 12px; }
+td.actions a {
+  padding: 8px 12px;
+}
 
 td:is(.number, .time, .actions) {
   min-width: 0;

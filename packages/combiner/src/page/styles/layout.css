@@ -6,9 +6,13 @@
 
 h1 {
   margin-bottom: 16px;
-  font-size: 2rem; }
+  font-size: 2rem;
+}
 
-h1 small { font-size: 0.6em; font-weight: 400; }
+h1 small {
+  font-size: 0.6em;
+  font-weight: 400;
+}
 
 .sidebar {
   padding: 16px 12px;
@@ -37,7 +41,7 @@ h1 small { font-size: 0.6em; font-weight: 400; }
   justify-content: space-between;
   gap: 8px;
   min-height: var(--control-height);
-padding: 0 12px;
+  padding: 0 12px;
   border-radius: var(--radius);
   color: var(--text);
   text-decoration: none;
@@ -112,9 +116,16 @@ padding: 0 12px;
   min-width: 0;
 }
 
-.back-link { display: inline-block; margin: 0 0 4px -8px; padding: 6px 8px; border-radius: var(--radius); }
+.back-link {
+  display: inline-block;
+  margin: 0 0 4px -8px;
+  padding: 6px 8px;
+  border-radius: var(--radius);
+}
 
-.back-link::before { content: '‹ ' / ''; }
+.back-link::before {
+  content: '‹ ' / '';
+}
 
 @media screen and (min-width: 56rem) {
   .app {
@@ -129,11 +140,20 @@ padding: 0 12px;
     overflow-y: auto;
   }
 
-  .sidebar nav > div { flex-direction: column;
+  .sidebar nav > div {
+    flex-direction: column;
   }
 
-  main { grid-area: 1 / 2; position: relative; padding: 0 16px; overflow-y: auto; }
+  main {
+    grid-area: 1 / 2;
+    position: relative;
+    padding: 0 16px;
+    overflow-y: auto;
+  }
 
-/* Unlike display: none, this keeps the scroll position. */
-main[hidden] { display: block; visibility: hidden; }
+  /* Unlike display: none, this keeps the scroll position. */
+  main[hidden] {
+    display: block;
+    visibility: hidden;
+  }
 }

@@ -16,7 +16,7 @@
   --red: #c9281c;
   --amber: #9a5200;
   --radius: 8px;
---control-height: 36px;
+  --control-height: 36px;
   --hairline: 1px solid color-mix(in srgb, var(--separator) 60%, transparent);
   --monospace: ui-monospace, Menlo, Consolas, monospace;
 }
@@ -36,9 +36,14 @@
   }
 }
 
-@media (pointer: coarse) { :root { --control-height: 44px; } }
+@media (pointer: coarse) {
+  :root {
+    --control-height: 44px;
+  }
+}
 
-* { box-sizing: border-box;
+* {
+  box-sizing: border-box;
   margin: 0;
 }
 
