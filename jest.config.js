@@ -2,6 +2,7 @@
 process.env.TZ = 'America/New_York';
 
 const SEED_SETUP_FILE = require.resolve('./Data/test/seedPropertyTests.ts');
+const TRANSFORMER = require.resolve('./dev/sharedCacheTransformer.cjs');
 
 // These packages ship untranspiled source or ES modules only.
 const TRANSFORMED_PACKAGES = [
@@ -35,7 +36,7 @@ function createNodeProject(displayName, directories) {
     testMatch: directories.map(
       directory => `<rootDir>/${directory}/**/*.test.ts`,
     ),
-    transform: { '\\.(js|tsx?)$': ['babel-jest', { presets }] },
+    transform: { '\\.(js|tsx?)$': [TRANSFORMER, { presets }] },
     transformIgnorePatterns,
     moduleNameMapper: { '^@app/(.*)$': '<rootDir>/App/app/$1' },
     setupFiles: [SEED_SETUP_FILE],
@@ -55,13 +56,13 @@ function createPageProject() {
   };
 }
 
-function createAppProject(platform) {
+function createAppProject(platform, testMatch) {
   return {
     displayName: platform,
     rootDir: 'App',
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
-    testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    testMatch,
     testPathIgnorePatterns: [
       '/services/http/',
       '/test/native-host/',
@@ -70,7 +71,7 @@ function createAppProject(platform) {
     ],
     transform: {
       '\\.(js|ts|tsx)$': [
-        'babel-jest',
+        TRANSFORMER,
         { configFile: require.resolve('./App/babel.config.js') },
       ],
       '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
@@ -82,6 +83,8 @@ function createAppProject(platform) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which on two cores doubles the time.
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     createNodeProject('data', ['Data']),
@@ -96,7 +99,11 @@ module.exports = {
     ]),
     // Needs `npm run bundle` first, so `npm test` leaves it out.
     createNodeProject('bundles', ['App/test/native-host']),
-    createAppProject('ios'),
-    createAppProject('android'),
+    createAppProject('android', ['<rootDir>/**/*.test.{ts,tsx}']),
+    // Only components and native adapters depend on the platform.
+    createAppProject('ios', [
+      '<rootDir>/**/*.test.tsx',
+      '<rootDir>/app/services/native/**/*.test.ts',
+    ]),
   ],
 };
