@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import { defineConfig, type PreviewServer, type ViteDevServer } from 'vite';
 
 import { PREVIEW_PORT, UNLOCK_SERVER_PORT } from './ports.mts';
 import { printPdf } from './printPdf.mts';
@@ -18,6 +18,18 @@ const extensions = [
   '.json',
 ];
 
+// Some React Native libraries ship JSX in `.js` files.
+const moduleTypes = { '.js': 'jsx' } as const;
+
+function addStandInRoutes({
+  middlewares,
+}: ViteDevServer | PreviewServer): void {
+  middlewares.use('/upload-proxy', forwardUpload);
+  middlewares.use('/print-pdf', (request, response, next) => {
+    printPdf(request, response).catch(next);
+  });
+}
+
 export default defineConfig({
   root: fileURLToPath(new URL('preview', import.meta.url)),
   clearScreen: false,
@@ -25,12 +37,8 @@ export default defineConfig({
     react(),
     {
       name: 'stand-in-routes',
-      configureServer: server => {
-        server.middlewares.use('/upload-proxy', forwardUpload);
-        server.middlewares.use('/print-pdf', (request, response, next) => {
-          printPdf(request, response).catch(next);
-        });
-      },
+      configureServer: addStandInRoutes,
+      configurePreviewServer: addStandInRoutes,
     },
   ],
   define: { global: 'globalThis', __DEV__: 'true' },
@@ -42,8 +50,9 @@ export default defineConfig({
     },
   },
   optimizeDeps: {
-    rolldownOptions: { resolve: { extensions }, moduleTypes: { '.js': 'jsx' } },
+    rolldownOptions: { resolve: { extensions }, moduleTypes },
   },
+  build: { rolldownOptions: { moduleTypes } },
   server: {
     host: '127.0.0.1',
     port: PREVIEW_PORT,

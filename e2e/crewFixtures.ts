@@ -1,6 +1,5 @@
 import { expect, test as baseTest } from '@playwright/test';
 
-import { buildPage } from '../packages/combiner/src/buildPage';
 import { startCombiner } from '../packages/combiner/src/server/startCombiner';
 import { openDevice } from './openDevice';
 
@@ -12,7 +11,7 @@ export const test = baseTest.extend({
       uploadHost: '127.0.0.1',
       uploadPort: 0,
       pagePort: 0,
-      pageDirectory: await buildPage(testInfo.outputPath('page')),
+      pageDirectory: process.env.PAGE_DIRECTORY,
     });
     await page.goto(combiner.pageUrl);
     await runTest(combiner);

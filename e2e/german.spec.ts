@@ -47,7 +47,7 @@ test('a German shop counts its year end, from the master to the list to sign', a
   await expect(
     device.getControl('textbox', t('inventory.scanField.label')),
   ).toBeFocused();
-  await page.keyboard.type('K-100\n*4,2\nM-200\n*2\n');
+  await device.sendLinesToFocusedField('K-100', '*4,2', 'M-200', '*2');
 
   await device.openTab(t('navigation.totals'));
   await expect(device.getText('2.702,58')).toBeVisible();

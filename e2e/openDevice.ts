@@ -1,7 +1,13 @@
 import { expect } from '@playwright/test';
 
+import { MAX_SCANNER_INTERVAL_MS } from '@shelftally/data/counting/keyTiming';
+
 import { downloadCsvRows } from './downloadCsvRows';
 import { SAMPLE_MASTER_PATH } from './sampleMaster';
+
+const TYPING_INTERVAL_MS = MAX_SCANNER_INTERVAL_MS + 5;
+/** A line of the ten-key pad's keys that is shorter than a UPC-A. */
+const TYPED_LINE = /^[\d*+/.,-]{1,11}$/;
 
 /** Opens a previewed device. Each `deviceNumber` has its own device ID. */
 export async function openDevice(context, deviceNumber) {
@@ -22,9 +28,25 @@ export async function openDevice(context, deviceNumber) {
     await page.keyboard.press('Enter');
   }
 
+  /**
+   * The app tells scans from typing by key timing, and a busy machine can pause
+   * between any two keys. So a scan is one input event, and typing is never as
+   * fast as a scanner.
+   */
+  async function sendLinesToFocusedField(...lines) {
+    for (const line of lines) {
+      if (TYPED_LINE.test(line)) {
+        await page.keyboard.type(line, { delay: TYPING_INTERVAL_MS });
+      } else {
+        await page.keyboard.insertText(line);
+      }
+      await page.keyboard.press('Enter');
+    }
+  }
+
   async function sendLines(...lines) {
     await expect(getControl('textbox', 'Scan field')).toBeFocused();
-    await page.keyboard.type(lines.map(line => `${line}\n`).join(''));
+    await sendLinesToFocusedField(...lines);
   }
 
   async function setLocation(area, section) {
@@ -63,6 +85,7 @@ export async function openDevice(context, deviceNumber) {
     pressButton,
     openTab,
     submitText,
+    sendLinesToFocusedField,
     sendLines,
     setLocation,
     importSampleMaster,

@@ -1,13 +1,32 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { PassThrough } from 'node:stream';
 
 import { createTemporaryDatabase } from '../dev/database';
 import { seedDatabase } from '../dev/seedDatabase';
+import { buildPage } from '../packages/combiner/src/buildPage';
 import { createPool } from '../packages/unlock-server/src/database/pool';
 import { createServer } from '../packages/unlock-server/src/http/createServer';
 import { parseSettings } from '../packages/unlock-server/src/settings';
 
-/** Starts the unlock server on a temporary database, and the preview, on free ports. */
+/** Serves one bundle, because the development server sends each device every module separately. */
+async function startPreview(outputDirectory, unlockServerUrl) {
+  const vite = await import('vite');
+  const config = {
+    configFile: path.join(__dirname, '../dev/vite.config.mts'),
+    logLevel: 'error',
+    build: { outDir: outputDirectory, minify: false },
+    preview: { port: 0, proxy: { '/unlock': unlockServerUrl } },
+  };
+  await vite.build(config);
+  return vite.preview(config);
+}
+
+/**
+ * Builds the combiner's page, and starts the preview and the unlock server on
+ * free ports, with a temporary database.
+ */
 export default async function startServers() {
   const database = await createTemporaryDatabase();
   await seedDatabase(database.url);
@@ -22,14 +41,14 @@ export default async function startServers() {
     port: 0,
   });
 
-  const vite = await import('vite');
-  const previewServer = await vite.createServer({
-    configFile: path.join(__dirname, '../dev/vite.config.mts'),
-    cacheDir: path.join(__dirname, '../node_modules/.vite-e2e'),
-    logLevel: 'error',
-    server: { port: 0, watch: null, proxy: { '/unlock': unlockServerUrl } },
-  });
-  await previewServer.listen();
+  const buildDirectory = await mkdtemp(path.join(tmpdir(), 'shelftally-e2e-'));
+  process.env.PAGE_DIRECTORY = await buildPage(
+    path.join(buildDirectory, 'page'),
+  );
+  const previewServer = await startPreview(
+    path.join(buildDirectory, 'preview'),
+    unlockServerUrl,
+  );
   process.env.PREVIEW_URL = previewServer.resolvedUrls.local[0];
 
   return async function stopServers() {
@@ -37,5 +56,6 @@ export default async function startServers() {
     await unlockServer.close();
     await pool.end();
     await database.drop();
+    await rm(buildDirectory, { recursive: true });
   };
 }
