@@ -37,13 +37,13 @@ it('removes a paired device after a confirmation', async () => {
   expect((await device.sendRequest('GET', 'setup')).status).toBe(401);
 });
 
-it('names only the unfinished devices before an export', async () => {
+it('names only the unfinished devices under Before you leave', async () => {
   const ana = await pairTestDevice(combiner, 'p1', 'Ana');
   const ben = await pairTestDevice(combiner, 'p2', 'Ben');
   await pairTestDevice(combiner, 'p3', 'Cy');
   await ana.sendRequest('POST', 'status', { progress: 'finished' });
   await ben.sendRequest('DELETE', 'pairing');
-  renderPage(combiner, 'export');
+  renderPage(combiner, 'checks');
   const banner = within(await screen.findByText(/have not finished/));
   expect(banner.getAllByRole('link').map(link => link.textContent)).toEqual([
     expect.stringMatching(/^Cy, last heard /),
