@@ -108,6 +108,8 @@ test('three joined devices count a planned store with nobody tapping Send', asyn
       0,
     );
     await openScreen(page, 'Export');
+    await expect(page.getByText('This phone has not finished')).toHaveCount(3);
+    await page.getByLabel('Export anyway').check();
     const report = page.frameLocator('iframe').locator('body');
     await expect(report).toContainText((totalCents / 100).toFixed(2));
     await report.evaluate(body => {

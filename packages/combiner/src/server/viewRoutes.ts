@@ -5,6 +5,7 @@ import {
   getDepartmentSetup,
   listMasterDepartmentRows,
 } from '../review/departments';
+import { listOmissions } from '../review/omissions';
 import { getReview, type Review } from '../review/review';
 import { getSectionDetail, getSectionSheet } from '../review/sectionDetail';
 import { getVarianceSummary } from '../review/variance';
@@ -18,6 +19,7 @@ const VIEWS = {
   'section-sheet': getSectionSheet,
   departments: getDepartmentSetup,
   'master-departments': listMasterDepartmentRows,
+  omissions: listOmissions,
   variance: getVarianceSummary,
 } satisfies Record<string, (review: Review, query: ListQuery) => object>;
 

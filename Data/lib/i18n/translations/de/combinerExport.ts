@@ -7,6 +7,13 @@ export default {
     'Prüfen Sie die Zählung, bevor Sie das Geschäft verlassen.',
   seeWarnings_one: '{{count, number}} Warnung ansehen',
   seeWarnings_other: '{{count, number}} Warnungen ansehen',
+  omissions: {
+    title: 'Fehlt womöglich in der Summe ({{total, number}})',
+    unfinishedPhone:
+      'Dieses Handy ist noch nicht fertig und hat womöglich weitere Einträge.',
+    accept:
+      'Trotzdem exportieren: Ich nehme eine womöglich falsche Summe in Kauf',
+  },
   preparing: 'Wird vorbereitet…',
   downloads: {
     workbook: {

@@ -6,6 +6,11 @@ export default {
   checkBeforeLeaving: 'Check the count before you leave the store.',
   seeWarnings_one: 'See {{count, number}} warning',
   seeWarnings_other: 'See {{count, number}} warnings',
+  omissions: {
+    title: 'May be missing from the total ({{total, number}})',
+    unfinishedPhone: 'This phone has not finished, and may hold more entries.',
+    accept: 'Export anyway: I accept that the total may be wrong',
+  },
   preparing: 'Preparing…',
   downloads: {
     workbook: {

@@ -6,6 +6,12 @@ export default {
   checkBeforeLeaving: 'Revise el conteo antes de salir de la tienda.',
   seeWarnings_one: 'Ver {{count, number}} aviso',
   seeWarnings_other: 'Ver {{count, number}} avisos',
+  omissions: {
+    title: 'Puede faltar en el total ({{total, number}})',
+    unfinishedPhone:
+      'Este teléfono no ha terminado y puede tener más registros.',
+    accept: 'Exportar de todos modos: acepto que el total puede ser incorrecto',
+  },
   preparing: 'Preparando…',
   downloads: {
     workbook: {

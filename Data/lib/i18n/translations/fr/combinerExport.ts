@@ -6,6 +6,13 @@ export default {
   checkBeforeLeaving: 'Vérifiez le comptage avant de quitter le magasin.',
   seeWarnings_one: 'Voir {{count, number}} avertissement',
   seeWarnings_other: 'Voir {{count, number}} avertissements',
+  omissions: {
+    title: 'Peut manquer dans le total ({{total, number}})',
+    unfinishedPhone:
+      'Ce téléphone n’a pas terminé et peut contenir d’autres saisies.',
+    accept:
+      'Exporter quand même\u00a0: j’accepte que le total puisse être faux',
+  },
   preparing: 'Préparation…',
   downloads: {
     workbook: {

@@ -5,6 +5,12 @@ export default {
     '棚卸データを受信し、未対応の項目がなくなると、ファイルと棚卸表を出力できます。',
   checkBeforeLeaving: '退店する前に棚卸データを確認してください。',
   seeWarnings_other: '警告{{count, number}}件を確認',
+  omissions: {
+    title: '合計から漏れている可能性がある項目（{{total, number}}）',
+    unfinishedPhone:
+      'この端末は作業が完了しておらず、明細が残っている可能性があります。',
+    accept: '合計が正しくない可能性を了承して出力する',
+  },
   preparing: '準備中…',
   downloads: {
     workbook: {

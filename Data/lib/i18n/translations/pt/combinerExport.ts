@@ -6,6 +6,11 @@ export default {
   checkBeforeLeaving: 'Confira a contagem antes de sair da loja.',
   seeWarnings_one: 'Ver {{count, number}} aviso',
   seeWarnings_other: 'Ver {{count, number}} avisos',
+  omissions: {
+    title: 'Pode faltar no total ({{total, number}})',
+    unfinishedPhone: 'Este celular não terminou e pode ter mais lançamentos.',
+    accept: 'Exportar mesmo assim: aceito que o total pode estar errado',
+  },
   preparing: 'Preparando…',
   downloads: {
     workbook: {

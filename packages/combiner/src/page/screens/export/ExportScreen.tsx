@@ -5,10 +5,10 @@ import { BlockersBanner } from '../../components/BlockersBanner';
 import { FilePickerRow } from '../../components/FilePickerRow';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { RowGroup } from '../../components/RowGroup';
-import { UnfinishedDevicesBanner } from '../../components/UnfinishedDevicesBanner';
 import { useLocalizer } from '../../LocalizerContext';
 import { DownloadRow } from './DownloadRow';
 import { ExportActionRow } from './ExportActionRow';
+import { OmissionsGuard } from './OmissionsGuard';
 import { PosReview } from './PosReview';
 import { ReportGroup } from './ReportGroup';
 
@@ -19,7 +19,6 @@ export function ExportScreen(): ReactNode {
   return (
     <>
       <BlockersBanner />
-      <UnfinishedDevicesBanner />
       {warningCount > 0 && (
         <NoticeBanner tone="warning">
           {t('combinerExport.checkBeforeLeaving')}
@@ -28,14 +27,16 @@ export function ExportScreen(): ReactNode {
           </a>
         </NoticeBanner>
       )}
-      {posRequest ? (
-        <PosReview
-          file={posRequest.file}
-          onClose={() => setPosRequest(undefined)}
-        />
-      ) : (
-        <OutputGroups onReviewPosFile={file => setPosRequest({ file })} />
-      )}
+      <OmissionsGuard>
+        {posRequest ? (
+          <PosReview
+            file={posRequest.file}
+            onClose={() => setPosRequest(undefined)}
+          />
+        ) : (
+          <OutputGroups onReviewPosFile={file => setPosRequest({ file })} />
+        )}
+      </OmissionsGuard>
     </>
   );
 }
