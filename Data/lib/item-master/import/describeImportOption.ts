@@ -105,6 +105,21 @@ function listChoices(
           t('masterImport.options.lastStockDetail'),
         ),
       ];
+    case 'addsPackStock':
+      return [
+        createChoice(
+          name,
+          true,
+          t('masterImport.options.addStock'),
+          t('masterImport.options.addPackStockDetail'),
+        ),
+        createChoice(
+          name,
+          false,
+          t('masterImport.options.sameStock'),
+          t('masterImport.options.sameStockDetail'),
+        ),
+      ];
     default:
       return listColumnChoices(name, setup, localizer);
   }

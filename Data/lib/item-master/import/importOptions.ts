@@ -41,6 +41,8 @@ export const importOptionsSchema = z
     hasCentPrices: z.boolean(),
     /** Whether the on-hand quantities of a repeated code are summed. */
     addsRepeatedStock: z.boolean(),
+    /** Whether a pack keeps an on-hand quantity that may repeat its base item's. */
+    addsPackStock: z.boolean(),
     omitsCheckDigits: z.boolean(),
   })
   .partial();

@@ -95,12 +95,7 @@ function* runImportSteps(
   const format = yield* setUpNumbers(setup, table, columns, currency, scope);
   if (isBlocker(format)) return createBlockedImport(setup, format);
 
-  const result = yield* readItems(
-    table,
-    columns,
-    format,
-    options.addsRepeatedStock ?? false,
-  );
+  const result = yield* readItems(table, columns, format, options);
   return yield* completeImport(setup, result);
 }
 
@@ -220,17 +215,25 @@ function* setUpNumbers(
 
 function* completeImport(
   setup: ImportSetup,
-  { items, duplicateCount, report, repeatedStockQuestion }: ReadItemsResult,
+  {
+    items,
+    duplicateCount,
+    report,
+    repeatedStockQuestion,
+    packStockQuestion,
+  }: ReadItemsResult,
 ): BatchJob<MasterImport> {
   const { choices } = setup;
   choices.omitsCheckDigits ??= detectOmittedCheckDigits(items);
-  if (repeatedStockQuestion) {
-    setup.fileOptionNames.push('addsRepeatedStock');
-    if (choices.addsRepeatedStock === undefined) {
-      return createBlockedImport(
-        setup,
-        createBlocker(repeatedStockQuestion, 'addsRepeatedStock'),
-      );
+  const stockQuestions = [
+    ['addsRepeatedStock', repeatedStockQuestion],
+    ['addsPackStock', packStockQuestion],
+  ] as const;
+  for (const [optionName, question] of stockQuestions) {
+    if (!question) continue;
+    setup.fileOptionNames.push(optionName);
+    if (choices[optionName] === undefined) {
+      return createBlockedImport(setup, createBlocker(question, optionName));
     }
   }
   return {

@@ -76,6 +76,7 @@ function formatCandidates({
 
 function getOptionHint(name: OptionName): string {
   switch (name) {
+    case 'addsPackStock':
     case 'addsRepeatedStock':
     case 'code':
     case 'decimalSeparator':

@@ -8,6 +8,8 @@ import { createTemporaryDirectory } from '../../test/temporaryDirectory';
 import { createCheckMasterCommand } from './createCheckMasterCommand';
 
 const LOTS = 'UPC,Name,Price,Stock\n1,Gauze,2,10\n1,Gauze,2,30';
+const PACKS =
+  'SKU,Name,Price,On hand,Base item,Pack size\nCAN,Can,1.10,12,,\nBOX,Box,9.50,1,CAN,10';
 const WORKBOOK = createXlsx({
   Notes: [],
   Tea: [[1, 'Tea', 2.5]],
@@ -159,6 +161,15 @@ describe('options', () => {
     expect(readItems(LOTS, flag)[0].onHandQuantity).toBe(expectedQuantity);
   });
 
+  it.each([
+    ['--add-pack-stock', 1],
+    ['--no-add-pack-stock', 0],
+  ])("give a pack's stock with %s as %d", (flag, expectedQuantity) => {
+    expect(readItems(PACKS, flag)[1].onHandQuantity ?? 0).toBe(
+      expectedQuantity,
+    );
+  });
+
   it('declare the first row a header', () => {
     expect(readItems('0,1,2\n7,Tea,3', '--header')).toHaveLength(1);
   });
@@ -177,6 +188,7 @@ describe('the error', () => {
     ['no price column', 'UPC,Name,Cost\n1,Milk,2', 'Use --price'],
     ['no loadable row', ',Milk,2.49', 'The code is empty'],
     ['repeated stock', LOTS, 'Use --add-stock'],
+    ['ambiguous pack stock', PACKS, 'Use --add-pack-stock'],
     ['several sheets', WORKBOOK, /Use --sheet.*3 {2}Jam/s],
     ['an unclosed quote', '1,"Milk,2\n2,Tea,3', 'Line 1 opens a quote'],
   ])('names the cause for %s', (_name, content, message) => {

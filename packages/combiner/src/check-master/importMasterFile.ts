@@ -57,6 +57,7 @@ export function importMasterFile(
         // --decimal states how prices are written, so it rules out cents.
         hasCentPrices: options.cents ?? (options.decimal && false),
         addsRepeatedStock: options.addStock,
+        addsPackStock: options.addPackStock,
         hasHeader: options.header,
         omitsCheckDigits:
           options.checkDigits === undefined ? undefined : !options.checkDigits,

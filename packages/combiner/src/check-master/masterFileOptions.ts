@@ -32,6 +32,7 @@ export interface MasterFileOptions extends Partial<
   decimal?: keyof typeof SEPARATORS_BY_NAME;
   cents?: boolean;
   addStock?: boolean;
+  addPackStock?: boolean;
   header?: boolean;
   checkDigits?: boolean;
 }
@@ -55,6 +56,11 @@ export function addFormatOptions(command: Command): void {
     .option('--no-cents', t('checkMasterCommand.options.noCents'))
     .option('--add-stock', t('checkMasterCommand.options.addStock'))
     .option('--no-add-stock', t('checkMasterCommand.options.noAddStock'))
+    .option('--add-pack-stock', t('checkMasterCommand.options.addPackStock'))
+    .option(
+      '--no-add-pack-stock',
+      t('checkMasterCommand.options.noAddPackStock'),
+    )
     .option('--header', t('checkMasterCommand.options.header'))
     .option('--no-header', t('checkMasterCommand.options.noHeader'))
     .option('--check-digits', t('checkMasterCommand.options.checkDigits'))

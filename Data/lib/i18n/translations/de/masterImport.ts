@@ -60,6 +60,8 @@ export default {
     onHand: 'Welche Spalte enthält den Sollbestand dieses Geschäfts?',
     packSize: 'Welche Spalte enthält die Stückzahl je Gebinde?',
     price: 'Welche Spalte enthält den Verkaufspreis?',
+    packStock:
+      'Gebinde {{code}} hat den Bestand {{quantity, number}}, sein Basisartikel {{baseQuantity, number}}. Das ist womöglich derselbe Bestand, doppelt aufgeführt. Bestände von Gebinden und Basisartikeln addieren?',
     repeatedStock:
       'Code {{code}} kommt mehrfach vor, mit Bestand {{earlierQuantity, number}} und {{quantity, number}}. Bestände wiederholter Codes addieren?',
     sheet: 'Mehrere Blätter enthalten Daten. Auf welchem stehen die Artikel?',
@@ -67,6 +69,7 @@ export default {
       '„{{text}}“ in Zeile {{line}} kann ein Preis sein oder zwei Spalten. Ist es ein Preis, speichern Sie die Datei mit Semikolons zwischen den Spalten. Wählen Sie sonst den Punkt als Dezimalzeichen.',
   },
   optionNames: {
+    addsPackStock: 'Gebindebestand',
     addsRepeatedStock: 'Mehrfacher Bestand',
     baseItem: 'Basisartikel',
     code: 'Code',
@@ -84,6 +87,8 @@ export default {
     unit: 'Einheit',
   },
   options: {
+    addPackStockDetail:
+      'Die Gebinde sind zusätzlich zu den Einzelartikeln vorrätig',
     addStock: 'Addieren',
     addStockDetail: 'Jede Zeile ist eine Charge oder ein Lagerort',
     cents: 'Preise in Cent',
@@ -98,6 +103,8 @@ export default {
     numberedColumn: 'Spalte {{number}}',
     omitsCheckDigits: 'Codes ohne Prüfziffer',
     point: 'Punkt (1,234.50)',
+    sameStock: 'Nur einmal zählen',
+    sameStockDetail: 'Der Bestand des Basisartikels enthält seine Gebinde',
     wholePrices: 'Ganze Preise',
   },
   rows: {

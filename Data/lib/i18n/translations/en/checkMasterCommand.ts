@@ -2,6 +2,7 @@ export default {
   description: 'Show how an item master will load, without loading it.',
   fileArgument: 'the CSV or .xlsx file',
   options: {
+    addPackStock: "add a pack's stock to its base item's",
     addStock: 'add up the stock of a repeated code',
     cents: 'the prices are in cents',
     checkDigits: 'barcodes end in their check digit',
@@ -9,6 +10,7 @@ export default {
     encoding: "the file's text encoding",
     header: 'the first row holds column names',
     json: 'print the items and the rows to check as JSON',
+    noAddPackStock: "ignore a pack's stock that repeats its base item's",
     noAddStock: "keep the stock of a repeated code's last row",
     noCents: 'the prices are not in cents',
     noCheckDigits: 'barcodes have no check digit',
@@ -29,6 +31,7 @@ export default {
     unit: 'the unit, such as kg',
   },
   hints: {
+    addsPackStock: 'Use --add-pack-stock or --no-add-pack-stock.',
     addsRepeatedStock: 'Use --add-stock or --no-add-stock.',
     code: "Use --code with a column's name or number.",
     column: `Use {{flag}} with a column's name or number, or with "none".`,

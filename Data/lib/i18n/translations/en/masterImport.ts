@@ -59,6 +59,8 @@ export default {
     onHand: 'Which column holds the stock on hand in this store?',
     packSize: 'Which column holds the number of items in a pack?',
     price: 'Which column holds the selling price?',
+    packStock:
+      'Pack {{code}} has {{quantity, number}} on hand, and its base item has {{baseQuantity, number}}. That may be the same stock, listed twice. Add up the stock of packs and base items?',
     repeatedStock:
       'Code {{code}} is listed more than once, with {{earlierQuantity, number}} and {{quantity, number}} on hand. Add up the stock of repeated codes?',
     sheet: 'Several sheets hold data. Which one lists the items?',
@@ -66,6 +68,7 @@ export default {
       '"{{text}}" on line {{line}} can be one price or two columns. If it is one price, save the file with semicolons between the columns. Otherwise choose the point as the decimal separator.',
   },
   optionNames: {
+    addsPackStock: 'Pack stock',
     addsRepeatedStock: 'Repeated stock',
     baseItem: 'Base item',
     code: 'Code',
@@ -83,6 +86,7 @@ export default {
     unit: 'Unit',
   },
   options: {
+    addPackStockDetail: 'The packs are in stock besides the single items',
     addStock: 'Add up',
     addStockDetail: 'Each row is a lot or a location',
     cents: 'These are cents',
@@ -97,6 +101,8 @@ export default {
     numberedColumn: 'Column {{number}}',
     omitsCheckDigits: 'Codes have no check digit',
     point: 'Point (1,234.50)',
+    sameStock: 'Count it once',
+    sameStockDetail: 'The stock of the base item includes its packs',
     wholePrices: 'These are whole prices',
   },
   rows: {

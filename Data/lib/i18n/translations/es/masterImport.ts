@@ -59,6 +59,8 @@ export default {
     onHand: '¿Qué columna tiene el stock de esta tienda?',
     packSize: '¿Qué columna tiene el número de artículos por paquete?',
     price: '¿Qué columna tiene el precio de venta?',
+    packStock:
+      'El paquete {{code}} tiene {{quantity, number}} en stock y su artículo base, {{baseQuantity, number}}. Puede ser el mismo stock, indicado dos veces. ¿Sumar el stock de los paquetes y los artículos base?',
     repeatedStock:
       'El código {{code}} aparece más de una vez, con {{earlierQuantity, number}} y {{quantity, number}} en stock. ¿Sumar el stock de los códigos repetidos?',
     sheet: 'Varias hojas tienen datos. ¿Cuál contiene los artículos?',
@@ -66,6 +68,7 @@ export default {
       '“{{text}}”, en la línea {{line}}, puede ser un precio o dos columnas. Si es un precio, guarde el archivo con punto y coma entre las columnas. Si no, elija el punto como separador decimal.',
   },
   optionNames: {
+    addsPackStock: 'Stock de paquetes',
     addsRepeatedStock: 'Stock repetido',
     baseItem: 'Artículo base',
     code: 'Código',
@@ -83,6 +86,7 @@ export default {
     unit: 'Unidad',
   },
   options: {
+    addPackStockDetail: 'Hay paquetes además de las unidades sueltas',
     addStock: 'Sumar',
     addStockDetail: 'Cada fila es un lote o una ubicación',
     cents: 'Son centavos',
@@ -97,6 +101,8 @@ export default {
     numberedColumn: 'Columna {{number}}',
     omitsCheckDigits: 'Códigos sin dígito de control',
     point: 'Punto (1,234.50)',
+    sameStock: 'Contarlo una vez',
+    sameStockDetail: 'El stock del artículo base incluye sus paquetes',
     wholePrices: 'Son precios enteros',
   },
   rows: {

@@ -60,6 +60,8 @@ export default {
     onHand: 'Quelle colonne contient le stock de ce magasin\u00a0?',
     packSize: 'Quelle colonne contient le nombre d’articles par colis\u00a0?',
     price: 'Quelle colonne contient le prix de vente\u00a0?',
+    packStock:
+      'Le colis {{code}} a un stock de {{quantity, number}}, et son article de base de {{baseQuantity, number}}. C’est peut-être le même stock, indiqué deux fois. Additionner le stock des colis et des articles de base\u00a0?',
     repeatedStock:
       'Le code {{code}} figure plusieurs fois, avec {{earlierQuantity, number}} et {{quantity, number}} en stock. Additionner le stock des codes répétés\u00a0?',
     sheet:
@@ -68,6 +70,7 @@ export default {
       '«\u00a0{{text}}\u00a0», à la ligne {{line}}, peut être un prix ou deux colonnes. Si c’est un prix, enregistrez le fichier avec des points-virgules entre les colonnes. Sinon, choisissez le point comme séparateur décimal.',
   },
   optionNames: {
+    addsPackStock: 'Stock des colis',
     addsRepeatedStock: 'Stock répété',
     baseItem: 'Article de base',
     code: 'Code',
@@ -85,6 +88,7 @@ export default {
     unit: 'Unité',
   },
   options: {
+    addPackStockDetail: 'Les colis sont en stock en plus des unités',
     addStock: 'Additionner',
     addStockDetail: 'Chaque ligne est un lot ou un emplacement',
     cents: 'Ce sont des centimes',
@@ -99,6 +103,8 @@ export default {
     numberedColumn: 'Colonne {{number}}',
     omitsCheckDigits: 'Codes sans clé de contrôle',
     point: 'Point (1,234.50)',
+    sameStock: 'Compter une fois',
+    sameStockDetail: 'Le stock de l’article de base comprend ses colis',
     wholePrices: 'Ce sont des prix entiers',
   },
   rows: {

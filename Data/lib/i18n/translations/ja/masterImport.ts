@@ -58,6 +58,8 @@ export default {
     onHand: 'この店舗の帳簿在庫はどの列ですか？',
     packSize: 'ケースの入数はどの列ですか？',
     price: '売価はどの列ですか？',
+    packStock:
+      'ケース{{code}}の在庫は{{quantity, number}}、その単品の在庫は{{baseQuantity, number}}です。同じ在庫が二重に記載されている可能性があります。ケースと単品の在庫を合算しますか？',
     repeatedStock:
       'コード{{code}}が複数の行にあり、在庫は{{earlierQuantity, number}}と{{quantity, number}}です。重複するコードの在庫を合算しますか？',
     sheet: 'データのあるシートが複数あります。商品の一覧はどれですか？',
@@ -65,6 +67,7 @@ export default {
       '{{line}}行目の「{{text}}」は、1つの売価にも2つの列にも読めます。1つの売価なら、セミコロン区切りで保存し直してください。2つの列なら、小数点にピリオドを選んでください。',
   },
   optionNames: {
+    addsPackStock: 'ケースの在庫',
     addsRepeatedStock: '重複行の在庫',
     baseItem: '単品コード',
     code: 'コード',
@@ -82,6 +85,7 @@ export default {
     unit: '単位',
   },
   options: {
+    addPackStockDetail: '単品とは別にケースの在庫がある場合',
     addStock: '合算する',
     addStockDetail: 'ロットや保管場所ごとに行がある場合',
     cents: 'セント単位',
@@ -96,6 +100,8 @@ export default {
     numberedColumn: '{{number}}列目',
     omitsCheckDigits: 'チェックデジットなし',
     point: 'ピリオド（1,234.50）',
+    sameStock: '一度だけ計上する',
+    sameStockDetail: '単品の在庫にケース分が含まれている場合',
     wholePrices: 'そのままの売価',
   },
   rows: {

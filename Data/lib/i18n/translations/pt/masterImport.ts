@@ -60,6 +60,8 @@ export default {
     onHand: 'Qual coluna tem o estoque desta loja?',
     packSize: 'Qual coluna tem o número de itens por embalagem?',
     price: 'Qual coluna tem o preço de venda?',
+    packStock:
+      'A embalagem {{code}} tem {{quantity, number}} em estoque e seu item base, {{baseQuantity, number}}. Pode ser o mesmo estoque, listado duas vezes. Somar o estoque das embalagens e dos itens base?',
     repeatedStock:
       'O código {{code}} aparece mais de uma vez, com {{earlierQuantity, number}} e {{quantity, number}} em estoque. Somar o estoque dos códigos repetidos?',
     sheet: 'Várias abas têm dados. Qual contém os itens?',
@@ -67,6 +69,7 @@ export default {
       '“{{text}}”, na linha {{line}}, pode ser um preço ou duas colunas. Se for um preço, salve o arquivo com ponto e vírgula entre as colunas. Caso contrário, escolha o ponto como separador decimal.',
   },
   optionNames: {
+    addsPackStock: 'Estoque de embalagens',
     addsRepeatedStock: 'Estoque repetido',
     baseItem: 'Item base',
     code: 'Código',
@@ -84,6 +87,7 @@ export default {
     unit: 'Unidade',
   },
   options: {
+    addPackStockDetail: 'Há embalagens além das unidades avulsas',
     addStock: 'Somar',
     addStockDetail: 'Cada linha é um lote ou um local',
     cents: 'São centavos',
@@ -98,6 +102,8 @@ export default {
     numberedColumn: 'Coluna {{number}}',
     omitsCheckDigits: 'Códigos sem dígito verificador',
     point: 'Ponto (1,234.50)',
+    sameStock: 'Contar uma vez',
+    sameStockDetail: 'O estoque do item base inclui suas embalagens',
     wholePrices: 'São preços inteiros',
   },
   rows: {

@@ -3,7 +3,7 @@ import { createMessage, type Message } from '../../../i18n/message';
 import type { MasterItem } from '../../../schema';
 import { readRowBatches } from '../../../tables/readTableFile';
 import { isBlankCell, isBlankRow, type Row } from '../../../tables/row';
-import type { ColumnMapping } from '../importOptions';
+import type { ColumnMapping, ImportOptions } from '../importOptions';
 import type { NumberFormat } from '../numbers/createFieldReaders';
 import { addRowIssue, createRowReport, type RowReport } from '../rowReport';
 import type { Table } from '../table';
@@ -28,6 +28,8 @@ import { createShapeChecker } from './rowShape';
 
 export interface ReadItemsResult extends CollectedItems {
   report: RowReport;
+  /** Set when `addsPackStock` changes an on-hand quantity. */
+  packStockQuestion: Message | null;
 }
 
 type SkippedRowKind =
@@ -43,7 +45,7 @@ export function* readItems(
   table: Table,
   columns: ColumnMapping,
   format: NumberFormat,
-  addsRepeatedStock: boolean,
+  { addsRepeatedStock = false, addsPackStock = false }: ImportOptions,
 ): BatchJob<ReadItemsResult> {
   const { header } = table;
 
@@ -125,8 +127,13 @@ export function* readItems(
   }
   yield 1;
   const collectedItems = collector.getResult();
-  yield* resolvePacks(collectedItems.items, linesByPackItem, report);
-  return { ...collectedItems, report };
+  const packStockQuestion = yield* resolvePacks(
+    collectedItems.items,
+    linesByPackItem,
+    report,
+    addsPackStock,
+  );
+  return { ...collectedItems, report, packStockQuestion };
 }
 
 /** Loyverse gives an item's further components rows of their own, as Shopify does for images. */

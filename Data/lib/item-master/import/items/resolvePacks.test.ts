@@ -86,23 +86,40 @@ describe('a Loyverse composite item', () => {
 });
 
 describe("a pack's stock", () => {
-  function importStock(canQuantity, cartonQuantity, ...otherLines) {
-    return importCsv([
-      'SKU,Name,Price,On hand,Base item,Pack size',
-      `CAN,Can,1.10,${canQuantity},,`,
-      `CARTON,Carton,9.50,${cartonQuantity},CAN,10`,
-      ...otherLines,
-    ]);
+  function importStock(canQuantity, cartonQuantity, options, otherLines = []) {
+    return importCsv(
+      [
+        'SKU,Name,Price,On hand,Base item,Pack size',
+        `CAN,Can,1.10,${canQuantity},,`,
+        `CARTON,Carton,9.50,${cartonQuantity},CAN,10`,
+        ...otherLines,
+      ],
+      options,
+    );
   }
+
+  it("is questioned when it may repeat the base item's", () => {
+    expect(importStock(12, 1)).toMatchObject({
+      items: [],
+      missingChoice: 'addsPackStock',
+    });
+  });
+
+  it('is kept when addsPackStock is true', () => {
+    const { items } = importStock(12, 1, { addsPackStock: true });
+    expect(items.map(item => item.onHandQuantity)).toEqual([12, 1]);
+  });
 
   it.each([
     [420, 42],
     [427, 42],
     [427, 42.7],
   ])(
-    'is omitted when it repeats %d cans as %d cartons of 10',
+    'is omitted for %d cans and %d cartons of 10 when addsPackStock is false',
     (canQuantity, cartonQuantity) => {
-      const { items, report } = importStock(canQuantity, cartonQuantity);
+      const { items, report } = importStock(canQuantity, cartonQuantity, {
+        addsPackStock: false,
+      });
       expect(items.map(item => item.onHandQuantity)).toEqual([
         canQuantity,
         undefined,
@@ -123,8 +140,9 @@ describe("a pack's stock", () => {
     },
   );
 
-  it('is kept when another pack has stock of its own', () => {
-    const { items } = importStock(12, 1, 'TRAY,Tray,22.50,7,CAN,24');
-    expect(items.map(item => item.onHandQuantity)).toEqual([12, 1, 7]);
+  it("is questioned even when another pack's stock differs", () => {
+    expect(
+      importStock(420, 42, {}, ['TRAY,Tray,22.50,7,CAN,24']).missingChoice,
+    ).toBe('addsPackStock');
   });
 });

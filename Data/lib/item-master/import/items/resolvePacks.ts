@@ -1,6 +1,6 @@
 import type { BatchJob } from '../../../batchJob';
 import { stripLeadingZeros } from '../../../codes/digits';
-import { createMessage } from '../../../i18n/message';
+import { createMessage, type Message } from '../../../i18n/message';
 import type { MasterItem } from '../../../schema';
 import { roundQuantity } from '../../../valuation/money';
 import { createExcerpt } from '../cleanCell';
@@ -20,13 +20,15 @@ const MAX_PACK_DEPTH = 10;
 /**
  * Replaces each `pack.baseCode`, which is any code of any item, with the `code`
  * of an item that is no pack. A pack that cannot be resolved becomes a plain item.
+ * Returns a question when `addsPackStock` changes an on-hand quantity.
  */
 export function* resolvePacks(
   items: MasterItem[],
   linesByPackItem: ReadonlyMap<MasterItem, number>,
   report: RowReport,
-): BatchJob<void> {
-  if (linesByPackItem.size === 0) return;
+  addsPackStock: boolean,
+): BatchJob<Message | null> {
+  if (linesByPackItem.size === 0) return null;
   const baseItems = yield* indexItems(items);
   let packCount = 0;
   const results = new Map<MasterItem, Pack | PackFault | null>();
@@ -45,41 +47,44 @@ export function* resolvePacks(
     if (result === null || typeof result === 'string') delete item.pack;
     else item.pack = result;
   });
-  removeRepeatedStock(linesByPackItem, baseItems, report);
-}
 
-/**
- * Some systems list as a pack's stock the packs that its base item's stock would
- * fill. That is a property of the system, so it must hold for every pack.
- */
-function removeRepeatedStock(
-  linesByPackItem: ReadonlyMap<MasterItem, number>,
-  baseItems: BaseItems,
-  report: RowReport,
-): void {
-  const repeatingPacks = new Map<MasterItem, number>();
+  let firstQuestion: Message | null = null;
   for (const [item, line] of linesByPackItem) {
-    const { pack, onHandQuantity } = item;
-    if (!pack || onHandQuantity === undefined) continue;
-    const baseQuantity = baseItems.get(
-      stripLeadingZeros(pack.baseCode),
-    )?.onHandQuantity;
-    if (baseQuantity === undefined) continue;
-    if (
-      countWholePacks(baseQuantity / pack.size) !==
-      countWholePacks(onHandQuantity)
-    ) {
-      return;
-    }
-    if (onHandQuantity !== 0) repeatingPacks.set(item, line);
-  }
-
-  repeatingPacks.forEach((line, item) => {
+    const question = createStockQuestion(item, baseItems);
+    firstQuestion ??= question;
+    if (!question || addsPackStock) continue;
     const reason = createMessage('masterImport.rows.repeatedPackStock', {
       code: createExcerpt(item.pack?.baseCode),
     });
     addRowIssue(report, 'ignored', line, reason);
     delete item.onHandQuantity;
+  }
+  return firstQuestion;
+}
+
+/**
+ * Some systems list as a pack's stock the packs that its base item's stock would
+ * fill. Returns null unless `onHandQuantity` can be read that way.
+ */
+function createStockQuestion(
+  { code, pack, onHandQuantity }: MasterItem,
+  baseItems: BaseItems,
+): Message | null {
+  if (!pack || !onHandQuantity) return null;
+  const baseQuantity = baseItems.get(
+    stripLeadingZeros(pack.baseCode),
+  )?.onHandQuantity;
+  if (
+    baseQuantity === undefined ||
+    countWholePacks(baseQuantity / pack.size) !==
+      countWholePacks(onHandQuantity)
+  ) {
+    return null;
+  }
+  return createMessage('masterImport.questions.packStock', {
+    code: createExcerpt(code),
+    quantity: onHandQuantity,
+    baseQuantity,
   });
 }
 
