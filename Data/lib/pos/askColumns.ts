@@ -14,7 +14,7 @@ export interface StockColumns {
   hasHeader: boolean;
   codeIndexes: number[];
   quantityIndex: number;
-  /** -1 when the file has no location column. */
+  /** -1 when no column is named as a location. */
   locationIndex: number;
 }
 
@@ -101,7 +101,7 @@ function isHeader(codeCell = '', quantityCell = ''): boolean {
 }
 
 /** Returns null unless the whole of `columnName` names a field. */
-function findNamedField(columnName = ''): NamedField | null {
+export function findNamedField(columnName = ''): NamedField | null {
   const match = matchColumnName(columnName);
   return match && !match.isPartial && !match.isExcluded ? match.field : null;
 }

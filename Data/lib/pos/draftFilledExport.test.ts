@@ -1,4 +1,5 @@
 import { createEntry } from '../../test/factories';
+import { getThrownText } from '../../test/getThrownText';
 import { getRejectionText } from '../exports/test/readOutputs';
 import {
   BARCODE,
@@ -25,12 +26,6 @@ it.each([
     'Handle,SKU,Location,Available,On hand',
     'oats,OATS,Shop,3,3',
     'oats,OATS,Shop,3,7',
-  ],
-  [
-    'Shopify',
-    'Handle,Title,Option1 Value,SKU,HS Code,COO,Shop',
-    'oats,Oats,1 kg,OATS,,,3',
-    'oats,Oats,1 kg,OATS,,,7',
   ],
   [
     'Loyverse',
@@ -103,12 +98,6 @@ describe.each([
     'OATS,1,7',
   ],
   [
-    'a Shopify column',
-    ['Handle,SKU,HS Code,COO,North,South', 'oats,OATS,,,1,2'],
-    {},
-    'oats,OATS,,,1,7',
-  ],
-  [
     'a row',
     ['Handle,SKU,Location,On hand', 'oats,OATS,North,1', 'oats,OATS,South,2'],
     {},
@@ -150,13 +139,27 @@ it.each([
     'Handle,SKU,Location,On hand (current),On hand (new)',
     'rice,RICE,Shop,not stocked,',
   ],
-  ['Handle,SKU,HS Code,COO,Shop', 'rice,RICE,,,not stocked'],
   ['SKU,Name,Track stock,In stock [Shop]', 'RICE,Rice,N,'],
   ['SKU,Name,Track stock,In stock [Shop]', 'TEA,Tea,N,\nRICE,,,'],
 ])('does not zero untracked stock under %s: %j', (header, rows) => {
   expect(
     draftFile(`${header}\n${rows}`, {}, COUNTED_IN_FULL).file,
   ).toMatchObject({ rowCount: 0, orphanedLines: [] });
+});
+
+it("rejects Shopify's export of available quantities", () => {
+  expect(
+    getThrownText(() =>
+      draftFile('Handle,SKU,HS Code,COO,Shop\noats,OATS,,,3'),
+    ),
+  ).toContain('"All states"');
+});
+
+it("fills in Shopify's export of all states", () => {
+  expect(
+    draftFile('Handle,SKU,HS Code,COO,Location,On hand\noats,OATS,,,Shop,3')
+      .file,
+  ).toMatchObject({ rowCount: 1 });
 });
 
 it('omits and lists a fraction for Shopify', () => {

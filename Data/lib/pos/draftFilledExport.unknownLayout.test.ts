@@ -87,6 +87,38 @@ describe('an unknown layout', () => {
     ).toBeNull();
   });
 
+  it('asks for the location when its column has an unknown name', () => {
+    const lines = [
+      'Code,Stock,Sklep',
+      'OATS,1,North',
+      'OATS,2,South',
+      'RICE,3,South',
+    ];
+    expect(getOpenQuestion(lines.join('\n'), FIRST_TWO_COLUMNS)).toEqual([
+      'location',
+      { code: 'posFile.allLocations' },
+      'North',
+      'South',
+    ]);
+    expect(
+      fillLines(
+        lines,
+        { ...FIRST_TWO_COLUMNS, location: 'North' },
+        COUNTED_IN_FULL,
+      ),
+    ).toEqual([lines[0], 'OATS,7,North']);
+  });
+
+  it("asks for no location when one store's list repeats a code", () => {
+    const rows = Array.from({ length: 20 }, (_, index) => `ITEM${index},1,A`);
+    expect(
+      getOpenQuestion(
+        ['Code,Stock,Dostawca', ...rows, 'ITEM0,1,B'].join('\n'),
+        FIRST_TWO_COLUMNS,
+      ),
+    ).toBeNull();
+  });
+
   it('lists, and does not zero, an uncounted item that has several rows', () => {
     expect(
       draftFile(

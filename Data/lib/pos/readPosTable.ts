@@ -16,6 +16,7 @@ import {
 import { isBlankCell, isBlankRow, type Row } from '../tables/row';
 import type { Questionnaire } from './posQuestions';
 import {
+  isShopifyAvailableHeader,
   isShopifyProductHeader,
   type RecognizedLayout,
   recognizeLayout,
@@ -50,6 +51,9 @@ export function* readPosTable(
   const table = askSheet(tables, questionnaire);
   if (table && isShopifyProductHeader(table.header.cells)) {
     throw new InputError(createMessage('posFile.errors.shopifyProducts'));
+  }
+  if (table && isShopifyAvailableHeader(table.header.cells)) {
+    throw new InputError(createMessage('posFile.errors.shopifyAvailable'));
   }
   return table;
 }
@@ -96,7 +100,11 @@ function isAnyHeader(cells: string[]): boolean {
 }
 
 function isKnownHeader(cells: string[]): boolean {
-  return recognizeLayout(cells) !== null || isShopifyProductHeader(cells);
+  return (
+    recognizeLayout(cells) !== null ||
+    isShopifyProductHeader(cells) ||
+    isShopifyAvailableHeader(cells)
+  );
 }
 
 function findTable(source: RowSource): PosTable | null {

@@ -4,6 +4,7 @@ import { createMessage } from '../i18n/message';
 import { splitCodes } from '../item-master/import/items/createCodeReader';
 import { isBlankCell, isBlankRow, type Row } from '../tables/row';
 import { askColumns } from './askColumns';
+import { inferLocationColumn, MAX_STORE_COUNT } from './inferLocationColumn';
 import type { PosRow } from './planStockUpdate';
 import type { PosOption, Questionnaire } from './posQuestions';
 import { forEachPosRow, type PosTable } from './readPosTable';
@@ -29,8 +30,6 @@ export interface StockRows {
 }
 
 const UNTRACKED_MARKER = /^(n|not stocked)$/i;
-/** A file with more locations than this, and one row per code, lists shelves. */
-const MAX_STORE_COUNT = 50;
 /** Locations are trimmed, so none has this value. */
 const ALL_LOCATIONS = ' all';
 
@@ -41,7 +40,11 @@ export function* readStockRows(
 ): BatchJob<StockRows | null> {
   const columns = askColumns(table, questionnaire);
   if (!columns) return null;
-  const { hasHeader, codeIndexes, quantityIndex, locationIndex } = columns;
+  const { hasHeader, codeIndexes, quantityIndex } = columns;
+  const locationIndex =
+    table.layout || columns.locationIndex >= 0
+      ? columns.locationIndex
+      : yield* inferLocationColumn(table, columns);
   const { trackingIndex = -1, parentNameIndex = -1 } = table.layout ?? {};
   const headerLine = hasHeader ? table.header.line : 0;
   const markerIndex = trackingIndex < 0 ? quantityIndex : trackingIndex;

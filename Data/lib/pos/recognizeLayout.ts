@@ -33,13 +33,6 @@ const LAYOUTS: LayoutDefinition[] = [
   },
   { ...SHOPIFY, quantityPattern: /^on hand \(new\)$/i },
   { ...SHOPIFY, quantityPattern: /^on hand$/i },
-  // The "Available" export names a column after each location.
-  {
-    ...SHOPIFY,
-    requiredNames: ['handle', 'hs code', 'coo'],
-    quantityPattern:
-      /^(?!(?:handle|title|option\d \w+|sku|hs code|coo|location)$)(.+)$/i,
-  },
   // Loyverse translates its header. These are the English and Spanish names.
   {
     systemName: 'Loyverse',
@@ -101,5 +94,14 @@ export function recognizeLayout(cells: string[]): RecognizedLayout | null {
 export function isShopifyProductHeader(cells: string[]): boolean {
   return [/^(url )?handle$/i, /^(variant sku|inventory tracker)$/i].every(
     pattern => cells.some(cell => pattern.test(cell.trim())),
+  );
+}
+
+/** This file has no on-hand column. Its quantities exclude goods that are sold but still on the shelf. */
+export function isShopifyAvailableHeader(cells: string[]): boolean {
+  const names = cells.map(cell => cell.trim().toLowerCase());
+  return (
+    ['handle', 'sku', 'hs code', 'coo'].every(name => names.includes(name)) &&
+    recognizeLayout(cells) === null
   );
 }

@@ -93,6 +93,8 @@ export default {
       'Diese Datei verwendet die Codes des Artikelstamms. Importieren Sie zuerst einen oder exportieren Sie eine summierte CSV-Datei.',
     noTable:
       'Diese Datei hat keine Tabelle mit Code und Menge. Wählen Sie die Artikel- oder Bestandsliste aus der Warenwirtschaft.',
+    shopifyAvailable:
+      'Diese Shopify-Datei setzt die verfügbare Menge. Verkaufte Ware, die noch im Regal liegt, würde erneut angeboten. Exportieren Sie das Inventar mit allen Status.',
     shopifyProducts:
       'Dies ist der Produktexport von Shopify. Ein teilweiser Import kann Varianten löschen. Wählen Sie die Datei aus Produkte > Inventar > Exportieren.',
     trial:

@@ -91,6 +91,8 @@ export default {
       "This file uses the item master's codes. Import an item master first, or export a summarized CSV.",
     noTable:
       "This file has no table with a code and a quantity. Choose the item list or the inventory that the store's system exported.",
+    shopifyAvailable:
+      'This Shopify file sets the available quantity, so goods that are sold but still on the shelf would be offered again. Export the inventory with "All states".',
     shopifyProducts:
       "This is Shopify's product export, and importing part of it can delete variants. Choose the file from Products > Inventory > Export.",
     trial:

@@ -92,6 +92,8 @@ export default {
       'Este archivo usa los códigos del maestro de artículos. Primero importe uno, o exporte un CSV resumido.',
     noTable:
       'Este archivo no tiene una tabla con código y cantidad. Elija la lista de artículos o el inventario que exportó el sistema de la tienda.',
+    shopifyAvailable:
+      'Este archivo de Shopify fija la cantidad disponible, así que lo vendido que sigue en el estante se ofrecería de nuevo. Exporte el inventario con todos los estados.',
     shopifyProducts:
       'Es la exportación de productos de Shopify, e importar solo una parte puede eliminar variantes. Elija el archivo de Productos > Inventario > Exportar.',
     trial:

@@ -94,6 +94,8 @@ export default {
       'Ce fichier utilise les codes du fichier articles. Importez-en d’abord un, ou exportez un CSV récapitulatif.',
     noTable:
       'Ce fichier n’a pas de tableau avec un code et une quantité. Choisissez la liste des articles ou le stock exporté par le logiciel du magasin.',
+    shopifyAvailable:
+      'Ce fichier Shopify fixe la quantité disponible\u00a0: les articles vendus mais encore en rayon seraient remis en vente. Exportez le stock avec tous les états.',
     shopifyProducts:
       'C’est l’export des produits de Shopify, et en importer une partie peut supprimer des variantes. Choisissez le fichier de Produits > Stock > Exporter.',
     trial:

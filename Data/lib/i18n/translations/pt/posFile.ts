@@ -92,6 +92,8 @@ export default {
       'Este arquivo usa os códigos do cadastro de itens. Primeiro importe um, ou exporte um CSV resumido.',
     noTable:
       'Este arquivo não tem tabela com código e quantidade. Escolha a lista de itens ou o estoque que o sistema da loja exportou.',
+    shopifyAvailable:
+      'Este arquivo da Shopify define a quantidade disponível, então o que foi vendido e ainda está na prateleira seria oferecido de novo. Exporte o estoque com todos os estados.',
     shopifyProducts:
       'Esta é a exportação de produtos da Shopify, e importar parte dela pode excluir variantes. Escolha o arquivo de Produtos > Estoque > Exportar.',
     trial:
