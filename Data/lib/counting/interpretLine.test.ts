@@ -107,6 +107,20 @@ it.each([
 );
 
 it.each([
+  ['scanned', [300, 10, 10, 10], 'attention'],
+  ['typed fast', [300, 50, 50, 50], 'success'],
+  ['typed on a busy device', [600, 0, 0, 2], 'success'],
+])(
+  'answers an unlisted 123 at the quantity prompt, %s (%j), with the %s sound',
+  (_title, keyIntervals, expectedLevel) => {
+    const line = { text: '123', origin: 'scan', keyIntervals };
+    expect(
+      countLines([OATS, line], { defaultQtyOne: false }).feedbackLevels[1],
+    ).toBe(expectedLevel);
+  },
+);
+
+it.each([
   ['4011', 'quantity'],
   ['999', 'quantityOrCode'],
 ])('does not take a second scan of %s for its own quantity', (code, kind) => {

@@ -19,7 +19,7 @@ type Interpretation =
 
 const MAX_QUESTIONED_DIGIT_COUNT = 4;
 const MAX_STRAY_DECIMAL_LENGTH = 6;
-/** At any speed, 3 digits are far more often a quantity than a barcode. */
+/** 3 digits are far more often a quantity than a barcode. */
 const MIN_LIKELY_CODE_LENGTH = 4;
 
 /** Decides what a line means that is neither a command nor an answer. */
@@ -94,9 +94,11 @@ function interpretExpectedQuantity(
     return text.length >= MIN_LIKELY_CODE_LENGTH ? 'code' : 'quantityOrCode';
   }
   if (shape === 'expression' || shape === 'shortNumber') return 'quantity';
+  // A busy device can deliver typed digits in one event, and their Enter at once.
+  const isEachKeyTimed = keyIntervals.slice(1).every(interval => interval > 0);
   const isScanned =
     shape === 'longNumber' &&
-    text.length >= MIN_LIKELY_CODE_LENGTH &&
+    (text.length >= MIN_LIKELY_CODE_LENGTH || isEachKeyTimed) &&
     isScan({ text, keyIntervals });
   const isListed =
     shape === 'longNumber'
