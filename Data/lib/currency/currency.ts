@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { DEFAULT_CURRENCY_DECIMALS } from '../valuation/catalog';
 
-// ISO 4217's minor units. Intl's differ between versions, and a phone and a laptop must agree.
+// ISO 4217's minor units. Intl's differ between versions, and a device and the combiner must agree.
 const NO_DECIMALS =
   /BIF|CLP|DJF|GNF|ISK|JPY|KMF|KRW|PYG|RWF|UGX|VND|VUV|XAF|XOF|XPF/;
 const THREE_DECIMALS = /BHD|IQD|JOD|KWD|LYD|OMR|TND/;

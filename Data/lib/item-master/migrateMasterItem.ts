@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { type MasterItem, masterItemSchema } from '../schema';
 import { convertMinorUnits } from '../valuation/money';
 
-/** An item as version 1 of the phone storage and of the combiner directory holds it. */
+/** An item as version 1 of the device storage and of the combiner directory holds it. */
 export const version1ItemSchema = masterItemSchema.extend({
   priceCents: z.int().optional(),
   costCents: z.int().optional(),

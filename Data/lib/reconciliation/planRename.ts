@@ -19,7 +19,7 @@ interface RenamePlan {
   target: LocationScope;
   /** The entries already in `target`, which the renamed entries join. */
   mergedEntryCount: number;
-  /** The sections of `target` that a merged area spells in another letter case. */
+  /** The sections of `target` whose names differ only in letter case from those in `scope`. */
   respelledSections: Location[];
 }
 

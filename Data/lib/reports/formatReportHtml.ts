@@ -22,7 +22,7 @@ interface PrintOptions {
 
 /**
  * Returns the inventory report as a self-contained HTML document. It is already
- * split into pages, since a phone's web view has no CSS page counters.
+ * split into pages, since a device's web view has no CSS page counters.
  * @throws InputError when the full list has more than `maxLineCount` lines.
  */
 export function* formatReportHtml(

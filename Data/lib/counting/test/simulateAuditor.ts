@@ -64,7 +64,7 @@ function listRuns({ steps, errorStepCount }, configuration, random) {
   return runs;
 }
 
-/** The auditor never looks at the screen, and stops only at the refused sound or an unexpected waiting sound. */
+/** The auditor never looks at the screen, and stops only at `error` feedback or unexpected `attention` feedback. */
 function countShelf(steps, options, random) {
   const count = createCount({
     ...options,

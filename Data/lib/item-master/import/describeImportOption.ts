@@ -16,7 +16,7 @@ interface OptionChoice {
   changes: ImportOptions;
 }
 
-/** Lists the values of an option, for the phone, the page and the commands alike. */
+/** Lists the values of an option, for the app, the page and the commands alike. */
 export function describeImportOption(
   name: OptionName,
   setup: ImportSetup,

@@ -7,7 +7,7 @@ type RecordList = Pick<JsonExport, 'mode' | 'entries'>;
 
 /**
  * A record is identified by its code and `createdAt`, which no edit changes. A
- * summary can spell the code differently, so between modes the time decides.
+ * summary can hold another form of the code, so between modes the time decides.
  */
 export function hasSharedRecord(
   first: RecordList,

@@ -166,7 +166,7 @@ export class CountStore {
     }
   }
 
-  /** Unlike any other change, this applies even when the disk refuses it too. */
+  /** Unlike any other change, this applies even when its write fails. */
   async #recordFailedSave(upload: Upload): Promise<void> {
     const manifest = addFailedSave(this.#state.manifest, upload);
     this.#state = { ...this.#state, manifest, revision: randomUUID() };
