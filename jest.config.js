@@ -25,6 +25,18 @@ const transformIgnorePatterns = [
   `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
 ];
 
+// Reading a global is slow in Jest's sandbox, so each module gets these as variables.
+const sandboxInjectedGlobals = [
+  'Array',
+  'Error',
+  'JSON',
+  'Math',
+  'Number',
+  'Object',
+  'String',
+  'Symbol',
+];
+
 function createNodeProject(displayName, directories) {
   const presets = [
     ['@babel/preset-env', { targets: { node: 'current' } }],
@@ -38,6 +50,7 @@ function createNodeProject(displayName, directories) {
     ),
     transform: { '\\.(js|tsx?)$': [TRANSFORMER, { presets }] },
     transformIgnorePatterns,
+    sandboxInjectedGlobals,
     moduleNameMapper: { '^@app/(.*)$': '<rootDir>/App/app/$1' },
     setupFiles: [SEED_SETUP_FILE],
   };
@@ -77,6 +90,7 @@ function createAppProject(platform, testMatch) {
       '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
     },
     transformIgnorePatterns,
+    sandboxInjectedGlobals,
     setupFiles: [SEED_SETUP_FILE],
     setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
   };
