@@ -39,9 +39,9 @@ const sandboxInjectedGlobals = [
 
 function createNodeProject(displayName, directories) {
   const presets = [
-    ['@babel/preset-env', { targets: { node: 'current' } }],
-    ['@babel/preset-react', { runtime: 'automatic' }],
-    '@babel/preset-typescript',
+    [require.resolve('@babel/preset-env'), { targets: { node: 'current' } }],
+    [require.resolve('@babel/preset-react'), { runtime: 'automatic' }],
+    require.resolve('@babel/preset-typescript'),
   ];
   return {
     displayName,
