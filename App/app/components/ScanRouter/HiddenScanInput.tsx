@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ScanCapture } from '../ScanField/ScanCapture';
@@ -22,13 +22,17 @@ export function HiddenScanInput({
 }: Props): ReactElement | null {
   const { inputRef, lineBuffer } = useScanInput();
   const consumePairingCode = usePairingCodeFilter();
+  const [isDelayOver, setIsDelayOver] = useState(false);
   const [isMounted, setIsMounted] = useState(false);
 
   useEffect(() => {
-    if (isMounted) return undefined;
-    const timer = setTimeout(() => setIsMounted(true), MOUNT_DELAY_MS);
+    if (isDelayOver) return undefined;
+    const timer = setTimeout(() => setIsDelayOver(true), MOUNT_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isMounted]);
+  }, [isDelayOver]);
+
+  // A field claims the focus one commit after its focus event, so the mount waits for that commit.
+  useLayoutEffect(() => setIsMounted(isDelayOver), [isDelayOver]);
 
   function emitLine(onLine: (text: string) => void): void {
     const line = lineBuffer.takeLine();
@@ -45,7 +49,7 @@ export function HiddenScanInput({
         onFocus={() => {}}
         onBlur={() => {
           emitLine(onInterrupt);
-          setIsMounted(false);
+          setIsDelayOver(false);
         }}
       />
     </View>
