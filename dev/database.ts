@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import path from 'node:path';
-import { Client, DatabaseError, escapeIdentifier } from 'pg';
+import { Client, DatabaseError, escapeIdentifier, escapeLiteral } from 'pg';
 
 import { getErrorMessage } from '../packages/unlock-server/src/getErrorMessage';
 import { readEnvironment } from '../packages/unlock-server/src/readEnvironment';
@@ -103,10 +103,17 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   await createDatabaseIfMissing(url);
   return {
     url,
-    drop: () =>
-      executeMaintenanceStatement(
+    async drop() {
+      // WITH (FORCE) fails while autovacuum is connected, since this role may not terminate it.
+      await executeMaintenanceStatement(
         url,
-        `DROP DATABASE IF EXISTS ${escapeIdentifier(name)} WITH (FORCE)`,
-      ),
+        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+         WHERE datname = ${escapeLiteral(name)} AND usename = current_user`,
+      );
+      await executeMaintenanceStatement(
+        url,
+        `DROP DATABASE IF EXISTS ${escapeIdentifier(name)}`,
+      );
+    },
   };
 }
