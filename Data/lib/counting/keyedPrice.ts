@@ -1,5 +1,5 @@
 import type { CurrencyRules } from '../valuation/catalog';
-import { type Price, PRICE_DECIMALS } from '../valuation/money';
+import { convertDigitsToPrice, type Price } from '../valuation/money';
 
 export const PRICE_ERROR_CAUSES = [
   'noSeparator',
@@ -27,9 +27,7 @@ export function parseKeyedPrice(
   const fraction = fractionDigits ?? '';
   return fraction.length > currencyDecimals
     ? { cause: 'tooManyDecimals' }
-    : {
-        unitPrice: Number(integerDigits + fraction.padEnd(PRICE_DECIMALS, '0')),
-      };
+    : { unitPrice: convertDigitsToPrice(integerDigits, fraction) };
 }
 
 /** Splits `2.49*12*3` at its first `*`. Returns null when no number precedes one. */

@@ -41,6 +41,14 @@ export function convertToPrice(amount: Amount): Price {
   return Number(roundAmount(amount, PRICE_DECIMALS) / BigInt(QUANTITY_SCALE));
 }
 
+/** `fractionDigits` has at most PRICE_DECIMALS digits. */
+export function convertDigitsToPrice(
+  integerDigits: string,
+  fractionDigits: string,
+): Price {
+  return Number(integerDigits + fractionDigits.padEnd(PRICE_DECIMALS, '0'));
+}
+
 /** Converts a whole number of minor units, such as cents for 2 `decimals`. */
 export function convertMinorUnits(minorUnits: number, decimals: number): Price {
   return minorUnits * 10 ** (PRICE_DECIMALS - decimals);

@@ -1,4 +1,4 @@
-import { type Price, PRICE_DECIMALS } from './money';
+import { convertDigitsToPrice, type Price } from './money';
 import { formatPlainPrice } from './plainFormat';
 
 /** A count by price. The entry's code carries both values, as in `D5@2.49`. */
@@ -21,11 +21,9 @@ export function parsePriceLineCode(code: string): PriceLine | null {
   // Without a JIT, a pattern is too slow to run on every barcode.
   const match = code[0] === 'D' && PRICE_LINE_CODE.exec(code);
   if (!match) return null;
-  const [, departmentDigits, integerDigits, fractionDigits = ''] = match;
+  const [, departmentDigits, integerDigits = '', fractionDigits = ''] = match;
   return {
     departmentNumber: Number(departmentDigits),
-    unitPrice: Number(
-      integerDigits + fractionDigits.padEnd(PRICE_DECIMALS, '0'),
-    ),
+    unitPrice: convertDigitsToPrice(integerDigits, fractionDigits),
   };
 }
