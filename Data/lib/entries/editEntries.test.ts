@@ -8,7 +8,7 @@ import {
 } from './editEntries';
 
 const pages = [
-  [createEntry({ id: 'first' }), createEntry({ section: 'S2' })],
+  [createEntry(), createEntry({ section: 'S2' })],
   [createEntry({ area: 'A2' })],
   [createEntry({ area: 'a1', section: 's1' })],
 ];
@@ -17,23 +17,26 @@ function listLocations(entryPages) {
   return entryPages.flat().map(formatLocation);
 }
 
-it('updates only the entry with the given id', () => {
+it.each([
+  ['the given entry', pages[0][0]],
+  ['the entry of an outdated copy', { ...pages[0][0], quantity: 5 }],
+])('updates only %s', (_title, editedEntry) => {
   expect(
-    updateEntry(pages, 'first', { quantity: 9 })
+    updateEntry(pages, editedEntry, { quantity: 9 })
       .flat()
       .map(entry => entry.quantity),
   ).toEqual([9, 1, 1, 1]);
 });
 
 it('updates an entry on the last page', () => {
-  const [{ id }] = pages[2];
-  expect(updateEntry(pages, id, { quantity: 9 })[2]).toMatchObject([
-    { id, quantity: 9 },
+  const [entry] = pages[2];
+  expect(updateEntry(pages, entry, { quantity: 9 })[2]).toEqual([
+    { ...entry, quantity: 9 },
   ]);
 });
 
 it('removes an entry without repacking the pages', () => {
-  expect(removeEntry(pages, 'first')).toEqual([
+  expect(removeEntry(pages, pages[0][0])).toEqual([
     [pages[0][1]],
     pages[1],
     pages[2],

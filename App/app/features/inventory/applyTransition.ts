@@ -118,11 +118,11 @@ function createOutcomeAction(
       );
     case 'setQuantity':
       return editEntry({
-        id: outcome.entry.id,
+        entry: outcome.entry,
         changes: { quantity: outcome.quantity, updatedAt: now },
       });
     case 'removeEntry':
-      return deleteEntry(outcome.entry.id);
+      return deleteEntry(outcome.entry);
     case 'restoreEntry':
       return addEntry(outcome.entry);
     case 'upsertAddedItem':

@@ -133,14 +133,14 @@ export const inventorySlice = createSlice({
 
     editEntry: (
       state,
-      { payload }: PayloadAction<{ id: string; changes: Partial<Entry> }>,
+      { payload }: PayloadAction<{ entry: Entry; changes: Partial<Entry> }>,
     ) =>
       transformPages(state, pages =>
-        updateEntry(pages, payload.id, payload.changes),
+        updateEntry(pages, payload.entry, payload.changes),
       ),
 
-    deleteEntry: (state, { payload: id }: PayloadAction<string>) =>
-      transformPages(state, pages => removeEntry(pages, id)),
+    deleteEntry: (state, { payload: entry }: PayloadAction<Entry>) =>
+      transformPages(state, pages => removeEntry(pages, entry)),
 
     renameScope: (state, { payload }: PayloadAction<ScopeRename>) => {
       const { scope, target, respelledSections, updatedAt } = payload;
@@ -219,7 +219,6 @@ export const {
   deleteAllEntries,
   deleteEntriesInScope,
   deleteEntry,
-
   editEntry,
   endKeypadAmendments,
   recordFullExport,

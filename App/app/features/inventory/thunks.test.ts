@@ -94,10 +94,14 @@ it('gives each entry its own id', async () => {
 
 it('gives an edited entry the existing spelling of its section', async () => {
   const { store } = await createTestStore({
-    entries: [createEntry({ section: 'Top' }), createEntry({ id: 'edited' })],
+    entries: [createEntry({ section: 'Top' }), createEntry()],
   });
   await store.dispatch(
-    commitEntryEdit('edited', { quantity: 1, area: 'a1', section: ' TOP ' }),
+    commitEntryEdit(listEntries(store)[1], {
+      quantity: 1,
+      area: 'a1',
+      section: ' TOP ',
+    }),
   );
   expect(listEntries(store)[1]).toMatchObject({ area: 'A1', section: 'Top' });
 });
@@ -105,7 +109,7 @@ it('gives an edited entry the existing spelling of its section', async () => {
 it('does not apply * to an older entry after the newest is deleted by touch', async () => {
   const { store } = await createTestStore({ entries: [createEntry()] });
   await dispatchLine(store, '012345678912');
-  await store.dispatch(commitEntryDeletion(listEntries(store)[1].id));
+  await store.dispatch(commitEntryDeletion(listEntries(store)[1]));
   await dispatchLine(store, '*24');
   expect(listEntries(store)).toMatchObject([{ quantity: 1 }]);
 });
@@ -113,17 +117,15 @@ it('does not apply * to an older entry after the newest is deleted by touch', as
 it('rejects + for an item whose entry was deleted by touch', async () => {
   const { store } = await createTestStore();
   await dispatchLine(store, CODE);
-  await store.dispatch(commitEntryDeletion(listEntries(store)[0].id));
+  await store.dispatch(commitEntryDeletion(listEntries(store)[0]));
   await dispatchLine(store, '+5');
   expect(listEntries(store)).toEqual([]);
 });
 
 it('keeps the last item when an older entry is deleted by touch', async () => {
-  const { store } = await createTestStore({
-    entries: [createEntry({ id: 'older' })],
-  });
+  const { store } = await createTestStore({ entries: [createEntry()] });
   await dispatchLine(store, '012345678912');
-  await store.dispatch(commitEntryDeletion('older'));
+  await store.dispatch(commitEntryDeletion(listEntries(store)[0]));
   await dispatchLine(store, '+5');
   expect(listEntries(store).map(entry => entry.quantity)).toEqual([1, 5]);
 });
@@ -220,7 +222,7 @@ describe('Not counted', () => {
     const { store } = await createTestStore();
     for (const text of [CODE, '16']) await dispatchLine(store, text);
     await store.dispatch(
-      commitEntryEdit(listEntries(store)[0].id, {
+      commitEntryEdit(listEntries(store)[0], {
         quantity: 16,
         area: 'A1',
         section: 'S1',

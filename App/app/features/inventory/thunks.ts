@@ -10,7 +10,6 @@ import {
   rejectScanAsQuantity,
   rejectUndeliveredLine,
 } from '@shelftally/data/counting/rejectLine';
-import { findEntry } from '@shelftally/data/entries/editEntries';
 import { isSameName } from '@shelftally/data/locations/locationKey';
 import {
   type LocationField,
@@ -148,30 +147,26 @@ type EntryEdit = Pick<Entry, 'quantity' | 'area' | 'section'> & {
 };
 
 export function commitEntryEdit(
-  id: string,
-  { quantity, code, ...typedLocation }: EntryEdit,
+  entry: Entry,
+  { quantity, code = entry.code, ...typedLocation }: EntryEdit,
 ): AppThunk<Promise<boolean>> {
   return (dispatch, getState) => {
-    const pages = selectEntryPages(getState());
-    const entry = findEntry(pages, id);
-    if (entry) {
-      const changes = {
-        code: code ?? entry.code,
-        quantity,
-        ...resolveLocation(pages, typedLocation),
-        updatedAt: Date.now(),
-      };
-      dispatch(editEntry({ id, changes }));
-      dispatch(endKeypadAmendments());
-      dispatch(removeResolvedScans(changes));
-    }
+    const changes = {
+      code,
+      quantity,
+      ...resolveLocation(selectEntryPages(getState()), typedLocation),
+      updatedAt: Date.now(),
+    };
+    dispatch(editEntry({ entry, changes }));
+    dispatch(endKeypadAmendments());
+    dispatch(removeResolvedScans(changes));
     return dispatch(commitSlices('inventory'));
   };
 }
 
-export function commitEntryDeletion(id: string): AppThunk<Promise<boolean>> {
+export function commitEntryDeletion(entry: Entry): AppThunk<Promise<boolean>> {
   return dispatch => {
-    dispatch(deleteEntry(id));
+    dispatch(deleteEntry(entry));
     dispatch(endKeypadAmendments());
     return dispatch(commitSlices('inventory'));
   };

@@ -84,7 +84,7 @@ export function useEntryEditor(entry: Entry): EntryEditor {
 
   function saveForm(): void {
     if (code !== entry.code || hasChanges('quantity', 'area', 'section')) {
-      void dispatch(commitEntryEdit(entry.id, changes));
+      void dispatch(commitEntryEdit(entry, changes));
     }
     if (addedItem) void dispatch(commitAddedItem(addedItem));
   }

@@ -27,7 +27,7 @@ export function EditEntryScreen({
   }
 
   function deleteEntry(): void {
-    void dispatch(commitEntryDeletion(entry.id));
+    void dispatch(commitEntryDeletion(entry));
     navigation.goBack();
   }
 
