@@ -29,10 +29,12 @@ import { moveReferences } from '@shelftally/data/reconciliation/sectionReference
 import {
   type Entry,
   type Location,
+  locationSchema,
   type SectionReference,
   sectionReferenceSchema,
 } from '@shelftally/data/schema';
 
+import { mergeSettings } from '@app/features/settings/slice';
 import { isEntry } from '@app/redux/persistence/rowPredicates';
 import type { SliceFormat } from '@app/redux/persistence/storageFormat';
 
@@ -42,6 +44,8 @@ import { migrateInventoryFields } from './migrations';
 const fieldsSchema = z.object({
   /** Stored with the entries, so that an open prompt survives a restart. */
   counting: countingStateSchema.default(INITIAL_COUNTING_STATE),
+  /** A copy of the settings' location that is committed with the entries. Null until it is first set. */
+  currentLocation: locationSchema.nullable().default(null),
   /** Incremented by every change to the entries or the added items. */
   revision: z.int().default(0),
   /** The revision that was last exported or sent in full. */
@@ -167,6 +171,7 @@ export const inventorySlice = createSlice({
 
     deleteAllEntries: state => ({
       ...initialState,
+      currentLocation: state.currentLocation,
       revision: state.revision + 1,
     }),
 
@@ -210,6 +215,12 @@ export const inventorySlice = createSlice({
     // A keyed price changes the count, so an earlier export is outdated.
     builder.addCase(upsertAddedItem, state => {
       state.revision += 1;
+    });
+    builder.addCase(mergeSettings, (state, { payload }) => {
+      const { currentArea: area, currentSection: section } = payload;
+      if (area !== undefined && section !== undefined) {
+        state.currentLocation = { area, section };
+      }
     });
   },
 });
