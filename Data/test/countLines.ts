@@ -2,10 +2,8 @@ import { INITIAL_COUNTING_STATE } from '../lib/counting/countingState';
 import { findResolvedScans } from '../lib/counting/findResolvedScans';
 import { getFeedbackLevel } from '../lib/counting/getFeedbackLevel';
 import { handleLine } from '../lib/counting/handleLine';
-import {
-  getCurrentLocation,
-  handleLocationName,
-} from '../lib/counting/handleLocation';
+import { getCurrentLocation } from '../lib/counting/handleLocation';
+import { handleLocationName } from '../lib/counting/handleLocationName';
 import { describeRejectionReason } from '../lib/counting/rejectedScan';
 import { englishLocalizer } from '../lib/i18n/englishLocalizer';
 import { DEFAULT_SETTINGS } from '../lib/schema';
@@ -18,7 +16,7 @@ export const PREVIOUS_ITEM_ON = { isPreviousItemOn: true };
 
 /**
  * Feeds inputs to the counting state machine and applies its outcomes. An
- * input is a scanned text, a `Line`, `{ field, text }` for a location name, a
+ * input is a scanned text, a `Line`, a `LocationInput`, a
  * function of the state and context, or a partial `CountingState` to merge.
  */
 export function countLines(inputs, options = {}) {
@@ -85,7 +83,7 @@ function handleInput(state, input, context) {
   }
   if (typeof input === 'function') return input(state, context);
   if ('field' in input) {
-    return handleLocationName(state, input.field, input.text, context);
+    return handleLocationName(state, input, context);
   }
   if ('origin' in input) return handleLine(state, input, context);
   return { state: { ...state, ...input }, outcomes: [] };

@@ -41,6 +41,8 @@ export const countingStateSchema = z.object({
   priceDepartmentNumber: z.int().nullable().default(null),
   /** A line rejected as keys joined to a scan. If it arrives again, it is a code. */
   suspectedText: z.string().nullable().default(null),
+  /** The latest codes that were counted after being `suspectedText`. They are not suspected again. */
+  confirmedCodes: z.array(z.string()).default([]),
   /** Set while "Is this a new count?" is open. `heldLine` runs after the answer. */
   newCountQuestion: z
     .object({ heldLine: lineSchema.nullable() })

@@ -1,25 +1,29 @@
 import { isNumeric } from '../codes/digits';
-import { hasValidCheckDigit, MIN_GTIN_LENGTH } from '../codes/gtin';
-import { getProductKey } from '../codes/matchKeys';
 import { removeAddOn } from '../codes/relatedCodes';
 import { hasExactCode } from '../item-master/masterIndex';
 import { isLocationTag } from '../locations/locationTag';
 import type { Pages } from '../pages';
 import type { Entry } from '../schema';
 import type { Catalog } from '../valuation/catalog';
-import { findProduct } from '../valuation/findProduct';
 import { hasScannedCode, isKeypadText } from './classifyLine';
 import {
+  isBarcode,
+  isDistinctive,
+  isKnown,
+  isLikeStoreSku,
+  sampleLastRows,
+} from './codePredicates';
+import {
   getKeySpeed,
-  getMeanInterval,
   getPauseTime,
   isLongBarcode,
   isScan,
-  MAX_SCANNER_INTERVAL_MS,
+  isTyped,
   MAX_STALL_MS,
   mayFollowPause,
   MIN_PAUSE_MS,
   MIN_SCAN_LENGTH,
+  sliceTimedText,
   type TimedText,
 } from './keyTiming';
 import type { Line } from './line';
@@ -39,12 +43,8 @@ interface Split {
 }
 
 const MAX_KEYED_LENGTH = 20;
-/** A shorter number is the suffix of many barcodes by chance. */
-const MIN_DISTINCTIVE_DIGIT_COUNT = 7;
 /** Two digits and an EAN-13. A longer number is more likely a store's own code. */
 const MAX_JOINED_NUMBER_LENGTH = 15;
-/** Bounds the number of check digits that one line computes. */
-const RECENT_PAGE_COUNT = 2;
 const COMMAND_KEYS = /[*+]\d|^(--|\+\+)$/;
 
 /**
@@ -107,18 +107,12 @@ function mayHidePause(split: Split, keyIntervals: number[]): boolean {
   );
 }
 
-/** True when `keys` can be the start of the scan, by their speed or by the check digit of `text`. */
-function mayBeOneScan(
-  { keys, code }: Split,
-  { text, keyIntervals }: TimedText,
-): boolean {
-  const intervals = keyIntervals.slice(0, keys.length);
-  const meanInterval = getMeanInterval({ text: keys, keyIntervals: intervals });
-  if (isBarcode(code) || (meanInterval ?? 0) > MAX_SCANNER_INTERVAL_MS) {
-    return false;
-  }
+/** True when `keys` can be the start of the scan, by their speed or by the check digit of `line.text`. */
+function mayBeOneScan({ keys, code }: Split, line: TimedText): boolean {
+  const timedKeys = sliceTimedText(line, 0, keys.length);
+  if (isBarcode(code) || isTyped(timedKeys)) return false;
   return (
-    isBarcode(text) || (meanInterval !== null && keys.length > MIN_SCAN_LENGTH)
+    isBarcode(line.text) || (keys.length > MIN_SCAN_LENGTH && isScan(timedKeys))
   );
 }
 
@@ -137,14 +131,14 @@ function isLikelierCode(
 
 function findSplitByText(
   line: TimedText,
-  { catalog, pages }: CountingContext,
+  context: CountingContext,
 ): Split | undefined {
   const { text, keyIntervals } = line;
-  const mayBeCode = isNumeric(text) || hasScannedCode(text);
+  const { catalog, pages } = context;
+  const mayEndInCode = /^[*+]?\d+$/.test(text) || hasScannedCode(text);
   const splits = listSplits(text).filter(
-    ({ code }) => mayBeCode || isLocationTag(code),
+    ({ code }) => mayEndInCode || isLocationTag(code),
   );
-  // A command is never looked up, because the first non-numeric code indexes the whole master.
   if (splits.length === 0) return undefined;
   if (hasExactCode(catalog, text) || isKnown(text, catalog)) return undefined;
 
@@ -158,9 +152,8 @@ function findSplitByText(
   };
   const split =
     splits.filter(isPlausible).find(({ code }) => isKnown(code, catalog)) ??
-    findSplitByFormat(splits, line, pages);
-  // An entry of `text` means that a second scan has confirmed it as a code.
-  return split && !hasEntryCode(pages, code => code === text)
+    findSplitByFormat(splits, line, context);
+  return split && !sampleLastRows(pages).some(({ code }) => code === text)
     ? split
     : undefined;
 }
@@ -172,33 +165,29 @@ function findSplitByText(
 function findSplitByFormat(
   splits: Split[],
   { text, keyIntervals }: TimedText,
-  pages: Pages<Entry>,
+  context: CountingContext,
 ): Split | undefined {
-  const candidates = splits.filter(hasScanFormat).reverse();
+  const candidates = splits
+    .filter(
+      split => hasScanFormat(split) || isLikeStoreSku(split.code, context),
+    )
+    .reverse();
   return (
     candidates.find(split => mayHidePause(split, keyIntervals)) ??
     candidates.find(
-      ({ code }) => isLongBarcode(code) && !hasUsualFormat(text, pages),
+      ({ code }) => isLongBarcode(code) && !hasUsualFormat(text, context.pages),
     )
   );
 }
 
 /** True for a barcode, and for a number as long as a store's own code in `pages`. */
 function hasUsualFormat(text: string, pages: Pages<Entry>): boolean {
-  const isSimilarCode = (code: string): boolean =>
+  const isSimilarCode = ({ code }: Entry): boolean =>
     code.length === text.length && isNumeric(code) && !isBarcode(code);
   return (
     isBarcode(text) ||
-    (isNumeric(text) &&
-      hasEntryCode(pages.slice(-RECENT_PAGE_COUNT), isSimilarCode))
+    (isNumeric(text) && sampleLastRows(pages).some(isSimilarCode))
   );
-}
-
-function hasEntryCode(
-  pages: Pages<Entry>,
-  isMatch: (code: string) => boolean,
-): boolean {
-  return pages.some(page => page.some(entry => isMatch(entry.code)));
 }
 
 /** True when `code` is a location tag, a barcode, or text that follows a command. */
@@ -226,22 +215,4 @@ function listSplits(text: string): Split[] {
     if (!/^(0+|\/)$/.test(keys)) splits.push({ keys, code: text.slice(index) });
   }
   return splits;
-}
-
-function isKnown(code: string, catalog: Catalog): boolean {
-  return findProduct(catalog, code).source !== 'unknown';
-}
-
-function isBarcode(code: string): boolean {
-  // `getProductKey` expands a UPC-E, whose check digit is that of its UPC-A.
-  return code.length === MIN_GTIN_LENGTH
-    ? hasValidCheckDigit(getProductKey(code))
-    : isLongBarcode(code);
-}
-
-function isDistinctive(code: string): boolean {
-  return (
-    !isKeypadText(code) ||
-    getProductKey(code).length >= MIN_DISTINCTIVE_DIGIT_COUNT
-  );
 }

@@ -1,6 +1,7 @@
 import { normalizeCode } from '../codes/normalizeCode';
 import { createMessage } from '../i18n/message';
 import { isMasterLoaded } from '../item-master/masterIndex';
+import { getNextSection } from '../locations/locationName';
 import type { Settings } from '../schema';
 import { findProduct } from '../valuation/findProduct';
 import {
@@ -14,6 +15,7 @@ import { isQuantityAllowed } from './quantity';
 import { rejectCode, rejectLine, rejectPendingInput } from './rejectLine';
 import {
   appendMessage,
+  appendWarning,
   chainTransitions,
   type CountingContext,
   openPrompt,
@@ -107,9 +109,18 @@ function validateCode(
   if (productSource !== 'priceLine' && !isLengthAllowed(code, settings)) {
     return rejectCode(state, code, { kind: 'lengthNotAllowed' });
   }
-  return productSource === 'unknown' && settings.validateMaster
+  if (productSource !== 'unknown') return acceptItem(state, item, settings);
+
+  const transition = settings.validateMaster
     ? openPrompt(state, { kind: 'confirmation', item })
     : acceptItem(state, item, settings);
+  // A store's own shelf tag arrives here when the Section field was not tapped first.
+  return code === getNextSection(settings.currentSection)
+    ? appendWarning(
+        transition,
+        createMessage('locations.isNextSection', { code }),
+      )
+    : transition;
 }
 
 /** True when a scan saves an entry of 1 without asking for its quantity. */

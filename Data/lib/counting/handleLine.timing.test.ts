@@ -1,5 +1,10 @@
-import { countLines, OATS } from '../../test/countLines';
-import { createItem } from '../../test/factories';
+import {
+  countLines,
+  createCount,
+  OATS,
+  submitInput,
+} from '../../test/countLines';
+import { createEntries, createEntry, createItem } from '../../test/factories';
 import {
   COALESCED_SCANNER,
   createTimedLine,
@@ -9,7 +14,11 @@ import {
 
 const UPC_A = '021078012795';
 const CASE_BARCODE = `24${UPC_A}`;
-const items = [createItem(), createItem({ code: '0000000004011' })];
+const items = [
+  createItem(),
+  createItem({ code: '0000000004011' }),
+  createItem({ code: 'SKU-1002A' }),
+];
 
 describe.each(Object.entries(TYPING_MODES))(
   'keys typed at %s',
@@ -51,8 +60,10 @@ describe.each([
     ['5', UPC_A],
     ['24', UPC_A],
     ['24', '4006381333931'],
-    ['*12', 'SKU-4471B'],
+    ['*12', 'AB-12'],
+    ['5', 'SKU-4471B'],
     ['5', '4011'],
+    ['*', '4011'],
   ])('rejects %s before %s and lists the code', (keys, code) => {
     expect(
       countLines([createLine(`${keys}|${code}`)], { items }),
@@ -117,6 +128,23 @@ describe('an unlisted code that ends in a valid UPC-A', () => {
       'success',
       'success',
     ]);
+  });
+
+  it('needs no second scan again after many other entries', () => {
+    const line = createTimedLine(CASE_BARCODE, COALESCED_SCANNER);
+    const count = countLines([line, line]);
+    count.entries = [...count.entries, ...createEntries(1000)];
+    expect(submitInput(count, line)).toMatchObject([{ kind: 'addEntry' }]);
+  });
+
+  it('is handled without reading the older entries', () => {
+    const getCode = jest.fn();
+    const oldEntry = Object.defineProperty(createEntry(), 'code', {
+      get: getCode,
+    });
+    const entries = [oldEntry, ...createEntries(1000)];
+    submitInput(createCount({ entries }), `5${UPC_A}`);
+    expect(getCode).not.toHaveBeenCalled();
   });
 
   it('needs no second scan after a code of the same format', () => {

@@ -1,4 +1,5 @@
 import { cleanText } from '../codes/cleanText';
+import { unwrapLocationTag } from '../locations/locationTag';
 import { type CountingState, INITIAL_COUNTING_STATE } from './countingState';
 import { COMMANDS } from './handleCommand';
 import type { Line } from './line';
@@ -76,7 +77,7 @@ function runHeldLine(
 }
 
 function cleanLine(line: Line): Line {
-  const text = cleanText(line.text).replace(
+  const text = unwrapLocationTag(cleanText(line.text)).replace(
     SMART_DASH,
     COMMANDS.removeNewestEntry,
   );

@@ -104,9 +104,31 @@ describe('an item code in the Section field', () => {
   );
 });
 
+it("warns when the next section's own shelf tag is scanned as an item", () => {
+  expect(countLines(['0105'], { currentSection: '0104' })).toMatchObject({
+    feedbackLevels: ['attention'],
+    messages: [
+      '0105 was taken as an item, but is also the name of the next section',
+    ],
+  });
+});
+
+it('does not warn about a listed code that is also the next section', () => {
+  const options = {
+    currentSection: '4010',
+    items: [createItem({ code: '4011' })],
+  };
+  expect(countLines(['4011'], options).feedbackLevels).toEqual(['success']);
+});
+
 describe('a location tag', () => {
   it.each([
     ['keyed', '/2/205'],
+    ["scanned with the scanner's prefix", ']C0/2/205'],
+    [
+      'scanned into Area with that prefix',
+      { field: 'area', text: ']C0/2/205' },
+    ],
     ['scanned into Area', { field: 'area', text: '/2/205' }],
     ['scanned into Section', { field: 'section', text: '/2/205' }],
   ])('sets the first area and section when it is %s', (_title, input) => {

@@ -1,7 +1,4 @@
-import { cleanText } from '../codes/cleanText';
 import { createMessage } from '../i18n/message';
-import { findListedItem } from '../item-master/findMasterItem';
-import { hasExactCode } from '../item-master/masterIndex';
 import { findLocationGroups } from '../locations/groupByLocation';
 import { formatLocation, getLocationKey } from '../locations/locationKey';
 import {
@@ -9,11 +6,10 @@ import {
   getNextSection,
   isScannedProduct,
   LOCATION_FIELDS,
-  type LocationField,
   resolveLocation,
   validateLocationName,
 } from '../locations/locationName';
-import { isLocationTag, parseLocationTag } from '../locations/locationTag';
+import { parseLocationTag } from '../locations/locationTag';
 import {
   findCountedWarning,
   findPlanWarning,
@@ -33,10 +29,6 @@ import {
   type Transition,
 } from './transition';
 
-/** Sections are often numbered like short item codes, such as 205 or 4011. */
-const MIN_AMBIGUOUS_CODE_LENGTH = 4;
-const MIN_CERTAIN_CODE_LENGTH = 6;
-
 export function getCurrentLocation(settings: Settings): Location {
   return { area: settings.currentArea, section: settings.currentSection };
 }
@@ -46,46 +38,6 @@ export function hasCurrentLocation({
   currentSection,
 }: Settings): boolean {
   return currentArea !== '' && currentSection !== '';
-}
-
-/** Handles the text submitted in the Area or Section field, which may be empty. */
-export function handleLocationName(
-  state: CountingState,
-  field: LocationField,
-  text: string,
-  context: CountingContext,
-): Transition {
-  const name = cleanText(text);
-  if (isLocationTag(name)) return handleLocationTag(state, name, context);
-
-  // A master can pad 4011 with zeros, but a section 0104 is not its item 104.
-  const isItemCode =
-    hasExactCode(context.catalog, name) ||
-    (/^[1-9]\d*$/.test(name) &&
-      findListedItem(context.catalog, name) !== undefined);
-  if (
-    isScannedProduct(name) ||
-    (isItemCode && name.length >= MIN_CERTAIN_CODE_LENGTH)
-  ) {
-    return rejectMisplacedScan(
-      state,
-      name,
-      { kind: 'productInLocationField', field },
-      context,
-    );
-  }
-  const error = name === '' ? null : validateLocationName(field, name);
-  if (error) return rejectInput(state, error);
-
-  const transition = changeLocation(state, { [field]: name }, context);
-  if (isItemCode && name.length >= MIN_AMBIGUOUS_CODE_LENGTH) {
-    transition.outcomes.push(
-      ...createWarningOutcomes(
-        createMessage(`locations.${field}.isItemCode`, { name }),
-      ),
-    );
-  }
-  return transition;
 }
 
 /** Handles `/2/205`, keyed or scanned, and any other line that starts with a slash. */
@@ -126,7 +78,7 @@ export function advanceSection(
     : changeLocation(state, { section }, context);
 }
 
-function changeLocation(
+export function changeLocation(
   state: CountingState,
   changes: Partial<Location>,
   context: CountingContext,

@@ -18,6 +18,9 @@ import {
   type Transition,
 } from './transition';
 
+/** Every scan stores the counting state, so its size is bounded. */
+const MAX_CONFIRMED_CODE_COUNT = 100;
+
 export function getQuantityRules({
   settings,
   groupingSeparator,
@@ -41,6 +44,12 @@ export function acceptEntry(
       automaticEntryCount,
       removedEntries: [],
       suspectedText: null,
+      confirmedCodes:
+        item.code === state.suspectedText
+          ? [...state.confirmedCodes, item.code].slice(
+              -MAX_CONFIRMED_CODE_COUNT,
+            )
+          : state.confirmedCodes,
     },
     outcomes: [{ kind: 'addEntry', item, quantity }],
   };
@@ -53,8 +62,7 @@ export function findAmendableEntry(
 ): Entry | undefined {
   const [entry] = takeLastRows(pages, 1);
   if (!entry || amendableEntryCount === 0) return undefined;
-  // `amendableEntryCount` is stale after a damaged page is skipped, or when the
-  // app stopped between storing a new location and storing the counting state.
+  // `amendableEntryCount` is stale after a damaged page is skipped.
   const isLastItem = !lastItem || lastItem.code === entry.code;
   const isAtCurrentLocation =
     getLocationKey(entry) === getLocationKey(getCurrentLocation(settings));

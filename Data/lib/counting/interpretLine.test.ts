@@ -1,5 +1,6 @@
 import { countLines, OATS, RICE } from '../../test/countLines';
 import { createItem } from '../../test/factories';
+import { createTimedLine, SCANNER } from './test/createTimedLine';
 
 const items = ['240', '16', '1234.50'].map(code => createItem({ code }));
 
@@ -109,7 +110,8 @@ it.each([
 it.each([
   ['scanned', [300, 10, 10, 10], 'attention'],
   ['typed fast', [300, 50, 50, 50], 'success'],
-  ['typed on a busy device', [600, 0, 0, 2], 'success'],
+  ['scanned on a busy device', [600, 0, 0, 10], 'attention'],
+  ['typed fast on a busy device', [600, 0, 0, 50], 'success'],
 ])(
   'answers an unlisted 123 at the quantity prompt, %s (%j), with the %s sound',
   (_title, keyIntervals, expectedLevel) => {
@@ -129,3 +131,13 @@ it.each([
     state: { prompt: { kind } },
   });
 });
+
+it.each(['120-15', '1234.50'])(
+  'questions the unlisted %s when it is scanned at the quantity prompt',
+  code => {
+    const options = { defaultQtyOne: false, allowDecimalQuantities: true };
+    expect(
+      countLines([OATS, createTimedLine(code, SCANNER)], options).state.prompt,
+    ).toMatchObject({ kind: 'quantityOrCode' });
+  },
+);

@@ -94,12 +94,7 @@ function interpretExpectedQuantity(
     return text.length >= MIN_LIKELY_CODE_LENGTH ? 'code' : 'quantityOrCode';
   }
   if (shape === 'expression' || shape === 'shortNumber') return 'quantity';
-  // A busy device can deliver typed digits in one event, and their Enter at once.
-  const isEachKeyTimed = keyIntervals.slice(1).every(interval => interval > 0);
-  const isScanned =
-    shape === 'longNumber' &&
-    (text.length >= MIN_LIKELY_CODE_LENGTH || isEachKeyTimed) &&
-    isScan({ text, keyIntervals });
+  const isScanned = isScan({ text, keyIntervals });
   const isListed =
     shape === 'longNumber'
       ? findMasterItem(catalog, text)

@@ -51,6 +51,23 @@ export function isScan(timedText: TimedText): boolean {
   );
 }
 
+/** True when the measured keys are slower than a scan of any length. */
+export function isTyped(timedText: TimedText): boolean {
+  return (getMeanInterval(timedText) ?? 0) > MAX_SCANNER_INTERVAL_MS;
+}
+
+/** Without `endIndex`, the result includes the interval before the Enter. */
+export function sliceTimedText(
+  { text, keyIntervals }: TimedText,
+  startIndex: number,
+  endIndex?: number,
+): TimedText {
+  return {
+    text: text.slice(startIndex, endIndex),
+    keyIntervals: keyIntervals.slice(startIndex, endIndex),
+  };
+}
+
 /** True for a valid UPC-A, EAN-13 or GTIN-14. */
 export function isLongBarcode(code: string): boolean {
   return (

@@ -13,4 +13,6 @@ export const lineSchema = z.object({
 export interface Line extends z.infer<typeof lineSchema> {
   /** See `TimedText`. Undefined for a line that did not come from the scan field. */
   keyIntervals?: number[];
+  /** The milliseconds from the scan field's focus event to the first key. */
+  focusIntervalMs?: number;
 }

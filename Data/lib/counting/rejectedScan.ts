@@ -16,6 +16,7 @@ const reasonSchema = z.discriminatedUnion('kind', [
       'lengthNotAllowed',
       'missingEnter',
       'newCountUnanswered',
+      'noEnterSuffix',
       'noLastItem',
       'noLocation',
       'noPriceDepartment',

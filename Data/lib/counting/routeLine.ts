@@ -13,6 +13,7 @@ import { COMMANDS, handleCommand } from './handleCommand';
 import { hasCurrentLocation } from './handleLocation';
 import { handlePriceLine } from './handlePrice';
 import { handleQuantity, setNewestQuantity } from './handleQuantity';
+import { isTruncatedScan, listUnterminatedScans } from './incompleteScans';
 import { interpretLine } from './interpretLine';
 import { hasJoinedPriceLine } from './keyedPrice';
 import type { Line } from './line';
@@ -47,6 +48,7 @@ export function routeLine(
   if (origin === 'itemMaster') return handleCode(state, line, context);
 
   const transition =
+    handleIncompleteScan(state, line, context) ??
     handleMisplacedScan(state, line, context) ??
     handleJoinedPriceLine(state, text, context) ??
     handleCommand(state, text, context);
@@ -60,6 +62,36 @@ export function routeLine(
     default:
       return handleValue(state, line, context);
   }
+}
+
+/** Returns null unless the line has a scan that lacks its first keys or its Enter. */
+function handleIncompleteScan(
+  state: CountingState,
+  line: Line,
+  context: CountingContext,
+): Transition | null {
+  if (isTruncatedScan(line, context.catalog)) {
+    return rejectMisplacedScan(
+      state,
+      line.text,
+      { kind: 'interrupted' },
+      context,
+    );
+  }
+  const codes = listUnterminatedScans(line, context.catalog);
+  if (codes.length === 0) return null;
+  return codes.reduce<Transition>(
+    (transition, code) =>
+      chainTransitions(transition, nextState =>
+        rejectMisplacedScan(
+          nextState,
+          code,
+          { kind: 'noEnterSuffix' },
+          context,
+        ),
+      ),
+    { state, outcomes: [] },
+  );
 }
 
 /** Returns null unless the line is a scan in the Quantity field, or one that follows keys. */
@@ -79,7 +111,9 @@ function handleMisplacedScan(
 
   const scan = findScanAfterKeys(line, context);
   // A repeat of `suspectedText` without a pause confirms it as a code.
-  if (scan && (scan.isAfterPause || text !== state.suspectedText)) {
+  const isConfirmed =
+    text === state.suspectedText || state.confirmedCodes.includes(text);
+  if (scan && (scan.isAfterPause || !isConfirmed)) {
     return rejectScanAfterKeys(state, text, scan.code);
   }
   return hasScannedCode(text) &&

@@ -82,3 +82,10 @@ export function rejectScan(
 export function createWarningOutcomes(message: Message): Outcome[] {
   return [{ kind: 'showMessage', message }, { kind: 'requestAttention' }];
 }
+
+export function appendWarning(
+  { state, outcomes }: Transition,
+  message: Message,
+): Transition {
+  return { state, outcomes: [...outcomes, ...createWarningOutcomes(message)] };
+}

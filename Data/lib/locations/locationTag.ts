@@ -1,3 +1,4 @@
+import { unwrapCode } from '../codes/matchKeys';
 import type { Location } from '../schema';
 
 // A name has no operator, which would start the next line after a missing Enter.
@@ -11,4 +12,10 @@ export function parseLocationTag(text: string): Location | null {
 
 export function isLocationTag(text: string): boolean {
   return LOCATION_TAG.test(text);
+}
+
+/** Removes a scanner's prefix, such as `]C0`, from a location tag. Other text is unchanged. */
+export function unwrapLocationTag(text: string): string {
+  const bareText = unwrapCode(text);
+  return isLocationTag(bareText) ? bareText : text;
 }

@@ -149,6 +149,23 @@ describe('a scan', () => {
     await scanIntoField('Quantity', '4011');
     expect(calls).toEqual([['submit', '4011']]);
   });
+
+  it.each([
+    ['follows the text', ['01044', '010440', '01044011'], '4011'],
+    ['replaces a text that starts like it', ['0', '01', '0105'], '0105'],
+  ])(
+    'is reported with acceptsScans when it %s',
+    async (_title, nativeTexts, expectedText) => {
+      const onSubmit = jest.fn();
+      const { field } = await renderField('0104', {
+        acceptsScans: true,
+        onSubmit,
+      });
+      await sendNativeTexts(field, nativeTexts, 10);
+      await pressEnter(field, 10);
+      expect(onSubmit).toHaveBeenCalledWith(nativeTexts.at(-1), expectedText);
+    },
+  );
 });
 
 describe('typed text', () => {

@@ -46,8 +46,9 @@ export interface TextFieldProps extends Pick<
   /**
    * Called on Enter; the default blurs the field. `text` can be newer than
    * `value`, because a scanner's last keys and its Enter can precede one render.
+   * With `acceptsScans`, `scannedText` is the part of `text` that was scanned.
    */
-  onSubmit?: (text: string) => void;
+  onSubmit?: (text: string, scannedText?: string) => void;
   /** Called when the in-app keypad is hidden; the default blurs the field. */
   onKeypadClose?: () => void;
   /** `text` can be newer than `value`, as in `onSubmit`. */
@@ -98,8 +99,8 @@ export function TextField({
     inputRef.current?.blur();
   }
 
-  function submitText(): void {
-    if (onSubmit) onSubmit(getText());
+  function submitText(scannedText?: string): void {
+    if (onSubmit) onSubmit(getText(), scannedText);
     else blurInput();
   }
 

@@ -64,6 +64,16 @@ export function findScan(
   return null;
 }
 
+/** Returns all of `text` when `scan` replaced a selection, since a diff omits the keys that the two share. */
+export function getScannedText(
+  { previousText, insertedText }: TextEdit,
+  text: string,
+): string {
+  return text.length < previousText.length + insertedText.length
+    ? text
+    : insertedText;
+}
+
 function listKeyIntervals(edits: readonly TextEdit[]): number[] {
   return edits.flatMap(({ insertedText, timestamp }, editIndex) => {
     const interval = timestamp - (edits[editIndex - 1]?.timestamp ?? timestamp);

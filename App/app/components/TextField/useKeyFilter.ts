@@ -13,6 +13,7 @@ import { diffText } from './diffText';
 import {
   appendEdit,
   findScan,
+  getScannedText,
   type LineTerminator,
   type TextEdit,
 } from './scanDetection';
@@ -28,7 +29,7 @@ interface TimedEvent {
 interface Options {
   acceptsScans: boolean;
   onScan: ((text: string) => void) | undefined;
-  onSubmit: () => void;
+  onSubmit: (scannedText?: string) => void;
 }
 
 interface KeyFilter {
@@ -93,11 +94,12 @@ export function useKeyFilter(
     const edits = editsRef.current.splice(0);
     const text = fieldText.getText();
     const isPairing = hasPairingText(text);
-    const scan =
+    const scan = event && findScan(edits, { kind, timestamp: event.timeStamp });
+    if (
+      scan &&
       (!acceptsScans || isPairing) &&
-      event &&
-      findScan(edits, { kind, timestamp: event.timeStamp });
-    if (scan && !hasPairingText(scan.previousText)) {
+      !hasPairingText(scan.previousText)
+    ) {
       fieldText.changeText(scan.previousText);
       if (scan.wasTextSelected && kind !== 'blur') fieldText.selectText();
       if (!consumePairingCode(scan.insertedText)) {
@@ -108,7 +110,7 @@ export function useKeyFilter(
       fieldText.changeText(removePairingText(text));
       consumePairingCode(extractPairingText(text));
     } else if (kind !== 'blur') {
-      onSubmit();
+      onSubmit(scan ? getScannedText(scan, text) : undefined);
     }
   }
 

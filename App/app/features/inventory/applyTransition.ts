@@ -42,7 +42,6 @@ export function applyTransition(
 ): AppThunk<Promise<void>> {
   return (dispatch, getState, { services }) => {
     const rootState = getState();
-    const location = selectCurrentLocation(rootState);
     const membership = selectMembership(rootState);
     // An automatic upload is a full export, but does not end the count while the combiner has the visit open.
     const isVisitOngoing =
@@ -68,6 +67,7 @@ export function applyTransition(
       dispatch(setCountingState(state));
     }
     for (const outcome of outcomes) {
+      const location = selectCurrentLocation(getState());
       const action = createOutcomeAction(outcome, location, state);
       if (action) dispatch(action);
       if (outcome.kind === 'addEntry') {

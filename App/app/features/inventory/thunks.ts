@@ -4,7 +4,7 @@ import {
   handleLine,
   startNewCount,
 } from '@shelftally/data/counting/handleLine';
-import { handleLocationName } from '@shelftally/data/counting/handleLocation';
+import { handleLocationName } from '@shelftally/data/counting/handleLocationName';
 import type { Line } from '@shelftally/data/counting/line';
 import {
   rejectScanAsQuantity,
@@ -97,21 +97,26 @@ export function rejectQuantityFieldScan(text: string): AppThunk<Promise<void>> {
 export function submitLocationName(
   field: LocationField,
   text: string,
+  scannedText?: string,
 ): AppThunk<Promise<void>> {
   return applyTransition((state, context) =>
-    handleLocationName(state, field, text, context),
+    handleLocationName(state, { field, text, scannedText }, context),
   );
 }
 
 /** Submits the Area field. `notArea` means that `text` was rejected, or was a location tag. */
 export function submitArea(
   text: string,
+  scannedText?: string,
 ): AppThunk<'changed' | 'unchanged' | 'notArea'> {
   return (dispatch, getState) => {
     const previousArea = selectCurrentLocation(getState()).area;
-    void dispatch(submitLocationName('area', text));
+    void dispatch(submitLocationName('area', text, scannedText));
     const { area } = selectCurrentLocation(getState());
-    if (!isSameName(area, cleanText(text))) return 'notArea';
+    const typedText = text.replace(scannedText ?? '', '');
+    if (![text, typedText].some(name => isSameName(area, cleanText(name)))) {
+      return 'notArea';
+    }
     return isSameName(area, previousArea) ? 'unchanged' : 'changed';
   };
 }

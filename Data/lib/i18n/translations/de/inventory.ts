@@ -107,6 +107,8 @@ export default {
     missingEnter:
       'Vor dem Scan wurde eine Taste ohne Enter gedrückt. Scannen Sie erneut.',
     newCountUnanswered: 'Zuerst „Neue Zählung?“ beantworten',
+    noEnterSuffix:
+      'Der Scanner hat nach dem Code kein Enter gesendet. Siehe „Scannertest“ unter „Optionen“.',
     noLastItem: 'Kein voriger Artikel. Scannen Sie ihn zuerst.',
     noLocation: 'Zuerst Bereich und Abschnitt eingeben',
     noPriceDepartment:

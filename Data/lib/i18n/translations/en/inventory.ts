@@ -103,6 +103,8 @@ export default {
     missingEnter:
       'A key was pressed without Enter before the scan. Scan it again.',
     newCountUnanswered: 'First answer whether this is a new count',
+    noEnterSuffix:
+      'The scanner sent no Enter after the code. See Scanner test in Settings.',
     noLastItem: 'No previous item. Scan the item first.',
     noLocation: 'Set an area and section first',
     noPriceDepartment: 'To count by price, first key the department, as in //5',

@@ -107,6 +107,8 @@ export default {
     missingEnter:
       'Se pulsó una tecla sin Enter antes de la lectura. Escanee otra vez.',
     newCountUnanswered: 'Primero responda si es un conteo nuevo',
+    noEnterSuffix:
+      'El lector no envió Enter tras el código. Vea “Prueba del lector” en Ajustes.',
     noLastItem: 'No hay artículo anterior. Primero escanee el artículo.',
     noLocation: 'Primero indique una zona y una sección',
     noPriceDepartment:

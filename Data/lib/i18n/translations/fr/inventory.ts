@@ -107,6 +107,8 @@ export default {
     missingEnter:
       'Une touche a été tapée sans Entrée avant le scan. Scannez à nouveau.',
     newCountUnanswered: 'Indiquez d’abord s’il s’agit d’un nouveau comptage',
+    noEnterSuffix:
+      'Le lecteur n’a pas envoyé Entrée après le code. Voir «\u00a0Test du lecteur\u00a0» dans Réglages.',
     noLastItem: 'Aucun article précédent. Scannez d’abord l’article.',
     noLocation: 'Indiquez d’abord une zone et une section',
     noPriceDepartment:

@@ -98,6 +98,8 @@ export default {
     missingEnter:
       'キー入力のあと、Enterを押さずにスキャンしました。もう一度スキャンしてください。',
     newCountUnanswered: '先に、新しい棚卸かどうかを選んでください',
+    noEnterSuffix:
+      'コードのあとにEnterが送られませんでした。「設定」の「スキャナーテスト」で確認してください。',
     noLastItem: '直前の商品がありません。先に商品をスキャンしてください。',
     noLocation: '先にエリアと棚番を入力してください',
     noPriceDepartment:

@@ -107,6 +107,8 @@ export default {
     missingEnter:
       'Uma tecla foi pressionada sem Enter antes da leitura. Leia de novo.',
     newCountUnanswered: 'Primeiro responda se é uma nova contagem',
+    noEnterSuffix:
+      'O leitor não enviou Enter após o código. Veja “Teste do leitor” em Ajustes.',
     noLastItem: 'Não há item anterior. Primeiro leia o item.',
     noLocation: 'Primeiro informe a área e a seção',
     noPriceDepartment:
