@@ -52,7 +52,7 @@ const fieldsSchema = z.object({
   exportedRevision: z.int().nullable().default(null),
   /** When `exportedRevision` was first exported or sent in full. */
   fullExportTime: z.int().nullable().default(null),
-  /** The latest `exportedAt` of any file or upload of this count. */
+  /** The latest `exportedAt` of any file or upload. It outlasts a deletion, since it orders the device's counts. */
   lastExportedAt: z.int().nullable().default(null),
   /** The combiner's visit that last received this count. */
   visitId: z.string().nullable().default(null),
@@ -172,6 +172,7 @@ export const inventorySlice = createSlice({
     deleteAllEntries: state => ({
       ...initialState,
       currentLocation: state.currentLocation,
+      lastExportedAt: state.lastExportedAt,
       revision: state.revision + 1,
     }),
 
