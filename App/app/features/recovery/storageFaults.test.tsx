@@ -19,6 +19,7 @@ import {
   advanceTime,
   openTab,
   pressButton,
+  scanOnScreen,
   sendLines,
 } from '../../../test/screenHelpers';
 import { listEntries } from '../../../test/storeHelpers';
@@ -174,6 +175,14 @@ it('waits for a slow read, however long it takes', async () => {
   expect(screen.getByText('Opening your count…')).toBeOnTheScreen();
   await advanceTime(1000);
   expect(queryRunningTotal(203)).toBeOnTheScreen();
+});
+
+it('plays the error tone for a scan while the store opens', async () => {
+  const services = createFakeServices();
+  services.deviceInfoProvider.getDeviceId = () => new Promise(() => {});
+  await launchApp(services);
+  await scanOnScreen(CODE);
+  expect(listFeedbackLevels(services)).toEqual(['error']);
 });
 
 describe('a full disk', () => {

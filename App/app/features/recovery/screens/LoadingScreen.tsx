@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@app/components';
+import { AppText, ScreenFrame } from '@app/components';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useThemeColors } from '@app/theme/colors';
 
@@ -9,13 +9,15 @@ export function LoadingScreen(): ReactElement {
   const { t } = useLocalizer();
   const colors = useThemeColors();
   return (
-    <View style={[styles.screen, { backgroundColor: colors.page }]}>
-      <ActivityIndicator color={colors.secondaryText} />
-      <AppText color="secondaryText">{t('recovery.loading')}</AppText>
-    </View>
+    <ScreenFrame hasList header={null}>
+      <View style={styles.content}>
+        <ActivityIndicator color={colors.secondaryText} />
+        <AppText color="secondaryText">{t('recovery.loading')}</AppText>
+      </View>
+    </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 12 },
+  content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 12 },
 });
