@@ -2,16 +2,17 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { buildPage } from '../buildPage';
+import { buildServer } from '../buildServer';
 import { runCommand } from '../commandLine';
 import { createStartCommand } from '../server/createStartCommand';
 
-function buildTemporaryPage(): Promise<string> {
-  const pageDirectory = mkdtempSync(path.join(tmpdir(), 'shelftally-page-'));
+async function buildTemporaryServer(): Promise<string> {
+  const buildDirectory = mkdtempSync(path.join(tmpdir(), 'shelftally-server-'));
   process.once('exit', () =>
-    rmSync(pageDirectory, { recursive: true, force: true }),
+    rmSync(buildDirectory, { recursive: true, force: true }),
   );
-  return buildPage(pageDirectory);
+  await buildServer(buildDirectory);
+  return buildDirectory;
 }
 
-runCommand(createStartCommand(buildTemporaryPage));
+runCommand(createStartCommand(buildTemporaryServer));

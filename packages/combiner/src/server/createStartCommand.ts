@@ -10,7 +10,7 @@ import { InputError } from '@shelftally/data/InputError';
 
 import { resolveArgumentPath } from '../commandLine';
 import { createCurrencyOption } from '../currencyOption';
-import { startCombiner } from './startCombiner';
+import { startCombinerWorker } from './startCombinerWorker';
 import { ALL_INTERFACES, type UploadAddress } from './uploadAddress';
 
 const DEFAULT_PAGE_PORT = 8451;
@@ -28,7 +28,7 @@ interface StartOptions {
 }
 
 export function createStartCommand(
-  getPageDirectory: () => Promise<string>,
+  getBuildDirectory: () => Promise<string>,
 ): Command {
   return new Command('start-combiner')
     .description(t('startCommand.description'))
@@ -66,14 +66,13 @@ export function createStartCommand(
         if (directory && command.getOptionValueSource('counts') === 'cli') {
           throw new InputError(createMessage('startCommand.twoDirectories'));
         }
-        const combiner = await startCombiner({
+        const combiner = await startCombinerWorker(await getBuildDirectory(), {
           directory: directory ?? options.counts,
           isParentDirectory: directory === undefined,
           currency: options.currency,
           uploadHost: options.host,
           uploadPort: options.port,
           pagePort: options.pagePort,
-          pageDirectory: await getPageDirectory(),
         });
         for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
           process.once(signal, () => void combiner.stop());

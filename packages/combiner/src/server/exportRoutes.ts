@@ -1,5 +1,4 @@
 import path from 'node:path';
-import { Readable } from 'node:stream';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { z } from 'zod';
 
@@ -25,7 +24,7 @@ import {
 import type { CountStore } from '../storage/CountStore';
 import { addPosRoutes } from './posRoutes';
 import { addReportRoutes } from './reportRoutes';
-import { runInBatches } from './runInBatches';
+import { runInBatches, streamChunks } from './runInBatches';
 
 const exportParamsSchema = z.object({
   format: z.enum(COMBINED_FORMATS),
@@ -44,7 +43,7 @@ export function addExportRoutes(
     );
     return setFileName(reply, mode, format)
       .type(`${MIME_TYPES[format]}; charset=utf-8`)
-      .send(Readable.from(chunks));
+      .send(streamChunks(chunks));
   });
 
   server.get('/api/exports/workbook', async (request, reply) => {
@@ -59,7 +58,7 @@ export function addExportRoutes(
     const chunks = await runInBatches(formatWorkbook(source, localizer));
     return setFileName(reply, 'workbook', 'xlsx')
       .type(MIME_TYPES.xlsx)
-      .send(Readable.from(chunks));
+      .send(streamChunks(chunks));
   });
 
   addReportRoutes(server, store);

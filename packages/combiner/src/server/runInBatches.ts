@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 
 import type { BatchJob } from '@shelftally/data/batchJob';
@@ -18,4 +19,9 @@ export async function runInBatches<Result>(
     step = job.next();
   }
   return step.value;
+}
+
+/** A loopback socket accepts each write at once, so `Readable.from(chunks)` would block the servers. */
+export function streamChunks(chunks: (string | Uint8Array)[]): Readable {
+  return Readable.from(chunks).map(chunk => setImmediate(chunk));
 }

@@ -6,7 +6,6 @@ import type { Message } from '@shelftally/data/i18n/message';
 
 import { guessCurrency } from '../visit/visitCurrency';
 import { createPageServer } from './createPageServer';
-import { limitHeapGrowth } from './limitHeapGrowth';
 import { listenOnPort } from './listenOnPort';
 import type { UploadAddress } from './uploadAddress';
 import { VisitHost } from './VisitHost';
@@ -24,7 +23,7 @@ export interface CombinerOptions {
   /** For either port, 0 selects a free one. */
   uploadPort: number;
   pagePort: number;
-  /** The output of `buildPage`. */
+  /** The built page. */
   pageDirectory: string;
 }
 
@@ -48,7 +47,6 @@ export async function startCombiner(
     options.currency ?? guessCurrency(),
   );
   if (!options.isParentDirectory) await host.openVisit(directory);
-  limitHeapGrowth();
 
   const pageServer = createPageServer(host, options.pageDirectory);
   try {

@@ -49,11 +49,10 @@ export async function openDirectory(
     counts: indexes,
     ...storedManifest
   } = file ?? { ...createManifest(), formatVersion: undefined, counts: [] };
-  const storedCounts: DeviceCount[] = [];
-  for (const index of indexes) {
-    const count = await readCount(directory, index, reader);
-    if (count) storedCounts.push(count);
-  }
+  // The thread pool reads, hashes and inflates files while this thread parses others.
+  const storedCounts = (
+    await Promise.all(indexes.map(index => readCount(directory, index, reader)))
+  ).filter(count => count !== undefined);
 
   const indexedNames = new Set(
     indexes.flatMap(index => index.headers.map(header => header.fileName)),

@@ -1,0 +1,40 @@
+import path from 'node:path';
+import { build } from 'esbuild';
+
+/** Builds what `startCombinerWorker` reads: the worker's bundle and the page. */
+export async function buildServer(outputDirectory: string): Promise<void> {
+  await Promise.all([
+    buildBundles(outputDirectory, {
+      combinerWorker: require.resolve('./server/combinerWorker'),
+    }),
+    buildPage(path.join(outputDirectory, 'page')),
+  ]);
+}
+
+/** Writes `NAME.cjs` for each name in `entryPoints`. */
+export async function buildBundles(
+  outputDirectory: string,
+  entryPoints: Record<string, string>,
+): Promise<void> {
+  await build({
+    entryPoints,
+    outdir: outputDirectory,
+    // The extension overrides the "type" of any package.json above the copy.
+    outExtension: { '.js': '.cjs' },
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    define: { 'process.env.NODE_ENV': '"production"' },
+  });
+}
+
+async function buildPage(outputDirectory: string): Promise<void> {
+  const vite = await import('vite');
+  await vite.build({
+    configFile: false,
+    root: path.join(__dirname, 'page'),
+    logLevel: 'error',
+    // The content security policy allows no data: URL.
+    build: { outDir: outputDirectory, assetsInlineLimit: 0 },
+  });
+}
