@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { Portal } from 'react-native-paper';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -9,6 +8,7 @@ import {
 import {
   BottomBarProvider,
   DoubleTapGuard,
+  ScanCaptureHost,
   StrayScanContext,
 } from './components';
 import { rejectStrayScan } from './features/inventory/thunks';
@@ -26,9 +26,9 @@ import { ServicesContext, useServices } from './services/ServicesContext';
 import { ThemeProvider } from './theme/ThemeProvider';
 
 export function App({ services }: { services: Services }): ReactElement {
-  // The scan field's input renders in Portal.Host. Each ancestor of the host adds to the cost of every key.
+  // Each ancestor of ScanCaptureHost adds to the cost of every key.
   return (
-    <Portal.Host>
+    <ScanCaptureHost>
       <ServicesContext value={services}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <LanguageProvider>
@@ -51,7 +51,7 @@ export function App({ services }: { services: Services }): ReactElement {
           </LanguageProvider>
         </SafeAreaProvider>
       </ServicesContext>
-    </Portal.Host>
+    </ScanCaptureHost>
   );
 }
 

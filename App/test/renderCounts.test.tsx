@@ -61,9 +61,7 @@ it("renders no text or view for a scanner's keys", async () => {
 
 it('keeps the scan input, which renders at every key, next to the root view', async () => {
   await renderApp();
-  expect(screen.getByLabelText('Scan field').parent.parent).toBe(
-    screen.container,
-  );
+  expect(screen.getByLabelText('Scan field').parent).toBe(screen.container);
 });
 
 it('renders the texts of only the panel, the totals and the new row for a scan', async () => {

@@ -27,6 +27,7 @@ export { RowChevron } from './Row/RowChevron';
 export { RowDivider } from './RowDivider/RowDivider';
 export { GroupHeader } from './RowGroup/GroupHeader';
 export { RowGroup } from './RowGroup/RowGroup';
+export { ScanCaptureHost } from './ScanField/ScanCaptureHost';
 export { ScanField } from './ScanField/ScanField';
 export { useDisplayedLine } from './ScanField/useDisplayedLine';
 export { type ScanInput, useScanInput } from './ScanField/useScanInput';

@@ -1,10 +1,10 @@
-import { type ReactElement, useState } from 'react';
-import { Portal } from 'react-native-paper';
+import { useId, useState } from 'react';
 
-import { LocalizerContext, useLocalizer } from '@app/i18n/LocalizerContext';
+import { useLocalizer } from '@app/i18n/LocalizerContext';
 
 import { useFocusClaim } from '../ScanRouter/useFocusClaim';
 import { ScanCapture, type ScanCaptureProps } from './ScanCapture';
+import { useScanCaptureHost } from './ScanCaptureHost';
 
 /**
  * A screen's `ScanCapture`, rendered at the root of the app. `TextInput` sets
@@ -17,28 +17,27 @@ export function RootScanCapture({
   onFocus,
   onBlur,
   ...captureProps
-}: ScanCaptureProps): ReactElement {
-  const localizer = useLocalizer();
+}: Omit<ScanCaptureProps, 'label'>): null {
+  const { t } = useLocalizer();
   // True at first, because of `autoFocus`.
   const [hasFocus, setHasFocus] = useState(true);
   useFocusClaim(hasFocus);
 
-  return (
-    <Portal>
-      {/* A portal's children do not inherit the screen's contexts. */}
-      <LocalizerContext value={localizer}>
-        <ScanCapture
-          {...captureProps}
-          onFocus={() => {
-            setHasFocus(true);
-            onFocus();
-          }}
-          onBlur={() => {
-            setHasFocus(false);
-            onBlur();
-          }}
-        />
-      </LocalizerContext>
-    </Portal>
+  useScanCaptureHost(
+    <ScanCapture
+      // Each screen gets a new native input, which is empty and takes the focus.
+      key={useId()}
+      {...captureProps}
+      label={t('inventory.scanField.label')}
+      onFocus={() => {
+        setHasFocus(true);
+        onFocus();
+      }}
+      onBlur={() => {
+        setHasFocus(false);
+        onBlur();
+      }}
+    />,
   );
+  return null;
 }

@@ -12,13 +12,12 @@ import {
   type TextInputInstance,
 } from 'react-native';
 
-import { useLocalizer } from '@app/i18n/LocalizerContext';
-
 import type { LineBuffer } from './lineBuffer';
 
 export interface ScanCaptureProps {
   inputRef: RefObject<TextInputInstance | null>;
   lineBuffer: LineBuffer;
+  label: string;
   /** Called at each Enter or line break, to take the line, which may be empty. */
   onEnter: () => void;
   onFocus: () => void;
@@ -30,11 +29,11 @@ export interface ScanCaptureProps {
 export function ScanCapture({
   inputRef,
   lineBuffer,
+  label,
   onEnter,
   onFocus,
   onBlur,
 }: ScanCaptureProps): ReactElement {
-  const { t } = useLocalizer();
   const lengthToClear = useSyncExternalStore(lineBuffer.subscribe, () =>
     lineBuffer.shouldClearNativeText() ? lineBuffer.getNativeLength() : 0,
   );
@@ -52,7 +51,7 @@ export function ScanCapture({
   return (
     <TextInput
       ref={inputRef}
-      aria-label={t('inventory.scanField.label')}
+      aria-label={label}
       autoFocus
       caretHidden
       contextMenuHidden
@@ -91,5 +90,13 @@ export function ScanCapture({
 
 const styles = StyleSheet.create({
   // Android does not focus a view of zero size.
-  input: { width: 1, height: 1, padding: 0, opacity: 0 },
+  input: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    width: 1,
+    height: 1,
+    padding: 0,
+    opacity: 0,
+  },
 });

@@ -1,6 +1,8 @@
 import { type ReactElement, useEffect, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLocalizer } from '@app/i18n/LocalizerContext';
+
 import { ScanCapture } from '../ScanField/ScanCapture';
 import { useScanInput } from '../ScanField/useScanInput';
 import { usePairingCodeFilter } from './usePairingCodeFilter';
@@ -21,6 +23,7 @@ export function HiddenScanInput({
   onInterrupt,
 }: Props): ReactElement | null {
   const { inputRef, lineBuffer } = useScanInput();
+  const { t } = useLocalizer();
   const consumePairingCode = usePairingCodeFilter();
   const [isDelayOver, setIsDelayOver] = useState(false);
   const [isMounted, setIsMounted] = useState(false);
@@ -45,6 +48,7 @@ export function HiddenScanInput({
       <ScanCapture
         inputRef={inputRef}
         lineBuffer={lineBuffer}
+        label={t('inventory.scanField.label')}
         onEnter={() => emitLine(onScan)}
         onFocus={() => {}}
         onBlur={() => {
