@@ -7,7 +7,7 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { persistReducer, persistStore } from 'redux-persist';
+import { FLUSH, persistReducer, persistStore } from 'redux-persist';
 
 import {
   exportOptionsFormat,
@@ -176,7 +176,9 @@ function createRootReducer(
       deserialize: false,
     };
     // The cast hides redux-persist's own `_persist` field from the app.
-    return persistReducer(config, slice.reducer) as Reducer<State>;
+    return keepStateOnFlush(
+      persistReducer(config, slice.reducer) as Reducer<State>,
+    );
   }
 
   return combineReducers({
@@ -194,4 +196,20 @@ function createRootReducer(
     commitStatus: commitStatusSlice.reducer,
     deviceId: () => deviceId,
   });
+}
+
+/**
+ * Every scan flushes. `persistReducer` would then copy every slice, and each
+ * mounted selector would run again. Only a changed slice has anything to flush.
+ */
+function keepStateOnFlush<State>(reducer: Reducer<State>): Reducer<State> {
+  let flushedState: State | undefined;
+  return (state, action) => {
+    if (action.type !== FLUSH || state === undefined) {
+      return reducer(state, action);
+    }
+    if (state !== flushedState) reducer(state, action);
+    flushedState = state;
+    return state;
+  };
 }
