@@ -21,6 +21,7 @@ import {
   rejectedScansFormat,
   rejectedScansSlice,
 } from '@app/features/inventory/rejectedScansSlice';
+import { restoreLocation } from '@app/features/inventory/restoreLocation';
 import { inventoryFormat, inventorySlice } from '@app/features/inventory/slice';
 import {
   itemMasterFormat,
@@ -142,6 +143,7 @@ export async function createAppStore(
       if (persistor.getState().bootstrapped) resolve();
     });
   });
+  store.dispatch(restoreLocation());
   // A fresh install gets its manifests before any page.
   await persistor.flush();
   await removeVersion1References(services, storage);

@@ -3,10 +3,6 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { dispatchCommand } from 'react-native/Libraries/ReactNative/RendererProxy';
 
-import { englishLocalizer } from '@shelftally/data/i18n/englishLocalizer';
-
-import { LocalizerContext } from '@app/i18n/LocalizerContext';
-
 import { createFakeNativeField } from '../../../test/fakes/createFakeNativeField';
 import { createLineBuffer } from './lineBuffer';
 import { ScanCapture } from './ScanCapture';
@@ -29,15 +25,14 @@ async function renderScanCapture() {
     }
   });
   await render(
-    <LocalizerContext value={englishLocalizer}>
-      <ScanCapture
-        inputRef={createRef()}
-        lineBuffer={lineBuffer}
-        onEnter={() => lines.push(lineBuffer.takeLine())}
-        onFocus={jest.fn()}
-        onBlur={jest.fn()}
-      />
-    </LocalizerContext>,
+    <ScanCapture
+      inputRef={createRef()}
+      lineBuffer={lineBuffer}
+      label="Scan field"
+      onEnter={() => lines.push(lineBuffer.takeLine())}
+      onFocus={jest.fn()}
+      onBlur={jest.fn()}
+    />,
   );
   const field = screen.getByLabelText('Scan field');
 

@@ -74,6 +74,7 @@ export function ScanCapture({
         lineBuffer.applyNativeText(nativeEvent.text, timeStamp, onEnter);
         onEnter();
       }}
+      // On Android, this event between two change events also keeps them from coalescing.
       onSelectionChange={({ nativeEvent }) => {
         // A tap, or a ten-key pad with Num Lock off, moves the caret.
         const end = lineBuffer.getNativeLength();
@@ -81,7 +82,10 @@ export function ScanCapture({
           inputRef.current?.setSelection(end, end);
         }
       }}
-      onFocus={onFocus}
+      onFocus={({ timeStamp }) => {
+        lineBuffer.recordFocus(timeStamp);
+        onFocus();
+      }}
       onBlur={onBlur}
       style={styles.input}
     />

@@ -15,7 +15,7 @@ const HostContext = createContext<
 
 /**
  * Renders the focused screen's scan input beside `children`. Paper's `Portal`
- * would give the input seven more ancestors, two of them views.
+ * would add eight ancestors, which React visits at every key.
  */
 export function ScanCaptureHost({ children }: PropsWithChildren): ReactElement {
   const [hostedElement, setHostedElement] = useState<ReactElement | null>(null);

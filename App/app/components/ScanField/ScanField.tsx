@@ -54,7 +54,12 @@ export function ScanField({
     const keyIntervals = lineBuffer.getKeyIntervals();
     const text = lineBuffer.takeLine();
     if (text !== '' && !consumePairingCode(text)) {
-      onLine({ text, origin, keyIntervals });
+      onLine({
+        text,
+        origin,
+        keyIntervals,
+        focusIntervalMs: lineBuffer.getFocusInterval(),
+      });
     }
   }
 

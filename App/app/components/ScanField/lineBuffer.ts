@@ -27,6 +27,9 @@ export interface LineBuffer {
   takeLine: () => string;
   /** Returns the milliseconds before each character of the line, and before its Enter. */
   getKeyIntervals: () => number[];
+  recordFocus: (timestamp: number) => void;
+  /** Returns the milliseconds from the last focus event to the line's first key. */
+  getFocusInterval: () => number;
   /** Calls `onLineBreak`, which takes the line, at each line break in the new text. */
   applyNativeText: (
     text: string,
@@ -47,6 +50,8 @@ export function createLineBuffer(): LineBuffer {
   const keyIntervals: number[] = [];
   let enterIntervalMs = 0;
   let lastTimestamp = 0;
+  let focusTimestamp = -Infinity;
+  let focusIntervalMs = Infinity;
 
   function updateLine(
     keptLength: number,
@@ -71,6 +76,7 @@ export function createLineBuffer(): LineBuffer {
     timestamp: number,
     onLineBreak: () => void,
   ): void {
+    if (line === '') focusIntervalMs = timestamp - focusTimestamp;
     const wasCleared =
       nativeText.length > MAX_NATIVE_TEXT_LENGTH &&
       !text.startsWith(nativeText.slice(0, COMPARED_PREFIX_LENGTH));
@@ -110,6 +116,10 @@ export function createLineBuffer(): LineBuffer {
       return completedLine;
     },
     getKeyIntervals: () => [...keyIntervals, enterIntervalMs],
+    recordFocus: timestamp => {
+      focusTimestamp = timestamp;
+    },
+    getFocusInterval: () => focusIntervalMs,
     applyNativeText,
     resetNativeText: () => {
       nativeText = '';

@@ -28,7 +28,7 @@ describe('selectCurrentSectionTotals', () => {
 
   it('excludes an entry deleted from an earlier page', async () => {
     const store = await createMemoizedStore();
-    await store.dispatch(commitEntryDeletion(listEntries(store)[0].id));
+    await store.dispatch(commitEntryDeletion(listEntries(store)[0]));
     expect(getSectionQuantity(store)).toBe(2 * ENTRIES_PER_PAGE - 1);
   });
 

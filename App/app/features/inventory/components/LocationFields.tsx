@@ -22,8 +22,13 @@ export function LocationFields({
   const { area, section } = useAppSelector(selectCurrentLocation);
   const sectionFieldRef = useRef<TextFieldHandle>(null);
 
-  function finishArea(text: string | null, trigger: FinishTrigger): void {
-    const result = text === null ? 'unchanged' : dispatch(submitArea(text));
+  function finishArea(
+    text: string | null,
+    trigger: FinishTrigger,
+    scannedText?: string,
+  ): void {
+    const result =
+      text === null ? 'unchanged' : dispatch(submitArea(text, scannedText));
     if (
       result === 'changed' ||
       (result === 'unchanged' && trigger === 'enter')
@@ -34,8 +39,14 @@ export function LocationFields({
     }
   }
 
-  function finishSection(text: string | null, trigger: FinishTrigger): void {
-    if (text !== null) void dispatch(submitLocationName('section', text));
+  function finishSection(
+    text: string | null,
+    trigger: FinishTrigger,
+    scannedText?: string,
+  ): void {
+    if (text !== null) {
+      void dispatch(submitLocationName('section', text, scannedText));
+    }
     if (trigger !== 'blur') focusScanField();
   }
 

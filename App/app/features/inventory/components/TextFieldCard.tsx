@@ -21,7 +21,11 @@ interface Props {
   acceptsScans?: boolean;
   keyboardType?: KeyboardTypeOptions;
   /** Called when editing ends. `text` is null when it was not edited. */
-  onFinish: (text: string | null, trigger: FinishTrigger) => void;
+  onFinish: (
+    text: string | null,
+    trigger: FinishTrigger,
+    scannedText?: string,
+  ) => void;
 }
 
 /** A half-width card that is one text input, with its label drawn over it. */
@@ -60,7 +64,9 @@ export function TextFieldCard({
         value={text}
         onChangeText={setText}
         onBlur={() => onFinish(commitText(), 'blur')}
-        onSubmit={() => onFinish(commitText(), 'enter')}
+        onSubmit={(_text, scannedText) =>
+          onFinish(commitText(), 'enter', scannedText)
+        }
         onKeypadClose={() => onFinish(commitText(), 'keypadClose')}
         style={[
           styles.field,

@@ -99,7 +99,7 @@ describe('focus', () => {
   it('removes the offer when the focus returns', async () => {
     await renderApp();
     await blurScanField();
-    await fireEvent(screen.getByLabelText('Scan field'), 'focus');
+    await fireFieldEvent(screen.getByLabelText('Scan field'), 'focus');
     expect(screen.queryByText('Tap to resume scanning')).not.toBeOnTheScreen();
   });
 
