@@ -16,9 +16,9 @@ export type LineShape =
 const PRODUCE_CODE_MAX_LENGTH = 5;
 const DECIMAL_NUMBER = /^(\d+[.,]\d*|[.,]\d+)$/;
 const SHORT_SUBTRACTION = /^[1-9]\d{0,2}([.,]\d+)?-([1-9]\d?|\d{0,2}[.,]\d+)$/;
-const KEYPAD_CHARACTERS = /^[\d.,*+\-/ ]+$/;
+const KEYPAD_CHARACTERS = /^[\d.,*+\-/= ]+$/;
 // A hyphen or slash between digits occurs in codes, such as 123-456.
-const ARITHMETIC = /[*+]|^[-/.,]|[-/]$|[.,]{2}/;
+const ARITHMETIC = /[*+=]|^[-/.,]|[-/]$|[.,]{2}/;
 // MAX_QUANTITY has 7 digits, and the shortest retail barcode has 8.
 const BARCODE_DIGITS = /\d{8}$/;
 

@@ -141,3 +141,13 @@ it.each(['120-15', '1234.50'])(
     ).toMatchObject({ kind: 'quantityOrCode' });
   },
 );
+
+it.each(['=', '24=', '*12*8=', `=${RICE}`])(
+  'does not count %s, with the equals key of a ten-key pad, as an item',
+  text => {
+    expect(countLines([OATS, text])).toMatchObject({
+      counts: [[OATS, 1]],
+      feedbackLevels: ['success', 'error'],
+    });
+  },
+);

@@ -2,7 +2,7 @@ import { unwrapCode } from '../codes/matchKeys';
 import type { Location } from '../schema';
 
 // A name has no operator, which would start the next line after a missing Enter.
-const LOCATION_TAG = /^\/([^/*+]+)\/([^/*+]+)$/;
+const LOCATION_TAG = /^\/([^/*+=]+)\/([^/*+=]+)$/;
 
 /** Parses `/A1/S1`. Returns null for any other text. */
 export function parseLocationTag(text: string): Location | null {

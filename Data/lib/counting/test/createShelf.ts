@@ -68,7 +68,11 @@ function addStep(shelf, step, changes = {}) {
 function addLocationStep(shelf) {
   if (shelf.random.getBoolean()) {
     shelf.section += 1;
-    addStep(shelf, { role: 'nextSection', text: '/' });
+    addStep(shelf, {
+      role: 'nextSection',
+      text: '/',
+      section: String(shelf.section),
+    });
   } else {
     shelf.area += 1;
     shelf.section = shelf.random.getInteger(1, 400);

@@ -1,4 +1,5 @@
 import { rejectScanAsQuantity, rejectUndeliveredLine } from '../rejectLine';
+import { COALESCED_SCANNER, createTimedLine, SCANNER } from './createTimedLine';
 
 /**
  * Each input error takes a step, the step after it and the configuration. It
@@ -13,6 +14,65 @@ export const INPUT_ERRORS = {
     isKeyed(step) &&
     next.isBarcode &&
     next.isListed && [{ ...next, text: step.text + next.text }],
+
+  'omits Enter before a SKU like an earlier one, in one event': (step, next) =>
+    step.role === 'priceLine' &&
+    next.text.startsWith('SKU') &&
+    Object.keys(step.expected).some(key => key.includes('SKU')) && [
+      replaceInput(next, step.text + next.text, COALESCED_SCANNER),
+    ],
+
+  'touches an operator before a listed code, in one event': (
+    step,
+    next,
+    _configuration,
+    random,
+  ) =>
+    step.isScanned &&
+    step.isListed && [
+      replaceInput(
+        step,
+        random.pickValue([...'*+']) + step.text,
+        COALESCED_SCANNER,
+      ),
+      next,
+    ],
+
+  'scans without an Enter suffix': (step, next) =>
+    step.isScanned &&
+    next.role !== 'touch' && [{ ...next, scannedPrefix: step.text }],
+
+  'scans while the scan field gets the focus': (
+    step,
+    next,
+    _configuration,
+    random,
+  ) =>
+    step.isScanned && [
+      {
+        ...step,
+        input: {
+          ...createTimedLine(
+            step.text.slice(1).slice(-random.getInteger(1, 6)),
+            SCANNER,
+          ),
+          focusIntervalMs: 5,
+        },
+      },
+      next,
+    ],
+
+  'scans three digits at the quantity prompt, in one event': (step, next) =>
+    step.role === 'quantity' &&
+    !step.opensPrompt && [replaceInput(step, '357', COALESCED_SCANNER), next],
+
+  "scans the next section's own shelf tag as an item": (step, next) =>
+    step.role === 'nextSection' &&
+    step.section.length > 2 &&
+    step.section !== '240' && [replaceInput(step, step.section, SCANNER), next],
+
+  'ends keys with an equals sign': (step, next) =>
+    isKeyed(step) && replaceText(step, next, `${step.text}=`),
 
   // Digits and operators that follow a number only extend its value.
   'omits Enter before a price line or a command with a slash': (
@@ -115,13 +175,27 @@ export const INPUT_ERRORS = {
       next,
     ],
 
-  'scans into Section': (step, next) =>
-    step.role === 'code' &&
-    (step.isListed || /\d{8}/.test(step.text)) && [
+  'scans into Area or Section': (step, next, _configuration, random) =>
+    step.isScanned && [
       {
         ...step,
         opensPrompt: false,
-        input: { text: step.text, field: 'section' },
+        input: {
+          field: random.pickValue(['area', 'section']),
+          text: random.pickValue(['', '', '7']) + step.text,
+          scannedText: step.text,
+        },
+      },
+      next,
+    ],
+
+  'keys a command, a price line or a listed code into Section': (step, next) =>
+    isKeyed(step) &&
+    (step.isListed || /[*+/]/.test(step.text)) && [
+      {
+        ...step,
+        opensPrompt: false,
+        input: { field: 'section', text: step.text },
       },
       next,
     ],
@@ -160,6 +234,10 @@ function isQuantity({ role }) {
 
 function replaceText(step, next, text) {
   return [{ ...step, text }, next];
+}
+
+function replaceInput(step, text, mode) {
+  return { ...step, text, input: createTimedLine(text, mode) };
 }
 
 function createExtraStep(text) {

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { createCount, submitInput } from '../../../test/countLines';
 import { CONFIGURATIONS, createShelf } from './createShelf';
+import { SCANNER } from './createTimedLine';
 import { INPUT_ERRORS } from './inputErrors';
 
 /**
@@ -27,7 +28,8 @@ export function simulateAuditor(shelfCount) {
         (result === 'signalled' && steps === shelf.steps)
       ) {
         const lines = steps.map(
-          ({ keyedPrefix = '', text, role }) => keyedPrefix + (text ?? role),
+          ({ scannedPrefix = '', keyedPrefix = '', text, role }) =>
+            scannedPrefix + keyedPrefix + (text ?? role),
         );
         failures.push({
           shelfIndex,
@@ -100,13 +102,17 @@ function isExpected({ entries, addedItems }, { expected }) {
 }
 
 /** Any key but the first can share its event with the previous one. Enter never does. */
-function createLine({ keyedPrefix = '', text, isScanned }, random) {
+function createLine(
+  { scannedPrefix = '', keyedPrefix = '', text, isScanned },
+  random,
+) {
   const maxTypingInterval = random.pickValue([100, 700]);
   const getTypingInterval = () => random.getInteger(70, maxTypingInterval);
   const getInterval = isScanned
     ? () => random.pickValue([8, 15, 30, 50])
     : getTypingInterval;
-  const keyIntervals = [random.getInteger(250, 3000)];
+  const minPauseMs = scannedPrefix ? 700 : 250;
+  const keyIntervals = [random.getInteger(minPauseMs, 3000)];
   let eventIndex = 0;
   for (let index = 1; index < text.length; index++) {
     if (random.getInteger(0, 2) > 0) eventIndex = index;
@@ -114,9 +120,10 @@ function createLine({ keyedPrefix = '', text, isScanned }, random) {
     keyIntervals[eventIndex] += getInterval();
   }
   return {
-    text: keyedPrefix + text,
+    text: scannedPrefix + keyedPrefix + text,
     origin: 'scan',
     keyIntervals: [
+      ...Array.from(scannedPrefix, () => SCANNER.intervalMs),
       ...Array.from(keyedPrefix, getTypingInterval),
       ...keyIntervals,
       getInterval(),
