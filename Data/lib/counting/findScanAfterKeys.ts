@@ -73,10 +73,10 @@ export function findSplitAtPause(
     .filter(({ keys }) => (line.keyIntervals[keys.length] ?? 0) >= MIN_PAUSE_MS)
     .reverse()
     .find(split => {
-      const pauseMs = getPauseTime(getTimedCode(split, line.keyIntervals));
+      const pauseMs = getPauseTime(sliceTimedText(line, split.keys.length));
       return (
         pauseMs >= MIN_PAUSE_MS &&
-        mayEndInScan(split, line.keyIntervals) &&
+        mayEndInScan(split, line) &&
         (pauseMs <= MAX_STALL_MS && mayBeOneScan(split, line)
           ? isDistinctive(split.code) && isKnown(split.code, catalog)
           : isLikelierCode(split.code, line.text, catalog))
@@ -84,26 +84,19 @@ export function findSplitAtPause(
     });
 }
 
-function getTimedCode(
-  { keys, code }: Split,
-  keyIntervals: number[],
-): TimedText {
-  return { text: code, keyIntervals: keyIntervals.slice(keys.length) };
-}
-
 /** Decides by the timing of `split.code`, or by its characters when it has no timing. */
-function mayEndInScan(split: Split, keyIntervals: number[]): boolean {
-  const timedCode = getTimedCode(split, keyIntervals);
+function mayEndInScan(split: Split, line: TimedText): boolean {
+  const timedCode = sliceTimedText(line, split.keys.length);
   return getKeySpeed(timedCode) === 'unknown'
     ? hasScannedCode(split.code)
     : isScan(timedCode);
 }
 
 /** True when the events allow a pause after `keys`, and a scan after the pause. */
-function mayHidePause(split: Split, keyIntervals: number[]): boolean {
+function mayHidePause(split: Split, line: TimedText): boolean {
   return (
-    mayFollowPause(keyIntervals, split.keys.length) &&
-    mayEndInScan(split, keyIntervals)
+    mayFollowPause(line.keyIntervals, split.keys.length) &&
+    mayEndInScan(split, line)
   );
 }
 
@@ -133,7 +126,7 @@ function findSplitByText(
   line: TimedText,
   context: CountingContext,
 ): Split | undefined {
-  const { text, keyIntervals } = line;
+  const { text } = line;
   const { catalog, pages } = context;
   const mayEndInCode = /^[*+]?\d+$/.test(text) || hasScannedCode(text);
   const splits = listSplits(text).filter(
@@ -147,12 +140,12 @@ function findSplitByText(
     if (isWholeBarcode) return isLongBarcode(split.code);
     return hasScannedCode(text)
       ? isDistinctive(split.code)
-      : split.code.length > MIN_SCAN_LENGTH &&
-          mayHidePause(split, keyIntervals);
+      : split.code.length > MIN_SCAN_LENGTH && mayHidePause(split, line);
   };
   const split =
     splits.filter(isPlausible).find(({ code }) => isKnown(code, catalog)) ??
     findSplitByFormat(splits, line, context);
+  // A recent entry of `text` shows that it is a code.
   return split && !sampleLastRows(pages).some(({ code }) => code === text)
     ? split
     : undefined;
@@ -164,7 +157,7 @@ function findSplitByText(
  */
 function findSplitByFormat(
   splits: Split[],
-  { text, keyIntervals }: TimedText,
+  line: TimedText,
   context: CountingContext,
 ): Split | undefined {
   const candidates = splits
@@ -173,9 +166,10 @@ function findSplitByFormat(
     )
     .reverse();
   return (
-    candidates.find(split => mayHidePause(split, keyIntervals)) ??
+    candidates.find(split => mayHidePause(split, line)) ??
     candidates.find(
-      ({ code }) => isLongBarcode(code) && !hasUsualFormat(text, context.pages),
+      ({ code }) =>
+        isLongBarcode(code) && !hasUsualFormat(line.text, context.pages),
     )
   );
 }
