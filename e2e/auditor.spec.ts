@@ -7,7 +7,7 @@ test('an auditor counts two sections by keystrokes alone and exports them', asyn
   context,
 }) => {
   const device = await openDevice(context, 1);
-  await device.importSampleMaster();
+  await device.importMaster();
   await device.openTab('Settings');
   await device.getControl('switch', 'Default quantity of 1').click();
   await device.getControl('switch', 'Validate against item master').click();

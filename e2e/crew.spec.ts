@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { openScreen, openUnlockedDevice, test } from './crewFixtures';
-import { downloadCsvRows } from './downloadCsvRows';
+import { downloadCsvRows } from './downloads';
 import { MILK, OATS, OTHER_OATS } from './sampleMaster';
 
 async function openCrewDevice(context, combiner, deviceNumber) {

@@ -2,12 +2,16 @@ import { expect } from '@playwright/test';
 
 import { MAX_SCANNER_INTERVAL_MS } from '@shelftally/data/counting/keyTiming';
 
-import { downloadCsvRows } from './downloadCsvRows';
+import { downloadCsvRows } from './downloads';
 import { SAMPLE_MASTER_PATH } from './sampleMaster';
 
 const TYPING_INTERVAL_MS = MAX_SCANNER_INTERVAL_MS + 5;
 /** A line of the ten-key pad's keys that is shorter than a UPC-A. */
 const TYPED_LINE = /^[\d*+/.,-]{1,11}$/;
+
+export function createCsvFile(name, text) {
+  return { name, mimeType: 'text/csv', buffer: Buffer.from(text) };
+}
 
 /** Opens a previewed device. Each `deviceNumber` has its own device ID. */
 export async function openDevice(context, deviceNumber) {
@@ -55,11 +59,16 @@ export async function openDevice(context, deviceNumber) {
     await submitText('Section', section);
   }
 
-  async function importSampleMaster() {
-    await openTab('Import/Export');
+  /** `file` is a path, or the result of `createCsvFile`. */
+  async function pickFile(buttonName, file) {
     const fileChooser = page.waitForEvent('filechooser');
-    await pressButton('Import item master');
-    await (await fileChooser).setFiles(SAMPLE_MASTER_PATH);
+    await pressButton(buttonName);
+    await (await fileChooser).setFiles(file);
+  }
+
+  async function importMaster(file = SAMPLE_MASTER_PATH) {
+    await openTab('Import/Export');
+    await pickFile('Import item master', file);
     await pressButton('Import');
     await pressButton('Done');
   }
@@ -88,7 +97,8 @@ export async function openDevice(context, deviceNumber) {
     sendLinesToFocusedField,
     sendLines,
     setLocation,
-    importSampleMaster,
+    pickFile,
+    importMaster,
     downloadToken,
     exportCsvRows,
   };

@@ -7,8 +7,8 @@ import { MILK, OATS, OTHER_OATS, SAMPLE_MASTER_PATH } from './sampleMaster';
 const LIGHTER = '070330600010';
 const OUT_OF_RANGE = "Out of the combiner's range";
 
-/** What the shelves hold, as [price in cents, quantity]. */
-const SHELVES = [
+/** The expected entries, as [price in cents, quantity]. */
+const EXPECTED_ENTRIES = [
   [250, 4],
   [459, 9],
   [379, 12],
@@ -103,7 +103,7 @@ test('three joined devices count a planned store with nobody tapping Send', asyn
   });
 
   await test.step('print the report', async () => {
-    const totalCents = SHELVES.reduce(
+    const totalCents = EXPECTED_ENTRIES.reduce(
       (sum, [priceCents, quantity]) => sum + priceCents * quantity,
       0,
     );

@@ -1,6 +1,6 @@
 import type { Message } from './i18n/message';
 
-/** A fault in the user's input. `reason` is what the user reads. */
+/** Invalid user input. `reason` is the message to display. */
 export class InputError extends Error {
   override name = 'InputError';
   readonly reason: Message;

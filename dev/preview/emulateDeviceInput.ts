@@ -1,8 +1,8 @@
 const SCAN_FIELD_SELECTOR = 'input[aria-label="Scan field"]';
 
-/** Makes the browser's text inputs behave as a phone's do. */
+/** Makes the browser's text inputs behave as native ones do. */
 export function emulateDeviceInput(): void {
-  // Touching a button on a phone leaves the focus in the text field.
+  // Touching a button on a device leaves the focus in the text field.
   document.addEventListener('mousedown', event => {
     if (!isTextInput(event.target)) event.preventDefault();
   });

@@ -34,6 +34,11 @@ body {
   overflow: hidden;
 }
 
+/* In a browser only, Paper gives its progress bar the parent's full height. */
+.device [role='progressbar'] {
+  height: auto;
+}
+
 .device input {
   outline: none;
 }

@@ -27,7 +27,7 @@ import { useDeviceLocale } from './useDeviceLocale';
 const LANGUAGE_KEY = 'language';
 
 interface LanguageChoice {
-  /** Null follows the device. */
+  /** Null selects the device's language. */
   chosenLanguage: string | null;
   /** Resolves to false, and changes nothing, when the choice cannot be stored. */
   chooseLanguage(language: string | null): Promise<boolean>;

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import type { DeviceLocale } from '@app/services/LocaleProvider';
 import { useServices } from '@app/services/ServicesContext';
 
-/** Reads the locale again after a visit to the system's settings, since the counting rules always use the current one. */
+/** Rereads the locale on each `AppState` change, since the counting rules always use the current one. */
 export function useDeviceLocale(): DeviceLocale {
   const { localeProvider } = useServices();
   const [locale, setLocale] = useState(() => localeProvider.getLocale());

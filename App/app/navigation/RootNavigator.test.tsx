@@ -54,7 +54,7 @@ function listRejectedTexts(store) {
     .map(scan => scan.text);
 }
 
-/** Scans `code` on the current screen, and resolves to what became of it. */
+/** Scans `code` on the current screen, and resolves to the outcome. */
 async function getScanOutcome({ services, store }, code) {
   services.scanFeedback.playFeedback.mockClear();
   await scanOnScreen(code);

@@ -29,7 +29,7 @@ export function TabNavigator(): ReactElement {
   const dispatch = useAppDispatch();
   return (
     <Tab.Navigator
-      // A notice that leaving a tab causes comes after this event, and so is shown.
+      // `tabPress` precedes the blur, so a notice that the blur causes is not dismissed.
       screenListeners={{ tabPress: () => dispatch(dismissNotice()) }}
       screenOptions={{
         headerShown: false,

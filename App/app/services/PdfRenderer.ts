@@ -1,7 +1,9 @@
+import type { PaperSize } from '@shelftally/data/reports/reportSettings';
+
 export interface PdfRequest {
   /** A self-contained document that sets its own padding and page breaks. */
   html: string;
-  paperSize: 'a4' | 'letter';
+  paperSize: PaperSize;
 }
 
 export interface PdfRenderer {

@@ -10,5 +10,5 @@ export const PRESSED_OPACITY = 0.6;
 /** The text scale limit for bars and panels that do not scroll. */
 export const FIXED_LAYOUT_FONT_SCALE = 1.25;
 
-/** Of Latin body text, to estimate a width before layout. */
+/** In points, for Latin body text. It estimates a width before layout. */
 export const MEAN_CHARACTER_WIDTH = 8.5;

@@ -19,7 +19,7 @@ export function findRegionCurrencyCode(locale: string): string {
   return CODES_BY_REGION[findRegionCode(locale) ?? ''] ?? 'USD';
 }
 
-/** Hermes has no `Intl.DisplayNames`, so each name is cut from a formatted amount. */
+/** Hermes has no `Intl.DisplayNames`, so each name is extracted from a formatted amount. */
 export const listCurrencies = weakMapMemoize(
   (language: string): NamedCurrency[] =>
     CURRENCY_CODES.map(code => ({

@@ -13,14 +13,14 @@ import { type Currency, getCurrencyDecimals } from './currency';
 
 // Below these thresholds, a third decimal is an outlier, such as a fuel price.
 const MIN_THREE_DECIMAL_COUNT = 2;
-const MIN_THREE_DECIMAL_SHARE = 0.05;
+const MIN_THREE_DECIMAL_RATIO = 0.05;
 // A currency with three decimals has a large unit, so most of its prices are under 100.
 const MAX_THREE_DECIMAL_PRICE: Price = 1_000_000;
 
 /**
- * A chosen currency decides every rule. A guess can keep a third decimal or hide
- * a fraction of zero, but never drops cents or moves a label's decimal point.
- * No currency is treated as a guess of two decimals.
+ * With `isChosen`, every rule has the currency's decimals. Otherwise the currency
+ * is a guess: `currencyDecimals` is at least 2, and `labelDecimals` is always 2.
+ * A null `currency` is a guess with two decimals.
  */
 export function getCurrencyRules(
   currency: Currency | null,
@@ -66,7 +66,7 @@ const inferDecimals = weakMapMemoize((pages: Pages<MasterItem>): number => {
     thirdDecimalCount >=
       Math.max(
         MIN_THREE_DECIMAL_COUNT,
-        fractionCount * MIN_THREE_DECIMAL_SHARE,
+        fractionCount * MIN_THREE_DECIMAL_RATIO,
       );
   return hasThreeDecimals ? 3 : DEFAULT_CURRENCY_DECIMALS;
 });
@@ -86,7 +86,7 @@ export function needsConfirmation(currency: Currency | null): boolean {
   );
 }
 
-/** Returns why `addedPatterns` cannot be used yet: their prices would be read as cents, against the guess. */
+/** Rejects a price pattern while `currency` needs confirmation, since its labels would be read as cents. */
 export function validateLabelCurrency(
   currency: Currency | null,
   addedPatterns: readonly string[],

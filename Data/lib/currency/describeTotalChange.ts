@@ -8,7 +8,7 @@ import { convertToPrice } from '../valuation/money';
 import type { Currency } from './currency';
 import { getCurrencyRules } from './currencyRules';
 
-/** Returns how `currency` would change the retail total of `pages`, or null when it stays. */
+/** Returns how `currency` would change the retail total of `pages`, or null when it is unchanged. */
 export function* describeTotalChange(
   pages: Pages<CountRecord>,
   catalog: Catalog,

@@ -8,7 +8,7 @@ import { isSameName } from '../locations/locationKey';
 import { type Department, MAX_DEPARTMENT_NUMBER } from '../schema';
 import { type DepartmentList, sortByNumber } from './departmentList';
 
-/** The texts that a user types for one department. */
+/** The unparsed field values of one department. */
 export const departmentFormSchema = z.object({
   number: z.string(),
   name: z.string(),
@@ -77,7 +77,7 @@ export function saveDepartment(
   };
 }
 
-/** Returns why `text` is not a department number, or null when it is one. */
+/** Returns an error message, or null when `text` is a valid department number. */
 export function validateDepartmentNumber(text: string): Message | null {
   return isNumeric(text) && Number(text) <= MAX_DEPARTMENT_NUMBER
     ? null

@@ -23,7 +23,7 @@ export function sortByNumber(departments: Department[]): Department[] {
   return departments.sort((first, second) => first.number - second.number);
 }
 
-/** A department with entries stays, or a later one could take them with its number. */
+/** Fails for a number in `usedNumbers`, since reusing it would reassign those price lines. */
 export function removeDepartment(
   { departments, usedNumbers }: DepartmentList,
   removedNumber: number,

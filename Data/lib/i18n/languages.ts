@@ -8,7 +8,7 @@ import {
 } from './localizer';
 
 interface LanguageDefinition {
-  /** In the language itself, so that its speakers find it from any other. */
+  /** The endonym, which is never translated. */
   name: string;
   load(): Promise<{ default: Translations }>;
 }

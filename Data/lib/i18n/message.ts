@@ -1,13 +1,13 @@
 import type { Amount } from '../valuation/money';
 import type { TextArguments, TextKey } from './textKeys';
 
-/** What happened, as a code with values. A `Localizer` turns it into a sentence. */
+/** A catalog key with its placeholder values, which a `Localizer` formats. */
 export interface Message {
   code: TextKey;
   values?: Record<string, DisplayText | number | Amount>;
 }
 
-/** A message, or users' own text, such as a description, which is shown as it is. */
+/** A `Message`, or user-supplied text, such as a description, which is shown verbatim. */
 export type DisplayText = Message | string;
 
 export function createMessage<Key extends TextKey>(

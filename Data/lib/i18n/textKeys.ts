@@ -21,7 +21,7 @@ type Templates = { [Pair in TextPairs<typeof en> as Pair[0]]: Pair[1] };
 /** The dotted path of a text in the catalog, such as `common.cancel`. */
 export type TextKey = keyof Templates;
 
-/** What stands between each `{{` and `}}`: a name, or a name and its format. */
+/** The content of each `{{…}}`: a name, or a name and its format. */
 type Placeholders<Template> =
   Template extends `${string}{{${infer Placeholder}}}${infer Rest}`
     ? Placeholder | Placeholders<Rest>

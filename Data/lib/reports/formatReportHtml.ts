@@ -5,7 +5,7 @@ import { InputError } from '../InputError';
 import { escapeMarkup } from './escapeMarkup';
 import { formatListPages } from './html/formatListPages';
 import { formatSummaryPages } from './html/formatSummaryPages';
-import { createPageFrame } from './html/pageFrame';
+import { createPageTemplate } from './html/pageTemplate';
 import { formatStylesheet } from './html/reportStyles';
 import { createReportModel, type ReportSource } from './reportModel';
 import type { PaperSize } from './reportSettings';
@@ -39,20 +39,20 @@ export function* formatReportHtml(
     );
   }
 
-  const frame = createPageFrame(model, localizer, paperSize);
+  const template = createPageTemplate(model, localizer, paperSize);
   const bodies = [
-    ...(yield* formatSummaryPages(model, localizer, frame.body)),
-    ...(hasList ? yield* formatListPages(model, localizer, frame.body) : []),
+    ...(yield* formatSummaryPages(model, localizer, template.body)),
+    ...(hasList ? yield* formatListPages(model, localizer, template.body) : []),
   ];
   const pages = bodies.map((body, index) =>
-    frame.formatPage(body, index + 1, bodies.length),
+    template.formatPage(body, index + 1, bodies.length),
   );
   return `<!doctype html>
 <html lang="${localizer.options.language}">
 <head>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${REPORT_CONTENT_SECURITY_POLICY}">
-<title>${escapeMarkup(frame.heading)}</title>
+<title>${escapeMarkup(template.heading)}</title>
 <style>${formatStylesheet(paperSize)}</style>
 </head>
 <body>${pages.join('\n')}</body>

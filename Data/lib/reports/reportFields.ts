@@ -1,4 +1,4 @@
-// What the workbook and the printed report derive from a `ReportModel` alike.
+// The fields that both the workbook and the report derive from a `ReportModel`.
 
 import type { Localizer } from '../i18n/localizer';
 import { createMessage, type DisplayText, type Message } from '../i18n/message';

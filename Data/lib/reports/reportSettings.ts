@@ -1,12 +1,19 @@
 import { z } from 'zod';
 
 import { languageChoiceSchema } from '../i18n/languages';
+import { findRegionCode } from '../i18n/regionCode';
 import { encodeSchemaMessage } from '../i18n/schemaMessages';
 
 export const PAPER_SIZES = ['a4', 'letter'] as const;
 export type PaperSize = (typeof PAPER_SIZES)[number];
 
-/** What the report's full list is valued at. With `none` there is no list. */
+/** In points. */
+export const PAPER_DIMENSIONS = {
+  a4: { width: 595, height: 842 },
+  letter: { width: 612, height: 792 },
+};
+
+/** The valuation basis of the report's full list. With `none` there is no list. */
 export const LIST_BASES = ['none', 'cost', 'retail'] as const;
 
 export const REPORT_TEXT_FIELDS = [
@@ -18,7 +25,7 @@ export const REPORT_TEXT_FIELDS = [
 const MAX_NAME_LENGTH = 200;
 
 // The regions for which Unicode CLDR specifies US-Letter.
-const LETTER_REGION_TAG = /-(BZ|CA|CL|CO|CR|GT|MX|NI|PA|PH|PR|SV|US|VE)\b/;
+const LETTER_REGION_CODE = /BZ|CA|CL|CO|CR|GT|MX|NI|PA|PH|PR|SV|US|VE/;
 
 const nameSchema = z
   .string()
@@ -53,5 +60,6 @@ export function getPaperSize(
   { paperSize }: ReportSettings,
   regionTag: string,
 ): PaperSize {
-  return paperSize ?? (LETTER_REGION_TAG.test(regionTag) ? 'letter' : 'a4');
+  const regionCode = findRegionCode(regionTag) ?? '';
+  return paperSize ?? (LETTER_REGION_CODE.test(regionCode) ? 'letter' : 'a4');
 }

@@ -1,4 +1,4 @@
-/** A fault in a request, a setting or an argument. The operator reads its message. */
+/** An invalid request, setting or argument. Its message is shown to the caller. */
 export class ValidationError extends Error {
   override name = 'ValidationError';
 }

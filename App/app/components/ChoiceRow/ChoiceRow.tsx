@@ -7,7 +7,7 @@ import { RowLabel } from '../Row/RowLabel';
 interface Props {
   label: string;
   detail?: string;
-  /** Sets the detail in monospace. */
+  /** Renders `detail` in monospace. */
   isDetailCode?: boolean;
   isSelected: boolean;
   onPress: () => void;

@@ -22,7 +22,7 @@ export interface KeypadKeyProps {
   span?: number;
 }
 
-/** Its press is not guarded, because a double tap is how 11 is keyed. */
+/** Omits `useGuardedPress`, because a repeated digit is a double tap. */
 export function KeypadKey({
   label,
   onPress,

@@ -21,7 +21,7 @@ export interface KeypadTarget {
   getHandlers: () => KeypadHandlers;
 }
 
-/** Directs the keypad to a target, and returns the function that releases it. */
+/** Attaches the keypad to `target`, and returns the function that detaches it. */
 export const KeypadContext = createContext<
   ((target: KeypadTarget) => () => void) | null
 >(null);

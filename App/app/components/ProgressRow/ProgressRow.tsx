@@ -16,13 +16,11 @@ export function ProgressRow({ label, progress }: Props): ReactElement {
   return (
     <View style={styles.row}>
       <AppText>{label}</AppText>
-      <View>
-        <ProgressBar
-          aria-label={label}
-          progress={progress}
-          indeterminate={progress === undefined}
-        />
-      </View>
+      <ProgressBar
+        aria-label={label}
+        progress={progress}
+        indeterminate={progress === undefined}
+      />
     </View>
   );
 }

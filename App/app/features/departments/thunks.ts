@@ -18,7 +18,7 @@ export function commitCountedDepartments(
   };
 }
 
-/** Saves the list. Added items follow a renamed department, as its price lines do. */
+/** Stores `departments`, and updates the added items of a renamed department. */
 export function commitDepartments(
   departments: Department[],
 ): AppThunk<Promise<boolean>> {

@@ -30,7 +30,7 @@ export function describeStorageError(
   };
 }
 
-/** Says what the user loses by continuing. The values are all of one slice. */
+/** Describes the data loss from skipping `damagedValues`, which are all of one slice. */
 export function describeDamage(
   damagedValues: DamagedValue[],
   localizer: Localizer,

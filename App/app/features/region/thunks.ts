@@ -14,7 +14,7 @@ import { mergeSettings } from '@app/features/settings/slice';
 import { type BatchOptions, runInBatches } from '@app/jobs/runInBatches';
 import type { AppThunk } from '@app/redux/store';
 
-/** Replaces an earlier guess, but not a choice. Dispatch it only while the count is empty. */
+/** Has no effect when the currency has `isChosen`. Dispatch it only while the count is empty. */
 export function guessCurrency(code: string): AppThunk {
   return (dispatch, getState) => {
     const currency = selectCurrency(getState());
@@ -23,7 +23,7 @@ export function guessCurrency(code: string): AppThunk {
   };
 }
 
-/** Resolves to how `currency` would change the total, or to null when it stays. */
+/** Resolves to how `currency` would change the total, or to null when it is unchanged. */
 export function previewCurrency(
   currency: Currency,
   batchOptions?: BatchOptions,

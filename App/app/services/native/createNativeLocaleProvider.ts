@@ -20,7 +20,7 @@ export function createNativeLocaleProvider(): LocaleProvider {
         languageTags: locales.map(({ languageTag }) =>
           restoreRegionCode(languageTag),
         ),
-        // On iOS the region is a setting of its own, apart from the languages.
+        // On iOS the region setting is independent of the language list.
         regionTag: restoreRegionCode(
           `${locales[0]?.languageCode ?? 'en'}-${getCountry()}`,
         ),

@@ -1,20 +1,17 @@
 import { unlink } from '@dr.pogodin/react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
 
+import { PAPER_DIMENSIONS } from '@shelftally/data/reports/reportSettings';
+
 import type { PdfRenderer } from '../PdfRenderer';
 import { readFileBytes } from './readFileBytes';
-
-const PAPER_SIZES_IN_POINTS = {
-  a4: { width: 595, height: 842 },
-  letter: { width: 612, height: 792 },
-};
 
 export function createNativePdfRenderer(): PdfRenderer {
   return {
     async renderPdf({ html, paperSize }) {
       const { filePath } = await generatePDF({
         html,
-        ...PAPER_SIZES_IN_POINTS[paperSize],
+        ...PAPER_DIMENSIONS[paperSize],
         // iOS defaults to a 10-point margin, beige paper and no CSS backgrounds.
         padding: 0,
         bgColor: '#FFFFFF',

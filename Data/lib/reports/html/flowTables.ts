@@ -5,17 +5,17 @@ import {
   type Table,
 } from './reportTable';
 
-/** The tables, or parts of tables, that share one column of a page. */
+/** The tables, or fragments of tables, that share one column of a page. */
 export type Frame = Table[];
 
 /**
  * Distributes the rows over consecutive frames, and repeats a table's header in
- * each. A table that fits one frame is split only when `isCompact` is set.
+ * each. A table that fits one frame is split only when `isSplitAllowed` is set.
  */
 export function flowTables(
   tables: Table[],
   getFrameHeight: (frameIndex: number) => number,
-  isCompact: boolean,
+  isSplitAllowed: boolean,
 ): Frame[] {
   const frames: Frame[] = [[]];
   let freeHeight = getFrameHeight(0);
@@ -29,23 +29,23 @@ export function flowTables(
     const { columns } = table;
     const headerHeight = estimateTableHeight({ columns, rows: [] });
     const tableHeight = estimateTableHeight(table);
-    const isBetterInNextFrame =
+    const fitsOnlyNextFrame =
       tableHeight > freeHeight && tableHeight <= getFrameHeight(frames.length);
-    if (isBetterInNextFrame && !isCompact) startFrame();
+    if (fitsOnlyNextFrame && !isSplitAllowed) startFrame();
 
-    let part: Table | null = null;
+    let fragment: Table | null = null;
     for (const row of table.rows) {
       const rowHeight = estimateRowHeight(columns, row);
-      if (rowHeight + (part ? 0 : headerHeight) > freeHeight) {
+      if (rowHeight + (fragment ? 0 : headerHeight) > freeHeight) {
         startFrame();
-        part = null;
+        fragment = null;
       }
-      if (!part) {
-        part = { columns, rows: [] };
-        frames.at(-1)?.push(part);
+      if (!fragment) {
+        fragment = { columns, rows: [] };
+        frames.at(-1)?.push(fragment);
         freeHeight -= headerHeight;
       }
-      part.rows.push(row);
+      fragment.rows.push(row);
       freeHeight -= rowHeight;
     }
     freeHeight -= BLOCK_SPACING;

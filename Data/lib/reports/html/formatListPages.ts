@@ -11,7 +11,7 @@ import { type Amount, roundAmount } from '../../valuation/money';
 import { escapeMarkup } from '../escapeMarkup';
 import { calculateUnitCost, getQuantityUnit } from '../reportFields';
 import type { ProductRow, ReportModel } from '../reportModel';
-import type { PageBody } from './pageFrame';
+import type { PageBody } from './pageTemplate';
 import { BLOCK_SPACING, BODY_TEXT } from './reportStyles';
 import {
   type ColumnDefinition,
@@ -26,7 +26,7 @@ import {
 } from './reportTable';
 
 interface ListLine extends TableRow {
-  /** As printed, so that a page's lines add up to its total. */
+  /** Rounded as it is printed, so that a page's lines sum to its total. */
   amount: Amount;
 }
 
@@ -54,14 +54,14 @@ export function* formatListPages(
       t('report.list.pageTotal'),
       localizer.formatAmount(sumAmounts(pageLines)),
     );
-  const getLineSpace = (rows: TableRow[]): number =>
+  const getFreeHeight = (rows: TableRow[]): number =>
     laterPageHeight -
     estimateTableHeight({ columns, rows: [createPageTotalRow([]), ...rows] });
   const pages = yield* paginateLines(
     lines,
     columns,
-    getLineSpace([]),
-    getLineSpace(closingRows) - CLOSING_LINE_HEIGHT,
+    getFreeHeight([]),
+    getFreeHeight(closingRows) - CLOSING_LINE_HEIGHT,
   );
 
   const closingLine = t('report.list.closingLine', {
@@ -80,7 +80,7 @@ export function* formatListPages(
   return bodies;
 }
 
-/** The last page has at least one line, so the closing rows never stand alone. */
+/** The last page has at least one line, so the closing rows are never orphaned. */
 function* paginateLines(
   lines: ListLine[],
   columns: TableColumn[],

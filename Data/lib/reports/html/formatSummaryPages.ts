@@ -7,7 +7,7 @@ import { estimateLineCount } from '../measureText';
 import { listReportDetails, type ReportDetail } from '../reportFields';
 import type { ReportModel } from '../reportModel';
 import { flowTables, type Frame } from './flowTables';
-import type { Block, PageBody } from './pageFrame';
+import type { Block, PageBody } from './pageTemplate';
 import {
   BLOCK_SPACING,
   BODY_TEXT,
@@ -17,27 +17,31 @@ import {
   TILE_HEIGHT,
 } from './reportStyles';
 import { estimateTableHeight, formatTable, type Table } from './reportTable';
-import { createNoValueTable, createTotalsTables } from './summaryTables';
+import { createTotalsTables, createUnvaluedTable } from './summaryTables';
 
-/** Large amounts can leave less than this for names in half of a page. */
+/** The two-column layout needs this width for its name column, in points. */
 const MIN_NAME_WIDTH = 60;
 
 /**
- * Returns the body of the page that is signed, then those of the pages on which
- * its tables continue.
+ * Returns the body of the signature page, then those of the pages onto which its
+ * tables overflow.
  */
 export function* formatSummaryPages(
   model: ReportModel,
   localizer: Localizer,
   body: PageBody,
 ): BatchJob<string[]> {
-  const noValueTable = yield* createNoValueTable(model, localizer, body.width);
+  const unvaluedTable = yield* createUnvaluedTable(
+    model,
+    localizer,
+    body.width,
+  );
   const blocks = [
     ...createDetailBlocks(listReportDetails(model, localizer), body.width),
     createTileBlock(model, localizer),
     {
-      html: formatTable(noValueTable),
-      height: estimateTableHeight(noValueTable),
+      html: formatTable(unvaluedTable),
+      height: estimateTableHeight(unvaluedTable),
     },
   ];
   const footerHeight = BODY_TEXT.lineHeight + 2 * SIGNATURE_HEIGHT;
@@ -58,7 +62,7 @@ export function* formatSummaryPages(
   return [firstPage.join(''), ...laterTables];
 }
 
-/** Takes the least dense layout that needs no more pages than the densest. */
+/** Uses the layout with the fewest pages. A tie goes to the least dense. */
 function formatTablePages(
   model: ReportModel,
   localizer: Localizer,
@@ -67,12 +71,12 @@ function formatTablePages(
   function paginateTables(
     tables: Table[],
     columnCount: number,
-    isCompact: boolean,
+    isSplitAllowed: boolean,
   ): Pages<Frame> {
     const frames = flowTables(
       tables,
       index => (index < columnCount ? firstPageHeight : laterPageHeight),
-      isCompact,
+      isSplitAllowed,
     );
     return splitIntoPages(frames, columnCount);
   }

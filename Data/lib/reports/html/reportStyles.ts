@@ -1,4 +1,4 @@
-import type { PaperSize } from '../reportSettings';
+import { PAPER_DIMENSIONS, type PaperSize } from '../reportSettings';
 
 // Every length is in points. The stylesheet and the pagination share them.
 
@@ -7,10 +7,6 @@ interface Size {
   height: number;
 }
 
-const PAPER_DIMENSIONS: Record<PaperSize, Size> = {
-  a4: { width: 595, height: 842 },
-  letter: { width: 612, height: 792 },
-};
 const PAGE_MARGIN = 40;
 
 export const BODY_TEXT = { fontSize: 8, lineHeight: 10.5 };

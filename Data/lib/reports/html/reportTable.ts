@@ -27,7 +27,7 @@ export interface Table {
 }
 
 const MAX_LABEL_WIDTH = 80;
-/** As a share of the table's width. */
+/** As a fraction of the table's width. */
 const MIN_FIGURE_WIDTH_RATIO = 0.11;
 const BOLD_FONT_SIZE = BODY_TEXT.fontSize * 1.15;
 
@@ -56,7 +56,7 @@ export function widenColumns(columns: TableColumn[], row: TableRow): void {
   });
 }
 
-/** Gives the `text` column what the others leave of `tableWidth`. */
+/** Sizes the `text` column to the remainder of `tableWidth`. */
 export function fitColumns(
   columns: TableColumn[],
   tableWidth: number,

@@ -79,8 +79,8 @@ function listTotalsRows(
   return rows;
 }
 
-/** Returns what each of the two totals leaves out. */
-export function* createNoValueTable(
+/** Counts the items that the totals exclude: a row for no price, and one for no cost. */
+export function* createUnvaluedTable(
   { products }: ReportModel,
   { t, formatNumber }: Localizer,
   tableWidth: number,

@@ -4,7 +4,7 @@ import { TransactionError } from '../database/runTransaction';
 
 /**
  * Allow-lists of logged fields. A URL, a header or an error message can quote
- * an e-mail, so a log line holds no text that a client or a row supplied.
+ * an e-mail, so a log line contains no text that a client or a row supplied.
  */
 export const logSerializers = {
   req: (request: FastifyRequest): { method: string; route?: string } => ({

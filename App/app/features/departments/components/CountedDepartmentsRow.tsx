@@ -15,14 +15,14 @@ export function CountedDepartmentsRow(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { metadata } = useAppSelector(selectItemMaster);
-  const count = useAppSelector(selectCountedDepartmentCount);
+  const departmentCount = useAppSelector(selectCountedDepartmentCount);
 
   if (!metadata?.hasDepartments) {
     // Every item is then in the department with the empty name.
     return (
       <SwitchRow
         label={t('departments.counted.include')}
-        isOn={count > 0}
+        isOn={departmentCount > 0}
         onChange={isOn =>
           void dispatch(commitCountedDepartments(isOn ? [''] : []))
         }
@@ -33,9 +33,9 @@ export function CountedDepartmentsRow(): ReactElement {
     <ValueRow
       label={t('departments.counted.row')}
       value={
-        count === 0
+        departmentCount === 0
           ? t('departments.counted.notIncluded')
-          : t('common.departmentCount', { count })
+          : t('common.departmentCount', { count: departmentCount })
       }
       onPress={() => navigation.navigate('CountedDepartments')}
     />

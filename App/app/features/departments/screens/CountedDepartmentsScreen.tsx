@@ -29,14 +29,14 @@ export function CountedDepartmentsScreen({
   const { t, formatText } = useLocalizer();
   const dispatch = useAppDispatch();
   const countedNames = useAppSelector(selectCountedDepartments);
-  const [query, setQuery] = useState('');
-  const searchText = query.trim().toUpperCase();
+  const [searchText, setSearchText] = useState('');
+  const query = searchText.trim().toUpperCase();
   const matches = useFocusedSelector(selectMasterDepartmentRows)
     .map(row => ({
       ...row,
       label: formatText(describeDepartment(row.department)),
     }))
-    .filter(({ label }) => label.toUpperCase().includes(searchText));
+    .filter(({ label }) => label.toUpperCase().includes(query));
 
   function saveNames(names: string[]): void {
     void dispatch(commitCountedDepartments([...new Set(names)]));
@@ -55,14 +55,14 @@ export function CountedDepartmentsScreen({
       <TextFieldRow
         label={t('departments.counted.find')}
         placeholder={t('departments.form.name')}
-        value={query}
-        onChangeText={setQuery}
+        value={searchText}
+        onChangeText={setSearchText}
       />
       <ActionPair
         actions={[
           {
             label:
-              searchText === ''
+              query === ''
                 ? t('departments.counted.selectAll')
                 : t('departments.counted.selectMatches'),
             isDisabled: matches.length === 0,

@@ -45,9 +45,9 @@ export function EditDepartmentScreen({
   const { t, formatText } = localizer;
   const dispatch = useAppDispatch();
   const catalog = useAppSelector(selectCatalog);
-  const list = useFocusedSelector(selectDepartmentList);
+  const departmentList = useFocusedSelector(selectDepartmentList);
   const [initialForm] = useState(() =>
-    createDepartmentForm(list, editedNumber, localizer),
+    createDepartmentForm(departmentList, editedNumber, localizer),
   );
   const [form, setForm] = useState(initialForm);
   const [errors, setErrors] = useState<Partial<DepartmentErrors>>({});
@@ -56,12 +56,14 @@ export function EditDepartmentScreen({
       ? undefined
       : findMasterDepartment(catalog, editedNumber);
   const removal =
-    editedNumber === null ? null : removeDepartment(list, editedNumber);
+    editedNumber === null
+      ? null
+      : removeDepartment(departmentList, editedNumber);
   const removalError = removal && 'error' in removal ? removal.error : null;
 
   /** Returns false, and shows the errors, when the form is invalid. */
   function saveForm(): boolean {
-    const result = saveDepartment(list, editedNumber, form);
+    const result = saveDepartment(departmentList, editedNumber, form);
     if ('errors' in result) setErrors(result.errors);
     else void dispatch(commitDepartments(result.departments));
     return 'departments' in result;

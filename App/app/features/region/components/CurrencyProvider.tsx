@@ -13,7 +13,7 @@ import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
 import { guessCurrency } from '../thunks';
 
-/** Gives each new count the region's currency, and the `Localizer` the count's decimals. */
+/** Defaults an empty count to the region's currency, and provides a `Localizer` with its decimals. */
 export function CurrencyProvider({
   children,
 }: {

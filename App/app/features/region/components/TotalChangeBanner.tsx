@@ -23,14 +23,14 @@ export function TotalChangeBanner({ code }: { code: string }): ReactElement {
     );
   }, [code, dispatch, startJob]);
 
-  const outcome = result
+  const resultText = result
     ? formatText(result)
     : t('region.currency.totalStays', { code });
   return (
     <View style={styles.container}>
       <NoticeBanner
         level={result && !isRunning ? 'attention' : 'info'}
-        title={isRunning ? t('region.currency.checkingTotal') : outcome}
+        title={isRunning ? t('region.currency.checkingTotal') : resultText}
         message={t('region.currency.footer')}
       />
     </View>

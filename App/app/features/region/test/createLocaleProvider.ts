@@ -1,7 +1,7 @@
 import { findRegionCurrencyCode } from '@shelftally/data/currency/currencyList';
 import { getSeparators } from '@shelftally/data/i18n/numberFormats';
 
-/** Stands for a device that is set to the language and region of `tag`. */
+/** Returns a fake `LocaleProvider` with the language and region of `tag`. */
 export function createLocaleProvider(tag) {
   const locale = {
     languageTags: [tag],

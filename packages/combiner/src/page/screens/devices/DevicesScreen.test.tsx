@@ -70,7 +70,7 @@ it('excludes one phone on a double click', async () => {
   const user = renderPage(combiner, 'phones');
   await user.click(await findButton('Exclude phone Phone d1'));
   await findButton('Include phone Phone d1');
-  // The second phone has moved under the pointer.
+  // The second device has moved under the pointer.
   fireEvent.click(await findButton('Exclude phone Phone d2'), { detail: 2 });
   await user.click(await findButton('Include phone Phone d1'));
   await findButton('Exclude phone Phone d1');

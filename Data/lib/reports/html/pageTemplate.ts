@@ -27,18 +27,18 @@ export interface PageBody {
   laterPageHeight: number;
 }
 
-/** What every page has: the heading, the page number and any trial notice. */
-interface PageFrame {
+/** Wraps each page's body in the heading, the page number and any trial notice. */
+interface PageTemplate {
   heading: string;
   body: PageBody;
   formatPage(bodyHtml: string, pageNumber: number, pageCount: number): string;
 }
 
-export function createPageFrame(
+export function createPageTemplate(
   model: ReportModel,
   localizer: Localizer,
   paperSize: PaperSize,
-): PageFrame {
+): PageTemplate {
   const { t, formatDate } = localizer;
   const { width, height } = getContentSize(paperSize);
   const title = t('report.title');
