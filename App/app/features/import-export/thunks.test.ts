@@ -178,10 +178,7 @@ describe("the report's details", () => {
 
   it.each([
     ['Delete', [deleteInventory()]],
-    [
-      'deleting each entry',
-      DATASET.entries.map(({ id }) => commitEntryDeletion(id)),
-    ],
+    ['deleting each entry', DATASET.entries.map(commitEntryDeletion)],
   ])(
     'lose the store and the date in a new count after %s',
     async (_title, thunks) => {

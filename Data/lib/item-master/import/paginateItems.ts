@@ -12,7 +12,7 @@ const MAX_PAGE_BYTES = 1_000_000;
 const MAX_CHARACTER_BYTES = 6;
 const MAX_ITEM_OVERHEAD_BYTES = 250;
 
-/** Splits items into frozen pages that are under 1 MB as UTF-8 JSON. */
+/** Splits items into pages that are under 1 MB as UTF-8 JSON. */
 export function* paginateItems(
   items: MasterItem[],
 ): BatchJob<Pages<MasterItem>> {
