@@ -1,8 +1,13 @@
 import { cleanText } from '../codes/cleanText';
 
-export interface Row {
+export interface RowPosition {
   /** The line of the file on which the row starts, or the sheet's row number. From 1. */
   line: number;
+  /** Set only in a table that joins several sheets. */
+  sheetName?: string;
+}
+
+export interface Row extends RowPosition {
   cells: string[];
   /** The quotes were malformed, so the line was split at every delimiter. */
   hasStrayQuote?: boolean;

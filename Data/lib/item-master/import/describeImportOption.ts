@@ -1,11 +1,15 @@
 import type { Localizer } from '../../i18n/localizer';
-import type {
-  FileOptionName,
-  ImportOptions,
-  MasterField,
-  OptionName,
+import { createExcerpt } from './cleanCell';
+import { normalizeColumnName } from './columns/columnNames';
+import {
+  type FileOptionName,
+  hasSeveralSheets,
+  type ImportOptions,
+  type MasterField,
+  type OptionName,
 } from './importOptions';
 import type { ImportSetup } from './masterImport';
+import type { SheetSummary } from './readMasterFile';
 
 interface OptionChoice {
   label: string;
@@ -76,16 +80,16 @@ function listChoices(
           sample,
         ),
       );
-    case 'sheetIndex':
-      return setup.sheets.map(sheet =>
-        createChoice(name, sheet.sheetIndex, sheet.name, sheet.sample),
-      );
+    case 'sheetIndexes':
+      return listSheetChoices(setup, localizer);
     case 'decimalSeparator':
+    case 'quantitySeparator':
       return [
         createChoice(name, '.', t('masterImport.options.point')),
         createChoice(name, ',', t('masterImport.options.comma')),
       ];
     case 'hasCentPrices':
+    case 'hasCentCosts':
       return [
         createChoice(name, true, t('masterImport.options.cents')),
         createChoice(name, false, t('masterImport.options.wholePrices')),
@@ -125,6 +129,42 @@ function listChoices(
   }
 }
 
+/** Lists all sheets together, then those that start with the same row, then each sheet. */
+function listSheetChoices(
+  { choices, sheets }: ImportSetup,
+  { t }: Localizer,
+): OptionChoice[] {
+  const createChoice = (
+    group: SheetSummary[],
+    label: string,
+    detail?: string,
+  ): OptionChoice => {
+    const sheetIndexes = group.map(sheet => sheet.sheetIndex);
+    return {
+      label,
+      detail,
+      isSelected: sheetIndexes.join() === choices.sheetIndexes?.join(),
+      changes: { sheetIndexes },
+    };
+  };
+  const joinNames = (group: SheetSummary[]): string =>
+    group.map(sheet => sheet.name).join(' · ');
+  const keys = sheets.map(sheet => normalizeColumnName(sheet.sample));
+  const groups = [...new Set(keys)]
+    .map(key => sheets.filter((_, index) => keys[index] === key))
+    .filter(group => group.length > 1 && group.length < sheets.length);
+  return [
+    createChoice(
+      sheets,
+      t('masterImport.options.allSheets'),
+      createExcerpt(joinNames(sheets)),
+    ),
+    ...[...groups, ...sheets.map(sheet => [sheet])].map(group =>
+      createChoice(group, joinNames(group), group[0]?.sample),
+    ),
+  ];
+}
+
 function listColumnChoices(
   field: MasterField,
   { choices, fileColumns }: ImportSetup,
@@ -144,17 +184,19 @@ function listColumnChoices(
     createChoice(index, formatText(name), sample),
   );
   if (field === 'code') return columnChoices;
-  return field === 'price'
-    ? [
-        ...columnChoices,
-        createChoice(
-          null,
-          t('masterImport.options.noPrice'),
-          t('masterImport.options.noPriceDetail'),
-        ),
-      ]
-    : [
-        createChoice(null, t('masterImport.options.noColumn')),
-        ...columnChoices,
-      ];
+  if (field === 'price') {
+    return [
+      ...columnChoices,
+      createChoice(
+        null,
+        t('masterImport.options.noPrice'),
+        t('masterImport.options.noPriceDetail'),
+      ),
+    ];
+  }
+  const noColumnLabel =
+    field === 'department' && hasSeveralSheets(choices)
+      ? t('masterImport.optionNames.sheetIndexes')
+      : t('masterImport.options.noColumn');
+  return [createChoice(null, noColumnLabel), ...columnChoices];
 }

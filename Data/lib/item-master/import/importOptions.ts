@@ -34,11 +34,15 @@ export type ColumnChoices = z.infer<typeof columnChoicesSchema>;
 export const importOptionsSchema = z
   .object({
     encoding: z.enum(TEXT_ENCODINGS),
-    sheetIndex: z.int().min(0),
+    /** Several sheets load as one table. */
+    sheetIndexes: z.array(z.int().min(0)),
     hasHeader: z.boolean(),
     columns: columnChoicesSchema,
     decimalSeparator: z.enum(DECIMAL_SEPARATORS),
+    /** The decimal separator of the on-hand quantities and the pack sizes. */
+    quantitySeparator: z.enum(DECIMAL_SEPARATORS),
     hasCentPrices: z.boolean(),
+    hasCentCosts: z.boolean(),
     /** Whether the on-hand quantities of a repeated code are summed. */
     addsRepeatedStock: z.boolean(),
     /** Whether a pack keeps an on-hand quantity that may repeat its base item's. */
@@ -61,15 +65,29 @@ export interface ImportCurrency {
   isChosen: boolean;
 }
 
-/** Applies `changes`, and drops the answers about a sheet or price column that they replace. */
+/** An item with no department then takes its sheet's name. */
+export function hasSeveralSheets({
+  sheetIndexes = [],
+}: ImportOptions): boolean {
+  return sheetIndexes.length > 1;
+}
+
+/** Applies `changes`, and drops the answers about a sheet or column that they replace. */
 export function mergeImportOptions(
   options: ImportOptions,
   changes: ImportOptions,
 ): ImportOptions {
-  if (changes.sheetIndex !== undefined) return changes;
-  const { decimalSeparator, hasCentPrices, ...otherOptions } = options;
+  if (changes.sheetIndexes !== undefined) return changes;
+  const { price, cost, onHand } = changes.columns ?? {};
+  const keptOptions = { ...options };
+  if (price !== undefined) {
+    delete keptOptions.decimalSeparator;
+    delete keptOptions.hasCentPrices;
+  }
+  if (cost !== undefined) delete keptOptions.hasCentCosts;
+  if (onHand !== undefined) delete keptOptions.quantitySeparator;
   return {
-    ...(changes.columns?.price === undefined ? options : otherOptions),
+    ...keptOptions,
     ...changes,
     columns: { ...options.columns, ...changes.columns },
   };

@@ -5,11 +5,12 @@ import type { ItemMaster, MasterItem } from '../../schema';
 import type { EncodingSample } from '../../tables/listEncodingSamples';
 import type { ColumnLayout } from './columnLayouts';
 import type { FileColumn } from './describeColumns';
-import type {
-  FileOptionName,
-  ImportOptions,
-  MasterField,
-  OptionName,
+import {
+  type FileOptionName,
+  hasSeveralSheets,
+  type ImportOptions,
+  type MasterField,
+  type OptionName,
 } from './importOptions';
 import type { SheetSummary } from './readMasterFile';
 import type { RowReport } from './rowReport';
@@ -72,7 +73,7 @@ export function createItemMaster(
       fileName,
       importedAt,
       omitsCheckDigits: choices.omitsCheckDigits ?? false,
-      hasDepartments: hasColumn('department'),
+      hasDepartments: hasColumn('department') || hasSeveralSheets(choices),
       hasCosts: hasColumn('cost'),
       hasOnHandQuantities: hasColumn('onHand'),
     },

@@ -1,7 +1,8 @@
 import type { BatchJob } from '../../batchJob';
-import { createMessage, type Message } from '../../i18n/message';
+import { createMessage } from '../../i18n/message';
 import { EncodingError } from '../../tables/decodeText';
 import { DEFAULT_CURRENCY_DECIMALS } from '../../valuation/catalog';
+import { type Blocker, createBlocker, isBlocker } from './blocker';
 import { checkRowLimit } from './checkRowLimit';
 import { applyColumnLayouts, type ColumnLayout } from './columnLayouts';
 import {
@@ -9,46 +10,28 @@ import {
   findUndecidedField,
   isColumnMapping,
 } from './columns/chooseColumns';
+import { COMPONENT_NAME_PATTERN } from './columns/columnNames';
 import { describeColumns } from './describeColumns';
 import type {
   ColumnMapping,
   ImportCurrency,
   ImportOptions,
-  OptionName,
 } from './importOptions';
 import { detectOmittedCheckDigits } from './items/detectOmittedCheckDigits';
 import { readItems, type ReadItemsResult } from './items/readItems';
 import type { ImportSetup, MasterImport } from './masterImport';
-import {
-  describeCentPrices,
-  getCentDecimals,
-  hasWholePrices,
-} from './numbers/centPrices';
-import { chooseDecimalSeparator } from './numbers/chooseDecimalSeparator';
-import {
-  AssumedSeparatorError,
-  type NumberFormat,
-} from './numbers/createFieldReaders';
+import { AssumedSeparatorError } from './numbers/createFieldReaders';
 import type { EvidenceScope } from './numbers/separatorEvidence';
+import { setUpNumbers } from './numbers/setUpNumbers';
 import { paginateItems } from './paginateItems';
-import {
-  findRowSource,
-  listDataSheets,
-  type MasterFile,
-} from './readMasterFile';
+import { inspectFile, listDataSheets, type MasterFile } from './readMasterFile';
 import { createRowReport } from './rowReport';
-import { inspectTable, type Table } from './table';
+import { findNamedColumns, type Table } from './table';
 
 /** What an import depends on besides the file and the user's answers. */
 export interface ImportContext {
   currency?: ImportCurrency;
   layouts?: readonly ColumnLayout[];
-}
-
-/** Why a step cannot continue, and the option that would let it. */
-interface Blocker {
-  blockingReason: Message;
-  missingChoice: OptionName | null;
 }
 
 const DEFAULT_CURRENCY: ImportCurrency = {
@@ -96,6 +79,13 @@ function* runImportSteps(
   if (isBlocker(format)) return createBlockedImport(setup, format);
 
   const result = yield* readItems(table, columns, format, options);
+  if (result.baseItemQuestion && !hasConfirmedPacks(setup, table)) {
+    setup.choices.columns = { ...columns, baseItem: undefined };
+    return createBlockedImport(
+      setup,
+      createBlocker(result.baseItemQuestion, 'baseItem'),
+    );
+  }
   return yield* completeImport(setup, result);
 }
 
@@ -122,19 +112,18 @@ function* setUpTable(
     return createBlocker(content.reason, 'encoding');
   }
   setup.sheets = listDataSheets(content);
-  const source = findRowSource(content, setup.choices.sheetIndex);
+  const table = yield* inspectFile(content, setup.choices);
   if (setup.sheets.length > 1) {
-    setup.fileOptionNames.push('sheetIndex');
-    if (!source) {
+    setup.fileOptionNames.push('sheetIndexes');
+    if (!table) {
       return createBlocker(
         createMessage('masterImport.questions.sheet'),
-        'sheetIndex',
+        'sheetIndexes',
       );
     }
   }
-  if (!source) return createBlocker(createMessage('masterImport.file.noItems'));
+  if (!table) return createBlocker(createMessage('masterImport.file.noItems'));
 
-  const table = yield* inspectTable(source, setup.choices.hasHeader);
   yield* checkRowLimit(table);
   setup.choices.hasHeader = table.header !== null;
   setup.fileColumns = describeColumns(table);
@@ -169,48 +158,13 @@ function setUpColumns(
   return createBlocker(createMessage(`masterImport.questions.${field}`), field);
 }
 
-function* setUpNumbers(
-  { choices, fileOptionNames }: ImportSetup,
-  table: Table,
-  columns: ColumnMapping,
-  currency: ImportCurrency,
-  scope: EvidenceScope,
-): BatchJob<NumberFormat | Blocker> {
-  fileOptionNames.push('decimalSeparator');
-  const decision = yield* chooseDecimalSeparator(
-    table,
-    columns,
-    choices.decimalSeparator,
-    currency,
-    scope,
+/** Whether the user chose the base item's column, or its name can only mean a pack's content. */
+function hasConfirmedPacks({ layout }: ImportSetup, table: Table): boolean {
+  return (
+    !layout ||
+    layout.columns.baseItem !== undefined ||
+    findNamedColumns(table, COMPONENT_NAME_PATTERN).length > 0
   );
-  if ('question' in decision) {
-    return createBlocker(decision.question, 'decimalSeparator');
-  }
-  const { decimalSeparator } = decision;
-  choices.decimalSeparator = decimalSeparator;
-
-  const centDecimals = getCentDecimals(currency);
-  const canBeCents =
-    centDecimals > 0 && hasWholePrices(table, columns.price, decimalSeparator);
-  yield 0;
-  if (canBeCents) {
-    fileOptionNames.push('hasCentPrices');
-    const question =
-      choices.hasCentPrices === undefined &&
-      describeCentPrices(table, columns.price);
-    if (question) return createBlocker(question, 'hasCentPrices');
-    choices.hasCentPrices ??= false;
-  } else if (choices.hasCentPrices) {
-    return createBlocker(
-      createMessage('masterImport.questions.notCents'),
-      'hasCentPrices',
-    );
-  }
-  return {
-    ...decision,
-    centDecimals: choices.hasCentPrices ? centDecimals : 0,
-  };
 }
 
 function* completeImport(
@@ -248,17 +202,6 @@ function* completeImport(
         : createMessage('masterImport.file.noLoadableRow'),
     missingChoice: null,
   };
-}
-
-function isBlocker(result: object): result is Blocker {
-  return 'blockingReason' in result;
-}
-
-function createBlocker(
-  blockingReason: Message,
-  missingChoice: OptionName | null = null,
-): Blocker {
-  return { blockingReason, missingChoice };
 }
 
 function createBlockedImport(

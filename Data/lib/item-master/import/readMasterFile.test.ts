@@ -1,4 +1,6 @@
 import { createXlsx } from '../../../test/createXlsx';
+import { englishLocalizer } from '../../i18n/englishLocalizer';
+import { describeImportOption } from './describeImportOption';
 import { mergeImportOptions } from './importOptions';
 import { importBytes } from './test/importCsv';
 
@@ -19,13 +21,13 @@ describe('a workbook', () => {
   it('asks between sheets with data', () => {
     expect(
       importBytes(createXlsx({ Tea: TEA_SHEET, Jam: JAM_SHEET })).missingChoice,
-    ).toBe('sheetIndex');
+    ).toBe('sheetIndexes');
   });
 
   it('loads a chosen sheet, without the columns chosen for another', () => {
     const options = mergeImportOptions(
-      { sheetIndex: 0, columns: { price: 3 } },
-      { sheetIndex: 1 },
+      { sheetIndexes: [0], columns: { price: 3 } },
+      { sheetIndexes: [1] },
     );
     expect(
       importBytes(createXlsx({ Tea: TEA_SHEET, Jam: JAM_SHEET }), options)
@@ -63,4 +65,24 @@ describe('a workbook', () => {
     });
     expect(importBytes(bytes).prices).toEqual({ 1: 123.4, 2: 249 });
   });
+});
+
+it('offers all sheets, those that share a header, and each sheet', () => {
+  const setup = importBytes(
+    createXlsx({ Tea: TEA_SHEET, Sales: [['EAN', 'Sold']], Jam: JAM_SHEET }),
+  );
+  const { choices } = describeImportOption(
+    'sheetIndexes',
+    setup,
+    englishLocalizer,
+  );
+  expect(
+    choices.map(({ label, changes }) => [label, changes.sheetIndexes]),
+  ).toEqual([
+    ['All sheets', [0, 1, 2]],
+    ['Tea · Jam', [0, 2]],
+    ['Tea', [0]],
+    ['Sales', [1]],
+    ['Jam', [2]],
+  ]);
 });

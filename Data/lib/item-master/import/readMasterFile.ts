@@ -8,14 +8,13 @@ import {
   type EncodingSample,
   listEncodingSamples,
 } from '../../tables/listEncodingSamples';
-import {
-  readTableFile,
-  type RowSource,
-  type TableFile,
-} from '../../tables/readTableFile';
+import { readTableFile, type TableFile } from '../../tables/readTableFile';
 import { listFilledCells } from '../../tables/row';
 import { createExcerpt } from './cleanCell';
 import { isNamedHeader } from './columns/findHeader';
+import type { ImportOptions } from './importOptions';
+import { inspectSheets } from './inspectSheets';
+import { inspectTable, type Table } from './table';
 
 /** The part of an import that depends on no option but the encoding. */
 export interface MasterFile {
@@ -59,15 +58,17 @@ export function listDataSheets(file: TableFile): SheetSummary[] {
   });
 }
 
-/** Returns undefined for a workbook that has no data sheet, or several and no `sheetIndex`. */
-export function findRowSource(
+/** Returns null for a workbook that has no data sheet, or several and no `sheetIndexes`. */
+export function* inspectFile(
   file: TableFile,
-  sheetIndex?: number,
-): RowSource | undefined {
-  if (file.kind === 'csv') return file;
-  if (sheetIndex !== undefined) return file.sheets[sheetIndex];
-  const [dataSheet, otherSheet] = listDataSheets(file);
-  return dataSheet && !otherSheet
-    ? file.sheets[dataSheet.sheetIndex]
-    : undefined;
+  { sheetIndexes, hasHeader }: ImportOptions,
+): BatchJob<Table | null> {
+  if (file.kind === 'csv') return yield* inspectTable(file, hasHeader);
+  const indexes =
+    sheetIndexes ?? listDataSheets(file).map(sheet => sheet.sheetIndex);
+  if (!sheetIndexes && indexes.length !== 1) return null;
+  return yield* inspectSheets(
+    file.sheets.filter((_, index) => indexes.includes(index)),
+    hasHeader,
+  );
 }

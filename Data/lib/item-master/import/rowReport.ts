@@ -1,4 +1,5 @@
-import type { Message } from '../../i18n/message';
+import { createMessage, type Message } from '../../i18n/message';
+import type { RowPosition } from '../../tables/row';
 
 /**
  * A `rejected` row is an item that cannot load. A `skipped` row is no item: a
@@ -8,7 +9,7 @@ export const ROW_ISSUE_KINDS = ['rejected', 'skipped', 'ignored'] as const;
 export type RowIssueKind = (typeof ROW_ISSUE_KINDS)[number];
 
 export interface RowIssue {
-  /** See `Row.line`. */
+  /** See `RowPosition.line`. */
   line: number;
   reason: Message;
 }
@@ -32,12 +33,16 @@ export function createRowReport(): RowReport {
 export function addRowIssue(
   report: RowReport,
   kind: RowIssueKind,
-  line: number,
+  { line, sheetName }: RowPosition,
   reason: Message,
 ): void {
-  if (++report[kind].count <= MAX_LISTED_ISSUES) {
-    report[kind].issues.push({ line, reason });
-  }
+  if (++report[kind].count > MAX_LISTED_ISSUES) return;
+  report[kind].issues.push({
+    line,
+    reason: sheetName
+      ? createMessage('masterImport.report.sheetReason', { sheetName, reason })
+      : reason,
+  });
 }
 
 export function countRowIssues(report: RowReport): number {

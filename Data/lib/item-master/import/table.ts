@@ -17,14 +17,18 @@ import {
 } from './columns/columnNames';
 import { findHeader, MIN_COLUMN_COUNT } from './columns/findHeader';
 
-/** A source of rows, and the layout that its first rows show. */
-export interface Table {
-  source: RowSource;
+interface TableHead {
+  titleRows: Row[];
   header: Row | null;
+  /** Earlier lines hold the titles and the header. */
+  firstDataLine: number;
+}
+
+/** A source of rows, and the layout that its first rows show. */
+export interface Table extends TableHead {
+  source: RowSource;
   /** The field that each cell of `header` names. */
   nameMatches: (ColumnMatch | null)[];
-  /** Earlier lines hold titles and the header. */
-  firstDataLine: number;
   /** The first non-blank data rows. */
   sampleRows: Row[];
   /** The number of cells in a well-formed row. */
@@ -38,32 +42,36 @@ export function* inspectTable(
   source: RowSource,
   hasHeader?: boolean,
 ): BatchJob<Table> {
-  const rows: Row[] = [];
-  for (const batch of readRowBatches(source)) {
-    yield 0;
-    rows.push(...batch.rows.filter(row => !isBlankRow(row)));
-    if (rows.length >= SAMPLE_ROW_COUNT) break;
-  }
+  const rows = yield* readFirstRows(source);
   const { header, startLine } = findHeader(rows, hasHeader);
-  const firstDataLine = header ? startLine + 1 : startLine;
-  const sampleRows = rows
+  return yield* createTable(source, rows, {
+    titleRows: rows.slice(0, startLine).filter(row => row.line < startLine),
+    header,
+    firstDataLine: header ? startLine + 1 : startLine,
+  });
+}
+
+/** `firstRows` holds at least SAMPLE_ROW_COUNT non-blank rows of `source`, or all of them. */
+export function* createTable(
+  source: RowSource,
+  firstRows: Row[],
+  head: TableHead,
+): BatchJob<Table> {
+  const { header, firstDataLine } = head;
+  const sampleRows = firstRows
     .filter(row => row.line >= firstDataLine)
     .slice(0, SAMPLE_ROW_COUNT);
   const columnCount =
     source.kind === 'sheet'
-      ? Math.max(0, ...rows.map(row => row.cells.length))
+      ? Math.max(
+          header?.cells.length ?? 0,
+          ...firstRows.map(row => row.cells.length),
+        )
       : (header?.cells.length ?? findUsualCellCount(sampleRows));
   checkColumnCount(columnCount);
   const nameMatches = header?.cells.map(matchColumnName) ?? [];
-  const table = {
-    source,
-    header,
-    nameMatches,
-    firstDataLine,
-    sampleRows,
-    columnCount,
-  };
-  if (rows.length < SAMPLE_ROW_COUNT) return table;
+  const table = { ...head, source, nameMatches, sampleRows, columnCount };
+  if (firstRows.length < SAMPLE_ROW_COUNT) return table;
   return {
     ...table,
     sampleRows: [...sampleRows, ...(yield* findLaterRows(table))],
@@ -88,6 +96,16 @@ export function findNamedColumns({ header }: Table, pattern: RegExp): number[] {
   return (header?.cells ?? []).flatMap((name, index) =>
     pattern.test(normalizeColumnName(name)) ? index : [],
   );
+}
+
+function* readFirstRows(source: RowSource): BatchJob<Row[]> {
+  const rows: Row[] = [];
+  for (const batch of readRowBatches(source)) {
+    yield 0;
+    rows.push(...batch.rows.filter(row => !isBlankRow(row)));
+    if (rows.length >= SAMPLE_ROW_COUNT) break;
+  }
+  return rows;
 }
 
 /**

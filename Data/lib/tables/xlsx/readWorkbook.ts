@@ -15,8 +15,6 @@ import {
 export interface Sheet {
   kind: 'sheet';
   name: string;
-  /** The key of the sheet's XML in `Workbook.parts`. */
-  path: string;
   rows: Row[];
 }
 
@@ -24,11 +22,10 @@ export interface Workbook {
   kind: 'workbook';
   /** The sheets that are not hidden, in tab order. */
   sheets: Sheet[];
-  parts: ZipParts;
 }
 
 interface WorkbookIndex {
-  sheets: Pick<Sheet, 'name' | 'path'>[];
+  sheets: { name: string; path: string }[];
   sharedStrings: string[];
   styles: NumberStyle[];
 }
@@ -43,7 +40,7 @@ export function* readWorkbook(bytes: Uint8Array): BatchJob<Workbook> {
   }
   const index = yield* scaleProgress(readWorkbookIndex(parts), 0.2, 0.3);
   const sheets = yield* scaleProgress(readSheets(parts, index), 0.3, 1);
-  return { kind: 'workbook', sheets, parts };
+  return { kind: 'workbook', sheets };
 }
 
 function* readWorkbookIndex(parts: ZipParts): BatchJob<WorkbookIndex> {
@@ -89,7 +86,7 @@ function* readSheets(
       index / sheets.length,
       (index + 1) / sheets.length,
     );
-    result.push({ kind: 'sheet', name, path, rows });
+    result.push({ kind: 'sheet', name, rows });
   }
   return result;
 }

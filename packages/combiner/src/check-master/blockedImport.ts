@@ -66,7 +66,7 @@ function formatCandidates({
   sheets,
   fileColumns,
 }: MasterImport): string {
-  if (missingChoice === 'sheetIndex') return formatSheets(sheets);
+  if (missingChoice === 'sheetIndexes') return formatSheets(sheets);
   if (missingChoice !== 'encoding') return formatFileColumns(fileColumns);
   return formatSection(
     t('checkMasterCommand.report.encodings'),
@@ -81,8 +81,10 @@ function getOptionHint(name: OptionName): string {
     case 'code':
     case 'decimalSeparator':
     case 'encoding':
+    case 'hasCentCosts':
     case 'hasCentPrices':
-    case 'sheetIndex':
+    case 'quantitySeparator':
+    case 'sheetIndexes':
       return t(`checkMasterCommand.hints.${name}`);
     default:
       return t('checkMasterCommand.hints.column', {

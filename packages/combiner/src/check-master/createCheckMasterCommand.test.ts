@@ -10,6 +10,7 @@ import { createCheckMasterCommand } from './createCheckMasterCommand';
 const LOTS = 'UPC,Name,Price,Stock\n1,Gauze,2,10\n1,Gauze,2,30';
 const PACKS =
   'SKU,Name,Price,On hand,Base item,Pack size\nCAN,Can,1.10,12,,\nBOX,Box,9.50,1,CAN,10';
+const WEIGHTS = 'SKU;Name;Price;Stock\n1;Ham;9,90;12.000';
 const WORKBOOK = createXlsx({
   Notes: [],
   Tea: [[1, 'Tea', 2.5]],
@@ -144,6 +145,32 @@ describe('options', () => {
     ]);
   });
 
+  it.each(['--sheet all', '--sheet jam --sheet 2 --price 3'])(
+    'select several sheets with %s',
+    flags => {
+      expect(readItems(WORKBOOK, ...flags.split(' '))).toMatchObject([
+        { department: 'Tea' },
+        { department: 'Jam' },
+      ]);
+    },
+  );
+
+  it('declare the decimal separator of quantities', () => {
+    expect(
+      readItems(WEIGHTS, '--quantity-decimal', 'point')[0].onHandQuantity,
+    ).toBe(12);
+  });
+
+  it('declare the costs to be cents', () => {
+    expect(
+      readItems(
+        'UPC,Name,Price,Cost\n1,Ice,249,5',
+        '--cents',
+        '--cent-costs',
+      )[0].cost,
+    ).toBe('0.05');
+  });
+
   it('select no price', () => {
     expect(
       readItems('UPC,Name,Stock\n1,Milk,7', '--price', 'none')[0].price,
@@ -187,6 +214,7 @@ describe('the error', () => {
     ['ambiguous prices', '1;Milk;1.990', 'Use --decimal'],
     ['no price column', 'UPC,Name,Cost\n1,Milk,2', 'Use --price'],
     ['no loadable row', ',Milk,2.49', 'The code is empty'],
+    ['ambiguous quantities', WEIGHTS, 'Use --quantity-decimal'],
     ['repeated stock', LOTS, 'Use --add-stock'],
     ['ambiguous pack stock', PACKS, 'Use --add-pack-stock'],
     ['several sheets', WORKBOOK, /Use --sheet.*3 {2}Jam/s],

@@ -116,7 +116,13 @@ function describeChoices(setup: ImportSetup): string[][] {
       setup,
       englishLocalizer,
     );
-    return [label, selectedChoice?.label ?? ''];
+    // --sheet can name a combination that is none of the option's choices.
+    return [
+      label,
+      name === 'sheetIndexes'
+        ? formatSheetNames(setup)
+        : (selectedChoice?.label ?? ''),
+    ];
   });
   return [
     ...columnRows,
@@ -130,4 +136,11 @@ function describeChoices(setup: ImportSetup): string[][] {
       ),
     ],
   ];
+}
+
+function formatSheetNames({ sheets, choices }: ImportSetup): string {
+  return sheets
+    .filter(({ sheetIndex }) => choices.sheetIndexes?.includes(sheetIndex))
+    .map(({ name }) => name)
+    .join(', ');
 }

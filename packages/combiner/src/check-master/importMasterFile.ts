@@ -16,13 +16,12 @@ import {
 import type { MasterImport } from '@shelftally/data/item-master/import/masterImport';
 import { parseItemMaster } from '@shelftally/data/item-master/import/parseItemMaster';
 import {
-  findRowSource,
+  inspectFile,
   listDataSheets,
   type MasterFile,
   readMasterFile,
   type SheetSummary,
 } from '@shelftally/data/item-master/import/readMasterFile';
-import { inspectTable } from '@shelftally/data/item-master/import/table';
 import { EncodingError } from '@shelftally/data/tables/decodeText';
 import { checkFileSize } from '@shelftally/data/tables/limits';
 
@@ -54,8 +53,12 @@ export function importMasterFile(
         encoding: options.encoding,
         decimalSeparator:
           options.decimal && SEPARATORS_BY_NAME[options.decimal],
+        quantitySeparator:
+          options.quantityDecimal &&
+          SEPARATORS_BY_NAME[options.quantityDecimal],
         // --decimal states how prices are written, so it rules out cents.
         hasCentPrices: options.cents ?? (options.decimal && false),
+        hasCentCosts: options.centCosts,
         addsRepeatedStock: options.addStock,
         addsPackStock: options.addPackStock,
         hasHeader: options.header,
@@ -84,38 +87,51 @@ function readBytes(filePath: string): Uint8Array {
   }
 }
 
-/** Converts the names and numbers of the sheet and the columns to indexes. */
+/** Converts the names and numbers of the sheets and the columns to indexes. */
 function resolveReferences(
   { content }: MasterFile,
   options: MasterFileOptions,
 ): ImportOptions {
   if (content instanceof EncodingError) return {};
-  const sheetIndex =
-    options.sheet === undefined
-      ? undefined
-      : findSheetIndex(options.sheet, listDataSheets(content));
-  const source = findRowSource(content, sheetIndex);
+  const sheetIndexes =
+    options.sheet && findSheetIndexes(options.sheet, listDataSheets(content));
   const fields = MASTER_FIELDS.filter(field => options[field] !== undefined);
-  if (!source || fields.length === 0) return { sheetIndex };
+  const table =
+    fields.length > 0 &&
+    runToCompletion(
+      inspectFile(content, { sheetIndexes, hasHeader: options.header }),
+    );
+  if (!table) return { sheetIndexes };
 
-  const fileColumns = describeColumns(
-    runToCompletion(inspectTable(source, options.header)),
-  );
+  const fileColumns = describeColumns(table);
   const columns = Object.fromEntries(
     fields.map(field => [
       field,
       findColumnIndex(options[field] ?? '', fileColumns),
     ]),
   );
-  return { sheetIndex, columns };
+  return { sheetIndexes, columns };
 }
 
-/** A name wins over a number, because a sheet can be named "2" or "2027". */
-function findSheetIndex(reference: string, sheets: SheetSummary[]): number {
+function findSheetIndexes(
+  references: string[],
+  sheets: SheetSummary[],
+): number[] {
+  const chosenSheets = references.flatMap(reference =>
+    findSheets(reference, sheets),
+  );
+  return sheets
+    .filter(sheet => chosenSheets.includes(sheet))
+    .map(sheet => sheet.sheetIndex);
+}
+
+/** A name has precedence, because a sheet can be named "2", "2027" or "All". */
+function findSheets(reference: string, sheets: SheetSummary[]): SheetSummary[] {
   const sheet =
     sheets.find(({ name }) => isSameReference(name, reference)) ??
     sheets.find(({ sheetIndex }) => sheetIndex + 1 === Number(reference));
-  if (sheet) return sheet.sheetIndex;
+  if (sheet) return [sheet];
+  if (isSameReference('all', reference)) return sheets;
   throw createListingError(
     t('checkMasterCommand.errors.unknownSheet', { reference }),
     formatSheets(sheets),

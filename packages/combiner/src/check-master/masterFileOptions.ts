@@ -28,9 +28,11 @@ export interface MasterFileOptions extends Partial<
 > {
   encoding: TextEncoding;
   currency?: Currency;
-  sheet?: string;
+  sheet?: string[];
   decimal?: keyof typeof SEPARATORS_BY_NAME;
+  quantityDecimal?: keyof typeof SEPARATORS_BY_NAME;
   cents?: boolean;
+  centCosts?: boolean;
   addStock?: boolean;
   addPackStock?: boolean;
   header?: boolean;
@@ -45,15 +47,30 @@ export function addFormatOptions(command: Command): void {
         .argParser(parseEncoding)
         .default(DEFAULT_ENCODING),
     )
-    .option('--sheet <sheet>', t('checkMasterCommand.options.sheet'))
+    .option(
+      '--sheet <sheet>',
+      t('checkMasterCommand.options.sheet'),
+      (reference: string, references: string[] = []) => [
+        ...references,
+        reference,
+      ],
+    )
     .addOption(
       new Option(
         '--decimal <separator>',
         t('checkMasterCommand.options.decimal'),
       ).choices(Object.keys(SEPARATORS_BY_NAME)),
     )
+    .addOption(
+      new Option(
+        '--quantity-decimal <separator>',
+        t('checkMasterCommand.options.quantityDecimal'),
+      ).choices(Object.keys(SEPARATORS_BY_NAME)),
+    )
     .option('--cents', t('checkMasterCommand.options.cents'))
     .option('--no-cents', t('checkMasterCommand.options.noCents'))
+    .option('--cent-costs', t('checkMasterCommand.options.centCosts'))
+    .option('--no-cent-costs', t('checkMasterCommand.options.noCentCosts'))
     .option('--add-stock', t('checkMasterCommand.options.addStock'))
     .option('--no-add-stock', t('checkMasterCommand.options.noAddStock'))
     .option('--add-pack-stock', t('checkMasterCommand.options.addPackStock'))

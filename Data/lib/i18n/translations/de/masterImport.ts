@@ -49,6 +49,10 @@ export default {
     'euc-kr': 'Koreanisch (EUC-KR)',
   },
   questions: {
+    baseItem:
+      'Artikel {{code}} würde als {{size, number}} × {{baseCode}} zählen, doch die Preise deuten nicht auf ein Gebinde hin. Wählen Sie die Spalte des Artikels im Gebinde, oder „Keine“, wenn es keine Gebinde sind.',
+    centCosts:
+      'Der Einkaufspreis „{{text}}“ in Zeile {{line}} kann ein ganzer Preis oder ein Preis in Cent sein. Was trifft zu?',
     centPrices:
       '„{{text}}“ in Zeile {{line}} kann ein ganzer Preis oder ein Preis in Cent sein. Was trifft zu?',
     code: 'Welche Spalte enthält den Barcode oder die Artikelnummer?',
@@ -62,9 +66,11 @@ export default {
     price: 'Welche Spalte enthält den Verkaufspreis?',
     packStock:
       'Gebinde {{code}} hat den Bestand {{quantity, number}}, sein Basisartikel {{baseQuantity, number}}. Das ist womöglich derselbe Bestand, doppelt aufgeführt. Bestände von Gebinden und Basisartikeln addieren?',
+    quantitySeparator:
+      'Die Menge „{{text}}“ in Zeile {{line}} kann Tausender oder Nachkommastellen haben. Wählen Sie das Dezimalzeichen der Mengen.',
     repeatedStock:
       'Code {{code}} kommt mehrfach vor, mit Bestand {{earlierQuantity, number}} und {{quantity, number}}. Bestände wiederholter Codes addieren?',
-    sheet: 'Mehrere Blätter enthalten Daten. Auf welchem stehen die Artikel?',
+    sheet: 'Mehrere Blätter enthalten Daten. Auf welchen stehen die Artikel?',
     splitPrice:
       '„{{text}}“ in Zeile {{line}} kann ein Preis sein oder zwei Spalten. Ist es ein Preis, speichern Sie die Datei mit Semikolons zwischen den Spalten. Wählen Sie sonst den Punkt als Dezimalzeichen.',
   },
@@ -79,11 +85,13 @@ export default {
     description: 'Bezeichnung',
     encoding: 'Codierung',
     fallbackCode: 'Zweiter Code',
+    hasCentCosts: 'EK-Preise',
     hasCentPrices: 'Preise',
     onHand: 'Sollbestand',
     packSize: 'Gebindegröße',
     price: 'VK-Preis',
-    sheetIndex: 'Blatt',
+    quantitySeparator: 'Mengen',
+    sheetIndexes: 'Blatt',
     unit: 'Einheit',
   },
   options: {
@@ -91,6 +99,7 @@ export default {
       'Die Gebinde sind zusätzlich zu den Einzelartikeln vorrätig',
     addStock: 'Addieren',
     addStockDetail: 'Jede Zeile ist eine Charge oder ein Lagerort',
+    allSheets: 'Alle Blätter',
     cents: 'Preise in Cent',
     comma: 'Komma (1.234,50)',
     fieldColumn: '{{field}}: {{column}}',
@@ -158,6 +167,7 @@ export default {
     line: 'Zeile {{line}}',
     loaded: 'Geladen',
     rejected: 'Abgelehnt',
+    sheetReason: '{{sheetName}}: {{reason}}',
     toLoad: 'Zu laden',
   },
   issueGroups: {

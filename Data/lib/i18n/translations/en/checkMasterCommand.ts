@@ -4,6 +4,7 @@ export default {
   options: {
     addPackStock: "add a pack's stock to its base item's",
     addStock: 'add up the stock of a repeated code',
+    centCosts: 'with --cents: the costs are in cents too',
     cents: 'the prices are in cents',
     checkDigits: 'barcodes end in their check digit',
     decimal: 'the decimal separator',
@@ -12,10 +13,13 @@ export default {
     json: 'print the items and the rows to check as JSON',
     noAddPackStock: "ignore a pack's stock that repeats its base item's",
     noAddStock: "keep the stock of a repeated code's last row",
+    noCentCosts: 'with --cents: the costs are not in cents',
     noCents: 'the prices are not in cents',
     noCheckDigits: 'barcodes have no check digit',
     noHeader: 'the first row is an item',
-    sheet: "the workbook's sheet, by name or by number from 1",
+    quantityDecimal: 'the decimal separator of the stock and the pack sizes',
+    sheet:
+      'a sheet, by name or by number from 1, or "all"; repeat it for several',
   },
   columnsGroup: 'Columns, by name or by number from 1 ("none" for no column):',
   columns: {
@@ -37,8 +41,11 @@ export default {
     column: `Use {{flag}} with a column's name or number, or with "none".`,
     decimalSeparator: 'Use --decimal point or --decimal comma.',
     encoding: 'Use --encoding with the one that reads right.',
+    hasCentCosts: 'Use --cent-costs or --no-cent-costs.',
     hasCentPrices: 'Use --cents or --no-cents.',
-    sheetIndex: "Use --sheet with a sheet's name or number.",
+    quantitySeparator:
+      'Use --quantity-decimal point or --quantity-decimal comma.',
+    sheetIndexes: `Use --sheet with a sheet's name or number, or with "all".`,
   },
   errors: {
     listing: '{{reason}}{{listing}}',

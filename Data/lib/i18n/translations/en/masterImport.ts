@@ -48,6 +48,10 @@ export default {
     'euc-kr': 'Korean (EUC-KR)',
   },
   questions: {
+    baseItem:
+      'Item {{code}} would count as {{size, number}} of {{baseCode}}, but the prices do not show that it is a pack. Choose the column of the item that a pack contains, or None if these are not packs.',
+    centCosts:
+      'The cost "{{text}}" on line {{line}} can be a whole price or a price in cents. Which is it?',
     centPrices:
       '"{{text}}" on line {{line}} can be a whole price or a price in cents. Which is it?',
     code: 'Which column holds the barcode or item number?',
@@ -61,9 +65,11 @@ export default {
     price: 'Which column holds the selling price?',
     packStock:
       'Pack {{code}} has {{quantity, number}} on hand, and its base item has {{baseQuantity, number}}. That may be the same stock, listed twice. Add up the stock of packs and base items?',
+    quantitySeparator:
+      'The quantity "{{text}}" on line {{line}} can be read as thousands or as decimals. Choose the decimal separator of the quantities.',
     repeatedStock:
       'Code {{code}} is listed more than once, with {{earlierQuantity, number}} and {{quantity, number}} on hand. Add up the stock of repeated codes?',
-    sheet: 'Several sheets hold data. Which one lists the items?',
+    sheet: 'Several sheets hold data. Which of them list the items?',
     splitPrice:
       '"{{text}}" on line {{line}} can be one price or two columns. If it is one price, save the file with semicolons between the columns. Otherwise choose the point as the decimal separator.',
   },
@@ -78,17 +84,20 @@ export default {
     description: 'Description',
     encoding: 'Encoding',
     fallbackCode: 'Second code',
+    hasCentCosts: 'Costs',
     hasCentPrices: 'Prices',
     onHand: 'On hand',
     packSize: 'Pack size',
     price: 'Price',
-    sheetIndex: 'Sheet',
+    quantitySeparator: 'Quantities',
+    sheetIndexes: 'Sheet',
     unit: 'Unit',
   },
   options: {
     addPackStockDetail: 'The packs are in stock besides the single items',
     addStock: 'Add up',
     addStockDetail: 'Each row is a lot or a location',
+    allSheets: 'All sheets',
     cents: 'These are cents',
     comma: 'Comma (1.234,50)',
     fieldColumn: '{{field}}: {{column}}',
@@ -152,6 +161,7 @@ export default {
     line: 'Line {{line}}',
     loaded: 'Loaded',
     rejected: 'Rejected',
+    sheetReason: '{{sheetName}}: {{reason}}',
     toLoad: 'To load',
   },
   issueGroups: {

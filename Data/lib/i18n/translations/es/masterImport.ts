@@ -48,6 +48,10 @@ export default {
     'euc-kr': 'Coreano (EUC-KR)',
   },
   questions: {
+    baseItem:
+      'El artículo {{code}} contaría como {{size, number}} de {{baseCode}}, pero los precios no indican que sea un paquete. Elija la columna del artículo que contiene un paquete, o Ninguna si no son paquetes.',
+    centCosts:
+      'El costo “{{text}}”, en la línea {{line}}, puede ser un precio entero o en centavos. ¿Cuál es?',
     centPrices:
       '“{{text}}”, en la línea {{line}}, puede ser un precio entero o en centavos. ¿Cuál es?',
     code: '¿Qué columna tiene el código de barras o el número de artículo?',
@@ -61,9 +65,11 @@ export default {
     price: '¿Qué columna tiene el precio de venta?',
     packStock:
       'El paquete {{code}} tiene {{quantity, number}} en stock y su artículo base, {{baseQuantity, number}}. Puede ser el mismo stock, indicado dos veces. ¿Sumar el stock de los paquetes y los artículos base?',
+    quantitySeparator:
+      'La cantidad “{{text}}”, en la línea {{line}}, puede leerse como miles o como decimales. Elija el separador decimal de las cantidades.',
     repeatedStock:
       'El código {{code}} aparece más de una vez, con {{earlierQuantity, number}} y {{quantity, number}} en stock. ¿Sumar el stock de los códigos repetidos?',
-    sheet: 'Varias hojas tienen datos. ¿Cuál contiene los artículos?',
+    sheet: 'Varias hojas tienen datos. ¿Cuáles contienen los artículos?',
     splitPrice:
       '“{{text}}”, en la línea {{line}}, puede ser un precio o dos columnas. Si es un precio, guarde el archivo con punto y coma entre las columnas. Si no, elija el punto como separador decimal.',
   },
@@ -78,17 +84,20 @@ export default {
     description: 'Descripción',
     encoding: 'Codificación',
     fallbackCode: 'Segundo código',
+    hasCentCosts: 'Costos',
     hasCentPrices: 'Precios',
     onHand: 'Stock',
     packSize: 'Uds. por paquete',
     price: 'Precio',
-    sheetIndex: 'Hoja',
+    quantitySeparator: 'Cantidades',
+    sheetIndexes: 'Hoja',
     unit: 'Unidad',
   },
   options: {
     addPackStockDetail: 'Hay paquetes además de las unidades sueltas',
     addStock: 'Sumar',
     addStockDetail: 'Cada fila es un lote o una ubicación',
+    allSheets: 'Todas las hojas',
     cents: 'Son centavos',
     comma: 'Coma (1.234,50)',
     fieldColumn: '{{field}}: {{column}}',
@@ -155,6 +164,7 @@ export default {
     line: 'Línea {{line}}',
     loaded: 'Cargados',
     rejected: 'Rechazados',
+    sheetReason: '{{sheetName}}: {{reason}}',
     toLoad: 'Por cargar',
   },
   issueGroups: {

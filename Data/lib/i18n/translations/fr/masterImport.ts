@@ -49,6 +49,10 @@ export default {
     'euc-kr': 'Coréen (EUC-KR)',
   },
   questions: {
+    baseItem:
+      'L’article {{code}} compterait pour {{size, number}} × {{baseCode}}, mais les prix n’indiquent pas que c’est un colis. Choisissez la colonne de l’article contenu dans un colis, ou Aucune si ce ne sont pas des colis.',
+    centCosts:
+      'Le prix d’achat «\u00a0{{text}}\u00a0», à la ligne {{line}}, peut être un prix entier ou un prix en centimes. Lequel est-ce\u00a0?',
     centPrices:
       '«\u00a0{{text}}\u00a0», à la ligne {{line}}, peut être un prix entier ou un prix en centimes. Lequel est-ce\u00a0?',
     code: 'Quelle colonne contient le code-barres ou le numéro d’article\u00a0?',
@@ -62,10 +66,12 @@ export default {
     price: 'Quelle colonne contient le prix de vente\u00a0?',
     packStock:
       'Le colis {{code}} a un stock de {{quantity, number}}, et son article de base de {{baseQuantity, number}}. C’est peut-être le même stock, indiqué deux fois. Additionner le stock des colis et des articles de base\u00a0?',
+    quantitySeparator:
+      'La quantité «\u00a0{{text}}\u00a0», à la ligne {{line}}, peut se lire en milliers ou en décimales. Choisissez le séparateur décimal des quantités.',
     repeatedStock:
       'Le code {{code}} figure plusieurs fois, avec {{earlierQuantity, number}} et {{quantity, number}} en stock. Additionner le stock des codes répétés\u00a0?',
     sheet:
-      'Plusieurs feuilles contiennent des données. Laquelle liste les articles\u00a0?',
+      'Plusieurs feuilles contiennent des données. Lesquelles listent les articles\u00a0?',
     splitPrice:
       '«\u00a0{{text}}\u00a0», à la ligne {{line}}, peut être un prix ou deux colonnes. Si c’est un prix, enregistrez le fichier avec des points-virgules entre les colonnes. Sinon, choisissez le point comme séparateur décimal.',
   },
@@ -80,17 +86,20 @@ export default {
     description: 'Désignation',
     encoding: 'Encodage',
     fallbackCode: 'Second code',
+    hasCentCosts: 'Prix d’achat',
     hasCentPrices: 'Prix',
     onHand: 'Stock',
     packSize: 'Unités par colis',
     price: 'Prix',
-    sheetIndex: 'Feuille',
+    quantitySeparator: 'Quantités',
+    sheetIndexes: 'Feuille',
     unit: 'Unité',
   },
   options: {
     addPackStockDetail: 'Les colis sont en stock en plus des unités',
     addStock: 'Additionner',
     addStockDetail: 'Chaque ligne est un lot ou un emplacement',
+    allSheets: 'Toutes les feuilles',
     cents: 'Ce sont des centimes',
     comma: 'Virgule (1.234,50)',
     fieldColumn: '{{field}}\u00a0: {{column}}',
@@ -158,6 +167,7 @@ export default {
     line: 'Ligne {{line}}',
     loaded: 'Chargés',
     rejected: 'Rejetés',
+    sheetReason: '{{sheetName}}\u00a0: {{reason}}',
     toLoad: 'À charger',
   },
   issueGroups: {

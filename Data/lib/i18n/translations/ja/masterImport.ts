@@ -47,8 +47,12 @@ export default {
     'euc-kr': '韓国語（EUC-KR）',
   },
   questions: {
+    baseItem:
+      '商品{{code}}は{{baseCode}}の{{size, number}}個分になりますが、売価からはケースと判断できません。ケースの中身の単品コードの列を選ぶか、ケースでなければ「なし」を選んでください。',
+    centCosts:
+      '{{line}}行目の原価「{{text}}」は、そのままの金額にもセント単位にも読めます。どちらですか？',
     centPrices:
-      '{{line}}行目の「{{text}}」は、そのままの売価にもセント単位にも読めます。どちらですか？',
+      '{{line}}行目の「{{text}}」は、そのままの金額にもセント単位にも読めます。どちらですか？',
     code: 'バーコードまたは商品コードはどの列ですか？',
     cost: '原価はどの列ですか？',
     decimalSeparator:
@@ -60,6 +64,8 @@ export default {
     price: '売価はどの列ですか？',
     packStock:
       'ケース{{code}}の在庫は{{quantity, number}}、その単品の在庫は{{baseQuantity, number}}です。同じ在庫が二重に記載されている可能性があります。ケースと単品の在庫を合算しますか？',
+    quantitySeparator:
+      '{{line}}行目の数量「{{text}}」は、桁区切りにも小数にも読めます。数量の小数点の記号を選んでください。',
     repeatedStock:
       'コード{{code}}が複数の行にあり、在庫は{{earlierQuantity, number}}と{{quantity, number}}です。重複するコードの在庫を合算しますか？',
     sheet: 'データのあるシートが複数あります。商品の一覧はどれですか？',
@@ -77,17 +83,20 @@ export default {
     description: '商品名',
     encoding: '文字コード',
     fallbackCode: '第2コード',
+    hasCentCosts: '原価の単位',
     hasCentPrices: '売価の単位',
     onHand: '帳簿在庫',
     packSize: '入数',
     price: '売価',
-    sheetIndex: 'シート',
+    quantitySeparator: '数量の小数点',
+    sheetIndexes: 'シート',
     unit: '単位',
   },
   options: {
     addPackStockDetail: '単品とは別にケースの在庫がある場合',
     addStock: '合算する',
     addStockDetail: 'ロットや保管場所ごとに行がある場合',
+    allSheets: 'すべてのシート',
     cents: 'セント単位',
     comma: 'カンマ（1.234,50）',
     fieldColumn: '{{field}}：{{column}}',
@@ -102,7 +111,7 @@ export default {
     point: 'ピリオド（1,234.50）',
     sameStock: '一度だけ計上する',
     sameStockDetail: '単品の在庫にケース分が含まれている場合',
-    wholePrices: 'そのままの売価',
+    wholePrices: 'そのままの金額',
   },
   rows: {
     circularPack:
@@ -150,6 +159,7 @@ export default {
     line: '{{line}}行目',
     loaded: '取込済み',
     rejected: 'エラー',
+    sheetReason: '{{sheetName}}：{{reason}}',
     toLoad: '取込対象',
   },
   issueGroups: {

@@ -49,6 +49,10 @@ export default {
     'euc-kr': 'Coreano (EUC-KR)',
   },
   questions: {
+    baseItem:
+      'O item {{code}} contaria como {{size, number}} de {{baseCode}}, mas os preços não indicam que seja uma embalagem. Escolha a coluna do item que a embalagem contém, ou Nenhuma se não forem embalagens.',
+    centCosts:
+      'O custo “{{text}}”, na linha {{line}}, pode ser um preço inteiro ou em centavos. Qual é o caso?',
     centPrices:
       '“{{text}}”, na linha {{line}}, pode ser um preço inteiro ou em centavos. Qual é o caso?',
     code: 'Qual coluna tem o código de barras ou o número do item?',
@@ -62,9 +66,11 @@ export default {
     price: 'Qual coluna tem o preço de venda?',
     packStock:
       'A embalagem {{code}} tem {{quantity, number}} em estoque e seu item base, {{baseQuantity, number}}. Pode ser o mesmo estoque, listado duas vezes. Somar o estoque das embalagens e dos itens base?',
+    quantitySeparator:
+      'A quantidade “{{text}}”, na linha {{line}}, pode ser lida como milhares ou como decimais. Escolha o separador decimal das quantidades.',
     repeatedStock:
       'O código {{code}} aparece mais de uma vez, com {{earlierQuantity, number}} e {{quantity, number}} em estoque. Somar o estoque dos códigos repetidos?',
-    sheet: 'Várias abas têm dados. Qual contém os itens?',
+    sheet: 'Várias abas têm dados. Quais contêm os itens?',
     splitPrice:
       '“{{text}}”, na linha {{line}}, pode ser um preço ou duas colunas. Se for um preço, salve o arquivo com ponto e vírgula entre as colunas. Caso contrário, escolha o ponto como separador decimal.',
   },
@@ -79,17 +85,20 @@ export default {
     description: 'Descrição',
     encoding: 'Codificação',
     fallbackCode: 'Segundo código',
+    hasCentCosts: 'Custos',
     hasCentPrices: 'Preços',
     onHand: 'Estoque',
     packSize: 'Itens por embalagem',
     price: 'Preço',
-    sheetIndex: 'Aba',
+    quantitySeparator: 'Quantidades',
+    sheetIndexes: 'Aba',
     unit: 'Unidade',
   },
   options: {
     addPackStockDetail: 'Há embalagens além das unidades avulsas',
     addStock: 'Somar',
     addStockDetail: 'Cada linha é um lote ou um local',
+    allSheets: 'Todas as abas',
     cents: 'São centavos',
     comma: 'Vírgula (1.234,50)',
     fieldColumn: '{{field}}: {{column}}',
@@ -154,6 +163,7 @@ export default {
     line: 'Linha {{line}}',
     loaded: 'Carregados',
     rejected: 'Rejeitados',
+    sheetReason: '{{sheetName}}: {{reason}}',
     toLoad: 'A carregar',
   },
   issueGroups: {

@@ -27,13 +27,17 @@ const MAX_NAME_LENGTH = 60;
 const QUALIFIER_PATTERN =
   /^(min|max|old|prev|last|orig|avg|average|ext|total|low|opening|ini[ct]ial|ideal|optim|safety|(re)?order|out|new|tax|value|margin|markup|(per|days?|weeks?|is|has)$|manage|trade|dealer|distribut|landed|invoice|competit|pack|offer|ship|vendor|supplier|manufact|brand|store|location|option|attribute|variation|modifier|image|file|download|meta|colou?r|currency|country)/;
 
+/** Loyverse's names for the base item. */
+export const COMPONENT_NAME_PATTERN =
+  /^skuofincludeditem$|^(ref|sku)(del|do|du)(componente|composant)$/;
+
 // Patterns match the result of normalizeColumnName. The first matching rule
 // wins, so cost precedes price: "Cost price" is never a price.
 const NAME_RULES: NameRule[] = [
   {
     field: 'baseItem',
     patterns: [
-      /^skuofincludeditem$|^(ref|sku)(del|do|du)(componente|composant)$/,
+      COMPONENT_NAME_PATTERN,
       /^(base|single)(item|product|article)?(sku|barcode|upc|code|item)$|^basisartikel$/,
       /^(articulo|artigo|article|producto|produto|produit)(de)?base$/,
     ],
@@ -198,4 +202,10 @@ export function matchColumnName(name: string): ColumnMatch | null {
       isExcludedBy(rule) || words.some(word => QUALIFIER_PATTERN.test(word)),
     isPartial: true,
   };
+}
+
+/** Returns null unless the whole of `columnName` names a field. */
+export function findNamedField(columnName = ''): NamedField | null {
+  const match = matchColumnName(columnName);
+  return match && !match.isPartial && !match.isExcluded ? match.field : null;
 }

@@ -29,7 +29,8 @@ export function createCodeReader(
       ? [codeIndex]
       : [codeIndex, fallbackCode, ...listOtherCodeColumns(table, columns)];
 
-  return ({ cells, line }) => {
+  return row => {
+    const { cells } = row;
     const firstCell = cells[codeIndex] ?? '';
     // A literal is cheaper than a push, which allocates spare capacity.
     const codes = isPlainCode(firstCell) ? [firstCell] : [];
@@ -49,7 +50,7 @@ export function createCodeReader(
         }
         const fault = findCodeFault(code);
         if (fault && codes.length === 0) return fault;
-        if (fault) addRowIssue(report, 'ignored', line, fault);
+        if (fault) addRowIssue(report, 'ignored', row, fault);
         else if (!codes.includes(code)) codes.push(code);
       }
     }

@@ -1,5 +1,6 @@
 import { createMessage, type Message } from '../../../i18n/message';
 import type { MasterItem } from '../../../schema';
+import type { RowPosition } from '../../../tables/row';
 import { roundQuantity } from '../../../valuation/money';
 import { addRowIssue, type RowReport } from '../rowReport';
 import { MAX_CODE_COUNT } from './createCodeReader';
@@ -14,7 +15,7 @@ export interface CollectedItems {
 
 interface ItemCollector {
   /** Takes ownership of `item`, which is mutated. */
-  addItem(item: MasterItem, line: number): void;
+  addItem(item: MasterItem, position: RowPosition): void;
   getResult(): CollectedItems;
 }
 
@@ -33,7 +34,7 @@ export function createItemCollector(
   let duplicateCount = 0;
   let repeatedStockQuestion: Message | null = null;
 
-  function addItem(item: MasterItem, line: number): void {
+  function addItem(item: MasterItem, position: RowPosition): void {
     if (item.alternateCodes && item.onHandQuantity) {
       joinBarcodeRow(item, item.alternateCodes);
     }
@@ -46,15 +47,15 @@ export function createItemCollector(
     if (earlierItem && areDistinctItems(earlierItem, item)) {
       sharedCodes.add(code);
       itemsByCode.delete(code);
-      storeItem(promoteLastCode(earlierItem), line);
+      storeItem(promoteLastCode(earlierItem), position);
       addRowIssue(
         report,
         'ignored',
-        line,
+        position,
         createMessage('masterImport.rows.sharedCode', { code }),
       );
     }
-    storeItem(sharedCodes.has(code) ? promoteLastCode(item) : item, line);
+    storeItem(sharedCodes.has(code) ? promoteLastCode(item) : item, position);
   }
 
   /**
@@ -75,18 +76,18 @@ export function createItemCollector(
     }
   }
 
-  function storeItem(item: MasterItem, line: number): void {
+  function storeItem(item: MasterItem, position: RowPosition): void {
     const earlierItem = itemsByCode.get(item.code);
     itemsByCode.set(
       item.code,
-      earlierItem ? mergeItems(earlierItem, item, line) : item,
+      earlierItem ? mergeItems(earlierItem, item, position) : item,
     );
   }
 
   function mergeItems(
     earlierItem: MasterItem,
     laterItem: MasterItem,
-    line: number,
+    position: RowPosition,
   ): MasterItem {
     duplicateCount++;
     const isPlaceholder =
@@ -95,7 +96,7 @@ export function createItemCollector(
       earlierItem.description !== '';
     const item = isPlaceholder ? earlierItem : laterItem;
     const replacedItem = isPlaceholder ? laterItem : earlierItem;
-    reportReplacedPrice(earlierItem, item, line);
+    reportReplacedPrice(earlierItem, item, position);
     mergeStock(replacedItem, item);
     addAlternateCodes(replacedItem, item);
     return item;
@@ -104,7 +105,7 @@ export function createItemCollector(
   function reportReplacedPrice(
     { unitPrice: earlierPrice = 0 }: MasterItem,
     { code, unitPrice: price = 0 }: MasterItem,
-    line: number,
+    position: RowPosition,
   ): void {
     if (price === earlierPrice) return;
     const reason = createMessage('masterImport.rows.replacedPrice', {
@@ -112,7 +113,7 @@ export function createItemCollector(
       price,
       earlierPrice,
     });
-    addRowIssue(report, 'ignored', line, reason);
+    addRowIssue(report, 'ignored', position, reason);
   }
 
   function mergeStock(earlierItem: MasterItem, item: MasterItem): void {

@@ -29,7 +29,6 @@ export function createRowParser(
     columns;
   const readCodes = createCodeReader(table, columns, report);
   const { readPrice, readCost, readOnHand, readPackSize } = createFieldReaders(
-    table,
     columns,
     format,
   );
@@ -45,7 +44,7 @@ export function createRowParser(
     addRowIssue(
       report,
       'ignored',
-      row.line,
+      row,
       createMessage(`masterImport.rows.${fault}`, { text }),
     );
   }
@@ -66,7 +65,8 @@ export function createRowParser(
       item.unitPrice = unitPrice;
     }
     const departmentName =
-      department !== null && getDepartmentName(cells[department]);
+      (department !== null && getDepartmentName(cells[department])) ||
+      (row.sheetName && getDepartmentName(row.sheetName));
     if (departmentName) item.department = departmentName;
     if (cost !== null) {
       const unitCost = readCost(row);
@@ -106,7 +106,7 @@ function createDepartmentNamer(): (cell: string | undefined) => string {
 
 function describeInvalidPrice(
   cell: string,
-  { decimalSeparator, centDecimals }: NumberFormat,
+  { prices, centDecimals }: NumberFormat,
 ): Message {
   const text = createExcerpt(cell);
   if (text === '') return createMessage('masterImport.rows.emptyPrice');
@@ -116,7 +116,7 @@ function describeInvalidPrice(
   if (centDecimals > 0) {
     return createMessage('masterImport.rows.notCents', { text });
   }
-  return decimalSeparator === '.'
+  return prices.decimalSeparator === '.'
     ? createMessage('masterImport.rows.notDecimalPoint', { text })
     : createMessage('masterImport.rows.notDecimalComma', { text });
 }

@@ -2,7 +2,12 @@ import type { BatchJob } from '../../../batchJob';
 import { createMessage, type Message } from '../../../i18n/message';
 import type { MasterItem } from '../../../schema';
 import { readRowBatches } from '../../../tables/readTableFile';
-import { isBlankCell, isBlankRow, type Row } from '../../../tables/row';
+import {
+  isBlankCell,
+  isBlankRow,
+  type Row,
+  type RowPosition,
+} from '../../../tables/row';
 import type { ColumnMapping, ImportOptions } from '../importOptions';
 import type { NumberFormat } from '../numbers/createFieldReaders';
 import { addRowIssue, createRowReport, type RowReport } from '../rowReport';
@@ -23,13 +28,11 @@ import {
   isTotalCode,
   isTotalRow,
 } from './nonItemRows';
-import { resolvePacks } from './resolvePacks';
+import { type PackQuestions, resolvePacks } from './resolvePacks';
 import { createShapeChecker } from './rowShape';
 
-export interface ReadItemsResult extends CollectedItems {
+export interface ReadItemsResult extends CollectedItems, PackQuestions {
   report: RowReport;
-  /** Set when `addsPackStock` changes an on-hand quantity. */
-  packStockQuestion: Message | null;
 }
 
 type SkippedRowKind =
@@ -55,26 +58,18 @@ export function* readItems(
   const completeVariant = yield* createVariantCompleter(table, columns);
   const parseRow = createRowParser(table, columns, format, report);
   const collector = createItemCollector(report, addsRepeatedStock);
-  const linesByPackItem = new Map<MasterItem, number>();
+  const positionsByPackItem = new Map<MasterItem, RowPosition>();
   const codeColumnName = header?.cells[columns.code];
   const hasHandles = findHandleColumn(table) !== undefined;
   let previousItem: MasterItem | undefined;
 
-  function skipRow({ line }: Row, kind: SkippedRowKind): void {
+  function skipRow(row: Row, kind: SkippedRowKind): void {
     addRowIssue(
       report,
       'skipped',
-      line,
+      row,
       createMessage(`masterImport.skippedRows.${kind}`),
     );
-  }
-
-  function readLeadingRow(row: Row): void {
-    if (row.line !== header?.line) {
-      if (!isBlankRow(row)) skipRow(row, 'title');
-    } else if (table.nameMatches.every(match => match === null)) {
-      skipRow(row, 'unknownHeader');
-    }
   }
 
   function findNonItemKind(row: Row): SkippedRowKind | null {
@@ -88,15 +83,16 @@ export function* readItems(
     return cell === codeColumnName || isTotalCode(cell);
   }
 
-  function readDataRow(row: Row): void {
+  function readRow(row: Row): void {
+    if (row.line < table.firstDataLine) return;
     const nonItemKind = hasLabelAsCode(row) && findNonItemKind(row);
     if (nonItemKind) return skipRow(row, nonItemKind);
     const shapeFault = findShapeFault(row);
     if (shapeFault) return readInvalidRow(row, shapeFault);
     const result = parseRow(completeVariant(row));
     if ('fault' in result) return readInvalidRow(row, result.fault);
-    if (result.pack) linesByPackItem.set(result, row.line);
-    collector.addItem(result, row.line);
+    if (result.pack) positionsByPackItem.set(result, row);
+    collector.addItem(result, row);
     previousItem = result;
   }
 
@@ -114,26 +110,28 @@ export function* readItems(
       if (hasHandles) return skipRow(row, 'continuation');
     }
     if (columns.price !== null) checkForSecondTable(row, columns.price);
-    addRowIssue(report, 'rejected', row.line, fault);
+    addRowIssue(report, 'rejected', row, fault);
     previousItem = undefined;
   }
 
+  table.titleRows.forEach(row => skipRow(row, 'title'));
+  if (header && table.nameMatches.every(match => match === null)) {
+    skipRow(header, 'unknownHeader');
+  }
   for (const { rows, progress } of readRowBatches(table.source)) {
     yield progress;
     // Without a JIT, forEach is faster than for-of.
-    rows.forEach(row =>
-      row.line < table.firstDataLine ? readLeadingRow(row) : readDataRow(row),
-    );
+    rows.forEach(readRow);
   }
   yield 1;
   const collectedItems = collector.getResult();
-  const packStockQuestion = yield* resolvePacks(
+  const packQuestions = yield* resolvePacks(
     collectedItems.items,
-    linesByPackItem,
+    positionsByPackItem,
     report,
     addsPackStock,
   );
-  return { ...collectedItems, report, packStockQuestion };
+  return { ...collectedItems, ...packQuestions, report };
 }
 
 /** Loyverse gives an item's further components rows of their own, as Shopify does for images. */

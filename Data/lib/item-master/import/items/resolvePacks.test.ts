@@ -67,6 +67,46 @@ describe('a pack', () => {
   });
 });
 
+describe("a base item column that can name a variant's parent", () => {
+  function importVariants(parentPrice, options) {
+    return importCsv(
+      [
+        'SKU,Name,Price,Base SKU,Case qty',
+        `TEE,Shirt,${parentPrice},,`,
+        'TEE-M,Shirt M,9.99,TEE,12',
+        'TEE-XL,Shirt XL,11.99,TEE,12',
+      ],
+      options,
+    );
+  }
+
+  it.each(['9.99', '0.00'])(
+    'is questioned when the base item costs %s',
+    parentPrice => {
+      const { missingChoice, blockingReason, choices } =
+        importVariants(parentPrice);
+      expect([missingChoice, choices.columns.baseItem]).toEqual([
+        'baseItem',
+        undefined,
+      ]);
+      expect(blockingReason).toContain('TEE-M would count as 12 of TEE');
+    },
+  );
+
+  it.each([
+    [null, undefined],
+    [3, { baseCode: 'TEE', size: 12 }],
+  ])('with the answer %j gives the pack %j', (baseItem, expectedPack) => {
+    expect(
+      importVariants('9.99', { columns: { baseItem } }).items[1].pack,
+    ).toEqual(expectedPack);
+  });
+
+  it('is not questioned when the prices are those of packs', () => {
+    expect(importVariants('0.99').items[1].pack.size).toBe(12);
+  });
+});
+
 describe('a Loyverse composite item', () => {
   const LINES = [
     'SKU,Name,SKU of included item,Quantity of included item,Price',
@@ -77,6 +117,10 @@ describe('a Loyverse composite item', () => {
 
   it('with one component is a pack', () => {
     expect(importPacks(LINES)[2]).toEqual({ baseCode: '1', size: 6 });
+  });
+
+  it('is a pack at any price', () => {
+    expect(importPacks([...LINES, '4,Offer,1,6.000,1'])[3].size).toBe(6);
   });
 
   it('with several components is a plain item', () => {

@@ -2,6 +2,7 @@ import type { BatchJob } from '../../../batchJob';
 import { stripLeadingZeros } from '../../../codes/digits';
 import { createMessage, type Message } from '../../../i18n/message';
 import type { MasterItem } from '../../../schema';
+import type { RowPosition } from '../../../tables/row';
 import { roundQuantity } from '../../../valuation/money';
 import { createExcerpt } from '../cleanCell';
 import { addRowIssue, type RowReport } from '../rowReport';
@@ -12,6 +13,13 @@ type PackFault = 'unknownBaseItem' | 'invalidPackSize' | 'circularPack';
 /** Null marks a code that several items have. */
 type BaseItems = Map<string, MasterItem | null>;
 
+export interface PackQuestions {
+  /** Set unless the prices confirm that at least half of the packs are packs. */
+  baseItemQuestion: Message | null;
+  /** Set when `addsPackStock` changes an on-hand quantity. */
+  packStockQuestion: Message | null;
+}
+
 const ITEMS_PER_BATCH = 5000;
 
 /** A pallet of cases of cartons has a depth of 3. A longer chain is taken for a cycle. */
@@ -20,46 +28,84 @@ const MAX_PACK_DEPTH = 10;
 /**
  * Replaces each `pack.baseCode`, which is any code of any item, with the `code`
  * of an item that is no pack. A pack that cannot be resolved becomes a plain item.
- * Returns a question when `addsPackStock` changes an on-hand quantity.
  */
 export function* resolvePacks(
   items: MasterItem[],
-  linesByPackItem: ReadonlyMap<MasterItem, number>,
+  positionsByPackItem: ReadonlyMap<MasterItem, RowPosition>,
   report: RowReport,
   addsPackStock: boolean,
-): BatchJob<Message | null> {
-  if (linesByPackItem.size === 0) return null;
+): BatchJob<PackQuestions> {
+  if (positionsByPackItem.size === 0) {
+    return { baseItemQuestion: null, packStockQuestion: null };
+  }
   const baseItems = yield* indexItems(items);
   let packCount = 0;
   const results = new Map<MasterItem, Pack | PackFault | null>();
-  for (const item of linesByPackItem.keys()) {
+  for (const item of positionsByPackItem.keys()) {
     results.set(item, resolvePack(item, baseItems));
     if (++packCount % ITEMS_PER_BATCH === 0) yield 1;
   }
   // Only now, because a chain is followed through the packs as written.
-  results.forEach((result, item) => {
+  positionsByPackItem.forEach((position, item) => {
+    const result = results.get(item);
     if (typeof result === 'string') {
       const reason = createMessage(`masterImport.rows.${result}`, {
         code: createExcerpt(item.pack?.baseCode),
       });
-      addRowIssue(report, 'ignored', linesByPackItem.get(item) ?? 0, reason);
+      addRowIssue(report, 'ignored', position, reason);
     }
-    if (result === null || typeof result === 'string') delete item.pack;
+    if (!result || typeof result === 'string') delete item.pack;
     else item.pack = result;
   });
 
-  let firstQuestion: Message | null = null;
-  for (const [item, line] of linesByPackItem) {
+  let packStockQuestion: Message | null = null;
+  for (const [item, position] of positionsByPackItem) {
     const question = createStockQuestion(item, baseItems);
-    firstQuestion ??= question;
+    packStockQuestion ??= question;
     if (!question || addsPackStock) continue;
     const reason = createMessage('masterImport.rows.repeatedPackStock', {
       code: createExcerpt(item.pack?.baseCode),
     });
-    addRowIssue(report, 'ignored', line, reason);
+    addRowIssue(report, 'ignored', position, reason);
     delete item.onHandQuantity;
   }
-  return firstQuestion;
+  return {
+    baseItemQuestion: createBaseItemQuestion(
+      [...positionsByPackItem.keys()],
+      baseItems,
+    ),
+    packStockQuestion,
+  };
+}
+
+/** "Base SKU" beside "Case qty" can also be a variant's parent and the supplier's case size. */
+function createBaseItemQuestion(
+  items: MasterItem[],
+  baseItems: BaseItems,
+): Message | null {
+  const packItems = items.filter(item => item.pack);
+  const unconfirmedItems = packItems.filter(
+    item => !hasPackPrice(item, baseItems),
+  );
+  const [item] = unconfirmedItems;
+  if (!item?.pack || unconfirmedItems.length * 2 <= packItems.length) {
+    return null;
+  }
+  return createMessage('masterImport.questions.baseItem', {
+    code: createExcerpt(item.code),
+    size: item.pack.size,
+    baseCode: createExcerpt(item.pack.baseCode),
+  });
+}
+
+/** Whether the ratio to the base item's price is nearer to `pack.size` than to 1, on a logarithmic scale. */
+function hasPackPrice(
+  { pack, unitPrice = NaN }: MasterItem,
+  baseItems: BaseItems,
+): boolean {
+  if (!pack) return false;
+  const ratio = unitPrice / (findBaseItem(pack, baseItems)?.unitPrice ?? NaN);
+  return Math.abs(Math.log(ratio / pack.size)) < Math.abs(Math.log(ratio));
 }
 
 /**
@@ -71,9 +117,7 @@ function createStockQuestion(
   baseItems: BaseItems,
 ): Message | null {
   if (!pack || !onHandQuantity) return null;
-  const baseQuantity = baseItems.get(
-    stripLeadingZeros(pack.baseCode),
-  )?.onHandQuantity;
+  const baseQuantity = findBaseItem(pack, baseItems)?.onHandQuantity;
   if (
     baseQuantity === undefined ||
     countWholePacks(baseQuantity / pack.size) !==
@@ -90,6 +134,13 @@ function createStockQuestion(
 
 function countWholePacks(quantity: number): number {
   return Math.trunc(roundQuantity(quantity));
+}
+
+function findBaseItem(
+  { baseCode }: Pack,
+  baseItems: BaseItems,
+): MasterItem | null {
+  return baseItems.get(stripLeadingZeros(baseCode)) ?? null;
 }
 
 /** A spreadsheet can strip the leading zeros of one column and not of another. */
@@ -121,7 +172,7 @@ function resolvePack(
   let item = packItem;
   let size = 1;
   for (let depth = 0; item.pack; depth++) {
-    const baseItem = baseItems.get(stripLeadingZeros(item.pack.baseCode));
+    const baseItem = findBaseItem(item.pack, baseItems);
     if (baseItem === item) break;
     if (!baseItem) return 'unknownBaseItem';
     if (item.pack.size <= 0) return 'invalidPackSize';

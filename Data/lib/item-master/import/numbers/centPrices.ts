@@ -4,15 +4,12 @@ import {
   parseNumber,
 } from '../../../tables/parseNumber';
 import { DEFAULT_CURRENCY_DECIMALS } from '../../../valuation/catalog';
-import type { ColumnMapping, ImportCurrency } from '../importOptions';
+import type { ImportCurrency } from '../importOptions';
 import { findNamedColumns, type Table } from '../table';
 import { createNumberReader } from './createNumberReader';
 
 /** In fewer prices, a common last digit can be chance. */
 const MIN_PRICE_COUNT = 10;
-
-/** A cost below this fraction of the price is in another unit. */
-const MIN_COST_RATIO = 0.03;
 
 const CENT_PRICE_PATTERN = /^\d{2,9}9$/;
 const CENT_NAME_PATTERN = /cents?$|centavos|centimos|centimes|pence/;
@@ -41,22 +38,6 @@ export function hasWholePrices(
     row =>
       Number.isInteger(readPrice(row) ?? 0) &&
       !row.cells[priceIndex]?.includes(`${decimalSeparator}00`),
-  );
-}
-
-/** Beside a price of 249 cents, the cost `180.5` is in cents too, and the cost `2` is not. */
-export function hasCentCosts(
-  { sampleRows }: Table,
-  { price, cost }: ColumnMapping,
-  decimalSeparator: DecimalSeparator,
-): boolean {
-  const readPrice = createNumberReader(price, parseNumber, decimalSeparator);
-  const readCost = createNumberReader(cost, parseNumber, decimalSeparator);
-  const ratios = sampleRows
-    .map(row => (readCost(row) ?? 0) / (readPrice(row) ?? 0))
-    .filter(ratio => ratio > 0 && Number.isFinite(ratio));
-  return (
-    ratios.filter(ratio => ratio > MIN_COST_RATIO).length * 2 >= ratios.length
   );
 }
 

@@ -1,97 +1,100 @@
 import type { BatchJob } from '../../../batchJob';
 import { createMessage, type Message } from '../../../i18n/message';
 import type { DecimalSeparator } from '../../../tables/parseNumber';
-import { createExcerpt } from '../cleanCell';
 import type { ColumnMapping, ImportCurrency } from '../importOptions';
 import type { Table } from '../table';
 import { describeSplitPrices } from './describeSplitPrices';
 import {
   collectEvidence,
-  countUnambiguous,
   type Evidence,
   type EvidenceScope,
   type Example,
-  MAX_AMBIGUOUS_RATIO,
+  findMajoritySeparator,
+  hasSeparators,
+  hasThreeDigitInteger,
+  isConclusive,
+  OTHER_SEPARATORS,
 } from './separatorEvidence';
 
-/** `isAssumed`: a row that was not examined can still contradict the separator. */
-type DecimalDecision =
-  | { decimalSeparator: DecimalSeparator; isAssumed?: boolean }
-  | { question: Message };
+export interface SeparatorDecision {
+  decimalSeparator: DecimalSeparator;
+  /** Whether a row that was not examined can still contradict `decimalSeparator`. */
+  isAssumed?: boolean;
+  /** Whether no number that was examined has a separator. */
+  isDefault?: boolean;
+  /** The prices' separator, which is a decimal separator wherever another column has it. */
+  trustedSeparator?: DecimalSeparator;
+}
 
-export const OTHER_SEPARATORS = { '.': ',', ',': '.' } as const;
 const DIGITS_PER_GROUP = 3;
 
+/** Chooses the decimal separator of the prices or, when all are whole, of the costs. */
 export function* chooseDecimalSeparator(
   table: Table,
   columns: ColumnMapping,
   override: DecimalSeparator | undefined,
   currency: ImportCurrency,
   scope: EvidenceScope,
-): BatchJob<DecimalDecision> {
+): BatchJob<SeparatorDecision | { question: Message }> {
   const question =
     override !== '.' && describeSplitPrices(table, columns.price);
   if (question) return { question };
   if (override) return { decimalSeparator: override };
 
-  // In such a currency, only the user decides that a price has a group of thousands.
-  const hasThreeDecimals = currency.decimals === DIGITS_PER_GROUP;
-  const { prices, otherNumbers, isPartial } = yield* collectEvidence(
-    table,
-    columns,
-    hasThreeDecimals ? 'allRows' : scope,
-  );
-  // Columns can differ in format, so the others decide only for whole prices.
-  const evidence =
-    countUnambiguous(prices) + prices.ambiguousCount > 0
-      ? prices
-      : otherNumbers;
+  const moneyScope = currency.decimals === DIGITS_PER_GROUP ? 'allRows' : scope;
+  const prices = yield* collectEvidence(table, [columns.price], moneyScope);
+  const evidence = hasSeparators(prices)
+    ? prices
+    : yield* collectEvidence(table, [columns.cost], moneyScope);
   const delimiter = table.source.kind === 'csv' ? table.source.delimiter : null;
-  const decision = evaluateEvidence(evidence, delimiter, currency);
-  if ('question' in decision) return decision;
-  if (!hasThreeDecimals) return { ...decision, isAssumed: isPartial };
-
-  const groupSeparator = OTHER_SEPARATORS[decision.decimalSeparator];
-  const example =
-    prices.ambiguousExamples[groupSeparator] ??
-    otherNumbers.ambiguousExamples[groupSeparator];
-  return example ? createQuestion(example) : decision;
+  const result = evaluateEvidence(evidence, delimiter, currency);
+  return typeof result === 'string'
+    ? {
+        decimalSeparator: result,
+        isAssumed: prices.isPartial || evidence.isPartial,
+        isDefault: !hasSeparators(evidence),
+      }
+    : {
+        question: createMessage(
+          'masterImport.questions.decimalSeparator',
+          result,
+        ),
+      };
 }
 
+/** Returns the separator, or the number that leaves it undecided. */
 function evaluateEvidence(
   evidence: Evidence,
   delimiter: string | null,
   currency: ImportCurrency,
-): DecimalDecision {
-  const { pointCount, commaCount, ambiguousCount } = evidence;
-  const { '.': pointExample, ',': commaExample } = evidence.ambiguousExamples;
+): DecimalSeparator | Example {
+  const { ambiguousExamples } = evidence;
+  const { '.': pointExample, ',': commaExample } = ambiguousExamples;
   const example = pointExample ?? commaExample;
-  const margin = Math.abs(pointCount - commaCount);
-  const isConclusive =
-    margin > Math.min(pointCount, commaCount) &&
-    margin * MAX_AMBIGUOUS_RATIO >= ambiguousCount;
-  if (!example || isConclusive) {
-    // Spreadsheets delimit with semicolons where the decimal separator is a comma.
-    const hasComma = margin === 0 ? delimiter === ';' : commaCount > pointCount;
-    return { decimalSeparator: hasComma ? ',' : '.' };
-  }
-  // `"1,280"` beside `980` is grouped in a comma-separated file, and in yen.
-  const isGrouped =
-    evidence.hasInteger &&
-    countUnambiguous(evidence) === 0 &&
-    !(pointExample && commaExample) &&
-    ((commaExample && delimiter === ',') ||
-      (currency.isChosen && currency.decimals === 0));
-  return isGrouped
-    ? { decimalSeparator: commaExample ? '.' : ',' }
-    : createQuestion(example);
-}
+  // Spreadsheets delimit with semicolons where the decimal separator is a comma.
+  const separator =
+    findMajoritySeparator(evidence) ?? (delimiter === ';' ? ',' : '.');
+  if (!example) return separator;
 
-function createQuestion({ line, text }: Example): DecimalDecision {
-  return {
-    question: createMessage('masterImport.questions.decimalSeparator', {
-      text: createExcerpt(text),
-      line,
-    }),
-  };
+  // In such a currency, only the user decides that a number has a group of thousands.
+  const hasThreeDecimals = currency.decimals === DIGITS_PER_GROUP;
+  if (isConclusive(evidence)) {
+    return (
+      (hasThreeDecimals && ambiguousExamples[OTHER_SEPARATORS[separator]]) ||
+      separator
+    );
+  }
+  if (
+    hasThreeDecimals ||
+    evidence.pointCount + evidence.commaCount > 0 ||
+    (pointExample && commaExample)
+  ) {
+    return example;
+  }
+  const isGrouped =
+    currency.isChosen && currency.decimals === 0
+      ? evidence.maxInteger > 0
+      : commaExample && delimiter === ',' && hasThreeDigitInteger(evidence);
+  if (!isGrouped) return example;
+  return commaExample ? '.' : ',';
 }

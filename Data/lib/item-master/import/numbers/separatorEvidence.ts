@@ -5,9 +5,8 @@ import {
 } from '../../../tables/parseNumber';
 import { readRowBatches } from '../../../tables/readTableFile';
 import type { Row } from '../../../tables/row';
-import { removeTextMarker } from '../cleanCell';
-import type { ColumnMapping } from '../importOptions';
-import { SAMPLE_ROW_COUNT, type Table } from '../table';
+import { createExcerpt, removeTextMarker } from '../cleanCell';
+import type { Table } from '../table';
 import { createNumberReader } from './createNumberReader';
 
 export interface Example {
@@ -15,119 +14,144 @@ export interface Example {
   text: string;
 }
 
+/** What the text cells of some columns show about their decimal separator. */
 export interface Evidence {
   /** The numbers that are valid only with a decimal point. */
   pointCount: number;
   commaCount: number;
-  /** Whether a nonzero number has no separator. */
-  hasInteger: boolean;
+  /** The largest number that has no separator, or 0. */
+  maxInteger: number;
   /** The numbers, such as `1.234`, whose value depends on the separator. */
   ambiguousCount: number;
   /** The first of those that contains each separator. */
   ambiguousExamples: Partial<Record<DecimalSeparator, Example>>;
-}
-
-interface FileEvidence {
-  prices: Evidence;
-  otherNumbers: Evidence;
   /** Whether the rows that were not read could change the decision. */
   isPartial: boolean;
 }
 
 /**
- * Where reading stops: at the last row, at SUFFICIENT_COUNT unambiguous prices,
+ * Where reading stops: at the last row, at SUFFICIENT_COUNT unambiguous numbers,
  * or also after a sample that has no ambiguous number.
  */
 export type EvidenceScope = 'allRows' | 'sufficient' | 'sample';
 
+export const OTHER_SEPARATORS = { '.': ',', ',': '.' } as const;
+
 const SUFFICIENT_COUNT = 100;
 
 /** One mistyped `12.5` must not turn a whole file of `1.990` into 1.99. */
-export const MAX_AMBIGUOUS_RATIO = 5;
+const MAX_AMBIGUOUS_RATIO = 5;
 
+/** An ambiguous number that has `trustedSeparator` is no reason to read past the sample. */
 export function* collectEvidence(
   table: Table,
-  { price, cost, onHand, packSize }: ColumnMapping,
+  columnIndexes: (number | null)[],
   scope: EvidenceScope,
-): BatchJob<FileEvidence> {
-  const prices = createEvidence();
-  const otherNumbers = createEvidence();
-  // Loyverse writes a pack of ten as `10.000`, in a comma-separated file.
-  const isCommaSeparated =
-    table.source.kind === 'csv' && table.source.delimiter === ',';
-  const counters = [
-    createCounter(prices, price),
-    ...[cost, onHand, isCommaSeparated ? null : packSize].map(index =>
-      createCounter(otherNumbers, index),
-    ),
-  ];
-  let rowCount = 0;
+  trustedSeparator?: DecimalSeparator,
+): BatchJob<Evidence> {
+  const indexes = columnIndexes.filter(index => index !== null);
+  const evidence: Evidence = {
+    pointCount: 0,
+    commaCount: 0,
+    maxInteger: 0,
+    ambiguousCount: 0,
+    ambiguousExamples: {},
+    isPartial: false,
+  };
+  if (indexes.length === 0) return evidence;
+
+  const counters = indexes.map(index => createCounter(evidence, index));
+  /** Returns whether reading can stop. */
+  const countRows = (rows: Row[]): boolean =>
+    counters.some(countRow =>
+      rows.some(
+        row => countRow(row) && scope !== 'allRows' && isSufficient(evidence),
+      ),
+    );
+
+  if (scope === 'sample') {
+    evidence.isPartial = !countRows(table.sampleRows);
+    yield 0;
+    const needsMoreRows =
+      evidence.isPartial &&
+      Object.keys(evidence.ambiguousExamples).some(
+        separator => separator !== trustedSeparator,
+      );
+    return needsMoreRows
+      ? yield* collectEvidence(table, indexes, 'sufficient')
+      : evidence;
+  }
   for (const { rows } of readRowBatches(table.source)) {
-    const ambiguousCount = prices.ambiguousCount + otherNumbers.ambiguousCount;
-    if (
-      scope === 'sample' &&
-      rowCount >= SAMPLE_ROW_COUNT &&
-      ambiguousCount === 0
-    ) {
-      return { prices, otherNumbers, isPartial: true };
-    }
-    const dataRows = rows.filter(row => row.line >= table.firstDataLine);
-    counters.forEach(countRow => dataRows.forEach(countRow));
-    rowCount += rows.length;
-    if (scope !== 'allRows' && isSufficient(prices)) break;
+    if (countRows(rows.filter(row => row.line >= table.firstDataLine))) break;
     yield 0;
   }
-  return { prices, otherNumbers, isPartial: false };
+  return evidence;
 }
 
-/** Returns the separator of the column's unambiguous numbers in the sample, if they agree. */
-export function findColumnSeparator(
-  { sampleRows }: Table,
-  columnIndex: number | null,
-): DecimalSeparator | null {
-  const evidence = createEvidence();
-  sampleRows.forEach(createCounter(evidence, columnIndex));
-  if (evidence.commaCount === 0) return evidence.pointCount > 0 ? '.' : null;
-  return evidence.pointCount === 0 ? ',' : null;
+export function hasSeparators({
+  pointCount,
+  commaCount,
+  ambiguousCount,
+}: Evidence): boolean {
+  return pointCount + commaCount + ambiguousCount > 0;
 }
 
-export function countUnambiguous({ pointCount, commaCount }: Evidence): number {
-  return pointCount + commaCount;
+/** Returns the separator of most unambiguous numbers, or null for a tie. */
+export function findMajoritySeparator({
+  pointCount,
+  commaCount,
+}: Evidence): DecimalSeparator | null {
+  if (pointCount === commaCount) return null;
+  return pointCount > commaCount ? '.' : ',';
+}
+
+/** Whether the majority is large enough to decide the ambiguous numbers. */
+export function isConclusive({
+  pointCount,
+  commaCount,
+  ambiguousCount,
+}: Evidence): boolean {
+  const margin = Math.abs(pointCount - commaCount);
+  return (
+    margin > Math.min(pointCount, commaCount) &&
+    margin * MAX_AMBIGUOUS_RATIO >= ambiguousCount
+  );
 }
 
 function isSufficient(evidence: Evidence): boolean {
   return (
-    countUnambiguous(evidence) >= SUFFICIENT_COUNT ||
-    (evidence.hasInteger &&
+    evidence.pointCount + evidence.commaCount >= SUFFICIENT_COUNT ||
+    (hasThreeDigitInteger(evidence) &&
       evidence.ambiguousCount > SUFFICIENT_COUNT * MAX_AMBIGUOUS_RATIO)
   );
 }
 
-function createEvidence(): Evidence {
-  return {
-    pointCount: 0,
-    commaCount: 0,
-    hasInteger: false,
-    ambiguousCount: 0,
-    ambiguousExamples: {},
-  };
+/** Beside `980`, `1,280` has the magnitude of 1280. Beside `18`, it can be 1.28. */
+export function hasThreeDigitInteger({ maxInteger }: Evidence): boolean {
+  return maxInteger >= 100;
 }
 
-/** Returns a function that adds one row's number to `evidence`. */
+/** The counter adds a row's cell to `evidence`, and returns whether it is a number with a separator. */
 function createCounter(
   evidence: Evidence,
-  columnIndex: number | null,
-): (row: Row) => void {
-  if (columnIndex === null) return () => undefined;
+  columnIndex: number,
+): (row: Row) => boolean {
   const readWithPoint = createNumberReader(columnIndex, parseNumber, '.');
   const readWithComma = createNumberReader(columnIndex, parseNumber, ',');
+  const neutralCells = new Set<string | undefined>();
   return row => {
-    if (row.numberIndexes?.includes(columnIndex)) return;
+    const cell = row.cells[columnIndex];
+    if (neutralCells.has(cell) || row.numberIndexes?.includes(columnIndex)) {
+      return false;
+    }
     const pointValue = readWithPoint(row);
     const commaValue = readWithComma(row);
     if (pointValue === commaValue) {
-      evidence.hasInteger ||= Boolean(pointValue);
-    } else if (commaValue === null) {
+      neutralCells.add(cell);
+      evidence.maxInteger = Math.max(evidence.maxInteger, pointValue ?? 0);
+      return false;
+    }
+    if (commaValue === null) {
       evidence.pointCount++;
     } else if (pointValue === null) {
       evidence.commaCount++;
@@ -136,8 +160,9 @@ function createCounter(
       const separator = Math.abs(pointValue) < Math.abs(commaValue) ? '.' : ',';
       evidence.ambiguousExamples[separator] ??= {
         line: row.line,
-        text: removeTextMarker(row.cells[columnIndex] ?? ''),
+        text: createExcerpt(removeTextMarker(cell ?? '')),
       };
     }
+    return true;
   };
 }

@@ -1,0 +1,88 @@
+import type { BatchJob } from '../../batchJob';
+import { forEachInBatches } from '../../exports/rowBatches';
+import type { Row } from '../../tables/row';
+import type { Sheet } from '../../tables/xlsx/readWorkbook';
+import { findNamedField, normalizeColumnName } from './columns/columnNames';
+import {
+  createTable,
+  inspectTable,
+  SAMPLE_ROW_COUNT,
+  type Table,
+} from './table';
+
+/** Joins `sheets` into one table. Each can have its own titles, header and column order. */
+export function* inspectSheets(
+  sheets: Sheet[],
+  hasHeader?: boolean,
+): BatchJob<Table> {
+  const [firstSheet, secondSheet] = sheets;
+  if (firstSheet && !secondSheet) {
+    return yield* inspectTable(firstSheet, hasHeader);
+  }
+
+  const rows: Row[] = [];
+  const titleRows: Row[] = [];
+  let header: Row | null = null;
+  for (const sheet of sheets) {
+    const sheetName = sheet.name;
+    const table = yield* inspectTable(sheet, hasHeader);
+    let targetIndexes: number[] = [];
+    if (table.header) {
+      header ??= { line: table.header.line, sheetName, cells: [] };
+      const names = Array.from(
+        { length: table.columnCount },
+        (_, index) => table.header?.cells[index] ?? '',
+      );
+      targetIndexes = mergeColumns(header.cells, names);
+    }
+    titleRows.push(...table.titleRows.map(row => ({ ...row, sheetName })));
+    yield* forEachInBatches(sheet.rows, row => {
+      if (row.line < table.firstDataLine) return;
+      rows.push(moveCells(row, targetIndexes, sheetName));
+    });
+  }
+  return yield* createTable(
+    { kind: 'sheet', name: '', rows },
+    rows.slice(0, SAMPLE_ROW_COUNT),
+    {
+      titleRows,
+      header,
+      firstDataLine: 0,
+    },
+  );
+}
+
+/**
+ * Returns the index in `joinedNames` of each of `names`: that of the same name,
+ * or else of the same field. Appends any other name to `joinedNames`.
+ */
+function mergeColumns(joinedNames: string[], names: string[]): number[] {
+  const targetIndexes = names.map(() => -1);
+  for (const getKey of [normalizeColumnName, findNamedField]) {
+    const joinedKeys = joinedNames.map(name => getKey(name));
+    names.forEach((name, index) => {
+      const key = targetIndexes[index] === -1 ? getKey(name) : null;
+      if (key === null) return;
+      targetIndexes[index] = joinedKeys.findIndex(
+        (joinedKey, joinedIndex) =>
+          joinedKey === key && !targetIndexes.includes(joinedIndex),
+      );
+    });
+  }
+  return targetIndexes.map((targetIndex, index) =>
+    targetIndex === -1 ? joinedNames.push(names[index] ?? '') - 1 : targetIndex,
+  );
+}
+
+/** Drops the cells past `targetIndexes`, unless that is empty: then no cell moves. */
+function moveCells(row: Row, targetIndexes: number[], sheetName: string): Row {
+  if (targetIndexes.length === 0) return { ...row, sheetName };
+  const cells = Array<string>(Math.max(...targetIndexes) + 1).fill('');
+  targetIndexes.forEach((targetIndex, index) => {
+    cells[targetIndex] = row.cells[index] ?? '';
+  });
+  const numberIndexes = row.numberIndexes?.map(
+    index => targetIndexes[index] ?? -1,
+  );
+  return { line: row.line, sheetName, cells, numberIndexes };
+}
