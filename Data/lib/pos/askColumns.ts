@@ -2,11 +2,10 @@ import { createMessage } from '../i18n/message';
 import { InputError } from '../InputError';
 import { createExcerpt } from '../item-master/import/cleanCell';
 import {
-  matchColumnName,
-  type NamedField,
+  findNamedField,
   normalizeColumnName,
 } from '../item-master/import/columns/columnNames';
-import type { Questionnaire } from './posQuestions';
+import type { PosOption, Questionnaire } from './posQuestions';
 import type { PosTable } from './readPosTable';
 import type { RecognizedLayout } from './recognizeLayout';
 
@@ -31,11 +30,11 @@ export function askColumns(
   questionnaire: Questionnaire,
 ): StockColumns | null {
   return table.layout
-    ? askLocationColumn(table.layout, questionnaire)
+    ? askRecognizedColumns(table.layout, questionnaire)
     : askUnknownColumns(table, questionnaire);
 }
 
-function askLocationColumn(
+function askRecognizedColumns(
   { codeIndexes, quantityColumns, locationIndex }: RecognizedLayout,
   { addQuestion }: Questionnaire,
 ): StockColumns | null {
@@ -52,16 +51,13 @@ function askLocationColumn(
 }
 
 function askUnknownColumns(
-  { header: { cells }, sampleRow }: PosTable,
+  table: PosTable,
   { addQuestion }: Questionnaire,
 ): StockColumns | null {
-  const options = cells.map((name, index) => ({
-    value: String(index),
-    label:
-      name.trim() ||
-      createMessage('posFile.unnamedColumn', { number: index + 1 }),
-    sample: createExcerpt(sampleRow?.cells[index]),
-  }));
+  const { cells } = table.header;
+  const options = cells.map((_, index) =>
+    createColumnOption(table, index, table.sampleRow?.cells[index]),
+  );
   // A wrong choice must not overwrite the prices, the names or the other codes.
   const quantityOptions = options.filter(
     (_, index) => (findNamedField(cells[index]) ?? 'onHand') === 'onHand',
@@ -92,16 +88,24 @@ function askUnknownColumns(
   };
 }
 
+export function createColumnOption(
+  { header }: PosTable,
+  index: number,
+  sample: string | undefined,
+): PosOption {
+  return {
+    value: String(index),
+    label:
+      header.cells[index]?.trim() ||
+      createMessage('posFile.unnamedColumn', { number: index + 1 }),
+    sample: createExcerpt(sample),
+  };
+}
+
 /** Copying a first row of data as the header would import its old quantity. */
 function isHeader(codeCell = '', quantityCell = ''): boolean {
   return (
     /^\P{N}*\p{L}/u.test(quantityCell) ||
     (findNamedField(codeCell) === 'code' && !/\d/.test(codeCell))
   );
-}
-
-/** Returns null unless the whole of `columnName` names a field. */
-export function findNamedField(columnName = ''): NamedField | null {
-  const match = matchColumnName(columnName);
-  return match && !match.isPartial && !match.isExcluded ? match.field : null;
 }

@@ -1,6 +1,7 @@
 import type { BatchJob } from '../batchJob';
 import { createMessage } from '../i18n/message';
 import type { CountSource } from '../reports/reportModel';
+import { confirmPrices } from './confirmPrices';
 import { checkTrialLimit, countStock } from './countStock';
 import { formatFilledRows } from './formatFilledRows';
 import { planStockUpdate } from './planStockUpdate';
@@ -36,6 +37,13 @@ export function* draftFilledExport(
     stockRows.rows,
     { requiresIntegers: table.layout?.requiresIntegers },
   );
+  const hasCurrentPrices = yield* confirmPrices(
+    table,
+    rowUpdates,
+    source.catalog,
+    questionnaire,
+  );
+  if (!hasCurrentPrices) return draft;
   const decimalSeparator = table.layout
     ? '.'
     : askDecimalSeparator(questionnaire, rowUpdates);

@@ -87,33 +87,40 @@ describe('an unknown layout', () => {
     ).toBeNull();
   });
 
-  it('asks for the location when its column has an unknown name', () => {
+  describe('with a location column of an unknown name', () => {
     const lines = [
-      'Code,Stock,Sklep',
-      'OATS,1,North',
-      'OATS,2,South',
-      'RICE,3,South',
+      'Code,Stock,Marka,Sklep',
+      ...Array.from({ length: 30 }, (_, index) => `ITEM${index},1,A,North`),
+      'OATS,1,B,North',
+      'OATS,2,B,South',
+      'RICE,3,B,South',
     ];
-    expect(getOpenQuestion(lines.join('\n'), FIRST_TWO_COLUMNS)).toEqual([
-      'location',
-      { code: 'posFile.allLocations' },
-      'North',
-      'South',
-    ]);
-    expect(
-      fillLines(
-        lines,
-        { ...FIRST_TWO_COLUMNS, location: 'North' },
-        COUNTED_IN_FULL,
-      ),
-    ).toEqual([lines[0], 'OATS,7,North']);
+
+    it('offers the columns in which the rows of one code differ', () => {
+      expect(getOpenQuestion(lines.join('\n'), FIRST_TWO_COLUMNS)).toEqual([
+        'locationColumn',
+        { code: 'posFile.noLocationColumn' },
+        'Sklep',
+      ]);
+    });
+
+    it("does not zero another location's row", () => {
+      const selections = {
+        ...FIRST_TWO_COLUMNS,
+        locationColumn: '3',
+        location: 'North',
+      };
+      expect(fillLines(lines, selections, COUNTED_IN_FULL)).toEqual([
+        lines[0],
+        'OATS,7,B,North',
+      ]);
+    });
   });
 
-  it("asks for no location when one store's list repeats a code", () => {
-    const rows = Array.from({ length: 20 }, (_, index) => `ITEM${index},1,A`);
+  it('asks for no location when the rows of a code differ only in their stock', () => {
     expect(
       getOpenQuestion(
-        ['Code,Stock,Dostawca', ...rows, 'ITEM0,1,B'].join('\n'),
+        'Code,Stock,Marka\nOATS,1,A\nOATS,2,A\nRICE,1,B',
         FIRST_TWO_COLUMNS,
       ),
     ).toBeNull();
@@ -123,7 +130,7 @@ describe('an unknown layout', () => {
     expect(
       draftFile(
         'Code,Stock,Sklep\nRICE,1,North\nRICE,2,South',
-        FIRST_TWO_COLUMNS,
+        { ...FIRST_TWO_COLUMNS, locationColumn: '-1' },
         COUNTED_IN_FULL,
       ).file,
     ).toMatchObject({

@@ -44,6 +44,8 @@ export interface PosRow {
 
 export interface RowUpdate<Row> {
   row: Row;
+  /** The master's items that the row's codes find. A row that is written has at most one. */
+  items: MasterItem[];
   quantity: number;
 }
 
@@ -54,7 +56,6 @@ interface StockUpdate<Row> {
 }
 
 interface RowMatch<Row> extends RowUpdate<Row> {
-  items: MasterItem[];
   /** Not empty. `quantity` is their sum. */
   lines: StockLine[];
 }
@@ -122,7 +123,7 @@ export function* planStockUpdate<Row extends PosRow>(
       omittedLines.has(findBaseLine(stock, item)),
     );
     if (!acceptedRows.has(row) || isBaseOmitted) return;
-    rowUpdates.push({ row, quantity });
+    rowUpdates.push({ row, items, quantity });
     if (quantity === 0) summary.zeroedLines.push(...lines.slice(0, 1));
   });
   return { rowUpdates, summary: { ...summary, rowCount: rowUpdates.length } };

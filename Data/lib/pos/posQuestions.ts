@@ -8,7 +8,9 @@ const questionNameSchema = z.enum([
   'sheet',
   'codeColumn',
   'quantityColumn',
+  'locationColumn',
   'location',
+  'currentPrices',
   'separator',
   'decimalSeparator',
 ]);

@@ -1,19 +1,16 @@
 import type { BatchJob } from '../batchJob';
-import { forEachInBatches } from '../exports/rowBatches';
-import { createMessage } from '../i18n/message';
 import { splitCodes } from '../item-master/import/items/createCodeReader';
 import { isBlankCell, isBlankRow, type Row } from '../tables/row';
 import { askColumns } from './askColumns';
-import { inferLocationColumn, MAX_STORE_COUNT } from './inferLocationColumn';
+import { askLocationRows } from './askLocationRows';
 import type { PosRow } from './planStockUpdate';
-import type { PosOption, Questionnaire } from './posQuestions';
+import type { Questionnaire } from './posQuestions';
 import { forEachPosRow, type PosTable } from './readPosTable';
 
 /** A row of the POS's export. */
 export interface StockRow extends PosRow {
   line: number;
-  /** Empty unless the file has a location column. */
-  location: string;
+  cells: string[];
   /** Its quotes or its number of cells make the position of the quantity uncertain. */
   isMalformed: boolean;
   getText: () => string;
@@ -30,8 +27,6 @@ export interface StockRows {
 }
 
 const UNTRACKED_MARKER = /^(n|not stocked)$/i;
-/** Locations are trimmed, so none has this value. */
-const ALL_LOCATIONS = ' all';
 
 /** Returns null while a question about the columns or the location is open. */
 export function* readStockRows(
@@ -41,10 +36,6 @@ export function* readStockRows(
   const columns = askColumns(table, questionnaire);
   if (!columns) return null;
   const { hasHeader, codeIndexes, quantityIndex } = columns;
-  const locationIndex =
-    table.layout || columns.locationIndex >= 0
-      ? columns.locationIndex
-      : yield* inferLocationColumn(table, columns);
   const { trackingIndex = -1, parentNameIndex = -1 } = table.layout ?? {};
   const headerLine = hasHeader ? table.header.line : 0;
   const markerIndex = trackingIndex < 0 ? quantityIndex : trackingIndex;
@@ -65,7 +56,7 @@ export function* readStockRows(
       allRows.push({
         line,
         codes,
-        location: locationIndex < 0 ? '' : (cells[locationIndex] ?? '').trim(),
+        cells,
         isMalformed: isMalformedRow(row, table),
         isUntracked:
           parentRow?.isUntracked ??
@@ -79,42 +70,8 @@ export function* readStockRows(
     }
   });
 
-  const rows = yield* askLocationRows(allRows, table, questionnaire);
+  const rows = yield* askLocationRows(allRows, table, columns, questionnaire);
   return rows && { headerText, quantityIndex, rows };
-}
-
-/** In an unknown layout, a location can be a store or a shelf. */
-function* askLocationRows(
-  rows: StockRow[],
-  { layout }: PosTable,
-  { addQuestion }: Questionnaire,
-): BatchJob<StockRow[] | null> {
-  const locations = new Set<string>();
-  const firstCodes = new Set<string | undefined>();
-  let hasRepeatedCode = false;
-  yield* forEachInBatches(rows, ({ location, codes }) => {
-    if (location === '') return;
-    locations.add(location);
-    hasRepeatedCode ||= firstCodes.has(codes[0]);
-    firstCodes.add(codes[0]);
-  });
-  const hasShelves =
-    !layout && !hasRepeatedCode && locations.size > MAX_STORE_COUNT;
-  if (locations.size < 2 || hasShelves) return rows;
-
-  const options = Array.from(locations, (value): PosOption => ({
-    value,
-    label: value,
-  }));
-  if (!layout) {
-    const label = createMessage('posFile.allLocations');
-    options.unshift({ value: ALL_LOCATIONS, label });
-  }
-  const location = addQuestion('location', options);
-  if (location === null) return null;
-  return location === ALL_LOCATIONS
-    ? rows
-    : rows.filter(row => row.location === location);
 }
 
 function isComponentRow(row: Row, quantityIndex: number): boolean {

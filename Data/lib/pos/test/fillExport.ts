@@ -38,6 +38,7 @@ export function fillLines(lines, ...otherArguments) {
 
 export function getOpenQuestion(...draftArguments) {
   const { questions, file } = draftFile(...draftArguments);
+  if (file) return null;
   const { name, options } = questions.at(-1);
-  return file ? null : [name, ...options.map(option => option.label)];
+  return [name, ...options.map(option => option.label)];
 }

@@ -15,7 +15,9 @@ export default {
     encoding: 'Codierung',
     codeColumn: 'Codespalte',
     quantityColumn: 'Mengenspalte',
+    locationColumn: 'Standortspalte',
     location: 'Standort',
+    currentPrices: 'Preise',
     separator: 'Trennzeichen',
     decimalSeparator: 'Dezimalzeichen',
   },
@@ -24,13 +26,22 @@ export default {
     sheet: 'Welches Blatt enthält den gezählten Bestand?',
     codeColumn: 'Welche Spalte enthält den Artikelcode?',
     quantityColumn: 'In welche Spalte gehört die Menge?',
+    locationColumn:
+      'Manche Codes haben mehrere Zeilen. Welche Spalte nennt das Geschäft oder den Standort?',
     location: 'Welchen Standort haben Sie gezählt?',
+    currentPrices:
+      'Diese Datei würde auch Preise setzen, die vom Artikelstamm abweichen. Wo stehen die heutigen Preise?',
     separator: 'Was trennt die beiden Spalten?',
     decimalSeparator: 'Wie schreibt die Warenwirtschaft Dezimalzahlen?',
   },
   convertedSheet: '{{sheet}}, als CSV ausgegeben',
   unnamedColumn: 'Spalte {{number}}',
+  noLocationColumn: 'Keine: Die Datei gilt für ein Geschäft',
   allLocations: 'Alle: Es sind Lagerorte eines Geschäfts',
+  currentPrices: {
+    file: 'In dieser Datei, mit {{code}} zu {{text}}',
+    master: 'Im Artikelstamm, mit {{code}} zu {{price, price}}',
+  },
   separators: {
     comma: 'Komma',
     semicolon: 'Semikolon',
@@ -93,6 +104,8 @@ export default {
       'Diese Datei verwendet die Codes des Artikelstamms. Importieren Sie zuerst einen oder exportieren Sie eine summierte CSV-Datei.',
     noTable:
       'Diese Datei hat keine Tabelle mit Code und Menge. Wählen Sie die Artikel- oder Bestandsliste aus der Warenwirtschaft.',
+    oldPrices:
+      'Diese Datei würde alte Preise zurückspielen. Exportieren Sie sie erneut aus der Warenwirtschaft und wählen Sie die neue Datei.',
     shopifyAvailable:
       'Diese Shopify-Datei setzt die verfügbare Menge. Verkaufte Ware, die noch im Regal liegt, würde erneut angeboten. Exportieren Sie das Inventar mit allen Status.',
     shopifyProducts:

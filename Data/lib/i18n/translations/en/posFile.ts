@@ -15,7 +15,9 @@ export default {
     encoding: 'Encoding',
     codeColumn: 'Code column',
     quantityColumn: 'Quantity column',
+    locationColumn: 'Location column',
     location: 'Location',
+    currentPrices: 'Prices',
     separator: 'Separator',
     decimalSeparator: 'Decimals',
   },
@@ -24,13 +26,22 @@ export default {
     sheet: 'Which sheet has the stock that you counted?',
     codeColumn: "Which column has the item's code?",
     quantityColumn: 'Which column takes the quantity?',
+    locationColumn:
+      'Some codes have several rows. Which column names the store or location?',
     location: 'Which location did you count?',
+    currentPrices:
+      "This file would also set prices that differ from the item master's. Which has today's prices?",
     separator: 'What separates the two columns?',
     decimalSeparator: "How does the store's system write decimals?",
   },
   convertedSheet: '{{sheet}}, written as CSV',
   unnamedColumn: 'Column {{number}}',
+  noLocationColumn: 'None: the file is of one store',
   allLocations: 'All: they are places in one store',
+  currentPrices: {
+    file: 'This file, with {{code}} at {{text}}',
+    master: 'The item master, with {{code}} at {{price, price}}',
+  },
   separators: {
     comma: 'Comma',
     semicolon: 'Semicolon',
@@ -91,6 +102,8 @@ export default {
       "This file uses the item master's codes. Import an item master first, or export a summarized CSV.",
     noTable:
       "This file has no table with a code and a quantity. Choose the item list or the inventory that the store's system exported.",
+    oldPrices:
+      "This file would bring back old prices. Export it again from the store's system, and choose the new file.",
     shopifyAvailable:
       'This Shopify file sets the available quantity, so goods that are sold but still on the shelf would be offered again. Export the inventory with "All states".',
     shopifyProducts:

@@ -14,7 +14,9 @@ export default {
     encoding: 'Codificación',
     codeColumn: 'Columna de código',
     quantityColumn: 'Columna de cantidad',
+    locationColumn: 'Columna de ubicación',
     location: 'Ubicación',
+    currentPrices: 'Precios',
     separator: 'Separador',
     decimalSeparator: 'Decimales',
   },
@@ -23,13 +25,22 @@ export default {
     sheet: '¿Qué hoja tiene el stock que contó?',
     codeColumn: '¿Qué columna tiene el código del artículo?',
     quantityColumn: '¿En qué columna va la cantidad?',
+    locationColumn:
+      'Algunos códigos tienen varias filas. ¿Qué columna indica la tienda o la ubicación?',
     location: '¿Qué ubicación contó?',
+    currentPrices:
+      'Este archivo también fijaría precios distintos de los del maestro de artículos. ¿Cuál tiene los precios de hoy?',
     separator: '¿Qué separa las dos columnas?',
     decimalSeparator: '¿Cómo escribe los decimales el sistema de la tienda?',
   },
   convertedSheet: '{{sheet}}, en formato CSV',
   unnamedColumn: 'Columna {{number}}',
+  noLocationColumn: 'Ninguna: el archivo es de una sola tienda',
   allLocations: 'Todas: son lugares de una misma tienda',
+  currentPrices: {
+    file: 'Este archivo, con {{code}} a {{text}}',
+    master: 'El maestro de artículos, con {{code}} a {{price, price}}',
+  },
   separators: {
     comma: 'Coma',
     semicolon: 'Punto y coma',
@@ -92,6 +103,8 @@ export default {
       'Este archivo usa los códigos del maestro de artículos. Primero importe uno, o exporte un CSV resumido.',
     noTable:
       'Este archivo no tiene una tabla con código y cantidad. Elija la lista de artículos o el inventario que exportó el sistema de la tienda.',
+    oldPrices:
+      'Este archivo restablecería precios antiguos. Expórtelo de nuevo desde el sistema de la tienda y elija el archivo nuevo.',
     shopifyAvailable:
       'Este archivo de Shopify fija la cantidad disponible, así que lo vendido que sigue en el estante se ofrecería de nuevo. Exporte el inventario con todos los estados.',
     shopifyProducts:

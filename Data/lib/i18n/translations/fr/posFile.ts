@@ -14,7 +14,9 @@ export default {
     encoding: 'Encodage',
     codeColumn: 'Colonne du code',
     quantityColumn: 'Colonne de quantité',
+    locationColumn: 'Colonne de l’emplacement',
     location: 'Emplacement',
+    currentPrices: 'Prix',
     separator: 'Séparateur',
     decimalSeparator: 'Décimales',
   },
@@ -23,14 +25,23 @@ export default {
     sheet: 'Quelle feuille contient le stock que vous avez compté\u00a0?',
     codeColumn: 'Quelle colonne contient le code de l’article\u00a0?',
     quantityColumn: 'Quelle colonne reçoit la quantité\u00a0?',
+    locationColumn:
+      'Certains codes ont plusieurs lignes. Quelle colonne indique le magasin ou l’emplacement\u00a0?',
     location: 'Quel emplacement avez-vous compté\u00a0?',
+    currentPrices:
+      'Ce fichier fixerait aussi des prix différents de ceux du fichier articles. Lequel a les prix du jour\u00a0?',
     separator: 'Qu’est-ce qui sépare les deux colonnes\u00a0?',
     decimalSeparator:
       'Comment le logiciel du magasin écrit-il les décimales\u00a0?',
   },
   convertedSheet: '{{sheet}}, au format CSV',
   unnamedColumn: 'Colonne {{number}}',
+  noLocationColumn: 'Aucune\u00a0: le fichier concerne un seul magasin',
   allLocations: 'Tous\u00a0: ils sont dans un même magasin',
+  currentPrices: {
+    file: 'Ce fichier, avec {{code}} à {{text}}',
+    master: 'Le fichier articles, avec {{code}} à {{price, price}}',
+  },
   separators: {
     comma: 'Virgule',
     semicolon: 'Point-virgule',
@@ -94,6 +105,8 @@ export default {
       'Ce fichier utilise les codes du fichier articles. Importez-en d’abord un, ou exportez un CSV récapitulatif.',
     noTable:
       'Ce fichier n’a pas de tableau avec un code et une quantité. Choisissez la liste des articles ou le stock exporté par le logiciel du magasin.',
+    oldPrices:
+      'Ce fichier rétablirait d’anciens prix. Exportez-le de nouveau depuis le logiciel du magasin, puis choisissez le nouveau fichier.',
     shopifyAvailable:
       'Ce fichier Shopify fixe la quantité disponible\u00a0: les articles vendus mais encore en rayon seraient remis en vente. Exportez le stock avec tous les états.',
     shopifyProducts:

@@ -14,7 +14,9 @@ export default {
     encoding: '文字コード',
     codeColumn: 'コードの列',
     quantityColumn: '数量の列',
+    locationColumn: 'ロケーションの列',
     location: 'ロケーション',
+    currentPrices: '売価',
     separator: '区切り文字',
     decimalSeparator: '小数点',
   },
@@ -23,13 +25,22 @@ export default {
     sheet: 'カウントした在庫はどのシートにありますか？',
     codeColumn: '商品コードはどの列ですか？',
     quantityColumn: '数量をどの列に記入しますか？',
+    locationColumn:
+      '複数の行があるコードがあります。店舗またはロケーションはどの列ですか？',
     location: 'どのロケーションをカウントしましたか？',
+    currentPrices:
+      'このファイルを取り込むと、商品マスタと異なる売価も設定されます。現在の売価はどちらですか？',
     separator: '2つの列を何で区切りますか？',
     decimalSeparator: '店舗システムの小数点はどちらですか？',
   },
   convertedSheet: '{{sheet}}（CSVで出力）',
   unnamedColumn: '{{number}}列目',
+  noLocationColumn: 'なし（1店舗のみのファイル）',
   allLocations: 'すべて（同じ店舗内の場所）',
+  currentPrices: {
+    file: 'このファイル（{{code}}は{{text}}）',
+    master: '商品マスタ（{{code}}は{{price, price}}）',
+  },
   separators: {
     comma: 'カンマ',
     semicolon: 'セミコロン',
@@ -91,6 +102,8 @@ export default {
       'このファイルには商品マスタのコードを使います。先に商品マスタを取り込むか、商品別のCSVを出力してください。',
     noTable:
       'コードと数量のある表が見つかりません。店舗システムから出力した商品一覧か在庫一覧を選んでください。',
+    oldPrices:
+      'このファイルでは古い売価に戻ってしまいます。店舗システムから出力し直して、新しいファイルを選んでください。',
     shopifyAvailable:
       'このShopifyのファイルは販売可能数を設定するため、販売済みで棚に残っている商品が再び販売されてしまいます。すべての状態を含めて在庫をエクスポートしてください。',
     shopifyProducts:

@@ -14,7 +14,9 @@ export default {
     encoding: 'Codificação',
     codeColumn: 'Coluna do código',
     quantityColumn: 'Coluna da quantidade',
+    locationColumn: 'Coluna do local',
     location: 'Local',
+    currentPrices: 'Preços',
     separator: 'Separador',
     decimalSeparator: 'Decimais',
   },
@@ -23,13 +25,22 @@ export default {
     sheet: 'Qual aba tem o estoque que você contou?',
     codeColumn: 'Qual coluna tem o código do item?',
     quantityColumn: 'Qual coluna recebe a quantidade?',
+    locationColumn:
+      'Alguns códigos têm várias linhas. Qual coluna indica a loja ou o local?',
     location: 'Qual local você contou?',
+    currentPrices:
+      'Este arquivo também definiria preços diferentes dos do cadastro de itens. Qual tem os preços de hoje?',
     separator: 'O que separa as duas colunas?',
     decimalSeparator: 'Como o sistema da loja escreve os decimais?',
   },
   convertedSheet: '{{sheet}}, em formato CSV',
   unnamedColumn: 'Coluna {{number}}',
+  noLocationColumn: 'Nenhuma: o arquivo é de uma só loja',
   allLocations: 'Todos: são locais da mesma loja',
+  currentPrices: {
+    file: 'Este arquivo, com {{code}} a {{text}}',
+    master: 'O cadastro de itens, com {{code}} a {{price, price}}',
+  },
   separators: {
     comma: 'Vírgula',
     semicolon: 'Ponto e vírgula',
@@ -92,6 +103,8 @@ export default {
       'Este arquivo usa os códigos do cadastro de itens. Primeiro importe um, ou exporte um CSV resumido.',
     noTable:
       'Este arquivo não tem tabela com código e quantidade. Escolha a lista de itens ou o estoque que o sistema da loja exportou.',
+    oldPrices:
+      'Este arquivo traria de volta preços antigos. Exporte-o de novo do sistema da loja e escolha o novo arquivo.',
     shopifyAvailable:
       'Este arquivo da Shopify define a quantidade disponível, então o que foi vendido e ainda está na prateleira seria oferecido de novo. Exporte o estoque com todos os estados.',
     shopifyProducts:
