@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { splitIntoPages } from '@shelftally/data/pages';
 import {
   createEntries,
+  createEntry,
   createItem,
   createMaster,
 } from '@shelftally/data/test/factories';
@@ -33,23 +34,23 @@ function serializeContent(store) {
   });
 }
 
-function getEntryId(store, index) {
+function getEntry(store, index) {
   const entries = listEntries(store);
-  return entries[index % entries.length]?.id;
+  return entries[index % entries.length] ?? createEntry();
 }
 
 const OPERATIONS = {
   scan: (store, value) => dispatchLine(store, `CODE${value}`),
   edit: (store, value) =>
     store.dispatch(
-      commitEntryEdit(getEntryId(store, value), {
+      commitEntryEdit(getEntry(store, value), {
         quantity: 2,
         area: 'A2',
         section: 'S2',
       }),
     ),
   deleteEntry: (store, value) =>
-    store.dispatch(commitEntryDeletion(getEntryId(store, value))),
+    store.dispatch(commitEntryDeletion(getEntry(store, value))),
   deleteInventory: store => store.dispatch(deleteInventory()),
   importMaster: (store, value) => {
     // One item a page makes a small master span several storage calls.
