@@ -10,6 +10,12 @@ const BARCODE_ENDING = /^\d{3,}$/;
 // An import removes every NUL, so no item contains one.
 const ITEM_SEPARATOR = '\0';
 
+const FIELD_GETTERS: ((item: MasterItem) => string | undefined)[] = [
+  item => (item.alternateCodes ? listItemCodes(item).join(' ') : item.code),
+  item => item.description,
+  item => item.department,
+];
+
 interface SearchWord {
   text: string;
   /** The part that every match contains: `text`, less a digit that may be an omitted check digit. */
@@ -35,13 +41,21 @@ export function createItemFilter(
           ? text.slice(0, -1)
           : text,
     }));
-  const longestStem = words[0]?.stem ?? '';
+  const longestStem = words[0]?.stem;
+  if (longestStem === undefined) return page => [...page];
 
   return page => {
-    // Without a JIT, folding a page in one call is faster than one call per item.
-    const pageText = foldText(page.map(getSearchText).join(ITEM_SEPARATOR));
-    if (!words.every(({ stem }) => pageText.includes(stem))) return [];
-    const itemTexts = pageText.split(ITEM_SEPARATOR);
+    
+    // Without a JIT, folding one field of a whole page is faster than one call per item.
+    const fieldTexts = FIELD_GETTERS.map(getField =>
+      foldText(page.map(getField).join(ITEM_SEPARATOR)),
+    ).filter(text => words.some(({ stem }) => text.includes(stem)));
+    const hasEveryStem = words.every(({ stem }) =>
+      fieldTexts.some(text => text.includes(stem)),
+    );
+    if (!hasEveryStem) return [];
+
+    const itemTexts = listItemTexts(fieldTexts);
     return page.filter((item, index) => {
       const itemText = itemTexts[index] ?? '';
       return (
@@ -51,14 +65,13 @@ export function createItemFilter(
   };
 }
 
-function getSearchText({
-  code,
-  alternateCodes,
-  description,
-  department = '',
-}: MasterItem): string {
-  const text = `${code} ${description} ${department}`;
-  return alternateCodes ? `${text} ${alternateCodes.join(' ')}` : text;
+/** Converts one text for each field to one text for each item. */
+function listItemTexts(fieldTexts: string[]): string[] {
+  return fieldTexts
+    .map(text => text.split(ITEM_SEPARATOR))
+    .reduce((itemTexts, values) =>
+      itemTexts.map((itemText, index) => `${itemText} ${values[index]}`),
+    );
 }
 
 /**
