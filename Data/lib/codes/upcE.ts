@@ -30,12 +30,19 @@ function restoreSuppressedZeros(digits: string): string {
 
 /** Returns each UPC-E that expands to a 12-digit code; most codes have none. */
 export function listUpcEForms(upcA: string): string[] {
-  const checkDigit = upcA.charAt(11);
-  const candidates = [
-    upcA.slice(0, 3) + upcA.slice(8, 11) + upcA.charAt(3),
-    `${upcA.slice(0, 4)}${upcA.slice(9, 11)}3`,
-    `${upcA.slice(0, 5)}${upcA.charAt(10)}4`,
-    upcA.slice(0, 6) + upcA.charAt(10),
-  ].map(digits => digits + checkDigit);
-  return candidates.filter(upcE => isUpcE(upcE) && expandUpcE(upcE) === upcA);
+  if (upcA.charAt(0) > '1') return [];
+  const forms: string[] = [];
+  if (upcA.charAt(3) <= '2' && upcA.startsWith('0000', 4)) {
+    forms.push(upcA.slice(0, 3) + upcA.slice(8, 11) + upcA.charAt(3));
+  }
+  if (upcA.startsWith('00000', 4)) {
+    forms.push(`${upcA.slice(0, 4)}${upcA.slice(9, 11)}3`);
+  }
+  if (upcA.startsWith('00000', 5)) {
+    forms.push(`${upcA.slice(0, 5)}${upcA.charAt(10)}4`);
+  }
+  if (upcA.charAt(10) >= '5' && upcA.startsWith('0000', 6)) {
+    forms.push(upcA.slice(0, 6) + upcA.charAt(10));
+  }
+  return forms.map(digits => digits + upcA.charAt(11));
 }
