@@ -13,9 +13,12 @@ export const ENTRIES_PER_NEW_PAGE = 100;
 
 const earlierPagesCache = new WeakMap<Pages<unknown>, Pages<unknown>>();
 
-/** Immer walks every row of a new array unless the array is frozen. */
+/**
+ * Immer walks every row of a new list unless the list is frozen. The pages stay
+ * unfrozen, because a frozen array is slower to iterate.
+ */
 export function freezePages<Row>(pages: Page<Row>[]): Pages<Row> {
-  return Object.freeze(pages.map(page => Object.freeze(page)));
+  return Object.freeze([...pages]);
 }
 
 export function splitIntoPages<Row>(
@@ -46,7 +49,7 @@ export function replacePage<Row>(
   page: Page<Row>,
 ): Pages<Row> {
   const nextPages = [...pages];
-  nextPages[pageIndex] = Object.freeze(page);
+  nextPages[pageIndex] = page;
   if (pageIndex === pages.length - 1) {
     earlierPagesCache.set(nextPages, getEarlierPages(pages));
   }
