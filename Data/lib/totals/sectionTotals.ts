@@ -14,10 +14,11 @@ import { calculateTotals, sumTotals, type Totals } from './totals';
 
 export interface SectionTotals extends Location, Totals {}
 
+type Group = LocationGroup<CountRecord>;
+
 // Groups are memoized per page, so after a scan only one page is priced again.
-const calculateGroupTotals = weakMapMemoize(
-  (catalog: Catalog, group: LocationGroup<CountRecord>) =>
-    calculateTotals(group.rows, catalog),
+const calculateGroupTotals = weakMapMemoize((catalog: Catalog, group: Group) =>
+  calculateTotals(group.rows, catalog),
 );
 
 export function calculateSectionTotals(
@@ -25,11 +26,7 @@ export function calculateSectionTotals(
   catalog: Catalog,
   location: Location,
 ): Totals {
-  return sumTotals(
-    findLocationGroups(pages, location).map(group =>
-      calculateGroupTotals(catalog, group),
-    ),
-  );
+  return sumGroupTotals(catalog, findLocationGroups(pages, location));
 }
 
 /** Returns one row per area and section, in natural order. */
@@ -37,18 +34,22 @@ export function listSectionTotals(
   pages: Pages<CountRecord>,
   catalog: Catalog,
 ): SectionTotals[] {
-  const sections = new Map<string, SectionTotals>();
+  const groupsByKey = new Map<string, [Group, ...Group[]]>();
   for (const page of pages) {
-    for (const [key, group] of groupByLocation(page)) {
-      const earlierTotals = sections.get(key);
-      const groupTotals = calculateGroupTotals(catalog, group);
-      sections.set(
-        key,
-        earlierTotals
-          ? { ...earlierTotals, ...sumTotals([earlierTotals, groupTotals]) }
-          : { area: group.area, section: group.section, ...groupTotals },
-      );
-    }
+    groupByLocation(page).forEach((group, key) => {
+      const groups = groupsByKey.get(key);
+      if (groups) groups.push(group);
+      else groupsByKey.set(key, [group]);
+    });
   }
-  return sortNaturally(sections.values(), getLocationKey);
+  const sections = Array.from(groupsByKey.values(), groups => ({
+    ...sumGroupTotals(catalog, groups),
+    area: groups[0].area,
+    section: groups[0].section,
+  }));
+  return sortNaturally(sections, getLocationKey);
+}
+
+function sumGroupTotals(catalog: Catalog, groups: Group[]): Totals {
+  return sumTotals(groups.map(group => calculateGroupTotals(catalog, group)));
 }
