@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { MatchKeyIndex } from './MatchKeyIndex';
 
-it('returns the rows added under a key, in order, when filled to its capacity', () => {
+it('returns the row indexes added under a key, in order, whatever size was expected', () => {
   // Keys that differ by a multiple of 2^32 have the same hash.
   const key = fc.oneof(
     fc.nat(5),
@@ -10,13 +10,17 @@ it('returns the rows added under a key, in order, when filled to its capacity', 
     fc.constantFrom('1', 'A'),
   );
   fc.assert(
-    fc.property(fc.array(key), key, (keys, searchedKey) => {
-      const rows = keys.map((rowKey, id) => ({ id, key: rowKey }));
-      const index = new MatchKeyIndex(new Set(keys).size);
-      rows.forEach(row => index.addRow(row.key, row));
-      expect(index.listRows([searchedKey])).toEqual(
-        rows.filter(row => row.key === searchedKey),
-      );
-    }),
+    fc.property(
+      fc.array(key, { size: 'medium' }),
+      key,
+      fc.nat(12),
+      (keys, searchedKey, expectedKeyCount) => {
+        const index = new MatchKeyIndex(expectedKeyCount);
+        keys.forEach((rowKey, rowIndex) => index.addRowIndex(rowKey, rowIndex));
+        expect(index.listRowIndexes([searchedKey])).toEqual(
+          [...keys.keys()].filter(rowIndex => keys[rowIndex] === searchedKey),
+        );
+      },
+    ),
   );
 });

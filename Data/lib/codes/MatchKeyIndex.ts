@@ -1,72 +1,103 @@
 import type { MatchKey } from './matchKeys';
 
-// Knuth's multiplicative hash, which scatters consecutive item numbers.
-const HASH_MULTIPLIER = 2_654_435_761;
-const SLOTS_PER_KEY = 2;
+/** What `getRowIndex` returns for a key that has no row, and for one that has several. */
+export const NO_ROW = -1;
+const SEVERAL_ROWS = -2;
 
-/** Nearly every key has one row, which is held without an array to save memory. */
-type Rows<Row> = Row | Row[] | undefined;
+// Knuth's multiplicative hash, which scatters consecutive item numbers.
+const HASH_MULTIPLIER = 2_654_435_761 | 0;
+const MIN_SLOTS_PER_KEY = 1.5;
+
+const { imul } = Math;
 
 /**
- * Rows by `MatchKey`. Numeric keys are in an open-addressing table, which for a
- * large master takes less memory than a `Map`, and fewer cache misses to read.
+ * Row indexes by `MatchKey`. Numeric keys are in an open-addressing table, which
+ * for a large master takes less memory than a `Map`, and one cache miss to read.
  */
-export class MatchKeyIndex<Row extends object> {
-  /** 0 marks an empty slot, so the key 0 is in `otherRows`. */
-  private readonly numericKeys: Float64Array;
-  private readonly numericRows: Rows<Row>[];
-  private readonly otherRows = new Map<MatchKey, Rows<Row>>();
+export class MatchKeyIndex {
+  /** Two numbers for each slot: its key, which is 0 while it is empty, and the key's `getRowIndex`. */
+  private slots = new Float64Array(0);
+  private hashShift = 0;
+  private offsetMask = 0;
+  private freeKeyCount = 0;
+  /** The `getRowIndex` of each text key, and of the key 0. */
+  private readonly otherKeys = new Map<MatchKey, number>();
+  private readonly sharedKeys = new Map<MatchKey, number[]>();
 
-  /** The index must never receive more than `capacity` keys. */
-  constructor(capacity: number) {
-    const slotCount = capacity * SLOTS_PER_KEY + 1;
-    this.numericKeys = new Float64Array(slotCount);
-    this.numericRows = new Array(slotCount).fill(undefined);
+  constructor(expectedKeyCount: number) {
+    this.resizeTable(expectedKeyCount);
   }
 
-  addRow(key: MatchKey, row: Row): void {
+  addRowIndex(key: MatchKey, rowIndex: number): void {
     if (typeof key === 'string' || key === 0) {
-      this.otherRows.set(key, appendRow(this.otherRows.get(key), row));
+      this.otherKeys.set(
+        key,
+        this.otherKeys.has(key) ? this.shareKey(key, rowIndex) : rowIndex,
+      );
       return;
     }
-    const slot = findSlot(this.numericKeys, key);
-    this.numericRows[slot] =
-      this.numericKeys[slot] === 0
-        ? row
-        : appendRow(this.numericRows[slot], row);
-    this.numericKeys[slot] = key;
+    const { slots } = this;
+    let offset = 2 * (imul(key, HASH_MULTIPLIER) >>> this.hashShift);
+    for (let slotKey = slots[offset]; slotKey; slotKey = slots[offset]) {
+      if (slotKey === key) {
+        slots[offset + 1] = this.shareKey(key, rowIndex);
+        return;
+      }
+      offset = (offset + 2) & this.offsetMask;
+    }
+    slots[offset] = key;
+    slots[offset + 1] = rowIndex;
+    this.freeKeyCount -= 1;
+    if (this.freeKeyCount < 0) this.resizeTable(slots.length / 2);
   }
 
-  getRows(key: MatchKey): Rows<Row> {
-    if (typeof key === 'string' || key === 0) return this.otherRows.get(key);
-    const slot = findSlot(this.numericKeys, key);
-    return this.numericKeys[slot] === 0 ? undefined : this.numericRows[slot];
+  /** Returns the index of the key's only row, or a negative number. */
+  getRowIndex(key: MatchKey): number {
+    if (typeof key === 'string' || key === 0) {
+      return this.otherKeys.get(key) ?? NO_ROW;
+    }
+    const { slots } = this;
+    let offset = 2 * (imul(key, HASH_MULTIPLIER) >>> this.hashShift);
+    for (let slotKey = slots[offset]; slotKey; slotKey = slots[offset]) {
+      // `| 0` makes the index an integer again, which reads an array faster.
+      if (slotKey === key) return (slots[offset + 1] ?? 0) | 0;
+      offset = (offset + 2) & this.offsetMask;
+    }
+    return NO_ROW;
   }
 
-  /** Returns the rows of all `keys`, in order, with any repetitions. */
-  listRows(keys: MatchKey[]): Row[] {
-    return keys.reduce<Row[]>((rows, key) => {
-      const keyRows = this.getRows(key);
-      return keyRows ? rows.concat(keyRows) : rows;
-    }, []);
+  /** Returns the row indexes of all `keys`, in order, with any repetitions. */
+  listRowIndexes(keys: MatchKey[]): number[] {
+    let rowIndexes: number[] = [];
+    keys.forEach(key => {
+      const rowIndex = this.getRowIndex(key);
+      if (rowIndex === SEVERAL_ROWS) {
+        rowIndexes = rowIndexes.concat(this.sharedKeys.get(key) ?? []);
+      } else if (rowIndex !== NO_ROW) {
+        rowIndexes.push(rowIndex);
+      }
+    });
+    return rowIndexes;
   }
-}
 
-function appendRow<Row>(rows: Rows<Row>, row: Row): Rows<Row> {
-  if (rows === undefined) return row;
-  if (!Array.isArray(rows)) return [rows, row];
-  rows.push(row);
-  return rows;
-}
-
-/** Returns the slot that holds `key`, or the empty one where it belongs. */
-function findSlot(keys: Float64Array, key: number): number {
-  const slotCount = keys.length;
-  let slot = (Math.imul(key, HASH_MULTIPLIER) >>> 2) % slotCount;
-  let slotKey = keys[slot];
-  while (slotKey !== key && slotKey !== 0) {
-    slot = (slot + 1) % slotCount;
-    slotKey = keys[slot];
+  private resizeTable(keyCount: number): void {
+    const oldSlots = this.slots;
+    const hashBitCount = Math.ceil(Math.log2(keyCount * MIN_SLOTS_PER_KEY + 2));
+    this.slots = new Float64Array(2 * 2 ** hashBitCount);
+    this.hashShift = 32 - hashBitCount;
+    this.offsetMask = this.slots.length - 1;
+    this.freeKeyCount = keyCount;
+    for (let offset = 0; offset < oldSlots.length; offset += 2) {
+      const key = oldSlots[offset];
+      if (key) this.addRowIndex(key, oldSlots[offset + 1] ?? 0);
+    }
   }
-  return slot;
+
+  /** Adds a row to a key that already has one, and returns SEVERAL_ROWS. */
+  private shareKey(key: MatchKey, rowIndex: number): number {
+    const rowIndexes = this.sharedKeys.get(key) ?? [this.getRowIndex(key)];
+    rowIndexes.push(rowIndex);
+    this.sharedKeys.set(key, rowIndexes);
+    return SEVERAL_ROWS;
+  }
 }

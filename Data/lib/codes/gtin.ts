@@ -20,18 +20,24 @@ export function isValidGtin(code: string): boolean {
   return code.length >= MIN_GTIN_LENGTH && hasValidCheckDigit(code);
 }
 
-/** The weighted digit sum of each group of four digits, filled on first use. */
+/** The weighted digit sum of each number of up to four digits. */
 const GROUP_SUMS = new Uint8Array(10_000);
+for (let group = 0; group < GROUP_SUMS.length; group++) {
+  GROUP_SUMS[group] =
+    group < 100
+      ? sumWeightedDigits(String(group), 1)
+      : (GROUP_SUMS[group % 100] ?? 0) + (GROUP_SUMS[(group / 100) | 0] ?? 0);
+}
 
 /** `hasValidCheckDigit` for a code's value. Without a JIT, it is several times faster. */
 export function isValidGtinNumber(value: number): boolean {
-  let sum = 0;
-  let remainder = value;
-  while (remainder > 0) {
-    const group = remainder % 10_000;
-    sum += GROUP_SUMS[group] ||= sumWeightedDigits(String(group), 1);
-    remainder = (remainder - group) / 10_000;
-  }
+  const high = (value / 100_000_000) | 0;
+  const low = (value - high * 100_000_000) | 0;
+  const sum =
+    (GROUP_SUMS[low % 10_000] ?? 0) +
+    (GROUP_SUMS[(low / 10_000) | 0] ?? 0) +
+    (GROUP_SUMS[high % 10_000] ?? 0) +
+    (GROUP_SUMS[(high / 10_000) | 0] ?? 0);
   return sum % 10 === 0;
 }
 

@@ -16,6 +16,17 @@ const ISBN_10 = /^\d{9}[\dX]$/i;
 const ISBN_13 = /^0*97[89]\d{10}$/;
 const DRUG_UPC = /^0*3\d{11}$/;
 
+/** Excludes most barcodes of 12 to 14 digits cheaply, from both functions below. `value` is that of `barcode`. */
+export function mayHaveRelatedCodes(barcode: string, value: number): boolean {
+  const gs1Prefix = Math.floor(value / 1e10);
+  return (
+    barcode.length in BARCODE_LENGTHS ||
+    gs1Prefix === 978 ||
+    gs1Prefix === 979 ||
+    (gs1Prefix >= 30 && gs1Prefix <= 39)
+  );
+}
+
 /** Returns the barcode before an add-on, or null when `code` cannot end in one. */
 export function removeAddOn(code: string): string | null {
   const length = BARCODE_LENGTHS[code.length];

@@ -2,8 +2,10 @@ import type { BatchJob } from '../batchJob';
 import { extractGtin } from '../codes/gs1';
 import { isValidGtin, MIN_GTIN_LENGTH } from '../codes/gtin';
 import { getProductKey } from '../codes/matchKeys';
+import { findListedIndex } from '../item-master/findMasterItem';
+import { getItemIndex } from '../item-master/masterIndex';
 import type { Pages } from '../pages';
-import type { CountRecord, MasterItem } from '../schema';
+import type { CountRecord } from '../schema';
 import type { Catalog } from '../valuation/catalog';
 import { findProduct, type Product } from '../valuation/findProduct';
 import { roundQuantity } from '../valuation/money';
@@ -32,20 +34,30 @@ export function* groupByProduct<Summary>(
   catalog: Catalog,
   reduceSummary: SummaryReducer<Summary>,
 ): BatchJob<ProductGroup<Summary>[]> {
-  const groups = new Map<MasterItem | string, ProductGroup<Summary>>();
+  const groups: ProductGroup<Summary>[] = [];
+  // Nearly every group is a master item's, and an array is faster than a `Map`.
+  const groupsByItemIndex = new Array<ProductGroup<Summary> | undefined>(
+    catalog.items.length,
+  );
+  const otherGroups = new Map<string, ProductGroup<Summary>>();
 
   function addRecord(record: CountRecord): void {
     const { code, quantity } = record;
-    const product = findProduct(catalog, code);
-    const key = getGroupKey(product, code);
-    const group = groups.get(key);
+    const itemIndex = findListedIndex(catalog, code);
+    const product = findProduct(catalog, code, itemIndex);
+    const key = itemIndex ?? getGroupKey(catalog, product, code);
+    const group =
+      typeof key === 'number' ? groupsByItemIndex[key] : otherGroups.get(key);
     if (group) {
       group.summary = reduceSummary(group.summary, record, product);
       group.quantity = roundQuantity(group.quantity + quantity);
       if (group.code !== code) group.code = getCanonicalCode(group);
     } else {
       const summary = reduceSummary(undefined, record, product);
-      groups.set(key, { code, product, quantity, summary });
+      const newGroup = { code, product, quantity, summary };
+      groups.push(newGroup);
+      if (typeof key === 'number') groupsByItemIndex[key] = newGroup;
+      else otherGroups.set(key, newGroup);
     }
   }
 
@@ -53,17 +65,20 @@ export function* groupByProduct<Summary>(
     page.forEach(addRecord);
     yield 0;
   }
-  return [...groups.values()];
+  return groups;
 }
 
-/** The scale labels of one item differ in price, so each label is a product. */
+/**
+ * Returns the key of a code that the master does not list: an `itemIndex` for a shelf
+ * tag, else text. The scale labels of one item differ in price, so each is a product.
+ */
 function getGroupKey(
+  catalog: Catalog,
   { source, item }: Product,
   code: string,
-): MasterItem | string {
-  return item && source !== 'scaleLabel'
-    ? item
-    : `${source} ${getProductKey(code)}`;
+): number | string {
+  if (item && source === 'master') return getItemIndex(catalog, item);
+  return `${source} ${getProductKey(code)}`;
 }
 
 function getCanonicalCode({ code, product }: ProductGroup): string {

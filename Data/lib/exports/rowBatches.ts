@@ -4,10 +4,13 @@ const ROWS_PER_BATCH = 200;
 
 export function* forEachInBatches<Row>(
   rows: readonly Row[],
-  handleRow: (row: Row) => void,
+  handleRow: (row: Row, index: number) => void,
 ): BatchJob<void> {
   for (let start = 0; start < rows.length; start += ROWS_PER_BATCH) {
-    rows.slice(start, start + ROWS_PER_BATCH).forEach(row => handleRow(row));
+    const end = Math.min(start + ROWS_PER_BATCH, rows.length);
+    for (let index = start; index < end; index++) {
+      handleRow(rows[index] as Row, index);
+    }
     yield start / rows.length;
   }
 }
@@ -17,8 +20,8 @@ export function* mapInBatches<Row, Result>(
   mapRow: (row: Row, index: number) => Result,
 ): BatchJob<Result[]> {
   const results: Result[] = [];
-  yield* forEachInBatches(rows, row => {
-    results.push(mapRow(row, results.length));
+  yield* forEachInBatches(rows, (row, index) => {
+    results.push(mapRow(row, index));
   });
   return results;
 }

@@ -1,9 +1,12 @@
 import { isValidGtinNumber } from '../codes/gtin';
+import { NO_ROW } from '../codes/MatchKeyIndex';
 import { parsePlainBarcode, removeLastDigit } from '../codes/matchKeys';
 import { parseScaleLabel, type ScaleLabel } from '../codes/parseScaleLabel';
+import { mayHaveRelatedCodes } from '../codes/relatedCodes';
 import type { MasterItem } from '../schema';
+import { parsePriceLineCode } from '../valuation/priceLine';
 import { isBlankItem, listMatchingItems } from './listMatchingItems';
-import { listItemCodes, type MasterIndex } from './masterIndex';
+import { getItemIndex, listItemCodes, type MasterIndex } from './masterIndex';
 
 export interface LabelMatch {
   item: MasterItem;
@@ -25,33 +28,47 @@ export function findListedItem(
   masterIndex: MasterIndex,
   code: string,
 ): MasterItem | undefined {
-  const { itemsByKey, master } = masterIndex;
-  if (!master.metadata) return undefined;
+  const itemIndex = findListedIndex(masterIndex, code);
+  return itemIndex === null ? undefined : masterIndex.items[itemIndex];
+}
+
+/** Returns the `itemIndex` of `findListedItem`. A price line's code finds no item. */
+export function findListedIndex(
+  masterIndex: MasterIndex,
+  code: string,
+): number | null {
+  const { itemIndexesByKey } = masterIndex;
+  const { metadata } = masterIndex.master;
+  if (!metadata) return null;
 
   // Totals match every entry, so the two usual cases are settled without building lists.
   const value = parsePlainBarcode(code);
-  if (value === null) {
-    const listed = itemsByKey.getRows(Number(code) || code);
+  if (value !== null) {
+    const fullIndex = itemIndexesByKey.getRowIndex(value);
+    const shortIndex =
+      metadata.omitsCheckDigits && isValidGtinNumber(value)
+        ? itemIndexesByKey.getRowIndex(removeLastDigit(value))
+        : NO_ROW;
+    if (shortIndex === NO_ROW && fullIndex >= 0) return fullIndex;
+    if (fullIndex === NO_ROW && shortIndex >= 0) return shortIndex;
     if (
-      listed &&
-      'code' in listed &&
-      listed.code === code &&
-      !isBlankItem(listed)
+      fullIndex === NO_ROW &&
+      shortIndex === NO_ROW &&
+      !mayHaveRelatedCodes(code, value)
     ) {
-      return listed;
+      return null;
     }
   } else {
-    const listed = itemsByKey.getRows(value);
-    const shortened =
-      master.metadata.omitsCheckDigits &&
-      isValidGtinNumber(value) &&
-      itemsByKey.getRows(removeLastDigit(value));
-    const match = listed ? !shortened && listed : shortened;
-    if (match && 'code' in match) return match;
+    if (parsePriceLineCode(code)) return null;
+    const itemIndex = itemIndexesByKey.getRowIndex(Number(code) || code);
+    const item = itemIndex >= 0 ? masterIndex.items[itemIndex] : undefined;
+    if (item?.code === code && !isBlankItem(item)) return itemIndex;
   }
 
   const items = listMatchingItems(masterIndex, code);
-  return items.length === 1 ? items[0] : undefined;
+  return items[0] && items.length === 1
+    ? getItemIndex(masterIndex, items[0])
+    : null;
 }
 
 /** True when `code` fits several items, and therefore finds none. */

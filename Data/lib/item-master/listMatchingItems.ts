@@ -2,16 +2,10 @@ import { weakMapMemoize } from 'reselect';
 
 import { isValidGtin } from '../codes/gtin';
 import { MatchKeyIndex } from '../codes/MatchKeyIndex';
-import {
-  getMatchKey,
-  listMatchKeys,
-  type MatchKey,
-  unwrapCode,
-} from '../codes/matchKeys';
+import { getMatchKey, listMatchKeys, unwrapCode } from '../codes/matchKeys';
 import { listIsbnAndNdcForms, removeAddOn } from '../codes/relatedCodes';
-import type { Pages } from '../pages';
 import type { MasterItem } from '../schema';
-import { listItemCodes, type MasterIndex } from './masterIndex';
+import { listItemCodes, listKeyedItems, type MasterIndex } from './masterIndex';
 
 // A spreadsheet drops leading zeros, but a shorter code is more likely a store's own number.
 const MIN_ISBN_OR_NDC_LENGTH = 9;
@@ -26,7 +20,8 @@ export function listMatchingItems(
 ): MasterItem[] {
   const omitsCheckDigits =
     masterIndex.master.metadata?.omitsCheckDigits ?? false;
-  const items = masterIndex.itemsByKey.listRows(
+  const items = listKeyedItems(
+    masterIndex,
     listMatchKeys(code, omitsCheckDigits),
   );
   if (items.length === 1) return items;
@@ -81,36 +76,37 @@ function listRelatedItems(
 
   const keys = listIsbnAndNdcForms(code).map(getMatchKey);
   if (keys.length === 0) return [];
-  const plainItems = masterIndex.itemsByKey
-    .listRows(keys)
-    .filter(item =>
-      listItemCodes(item).some(
-        itemCode =>
-          itemCode.length >= MIN_ISBN_OR_NDC_LENGTH &&
-          keys.includes(getMatchKey(itemCode)),
-      ),
-    );
-  const hyphenatedItems = getHyphenatedCodeIndex(
-    masterIndex.master.pages,
-  ).listRows(keys);
+  const plainItems = listKeyedItems(masterIndex, keys).filter(item =>
+    listItemCodes(item).some(
+      itemCode =>
+        itemCode.length >= MIN_ISBN_OR_NDC_LENGTH &&
+        keys.includes(getMatchKey(itemCode)),
+    ),
+  );
+  const hyphenatedItems = listKeyedItems(
+    getHyphenatedCodeIndex(masterIndex.items),
+    keys,
+  );
   return [...new Set([...plainItems, ...hyphenatedItems])];
 }
 
 /** Indexes, on first use, the codes that have hyphens, as if they had none. */
-const getHyphenatedCodeIndex = weakMapMemoize((pages: Pages<MasterItem>) => {
-  const keyedItems: [MatchKey, MasterItem][] = [];
-  function addCode(code: string, item: MasterItem): void {
-    if (code.includes('-')) {
-      keyedItems.push([getMatchKey(code.replaceAll('-', '')), item]);
+const getHyphenatedCodeIndex = weakMapMemoize(
+  (items: readonly MasterItem[]) => {
+    const itemIndexesByKey = new MatchKeyIndex(0);
+    function addCode(code: string, itemIndex: number): void {
+      if (code.includes('-')) {
+        itemIndexesByKey.addRowIndex(
+          getMatchKey(code.replaceAll('-', '')),
+          itemIndex,
+        );
+      }
     }
-  }
-  for (const page of pages) {
-    page.forEach(item => {
-      addCode(item.code, item);
-      item.alternateCodes?.forEach(code => addCode(code, item));
+    items.forEach((item, itemIndex) => {
+      addCode(item.code, itemIndex);
+      item.alternateCodes?.forEach(code => addCode(code, itemIndex));
     });
-  }
-  const index = new MatchKeyIndex<MasterItem>(keyedItems.length);
-  keyedItems.forEach(([key, item]) => index.addRow(key, item));
-  return index;
-});
+
+    return { items, itemIndexesByKey };
+  },
+);

@@ -2,13 +2,16 @@ import { weakMapMemoize } from 'reselect';
 
 import { type BatchJob, runToCompletion } from '../batchJob';
 import { MatchKeyIndex } from '../codes/MatchKeyIndex';
-import { getMatchKey } from '../codes/matchKeys';
+import { getMatchKey, type MatchKey } from '../codes/matchKeys';
+import { forEachInBatches } from '../exports/rowBatches';
 import type { Pages } from '../pages';
 import type { ItemMaster, MasterItem } from '../schema';
 
 interface CodeIndex {
+  /** The rows of all pages. An item's position here is its `itemIndex`. */
+  items: readonly MasterItem[];
   /** Keyed by the `getMatchKey` of each of an item's codes. */
-  itemsByKey: MatchKeyIndex<MasterItem>;
+  itemIndexesByKey: MatchKeyIndex;
   packItems: readonly MasterItem[];
 }
 
@@ -42,22 +45,43 @@ export function listItemCodes({
 
 /** Returns the item whose own `code` this is, even when another item shares it. */
 export function findItemByCode(
-  { itemsByKey }: MasterIndex,
+  masterIndex: MasterIndex,
   code: string,
 ): MasterItem | undefined {
-  return itemsByKey
-    .listRows([getMatchKey(code)])
-    .find(item => item.code === code);
+  return listKeyedItems(masterIndex, [getMatchKey(code)]).find(
+    item => item.code === code,
+  );
+}
+
+/** Returns the position in `items` of one of the master's items. */
+export function getItemIndex(
+  { items, itemIndexesByKey }: MasterIndex,
+  item: MasterItem,
+): number {
+  const itemIndex = itemIndexesByKey
+    .listRowIndexes([getMatchKey(item.code)])
+    .find(index => items[index] === item);
+  if (itemIndex === undefined) {
+    throw new Error(`Item "${item.code}" is not in masterIndex.items`);
+  }
+  return itemIndex;
+}
+
+/** Returns the items of all `keys`, in order, with any repetitions. */
+export function listKeyedItems(
+  { items, itemIndexesByKey }: Pick<CodeIndex, 'items' | 'itemIndexesByKey'>,
+  keys: MatchKey[],
+): MasterItem[] {
+  return itemIndexesByKey
+    .listRowIndexes(keys)
+    .map(itemIndex => items[itemIndex] as MasterItem);
 }
 
 /** True when any item has `code`, character for character, among its codes. */
-export function hasExactCode(
-  { itemsByKey }: MasterIndex,
-  code: string,
-): boolean {
-  return itemsByKey
-    .listRows([getMatchKey(code)])
-    .some(item => listItemCodes(item).includes(code));
+export function hasExactCode(masterIndex: MasterIndex, code: string): boolean {
+  return listKeyedItems(masterIndex, [getMatchKey(code)]).some(item =>
+    listItemCodes(item).includes(code),
+  );
 }
 
 const codeIndexCache = new WeakMap<Pages<MasterItem>, CodeIndex>();
@@ -67,33 +91,21 @@ export function* buildCodeIndex(pages: Pages<MasterItem>): BatchJob<CodeIndex> {
   const cachedIndex = codeIndexCache.get(pages);
   if (cachedIndex) return cachedIndex;
 
-  const itemsByKey = new MatchKeyIndex<MasterItem>(countCodes(pages));
+  // `concat` copies each page at once, where `flat` visits each item.
+  const items = ([] as MasterItem[]).concat(...pages);
   const packItems: MasterItem[] = [];
-  for (const [pageIndex, page] of pages.entries()) {
-    page.forEach(item => {
-      itemsByKey.addRow(getMatchKey(item.code), item);
-      if (item.pack) packItems.push(item);
-      if (!item.alternateCodes) return;
-      for (const code of item.alternateCodes) {
-        itemsByKey.addRow(getMatchKey(code), item);
-      }
-    });
-    yield (pageIndex + 1) / pages.length;
-  }
-  const codeIndex = { itemsByKey, packItems };
+  const itemIndexesByKey = new MatchKeyIndex(items.length);
+  yield* forEachInBatches(items, (item, itemIndex) => {
+    itemIndexesByKey.addRowIndex(getMatchKey(item.code), itemIndex);
+    if (item.pack) packItems.push(item);
+    if (!item.alternateCodes) return;
+    for (const code of item.alternateCodes) {
+      itemIndexesByKey.addRowIndex(getMatchKey(code), itemIndex);
+    }
+  });
+  const codeIndex = { items, itemIndexesByKey, packItems };
   codeIndexCache.set(pages, codeIndex);
   return codeIndex;
-}
-
-function countCodes(pages: Pages<MasterItem>): number {
-  return pages.reduce(
-    (total, page) =>
-      page.reduce(
-        (count, item) => count + (item.alternateCodes?.length ?? 0),
-        total + page.length,
-      ),
-    0,
-  );
 }
 
 /** Returns each department's item count. Items with no department are under the empty name. */

@@ -1,9 +1,10 @@
+import { runToCompletion } from '../batchJob';
 import { TRIAL_ENTRY_LIMIT } from '../licence/trialLimit';
 import type { Pages } from '../pages';
 import type { CountRecord } from '../schema';
 import type { Catalog } from '../valuation/catalog';
 import type { VarianceCsvRow } from './formatVarianceCsv';
-import { calculateCountedVariance, type VarianceRow } from './variance';
+import { calculateVarianceRows, type VarianceRow } from './variance';
 import { takeLargestDifferences } from './varianceOrder';
 
 /**
@@ -16,7 +17,10 @@ export function listTrialVarianceRows(
   trialPages: Pages<CountRecord>,
   catalog: Catalog,
 ): VarianceCsvRow[] {
-  const { rowsByItem } = calculateCountedVariance(trialPages, catalog);
+  const trialRows = runToCompletion(
+    calculateVarianceRows(trialPages, catalog, []),
+  );
+  const rowsByItem = new Map(trialRows.map(row => [row.item, row]));
   const countedRows: VarianceCsvRow[] = [];
   const uncountedRows: VarianceRow[] = [];
   for (const row of allRows) {

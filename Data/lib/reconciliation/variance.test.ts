@@ -4,10 +4,11 @@ import {
   createTestCatalog,
 } from '../../test/factories';
 import { runToCompletion } from '../batchJob';
+import { countItems } from './countItems';
 import { calculateRows } from './test/calculateRows';
 import {
-  calculateCountedVariance,
   calculateVarianceRows,
+  compareItemCounts,
   sumVarianceRows,
 } from './variance';
 
@@ -66,8 +67,10 @@ describe('counted items', () => {
     const entries = ['999', '999', '4011', 'D5@2.49'].map(code =>
       createEntry({ code }),
     );
-    expect(calculateCountedVariance([entries], catalog)).toMatchObject({
-      rowsByItem: new Map(),
+    const counts = runToCompletion(countItems([entries], catalog));
+    expect(
+      runToCompletion(compareItemCounts(counts, catalog, [])).omitted,
+    ).toEqual({
       priceLineEntryCount: 1,
       unknownEntryCount: 2,
       noOnHandEntryCount: 1,

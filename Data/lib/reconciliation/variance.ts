@@ -1,19 +1,11 @@
-import { type BatchJob, runToCompletion } from '../batchJob';
+import type { BatchJob } from '../batchJob';
 import type { Pages } from '../pages';
-import type { CountRecord } from '../schema';
+import type { CountRecord, MasterItem } from '../schema';
 import type { Catalog } from '../valuation/catalog';
-import {
-  createItemProduct,
-  type DepartmentKey,
-  findProduct,
-  type Product,
-} from '../valuation/findProduct';
+import { createItemProduct } from '../valuation/findProduct';
 import { type Amount, roundQuantity } from '../valuation/money';
-import {
-  getStockUnits,
-  valueProduct,
-  valueUnits,
-} from '../valuation/valueEntry';
+import { valueProduct, valueUnits } from '../valuation/valueEntry';
+import { countItems, type ItemCounts } from './countItems';
 import { findOnHandItem, type OnHandItem } from './onHandItems';
 
 export interface VarianceRow {
@@ -37,10 +29,10 @@ export interface OmittedEntryCounts {
   priceLineEntryCount: number;
 }
 
-interface CountedVariance extends OmittedEntryCounts {
-  rowsByItem: Map<OnHandItem, VarianceRow>;
-  /** An uncounted item of these departments may be among their price lines. */
-  priceLineDepartments: Set<DepartmentKey>;
+interface Variance {
+  /** In the master's order. */
+  rows: VarianceRow[];
+  omitted: OmittedEntryCounts;
 }
 
 interface VarianceTotals {
@@ -50,108 +42,61 @@ interface VarianceTotals {
   overageAmount: Amount;
 }
 
-/** Compares each counted item with its on-hand quantity. */
-export function calculateCountedVariance(
-  pages: Pages<CountRecord>,
-  catalog: Catalog,
-): CountedVariance {
-  return runToCompletion(compareCountedItems(pages, catalog));
-}
-
-/** `calculateCountedVariance` and `listVarianceRows`, as a job. */
+/** Returns the rows of `compareItemCounts` for `pages`. */
 export function* calculateVarianceRows(
   pages: Pages<CountRecord>,
   catalog: Catalog,
   departments: readonly string[],
 ): BatchJob<VarianceRow[]> {
-  const variance = yield* compareCountedItems(pages, catalog);
-  return yield* collectRows(variance, catalog, departments);
+  const counts = yield* countItems(pages, catalog);
+  return (yield* compareItemCounts(counts, catalog, departments)).rows;
 }
 
-/** Returns the counted rows and the uncounted items of `departments`, unsorted. */
-export function listVarianceRows(
-  variance: CountedVariance,
+/** Compares each counted item, and each uncounted item of `departments`, with its on-hand quantity. */
+export function* compareItemCounts(
+  counts: ItemCounts,
   catalog: Catalog,
   departments: readonly string[],
-): VarianceRow[] {
-  return runToCompletion(collectRows(variance, catalog, departments));
-}
-
-function* compareCountedItems(
-  pages: Pages<CountRecord>,
-  catalog: Catalog,
-): BatchJob<CountedVariance> {
-  const variance: CountedVariance = {
-    rowsByItem: new Map(),
-    unknownEntryCount: 0,
-    noOnHandEntryCount: 0,
-    priceLineEntryCount: 0,
-    priceLineDepartments: new Set(),
-  };
-  for (const page of pages) {
-    page.forEach(record => addToVariance(variance, catalog, record));
-    yield 0;
-  }
-  return variance;
-}
-
-function addToVariance(
-  variance: CountedVariance,
-  catalog: Catalog,
-  { code, quantity }: CountRecord,
-): void {
-  const product = findProduct(catalog, code);
-  const units = getStockUnits(catalog, {
-    product,
-    unitCount: quantity * product.unitCount,
-  });
-  const item = units && findOnHandItem(catalog, units.item);
-  if (item) {
-    const row = variance.rowsByItem.get(item);
-    variance.rowsByItem.set(
-      item,
-      createVarianceRow(
-        catalog,
-        item,
-        (row?.entryCount ?? 0) + 1,
-        (row?.countedQuantity ?? 0) + units.unitCount,
-        product.source === 'master' && product.item === item
-          ? product
-          : undefined,
-      ),
-    );
-  } else if (product.source === 'priceLine') {
-    variance.priceLineEntryCount += 1;
-    variance.priceLineDepartments.add(product.department);
-  } else if (product.source === 'unknown' || product.source === 'addedItem') {
-    variance.unknownEntryCount += 1;
-  } else {
-    variance.noOnHandEntryCount += 1;
-  }
-}
-
-function* collectRows(
-  { rowsByItem, priceLineDepartments }: CountedVariance,
-  catalog: Catalog,
-  departments: readonly string[],
-): BatchJob<VarianceRow[]> {
-  const rows = Array.from(rowsByItem.values());
-  const departmentSet = new Set(
-    departments.filter(name => !priceLineDepartments.has(name)),
+): BatchJob<Variance> {
+  const { entryCounts, unitCounts, unknownEntryCount, priceLineEntryCount } =
+    counts;
+  const completeDepartments = new Set(
+    departments.filter(name => !counts.priceLineDepartments.has(name)),
   );
-  if (departmentSet.size === 0) return rows;
-
+  const hasCompleteDepartments = completeDepartments.size > 0;
+  const rows: VarianceRow[] = [];
+  let noOnHandEntryCount = 0;
+  let itemIndex = 0;
   for (const page of catalog.master.pages) {
-    page.forEach(masterItem => {
-      if (!departmentSet.has(masterItem.department ?? '')) return;
-      const item = findOnHandItem(catalog, masterItem);
-      if (item && !rowsByItem.has(item)) {
-        rows.push(createVarianceRow(catalog, item, 0, 0));
+    for (const end = itemIndex + page.length; itemIndex < end; itemIndex++) {
+      const entryCount = entryCounts[itemIndex] ?? 0;
+      if (entryCount === 0 && !hasCompleteDepartments) continue;
+      const item = findOnHandItem(
+        catalog,
+        catalog.items[itemIndex] as MasterItem,
+      );
+      if (!item) {
+        noOnHandEntryCount += entryCount;
+      } else if (
+        entryCount > 0 ||
+        completeDepartments.has(item.department ?? '')
+      ) {
+        rows.push(
+          createVarianceRow(
+            catalog,
+            item,
+            entryCount,
+            unitCounts[itemIndex] ?? 0,
+          ),
+        );
       }
-    });
+    }
     yield 0;
   }
-  return rows;
+  return {
+    rows,
+    omitted: { unknownEntryCount, noOnHandEntryCount, priceLineEntryCount },
+  };
 }
 
 export function sumVarianceRows(rows: readonly VarianceRow[]): VarianceTotals {
@@ -188,7 +133,6 @@ export function createVarianceRow(
   item: OnHandItem,
   entryCount: number,
   countedQuantity: number,
-  itemProduct: Product = createItemProduct(catalog, item),
 ): VarianceRow {
   const unitCount = countedQuantity - item.onHandQuantity;
   return {
@@ -196,6 +140,10 @@ export function createVarianceRow(
     entryCount,
     countedQuantity,
     quantityDifference: roundQuantity(unitCount),
-    retailDifference: valueUnits(catalog, itemProduct, unitCount),
+    retailDifference: valueUnits(
+      catalog,
+      createItemProduct(catalog, item),
+      unitCount,
+    ),
   };
 }

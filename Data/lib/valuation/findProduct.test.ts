@@ -11,6 +11,11 @@ describe('a price line', () => {
     expect(findProduct(createTestCatalog(), 'D5@2.49').unitPrice).toBe(24_900);
   });
 
+  it('is not the master item that has its code', () => {
+    const catalog = createTestCatalog([createItem({ code: 'D5@2.49' })]);
+    expect(findProduct(catalog, 'D5@2.49').source).toBe('priceLine');
+  });
+
   it("joins the master's department of the same name", () => {
     const catalog = createTestCatalog([createItem({ department: 'Candy' })], {
       departments: [{ number: 5, name: 'CANDY' }],

@@ -1,7 +1,7 @@
 import { isNumeric } from '../codes/digits';
 import {
   findLabelMatch,
-  findListedItem,
+  findListedIndex,
   type LabelMatch,
 } from '../item-master/findMasterItem';
 import { getMasterDepartments } from '../item-master/masterIndex';
@@ -36,13 +36,20 @@ const UNKNOWN_PRODUCT: Product = {
   unitCount: 1,
 };
 
-/** An added item yields to the master, and supplies a price that the master lacks. */
-export function findProduct(catalog: Catalog, code: string): Product {
+/**
+ * An added item yields to the master, and supplies a price that the master lacks.
+ * A caller that needs `itemIndex` too passes it, so that the code is matched once.
+ */
+export function findProduct(
+  catalog: Catalog,
+  code: string,
+  itemIndex = findListedIndex(catalog, code),
+): Product {
+  const item = itemIndex !== null && catalog.items[itemIndex];
+  if (item) return createItemProduct(catalog, item);
+
   const priceLine = parsePriceLineCode(code);
   if (priceLine) return createPriceLineProduct(catalog, priceLine);
-
-  const item = findListedItem(catalog, code);
-  if (item) return createItemProduct(catalog, item);
 
   const labelMatch = findLabelMatch(catalog, code);
   if (labelMatch) return createLabelProduct(catalog, labelMatch);

@@ -65,6 +65,9 @@ export function valueUnits(
   product: Product,
   unitCount: number,
 ): Amount | null {
+  if (unitCount % 1 === 0) {
+    return calculateRetailAmount(catalog, product, unitCount);
+  }
   const quantity = roundQuantity(unitCount);
   return product.unitPrice === null ||
     Math.abs(unitCount - quantity) < MAX_SUM_ERROR

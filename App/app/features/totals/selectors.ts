@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { runToCompletion } from '@shelftally/data/batchJob';
 import { findLocationRows } from '@shelftally/data/locations/groupByLocation';
 import {
   isInScope,
@@ -9,6 +10,7 @@ import {
   calculateOverallComparisons,
   listComparedSections,
 } from '@shelftally/data/reconciliation/compareSections';
+import { countItems } from '@shelftally/data/reconciliation/countItems';
 import { findItemLocations } from '@shelftally/data/reconciliation/itemLocations';
 import { planRename } from '@shelftally/data/reconciliation/planRename';
 import {
@@ -16,9 +18,7 @@ import {
   moveReferences,
 } from '@shelftally/data/reconciliation/sectionReferences';
 import {
-  calculateCountedVariance,
-  listVarianceRows,
-  type OmittedEntryCounts,
+  compareItemCounts,
   sumVarianceRows,
 } from '@shelftally/data/reconciliation/variance';
 import type { Entry, Location } from '@shelftally/data/schema';
@@ -79,22 +79,19 @@ export const selectDepartmentTotals = createSelector(
   listDepartmentTotals,
 );
 
-const selectCountedVariance = createSelector(
+const selectItemCounts = createSelector(
   [selectEntryPages, selectCatalog],
-  calculateCountedVariance,
+  (pages, catalog) => runToCompletion(countItems(pages, catalog)),
 );
 
 /** `rows` is unsorted; `takeLargestDifferences` orders the part that is shown. */
 export const selectVarianceReport = createSelector(
-  [selectCountedVariance, selectCatalog, selectCountedDepartments],
-  (variance, catalog, departments) => {
-    const rows = listVarianceRows(variance, catalog, departments);
-    const omitted: OmittedEntryCounts = variance;
-    return {
-      rows,
-      totals: sumVarianceRows(rows),
-      omitted,
-    };
+  [selectItemCounts, selectCatalog, selectCountedDepartments],
+  (counts, catalog, departments) => {
+    const variance = runToCompletion(
+      compareItemCounts(counts, catalog, departments),
+    );
+    return { ...variance, totals: sumVarianceRows(variance.rows) };
   },
 );
 

@@ -1,5 +1,6 @@
 import { createTestCatalog } from '../../../test/factories';
-import { calculateCountedVariance, listVarianceRows } from '../variance';
+import { runToCompletion } from '../../batchJob';
+import { calculateVarianceRows } from '../variance';
 
 export function calculateRows(
   items,
@@ -7,6 +8,7 @@ export function calculateRows(
   { departments = [], ...catalogOptions } = {},
 ) {
   const catalog = createTestCatalog(items, catalogOptions);
-  const variance = calculateCountedVariance([entries], catalog);
-  return listVarianceRows(variance, catalog, departments);
+  return runToCompletion(
+    calculateVarianceRows([entries], catalog, departments),
+  );
 }

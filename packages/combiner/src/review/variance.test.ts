@@ -1,7 +1,5 @@
-import {
-  calculateCountedVariance,
-  listVarianceRows,
-} from '@shelftally/data/reconciliation/variance';
+import { runToCompletion } from '@shelftally/data/batchJob';
+import { calculateVarianceRows } from '@shelftally/data/reconciliation/variance';
 import { takeLargestDifferences } from '@shelftally/data/reconciliation/varianceOrder';
 import { createItem, createTestCatalog } from '@shelftally/data/test/factories';
 
@@ -47,10 +45,8 @@ const review = {
 };
 
 it('gives the rows that the device gives', () => {
-  const expectedRows = listVarianceRows(
-    calculateCountedVariance(pages, catalog),
-    catalog,
-    countedDepartments,
+  const expectedRows = runToCompletion(
+    calculateVarianceRows(pages, catalog, countedDepartments),
   );
   expect(expectedRows).toHaveLength(3);
   expect(searchVariance(review, '').slice()).toMatchObject(
