@@ -26,6 +26,7 @@ import {
   recordVisitId,
   rejectStrayScan,
   reserveExportedAt,
+  submitArea,
 } from './thunks';
 
 const CODE = '012345678905';
@@ -85,6 +86,17 @@ it('applies lines that are dispatched in one tick in order', async () => {
     { section: 'S2', quantity: 4 },
   ]);
 });
+
+it.each([
+  [CODE, 'notArea'],
+  [`A2${CODE}`, 'changed'],
+])(
+  'reports %s, scanned into an empty Area, as %s',
+  async (text, expectedResult) => {
+    const { store } = await createTestStore({ settings: { currentArea: '' } });
+    expect(store.dispatch(submitArea(text, CODE))).toBe(expectedResult);
+  },
+);
 
 it('gives each entry its own id', async () => {
   const { store } = await createTestStore();

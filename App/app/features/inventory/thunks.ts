@@ -113,10 +113,9 @@ export function submitArea(
     const previousArea = selectCurrentLocation(getState()).area;
     void dispatch(submitLocationName('area', text, scannedText));
     const { area } = selectCurrentLocation(getState());
-    const typedText = text.replace(scannedText ?? '', '');
-    if (![text, typedText].some(name => isSameName(area, cleanText(name)))) {
-      return 'notArea';
-    }
+    // A scan that follows typed text is not part of the name.
+    const name = text.replace(scannedText ?? '', '') || text;
+    if (!isSameName(area, cleanText(name))) return 'notArea';
     return isSameName(area, previousArea) ? 'unchanged' : 'changed';
   };
 }
