@@ -5,7 +5,8 @@ export const MIN_GS1_LENGTH = 16;
 
 // A scanner can prefix a symbology identifier, such as ]C1 or ]d2.
 const ELEMENT_STRING = /^(?:\][A-Za-z]\d)?(?:\(01\)|01)(\d{14})/;
-const DIGITAL_LINK = /^https?:\/\/[^?#]*?\/01\/(\d{8}|\d{12,14})(?:[/?#]|$)/i;
+const DIGITAL_LINK =
+  /^(?:\][a-z]\d)?https?:\/\/[^?#]*?\/01\/(\d{8}|\d{12,14})(?:[/?#]|$)/i;
 
 /**
  * Returns the 14-digit GTIN in a GS1 element string or GS1 Digital Link, or
