@@ -66,14 +66,16 @@ export class MatchKeyIndex {
     return NO_ROW;
   }
 
-  /** Returns the row indexes of all `keys`, in order, with any repetitions. */
+  /** Returns the distinct row indexes of all `keys`, in order. */
   listRowIndexes(keys: MatchKey[]): number[] {
     let rowIndexes: number[] = [];
     keys.forEach(key => {
       const rowIndex = this.getRowIndex(key);
       if (rowIndex === SEVERAL_ROWS) {
-        rowIndexes = rowIndexes.concat(this.sharedKeys.get(key) ?? []);
-      } else if (rowIndex !== NO_ROW) {
+        rowIndexes = [
+          ...new Set(rowIndexes.concat(this.sharedKeys.get(key) ?? [])),
+        ];
+      } else if (rowIndex !== NO_ROW && !rowIndexes.includes(rowIndex)) {
         rowIndexes.push(rowIndex);
       }
     });

@@ -11,9 +11,7 @@ export function calculateCheckDigit(digits: string): string {
 }
 
 export function hasValidCheckDigit(code: string): boolean {
-  return (
-    isNumeric(code) && code.endsWith(calculateCheckDigit(code.slice(0, -1)))
-  );
+  return isNumeric(code) && sumWeightedDigits(code, 1) % 10 === 0;
 }
 
 export function isValidGtin(code: string): boolean {

@@ -54,10 +54,10 @@ export function listMatchKeys(
   code: string,
   omitsCheckDigits: boolean,
 ): MatchKey[] {
-  const key = getMatchKey(code);
+  const digits = unwrapCode(code);
+  const key = getMatchKey(digits);
   if (typeof key === 'string') return [key];
 
-  const digits = unwrapCode(code);
   const keys =
     omitsCheckDigits &&
     digits.length >= MIN_GTIN_LENGTH &&
@@ -70,7 +70,7 @@ export function listMatchKeys(
   const upcEForms = listUpcEForms(upcA);
   if (upcEForms.length === 0) return keys;
   const upcKeys = [upcA, ...upcEForms].map(Number);
-  return omitsCheckDigits && hasValidCheckDigit(upcA)
+  return omitsCheckDigits && isValidGtinNumber(Number(upcA))
     ? keys.concat(upcKeys, upcKeys.map(removeLastDigit))
     : keys.concat(upcKeys);
 }
@@ -80,18 +80,22 @@ export function removeLastDigit(value: number): number {
 }
 
 /**
- * Returns the value of a barcode whose `listMatchKeys` are at most that value
+ * Returns the value of a numeric code whose `listMatchKeys` are at most that value
  * and its `removeLastDigit`, or null for any other code.
  */
-export function parsePlainBarcode(code: string): number | null {
+export function parsePlainCode(code: string): number | null {
   return code.length > MAX_GTIN_LENGTH || mayHaveUpcEForm(code)
     ? null
     : parseDigits(code);
 }
 
-/** Excludes most codes cheaply: a UPC-E padded or expanded to 12 digits has a run of 4 zeros. */
+/** Excludes most codes cheaply: a UPC-E padded or expanded to 12 digits starts with 0 or 1, and has a run of 4 zeros. */
 function mayHaveUpcEForm(digits: string): boolean {
-  return digits.length < UPC_A_LENGTH || digits.includes('0000');
+  if (digits.length < UPC_A_LENGTH) return digits.length >= UPC_E_LENGTH - 1;
+  const numberSystem = digits[digits.length - UPC_A_LENGTH];
+  return (
+    (numberSystem === '0' || numberSystem === '1') && digits.includes('0000')
+  );
 }
 
 function convertToUpcA(digits: string): string | null {

@@ -9,7 +9,7 @@ import {
 
 it('excludes only barcodes that have no related code', () => {
   const barcode = fc
-    .stringMatching(/^(0?[2-4]\d{10}|97[7-9]\d{9}|\d{11,13})$/)
+    .stringMatching(/^(0?[2-4]\d{10}|97[7-9]\d{9}|\d{3,17})$/)
     .map(digits => digits + calculateCheckDigit(digits))
     .filter(code => !mayHaveRelatedCodes(code, Number(code)));
   fc.assert(

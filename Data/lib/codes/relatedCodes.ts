@@ -16,11 +16,12 @@ const ISBN_10 = /^\d{9}[\dX]$/i;
 const ISBN_13 = /^0*97[89]\d{10}$/;
 const DRUG_UPC = /^0*3\d{11}$/;
 
-/** Excludes most barcodes of 12 to 14 digits cheaply, from both functions below. `value` is that of `barcode`. */
-export function mayHaveRelatedCodes(barcode: string, value: number): boolean {
+/** Excludes most numeric codes cheaply, from both functions below. `value` is that of `digits`. */
+export function mayHaveRelatedCodes(digits: string, value: number): boolean {
   const gs1Prefix = Math.floor(value / 1e10);
   return (
-    barcode.length in BARCODE_LENGTHS ||
+    digits.length in BARCODE_LENGTHS ||
+    digits.length === 10 ||
     gs1Prefix === 978 ||
     gs1Prefix === 979 ||
     (gs1Prefix >= 30 && gs1Prefix <= 39)

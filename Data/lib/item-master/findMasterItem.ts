@@ -1,12 +1,16 @@
-import { isValidGtinNumber } from '../codes/gtin';
+import { isValidGtinNumber, MIN_GTIN_LENGTH } from '../codes/gtin';
 import { NO_ROW } from '../codes/MatchKeyIndex';
-import { parsePlainBarcode, removeLastDigit } from '../codes/matchKeys';
+import { parsePlainCode, removeLastDigit } from '../codes/matchKeys';
 import { parseScaleLabel, type ScaleLabel } from '../codes/parseScaleLabel';
 import { mayHaveRelatedCodes } from '../codes/relatedCodes';
 import type { MasterItem } from '../schema';
-import { parsePriceLineCode } from '../valuation/priceLine';
-import { isBlankItem, listMatchingItems } from './listMatchingItems';
-import { getItemIndex, listItemCodes, type MasterIndex } from './masterIndex';
+import { isPriceLineCode } from '../valuation/priceLine';
+import {
+  isBlankItem,
+  listMatchingIndexes,
+  listMatchingItems,
+} from './listMatchingItems';
+import { listItemCodes, type MasterIndex } from './masterIndex';
 
 export interface LabelMatch {
   item: MasterItem;
@@ -42,11 +46,13 @@ export function findListedIndex(
   if (!metadata) return null;
 
   // Totals match every entry, so the two usual cases are settled without building lists.
-  const value = parsePlainBarcode(code);
+  const value = parsePlainCode(code);
   if (value !== null) {
     const fullIndex = itemIndexesByKey.getRowIndex(value);
     const shortIndex =
-      metadata.omitsCheckDigits && isValidGtinNumber(value)
+      metadata.omitsCheckDigits &&
+      code.length >= MIN_GTIN_LENGTH &&
+      isValidGtinNumber(value)
         ? itemIndexesByKey.getRowIndex(removeLastDigit(value))
         : NO_ROW;
     if (shortIndex === NO_ROW && fullIndex >= 0) return fullIndex;
@@ -59,16 +65,16 @@ export function findListedIndex(
       return null;
     }
   } else {
-    if (parsePriceLineCode(code)) return null;
-    const itemIndex = itemIndexesByKey.getRowIndex(Number(code) || code);
+    if (isPriceLineCode(code)) return null;
+    const itemIndex = itemIndexesByKey.getRowIndex(
+      Number(code) || code.toUpperCase(),
+    );
     const item = itemIndex >= 0 ? masterIndex.items[itemIndex] : undefined;
     if (item?.code === code && !isBlankItem(item)) return itemIndex;
   }
 
-  const items = listMatchingItems(masterIndex, code);
-  return items[0] && items.length === 1
-    ? getItemIndex(masterIndex, items[0])
-    : null;
+  const itemIndexes = listMatchingIndexes(masterIndex, code);
+  return itemIndexes.length === 1 ? (itemIndexes[0] ?? null) : null;
 }
 
 /** True when `code` fits several items, and therefore finds none. */

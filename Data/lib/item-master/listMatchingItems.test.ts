@@ -118,6 +118,8 @@ it('finds an item exactly when listMatchingItems has only that one', () => {
     '04210000526',
     '04252614',
     '1000',
+    '100',
+    '1007',
     '1e3',
     '0',
     'sku',

@@ -5,7 +5,7 @@ import { MatchKeyIndex } from '../codes/MatchKeyIndex';
 import { getMatchKey, listMatchKeys, unwrapCode } from '../codes/matchKeys';
 import { listIsbnAndNdcForms, removeAddOn } from '../codes/relatedCodes';
 import type { MasterItem } from '../schema';
-import { listItemCodes, listKeyedItems, type MasterIndex } from './masterIndex';
+import { getItem, listItemCodes, type MasterIndex } from './masterIndex';
 
 // A spreadsheet drops leading zeros, but a shorter code is more likely a store's own number.
 const MIN_ISBN_OR_NDC_LENGTH = 9;
@@ -18,27 +18,41 @@ export function listMatchingItems(
   masterIndex: MasterIndex,
   code: string,
 ): MasterItem[] {
+  return listMatchingIndexes(masterIndex, code).map(itemIndex =>
+    getItem(masterIndex, itemIndex),
+  );
+}
+
+/** Returns the `itemIndex` of each of `listMatchingItems`. */
+export function listMatchingIndexes(
+  masterIndex: MasterIndex,
+  code: string,
+): number[] {
   const omitsCheckDigits =
     masterIndex.master.metadata?.omitsCheckDigits ?? false;
-  const items = listKeyedItems(
-    masterIndex,
+  const itemIndexes = masterIndex.itemIndexesByKey.listRowIndexes(
     listMatchKeys(code, omitsCheckDigits),
   );
-  if (items.length === 1) return items;
-  if (items.length === 0) {
-    return listRelatedItems(masterIndex, unwrapCode(code));
+  if (itemIndexes.length === 1) return itemIndexes;
+  if (itemIndexes.length === 0) {
+    return listRelatedIndexes(masterIndex, unwrapCode(code));
   }
 
   const describedItems = preferItems(
-    [...new Set(items)],
+    itemIndexes.map(itemIndex => getItem(masterIndex, itemIndex)),
     item => !isBlankItem(item),
   );
-  const bestItems = preferItems(describedItems, item =>
+  const exactItems = preferItems(describedItems, item =>
     listItemCodes(item).includes(code),
   );
-  return omitsCheckDigits && isValidGtin(unwrapCode(code))
-    ? mergeDuplicateRows(bestItems)
-    : bestItems;
+  const bestItems = new Set(
+    omitsCheckDigits && isValidGtin(unwrapCode(code))
+      ? mergeDuplicateRows(exactItems)
+      : exactItems,
+  );
+  return itemIndexes.filter(itemIndex =>
+    bestItems.has(getItem(masterIndex, itemIndex)),
+  );
 }
 
 /** Returns the items that pass `isPreferred`, or all of them when none does. */
@@ -67,27 +81,25 @@ function mergeDuplicateRows(items: MasterItem[]): MasterItem[] {
   return isOneItem ? pricedItems.slice(-1) : items;
 }
 
-function listRelatedItems(
-  masterIndex: MasterIndex,
-  code: string,
-): MasterItem[] {
+function listRelatedIndexes(masterIndex: MasterIndex, code: string): number[] {
   const barcode = removeAddOn(code);
-  if (barcode !== null) return listMatchingItems(masterIndex, barcode);
+  if (barcode !== null) return listMatchingIndexes(masterIndex, barcode);
 
   const keys = listIsbnAndNdcForms(code).map(getMatchKey);
   if (keys.length === 0) return [];
-  const plainItems = listKeyedItems(masterIndex, keys).filter(item =>
-    listItemCodes(item).some(
-      itemCode =>
-        itemCode.length >= MIN_ISBN_OR_NDC_LENGTH &&
-        keys.includes(getMatchKey(itemCode)),
-    ),
-  );
-  const hyphenatedItems = listKeyedItems(
-    getHyphenatedCodeIndex(masterIndex.items),
-    keys,
-  );
-  return [...new Set([...plainItems, ...hyphenatedItems])];
+  const plainIndexes = masterIndex.itemIndexesByKey
+    .listRowIndexes(keys)
+    .filter(itemIndex =>
+      listItemCodes(getItem(masterIndex, itemIndex)).some(
+        itemCode =>
+          itemCode.length >= MIN_ISBN_OR_NDC_LENGTH &&
+          keys.includes(getMatchKey(itemCode)),
+      ),
+    );
+  const hyphenatedIndexes = getHyphenatedCodeIndex(
+    masterIndex.items,
+  ).listRowIndexes(keys);
+  return [...new Set([...plainIndexes, ...hyphenatedIndexes])];
 }
 
 /** Indexes, on first use, the codes that have hyphens, as if they had none. */
@@ -107,6 +119,6 @@ const getHyphenatedCodeIndex = weakMapMemoize(
       item.alternateCodes?.forEach(code => addCode(code, itemIndex));
     });
 
-    return { items, itemIndexesByKey };
+    return itemIndexesByKey;
   },
 );

@@ -2,7 +2,7 @@ import { weakMapMemoize } from 'reselect';
 
 import { type BatchJob, runToCompletion } from '../batchJob';
 import { MatchKeyIndex } from '../codes/MatchKeyIndex';
-import { getMatchKey, type MatchKey } from '../codes/matchKeys';
+import { getMatchKey } from '../codes/matchKeys';
 import { forEachInBatches } from '../exports/rowBatches';
 import type { Pages } from '../pages';
 import type { ItemMaster, MasterItem } from '../schema';
@@ -48,9 +48,7 @@ export function findItemByCode(
   masterIndex: MasterIndex,
   code: string,
 ): MasterItem | undefined {
-  return listKeyedItems(masterIndex, [getMatchKey(code)]).find(
-    item => item.code === code,
-  );
+  return listItemsWithKeyOf(masterIndex, code).find(item => item.code === code);
 }
 
 /** Returns the position in `items` of one of the master's items. */
@@ -67,19 +65,22 @@ export function getItemIndex(
   return itemIndex;
 }
 
-/** Returns the items of all `keys`, in order, with any repetitions. */
-export function listKeyedItems(
-  { items, itemIndexesByKey }: Pick<CodeIndex, 'items' | 'itemIndexesByKey'>,
-  keys: MatchKey[],
+export function getItem({ items }: MasterIndex, itemIndex: number): MasterItem {
+  return items[itemIndex] as MasterItem;
+}
+
+function listItemsWithKeyOf(
+  masterIndex: MasterIndex,
+  code: string,
 ): MasterItem[] {
-  return itemIndexesByKey
-    .listRowIndexes(keys)
-    .map(itemIndex => items[itemIndex] as MasterItem);
+  return masterIndex.itemIndexesByKey
+    .listRowIndexes([getMatchKey(code)])
+    .map(itemIndex => getItem(masterIndex, itemIndex));
 }
 
 /** True when any item has `code`, character for character, among its codes. */
 export function hasExactCode(masterIndex: MasterIndex, code: string): boolean {
-  return listKeyedItems(masterIndex, [getMatchKey(code)]).some(item =>
+  return listItemsWithKeyOf(masterIndex, code).some(item =>
     listItemCodes(item).includes(code),
   );
 }

@@ -1,6 +1,7 @@
 import type { BatchJob } from '../batchJob';
+import { getItem } from '../item-master/masterIndex';
 import type { Pages } from '../pages';
-import type { CountRecord, MasterItem } from '../schema';
+import type { CountRecord } from '../schema';
 import type { Catalog } from '../valuation/catalog';
 import { createItemProduct } from '../valuation/findProduct';
 import { type Amount, roundQuantity } from '../valuation/money';
@@ -71,10 +72,7 @@ export function* compareItemCounts(
     for (const end = itemIndex + page.length; itemIndex < end; itemIndex++) {
       const entryCount = entryCounts[itemIndex] ?? 0;
       if (entryCount === 0 && !hasCompleteDepartments) continue;
-      const item = findOnHandItem(
-        catalog,
-        catalog.items[itemIndex] as MasterItem,
-      );
+      const item = findOnHandItem(catalog, getItem(catalog, itemIndex));
       if (!item) {
         noOnHandEntryCount += entryCount;
       } else if (

@@ -7,7 +7,7 @@ export interface PriceLine {
   unitPrice: Price;
 }
 
-const PRICE_LINE_CODE = /^D(\d{1,4})@(\d{1,10})\.(\d{2,4})$/;
+const PRICE_LINE_CODE = /^D\d{1,4}@\d{1,10}\.\d{2,4}$/;
 
 export function formatPriceLineCode({
   departmentNumber,
@@ -16,14 +16,21 @@ export function formatPriceLineCode({
   return `D${departmentNumber}@${formatPlainPrice(unitPrice)}`;
 }
 
+export function isPriceLineCode(code: string): boolean {
+  // Without a JIT, a pattern is too slow to run on every code.
+  return code[0] === 'D' && PRICE_LINE_CODE.test(code);
+}
+
 /** Returns null when `code` is not the code of a price line. */
 export function parsePriceLineCode(code: string): PriceLine | null {
-  // Without a JIT, a pattern is too slow to run on every barcode.
-  const match = code[0] === 'D' && PRICE_LINE_CODE.exec(code);
-  if (!match) return null;
-  const [, departmentDigits, integerDigits = '', fractionDigits = ''] = match;
+  if (!isPriceLineCode(code)) return null;
+  const atIndex = code.indexOf('@');
+  const pointIndex = code.indexOf('.');
   return {
-    departmentNumber: Number(departmentDigits),
-    unitPrice: convertDigitsToPrice(integerDigits, fractionDigits),
+    departmentNumber: Number(code.slice(1, atIndex)),
+    unitPrice: convertDigitsToPrice(
+      code.slice(atIndex + 1, pointIndex),
+      code.slice(pointIndex + 1),
+    ),
   };
 }
