@@ -26,6 +26,9 @@ export function UnlockScreen({
   const { t } = useLocalizer();
   const isUnlocked = useAppSelector(selectIsUnlocked);
   const unlockedAt = useAppSelector(selectUnlockedAt);
+  const availability = isUnlocked
+    ? t('licence.limits.available')
+    : t('licence.limits.notAvailable');
   return (
     <ScreenLayout title={t('licence.title')} onBack={navigation.goBack}>
       {isUnlocked && <UnlockedBanner />}
@@ -59,14 +62,8 @@ export function UnlockScreen({
               : t('licence.limits.firstEntries', { limit: TRIAL_ENTRY_LIMIT })
           }
         />
-        <ValueRow
-          label={t('licence.limits.wifiSend')}
-          value={
-            isUnlocked
-              ? t('licence.limits.available')
-              : t('licence.limits.notAvailable')
-          }
-        />
+        <ValueRow label={t('licence.limits.wifiSend')} value={availability} />
+        <ValueRow label={t('crew.join.title')} value={availability} />
       </RowGroup>
     </ScreenLayout>
   );
