@@ -23,6 +23,8 @@ const TRANSFORMED_PACKAGES = [
 ];
 const transformIgnorePatterns = [
   `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+  // Those with a CommonJS build, such as Paper, need only their images transformed.
+  '/node_modules/.+/lib/commonjs/.+\\.js$',
 ];
 
 // Reading a global is slow in Jest's sandbox, so each module gets these as variables.
@@ -35,6 +37,7 @@ const sandboxInjectedGlobals = [
   'Object',
   'String',
   'Symbol',
+  'globalThis',
 ];
 
 function createNodeProject(displayName, directories) {

@@ -23,9 +23,10 @@ function translateNode(node) {
 
 /** Adds the pseudo-language to the table, for the calling test file. */
 export function addPseudoLanguage() {
+  const translations = translateNode(englishTranslations);
   LANGUAGES[PSEUDO_LANGUAGE] = {
     name: PSEUDO_LANGUAGE_NAME,
-    load: async () => ({ default: translateNode(englishTranslations) }),
+    load: async () => ({ default: translations }),
   };
 }
 

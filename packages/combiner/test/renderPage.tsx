@@ -6,7 +6,9 @@ import {
   waitFor,
   within,
 } from '@testing-library/react';
-import userEvent from '@testing-library/user-event';
+import userEvent, {
+  PointerEventsCheckLevel,
+} from '@testing-library/user-event';
 
 import { createQueryClient } from '../src/page/api/queries';
 import { App } from '../src/page/App';
@@ -31,7 +33,8 @@ export function renderPage({ pageUrl }, route = '') {
   render(<App queryClient={queryClient} />);
   // The real server answers at any time, so no `act` can enclose the updates.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  return userEvent.setup();
+  // No stylesheet is loaded, so the slow check of `pointer-events` cannot fail.
+  return userEvent.setup({ pointerEventsCheck: PointerEventsCheckLevel.Never });
 }
 
 /** Resolves with the queries of the `RowGroup` that has `title`. */

@@ -5,7 +5,6 @@ import { pairTestDevice } from '../../../../test/pairTestDevice';
 import { renderPage } from '../../../../test/renderPage';
 import { startCountedVisit } from '../../../../test/testVisit';
 
-const POLL_TIMEOUT = { timeout: 5000 };
 const TRIAL_RECORDS = Array.from({ length: 25 }, (_, index) =>
   createRecord('TEA', index, { section: 'S2' }),
 );
@@ -69,13 +68,10 @@ it('asks again for an omission that recurs, but not when one is resolved', async
   await user.click(await findCheckbox());
 
   await visit.markSection('S3', null);
-  await waitFor(
-    () => expect(screen.queryByText('To recount')).toBeNull(),
-    POLL_TIMEOUT,
-  );
+  await waitFor(() => expect(screen.queryByText('To recount')).toBeNull());
   expect(isAnyOutputEnabled()).toBe(true);
 
   await visit.markSection('S3', 'recount');
-  await screen.findByText('To recount', {}, POLL_TIMEOUT);
+  await screen.findByText('To recount');
   expect(isAnyOutputEnabled()).toBe(false);
 });
