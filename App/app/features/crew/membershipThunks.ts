@@ -6,10 +6,11 @@ import { selectRevision } from '@app/features/inventory/selectors';
 import { selectItemMaster } from '@app/features/item-master/selectors';
 import { replaceItemMaster } from '@app/features/item-master/slice';
 import { selectDeviceId } from '@app/features/licence/selectors';
-import { selectMembership } from '@app/features/pairing/selectors';
+import { selectGrant, selectMembership } from '@app/features/pairing/selectors';
 import {
   endMembership,
   mergeMembership,
+  setUnrevokedGrant,
   startMembership,
 } from '@app/features/pairing/slice';
 import { selectSettings } from '@app/features/settings/selectors';
@@ -80,7 +81,20 @@ export function leaveCrew(): CrewTask {
 }
 
 export function leaveCrewOffline(): CrewTask {
-  return createCrewTask(removeReceivedSetup());
+  return createCrewTask(async (dispatch, getState) => {
+    dispatch(setUnrevokedGrant(selectGrant(getState())));
+    await dispatch(removeReceivedSetup());
+  });
+}
+
+/** Delivers what `leaveCrewOffline` could not: the final uploads, and the leave itself. */
+export function completeOfflineLeave(): CrewTask {
+  return createCrewTask(async dispatch => {
+    const session = dispatch(createSession(selectGrant));
+    await dispatch(sendFinalUploads(session));
+    await session.unpairDevice();
+    dispatch(setUnrevokedGrant(null));
+  });
 }
 
 /** The membership ends last, so an interrupted leave is undone by the next sync, or can be repeated. */

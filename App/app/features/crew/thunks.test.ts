@@ -4,6 +4,7 @@ import {
   selectExportStatus,
   selectVisitId,
 } from '@app/features/inventory/selectors';
+import { deleteInventory } from '@app/features/inventory/thunks';
 
 import { createTestStore } from '../../../test/createTestStore';
 import { DEVICE_ID } from '../../../test/fakes/createFakeServices';
@@ -130,16 +131,20 @@ describe('sendInventory', () => {
     expect(selectVisitId(store.getState())).toBeNull();
   });
 
-  it('sends a later exportedAt after the clock is set back', async () => {
-    const { services, store } = await createTestStore(DATASET);
-    const getExportedAt = () =>
-      Date.parse(JSON.parse(getUploadRequest(services).json).exportedAt);
-    await sendCount(store);
-    const firstExportedAt = getExportedAt();
-    jest.setSystemTime(firstExportedAt - 3_600_000);
-    await sendCount(store);
-    expect(getExportedAt()).toBeGreaterThan(firstExportedAt);
-  });
+  it.each([false, true])(
+    'sends a later exportedAt after the clock is set back, with isDeleted %s',
+    async isDeleted => {
+      const { services, store } = await createTestStore(DATASET);
+      const getExportedAt = () =>
+        Date.parse(JSON.parse(getUploadRequest(services).json).exportedAt);
+      await sendCount(store);
+      const firstExportedAt = getExportedAt();
+      if (isDeleted) await store.dispatch(deleteInventory());
+      jest.setSystemTime(firstExportedAt - 3_600_000);
+      await sendCount(store);
+      expect(getExportedAt()).toBeGreaterThan(firstExportedAt);
+    },
+  );
 
   it('keeps the entries after a delivery', async () => {
     const { store } = await createTestStore(DATASET);

@@ -21,6 +21,7 @@ import { getErrorLog } from '@app/logger/errorLog';
 import type { AppThunk } from '@app/redux/store';
 import type { UploadResult } from '@app/services/InventoryUploader';
 
+import { completeOfflineLeave } from './membershipThunks';
 import { selectUploadTarget } from './selectors';
 import { syncWithCombiner } from './sync/syncWithCombiner';
 
@@ -80,7 +81,7 @@ export function sendInventory(
         { signal },
       );
       if (!chunks) return { status: 'cancelled' };
-      const result = await services.inventoryUploader.uploadInventory({
+      const request = {
         host,
         port,
         json: chunks.join(''),
@@ -89,7 +90,14 @@ export function sendInventory(
         onVisit: recordVisit,
         signal,
         onProgress,
-      });
+      };
+      let result = await services.inventoryUploader.uploadInventory(request);
+      if (
+        result.status === 'pairingRequired' &&
+        (await dispatch(completeOfflineLeave())) === null
+      ) {
+        result = await services.inventoryUploader.uploadInventory(request);
+      }
       if (result.status !== 'delivered') return { ...result, address };
 
       if (result.receipt) await recordVisit(result.receipt.visitId);

@@ -1,3 +1,5 @@
+import type { PairingGrant } from '@shelftally/data/pairing/pairingApi';
+
 import type { RootState } from '@app/redux/store';
 
 import {
@@ -19,9 +21,14 @@ export function selectDeviceName(state: RootState): string {
   return state.pairing.deviceName;
 }
 
-/** The final uploads that the paired visit has not confirmed, oldest first. */
-export function selectFinalUploads({ pairing }: RootState): InventoryUpload[] {
-  return listFinalUploads(pairing).filter(
-    upload => upload.visitId === pairing.membership?.visitId,
+/** That of the membership, or of one whose end the combiner does not know. */
+export function selectGrant({ pairing }: RootState): PairingGrant | null {
+  return pairing.membership ?? pairing.unrevokedGrant;
+}
+
+/** The final uploads that the grant's visit has not confirmed, oldest first. */
+export function selectFinalUploads(state: RootState): InventoryUpload[] {
+  return listFinalUploads(state.pairing).filter(
+    upload => upload.visitId === selectGrant(state)?.visitId,
   );
 }

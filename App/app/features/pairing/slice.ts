@@ -6,6 +6,7 @@ import { visitSettingsSchema } from '@shelftally/data/pairing/countingRules';
 import { crewFailureSchema } from '@shelftally/data/pairing/CrewError';
 import {
   countedSectionsSchema,
+  type PairingGrant,
   pairingGrantSchema,
 } from '@shelftally/data/pairing/pairingApi';
 import { planSchema } from '@shelftally/data/plan/plan';
@@ -48,6 +49,8 @@ export interface InventoryUpload extends Omit<FinalUploadHeader, 'pageCount'> {
 
 const fieldsSchema = z.object({
   membership: membershipSchema.nullable().default(null),
+  /** That of a membership which ended out of range, so that its combiner still has the device as paired. */
+  unrevokedGrant: pairingGrantSchema.nullable().default(null),
   /** The name of the last pairing, offered for the next. */
   deviceName: z.string().default(''),
   /** Each stays until its visit has confirmed it, also after leaving. */
@@ -103,6 +106,7 @@ export const pairingSlice = createSlice({
       >,
     ) => {
       state.deviceName = action.payload.deviceName;
+      state.unrevokedGrant = null;
       state.membership = membershipSchema.parse(action.payload);
     },
     mergeMembership: (state, action: PayloadAction<Partial<Membership>>) => {
@@ -110,6 +114,12 @@ export const pairingSlice = createSlice({
     },
     endMembership: state => {
       state.membership = null;
+    },
+    setUnrevokedGrant: (
+      state,
+      { payload }: PayloadAction<PairingGrant | null>,
+    ) => {
+      state.unrevokedGrant = payload && pairingGrantSchema.parse(payload);
     },
     addFinalUpload: (state, { payload }: PayloadAction<InventoryUpload>) =>
       replaceFinalUpload(original(state), payload.inventoryId, [payload]),
@@ -125,5 +135,6 @@ export const {
   endMembership,
   mergeMembership,
   removeFinalUpload,
+  setUnrevokedGrant,
   startMembership,
 } = pairingSlice.actions;

@@ -13,6 +13,8 @@ import {
 } from '@app/features/crew/sync/sendChanges';
 import { selectCatalog } from '@app/features/inventory/selectors';
 import { deleteInventory } from '@app/features/inventory/thunks';
+import { selectItemMaster } from '@app/features/item-master/selectors';
+import { replaceItemMaster } from '@app/features/item-master/slice';
 import { selectIsPaired } from '@app/features/pairing/selectors';
 import { selectSettings } from '@app/features/settings/selectors';
 
@@ -132,6 +134,18 @@ describe('sending', () => {
     );
   });
 
+  it("is valued by the visit's master after the device has replaced its own", async () => {
+    const pages = [[createItem({ code: 'TEA', unitPrice: 990_000 })]];
+    app.dispatch(
+      replaceItemMaster({ ...app.selectValue(selectItemMaster), pages }),
+    );
+    await app.sendLines('TEA');
+    await app.runSync();
+    expect((await visit.getJson('overview')).totals.retailAmount).toBe(
+      1_640_000_000n,
+    );
+  });
+
   it('replaces a count whose only entry was removed', async () => {
     await app.sendLines('--', 'WINE');
     await app.runSync();
@@ -228,6 +242,26 @@ describe('leaving', () => {
     expect(app.selectValue(selectIsPaired)).toBe(true);
     await app.dispatch(leaveCrewOffline());
     expect(app.selectValue(selectIsPaired)).toBe(false);
+  });
+
+  it.each([
+    ['in range', leaveCrew],
+    ['out of range', leaveCrewOffline],
+  ])('%s lets the device send without pairing', async (_description, leave) => {
+    await app.dispatch(leave());
+    await app.restartStore();
+    await app.sendLines('WINE');
+    expect(await app.sendOverWifi()).toMatchObject({ isConfirmed: true });
+    expect(await getTotal()).toEqual({ quantity: 2, hasQuestions: false });
+  });
+
+  it('out of range delivers a final upload with the next send', async () => {
+    await app.runSync();
+    await app.dispatch(queueFinalUpload(false));
+    await app.dispatch(deleteInventory());
+    await app.dispatch(leaveCrewOffline());
+    await app.sendOverWifi();
+    expect(await getTotal()).toEqual({ quantity: 0, hasQuestions: false });
   });
 
   it('ends fully paired or fully unpaired, after whichever write it is interrupted', async () => {

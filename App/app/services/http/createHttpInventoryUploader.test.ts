@@ -102,7 +102,7 @@ describe('a combiner', () => {
   it.each([null, 'visit-2'])(
     'returns its receipt when expectedVisitId is %s',
     async expectedVisitId => {
-      const { port } = await startRespondingServer(
+      const { port, requests } = await startRespondingServer(
         200,
         JSON.stringify(RECEIPT),
       );
@@ -111,6 +111,7 @@ describe('a combiner', () => {
         { status: 'delivered', receipt: RECEIPT },
       );
       expect(onVisit).toHaveBeenCalledWith('visit-2');
+      expect(requests[1].visitId).toBe('visit-2');
     },
   );
 

@@ -38,8 +38,9 @@ export function createHttpInventoryUploader(
         url: `http://${host}:${port}/`,
         headers: {
           'Content-Type': 'application/json',
-          // The combiner checks this too, in case `/visit` timed out. axios omits a null.
-          [EXPECTED_VISIT_HEADER]: expectedVisitId,
+          // The combiner checks this too, in case `/visit` timed out, and relies on
+          // `exportedAt` only with it. axios omits an undefined header.
+          [EXPECTED_VISIT_HEADER]: expectedVisitId ?? visitId,
         },
         data: json,
         signal,

@@ -2,10 +2,11 @@ import {
   CrewError,
   type CrewFailure,
 } from '@shelftally/data/pairing/CrewError';
+import type { PairingGrant } from '@shelftally/data/pairing/pairingApi';
 
 import { selectMembership } from '@app/features/pairing/selectors';
 import { getErrorLog } from '@app/logger/errorLog';
-import type { AppThunk, PersistedSliceName } from '@app/redux/store';
+import type { AppThunk, PersistedSliceName, RootState } from '@app/redux/store';
 import type { CrewSession } from '@app/services/CrewClient';
 import type { Services } from '@app/services/Services';
 
@@ -34,13 +35,15 @@ export function createCrewTask(runTask: AppThunk<Promise<void>>): CrewTask {
   };
 }
 
-/** @throws CrewError when the device is not paired, or has no host. */
-export function createSession(): AppThunk<CrewSession> {
+/** @throws CrewError when the device has no grant or no host. */
+export function createSession(
+  selectGrant: (state: RootState) => PairingGrant | null = selectMembership,
+): AppThunk<CrewSession> {
   return (_dispatch, getState, { services }) => {
-    const membership = selectMembership(getState());
+    const grant = selectGrant(getState());
     const target = selectUploadTarget(getState());
-    if (!membership || !target) throw new CrewError('unreachable');
-    return services.crewClient.createSession(target, membership);
+    if (!grant || !target) throw new CrewError('unreachable');
+    return services.crewClient.createSession(target, grant);
   };
 }
 

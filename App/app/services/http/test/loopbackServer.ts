@@ -38,6 +38,7 @@ export async function startRespondingServer(statusCode, responseBody = '') {
       method,
       url,
       contentType: headers['content-type'],
+      visitId: headers['shelftally-visit-id'],
       body: await text(request),
     });
     response.writeHead(statusCode).end(responseBody);

@@ -2,12 +2,14 @@ import axios from 'axios';
 
 import { pairDevice } from '@app/features/crew/membershipThunks';
 import { syncWithCombiner } from '@app/features/crew/sync/syncWithCombiner';
+import { sendInventory } from '@app/features/crew/thunks';
 import { createAppStore } from '@app/redux/store';
 
 import { createTestStore } from '../../../../test/createTestStore';
 import { createFakeKeyValueStore } from '../../../../test/fakes/createFakeKeyValueStore';
 import { dispatchLine } from '../../../../test/storeHelpers';
 import { createHttpCrewClient } from '../createHttpCrewClient';
+import { createHttpInventoryUploader } from '../createHttpInventoryUploader';
 
 /**
  * Pairs the app's real store with a `startTestCombiner`, without syncing yet.
@@ -23,13 +25,18 @@ export async function pairApp(combiner, dataset = {}) {
     ...(await createTestStore({
       ...dataset,
       isUnlocked: true,
-      services: { crewClient: createHttpCrewClient(httpClient) },
+      services: {
+        crewClient: createHttpCrewClient(httpClient),
+        inventoryUploader: createHttpInventoryUploader(httpClient),
+      },
     })),
     blockedUrl: null,
     dispatch: action => app.store.dispatch(action),
     selectValue: selector => selector(app.store.getState()),
     runSync: () =>
       app.dispatch(syncWithCombiner({ uploadPolicy: 'ifChanged' })),
+    sendOverWifi: () =>
+      app.dispatch(sendInventory({ signal: new AbortController().signal })),
     async sendLines(...lines) {
       for (const line of lines) await dispatchLine(app.store, line);
     },
