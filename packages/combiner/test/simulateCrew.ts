@@ -12,15 +12,20 @@ const STEP_COUNT = 40;
 
 /**
  * Simulates one night. Returns the uploads in their order of arrival, the
- * quantity on the shelves, and a test for the entries that are not on
- * them. Without `hasInputErrors` the crew only counts, corrects and
- * sends, and requests are still repeated and reordered. With `hasPairedDevices`, every
- * other device is paired, and deleting its count is routine.
+ * quantity on the shelves, each upload's real time, and a test for the entries
+ * that are not on the shelves.
+ *
+ * Without `hasInputErrors` the crew only counts, corrects and sends, and requests
+ * are still repeated and reordered. With it, one device runs release 1.0: its
+ * `exportedAt` follows its clock, and its uploads are all sent, in order.
+ *
+ * With `hasPairedDevices`, every other device is paired, and deleting its count is routine.
  */
 export function simulateCrew(seed, { hasInputErrors, hasPairedDevices }) {
   const getRandom = createRandom(seed);
   const pickRandom = values => values[getRandom(values.length)];
   const arrivals = [];
+  const exportTimes = new Map();
   const staleKeys = new Set();
   let time = START_TIME;
   let sectionCount = 0;
@@ -64,8 +69,9 @@ export function simulateCrew(seed, { hasInputErrors, hasPairedDevices }) {
     time += 1000;
     device.exportedAt = Math.max(
       time + device.clockOffset,
-      device.exportedAt + 1,
+      device.isOrdered ? device.exportedAt + 1 : -Infinity,
     );
+    exportTimes.set(`${device.deviceId} ${device.exportedAt}`, time);
     const records =
       mode === 'detailed'
         ? device.entries
@@ -86,20 +92,28 @@ export function simulateCrew(seed, { hasInputErrors, hasPairedDevices }) {
         createdAt: new Date(record.createdAt),
       })),
     });
+    const { deviceId, deletionCount, isPaired, isOrdered } = device;
     // A paired device's file can show a count that the device has not sent, which raises a question.
-    if (!device.isPaired || (source === 'file' && hasInputErrors)) {
-      return { bytes, source };
+    if (source === 'file' && isOrdered && (!isPaired || hasInputErrors)) {
+      return { bytes, origin: { source } };
     }
-    const { deviceId, deletionCount } = device;
-    return {
-      bytes,
-      source: 'network',
-      sender: { deviceId, inventoryId: `inventory-${deletionCount}` },
-    };
+    const origin = { source: 'network', isOrdered };
+    if (!isPaired) return { bytes, origin };
+    const inventoryId = `inventory-${deletionCount}`;
+    return { bytes, origin: { ...origin, inventoryId }, deviceId };
   }
 
   function deliverUpload(arrival, delayMs = 0) {
-    arrivals.push({ ...arrival, arrivalTime: time + delayMs });
+    const isDelayed = arrival.origin.isOrdered !== false;
+    arrivals.push({
+      ...arrival,
+      arrivalTime: time + (isDelayed ? delayMs : 0),
+    });
+  }
+
+  function deliverLate(device) {
+    const source = pickRandom(['network', 'file']);
+    deliverUpload(exportCount(device, source), pickRandom([0, HOUR_MS]));
   }
 
   /** A paired device's final upload arrives late, as from out of range. */
@@ -108,7 +122,6 @@ export function simulateCrew(seed, { hasInputErrors, hasPairedDevices }) {
     if (device.isPaired) deliverUpload(exportCount(device), getRandom(HOUR_MS));
     device.deletionCount += 1;
     device.entries = [];
-    device.exportedAt = -Infinity;
   }
 
   function countSection(device) {
@@ -161,6 +174,11 @@ export function simulateCrew(seed, { hasInputErrors, hasPairedDevices }) {
       clearDevice(device, false);
       countSection(device);
     },
+    leaveCrew(device) {
+      if (getRandom(2) === 0) return;
+      deliverUpload(exportCount(device));
+      device.isPaired = false;
+    },
     removeEveryEntry(device) {
       clearDevice(device);
       routineActions.deleteEntries(device);
@@ -174,7 +192,7 @@ export function simulateCrew(seed, { hasInputErrors, hasPairedDevices }) {
       device.clockOffset += pickRandom(CLOCK_SHIFTS_MS);
     },
     clearAfterSend(device) {
-      deliverUpload(exportCount(device, pickRandom(['network', 'file'])));
+      deliverLate(device);
       clearDevice(device);
       if (getRandom(2) === 0) inputErrors.changeClock(device);
       if (getRandom(2) === 0) deliverUpload(exportCount(device));
@@ -185,7 +203,7 @@ export function simulateCrew(seed, { hasInputErrors, hasPairedDevices }) {
       clearDevice(device);
       const { section, items } = createShelf();
       markStale(device, addEntries(device, `W${section}`, items));
-      deliverUpload(exportCount(device));
+      deliverLate(device);
       clearDevice(device, false);
       if (getRandom(2) === 0) inputErrors.changeClock(device);
       addEntries(device, section, items);
@@ -214,6 +232,7 @@ export function simulateCrew(seed, { hasInputErrors, hasPairedDevices }) {
   const devices = Array.from({ length: 2 + getRandom(3) }, (_, index) => ({
     deviceId: `d${index}`,
     isPaired: hasPairedDevices && index % 2 === 0,
+    isOrdered: !(hasInputErrors && index === 1),
     deletionCount: 0,
     clockOffset: 0,
     exportedAt: -Infinity,
@@ -247,6 +266,8 @@ export function simulateCrew(seed, { hasInputErrors, hasPairedDevices }) {
     ),
     deviceIds: devices.map(device => device.deviceId),
     shelfQuantity,
+    getExportTime: (deviceId, { exportedAt }) =>
+      exportTimes.get(`${deviceId} ${exportedAt}`),
     isStale: (deviceId, { createdAt }) =>
       staleKeys.has(`${deviceId} ${createdAt}`),
   };

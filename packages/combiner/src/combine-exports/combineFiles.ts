@@ -26,7 +26,11 @@ import {
 } from '../combining/deviceCounts';
 import { listUploadWarnings } from '../combining/listUploadWarnings';
 import type { Question, QuestionKind } from '../combining/questions';
-import { countSegmentEntries, mergeTimeRanges } from '../combining/segments';
+import {
+  countSegmentEntries,
+  mergeTimeRanges,
+  type Segment,
+} from '../combining/segments';
 import { resolveArgumentPath } from '../commandLine';
 import { getErrorReason } from '../errors';
 import { parseUpload } from '../uploads/parseUpload';
@@ -44,13 +48,11 @@ export interface PolicyOptions {
   onCleared?: AnswerChoice;
   onNewerSummary?: AnswerChoice;
   onSummary?: AnswerChoice;
+  onClockChange?: AnswerChoice;
 }
 
-/** The other kinds need an order of arrival or another visit, which files lack. */
-type FileQuestionKind = Exclude<
-  QuestionKind,
-  'unordered' | 'lateUpload' | 'otherVisit'
->;
+/** `otherVisit` needs a count directory. */
+type FileQuestionKind = Exclude<QuestionKind, 'otherVisit'>;
 
 /** @throws InputError naming the questions or conflicts that `options` do not settle. */
 export async function combineFiles(
@@ -91,10 +93,14 @@ function getAnswerPolicy({
   onCleared,
   onNewerSummary,
   onSummary,
+  onClockChange,
 }: PolicyOptions): AnswerPolicy {
   return {
     beforeGap: onGap && onGap === 'keep',
     cleared: onCleared && onCleared === 'keep',
+    // To omit the earlier count, the order must be known.
+    unordered: onCleared === 'keep' || undefined,
+    lateUpload: onClockChange && onClockChange === 'keep',
     newerSummary: onNewerSummary && onNewerSummary === 'keep',
     overlappingSummary: onSummary && onSummary === 'keep',
   };
@@ -110,11 +116,13 @@ async function readArgumentFile(fileName: string): Promise<ReceivedUpload> {
   }
 }
 
-/** Names each file and each segment that is not in the output, then the warnings. */
+/** Names each file, segment and section that is not in the output, then the warnings. */
 function listNotes(counts: DeviceCount[], count: CombinedCount): Message[] {
+  const omissions = count.questions.filter(({ isKept }) => !isKept);
   const omittedFiles = counts
     .filter(deviceCount => !isEmptyCount(deviceCount))
     .flatMap(({ headers }) => headers)
+    .filter(({ id }) => !omissions.some(({ upload }) => upload.id === id))
     .flatMap(({ id, fileName }) => {
       const status = findUploadStatus(count, id);
       return status === 'replaced' || status === 'overlapsDetailed'
@@ -124,29 +132,40 @@ function listNotes(counts: DeviceCount[], count: CombinedCount): Message[] {
           )
         : [];
     });
-  const omittedSegments = count.questions
-    .filter(({ isKept }) => !isKept)
-    .map(question =>
-      describeFile(
-        question.upload.fileName,
-        createMessage('combinerCommands.notes.omitted', {
-          entries: describeEntries(question),
-        }),
+  const omittedSegments = omissions.map(question =>
+    describeFile(
+      question.upload.fileName,
+      createMessage('combinerCommands.notes.omitted', {
+        entries: describeEntries(question.segments),
+      }),
+    ),
+  );
+  const omittedSides = count.conflicts.flatMap(({ sides, keptSides }) =>
+    sides
+      .filter(side => keptSides.length > 0 && !keptSides.includes(side))
+      .map(side =>
+        describeFile(
+          side.upload.fileName,
+          createMessage('combinerCommands.notes.omittedSection', {
+            location: formatLocation(side),
+            entries: describeEntries([{ ...side, entries: side.rows }]),
+          }),
+        ),
       ),
-    );
+  );
   const warnings = count.uploads.flatMap(classifiedUpload =>
     listUploadWarnings(classifiedUpload).map(warning =>
       describeFile(classifiedUpload.upload.fileName, warning),
     ),
   );
-  return [...omittedFiles, ...omittedSegments, ...warnings];
+  return [...omittedFiles, ...omittedSegments, ...omittedSides, ...warnings];
 }
 
 function describeFile(fileName: string, note: DisplayText): Message {
   return createMessage('combinerCommands.fileNote', { fileName, note });
 }
 
-function describeEntries({ segments }: Question): Message {
+function describeEntries(segments: Segment[]): Message {
   return createMessage('combinerCommands.entryRange', {
     count: countSegmentEntries(segments),
     ...mergeTimeRanges(segments),
@@ -159,7 +178,7 @@ function describeQuestions(questions: Question[]): Message {
     return t('combinerCommands.questionLine', {
       fileName: upload.fileName,
       deviceId: upload.deviceId,
-      entries: describeEntries(question),
+      entries: describeEntries(question.segments),
       question: createMessage(
         `combinerCommands.questions.${kind as FileQuestionKind}`,
       ),

@@ -79,6 +79,17 @@ it.each([
   expect(rows).toEqual([expectedRow]);
 });
 
+it('notes the count that --on-conflict latest leaves out', async () => {
+  const { notes } = await combineToSummary(
+    firstFile,
+    secondFile,
+    '--on-conflict=latest',
+  );
+  expect(notes).toEqual([
+    expect.stringContaining(`${firstFile}: Left out of A1/S1: 1 entry of `),
+  ]);
+});
+
 it('prices scale labels with --master and --label-pattern', async () => {
   const masterFile = createFile(
     'labels.csv',
@@ -197,6 +208,15 @@ describe.each([
     ['X,,20,,'],
     ['X,,10,,'],
   ],
+  [
+    '--on-clock-change',
+    [
+      createExportFile('clock', 10, [X]),
+      createExportFile('clock', -50, [{ ...X, quantity: 4 }]),
+    ],
+    ['X,,10,,'],
+    ['X,,4,,'],
+  ],
 ])('%s', (option, files, keptRows, omittedRows) => {
   it('is named when it is needed', async () => {
     await expect(combineToSummary(...files)).rejects.toThrow(
@@ -216,6 +236,16 @@ describe.each([
       notes: [expect.stringMatching(/json: Left out: .+ Jan 1\d, 2027/)],
     });
   });
+});
+
+it('does not guess which of two overlapping counts --on-cleared omits', async () => {
+  const files = [
+    createExportFile('overlapping', 20, [X, Y]),
+    createExportFile('overlapping', 10, [createRecord('Z', 5)]),
+  ];
+  await expect(combineToSummary(...files, '--on-cleared=omit')).rejects.toThrow(
+    'clock was set back',
+  );
 });
 
 it('values with the decimals of --currency', async () => {

@@ -92,6 +92,12 @@ export function createCombineCommand(
         t('combinerCommands.help.onSummary'),
       ),
     )
+    .addOption(
+      createAnswerOption(
+        '--on-clock-change <answer>',
+        t('combinerCommands.help.onClockChange'),
+      ),
+    )
     .option(
       '--master <file>',
       t('combinerCommands.help.master'),

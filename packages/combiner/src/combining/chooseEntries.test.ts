@@ -8,6 +8,7 @@ const DAY = 24 * HOUR;
 const OLD = createRecord('OLD', -DAY, { section: 'S9', quantity: 500 });
 const X = createRecord('X', 1, { quantity: 10 });
 const Y = createRecord('Y', 15, { section: 'S2', quantity: 7 });
+const EDITED_X = { ...X, quantity: 4 };
 const SENT_X = createUpload('d1', 10, [X]);
 
 const asFile = upload => ({ ...upload, source: 'file' });
@@ -81,18 +82,11 @@ describe.each([
     11,
   ],
   [
-    'an upload with an earlier time and a new entry, received last',
-    [SENT_X, createUpload('d1', 5, [X, createRecord('Z', 3)])],
-    'lateUpload',
-    0,
+    'a summary from after the clock was set back',
+    [SENT_X, asFile(createUpload('d1', -HOUR, [X, Y], 'summarized'))],
+    'newerSummary',
     10,
-  ],
-  [
-    'an upload that is older than its own entries, received last',
-    [SENT_X, createUpload('d1', -HOUR, [{ ...X, quantity: 4 }])],
-    'lateUpload',
-    0,
-    10,
+    17,
   ],
   [
     'a summary that spans a gap',
@@ -146,6 +140,26 @@ it.each([
     'two uploads that were reordered',
     [createUpload('d1', 20, [X, Y]), SENT_X],
     17,
+  ],
+  [
+    'reordered edits of a sender whose exportedAt always increases',
+    [SENT_X, { ...createUpload('d1', 5, [EDITED_X]), isOrdered: true }],
+    10,
+  ],
+  [
+    'an older file that is added late',
+    [SENT_X, asFile(createUpload('d1', 5, [EDITED_X]))],
+    10,
+  ],
+  [
+    'the same entries after the clock was set back',
+    [SENT_X, createUpload('d1', -HOUR, [X])],
+    10,
+  ],
+  [
+    'files whose exportedAt increased while the clock was set back',
+    [SENT_X, createUpload('d1', 11, [X, createRecord('Z', -HOUR)])].map(asFile),
+    11,
   ],
   [
     'a clock that was set back, once it has caught up',
@@ -204,11 +218,104 @@ describe('a clock that was set back between two counts', () => {
     ]);
   });
 
+  it('asks about both files when one count spans the export of the other', () => {
+    const files = [
+      createUpload('d1', 20, [X, Y]),
+      createUpload('d1', 10, [createRecord('Z', 5)]),
+    ].map(asFile);
+    expect(getOutcome(files)).toEqual([['cleared', 'unordered'], 0]);
+  });
+
   it('asks about the first once the file of the second is kept', () => {
     const uploads = [SENT_X, asFile(laterCount)];
     expect(getOutcome(uploads, answerAll(uploads, true))).toEqual([
       ['unordered'],
       1,
     ]);
+  });
+});
+
+describe.each([
+  ['an edit', [SENT_X, createUpload('d1', 5, [EDITED_X])], 10, 4],
+  [
+    'a new entry',
+    [SENT_X, createUpload('d1', 5, [X, createRecord('Z', 3)])],
+    10,
+    11,
+  ],
+  [
+    'a deletion',
+    [createUpload('d1', 30, [X, Y]), createUpload('d1', 20, [X])],
+    17,
+    10,
+  ],
+  [
+    'two edits',
+    [
+      SENT_X,
+      createUpload('d1', 5, [{ ...X, quantity: 9 }]),
+      createUpload('d1', 3, [EDITED_X]),
+    ],
+    10,
+    4,
+  ],
+  [
+    'an edit, in files',
+    [createUpload('d1', -HOUR, [EDITED_X]), SENT_X].map(asFile),
+    10,
+    4,
+  ],
+  [
+    'a new entry, in files',
+    [SENT_X, createUpload('d1', 5, [X, createRecord('Z', -HOUR)])].map(asFile),
+    10,
+    11,
+  ],
+  [
+    'an edit, in summaries',
+    [
+      createUpload('d1', 10, [X], 'summarized'),
+      createUpload('d1', -HOUR, [EDITED_X], 'summarized'),
+    ].map(asFile),
+    10,
+    4,
+  ],
+])(
+  'an exportedAt that went back before %s',
+  (_description, uploads, quantityBefore, quantityAfter) => {
+    it('asks one question, and holds the count back', () => {
+      expect(getOutcome(uploads)).toEqual([['lateUpload'], 0]);
+    });
+
+    it.each([
+      [true, quantityBefore],
+      [false, quantityAfter],
+    ])('totals the answer isKept = %s', (isKept, expectedQuantity) => {
+      expect(getOutcome(uploads, answerAll(uploads, isKept))).toEqual([
+        [],
+        expectedQuantity,
+      ]);
+    });
+  },
+);
+
+describe('a late upload that was chosen', () => {
+  const uploads = [SENT_X, createUpload('d1', 5, [EDITED_X])];
+  const answers = answerAll(uploads, false);
+
+  it('is questioned again by a newer file', () => {
+    const file = asFile(createUpload('d1', 20, [EDITED_X, Y]));
+    expect(getOutcome([...uploads, file], answers)).toEqual([
+      ['lateUpload'],
+      0,
+    ]);
+  });
+
+  it('is the count that is kept after the device was cleared', () => {
+    const allUploads = [...uploads, createUpload('d1', 20, [])];
+    const [question] = listOpenQuestions(combineAll(allUploads, { answers }));
+    expect(
+      getOutcome(allUploads, [...answers, createAnswer(question, true)]),
+    ).toEqual([[], 4]);
   });
 });

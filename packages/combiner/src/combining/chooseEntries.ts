@@ -1,7 +1,8 @@
 import { groupRows } from '../collections';
 import type { ReceivedUpload } from '../uploads/receivedUpload';
-import type { DeviceCount } from './deviceCounts';
-import type { Answer, Question } from './questions';
+import { type DeviceCount, getPrimaryUpload } from './deviceCounts';
+import { findLateUploadQuestion } from './lateUploads';
+import type { Answer, AnswersById, Question } from './questions';
 import type { Recount } from './recounts';
 import {
   isQuestionAsked,
@@ -9,10 +10,7 @@ import {
   type OtherVisitCount,
 } from './segmentQuestions';
 import { findVisitStart, type Segment } from './segments';
-import {
-  findClearQuestion,
-  findLateUploadQuestion,
-} from './successionQuestions';
+import { findClearQuestion } from './successionQuestions';
 import { findOverlapQuestion, findSummaryQuestion } from './summaryQuestions';
 
 /** What a count directory knows besides its uploads. */
@@ -53,20 +51,19 @@ export function chooseEntries(
     const deviceCounts = countsByDevice.get(count.deviceId) ?? [];
     const countQuestion =
       findClearQuestion(count, deviceCounts, answers, unconfirmedUploadIds) ??
-      findLateUploadQuestion(count, answers) ??
       findOverlapQuestion(count, includedCounts, answers);
-    const isLeftOut = countQuestion?.isKept === false;
-    const summaryQuestion = isLeftOut
-      ? undefined
-      : findSummaryQuestion(count, answers);
-    const upload = summaryQuestion?.isKept
-      ? summaryQuestion.upload
-      : (count.latestUploads.find(({ mode }) => mode === 'detailed') ??
-        count.latestUploads[0]);
-    const segmentQuestions = isLeftOut
+    const { upload, uploadQuestions, isOmitted } =
+      countQuestion?.isKept === false
+        ? {
+            upload: getPrimaryUpload(count),
+            uploadQuestions: [],
+            isOmitted: true,
+          }
+        : chooseUpload(count, answers);
+    const segmentQuestions = isOmitted
       ? []
       : listSegmentQuestions(upload, answers, otherVisitCounts);
-    return { count, upload, countQuestion, summaryQuestion, segmentQuestions };
+    return { count, upload, countQuestion, uploadQuestions, segmentQuestions };
   });
 
   const visitStart = findVisitStart(
@@ -77,9 +74,9 @@ export function chooseEntries(
   );
 
   return candidates.map(candidate => {
-    const { count, upload, countQuestion, summaryQuestion, segmentQuestions } =
+    const { count, upload, countQuestion, uploadQuestions, segmentQuestions } =
       candidate;
-    const questions = summaryQuestion ? [summaryQuestion] : [];
+    const questions = [...uploadQuestions];
     const segments = segmentQuestions.flatMap(question => {
       const isAsked = isQuestionAsked(question, segmentQuestions, visitStart);
       if (isAsked) questions.push(question);
@@ -100,4 +97,29 @@ export function chooseEntries(
       questions,
     };
   });
+}
+
+interface UploadChoice {
+  upload: ReceivedUpload;
+  uploadQuestions: Question[];
+  /** True while it is unknown which upload is the newest. */
+  isOmitted: boolean;
+}
+
+function chooseUpload(count: DeviceCount, answers: AnswersById): UploadChoice {
+  const { lateUpload } = count;
+  let upload = getPrimaryUpload(count);
+  const lateQuestion = findLateUploadQuestion(upload, lateUpload, answers);
+  if (lateQuestion?.isKept === null) {
+    return { upload, uploadQuestions: [lateQuestion], isOmitted: true };
+  }
+  if (lateUpload && lateQuestion?.isKept === false) upload = lateUpload;
+  const summaryQuestion = findSummaryQuestion(count, upload, answers);
+  return {
+    upload: summaryQuestion?.isKept ? summaryQuestion.upload : upload,
+    uploadQuestions: [lateQuestion, summaryQuestion].filter(
+      question => question !== undefined,
+    ),
+    isOmitted: false,
+  };
 }

@@ -40,6 +40,34 @@ describe('conflicts', () => {
     expect(listCodes(count)).toEqual(['Y', 'W']);
   });
 
+  it("takes a device's later count as the latest, although its clock was set back", () => {
+    const uploads = [
+      createUpload('d1', 10, [createRecord('X', 1)]),
+      createUpload('d1', 11, [createRecord('Y', -50)]),
+    ];
+    const count = combineAll(uploads, {
+      answers: combineAll(uploads).questions.map(question =>
+        createAnswer(question, true),
+      ),
+      resolveConflict: CONFLICT_RESOLVERS.latest,
+    });
+    expect(listCodes(count)).toEqual(['Y']);
+  });
+
+  it('takes every spelling that the latest count has of the section', () => {
+    const recount = createUpload('d2', 60, [
+      createRecord('Y', 50),
+      createRecord('W', 51, { section: 'S01' }),
+    ]);
+    const count = combineAll(
+      [createUpload('d1', 10, [createRecord('X', 1)]), recount],
+      {
+        resolveConflict: CONFLICT_RESOLVERS.latest,
+      },
+    );
+    expect(listCodes(count)).toEqual(['Y', 'W']);
+  });
+
   it.each([
     ['a1', 's1'],
     ['A1', 'S01'],

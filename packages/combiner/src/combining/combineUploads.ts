@@ -88,6 +88,9 @@ export function combineUploads(
     const omittedStatus = isExcluded(count) ? 'excluded' : 'pending';
     return count.latestUploads
       .toSorted((first, second) => compareText(first.mode, second.mode))
+      .map(upload =>
+        upload.mode === outcome?.upload.mode ? outcome.upload : upload,
+      )
       .map((upload): ClassifiedUpload => ({
         count,
         upload,
@@ -160,7 +163,11 @@ export function findUploadStatus(
   uploadId: string,
 ): UploadStatus {
   return (
-    uploads.find(({ upload }) => upload.id === uploadId)?.status ?? 'replaced'
+    uploads.find(
+      ({ count, upload, status }) =>
+        upload.id === uploadId ||
+        (status === 'heldBack' && count.lateUpload?.id === uploadId),
+    )?.status ?? 'replaced'
   );
 }
 

@@ -25,14 +25,24 @@ export type ConflictResolver = (conflict: Conflict) => ConflictSide[];
 
 export const CONFLICT_RESOLVERS = {
   add: ({ sides }) => sides,
-  latest: ({ sides }) =>
-    sides
-      .toSorted(
-        (first, second) =>
-          first.endTime - second.endTime ||
-          first.upload.exportedAt - second.upload.exportedAt,
+  latest({ sides }) {
+    // Unlike `createdAt`, a device's `exportedAt` increases when its clock is set back.
+    const [latestSide] = sides
+      .filter(
+        ({ deviceId, upload }) =>
+          !sides.some(
+            other =>
+              other.deviceId === deviceId &&
+              other.upload.exportedAt > upload.exportedAt,
+          ),
       )
-      .slice(-1),
+      .sort(
+        (first, second) =>
+          second.endTime - first.endTime ||
+          second.upload.exportedAt - first.upload.exportedAt,
+      );
+    return sides.filter(({ upload }) => upload === latestSide?.upload);
+  },
 } satisfies Record<string, ConflictResolver>;
 
 export interface ConflictCandidate {

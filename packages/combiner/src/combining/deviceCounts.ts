@@ -8,7 +8,7 @@ import {
   type UploadHeader,
 } from '../uploads/receivedUpload';
 import { diffRecords, hasSharedRecord } from './compareRecords';
-import { getTimeRange } from './segments';
+import { findLateUpload } from './lateUploads';
 
 export interface DroppedRecord extends CountRecord {
   /** That of the last upload that held the record at this location. */
@@ -31,8 +31,8 @@ export interface DeviceCount {
   latestUploads: [ReceivedUpload, ...ReceivedUpload[]];
   /** The records of earlier detailed uploads that were deleted or moved. */
   droppedRecords: readonly DroppedRecord[];
-  /** An upload that arrived after the newest detailed one, and may be from a clock that was set back. */
-  lateUploadId?: string;
+  /** An upload that may be newer than `getPrimaryUpload`, although its `exportedAt` is earlier. */
+  lateUpload?: ReceivedUpload;
 }
 
 export function hasUpload(
@@ -60,6 +60,15 @@ export function getLastReceivedAt(
   return listDeviceHeaders(counts, deviceId).reduce(
     (time, header) => Math.max(time, header.receivedAt),
     0,
+  );
+}
+
+/** Returns the latest detailed upload or, without one, the latest summary. */
+export function getPrimaryUpload({
+  latestUploads,
+}: DeviceCount): ReceivedUpload {
+  return (
+    latestUploads.find(({ mode }) => mode === 'detailed') ?? latestUploads[0]
   );
 }
 
@@ -138,7 +147,11 @@ function absorbCount(count: DeviceCount, other: DeviceCount): DeviceCount {
 
 function applyUpload(count: DeviceCount, upload: ReceivedUpload): DeviceCount {
   const current = count.latestUploads.find(({ mode }) => mode === upload.mode);
-  if (!current) return setLatestUpload(count, upload);
+  if (!current) {
+    const lateUpload =
+      upload.mode === 'detailed' ? undefined : count.lateUpload;
+    return setLatestUpload({ ...count, lateUpload }, upload);
+  }
 
   const isNewer = compareUploads(upload, current) < 0;
   const [earlier, later] = isNewer ? [current, upload] : [upload, current];
@@ -153,31 +166,14 @@ function applyUpload(count: DeviceCount, upload: ReceivedUpload): DeviceCount {
       ? missingRecords.map(record => ({ ...record, exportedAt }))
       : [],
   );
-  if (isNewer) {
-    const lateUploadId = mode === 'detailed' ? undefined : count.lateUploadId;
-    return setLatestUpload(
-      { ...count, droppedRecords, lateUploadId },
-      { ...upload, entries: laterRecords },
-    );
-  }
-  const hasNewRecords = droppedRecords.length > count.droppedRecords.length;
-  const isOrderUncertain =
-    isPostedAfter(upload, current) &&
-    (hasNewRecords || getTimeRange(upload.entries).endTime > exportedAt);
-  return {
-    ...count,
-    droppedRecords,
-    lateUploadId: isOrderUncertain ? upload.id : count.lateUploadId,
-  };
-}
-
-/** A file's arrival proves no order, and a paired device's `exportedAt` always increases. */
-function isPostedAfter(upload: ReceivedUpload, other: ReceivedUpload): boolean {
-  return (
-    upload.source === 'network' &&
-    !upload.inventoryId &&
-    upload.receivedAt > other.receivedAt
-  );
+  const lateUpload =
+    current === getPrimaryUpload(count)
+      ? findLateUpload(upload, current, count.lateUpload)
+      : count.lateUpload;
+  const nextCount = { ...count, droppedRecords, lateUpload };
+  return isNewer
+    ? setLatestUpload(nextCount, { ...upload, entries: laterRecords })
+    : nextCount;
 }
 
 function setLatestUpload(

@@ -23,13 +23,14 @@ export function listUploadWarnings({
   if (upload.mode === 'summarized') {
     warnings.push(createMessage('combinerDevices.warnings.noSections'));
   }
-  const hasLateUpload = count.headers.some(
+  const isReordered = count.headers.some(
     ({ mode, source, receivedAt }) =>
       mode === upload.mode &&
       source === 'network' &&
       receivedAt > upload.receivedAt,
   );
-  if (hasLateUpload) {
+  // A count's `lateUpload` has a question instead.
+  if (isReordered && !upload.isOrdered && !count.lateUpload) {
     warnings.push(createMessage('combinerDevices.warnings.lateUpload'));
   }
   return warnings;

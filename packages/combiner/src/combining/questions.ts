@@ -36,15 +36,20 @@ export const answerSchema = z.object({
   isKept: z.boolean(),
   /** Set when a segment is left out: the answer does not cover later entries. */
   endTime: z.int().optional(),
+  /** Set when the answer chooses between two uploads: it does not cover a later one. */
+  uploadId: z.string().optional(),
 });
 export type Answer = z.infer<typeof answerSchema>;
 
 export type AnswersById = ReadonlyMap<string, Answer>;
 
 export function createAnswer(
-  { id, kind, segments }: Question,
+  { id, kind, upload, segments }: Question,
   isKept: boolean,
 ): Answer {
+  if (kind === 'lateUpload') {
+    return { questionId: id, isKept, uploadId: upload.id };
+  }
   return kind === 'beforeGap' && !isKept
     ? { questionId: id, isKept, endTime: mergeTimeRanges(segments).endTime }
     : { questionId: id, isKept };
@@ -60,6 +65,7 @@ export function createQuestion(
   const storedAnswer = answers.get(id);
   const isAnswered =
     storedAnswer &&
+    (storedAnswer.uploadId ?? upload.id) === upload.id &&
     mergeTimeRanges(segments).endTime <= (storedAnswer.endTime ?? Infinity);
   return {
     id,

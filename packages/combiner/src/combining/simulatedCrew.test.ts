@@ -5,23 +5,41 @@ import { answerQuestions, decideConflict } from '../review/manifestChanges';
 import { CountStore } from '../storage/CountStore';
 import { combineStoredUploads } from './combineStoredUploads';
 import { listOpenQuestions, listUndecidedConflicts } from './combineUploads';
+import { hasUpload } from './deviceCounts';
 
 const NIGHT_COUNT = Number(process.env.SIMULATED_NIGHTS ?? 5);
 const SEEDS = Array.from({ length: NIGHT_COUNT }, (_, seed) => seed);
 
+function getTrueAnswer(
+  { kind, upload, segments },
+  counts,
+  { isStale, getExportTime },
+) {
+  const { deviceId } = upload;
+  if (kind === 'lateUpload' || kind === 'newerSummary') {
+    const { headers } = counts.find(count => hasUpload([count], upload.id));
+    return headers
+      .filter(({ mode }) => kind === 'newerSummary' || mode === upload.mode)
+      .every(
+        header =>
+          getExportTime(deviceId, header) <= getExportTime(deviceId, upload),
+      );
+  }
+  return segments.some(({ entries }) =>
+    entries.some(record => !isStale(deviceId, record)),
+  );
+}
+
 /** Answers until nothing is open. Resolves with the number of answers. */
-async function answerTruthfully(store, { isStale }) {
+async function answerTruthfully(store, night) {
   for (let answerCount = 0; ; answerCount++) {
     const count = combineStoredUploads(store.state);
     const [question] = listOpenQuestions(count);
     const [conflict] = listUndecidedConflicts(count);
     if (question) {
-      const { id, upload, segments } = question;
-      const isKept = segments.some(({ entries }) =>
-        entries.some(record => !isStale(upload.deviceId, record)),
-      );
+      const isKept = getTrueAnswer(question, store.state.counts, night);
       await store.updateManifest(state =>
-        answerQuestions(state, { questionIds: [id], isKept }),
+        answerQuestions(state, { questionIds: [question.id], isKept }),
       );
     } else if (conflict) {
       const sides = /^shared/i.test(conflict.section)
@@ -46,8 +64,8 @@ async function runNight(night) {
     devices: night.deviceIds.map(deviceId => ({ deviceId, name: deviceId })),
   }));
   let answerCount = 0;
-  for (const [index, { bytes, source, sender }] of night.arrivals.entries()) {
-    await store.addUpload(bytes, source, sender);
+  for (const [index, { bytes, origin, deviceId }] of night.arrivals.entries()) {
+    await store.addUpload(bytes, origin, deviceId);
     if (index % 7 === 3) answerCount += await answerTruthfully(store, night);
     if (index % 20 === 19) {
       await store.close();

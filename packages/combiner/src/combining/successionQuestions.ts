@@ -11,15 +11,7 @@ import {
   type Question,
   type QuestionKind,
 } from './questions';
-
-export function findLateUploadQuestion(
-  { lateUploadId: subjectId, latestUploads: [upload] }: DeviceCount,
-  answers: AnswersById,
-): Question | undefined {
-  return subjectId === undefined
-    ? undefined
-    : createQuestion('lateUpload', upload, answers, { subjectId });
-}
+import { getTimeRange } from './segments';
 
 /**
  * Returns no question for the count that the device holds now. A device's clock
@@ -73,6 +65,15 @@ function getSuccessionKind(
     return isReceivedLater || upload.source === 'file'
       ? 'cleared'
       : 'unordered';
+  }
+  // Only a clock that was set back puts the export of one count inside another.
+  const { startTime, endTime } = getTimeRange(upload.entries);
+  if (
+    upload.source === 'file' &&
+    startTime < other.exportedAt &&
+    other.exportedAt < endTime
+  ) {
+    return 'unordered';
   }
   // An old file that is added and then left out raises no second question.
   return isReceivedLater && (other.source === 'network' || isOtherKept())

@@ -3,17 +3,27 @@ import { weakMapMemoize } from 'reselect';
 import { getProductKey } from '@shelftally/data/codes/matchKeys';
 import { roundQuantity } from '@shelftally/data/valuation/money';
 
-import type { ReceivedUpload } from '../uploads/receivedUpload';
+import { compareUploads, type ReceivedUpload } from '../uploads/receivedUpload';
 import type { DeviceCount } from './deviceCounts';
+import { mayBeNewer } from './lateUploads';
 import { type AnswersById, createQuestion, type Question } from './questions';
 
+/** Asks whether the count's summary replaces `upload`. */
 export function findSummaryQuestion(
-  { latestUploads: [newer, older] }: DeviceCount,
+  { latestUploads }: DeviceCount,
+  upload: ReceivedUpload,
   answers: AnswersById,
 ): Question | undefined {
-  return older?.mode === 'detailed' && !hasEqualQuantities(newer, older)
-    ? createQuestion('newerSummary', newer, answers)
-    : undefined;
+  const summary = latestUploads.find(({ mode }) => mode !== upload.mode);
+  if (!summary) return undefined;
+  const isNewer =
+    compareUploads(summary, upload) < 0 || mayBeNewer(summary, upload);
+  if (!isNewer || hasEqualQuantities(summary, upload)) return undefined;
+  // An answer does not cover a detailed upload that may follow the summary.
+  const subjectId = mayBeNewer(upload, summary)
+    ? `${summary.id}:${upload.id}`
+    : summary.id;
+  return createQuestion('newerSummary', summary, answers, { subjectId });
 }
 
 const hasEqualQuantities = weakMapMemoize(

@@ -13,7 +13,7 @@ export type UploadStatus =
   | 'replaced'
   | 'overlapsDetailed';
 
-/** One of a count's `latestUploads`. */
+/** One of a count's `latestUploads`, or the `lateUpload` that is used in its place. */
 export interface ClassifiedUpload {
   count: DeviceCount;
   upload: ReceivedUpload;

@@ -6,6 +6,7 @@ import { sortNaturally } from '@shelftally/data/locations/sortNaturally';
 import { groupRows } from '../collections';
 import { getLastReceivedAt } from '../combining/deviceCounts';
 import { listUploadWarnings } from '../combining/listUploadWarnings';
+import { getTimeRange, type TimeRange } from '../combining/segments';
 import type { ClassifiedUpload, UploadStatus } from '../combining/uploadStatus';
 import { hasExclusion } from '../storage/manifestFile';
 import type { DamagedFile } from '../storage/uploadFiles';
@@ -14,9 +15,8 @@ import { getDeviceName, type Review } from './review';
 const DEVICE_STATUSES = ['pending', 'accepted', 'excluded'] as const;
 
 /** The latest upload of one count, in one mode. */
-export interface UploadRow {
+export interface UploadRow extends TimeRange {
   countId: string;
-  exportedAt: number;
   mode: ExportMode;
   status: UploadStatus;
   entryCount: number;
@@ -76,10 +76,10 @@ function getDeviceStatus(
 
 function createUploadRow(classifiedUpload: ClassifiedUpload): UploadRow {
   const { count, upload, status } = classifiedUpload;
-  const { exportedAt, mode, entries } = upload;
+  const { mode, entries } = upload;
   return {
+    ...getTimeRange(entries),
     countId: count.id,
-    exportedAt,
     mode,
     status,
     entryCount: entries.length,

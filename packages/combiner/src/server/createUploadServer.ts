@@ -52,7 +52,11 @@ export function createUploadServer(store: CountStore): FastifyInstance {
   }));
 
   server.post('/', async (request): Promise<UploadReceipt> => {
-    const { upload } = await store.addUpload(getBodyBytes(request), 'network');
+    const { upload } = await store.addUpload(getBodyBytes(request), {
+      source: 'network',
+      // Release 1.0, whose `exportedAt` can go back, does not send this header.
+      isOrdered: EXPECTED_VISIT_HEADER in request.headers,
+    });
     return {
       visitId: store.state.manifest.visitId,
       entryCount: upload.entries.length,

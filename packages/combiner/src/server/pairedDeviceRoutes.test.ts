@@ -59,6 +59,18 @@ describe('access', () => {
     expect(await visit.getQuantity()).toBe(2);
   });
 
+  it('rejects POST / from a device that was removed', async () => {
+    await visit.putChange('device-removals', { deviceId: 'p1' });
+    expect((await visit.sendUpload('p1', 20, [LIGHTER])).status).toBe(401);
+  });
+
+  it('accepts POST / from a device that has left', async () => {
+    await device.sendInventory('i1', 10, [LIGHTER]);
+    await device.sendRequest('DELETE', 'pairing');
+    await visit.sendUpload('p1', 20, [{ ...LIGHTER, quantity: 9 }]);
+    expect(await visit.getQuantity()).toBe(9);
+  });
+
   it("rejects an upload under another device's ID", async () => {
     await pairTestDevice(visit, 'p2', 'Ben');
     const response = await device.sendRequest(
@@ -141,6 +153,14 @@ describe('added items', () => {
   it("keep their price against another device's item without one", async () => {
     await otherDevice.sendAddedItems('i1', 3, createItems(undefined));
     expect(await getAmount()).toBe(45_000_000n);
+  });
+
+  it('stay when their device leaves and sends many times', async () => {
+    await device.sendRequest('DELETE', 'pairing');
+    for (const quantity of [3, 4, 5]) {
+      await visit.sendUpload('p1', 20 + quantity, [{ ...LIGHTER, quantity }]);
+    }
+    expect(await getAmount()).toBe(90_000_000n);
   });
 
   it('leave the total with their inventory', async () => {

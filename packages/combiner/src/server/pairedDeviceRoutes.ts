@@ -21,7 +21,7 @@ import {
   listCountedSections,
 } from '../pairing/visitSetup';
 import { getReview } from '../review/review';
-import type { CountStore, PairedSender } from '../storage/CountStore';
+import type { CountStore } from '../storage/CountStore';
 import { getBodyBytes, parseJsonBody, SMALL_BODY_OPTIONS } from './jsonBody';
 
 const MAX_ADDED_ITEMS_BYTES = 4 * 1024 * 1024;
@@ -42,7 +42,10 @@ export function addPairedDeviceRoutes(
     return device;
   }
 
-  function getSender(request: FastifyRequest<InventoryRoute>): PairedSender {
+  function getSender(request: FastifyRequest<InventoryRoute>): {
+    deviceId: string;
+    inventoryId: string;
+  } {
     const inventoryId = tokenSchema.safeParse(request.params.inventoryId).data;
     if (!inventoryId) throw new HttpError(404, 'Malformed inventoryId');
     return { deviceId: authenticateDevice(request).deviceId, inventoryId };
@@ -104,10 +107,11 @@ export function addPairedDeviceRoutes(
   server.put<InventoryRoute>(
     '/crew/inventories/:inventoryId',
     async (request): Promise<UploadReceipt> => {
+      const { deviceId, inventoryId } = getSender(request);
       const { upload } = await store.addUpload(
         getBodyBytes(request),
-        'network',
-        getSender(request),
+        { source: 'network', inventoryId, isOrdered: true },
+        deviceId,
       );
       return {
         visitId: store.state.manifest.visitId,

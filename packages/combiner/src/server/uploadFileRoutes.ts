@@ -35,7 +35,9 @@ export function addUploadFileRoutes(
     { bodyLimit: MAX_UPLOAD_BYTES },
     async (request): Promise<AddedFile> => {
       const bytes = fileBodySchema.parse(request.body);
-      const { upload, isDuplicate } = await store.addUpload(bytes, 'file');
+      const { upload, isDuplicate } = await store.addUpload(bytes, {
+        source: 'file',
+      });
       const { id, deviceId, entries } = upload;
       return {
         uploadId: id,

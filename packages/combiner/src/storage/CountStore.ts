@@ -10,7 +10,7 @@ import { hasUpload } from '../combining/deviceCounts';
 import { HttpError } from '../errors';
 import { runInBatches } from '../server/runInBatches';
 import { parseUploadInBatches, type Upload } from '../uploads/parseUpload';
-import type { Arrival } from '../uploads/receivedUpload';
+import type { UploadOrigin } from '../uploads/receivedUpload';
 import { lockDirectory } from './lockDirectory';
 import { type Manifest, writeManifestFile } from './manifestFile';
 import { readMaster, writeMaster } from './masterFile';
@@ -27,11 +27,6 @@ export interface CountState extends DirectoryContent {
 export interface ConnectionTest {
   deviceId: string;
   receivedAt: number;
-}
-
-export interface PairedSender {
-  deviceId: string;
-  inventoryId: string;
 }
 
 interface AddedUpload {
@@ -90,12 +85,12 @@ export class CountStore {
   /** Resolves once the upload is on disk. A duplicate is not stored again. */
   addUpload(
     bytes: Buffer,
-    source: Arrival['source'],
-    sender?: PairedSender,
+    origin: UploadOrigin,
+    authenticatedDeviceId?: string,
   ): Promise<AddedUpload> {
     // One at a time, so that simultaneous sends neither fill memory nor delay the leader's changes.
     const result = this.#uploadQueue.then(() =>
-      this.#addUpload(bytes, source, sender),
+      this.#addUpload(bytes, origin, authenticatedDeviceId),
     );
     this.#uploadQueue = Promise.allSettled([result]);
     return result;
@@ -103,11 +98,12 @@ export class CountStore {
 
   async #addUpload(
     bytes: Buffer,
-    source: Arrival['source'],
-    sender?: PairedSender,
+    origin: UploadOrigin,
+    authenticatedDeviceId?: string,
   ): Promise<AddedUpload> {
     const upload = await runInBatches(parseUploadInBatches(bytes));
-    if (source === 'network') this.#checkSender(upload, sender);
+    const isSent = origin.source === 'network';
+    if (isSent) this.#checkSender(upload, authenticatedDeviceId);
     let isDuplicate = false;
     await this.#commitChange(async state => {
       isDuplicate = hasUpload(state.counts, upload.id);
@@ -116,15 +112,14 @@ export class CountStore {
         return await storeUpload(this.directory, state, {
           upload,
           bytes,
-          source,
-          inventoryId: sender?.inventoryId,
+          ...origin,
         });
       } catch (error) {
         await this.#recordFailedSave(upload);
         throw error;
       }
     });
-    if (source === 'network' && !sender && upload.entries.length === 0) {
+    if (isSent && !authenticatedDeviceId && upload.entries.length === 0) {
       const { deviceId } = upload;
       this.lastConnectionTest = { deviceId, receivedAt: Date.now() };
     }
@@ -153,15 +148,18 @@ export class CountStore {
     await this.#releaseLock();
   }
 
-  /** Once a device has paired, only its credential can upload under its `deviceId`. */
-  #checkSender({ deviceId }: Upload, sender: PairedSender | undefined): void {
-    if (sender && sender.deviceId !== deviceId) {
+  /** Until a paired device has left, only its credential can upload under its `deviceId`. */
+  #checkSender({ deviceId }: Upload, authenticatedDeviceId?: string): void {
+    if (authenticatedDeviceId === deviceId) return;
+    if (authenticatedDeviceId) {
       throw new InputError(
         createMessage('combinerDevices.invalid.otherDevice'),
       );
     }
-    const { pairedDevices } = this.#state.manifest.crew;
-    if (!sender && pairedDevices.some(device => device.deviceId === deviceId)) {
+    const needsCredential = this.#state.manifest.crew.pairedDevices.some(
+      device => device.deviceId === deviceId && device.status !== 'left',
+    );
+    if (needsCredential) {
       throw new HttpError(401, 'A paired deviceId requires its credential');
     }
   }

@@ -131,7 +131,7 @@ export function writeManifestFile(
       // Only a later visit reads the period; see `readOtherVisits`.
       ...(!isEmptyCount(count) && getTimeRange(count.latestUploads[0].entries)),
       headers: count.headers,
-      lateUploadId: count.lateUploadId,
+      lateUploadId: count.lateUpload?.id,
     })),
   };
   const text = `${JSON.stringify(content, null, 2)}\n`;

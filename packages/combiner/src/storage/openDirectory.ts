@@ -80,16 +80,19 @@ export async function openDirectory(
 /** When a count's latest upload is damaged, the one before it applies. */
 async function readCount(
   directory: string,
-  index: CountIndex,
+  { lateUploadId, ...index }: CountIndex,
   reader: UploadReader,
 ): Promise<DeviceCount | undefined> {
   const headers: UploadHeader[] = [];
   const uploads: ReceivedUpload[] = [];
+  let lateUpload: ReceivedUpload | undefined;
   for (const header of index.headers) {
-    if (!uploads.some(({ mode }) => mode === header.mode)) {
+    const isLatest = !uploads.some(({ mode }) => mode === header.mode);
+    if (isLatest || header.id === lateUploadId) {
       const upload = await reader.readIndexedUpload(header);
       if (!upload) continue;
-      uploads.push(upload);
+      if (isLatest) uploads.push(upload);
+      else lateUpload = upload;
     }
     headers.push(header);
   }
@@ -99,6 +102,7 @@ async function readCount(
       ...index,
       headers,
       latestUploads: [newestUpload, ...otherUploads],
+      lateUpload,
       droppedRecords: await readDroppedRecords(directory, index.id),
     }
   );

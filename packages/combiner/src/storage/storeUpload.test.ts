@@ -46,6 +46,23 @@ it('counts a file that was copied into the directory', async () => {
   expect((await combiner.getJson('overview')).totals.quantity).toBe(9);
 });
 
+it('keeps a chosen late upload through a restart', async () => {
+  const edit = [createRecord('C0', 0, { quantity: 40 })];
+  for (const recordCount of [3, 4, 5]) await sendRecords(recordCount);
+  await combiner.sendUpload('d1', 2, edit);
+  await combiner.postFile(
+    'uploads',
+    encodeJson(createExport('d1', 2, createRecords(2))),
+  );
+  const [{ id }] = await combiner.listRows('questions');
+  await combiner.putChange('answers', { questionIds: [id], isKept: false });
+  await restartCombiner();
+  expect(await combiner.getJson('overview')).toMatchObject({
+    isExportable: true,
+    totals: { quantity: 40 },
+  });
+});
+
 describe('after many uploads of a count', () => {
   const DROPPED_RECORD = createRecord('X', 1, { section: 'S2' });
   beforeEach(async () => {
@@ -75,7 +92,10 @@ describe('after many uploads of a count', () => {
   });
 
   it('recognizes an old upload by a dropped record', async () => {
-    await combiner.sendUpload('d1', 1, [DROPPED_RECORD]);
+    await combiner.postFile(
+      'uploads',
+      encodeJson(createExport('d1', 1, [DROPPED_RECORD])),
+    );
     expect(await combiner.getJson('overview')).toMatchObject({
       isExportable: true,
       totals: { quantity: 6 },

@@ -4,7 +4,7 @@ import {
   getLastReceivedAt,
 } from '../combining/deviceCounts';
 import type { Upload } from '../uploads/parseUpload';
-import type { Arrival } from '../uploads/receivedUpload';
+import type { UploadOrigin } from '../uploads/receivedUpload';
 import type { Manifest } from './manifestFile';
 import { commitCounts, type DirectoryContent } from './openDirectory';
 import {
@@ -27,10 +27,7 @@ export async function storeUpload(
     upload,
     bytes,
     ...arrival
-  }: { upload: Upload; bytes: Buffer } & Pick<
-    Arrival,
-    'source' | 'inventoryId'
-  >,
+  }: { upload: Upload; bytes: Buffer } & UploadOrigin,
 ): Promise<Pick<DirectoryContent, 'manifest' | 'counts'>> {
   const fileName = createUploadFileName();
   // It increases for each device, also when this computer's clock is set back.
@@ -79,17 +76,26 @@ function listLatestFileNames(counts: readonly DeviceCount[]): string[] {
   );
 }
 
-/** The last upload received is retained too: its `receivedAt` orders the device's counts. */
+/**
+ * The last upload received is retained too, since its `receivedAt` orders the
+ * device's counts, and so is the last with an `inventoryId`, which added items refer to.
+ */
 function listExpiredFileNames({
   headers,
   latestUploads,
+  lateUpload,
 }: DeviceCount): string[] {
+  const retainedIds = [
+    ...latestUploads,
+    lateUpload,
+    headers.find(header => header.inventoryId),
+  ].map(upload => upload?.id);
   return headers
     .filter(({ source }) => source === 'network')
     .slice(RETAINED_UPLOAD_COUNT)
     .filter(
       ({ id, receivedAt }) =>
-        !latestUploads.some(upload => upload.id === id) &&
+        !retainedIds.includes(id) &&
         headers.some(header => header.receivedAt > receivedAt),
     )
     .map(({ fileName }) => fileName);

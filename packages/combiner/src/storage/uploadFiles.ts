@@ -9,7 +9,11 @@ import { getErrorReason } from '../errors';
 import { readExportCache, writeExportCache } from '../uploads/exportCache';
 import { parseExport, parseUpload, type Upload } from '../uploads/parseUpload';
 import { readUploadFile } from '../uploads/readUploadFile';
-import type { ReceivedUpload, UploadHeader } from '../uploads/receivedUpload';
+import {
+  getArrival,
+  type ReceivedUpload,
+  type UploadHeader,
+} from '../uploads/receivedUpload';
 import { writeFileDurably } from './writeFileDurably';
 
 // Files that start with a dot are metadata, such as the `._*` files of macOS.
@@ -47,13 +51,13 @@ export class UploadReader {
   }
 
   readIndexedUpload(header: UploadHeader): Promise<ReceivedUpload | undefined> {
-    const { id, fileName, source, receivedAt, inventoryId } = header;
+    const { id, fileName } = header;
     return this.#readFile(fileName, async filePath => {
       const bytes = await readUploadFile(filePath);
       const cachePath = getCachePath(this.#directory, fileName);
       const jsonExport =
         (await readExportCache(cachePath, bytes)) ?? parseExport(bytes);
-      return { ...jsonExport, id, fileName, source, receivedAt, inventoryId };
+      return { ...jsonExport, id, ...getArrival(header) };
     });
   }
 

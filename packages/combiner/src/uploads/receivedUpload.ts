@@ -12,8 +12,13 @@ const arrivalSchema = z.object({
   receivedAt: z.number(),
   /** Set when a paired device sent it. The device chooses a new ID after each deletion. */
   inventoryId: z.string().optional(),
+  /** Set when the sender's `exportedAt` always increases, whatever its clock does. */
+  isOrdered: z.boolean().optional(),
 });
 export type Arrival = z.infer<typeof arrivalSchema>;
+
+/** The part of an `Arrival` that the request determines. */
+export type UploadOrigin = Omit<Arrival, 'fileName' | 'receivedAt'>;
 
 export interface ReceivedUpload extends Upload, Arrival {}
 
@@ -27,19 +32,19 @@ export const uploadHeaderSchema = arrivalSchema.extend({
 export type UploadHeader = z.infer<typeof uploadHeaderSchema>;
 
 export function getUploadHeader(upload: ReceivedUpload): UploadHeader {
-  const { id, exportedAt, mode, fileName, source, receivedAt, inventoryId } =
-    upload;
-  const entryCount = upload.entries.length;
+  const { id, exportedAt, mode, entries } = upload;
   return {
-    fileName,
-    source,
-    receivedAt,
-    inventoryId,
+    ...getArrival(upload),
     id,
     exportedAt,
     mode,
-    entryCount,
+    entryCount: entries.length,
   };
+}
+
+export function getArrival(upload: Arrival): Arrival {
+  const { fileName, source, receivedAt, inventoryId, isOrdered } = upload;
+  return { fileName, source, receivedAt, inventoryId, isOrdered };
 }
 
 /** Sorts newest first. At equal `exportedAt` the longer is newer, since a count grows. */

@@ -98,9 +98,10 @@ export default {
     accept: 'Zulassen',
     rename: 'Umbenennen',
     renameLabel: '{{name}} umbenennen',
-    detailed: '{{exportedAt, dateTime}} · {{entries}} · {{sections}}',
+    detailed:
+      '{{startTime, dateTime}} bis {{endTime, dateTime}} · {{entries}} · {{sections}}',
     summarized:
-      '{{exportedAt, dateTime}} · {{entries}} · summiert, ohne Abschnitte',
+      '{{startTime, dateTime}} bis {{endTime, dateTime}} · {{entries}} · summiert, ohne Abschnitte',
   },
 
   status: {
@@ -178,7 +179,7 @@ export default {
       overlappingSummary:
         'Ein anderes Handy hat teils dieselben Artikel gezählt. Die Datei hat keine Abschnitte: Ein zweimal gezählter Abschnitt ginge doppelt ein. Senden Sie besser die detaillierte Zählung, dann entfällt die Frage.',
       lateUpload:
-        'Danach kam eine andere Übertragung mit früherer Uhrzeit an. Wurde die Uhr des Handys zurückgestellt, lassen Sie es erneut senden, sobald sie aufgeholt hat. Dann entfällt die Frage.',
+        'Die Uhr des Handys wurde womöglich zurückgestellt: Eine andere Übertragung mit früherer Uhrzeit wirkt neuer. Behalten Sie diese Zählung, wenn ihre Zahlen mit den Summen auf dem Handy übereinstimmen. Andernfalls wird die andere Übertragung gezählt.',
     },
   },
 

@@ -11,6 +11,8 @@ export default {
       "keep a phone's newer summarized file in place of its detailed one, or omit it",
     onSummary:
       'keep or omit a summarized file that shares items with another phone',
+    onClockChange:
+      "after a phone's clock was set back, keep its file with the latest time, or omit it and use the other",
     master: 'the item master, for descriptions and prices',
     labelPattern: 'a scale-label pattern; can be repeated',
     masterGroup: 'Reading the item master:',
@@ -26,6 +28,7 @@ export default {
     replaced: 'Replaced by a later export of the same count.',
     overlapsDetailed: 'Left out: a detailed export holds the same count.',
     omitted: 'Left out: {{entries}}.',
+    omittedSection: 'Left out of {{location}}: {{entries}}.',
   },
 
   openQuestions:
@@ -36,6 +39,10 @@ export default {
       'A gap of over 8 hours follows, so this may be another visit. Use --on-gap keep or --on-gap omit.',
     cleared:
       'This phone was cleared. Keep its earlier count? Use --on-cleared keep or --on-cleared omit.',
+    unordered:
+      "This phone's clock was set back between two counts, so the earlier one is not known. Use --on-cleared keep, or name only the files that belong in the total.",
+    lateUpload:
+      "This phone's clock was set back, so its file with an earlier time may be the newer one. Keep this file? Use --on-clock-change keep or --on-clock-change omit.",
     newerSummary:
       "This summary is newer than the phone's detailed export, and differs. Use --on-newer-summary keep or --on-newer-summary omit.",
     overlappingSummary:

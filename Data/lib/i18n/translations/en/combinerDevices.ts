@@ -96,9 +96,10 @@ export default {
     accept: 'Accept',
     rename: 'Rename',
     renameLabel: 'Rename {{name}}',
-    detailed: '{{exportedAt, dateTime}} · {{entries}} · {{sections}}',
+    detailed:
+      '{{startTime, dateTime}} to {{endTime, dateTime}} · {{entries}} · {{sections}}',
     summarized:
-      '{{exportedAt, dateTime}} · {{entries}} · summarized, no sections',
+      '{{startTime, dateTime}} to {{endTime, dateTime}} · {{entries}} · summarized, no sections',
   },
 
   status: {
@@ -163,7 +164,7 @@ export default {
       overlappingSummary:
         'Another phone counted some of the same items. The file has no sections, so one that was counted twice would be doubled. It is better to send the detailed count, which settles this.',
       lateUpload:
-        "A different upload with an earlier time arrived after it. If the phone's clock was set back, have it send again once the clock has caught up, which settles this.",
+        "The phone's clock may have been set back: another upload with an earlier time looks newer. Keep this count if its figures match the phone's Totals. If you leave it out, the other upload is counted instead.",
     },
   },
 

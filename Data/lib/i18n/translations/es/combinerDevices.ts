@@ -91,9 +91,10 @@ export default {
     accept: 'Aceptar',
     rename: 'Renombrar',
     renameLabel: 'Renombrar {{name}}',
-    detailed: '{{exportedAt, dateTime}} · {{entries}} · {{sections}}',
+    detailed:
+      'Del {{startTime, dateTime}} al {{endTime, dateTime}} · {{entries}} · {{sections}}',
     summarized:
-      '{{exportedAt, dateTime}} · {{entries}} · resumido, sin secciones',
+      'Del {{startTime, dateTime}} al {{endTime, dateTime}} · {{entries}} · resumido, sin secciones',
   },
   status: {
     counted: 'En el total',
@@ -167,7 +168,7 @@ export default {
       overlappingSummary:
         'Otro teléfono contó algunos de los mismos artículos. El archivo no tiene secciones, así que una contada dos veces se duplicaría. Es mejor enviar el conteo detallado, lo que resuelve esta pregunta.',
       lateUpload:
-        'Después llegó otro envío con una hora anterior. Si se atrasó el reloj del teléfono, pida que reenvíe cuando el reloj supere la hora que tenía, lo que resuelve esta pregunta.',
+        'Puede que se haya atrasado el reloj del teléfono: otro envío con una hora anterior parece más reciente. Conserve este conteo si sus cifras coinciden con los totales del teléfono. Si no lo conserva, se cuenta el otro envío.',
     },
   },
   failedSaves: {

@@ -95,9 +95,10 @@ export default {
     accept: 'Accepter',
     rename: 'Renommer',
     renameLabel: 'Renommer {{name}}',
-    detailed: '{{exportedAt, dateTime}} · {{entries}} · {{sections}}',
+    detailed:
+      'Du {{startTime, dateTime}} au {{endTime, dateTime}} · {{entries}} · {{sections}}',
     summarized:
-      '{{exportedAt, dateTime}} · {{entries}} · récapitulatif, sans sections',
+      'Du {{startTime, dateTime}} au {{endTime, dateTime}} · {{entries}} · récapitulatif, sans sections',
   },
   status: {
     counted: 'Dans le total',
@@ -172,7 +173,7 @@ export default {
       overlappingSummary:
         'Un autre téléphone a compté certains de ces articles. Le fichier n’a pas de sections\u00a0: une section comptée deux fois serait doublée. Mieux vaut envoyer le comptage détaillé, ce qui règle la question.',
       lateUpload:
-        'Un autre envoi, daté plus tôt, est arrivé ensuite. Si l’horloge du téléphone a été reculée, refaites l’envoi une fois le retard rattrapé, ce qui règle la question.',
+        'L’horloge du téléphone a peut-être été reculée\u00a0: un autre envoi, daté plus tôt, semble plus récent. Gardez ce comptage si ses chiffres correspondent aux totaux du téléphone. Sinon, l’autre envoi est compté à sa place.',
     },
   },
   failedSaves: {

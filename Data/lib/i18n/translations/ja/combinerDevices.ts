@@ -91,8 +91,10 @@ export default {
     accept: '承認',
     rename: '名前を変更',
     renameLabel: '「{{name}}」の名前を変更',
-    detailed: '{{exportedAt, dateTime}} · {{entries}} · {{sections}}',
-    summarized: '{{exportedAt, dateTime}} · {{entries}} · 商品別（棚番なし）',
+    detailed:
+      '{{startTime, dateTime}}〜{{endTime, dateTime}} · {{entries}} · {{sections}}',
+    summarized:
+      '{{startTime, dateTime}}〜{{endTime, dateTime}} · {{entries}} · 商品別（棚番なし）',
   },
 
   status: {
@@ -164,7 +166,7 @@ export default {
       overlappingSummary:
         '別の端末も同じ商品の一部をカウントしています。このファイルには棚番がないため、2回カウントした棚番は二重に計上されます。明細別データを送信すれば解決するため、そちらをおすすめします。',
       lateUpload:
-        'このあとに、より古い時刻の別のデータを受信しました。端末の時計を戻した場合は、戻す前の時刻を過ぎてから再送信すると解決します。',
+        '端末の時計が戻された可能性があります。より古い時刻の別のデータのほうが新しいようです。数値が端末の合計と一致する場合は計上してください。計上しない場合は、代わりにもう一方のデータを計上します。',
     },
   },
 

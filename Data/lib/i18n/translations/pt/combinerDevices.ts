@@ -91,8 +91,10 @@ export default {
     accept: 'Aceitar',
     rename: 'Renomear',
     renameLabel: 'Renomear {{name}}',
-    detailed: '{{exportedAt, dateTime}} · {{entries}} · {{sections}}',
-    summarized: '{{exportedAt, dateTime}} · {{entries}} · resumido, sem seções',
+    detailed:
+      'De {{startTime, dateTime}} a {{endTime, dateTime}} · {{entries}} · {{sections}}',
+    summarized:
+      'De {{startTime, dateTime}} a {{endTime, dateTime}} · {{entries}} · resumido, sem seções',
   },
   status: {
     counted: 'No total',
@@ -166,7 +168,7 @@ export default {
       overlappingSummary:
         'Outro celular contou alguns dos mesmos itens. O arquivo não tem seções, por isso uma seção contada duas vezes seria duplicada. É melhor enviar a contagem detalhada, o que resolve a questão.',
       lateUpload:
-        'Depois chegou outro envio com horário anterior. Se o relógio do celular foi atrasado, peça um novo envio quando ele passar do horário que marcava, o que resolve a questão.',
+        'O relógio do celular pode ter sido atrasado: outro envio com horário anterior parece mais recente. Mantenha esta contagem se os números coincidirem com os totais do celular. Caso contrário, o outro envio é contado no lugar dela.',
     },
   },
   failedSaves: {

@@ -19,7 +19,7 @@ interface Props {
 
 export function UploadItem({ upload, canExclude }: Props): ReactNode {
   const { t, formatText, formatDateTime } = useLocalizer();
-  const { countId, exportedAt, status, mode, warnings } = upload;
+  const { countId, startTime, endTime, status, mode, warnings } = upload;
   const entries = t('common.entryCount', { count: upload.entryCount });
   const sections = t('common.sectionCount', { count: upload.sectionCount });
   return (
@@ -27,11 +27,16 @@ export function UploadItem({ upload, canExclude }: Props): ReactNode {
       <div className="grow">
         {mode === 'detailed'
           ? t('combinerDevices.phones.detailed', {
-              exportedAt,
+              startTime,
+              endTime,
               entries,
               sections,
             })
-          : t('combinerDevices.phones.summarized', { exportedAt, entries })}
+          : t('combinerDevices.phones.summarized', {
+              startTime,
+              endTime,
+              entries,
+            })}
         {warnings.map(warning => (
           <div key={warning.code} className="warning">
             {formatText(warning)}
@@ -45,7 +50,7 @@ export function UploadItem({ upload, canExclude }: Props): ReactNode {
         <ExclusionButton
           kind="count"
           id={countId}
-          name={formatDateTime(exportedAt)}
+          name={formatDateTime(startTime)}
           isExcluded={status === 'excluded'}
         />
       )}
