@@ -20,7 +20,8 @@ export {
   type NoticeBannerProps,
 } from './NoticeBanner/NoticeBanner';
 export { ProgressRow } from './ProgressRow/ProgressRow';
-export { RecordList } from './RecordList/RecordList';
+export { RecordCell } from './RecordList/RecordCell';
+export { RecordList, type RecordListHandle } from './RecordList/RecordList';
 export { RecordRow } from './RecordRow/RecordRow';
 export { Row } from './Row/Row';
 export { RowChevron } from './Row/RowChevron';

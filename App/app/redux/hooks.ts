@@ -2,9 +2,10 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
-import type { AppDispatch, RootState } from './store';
+import type { AppDispatch, AppStore, RootState } from './store';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppStore = useStore.withTypes<AppStore>();
 export const useAppSelector = useSelector.withTypes<RootState>();
 
 /**
@@ -15,7 +16,7 @@ export const useAppSelector = useSelector.withTypes<RootState>();
 export function useFocusedSelector<Value>(
   selector: (state: RootState) => Value,
 ): Value {
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const isFocused = useIsFocused();
   const subscribeWhileFocused = useCallback(
     (listener: () => void) =>

@@ -4,8 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useThemeColors } from '@app/theme/colors';
 import { GROUP_RADIUS, SIDE_MARGIN } from '@app/theme/metrics';
 
-import { RowDivider } from '../RowDivider/RowDivider';
-
 interface Props<Row> {
   row: Row;
   renderRow: (row: Row) => ReactElement;
@@ -22,6 +20,7 @@ function Cell<Row>({
   const colors = useThemeColors();
   return (
     <View
+      testID="recordCell"
       style={[
         styles.cell,
         { backgroundColor: colors.surface },
@@ -30,11 +29,12 @@ function Cell<Row>({
       ]}
     >
       {renderRow(row)}
-      {!isFirst && (
-        <View style={styles.divider}>
-          <RowDivider />
-        </View>
-      )}
+      <View
+        style={[
+          styles.divider,
+          !isFirst && { backgroundColor: colors.separator },
+        ]}
+      />
     </View>
   );
 }
@@ -44,9 +44,13 @@ export const RecordCell = memo(Cell) as typeof Cell;
 
 const styles = StyleSheet.create({
   cell: { marginHorizontal: SIDE_MARGIN, overflow: 'hidden' },
-  // Takes no height, because FlashList ignores a size change of 1 point or less
-  // and would overlap the cell that gains a divider.
-  divider: { position: 'absolute', top: 0, left: 0, right: 0 },
+  divider: {
+    position: 'absolute',
+    top: 0,
+    left: SIDE_MARGIN,
+    right: 0,
+    height: StyleSheet.hairlineWidth,
+  },
   firstCell: {
     borderTopLeftRadius: GROUP_RADIUS,
     borderTopRightRadius: GROUP_RADIUS,

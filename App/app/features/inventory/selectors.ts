@@ -53,7 +53,16 @@ export function selectEntryPages(state: RootState): Pages<Entry> {
   return state.inventory.pages;
 }
 
-export const selectEntryCount = createSelector([selectEntryPages], countRows);
+function selectEarlierPages(state: RootState): Pages<Entry> {
+  return getEarlierPages(selectEntryPages(state));
+}
+
+const selectEarlierEntryCount = createSelector([selectEarlierPages], countRows);
+
+export function selectEntryCount(state: RootState): number {
+  const lastPage = selectEntryPages(state).at(-1) ?? [];
+  return selectEarlierEntryCount(state) + lastPage.length;
+}
 
 /** Returns the function that lists the newest `limit` entries, newest first. */
 export const selectNewestEntriesGetter = createSelector(
@@ -71,10 +80,6 @@ export const selectCurrentLocation = createSelector(
   [selectSettings],
   getCurrentLocation,
 );
-
-function selectEarlierPages(state: RootState): Pages<Entry> {
-  return getEarlierPages(state.inventory.pages);
-}
 
 const selectEarlierSectionTotals = createSelector(
   [selectEarlierPages, selectCatalog, selectCurrentLocation],

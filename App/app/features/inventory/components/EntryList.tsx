@@ -1,19 +1,29 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import type { Entry } from '@shelftally/data/schema';
+import { takeLastRows } from '@shelftally/data/pages';
 
-import { EmptyState, RecordList } from '@app/components';
+import { RecordList, type RecordListHandle } from '@app/components';
 import { NotSavedBanner } from '@app/features/notices/components/NotSavedBanner';
-import { useLocalizer } from '@app/i18n/LocalizerContext';
-import { useAppSelector, useFocusedSelector } from '@app/redux/hooks';
+import { useAppStore, useFocusedSelector } from '@app/redux/hooks';
+import type { RootState } from '@app/redux/store';
+import { ROW_MIN_HEIGHT } from '@app/theme/metrics';
 
-import { selectNewestEntriesGetter, selectRejectedScans } from '../selectors';
+import {
+  selectEntryPages,
+  selectNewestEntry,
+  selectRejectedScans,
+} from '../selectors';
 import { DismissedScansBanner } from './DismissedScansBanner';
-import { EntryRow } from './EntryRow';
+import { renderEntryRow } from './EntryRow';
+import { NewestEntryRows } from './NewestEntryRows';
 import { RejectedScansSummary } from './RejectedScansSummary';
 import { RestoreBanner } from './RestoreBanner';
 
-// A scan renders the list. Stable props keep that render out of the header and the other rows.
+/** A lower bound of the height of Inventory's controls, above the list. */
+const MIN_CONTROLS_HEIGHT = 300;
+const MIN_NEWEST_ROW_COUNT = 4;
+
 const HEADER = (
   <>
     <NotSavedBanner />
@@ -23,23 +33,51 @@ const HEADER = (
   </>
 );
 
-function renderEntryRow(entry: Entry): ReactElement {
-  return <EntryRow entry={entry} />;
+/** Changes with the newest entry and the newest rejected scan. */
+function selectTopKey(state: RootState): string {
+  return `${selectNewestEntry(state)?.id} ${selectRejectedScans(state)[0]?.id}`;
 }
 
+/**
+ * The entries, newest first. For a new first row FlashList renders twice and
+ * moves every cell, so it gets only the older entries, and only from a scroll
+ * until the next scan. The newest rows overflow the viewport, so that it scrolls.
+ */
 export function EntryList(): ReactElement {
-  const { t } = useLocalizer();
-  const getNewestEntries = useFocusedSelector(selectNewestEntriesGetter);
-  const [newestEntry] = getNewestEntries(1);
-  const [newestRejectedScan] = useAppSelector(selectRejectedScans);
+  const store = useAppStore();
+  const listRef = useRef<RecordListHandle>(null);
+  const maxListHeight = useWindowDimensions().height - MIN_CONTROLS_HEIGHT;
+  const newestRowCount = Math.max(
+    MIN_NEWEST_ROW_COUNT,
+    Math.ceil(maxListHeight / ROW_MIN_HEIGHT),
+  );
+  const [topKeyAtScroll, setTopKeyAtScroll] = useState<string | null>(null);
+  const pages = useFocusedSelector(state =>
+    topKeyAtScroll !== null && selectTopKey(state) === topKeyAtScroll
+      ? selectEntryPages(state)
+      : null,
+  );
+
+  const isScrolled = pages !== null;
+  useEffect(() => {
+    if (isScrolled) return;
+    listRef.current?.scrollToTop();
+    setTopKeyAtScroll(null);
+  }, [isScrolled]);
+
   return (
     <RecordList
-      getRows={getNewestEntries}
+      ref={listRef}
+      getRows={limit =>
+        takeLastRows(pages ?? [], newestRowCount + limit).slice(newestRowCount)
+      }
       getKey={entry => entry.id}
       renderRow={renderEntryRow}
-      scrollResetKey={`${newestEntry?.id} ${newestRejectedScan?.id}`}
       header={HEADER}
-      emptyState={<EmptyState message={t('inventory.screen.emptyList')} />}
+      leadingCells={<NewestEntryRows rowCount={newestRowCount} />}
+      onScroll={offset => {
+        if (offset > 0) setTopKeyAtScroll(selectTopKey(store.getState()));
+      }}
     />
   );
 }

@@ -53,3 +53,7 @@ export const EntryRow = memo(function EntryRow({
     />
   );
 });
+
+export function renderEntryRow(entry: Entry): ReactElement {
+  return <EntryRow entry={entry} />;
+}
