@@ -1,4 +1,4 @@
-import { setImmediate as drainMicrotasks } from 'node:timers/promises';
+import { nextTick } from 'node:process';
 
 const FRAME_INTERVAL_MS = 16;
 
@@ -9,9 +9,17 @@ interface Task {
 
 export type EventLoop = ReturnType<typeof createEventLoop>;
 
+/** Node runs a tick that a microtask has queued once no microtask is left, without a turn of its event loop. */
+function drainMicrotasks() {
+  return new Promise(resolve => {
+    void Promise.resolve().then(() => nextTick(resolve));
+  });
+}
+
 /** The JavaScript thread. Its tasks run only inside `advanceTime`. */
 export function createEventLoop() {
   const tasks = new Map<number, Task>();
+  const uiThreadCallbacks: (() => void)[] = [];
   let lastTaskId = 0;
   let currentTimeMs = 0;
 
@@ -54,6 +62,8 @@ export function createEventLoop() {
 
   return {
     scheduleTask,
+    /** Runs `callback` after the current task, and outside its duration. */
+    runOnUiThread: (callback: () => void) => uiThreadCallbacks.push(callback),
     getMonotonicTime,
     getEpochTime: () => Date.now() + currentTimeMs,
 
@@ -95,6 +105,7 @@ export function createEventLoop() {
         task.callback();
         await drainMicrotasks();
         taskDurationsMs.push(performance.now() - startTimeMs);
+        uiThreadCallbacks.splice(0).forEach(callback => callback());
       }
       currentTimeMs = endTimeMs;
       return taskDurationsMs;

@@ -42,15 +42,15 @@ export function createViewTree(eventLoop: EventLoop) {
   /** Delivers the events in one task, as Fabric does with those of one frame. */
   function emitEvents(view: View, payloadsByType: Record<string, Props>) {
     const timeStamp = eventLoop.getMonotonicTime();
+    const events = Object.entries(payloadsByType).map(([type, payload]) => ({
+      type,
+      payload: { target: view.tag, timeStamp, ...payload },
+    }));
     eventLoop.scheduleTask(() => {
       eventPriority = DISCRETE_PRIORITY;
-      for (const [type, payload] of Object.entries(payloadsByType)) {
-        handleEvent(view.instanceHandle, type, {
-          target: view.tag,
-          timeStamp,
-          ...payload,
-        });
-      }
+      events.forEach(({ type, payload }) =>
+        handleEvent(view.instanceHandle, type, payload),
+      );
       eventPriority = DEFAULT_PRIORITY;
     });
   }
@@ -95,7 +95,9 @@ export function createViewTree(eventLoop: EventLoop) {
     appendChildToSet: (nodes: ShadowNode[], child: ShadowNode) =>
       nodes.push(child),
     completeRoot(_rootTag: number, nodes: ShadowNode[]) {
-      rootView.children = nodes.map(node => mountNode(node, rootView));
+      eventLoop.runOnUiThread(() => {
+        rootView.children = nodes.map(node => mountNode(node, rootView));
+      });
     },
     registerEventHandler(handler: typeof handleEvent) {
       handleEvent = handler;
