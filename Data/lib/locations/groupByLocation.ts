@@ -18,7 +18,7 @@ function createGroups<Row extends Location>(
 ): LocationGroups<Row> {
   const groups = new Map<string, LocationGroup<Row>>();
   let group: LocationGroup<Row> | undefined;
-  for (const row of page) {
+  page.forEach(row => {
     const { area, section } = row;
     // Consecutive rows nearly always share a location, and so share its key.
     if (group?.area !== area || group.section !== section) {
@@ -27,7 +27,7 @@ function createGroups<Row extends Location>(
       groups.set(key, group);
     }
     group.rows.push(row);
-  }
+  });
   return groups;
 }
 
