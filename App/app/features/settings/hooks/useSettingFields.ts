@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 
@@ -51,17 +51,20 @@ export function useSettingFields(): (
   // The last key, its Enter and the blur can all precede one render.
   const latestDraftsRef = useRef(drafts);
 
-  // A change of tab hides a field's error, so a toast repeats it.
+  // A change of tab hides a field's error, so a toast replaces it.
   const isScreenFocused = useIsFocused();
   const rejectedName = TEXT_SETTING_NAMES.find(name => drafts[name]?.error);
-  useEffect(() => {
-    if (isScreenFocused || !rejectedName) return;
-    const label = createMessage(`settings.fields.${rejectedName}`);
+  const discardRejectedDraft = useEffectEvent((name: TextSettingName) => {
+    const label = createMessage(`settings.fields.${name}`);
     const messages = [
       createMessage('settings.rejectedField.notSaved', { label }),
     ];
     dispatch(announceNotice({ level: 'error', messages }));
-  }, [dispatch, isScreenFocused, rejectedName]);
+    setDraft(name, undefined);
+  });
+  useEffect(() => {
+    if (!isScreenFocused && rejectedName) discardRejectedDraft(rejectedName);
+  }, [isScreenFocused, rejectedName]);
 
   function setDraft(name: TextSettingName, draft: Draft | undefined): void {
     latestDraftsRef.current = { ...latestDraftsRef.current, [name]: draft };

@@ -55,7 +55,7 @@ describe('counting settings', () => {
     ).toBeOnTheScreen();
   });
 
-  it('announces text that is rejected on leaving the tab', async () => {
+  it('announces and discards text that is rejected on leaving the tab', async () => {
     await renderSettings();
     const field = screen.getByLabelText('Maximum length');
     await typeText('Maximum length', '65');
@@ -63,6 +63,8 @@ describe('counting settings', () => {
     await fireFieldEvent(field, 'blur');
     await openTab('Totals');
     expect(getToast().getByText('Maximum length not saved')).toBeOnTheScreen();
+    await openTab('Settings');
+    expect(screen.getByLabelText('Maximum length')).toHaveDisplayValue('20');
   });
 
   it('saves a rejected minimum once the maximum is raised', async () => {
