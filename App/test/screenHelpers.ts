@@ -14,10 +14,8 @@ export function getButton(name) {
   return screen.getByRole('button', { name });
 }
 
-/** FlashList recycles its cells, so only `index` gives their order on screen. */
 export function getListRow(index) {
-  const [row] = screen.container.queryAll(node => node.props.index === index);
-  return within(row);
+  return within(screen.getAllByTestId('recordCell')[index]);
 }
 
 let tapCount = 0;

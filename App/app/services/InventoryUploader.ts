@@ -19,7 +19,7 @@ export type UploadResult =
   | { status: 'delivered'; receipt: UploadReceipt | null }
   /** Nothing was stored, because `visitId` is not the expected one. */
   | { status: 'otherVisit'; visitId: string }
-  /** Nothing was stored, because this device has paired with the visit before. */
+  /** Nothing was stored, because the visit has this device as paired or removed. */
   | { status: 'pairingRequired' }
   | { status: 'unreachable' | 'cancelled' }
   | { status: 'httpError'; statusCode: number };
