@@ -1,11 +1,11 @@
 // A parsed export in columns, which a start reads in a third of the time of the
 // export itself. A cache file that is missing, damaged or stale is ignored.
 
-import { subtle } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { constants, gunzip, gzip } from 'node:zlib';
+import { constants, gunzipSync, gzip } from 'node:zlib';
 
 import type { JsonExportHeader } from '@shelftally/data/exports/formatJsonExport';
 import type { CountRecord, Location } from '@shelftally/data/schema';
@@ -13,7 +13,7 @@ import type { CountRecord, Location } from '@shelftally/data/schema';
 import type { JsonExport } from './parseUpload';
 
 /** Change it when `CachedExport` changes, or what `parseExport` returns for a file. */
-const CACHE_VERSION = 2;
+const CACHE_VERSION = '1';
 
 interface CachedExport extends JsonExportHeader {
   sourceDigest: string;
@@ -35,7 +35,7 @@ export async function writeExportCache(
   { deviceId, exportedAt, mode, entries }: JsonExport,
 ): Promise<void> {
   const cachedExport: CachedExport = {
-    sourceDigest: await digestSource(sourceBytes),
+    sourceDigest: digestSource(sourceBytes),
     deviceId,
     exportedAt,
     mode,
@@ -54,13 +54,10 @@ export async function readExportCache(
   sourceBytes: Buffer,
 ): Promise<JsonExport | undefined> {
   try {
-    const expectedDigest = await digestSource(sourceBytes);
     // The checksum of gzip reveals a damaged file.
-    const bytes = await promisify(gunzip)(await readFile(cachePath));
-    const { sourceDigest, runs, ...header }: CachedExport = JSON.parse(
-      bytes.toString(),
-    );
-    return sourceDigest === expectedDigest
+    const text = gunzipSync(await readFile(cachePath)).toString();
+    const { sourceDigest, runs, ...header }: CachedExport = JSON.parse(text);
+    return sourceDigest === digestSource(sourceBytes)
       ? { ...header, entries: decodeRuns(runs) }
       : undefined;
   } catch {
@@ -68,9 +65,11 @@ export async function readExportCache(
   }
 }
 
-async function digestSource(sourceBytes: Buffer): Promise<string> {
-  const digest = await subtle.digest('SHA-256', sourceBytes);
-  return `${CACHE_VERSION}:${Buffer.from(digest).toString('hex')}`;
+function digestSource(sourceBytes: Buffer): string {
+  return createHash('sha256')
+    .update(CACHE_VERSION)
+    .update(sourceBytes)
+    .digest('hex');
 }
 
 function encodeRuns(records: readonly CountRecord[]): RecordRun[] {
