@@ -30,21 +30,22 @@ const RULE_MASK = {
   allowDecimalQuantities: true,
 } as const;
 
+const ruleFieldsSchema = settingFieldsSchema.pick(RULE_MASK);
+const visitFieldsSchema = settingFieldsSchema.pick({
+  ...RULE_MASK,
+  labelPatterns: true,
+  departments: true,
+  currency: true,
+});
+
 /** The settings that the leader chooses for the whole crew. */
 export const countingRulesSchema = settingsSchema.transform(settings =>
-  settingFieldsSchema.pick(RULE_MASK).parse(settings),
+  ruleFieldsSchema.parse(settings),
 );
 export type CountingRules = z.infer<typeof countingRulesSchema>;
 
 /** Every setting that a paired device takes from its visit. Parsing drops the others. */
 export const visitSettingsSchema = settingsSchema.transform(settings =>
-  settingFieldsSchema
-    .pick({
-      ...RULE_MASK,
-      labelPatterns: true,
-      departments: true,
-      currency: true,
-    })
-    .parse(settings),
+  visitFieldsSchema.parse(settings),
 );
 export type VisitSettings = z.infer<typeof visitSettingsSchema>;

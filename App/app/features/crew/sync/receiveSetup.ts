@@ -22,6 +22,9 @@ import type { CrewSession } from '@app/services/CrewClient';
 
 import { requireCommit } from './crewTask';
 
+// More would share weak Wi-Fi until each request timed out.
+const MAX_PARALLEL_REQUESTS = 4;
+
 /**
  * Changes nothing until the whole master has arrived. `setupVersion` is stored
  * last, so the next sync repeats a setup that was interrupted.
@@ -56,11 +59,18 @@ async function fetchMaster(
   { version, metadata, pageCount }: NonNullable<VisitSetup['master']>,
   onProgress?: (progress: number) => void,
 ): Promise<ItemMaster> {
+  async function fetchPage(pageIndex: number): Promise<MasterItem[]> {
+    const rows = await session.fetchMasterPage(version, pageIndex);
+    if (!rows.every(isMasterItem)) throw new CrewError('unexpectedResponse');
+    return rows as MasterItem[];
+  }
   const pages: MasterItem[][] = [];
   while (pages.length < pageCount) {
-    const rows = await session.fetchMasterPage(version, pages.length);
-    if (!rows.every(isMasterItem)) throw new CrewError('unexpectedResponse');
-    pages.push(rows as MasterItem[]);
+    const requests = Array.from(
+      { length: Math.min(MAX_PARALLEL_REQUESTS, pageCount - pages.length) },
+      (_, offset) => fetchPage(pages.length + offset),
+    );
+    pages.push(...(await Promise.all(requests)));
     onProgress?.(pages.length / pageCount);
   }
   const frozenPages = freezePages(pages);
