@@ -1,5 +1,5 @@
-import { type ReactElement, useContext, useState } from 'react';
-import { Platform } from 'react-native';
+import { type ReactElement, useContext, useRef, useState } from 'react';
+import { Platform, type ScrollViewInstance } from 'react-native';
 
 import { useLocalizer } from '@app/i18n/LocalizerContext';
 
@@ -26,6 +26,13 @@ export function ModalLayout({
   const { t } = useLocalizer();
   const rejectScan = useContext(StrayScanContext);
   const [rejectedText, setRejectedText] = useState<string | null>(null);
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+
+  function handleConfirm(): void {
+    // The action's result or error renders at the top of the content.
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    confirmAction?.onPress();
+  }
 
   function handleStrayScan(text: string): void {
     rejectScan(text);
@@ -41,7 +48,11 @@ export function ModalLayout({
             <TextButton label={t('common.cancel')} onPress={onCancel} />
           )
         }
-        rightButton={confirmAction && <TextButton isBold {...confirmAction} />}
+        rightButton={
+          confirmAction && (
+            <TextButton isBold {...confirmAction} onPress={handleConfirm} />
+          )
+        }
       />
       {rejectedText !== null && (
         <NoticeBanner
@@ -58,7 +69,11 @@ export function ModalLayout({
   );
   return (
     <StrayScanContext value={handleStrayScan}>
-      <ScreenFrame header={header} {...bodyProps} />
+      <ScreenFrame
+        header={header}
+        scrollViewRef={scrollViewRef}
+        {...bodyProps}
+      />
     </StrayScanContext>
   );
 }

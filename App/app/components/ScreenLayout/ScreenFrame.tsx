@@ -1,8 +1,9 @@
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
   ScrollView,
+  type ScrollViewInstance,
   StyleSheet,
   View,
 } from 'react-native';
@@ -26,11 +27,13 @@ export interface ScreenBodyProps {
 
 interface Props extends ScreenBodyProps {
   header: ReactNode;
+  scrollViewRef?: Ref<ScrollViewInstance>;
 }
 
 /** The safe area, keyboard handling, scan routing and in-app keypad of every screen. */
 export function ScreenFrame({
   header,
+  scrollViewRef,
   hasList,
   children,
 }: Props): ReactElement {
@@ -52,6 +55,7 @@ export function ScreenFrame({
               <View style={styles.fill}>{children}</View>
             ) : (
               <ScrollView
+                ref={scrollViewRef}
                 automaticallyAdjustKeyboardInsets
                 keyboardShouldPersistTaps="always"
                 contentContainerStyle={styles.content}

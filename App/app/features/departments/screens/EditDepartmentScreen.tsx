@@ -109,6 +109,7 @@ export function EditDepartmentScreen({
         <TextFieldRow
           autoFocus={initialForm.name === ''}
           label={t('departments.form.name')}
+          placeholder={t('inventory.screen.required')}
           autoCapitalize="words"
           {...getFieldProps('name')}
         />
