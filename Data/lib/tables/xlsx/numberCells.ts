@@ -1,5 +1,6 @@
 import type { BatchJob } from '../../batchJob';
 import { parseXml, unescapeXml } from './parseXml';
+import type { ZipEntry } from './zipEntries';
 
 /** What a cell's style does to its number: shows it as a date, or pads it with zeros. */
 export interface NumberStyle {
@@ -10,6 +11,8 @@ export interface NumberStyle {
 /** A spreadsheet keeps this many significant digits of a number. */
 const PRECISION = 15;
 const EXACT_INTEGER_PATTERN = /^\d{1,15}$/;
+/** Most values have this form, which rounding to PRECISION would not change. */
+const PLAIN_NUMBER_PATTERN = /^\d{1,9}(?:\.\d{0,5}[1-9]|\d{0,6})$/;
 
 // ECMA-376 part 1, 18.8.30: built-in formats 14-22, 27-36, 45-47 and 50-58.
 const DATE_FORMAT_ID_PATTERN = /^(1[4-9]|2[0-27-9]|3[0-6]|4[5-7]|5[0-8])$/;
@@ -18,13 +21,11 @@ const UNIX_EPOCH_SERIAL = 25_569;
 const MS_PER_DAY = 86_400_000;
 
 /** Reads styles.xml. A cell's `s` attribute is an index into the result. */
-export function* readNumberStyles(
-  chunks: Uint8Array[],
-): BatchJob<NumberStyle[]> {
+export function* readNumberStyles(entry: ZipEntry): BatchJob<NumberStyle[]> {
   const formatCodesById = new Map<string, string>();
   const styles: NumberStyle[] = [];
   let isInCellFormats = false;
-  yield* parseXml(chunks, {
+  yield* parseXml(entry, {
     onOpen(name, getAttributes) {
       if (name === 'cellXfs') isInCellFormats = true;
       const { numFmtId = '', formatCode = '' } = getAttributes();
@@ -65,7 +66,7 @@ export function formatNumberCell(value: string, style?: NumberStyle): string {
   }
   // Its last digits are lost, which the notation shows.
   if (Math.abs(number) >= 10 ** PRECISION) return number.toExponential();
-  const text = EXACT_INTEGER_PATTERN.test(value)
+  const text = PLAIN_NUMBER_PATTERN.test(value)
     ? value
     : String(
         Math.abs(number) < 1e-6 ? 0 : Number(number.toPrecision(PRECISION)),

@@ -4,7 +4,11 @@ import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { decode, Parser } from 'saxen';
 
 import type { BatchJob } from '../../batchJob';
-import { createDamagedWorkbookError } from './unzipParts';
+import {
+  createDamagedWorkbookError,
+  unpackEntry,
+  type ZipEntry,
+} from './zipEntries';
 
 /** Values are still escaped; see `unescapeXml`. */
 export type Attributes = Record<string, string | undefined>;
@@ -14,13 +18,17 @@ interface XmlHandlers {
   onOpen(name: string, getAttributes: () => Attributes): void;
   /** `text` is the unescaped content of an element that has no child. */
   onClose?(name: string, text: string): void;
+  /**
+   * Markup that `pattern` matches goes to `onMatch` in place of the parser, which
+   * takes several times as long without a JIT. `pattern` is global, and a match
+   * leaves the same elements open as before it.
+   */
+  fastPath?: { pattern: RegExp; onMatch(match: RegExpExecArray): void };
 }
 
-const CHUNK_BYTE_COUNT = 32_768;
-
 export function* parseXml(
-  chunks: Uint8Array[],
-  { onOpen, onClose }: XmlHandlers,
+  entry: ZipEntry,
+  { onOpen, onClose, fastPath }: XmlHandlers,
 ): BatchJob<void> {
   let text = '';
   const parser = new Parser()
@@ -36,23 +44,35 @@ export function* parseXml(
     });
 
   const decoder = new TextDecoder();
-  for (const [index, chunk] of chunks.entries()) {
-    for (let start = 0; start < chunk.length; start += CHUNK_BYTE_COUNT) {
-      const bytes = chunk.subarray(start, start + CHUNK_BYTE_COUNT);
-      parser.write(decoder.decode(bytes, { stream: true }));
-      yield index / chunks.length;
+  let lastCharacter = '';
+  let isFastPathSafe = true;
+  yield* unpackEntry(entry, bytes => {
+    const xml = decoder.decode(bytes, { stream: true });
+    // A comment or a CDATA section can hold text that resembles markup.
+    isFastPathSafe &&= !(lastCharacter + xml).includes('<!');
+    lastCharacter = xml.slice(-1);
+    let offset = 0;
+    if (fastPath && isFastPathSafe) {
+      const { pattern, onMatch } = fastPath;
+      pattern.lastIndex = 0;
+      for (let match = pattern.exec(xml); match; match = pattern.exec(xml)) {
+        if (match.index > offset) parser.write(xml.slice(offset, match.index));
+        offset = pattern.lastIndex;
+        onMatch(match);
+      }
     }
-  }
+    parser.write(xml.slice(offset));
+  });
   parser.end();
 }
 
 /** Returns the attributes of every element named `elementName`. */
 export function* listElements(
-  chunks: Uint8Array[],
+  entry: ZipEntry,
   elementName: string,
 ): BatchJob<Attributes[]> {
   const elements: Attributes[] = [];
-  yield* parseXml(chunks, {
+  yield* parseXml(entry, {
     onOpen(name, getAttributes) {
       if (name === elementName) elements.push(getAttributes());
     },

@@ -2,22 +2,36 @@ import type { BatchJob } from '../../batchJob';
 import { checkColumnCount } from '../limits';
 import type { Row } from '../row';
 import { formatNumberCell, type NumberStyle } from './numberCells';
-import { type Attributes, parseXml } from './parseXml';
+import { type Attributes, parseXml, unescapeXml } from './parseXml';
+import type { ZipEntry } from './zipEntries';
 
 const LETTER_A_CODE = 65;
 const LETTER_COUNT = 26;
 
+const PLAIN_STRING_PATTERN =
+  /<si><t(?: xml:space="preserve")?>([^<]*)<\/t><\/si>/g;
+
+// A cell with no formula or rich text, as the usual programs write it, and any
+// start of a row before it. The groups: row, column, style, type, value, inline text.
+const PLAIN_CELL_PATTERN =
+  /<(?:\/row><row r="(\d+)"[^>/]*><)?c r="([A-Z]+)\d+"(?: s="(\d+)")?(?: t="(\w+)")?(?:><v>([^<&]*)<\/v><\/c>|><is><t(?: xml:space="preserve")?>([^<&]*)<\/t><\/is><\/c>| ?\/>)/g;
+
 /** Reads sharedStrings.xml. A cell of type `s` holds an index into the result. */
-export function* readSharedStrings(chunks: Uint8Array[]): BatchJob<string[]> {
+export function* readSharedStrings(entry: ZipEntry): BatchJob<string[]> {
   const strings: string[] = [];
   let runs: string[] = [];
-  yield* parseXml(chunks, {
+  yield* parseXml(entry, {
     onOpen(name) {
       if (name === 'si') runs = [];
     },
     onClose(name, text) {
-      if (name === 'si') strings.push(joinRuns(runs));
+      if (name === 'si') strings.push(decodeEscapes(runs.join('')));
       else collectRun(runs, name, text);
+    },
+    fastPath: {
+      pattern: PLAIN_STRING_PATTERN,
+      onMatch: match =>
+        strings.push(decodeEscapes(unescapeXml(match[1] ?? ''))),
     },
   });
   return strings;
@@ -25,7 +39,7 @@ export function* readSharedStrings(chunks: Uint8Array[]): BatchJob<string[]> {
 
 /** Returns the rows that have a value. A row ends at its last value. */
 export function* readSheetRows(
-  chunks: Uint8Array[],
+  entry: ZipEntry,
   sharedStrings: string[],
   styles: NumberStyle[],
 ): BatchJob<Row[]> {
@@ -36,10 +50,9 @@ export function* readSheetRows(
   let formula = '';
   let runs: string[] = [];
 
-  function addCell(value: string): void {
+  function addCell(value: string, type = 'n', styleIndex = '0'): void {
     checkColumnCount(columnIndex + 1);
-    const { t: type = 'n', s: styleIndex = 0 } = cell;
-    let text = value;
+    let text: string;
     if (type === 's') {
       text = sharedStrings[Number(value)] ?? '';
     } else if (type === 'b') {
@@ -47,13 +60,24 @@ export function* readSheetRows(
     } else if (type === 'n' && !Number.isNaN(Number(value))) {
       text = formatNumberCell(value, styles[Number(styleIndex)]);
       row.numberIndexes.push(columnIndex);
+    } else {
+      text = decodeEscapes(value);
     }
-    while (row.cells.length < columnIndex) row.cells.push('');
-    row.cells[columnIndex] = text;
+    const { cells } = row;
+    if (cells.length === 0) rows.push(row);
+    while (cells.length < columnIndex) cells.push('');
+    cells[columnIndex] = text;
+  }
+
+  function addPlainCell(match: RegExpExecArray): void {
+    if (match[1]) row = createRow(Number(match[1]));
+    columnIndex = getColumnIndex(match[2] ?? '');
+    const value = match[5] ?? match[6];
+    if (value) addCell(value, match[4], match[3]);
   }
 
   // The `r` attribute is optional, on a row and on a cell.
-  yield* parseXml(chunks, {
+  yield* parseXml(entry, {
     onOpen(name, getAttributes) {
       if (name === 'c') {
         cell = getAttributes();
@@ -68,16 +92,15 @@ export function* readSheetRows(
     onClose(name, text) {
       if (name === 'c') {
         // Programs other than spreadsheets save no result. Only text (`str`) can be empty.
-        const value = joinRuns(runs) || (cell.t === 'str' ? '' : formula);
-        if (value !== '') addCell(value);
-      } else if (name === 'row') {
-        if (row.cells.length > 0) rows.push(row);
+        const value = runs.join('') || (cell.t === 'str' ? '' : formula);
+        if (value !== '') addCell(value, cell.t, cell.s);
       } else if (name === 'f') {
         formula = `=${text}`;
       } else {
         collectRun(runs, name, text);
       }
     },
+    fastPath: { pattern: PLAIN_CELL_PATTERN, onMatch: addPlainCell },
   });
   return rows;
 }
@@ -92,9 +115,8 @@ function collectRun(runs: string[], elementName: string, text: string): void {
   else if (elementName === 'rPh') runs.pop();
 }
 
-/** Also decodes the `_x000D_` notation of characters that XML cannot hold, and drops NULs. */
-function joinRuns(runs: string[]): string {
-  const text = runs.join('');
+/** Decodes the `_x000D_` notation of characters that XML cannot hold, and drops NULs. */
+function decodeEscapes(text: string): string {
   if (!text.includes('_x')) return text;
   return text.replace(/_x([\dA-Fa-f]{4})_/g, (_match, digits: string) =>
     digits === '0000' ? '' : String.fromCharCode(parseInt(digits, 16)),
@@ -104,7 +126,11 @@ function joinRuns(runs: string[]): string {
 /** Returns 27 for the `reference` AB12. */
 function getColumnIndex(reference: string): number {
   let columnNumber = 0;
-  for (let index = 0; reference.charCodeAt(index) >= LETTER_A_CODE; index++) {
+  for (
+    let index = 0;
+    index < reference.length && reference.charCodeAt(index) >= LETTER_A_CODE;
+    index++
+  ) {
     columnNumber =
       columnNumber * LETTER_COUNT +
       reference.charCodeAt(index) -

@@ -1,4 +1,5 @@
-import { strToU8, zipSync } from 'fflate';
+import fc from 'fast-check';
+import { strToU8, unzipSync, Zip, ZipPassThrough, zipSync } from 'fflate';
 
 import { createXlsx } from '../../../test/createXlsx';
 import { getReadError, readBytes } from '../test/readBytes';
@@ -19,6 +20,9 @@ const SHARED_STRINGS = `<sst>
   <si><r><t xml:space="preserve">Salt &amp; </t></r><r><rPr><b/></rPr><t>pepper</t></r></si>
   <si><t>緑茶</t><rPh sb="0" eb="2"><t>リョクチャ</t></rPh></si>
 </sst>`;
+
+/** Of the uncompressed size, in a central directory header. */
+const SIZE_OFFSET = 24;
 
 function readRows(sheetXml) {
   const bytes = createXlsx(
@@ -75,6 +79,46 @@ describe('a cell', () => {
     expect(readRows('<row><c t="str"><f>B1</f><v></v></c></row>')).toEqual([]);
   });
 
+  it('can hold the markup of a cell as text', () => {
+    const text = '<c r="B1"><v>7</v></c>';
+    expect(
+      readRows(`<row><c t="str"><v><![CDATA[${text}]]></v></c></row>`)[0].cells,
+    ).toEqual([text]);
+  });
+
+  it('is the same on the fast path as from the XML parser', () => {
+    const cellArbitrary = fc.constantFrom(
+      '><v>2.4900000000000002</v></c>',
+      ' s="1" t="n"><v>12345678905</v></c>',
+      ' t="n" s="2"><v>45413</v></c>',
+      ' t="s"><v>1</v></c>',
+      ' t="b"><v>0</v></c>',
+      ' t="str"><v>A &amp; B</v></c>',
+      ' t="inlineStr"><is><t xml:space="preserve"> 茶_x0009_</t></is></c>',
+      '><f>B1</f><v>5</v></c>',
+      '><v></v></c>',
+      ' s="3"/>',
+    );
+    fc.assert(
+      fc.property(
+        fc.array(fc.array(cellArbitrary, { maxLength: 4 }), { minLength: 1 }),
+        rows => {
+          // 600 rows span several chunks.
+          const xml = Array.from({ length: 600 }, (_, index) => {
+            const line = index * 2 + 1;
+            const cells = rows[index % rows.length].map(
+              (cell, columnIndex) =>
+                `<c r="${['A', 'C', 'D', 'AA'][columnIndex]}${line}"${cell}`,
+            );
+            return `<row r="${line}" ht="15"${cells.length > 0 ? `>${cells.join('')}</row>` : '/>'}`;
+          }).join('');
+          expect(readRows(xml)).toEqual(readRows(`<!-- -->${xml}`));
+        },
+      ),
+      { numRuns: 15 },
+    );
+  });
+
   it('keeps its address after empty rows and cells', () => {
     expect(
       readRows(
@@ -125,12 +169,38 @@ describe('a workbook', () => {
     expect(getReadError(bytes)).toContain(expectedReason);
   });
 
+  it('can have data that contains the signature of a ZIP header', () => {
+    const chunks = [];
+    const archive = new Zip((_error, chunk) => chunks.push(chunk));
+    const parts = unzipSync(createXlsx({ Items: [['PK\x07\x08']] }));
+    for (const [path, bytes] of Object.entries(parts)) {
+      const file = new ZipPassThrough(path);
+      archive.add(file);
+      file.push(bytes, true);
+    }
+    archive.end();
+    expect(
+      readBytes(new Uint8Array(Buffer.concat(chunks))).sheets[0].rows[0].cells,
+    ).toEqual(['PK\x07\x08']);
+  });
+
+  it.each([10, 10_000])(
+    'is rejected when a part does not have its declared %d bytes',
+    size => {
+      const bytes = Buffer.from(createXlsx({ Items: [[1]] }));
+      bytes.writeUInt32LE(size, bytes.indexOf('PK\x01\x02') + SIZE_OFFSET);
+      expect(getReadError(bytes)).toContain('damaged or incomplete');
+    },
+  );
+
   it('is rejected by its declared size, before it is unpacked', () => {
     const bytes = Buffer.from(
       zipSync({ 'xl/workbook.xml': strToU8('<a/>') }, { level: 0 }),
     );
-    // The uncompressed size is at offset 24 of a central directory header.
-    bytes.writeUInt32LE(101 * 2 ** 20, bytes.indexOf('PK\x01\x02') + 24);
+    bytes.writeUInt32LE(
+      101 * 2 ** 20,
+      bytes.indexOf('PK\x01\x02') + SIZE_OFFSET,
+    );
     expect(getReadError(bytes)).toContain(
       'Unpacked, this workbook is larger than the limit of 100 MB',
     );

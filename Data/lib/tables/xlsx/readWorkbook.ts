@@ -8,9 +8,9 @@ import { listElements, unescapeXml } from './parseXml';
 import { readSharedStrings, readSheetRows } from './readSheetRows';
 import {
   createDamagedWorkbookError,
-  unzipParts,
-  type ZipParts,
-} from './unzipParts';
+  listZipEntries,
+  type ZipEntry,
+} from './zipEntries';
 
 export interface Sheet {
   kind: 'sheet';
@@ -30,16 +30,18 @@ interface WorkbookIndex {
   styles: NumberStyle[];
 }
 
+type ZipParts = ReadonlyMap<string, ZipEntry>;
+
 const WORKBOOK_PATH = 'xl/workbook.xml';
 const RELATIONSHIPS_PATH = 'xl/_rels/workbook.xml.rels';
 
 export function* readWorkbook(bytes: Uint8Array): BatchJob<Workbook> {
-  const parts = yield* scaleProgress(unzipParts(bytes), 0, 0.2);
+  const parts = listZipEntries(bytes);
   if (!parts.has(WORKBOOK_PATH)) {
     throw new InputError(createMessage('masterImport.file.otherArchive'));
   }
-  const index = yield* scaleProgress(readWorkbookIndex(parts), 0.2, 0.3);
-  const sheets = yield* scaleProgress(readSheets(parts, index), 0.3, 1);
+  const index = yield* scaleProgress(readWorkbookIndex(parts), 0, 0.2);
+  const sheets = yield* scaleProgress(readSheets(parts, index), 0.2, 1);
   return { kind: 'workbook', sheets };
 }
 
@@ -48,7 +50,7 @@ function* readWorkbookIndex(parts: ZipParts): BatchJob<WorkbookIndex> {
     getPart(parts, RELATIONSHIPS_PATH),
     'Relationship',
   );
-  const findPart = (type: string): Uint8Array[] | undefined =>
+  const findPart = (type: string): ZipEntry | undefined =>
     parts.get(
       resolvePath(
         relationships.find(({ Type }) => Type?.endsWith(type))?.Target,
@@ -96,8 +98,8 @@ function resolvePath(target = ''): string {
   return target.startsWith('/') ? target.slice(1) : `xl/${target}`;
 }
 
-function getPart(parts: ZipParts, path: string): Uint8Array[] {
-  const chunks = parts.get(path);
-  if (!chunks) throw createDamagedWorkbookError();
-  return chunks;
+function getPart(parts: ZipParts, path: string): ZipEntry {
+  const entry = parts.get(path);
+  if (!entry) throw createDamagedWorkbookError();
+  return entry;
 }
