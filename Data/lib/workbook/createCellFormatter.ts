@@ -15,12 +15,12 @@ export type CellValue = string | number | Amount | null;
 export type CellKind = 'text' | 'figure' | 'price' | 'time';
 
 /**
- * Formats the cells of one workbook. `reference`, such as `B7`, is optional in
- * ECMA-376, but some viewers show no cell that lacks it.
+ * Formats the cells of one workbook. A result is the part of the `c` element after
+ * its reference, and is empty for a cell with no value.
  */
 export interface CellFormatter {
-  formatCell: (value: CellValue, kind: CellKind, reference: string) => string;
-  formatHeaderCell: (text: string, kind: CellKind, reference: string) => string;
+  formatCell: (value: CellValue, kind: CellKind) => string;
+  formatHeaderCell: (text: string, kind: CellKind) => string;
   /** The texts that the cells formatted so far refer to, by index. */
   sharedStrings: readonly string[];
 }
@@ -51,7 +51,7 @@ export function createCellFormatter(): CellFormatter {
     formatStyledCell(formatPlainPrice(price), STYLE_INDEXES.price),
   );
 
-  function formatContent(value: CellValue, kind: CellKind): string {
+  function formatCell(value: CellValue, kind: CellKind): string {
     if (value === null) return '';
     if (typeof value === 'string') return formatTextCell(value);
     if (typeof value === 'bigint') return formatAmountCell(value);
@@ -62,19 +62,13 @@ export function createCellFormatter(): CellFormatter {
 
   return {
     sharedStrings,
-    formatCell: (value, kind, reference) =>
-      prependReference(reference, formatContent(value, kind)),
-    formatHeaderCell(text, kind, reference) {
+    formatCell,
+    formatHeaderCell(text, kind) {
       const styleIndex =
         kind === 'text' ? STYLE_INDEXES.textHeader : STYLE_INDEXES.figureHeader;
-      return prependReference(reference, addTextCell(text, styleIndex));
+      return addTextCell(text, styleIndex);
     },
   };
-}
-
-/** `content` is the rest of the `c` element, which is empty for a cell with no value. */
-function prependReference(reference: string, content: string): string {
-  return content && `<c r="${reference}"${content}`;
 }
 
 /** Only the display is rounded, so that a column of costs sums to the total. */

@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { START_TIME } from '../../test/factories';
@@ -48,18 +49,35 @@ it.each([null, ''])('omits a cell that holds %j', value => {
   expect(formatSheetXml([value])).toContain('<row r="2"></row>');
 });
 
-it('compresses only the sheets that would exceed the byte budget', () => {
-  const sheets = ['A', 'B'].flatMap(name =>
-    createSheets(name, Array(1000).fill(name), createColumns()),
-  );
-  const archive = Buffer.concat(runToCompletion(formatXlsx(sheets, 2, 60_000)));
-  expect(archive.toString('latin1').match(/<row r="1001">/g)).toHaveLength(1);
-  expect(archive.length).toBeLessThan(75_000);
-  expect(unzipSync(new Uint8Array(archive))).toEqual(
-    unzipSync(
-      new Uint8Array(Buffer.concat(runToCompletion(formatXlsx(sheets, 2)))),
-    ),
-  );
+it.each([400_000, 600_000])(
+  'compresses only what would exceed a budget of %d bytes',
+  byteBudget => {
+    const sheets = ['A', 'B'].flatMap(name =>
+      createSheets(name, Array(10_000).fill(name), createColumns()),
+    );
+    const formatBytes = budget =>
+      new Uint8Array(
+        Buffer.concat(runToCompletion(formatXlsx(sheets, 2, budget))),
+      );
+    const readParts = bytes =>
+      Object.values(unzipSync(bytes)).map(part => strFromU8(part));
+    const archive = formatBytes(byteBudget);
+    expect(archive.length / byteBudget).toBeGreaterThan(0.8);
+    expect(archive.length / byteBudget).toBeLessThan(1.15);
+    expect(readParts(archive)).toEqual(readParts(formatBytes(0)));
+  },
+);
+
+it('records the CRC and size of a part', () => {
+  const archive = formatArchive(Array(500).fill('Café'));
+  const part = unzipSync(archive)['xl/worksheets/sheet1.xml'];
+  // A gzip file ends with both values. They are at offsets 16 and 24 of a central header of 46 bytes.
+  const offset = archive.lastIndexOf('xl/worksheets/sheet1.xml') - 46;
+  const trailer = gzipSync(part).subarray(-8);
+  expect([
+    archive.readUInt32LE(offset + 16),
+    archive.readUInt32LE(offset + 24),
+  ]).toEqual([trailer.readUInt32LE(0), trailer.readUInt32LE(4)]);
 });
 
 it('reports progress that rises to 1', () => {

@@ -14,16 +14,15 @@ import {
 /** The sheets' share of the time. The shared strings take the rest. */
 const SHEETS_PROGRESS = 0.85;
 
-// The typical size of a cell in the file, with its share of the shared strings.
-const COMPRESSED_CELL_BYTES = 8;
-const UNCOMPRESSED_CELL_BYTES = 34;
+/** The typical compressed size of a cell or a shared string. */
+const COMPRESSED_VALUE_BYTES = 8;
 
 /**
  * Formats and compresses the sheets one batch of rows at a time. The workbook
  * libraries build a whole sheet in memory, which blocks for seconds.
  *
- * Without a JIT, compression takes most of the time, so a sheet is left
- * uncompressed when the file's estimated size stays within `byteBudget`.
+ * Without a JIT, compression takes most of the time, so it starts only where
+ * the rest of the file needs it to stay within `byteBudget`.
  */
 export function* formatXlsx(
   sheets: Worksheet[],
@@ -37,7 +36,11 @@ export function* formatXlsx(
   );
   for (const [path, xml] of Object.entries(parts)) {
     const text = { chunks: [XML_DECLARATION + xml], chunkCount: 1 };
-    yield* scaleProgress(addFile(path, text), 0, 0);
+    yield* scaleProgress(
+      addFile(path, text, () => byteBudget),
+      0,
+      0,
+    );
   }
 
   const cellFormatter = createCellFormatter();
@@ -45,24 +48,38 @@ export function* formatXlsx(
     (sum, sheet) => sum + sheet.cellCount,
     0,
   );
-  let spareBytes = byteBudget - totalCellCount * COMPRESSED_CELL_BYTES;
-  let progress = 0;
+  const { sharedStrings } = cellFormatter;
+  const getByteLimit = (remainingValueCount: number): number =>
+    byteBudget - remainingValueCount * COMPRESSED_VALUE_BYTES;
+  const getProgress = (cellCount: number): number =>
+    (SHEETS_PROGRESS * cellCount) / totalCellCount;
+
+  let writtenCount = 0;
   for (const [index, { cellCount, formatXml }] of sheets.entries()) {
-    const extraBytes =
-      cellCount * (UNCOMPRESSED_CELL_BYTES - COMPRESSED_CELL_BYTES);
-    const isCompressed = extraBytes > spareBytes;
-    if (!isCompressed) spareBytes -= extraBytes;
     const job = addFile(
       getSheetPath(index),
       formatXml(cellFormatter),
-      isCompressed,
+      fraction =>
+        getByteLimit(
+          totalCellCount -
+            writtenCount -
+            fraction * cellCount +
+            sharedStrings.length,
+        ),
     );
-    const startProgress = progress;
-    progress += (SHEETS_PROGRESS * cellCount) / totalCellCount;
-    yield* scaleProgress(job, startProgress, progress);
+    yield* scaleProgress(
+      job,
+      getProgress(writtenCount),
+      getProgress(writtenCount + cellCount),
+    );
+    writtenCount += cellCount;
   }
 
-  const strings = formatSharedStrings(cellFormatter.sharedStrings);
-  yield* scaleProgress(addFile(SHARED_STRINGS_PATH, strings), progress, 1);
+  const job = addFile(
+    SHARED_STRINGS_PATH,
+    formatSharedStrings(sharedStrings),
+    fraction => getByteLimit((1 - fraction) * sharedStrings.length),
+  );
+  yield* scaleProgress(job, SHEETS_PROGRESS, 1);
   return finishArchive();
 }

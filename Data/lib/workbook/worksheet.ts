@@ -6,7 +6,7 @@ import { MAIN_NAMESPACE, XML_DECLARATION } from './xlsxParts';
 
 // Excel's limit, less the header row.
 const MAX_ROWS_PER_SHEET = 1_048_575;
-const ROWS_PER_CHUNK = 120;
+const ROWS_PER_CHUNK = 100;
 const DEFAULT_COLUMN_WIDTH = 14;
 const DIGITS_PER_EM = 2;
 const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
@@ -61,23 +61,33 @@ function* formatSheet<Source, Row>(
   columns: SheetColumn<Row>[],
   { formatCell, formatHeaderCell }: CellFormatter,
 ): Generator<string> {
-  let rowNumber = 1;
+  // A reference, such as `B7`, is optional in ECMA-376, but some viewers show no cell that lacks it.
+  const tagStarts = columns.map((_, index) => `<c r="${COLUMN_LETTERS[index]}`);
+  let rowNumber = 0;
 
-  function formatRow(source: Source): string {
-    const row = createRow(source);
+  function formatRow(cells: string[]): string {
     rowNumber += 1;
-    const digits = String(rowNumber);
-    const cells = columns.map(({ kind, getValue }, index) =>
-      formatCell(getValue(row), kind, COLUMN_LETTERS[index] + digits),
+    const referenceEnd = `${rowNumber}"`;
+    const xml = cells.reduce(
+      (text, cell, index) =>
+        cell ? text + tagStarts[index] + referenceEnd + cell : text,
+      `<row r="${referenceEnd}>`,
     );
-    return `<row r="${digits}">${cells.join('')}</row>`;
+    return `${xml}</row>`;
   }
 
-  const headerCells = columns.map(({ header, kind }, index) =>
-    formatHeaderCell(header, kind, `${COLUMN_LETTERS[index]}1`),
+  function formatDataRow(source: Source): string {
+    const row = createRow(source);
+    return formatRow(
+      columns.map(({ kind, getValue }) => formatCell(getValue(row), kind)),
+    );
+  }
+
+  yield (
+    formatSheetStart(columns) +
+    formatRow(columns.map(({ header, kind }) => formatHeaderCell(header, kind)))
   );
-  yield `${formatSheetStart(columns)}<row r="1">${headerCells.join('')}</row>`;
-  for (const batch of batches) yield batch.map(formatRow).join('');
+  for (const batch of batches) yield batch.map(formatDataRow).join('');
   yield '</sheetData><pageSetup orientation="landscape" fitToHeight="0"/></worksheet>';
 }
 

@@ -38,7 +38,7 @@ import { setReport } from './slice';
 export const MAX_DEVICE_LIST_LINES = 5000;
 
 /** Fits a mail limit of 20 MB after base64 encoding. */
-const WORKBOOK_BYTE_BUDGET = 16_000_000;
+const WORKBOOK_BYTE_BUDGET = 15_000_000;
 
 export type ExportThunk = AppThunk<Promise<ExportResult>>;
 
