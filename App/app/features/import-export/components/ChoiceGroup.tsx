@@ -17,6 +17,7 @@ export function ChoiceGroup<Value extends string | null>({
   selectedValue,
   onSelect,
 }: Props<Value>): ReactElement {
+  const isOpen = !choices.some(choice => choice.value === selectedValue);
   return (
     <RowGroup header={header} footer={footer}>
       {choices.map(({ value, label, detail }) => (
@@ -24,6 +25,7 @@ export function ChoiceGroup<Value extends string | null>({
           key={String(value)}
           label={label}
           detail={detail}
+          hasCircle={isOpen}
           isSelected={value === selectedValue}
           onPress={() => onSelect(value)}
         />

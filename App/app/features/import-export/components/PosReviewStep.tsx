@@ -62,8 +62,10 @@ export function PosReviewStep({ file, onBack, children }: Props): ReactElement {
     );
   }
   const rowCount = posFile?.rowCount ?? 0;
+  // The key scrolls to the top after each answer.
   return (
     <ExportStep
+      key={JSON.stringify(selections)}
       title={t('posFile.title')}
       job={job}
       confirmAction={{

@@ -19,12 +19,14 @@ interface Props {
 
 export function OptionChoices({ name, setup, onChoose }: Props): ReactElement {
   const { choices } = describeImportOption(name, setup, useLocalizer());
+  const isOpen = !choices.some(choice => choice.isSelected);
   return (
     <RowGroup>
       {choices.map(({ changes, ...rowProps }, index) => (
         <ChoiceRow
           key={index}
           {...rowProps}
+          hasCircle={isOpen}
           onPress={() => onChoose(rowProps.isSelected ? {} : changes)}
         />
       ))}

@@ -53,7 +53,7 @@ export default {
   review: {
     warningTitle: 'Jede Menge ersetzt den gesamten Bestand des Artikels',
     warning:
-      'Importieren Sie diese Datei nur, wenn Sie diese Artikel überall gezählt haben, auch im Lager. Auf null gesetzte Zeilen: {{zeroedCount, number}}. Weggelassene gezählte Artikel: {{omittedCount, number}}.',
+      'Importieren Sie diese Datei nur, wenn Sie diese Artikel überall gezählt haben, auch im Lager. Auf null gesetzte Zeilen:\u00a0{{zeroedCount, number}}. Weggelassene gezählte Artikel:\u00a0{{omittedCount, number}}.',
     noRowsTitle: 'Nichts auszugeben',
     noRows:
       'Kein gezählter Artikel hat eine Zeile. Prüfen Sie, ob die Codes übereinstimmen.',

@@ -53,7 +53,7 @@ export default {
   review: {
     warningTitle: "Each quantity replaces the item's whole stock",
     warning:
-      'Import this file only if you counted these items everywhere, the back room included. Rows set to zero: {{zeroedCount, number}}. Counted items left out: {{omittedCount, number}}.',
+      'Import this file only if you counted these items everywhere, the back room included. Rows set to zero:\u00a0{{zeroedCount, number}}. Counted items left out:\u00a0{{omittedCount, number}}.',
     noRowsTitle: 'Nothing to write',
     noRows: 'No counted item has a row. Check that the codes are the same.',
     rows: 'Rows in the file',

@@ -54,7 +54,7 @@ export default {
   review: {
     warningTitle: 'Cada cantidad reemplaza todo el stock del artículo',
     warning:
-      'Importe este archivo solo si contó estos artículos en todas partes, incluido el almacén. Filas puestas a cero: {{zeroedCount, number}}. Artículos contados omitidos: {{omittedCount, number}}.',
+      'Importe este archivo solo si contó estos artículos en todas partes, incluido el almacén. Filas puestas a cero:\u00a0{{zeroedCount, number}}. Artículos contados omitidos:\u00a0{{omittedCount, number}}.',
     noRowsTitle: 'No hay nada que escribir',
     noRows:
       'Ningún artículo contado tiene fila. Compruebe que los códigos sean los mismos.',

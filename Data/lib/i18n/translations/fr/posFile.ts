@@ -55,7 +55,7 @@ export default {
   review: {
     warningTitle: 'Chaque quantité remplace tout le stock de l’article',
     warning:
-      'N’importez ce fichier que si vous avez compté ces articles partout, réserve comprise. Lignes mises à zéro\u00a0: {{zeroedCount, number}}. Articles comptés omis\u00a0: {{omittedCount, number}}.',
+      'N’importez ce fichier que si vous avez compté ces articles partout, réserve comprise. Lignes mises à zéro\u00a0:\u00a0{{zeroedCount, number}}. Articles comptés omis\u00a0:\u00a0{{omittedCount, number}}.',
     noRowsTitle: 'Rien à écrire',
     noRows:
       'Aucun article compté n’a de ligne. Vérifiez que les codes sont les mêmes.',

@@ -54,7 +54,7 @@ export default {
   review: {
     warningTitle: 'Cada quantidade substitui todo o estoque do item',
     warning:
-      'Só importe este arquivo se você contou estes itens em todos os lugares, inclusive no depósito. Linhas zeradas: {{zeroedCount, number}}. Itens contados que ficam de fora: {{omittedCount, number}}.',
+      'Só importe este arquivo se você contou estes itens em todos os lugares, inclusive no depósito. Linhas zeradas:\u00a0{{zeroedCount, number}}. Itens contados que ficam de fora:\u00a0{{omittedCount, number}}.',
     noRowsTitle: 'Nada para gravar',
     noRows:
       'Nenhum item contado tem linha. Confira se os códigos são os mesmos.',
