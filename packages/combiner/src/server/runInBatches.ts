@@ -23,5 +23,8 @@ export async function runInBatches<Result>(
 
 /** A loopback socket accepts each write at once, so `Readable.from(chunks)` would block the servers. */
 export function streamChunks(chunks: (string | Uint8Array)[]): Readable {
-  return Readable.from(chunks).map(chunk => setImmediate(chunk));
+  async function* generateChunks(): AsyncGenerator<string | Uint8Array> {
+    for (const chunk of chunks) yield await setImmediate(chunk);
+  }
+  return Readable.from(generateChunks());
 }
