@@ -1,12 +1,12 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import { openDevice } from './openDevice';
+import { test } from './deviceFixtures';
 import { CHEESE_LABEL, MILK, OATS, OTHER_OATS } from './sampleMaster';
 
 test('an auditor counts two sections by keystrokes alone and exports them', async ({
-  context,
+  openDevice,
 }) => {
-  const device = await openDevice(context, 1);
+  const device = await openDevice(1);
   await device.importMaster();
   await device.openTab('Settings');
   await device.getControl('switch', 'Default quantity of 1').click();

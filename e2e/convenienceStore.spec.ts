@@ -1,7 +1,7 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { downloadCsvRows } from './downloads';
-import { createCsvFile, openDevice } from './openDevice';
+import { createCsvFile, test } from './deviceFixtures';
 
 // Prices are in cents, so the expected amounts are sums of integers.
 const CIGARETTES = [
@@ -44,9 +44,9 @@ function createCigaretteMaster() {
 }
 
 test('an auditor counts a convenience store by keys alone', async ({
-  context,
+  openDevice,
 }) => {
-  const device = await openDevice(context, 9);
+  const device = await openDevice(9);
   await device.importMaster(createCigaretteMaster());
   await device.openTab('Inventory');
 

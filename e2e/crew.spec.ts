@@ -4,8 +4,8 @@ import { openScreen, openUnlockedDevice, test } from './crewFixtures';
 import { downloadCsvRows } from './downloads';
 import { MILK, OATS, OTHER_OATS } from './sampleMaster';
 
-async function openCrewDevice(context, combiner, deviceNumber) {
-  const device = await openUnlockedDevice(context, deviceNumber);
+async function openCrewDevice(openDevice, combiner, deviceNumber) {
+  const device = await openUnlockedDevice(openDevice, deviceNumber);
   await device.openTab('Settings');
   await device.submitText(
     'Wi-Fi host',
@@ -25,10 +25,10 @@ async function sendCount(device) {
 
 test("a crew leader combines two devices' counts without doubling", async ({
   combiner,
-  context,
+  openDevice,
   page,
 }) => {
-  const firstDevice = await openCrewDevice(context, combiner, 6);
+  const firstDevice = await openCrewDevice(openDevice, combiner, 6);
   await firstDevice.setLocation('A1', 'S1');
   await firstDevice.sendLines(OATS, '*4');
   await sendCount(firstDevice);
@@ -36,7 +36,7 @@ test("a crew leader combines two devices' counts without doubling", async ({
   await firstDevice.sendLines('/', MILK, '*9');
   await sendCount(firstDevice);
 
-  const secondDevice = await openCrewDevice(context, combiner, 7);
+  const secondDevice = await openCrewDevice(openDevice, combiner, 7);
   await secondDevice.setLocation('A1', 'S2');
   await secondDevice.sendLines(MILK, '*10', '/', OTHER_OATS, '*2');
   await sendCount(secondDevice);

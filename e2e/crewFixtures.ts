@@ -1,26 +1,28 @@
-import { expect, test as baseTest } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import { startCombiner } from '../packages/combiner/src/server/startCombiner';
-import { openDevice } from './openDevice';
+import { startCombinerWorker } from '../packages/combiner/src/server/startCombinerWorker';
+import { test as deviceTest } from './deviceFixtures';
 
-export const test = baseTest.extend({
+export const test = deviceTest.extend({
   /** Starts a combiner, and opens its page in `page`. */
   combiner: async ({ page }, runTest, testInfo) => {
-    const combiner = await startCombiner({
-      directory: testInfo.outputPath('Main Street'),
-      uploadHost: '127.0.0.1',
-      uploadPort: 0,
-      pagePort: 0,
-      pageDirectory: process.env.PAGE_DIRECTORY,
-    });
+    const combiner = await startCombinerWorker(
+      process.env.COMBINER_BUILD_DIRECTORY,
+      {
+        directory: testInfo.outputPath('Main Street'),
+        uploadHost: '127.0.0.1',
+        uploadPort: 0,
+        pagePort: 0,
+      },
+    );
     await page.goto(combiner.pageUrl);
     await runTest(combiner);
     await combiner.stop();
   },
 });
 
-export async function openUnlockedDevice(context, deviceNumber) {
-  const device = await openDevice(context, deviceNumber);
+export async function openUnlockedDevice(openDevice, deviceNumber) {
+  const device = await openDevice(deviceNumber);
   await device.downloadToken('crew@shelftally.test');
   await expect(device.getText('This phone is unlocked')).toBeVisible();
   await device.pressButton('Back');

@@ -1,9 +1,9 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { createLocalizer } from '@shelftally/data/i18n/localizer';
 import translations from '@shelftally/data/i18n/translations/de';
 
-import { createCsvFile, openDevice } from './openDevice';
+import { createCsvFile, test } from './deviceFixtures';
 
 const LANGUAGE = 'de';
 const MASTER = [
@@ -15,10 +15,10 @@ const MASTER = [
 test.use({ locale: 'de-DE' });
 
 test('a German shop counts its year end, from the master to the list to sign', async ({
-  context,
+  openDevice,
 }) => {
   const { t } = createLocalizer({ language: LANGUAGE, translations });
-  const device = await openDevice(context, 9);
+  const device = await openDevice(9);
   const { page } = device;
 
   await device.openTab(t('navigation.settings'));
@@ -61,14 +61,13 @@ test('a German shop counts its year end, from the master to the list to sign', a
   expect((await download).suggestedFilename()).toMatch(/\.pdf$/);
   const { html, paperSize } = (await printRequest).postDataJSON();
   expect(paperSize).toBe('a4');
-  const report = await context.newPage();
-  await report.setContent(html);
-  await expect(report.locator('html')).toHaveAttribute('lang', LANGUAGE);
-  await expect(report.getByRole('row', { name: /Bergkäse/ })).toHaveText(
+  await page.setContent(html);
+  await expect(page.locator('html')).toHaveAttribute('lang', LANGUAGE);
+  await expect(page.getByRole('row', { name: /Bergkäse/ })).toHaveText(
     /4,2.*15,50.*65,10/s,
   );
-  await expect(report.locator('body')).toContainText('1.765,10');
-  await expect(report.locator('body')).toContainText(
+  await expect(page.locator('body')).toContainText('1.765,10');
+  await expect(page.locator('body')).toContainText(
     t('report.summary.signature'),
   );
 });

@@ -1,13 +1,13 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { downloadCsvRows, downloadText } from './downloads';
-import { createCsvFile, openDevice } from './openDevice';
+import { createCsvFile, test } from './deviceFixtures';
 import { MILK, OATS } from './sampleMaster';
 
 test('an owner compares a recount with the reference figures', async ({
-  context,
+  openDevice,
 }) => {
-  const device = await openDevice(context, 2);
+  const device = await openDevice(2);
   await device.importMaster();
   await device.setLocation('A1', 'S1');
   await device.sendLines(OATS, '*19');
@@ -25,9 +25,9 @@ test('an owner compares a recount with the reference figures', async ({
 });
 
 test('an owner compares one department with its on-hand quantities', async ({
-  context,
+  openDevice,
 }) => {
-  const device = await openDevice(context, 3);
+  const device = await openDevice(3);
   await device.importMaster();
   await device.setLocation('COOLER', '1');
   await device.sendLines(MILK, '*12', '/', MILK, '*6');
@@ -48,7 +48,7 @@ test('an owner compares one department with its on-hand quantities', async ({
 });
 
 test('an owner fills in the Square export that is the item master', async ({
-  context,
+  openDevice,
 }) => {
   const header =
     '\uFEFFToken,Item Name,Variation Name,SKU,Categories,GTIN,Price,New Quantity Market,New Quantity Harbour';
@@ -62,7 +62,7 @@ test('an owner fills in the Square export that is the item master', async ({
     'catalog.csv',
     [header, ...rows].join('\n'),
   );
-  const device = await openDevice(context, 6);
+  const device = await openDevice(6);
   await device.importMaster(catalogFile);
   await device.setLocation('SHOP', '1');
   await device.sendLines('012345678905', '*12', 'J200', '*5', 'H100', 'X999');

@@ -48,31 +48,31 @@ async function prepareVisit(page) {
   );
 }
 
-async function openPairedDevice(context, deviceNumber, name, pairingCode) {
-  const device = await openUnlockedDevice(context, deviceNumber);
+async function openPairedDevice(openDevice, deviceNumber, name, pairingCode) {
+  const device = await openUnlockedDevice(openDevice, deviceNumber);
   await device.openTab('Inventory');
   await device.sendLines(pairingCode);
   await device.submitText('Your name', name);
   await device.pressButton('Join');
   await expect(device.getText('16 items')).toBeVisible();
   // Done replaces Join, so an immediate click would be a double tap.
-  await device.page.waitForTimeout(400);
+  await expect(device.page.getByTestId('doubleTapOverlay')).toHaveCount(0);
   await device.pressButton('Done');
   return device;
 }
 
 test('three joined devices count a planned store with nobody tapping Send', async ({
   combiner,
-  context,
+  openDevice,
   page,
 }) => {
   test.slow();
   const getTile = name => page.getByRole('link', { name });
   const pairingCode = await prepareVisit(page);
   expect(pairingCode).toContain(String(combiner.uploadAddress.port));
-  const ana = await openPairedDevice(context, 11, 'Ana', pairingCode);
-  const ben = await openPairedDevice(context, 12, 'Ben', pairingCode);
-  const cy = await openPairedDevice(context, 13, 'Cy', pairingCode);
+  const ana = await openPairedDevice(openDevice, 11, 'Ana', pairingCode);
+  const ben = await openPairedDevice(openDevice, 12, 'Ben', pairingCode);
+  const cy = await openPairedDevice(openDevice, 13, 'Cy', pairingCode);
 
   await test.step('count, with one device out of range', async () => {
     await cy.page.getByLabel(OUT_OF_RANGE).check();

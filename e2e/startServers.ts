@@ -5,7 +5,7 @@ import { PassThrough } from 'node:stream';
 
 import { createTemporaryDatabase } from '../dev/database';
 import { seedDatabase } from '../dev/seedDatabase';
-import { buildPage } from '../packages/combiner/src/buildPage';
+import { buildServer } from '../packages/combiner/src/buildServer';
 import { createPool } from '../packages/unlock-server/src/database/pool';
 import { createServer } from '../packages/unlock-server/src/http/createServer';
 import { parseSettings } from '../packages/unlock-server/src/settings';
@@ -24,7 +24,7 @@ async function startPreview(outputDirectory, unlockServerUrl) {
 }
 
 /**
- * Builds the combiner's page, and starts the preview and the unlock server on
+ * Builds the combiner, and starts the preview and the unlock server on
  * free ports, with a temporary database.
  */
 export default async function startServers() {
@@ -42,9 +42,8 @@ export default async function startServers() {
   });
 
   const buildDirectory = await mkdtemp(path.join(tmpdir(), 'shelftally-e2e-'));
-  process.env.PAGE_DIRECTORY = await buildPage(
-    path.join(buildDirectory, 'page'),
-  );
+  process.env.COMBINER_BUILD_DIRECTORY = path.join(buildDirectory, 'combiner');
+  await buildServer(process.env.COMBINER_BUILD_DIRECTORY);
   const previewServer = await startPreview(
     path.join(buildDirectory, 'preview'),
     unlockServerUrl,

@@ -1,18 +1,18 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import { openDevice } from './openDevice';
+import { test } from './deviceFixtures';
 import { OATS } from './sampleMaster';
 
 test('a purchase lifts the export limit on one device only', async ({
-  context,
+  openDevice,
 }) => {
-  const firstDevice = await openDevice(context, 4);
+  const firstDevice = await openDevice(4);
   await firstDevice.setLocation('A1', 'S1');
   await firstDevice.sendLines(...Array(30).fill(OATS));
   await firstDevice.downloadToken('owner@shelftally.test');
   await expect(firstDevice.getText('This phone is unlocked')).toBeVisible();
 
-  const secondDevice = await openDevice(context, 5);
+  const secondDevice = await openDevice(5);
   await secondDevice.downloadToken('owner@shelftally.test');
   await expect(
     secondDevice.getText('Token is bound to another device'),

@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 
 import { MAX_SCANNER_INTERVAL_MS } from '@shelftally/data/counting/keyTiming';
 
@@ -9,14 +9,28 @@ const TYPING_INTERVAL_MS = MAX_SCANNER_INTERVAL_MS + 5;
 /** A line of the ten-key pad's keys that is shorter than a UPC-A. */
 const TYPED_LINE = /^[\d*+/.,-]{1,11}$/;
 
+export const test = baseTest.extend({
+  /**
+   * Opens a previewed device, whose ID derives from `deviceNumber`. Each has its
+   * own window, because a background tab draws one frame a second.
+   */
+  openDevice: async ({ browser }, runTest) => {
+    const pages = [];
+    await runTest(async deviceNumber => {
+      const page = await browser.newPage();
+      pages.push(page);
+      await page.goto(`${process.env.PREVIEW_URL}?phone=${deviceNumber}`);
+      return createDeviceDriver(page);
+    });
+    await Promise.all(pages.map(page => page.close()));
+  },
+});
+
 export function createCsvFile(name, text) {
   return { name, mimeType: 'text/csv', buffer: Buffer.from(text) };
 }
 
-/** Opens a previewed device. Each `deviceNumber` has its own device ID. */
-export async function openDevice(context, deviceNumber) {
-  const page = await context.newPage();
-  await page.goto(`${process.env.PREVIEW_URL}?phone=${deviceNumber}`);
+function createDeviceDriver(page) {
   const app = page.getByRole('main');
 
   const getControl = (role, name) => app.getByRole(role, { name, exact: true });
