@@ -3,7 +3,7 @@ import { createEntries } from '@shelftally/data/test/factories';
 
 import { createTestStore } from '../../../test/createTestStore';
 import { dispatchLine, listEntries } from '../../../test/storeHelpers';
-import { selectCurrentSectionTotals } from './selectors';
+import { selectCurrentSectionTotals, selectEntryCount } from './selectors';
 import { commitEntryDeletion, deleteInventory } from './thunks';
 
 function getSectionQuantity(store) {
@@ -37,4 +37,25 @@ describe('selectCurrentSectionTotals', () => {
     await store.dispatch(deleteInventory());
     expect(getSectionQuantity(store)).toBe(0);
   });
+});
+
+describe('selectEntryCount', () => {
+  it('follows a change to an earlier page and to the last page', async () => {
+    const store = await createMemoizedStore();
+    const entryCount = selectEntryCount(store.getState());
+    await store.dispatch(commitEntryDeletion(listEntries(store)[0]));
+    expect(selectEntryCount(store.getState())).toBe(entryCount - 1);
+    await dispatchLine(store, '012345678905');
+    expect(selectEntryCount(store.getState())).toBe(2 * ENTRIES_PER_PAGE);
+  });
+});
+
+it('gives only the inventory slice a new reference for a scan', async () => {
+  const { store } = await createTestStore();
+  const previousState = store.getState();
+  await dispatchLine(store, '012345678905');
+  const state = store.getState();
+  expect(
+    Object.keys(state).filter(name => state[name] !== previousState[name]),
+  ).toEqual(['inventory']);
 });

@@ -1,8 +1,6 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { takeLastRows } from '@shelftally/data/pages';
-
 import { RecordList, type RecordListHandle } from '@app/components';
 import { NotSavedBanner } from '@app/features/notices/components/NotSavedBanner';
 import { useAppStore, useFocusedSelector } from '@app/redux/hooks';
@@ -10,7 +8,7 @@ import type { RootState } from '@app/redux/store';
 import { ROW_MIN_HEIGHT } from '@app/theme/metrics';
 
 import {
-  selectEntryPages,
+  selectNewestEntriesGetter,
   selectNewestEntry,
   selectRejectedScans,
 } from '../selectors';
@@ -52,13 +50,13 @@ export function EntryList(): ReactElement {
     Math.ceil(maxListHeight / ROW_MIN_HEIGHT),
   );
   const [topKeyAtScroll, setTopKeyAtScroll] = useState<string | null>(null);
-  const pages = useFocusedSelector(state =>
+  const getNewestEntries = useFocusedSelector(state =>
     topKeyAtScroll !== null && selectTopKey(state) === topKeyAtScroll
-      ? selectEntryPages(state)
+      ? selectNewestEntriesGetter(state)
       : null,
   );
 
-  const isScrolled = pages !== null;
+  const isScrolled = getNewestEntries !== null;
   useEffect(() => {
     if (isScrolled) return;
     listRef.current?.scrollToTop();
@@ -69,7 +67,7 @@ export function EntryList(): ReactElement {
     <RecordList
       ref={listRef}
       getRows={limit =>
-        takeLastRows(pages ?? [], newestRowCount + limit).slice(newestRowCount)
+        getNewestEntries?.(newestRowCount + limit).slice(newestRowCount) ?? []
       }
       getKey={entry => entry.id}
       renderRow={renderEntryRow}
