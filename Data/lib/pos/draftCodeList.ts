@@ -2,7 +2,6 @@ import Papa from 'papaparse';
 
 import type { BatchJob } from '../batchJob';
 import { escapeFormulas } from '../exports/csv';
-import { formatPages } from '../exports/formatPages';
 import { createMessage } from '../i18n/message';
 import { InputError } from '../InputError';
 import { findUniqueCode } from '../item-master/findMasterItem';
@@ -57,16 +56,15 @@ export function* draftCodeList(
   const decimalSeparator = askDecimalSeparator(questionnaire, rowUpdates);
   if (decimalSeparator === null) return draft;
 
-  const chunks = yield* formatPages(
-    splitIntoPages(rowUpdates, ENTRIES_PER_PAGE),
-    ({ row, quantity }) => {
-      const cells = [
-        ...row.codes.map(escapeFormulas),
-        String(quantity).replace('.', decimalSeparator),
-      ];
-      return `${Papa.unparse([cells], { delimiter })}\r\n`;
-    },
-  );
+  const chunks: string[] = [];
+  for (const page of splitIntoPages(rowUpdates, ENTRIES_PER_PAGE)) {
+    const records = page.map(({ row, quantity }) => [
+      ...row.codes.map(escapeFormulas),
+      String(quantity).replace('.', decimalSeparator),
+    ]);
+    chunks.push(`${Papa.unparse(records, { delimiter })}\r\n`);
+    yield 1;
+  }
   const { priceLineNotice } = stock;
   return {
     ...draft,

@@ -134,12 +134,14 @@ function matchRow<Row extends PosRow>(
   stock: StockCount,
   row: Row,
 ): RowMatch<Row> | null {
-  const keys = row.codes
-    .map(
-      (code): StockKey =>
-        findListedItem(stock.catalog, code) ?? getProductKey(code),
-    )
-    .filter((key, index, allKeys) => allKeys.indexOf(key) === index);
+  const codeKeys = row.codes.map(
+    (code): StockKey =>
+      findListedItem(stock.catalog, code) ?? getProductKey(code),
+  );
+  if (!codeKeys.some(key => stock.lines.has(key) || stock.zeroLines.has(key))) {
+    return null;
+  }
+  const keys = codeKeys.filter((key, index) => codeKeys.indexOf(key) === index);
   const linesByKey =
     row.isUntracked || keys.some(key => stock.lines.has(key))
       ? stock.lines

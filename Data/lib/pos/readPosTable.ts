@@ -160,13 +160,15 @@ export function* forEachPosRow(
 
 /** The reader must receive every row of the file, in order. */
 function createTextReader({ text }: CsvFile): (row: Row) => string {
-  const lineEndPattern = /\r\n?|\n|$/g;
+  // A match of the whole line is faster than a search for its end.
+  const linePattern = /[^\r\n]*/y;
   return ({ cells, isMultiline }) => {
-    const start = lineEndPattern.lastIndex;
+    const start = linePattern.lastIndex;
     const lineCount = isMultiline ? cells.join('').split('\n').length : 1;
     let end = start;
     for (let index = 0; index < lineCount; index++) {
-      end = lineEndPattern.exec(text)?.index ?? text.length;
+      end = linePattern.test(text) ? linePattern.lastIndex : text.length;
+      linePattern.lastIndex = end + (text.startsWith('\r\n', end) ? 2 : 1);
     }
     return text.slice(start, end);
   };

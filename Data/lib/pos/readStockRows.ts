@@ -51,7 +51,9 @@ export function* readStockRows(
     const isContinuation =
       parentNameIndex >= 0 && isBlankCell(cells[parentNameIndex]);
     if (!isContinuation) parentRow = undefined;
-    const codes = codeIndexes.flatMap(index => splitCodes(cells[index] ?? ''));
+    const codes = codeIndexes.flatMap(index =>
+      cells[index] ? splitCodes(cells[index]) : [],
+    );
     if (codes.length > 0) {
       allRows.push({
         line,

@@ -80,6 +80,7 @@ function findCodeFault(code: string): Message | null {
  * separator, so only a list that holds a barcode is split.
  */
 export function splitCodes(cell: string): string[] {
+  if (isPlainCode(cell)) return [cell];
   const text = cleanCode(cell.trim().replace(/[\r\n]+/g, ';'));
   if (text === '') return [];
   if (SPACED_BARCODES_PATTERN.test(text)) return text.split(/[\s/]+/);
