@@ -26,10 +26,14 @@ export function detectDelimiter(
     .trimStart()
     .slice(0, SAMPLE_LENGTH)
     .split(/[\r\n]+/, SAMPLE_LINE_COUNT);
-  const scores = DELIMITERS.map(delimiter =>
+  const candidates = DELIMITERS.filter(delimiter =>
+    sample.some(line => line.includes(delimiter)),
+  );
+  if (candidates.length < 2) return candidates[0] ?? '\t';
+  const scores = candidates.map(delimiter =>
     scoreDelimiter(sample, delimiter, isHeaderRow),
   );
-  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
+  return candidates[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
 /** The right delimiter isolates column names, codes and numbers. */

@@ -10,12 +10,16 @@ interface Decimal {
   fractionDigits: string;
 }
 
+const PRICE_SCALE = 10 ** PRICE_DECIMALS;
+
 /** A longer number is a barcode in the wrong column. */
 const MAX_INTEGER_DIGITS = 10;
 
-// Nearly every cell has this form, which needs none of the slower patterns. Three
-// digits after the separator could be a group.
-const PLAIN_NUMBER_PATTERN = /^(\d{1,9})(?:([.,])(\d\d?|\d{4}))?$/;
+// Nearly every cell has this form, which needs none of the slower patterns.
+const PLAIN_NUMBER_PATTERNS = {
+  '.': /^\d{1,9}(?:\.\d{1,4})?$/,
+  ',': /^\d{1,9}(?:,\d{1,4})?$/,
+};
 
 // The last group has three digits. Earlier groups have three, or two in India.
 const NUMBER_PATTERNS = {
@@ -39,6 +43,9 @@ export function parsePrice(
   text: string,
   decimalSeparator: DecimalSeparator,
 ): number | null {
+  if (PLAIN_NUMBER_PATTERNS[decimalSeparator].test(text)) {
+    return Math.round(Number(text.replace(',', '.')) * PRICE_SCALE);
+  }
   const decimal = parseDecimal(text, decimalSeparator);
   if (!decimal) return null;
   // Rounding digits avoids binary error: 1.005 * 100 is 100.49999999999999.
@@ -53,6 +60,9 @@ export function parseNumber(
   text: string,
   decimalSeparator: DecimalSeparator,
 ): number | null {
+  if (PLAIN_NUMBER_PATTERNS[decimalSeparator].test(text)) {
+    return Number(text.replace(',', '.'));
+  }
   const decimal = parseDecimal(text, decimalSeparator);
   if (!decimal) return null;
   const { integerDigits, fractionDigits } = decimal;
@@ -63,7 +73,7 @@ export function parseNumber(
 export function isNumberText(text: string): boolean {
   return (
     /\d/.test(text) &&
-    DECIMAL_SEPARATORS.some(separator => parseDecimal(text, separator))
+    DECIMAL_SEPARATORS.some(separator => parseNumber(text, separator) !== null)
   );
 }
 
@@ -73,20 +83,6 @@ export function convertFullwidth(text: string): string {
 }
 
 function parseDecimal(
-  text: string,
-  decimalSeparator: DecimalSeparator,
-): Decimal | null {
-  const plainParts = PLAIN_NUMBER_PATTERN.exec(text);
-  if (!plainParts) return parseFormattedDecimal(text, decimalSeparator);
-  if (plainParts[2] && plainParts[2] !== decimalSeparator) return null;
-  return {
-    isNegative: false,
-    integerDigits: plainParts[1] ?? '',
-    fractionDigits: plainParts[3] ?? '',
-  };
-}
-
-function parseFormattedDecimal(
   text: string,
   decimalSeparator: DecimalSeparator,
 ): Decimal | null {

@@ -11,19 +11,28 @@ interface ParsedChunk {
   remainder: string;
 }
 
+export interface CsvText {
+  text: string;
+  delimiter: string;
+  /** The cache of `readCsvRows`, initially empty. Finding a layout reads these rows too. */
+  firstChunks: ParsedChunk[];
+}
+
+const CACHED_LINE_COUNT = 1000;
 const CHUNK_LENGTH = 16_384;
 const MAX_ROW_LENGTH = 1_000_000;
 
-/** Reads CSV text in batches of whole rows, blank ones included. */
-export function* readCsvRows(
-  text: string,
-  delimiter: string,
-): Generator<RowBatch, void, void> {
+/** Reads CSV text in batches of whole rows, blank ones included. The rows must not be mutated. */
+export function* readCsvRows({
+  text,
+  delimiter,
+  firstChunks,
+}: CsvText): Generator<RowBatch, void, void> {
   const lineEndPattern = /\r\n?|\n/g;
   let offset = 0;
   let line = 1;
   let remainder = '';
-  while (offset < text.length) {
+  for (let chunkIndex = 0; offset < text.length; chunkIndex++) {
     lineEndPattern.lastIndex = offset + CHUNK_LENGTH;
     const end = lineEndPattern.test(text)
       ? lineEndPattern.lastIndex
@@ -36,11 +45,15 @@ export function* readCsvRows(
         }),
       );
     }
-    const chunk =
-      remainder + normalizeChunk(text.slice(offset, end), delimiter);
     const parsedChunk =
-      parseWellFormedChunk(chunk, delimiter, line) ??
-      parseLineByLine(chunk, delimiter, line, end === text.length);
+      firstChunks[chunkIndex] ??
+      parseChunk(
+        remainder + normalizeChunk(text.slice(offset, end), delimiter),
+        delimiter,
+        line,
+        end === text.length,
+      );
+    if (line <= CACHED_LINE_COUNT) firstChunks[chunkIndex] = parsedChunk;
     offset = end;
     line += parsedChunk.lineCount;
     remainder = parsedChunk.remainder;
@@ -75,6 +88,18 @@ function parseCsv(text: string, delimiter: string): Papa.ParseResult<string[]> {
   });
   if (result.errors.length === 0) result.data.pop();
   return result;
+}
+
+function parseChunk(
+  chunk: string,
+  delimiter: string,
+  firstLine: number,
+  isLastChunk: boolean,
+): ParsedChunk {
+  return (
+    parseWellFormedChunk(chunk, delimiter, firstLine) ??
+    parseLineByLine(chunk, delimiter, firstLine, isLastChunk)
+  );
 }
 
 /** The fast path. Returns null when a quote is malformed or still open. */

@@ -9,13 +9,12 @@ import {
 } from './decodeText';
 import { detectDelimiter, type HeaderPredicate } from './detectDelimiter';
 import { checkFileSize } from './limits';
-import { readCsvRows } from './readCsvRows';
+import { type CsvText, readCsvRows } from './readCsvRows';
 import type { RowBatch } from './row';
 import { readWorkbook, type Sheet, type Workbook } from './xlsx/readWorkbook';
 
-export interface CsvFile extends DecodedText {
+export interface CsvFile extends DecodedText, CsvText {
   kind: 'csv';
-  delimiter: string;
 }
 
 export type TableFile = CsvFile | Workbook;
@@ -54,7 +53,7 @@ export function* readTableFile(
   const decodedText = yield* decodeText(bytes, encoding);
   yield 1;
   const delimiter = detectDelimiter(decodedText.text, isHeaderRow);
-  return { kind: 'csv', ...decodedText, delimiter };
+  return { kind: 'csv', ...decodedText, delimiter, firstChunks: [] };
 }
 
 /** Reads the rows in batches that are small enough for one step of a `BatchJob`. */
@@ -62,7 +61,7 @@ export function* readRowBatches(
   source: RowSource,
 ): Generator<RowBatch, void, void> {
   if (source.kind === 'csv') {
-    yield* readCsvRows(source.text, source.delimiter);
+    yield* readCsvRows(source);
     return;
   }
   const { rows } = source;

@@ -2,7 +2,7 @@ import { createMessage, type DisplayText } from '../../i18n/message';
 import { isBlankCell } from '../../tables/row';
 import { createExcerpt } from './cleanCell';
 import { MIN_COLUMN_COUNT } from './columns/findHeader';
-import type { Table } from './table';
+import { type Table, takeFilledCells } from './table';
 
 export interface FileColumn {
   /** The header's text, or "Column 3". */
@@ -12,19 +12,21 @@ export interface FileColumn {
 }
 
 const SAMPLE_VALUE_COUNT = 3;
+const PREFERRED_ROW_COUNT = 50;
 
 export function describeColumns(table: Table): FileColumn[] {
+  const firstRows = table.sampleRows.slice(0, PREFERRED_ROW_COUNT);
   // Samples from different rows would show one item with another's price.
-  const completeRows = table.sampleRows.filter(
+  const completeRows = firstRows.filter(
     row => !row.cells.slice(0, MIN_COLUMN_COUNT).some(isBlankCell),
   );
-  const rows = [...new Set([...completeRows, ...table.sampleRows])];
+  const rows = [...new Set([...completeRows, ...firstRows])].concat(
+    table.sampleRows.slice(PREFERRED_ROW_COUNT),
+  );
   return Array.from({ length: table.columnCount }, (_, index) => {
-    const values: string[] = [];
-    for (const { cells } of rows) {
-      if (!isBlankCell(cells[index])) values.push(createExcerpt(cells[index]));
-      if (values.length === SAMPLE_VALUE_COUNT) break;
-    }
+    const values = takeFilledCells(rows, index, SAMPLE_VALUE_COUNT).map(
+      createExcerpt,
+    );
     return {
       name:
         createExcerpt(table.header?.cells[index]) ||

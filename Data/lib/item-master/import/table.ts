@@ -84,11 +84,40 @@ export const getColumnValues = weakMapMemoize(
     listFilledCells(sampleRows.map(row => row.cells[columnIndex] ?? '')),
 );
 
+/** Whether any of `getColumnValues` satisfies `predicate`. Stops at the first that does. */
+export function hasColumnValue(
+  { sampleRows }: Table,
+  columnIndex: number,
+  predicate: (value: string) => boolean,
+): boolean {
+  return sampleRows.some(({ cells }) => {
+    const cell = cells[columnIndex] ?? '';
+    return !isBlankCell(cell) && predicate(cell);
+  });
+}
+
 /** Returns few enough of `getColumnValues` for a costly test, without text markers. */
-export function getFirstValues(table: Table, columnIndex: number): string[] {
-  return getColumnValues(table, columnIndex)
-    .slice(0, FIRST_VALUE_COUNT)
-    .map(value => removeTextMarker(value.trim()));
+export function getFirstValues(
+  { sampleRows }: Table,
+  columnIndex: number,
+): string[] {
+  return takeFilledCells(sampleRows, columnIndex, FIRST_VALUE_COUNT).map(cell =>
+    removeTextMarker(cell.trim()),
+  );
+}
+
+/** Returns the column's first `maxCount` non-blank cells. */
+export function takeFilledCells(
+  rows: Row[],
+  columnIndex: number,
+  maxCount: number,
+): string[] {
+  const filledCells: string[] = [];
+  for (const { cells } of rows) {
+    const cell = cells[columnIndex] ?? '';
+    if (!isBlankCell(cell) && filledCells.push(cell) === maxCount) break;
+  }
+  return filledCells;
 }
 
 /** Returns the indexes of the columns whose `normalizeColumnName` matches `pattern`. */

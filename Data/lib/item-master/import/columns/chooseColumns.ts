@@ -5,7 +5,12 @@ import {
   MASTER_FIELDS,
   type MasterField,
 } from '../importOptions';
-import { findNamedColumns, getColumnValues, type Table } from '../table';
+import {
+  findNamedColumns,
+  getColumnValues,
+  hasColumnValue,
+  type Table,
+} from '../table';
 import { listOtherCodeColumns } from './codeColumns';
 import type { NamedField } from './columnNames';
 import {
@@ -87,8 +92,10 @@ function isAmbiguous(
   if (differingColumns.some(({ rank }) => rank === best.rank)) return true;
   if (field !== 'onHand') return false;
   // "In stock" can be a flag, with the quantity in another column.
-  const canBeFlag = getColumnValues(table, best.index).every(value =>
-    /^[01]$/.test(value),
+  const canBeFlag = !hasColumnValue(
+    table,
+    best.index,
+    value => !/^[01]$/.test(value),
   );
   return (
     (canBeFlag && differingColumns.length > 0) ||

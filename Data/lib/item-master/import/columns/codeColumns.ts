@@ -15,12 +15,14 @@ export function listOtherCodeColumns(
   columns: ColumnChoices,
 ): number[] {
   // A database ID can equal another item's PLU, so it is suggested only when rows lack a code.
+  const idIndexes = findNamedColumns(table, /id$/);
   const allowsId =
+    idIndexes.length > 0 &&
     columns.fallbackCode === undefined &&
     getColumnValues(table, columns.code ?? -1).length < table.sampleRows.length;
   const excludedIndexes = [
     ...Object.values(columns),
-    ...(allowsId ? [] : findNamedColumns(table, /id$/)),
+    ...(allowsId ? [] : idIndexes),
   ];
   const namedIndexes = rankColumns(table, 'code')
     .map(({ index }) => index)
@@ -57,9 +59,12 @@ export function suggestCodeColumns(table: Table): number[] {
 function listBarcodeColumns(table: Table): number[] {
   const columns = table.nameMatches
     .map((match, index) => ({ match, index }))
-    .filter(({ index }) => hasBarcodes(table, index));
+    .filter(
+      ({ match, index }) =>
+        (!match || match.field === 'code') && hasBarcodes(table, index),
+    );
   const namedColumns = columns.filter(
-    ({ match }) => match?.field === 'code' && !match.isExcluded,
+    ({ match }) => match && !match.isExcluded,
   );
   const barcodeColumns =
     namedColumns.length > 0

@@ -1,13 +1,12 @@
 import { isNumberText } from '../../../tables/parseNumber';
 import { isNumberOrFormula } from '../cleanCell';
 import type { MasterField } from '../importOptions';
-import { getColumnValues, type Table } from '../table';
+import { getColumnValues, hasColumnValue, type Table } from '../table';
 import type { NamedField } from './columnNames';
 
 export interface Candidate {
   index: number;
   rank: number;
-  valueCount: number;
 }
 
 export const NUMBER_FIELDS = ['price', 'cost', 'onHand', 'packSize'] as const;
@@ -20,12 +19,12 @@ export function rankColumns(table: Table, field: NamedField): Candidate[] {
   const candidates = table.nameMatches.flatMap((match, index) => {
     if (match?.field !== field || match.isExcluded) return [];
     if (!isColumnUsable(table, field, index)) return [];
-    const values = getColumnValues(table, index);
     // Some systems export an unused price column as zeros.
     const isUnused =
-      field === 'price' && values.every(value => ZERO_PATTERN.test(value));
+      field === 'price' &&
+      !hasColumnValue(table, index, value => !ZERO_PATTERN.test(value));
     const rank = isUnused ? Number.MAX_SAFE_INTEGER : match.rank;
-    return { index, rank, valueCount: values.length };
+    return { index, rank };
   });
   // A name that only contains a known one counts when it is the only candidate.
   return candidates
@@ -35,7 +34,9 @@ export function rankColumns(table: Table, field: NamedField): Candidate[] {
     )
     .sort(
       (first, second) =>
-        first.rank - second.rank || second.valueCount - first.valueCount,
+        first.rank - second.rank ||
+        getColumnValues(table, second.index).length -
+          getColumnValues(table, first.index).length,
     );
 }
 
@@ -45,10 +46,10 @@ export function isColumnUsable(
   field: MasterField,
   index: number,
 ): boolean {
-  const values = getColumnValues(table, index);
-  if (isNumberField(field)) return values.some(isNumberOrFormula);
-  if (field === 'unit') return values.some(value => !isNumberText(value));
-  return values.some(value => !FLAG_PATTERN.test(value));
+  return hasColumnValue(table, index, value => {
+    if (isNumberField(field)) return isNumberOrFormula(value);
+    return field === 'unit' ? !isNumberText(value) : !FLAG_PATTERN.test(value);
+  });
 }
 
 export function isNumberField(field: MasterField): boolean {
