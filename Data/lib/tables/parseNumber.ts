@@ -43,9 +43,8 @@ export function parsePrice(
   text: string,
   decimalSeparator: DecimalSeparator,
 ): number | null {
-  if (PLAIN_NUMBER_PATTERNS[decimalSeparator].test(text)) {
-    return Math.round(Number(text.replace(',', '.')) * PRICE_SCALE);
-  }
+  const plainNumber = parsePlainNumber(text, decimalSeparator);
+  if (plainNumber !== null) return Math.round(plainNumber * PRICE_SCALE);
   const decimal = parseDecimal(text, decimalSeparator);
   if (!decimal) return null;
   // Rounding digits avoids binary error: 1.005 * 100 is 100.49999999999999.
@@ -60,9 +59,8 @@ export function parseNumber(
   text: string,
   decimalSeparator: DecimalSeparator,
 ): number | null {
-  if (PLAIN_NUMBER_PATTERNS[decimalSeparator].test(text)) {
-    return Number(text.replace(',', '.'));
-  }
+  const plainNumber = parsePlainNumber(text, decimalSeparator);
+  if (plainNumber !== null) return plainNumber;
   const decimal = parseDecimal(text, decimalSeparator);
   if (!decimal) return null;
   const { integerDigits, fractionDigits } = decimal;
@@ -80,6 +78,14 @@ export function isNumberText(text: string): boolean {
 /** Converts the full-width ASCII that East Asian keyboards type. */
 export function convertFullwidth(text: string): string {
   return text.replace(FULLWIDTH_CHARACTERS, match => match.normalize('NFKC'));
+}
+
+function parsePlainNumber(
+  text: string,
+  decimalSeparator: DecimalSeparator,
+): number | null {
+  if (!PLAIN_NUMBER_PATTERNS[decimalSeparator].test(text)) return null;
+  return +(decimalSeparator === '.' ? text : text.replace(',', '.'));
 }
 
 function parseDecimal(

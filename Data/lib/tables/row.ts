@@ -1,5 +1,3 @@
-import { cleanText } from '../codes/cleanText';
-
 export interface RowPosition {
   /** The line of the file on which the row starts, or the sheet's row number. From 1. */
   line: number;
@@ -22,6 +20,8 @@ export interface RowBatch {
   progress: number;
 }
 
+const VISIBLE_CHARACTER = /[^\s\p{Cc}]/u;
+
 export function isBlankCell(cell: string | undefined): boolean {
   return !cell?.trim();
 }
@@ -32,5 +32,5 @@ export function listFilledCells(cells: string[]): string[] {
 
 /** Control characters count as blank: DOS programs end a file with Ctrl-Z. */
 export function isBlankRow({ cells }: Row): boolean {
-  return cells.every(cell => cleanText(cell) === '');
+  return !cells.some(cell => VISIBLE_CHARACTER.test(cell));
 }

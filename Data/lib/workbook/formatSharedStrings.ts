@@ -3,7 +3,7 @@ import { escapeMarkup } from '../reports/escapeMarkup';
 import type { ChunkedText } from './createZipWriter';
 import { MAIN_NAMESPACE, XML_DECLARATION } from './xlsxParts';
 
-const STRINGS_PER_CHUNK = 1000;
+const STRINGS_PER_CHUNK = 500;
 
 // The format writes a character that XML cannot hold as _xHHHH_, so the
 // underscore of a literal _xHHHH_ needs the same escape.

@@ -6,7 +6,7 @@ import { MAIN_NAMESPACE, XML_DECLARATION } from './xlsxParts';
 
 // Excel's limit, less the header row.
 const MAX_ROWS_PER_SHEET = 1_048_575;
-const ROWS_PER_CHUNK = 100;
+const ROWS_PER_CHUNK = 60;
 const DEFAULT_COLUMN_WIDTH = 14;
 const DIGITS_PER_EM = 2;
 const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';

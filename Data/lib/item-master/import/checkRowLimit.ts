@@ -10,8 +10,9 @@ const LINES_PER_BATCH = 100_000;
 
 /** Throws an `InputError` past MAX_ROW_COUNT rows, before any item is built. */
 export function* checkRowLimit(table: Table): BatchJob<void> {
-  // The line count is a cheap upper bound of the row count.
+  // The text's length and its line count are cheap upper bounds of the row count.
   const { source } = table;
+  if (source.kind === 'csv' && source.text.length <= MAX_ROW_COUNT) return;
   const lineCount =
     source.kind === 'csv' ? yield* countLines(source.text) : source.rows.length;
   if (lineCount <= MAX_ROW_COUNT) return;
