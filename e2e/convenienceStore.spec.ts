@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { downloadCsvRows } from './downloads';
 import { createCsvFile, test } from './deviceFixtures';
+import { downloadCsvRows } from './downloads';
 
 // Prices are in cents, so the expected amounts are sums of integers.
 const CIGARETTES = [

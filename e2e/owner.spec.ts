@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { downloadCsvRows, downloadText } from './downloads';
 import { createCsvFile, test } from './deviceFixtures';
+import { downloadCsvRows, downloadText } from './downloads';
 import { MILK, OATS } from './sampleMaster';
 
 test('an owner compares a recount with the reference figures', async ({
