@@ -73,7 +73,7 @@ const FEATURES = {
 };
 const NON_DOMAIN_PACKAGES = {
   regex:
-    '^(?!\\.|zod$|dayjs$|papaparse$|i18next$|reselect$|fflate$|saxen$|country-to-currency$|@exodus/bytes/)',
+    '^(?!\\.|zod$|dayjs$|papaparse$|i18next$|reselect$|fflate$|pako$|crc-32$|saxen$|country-to-currency$|@exodus/bytes/)',
   message: 'Data/lib has no React and no I/O.',
 };
 
