@@ -1,4 +1,5 @@
 import type { BatchJob } from '../batchJob';
+import { getProductKey } from '../codes/matchKeys';
 import { forEachInBatches } from '../exports/rowBatches';
 import { createMessage } from '../i18n/message';
 import { findNamedField } from '../item-master/import/columns/columnNames';
@@ -29,14 +30,15 @@ export function* askLocationRows(
 
   const getLocation = (row: StockRow): string => getCell(row, locationIndex);
   const locations = new Set<string>();
-  const firstCodes = new Set<string | undefined>();
+  const rowKeys = new Set<string>();
   let hasRepeatedCode = false;
   yield* forEachInBatches(rows, row => {
     const location = getLocation(row);
     if (location === '') return;
     locations.add(location);
-    hasRepeatedCode ||= firstCodes.has(row.codes[0]);
-    firstCodes.add(row.codes[0]);
+    const key = getRowKey(row);
+    hasRepeatedCode ||= rowKeys.has(key);
+    rowKeys.add(key);
   });
   // In an unknown layout, a location can be a store or a shelf.
   const hasShelves =
@@ -77,12 +79,13 @@ function* askLocationColumn(
   );
   if (candidateIndexes.length === 0) return -1;
 
-  const firstRowsByCode = new Map<string | undefined, StockRow>();
+  const firstRowsByKey = new Map<string, StockRow>();
   const samplesByIndex = new Map<number, string>();
   yield* forEachInBatches(rows, row => {
-    const firstRow = firstRowsByCode.get(row.codes[0]);
+    const key = getRowKey(row);
+    const firstRow = firstRowsByKey.get(key);
     if (!firstRow) {
-      firstRowsByCode.set(row.codes[0], row);
+      firstRowsByKey.set(key, row);
       return;
     }
     candidateIndexes.forEach(index => {
@@ -102,6 +105,10 @@ function* askLocationColumn(
     ),
   ]);
   return column === null ? null : Number(column);
+}
+
+function getRowKey({ codes }: StockRow): string {
+  return getProductKey(codes[0] ?? '');
 }
 
 function getCell({ cells }: StockRow, index: number): string {

@@ -92,7 +92,7 @@ describe('an unknown layout', () => {
       'Code,Stock,Marka,Sklep',
       ...Array.from({ length: 30 }, (_, index) => `ITEM${index},1,A,North`),
       'OATS,1,B,North',
-      'OATS,2,B,South',
+      'oats,2,B,South',
       'RICE,3,B,South',
     ];
 

@@ -59,6 +59,13 @@ describe('a workbook', () => {
     ]);
   });
 
+  it('reads the text 1,200 as thousands among number cells of stock', () => {
+    const bytes = createXlsx({
+      Items: [HEADER, ['Tea', 1, '2.49', '1,200'], ['Jam', 2, '1.50', 8]],
+    });
+    expect(importBytes(bytes).items[0].onHandQuantity).toBe(1200);
+  });
+
   it('reads number cells beside text with decimal commas', () => {
     const bytes = createXlsx({
       Items: [HEADER, ['Tea', 1, 1.234, 3], ['Jam', 2, '2,49']],

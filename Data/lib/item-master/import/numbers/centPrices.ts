@@ -22,7 +22,7 @@ export function getCentDecimals({
   return isChosen ? decimals : DEFAULT_CURRENCY_DECIMALS;
 }
 
-/** Whether the prices can be cents: none in the sample is written with decimals. */
+/** Whether a column's prices can be cents: none in the sample is written with decimals. */
 export function hasWholePrices(
   { sampleRows }: Table,
   priceIndex: number | null,

@@ -11,7 +11,7 @@ import {
   type Example,
   findMajoritySeparator,
   hasSeparators,
-  hasThreeDigitInteger,
+  hasThreeDigitNumber,
   isConclusive,
   OTHER_SEPARATORS,
 } from './separatorEvidence';
@@ -93,8 +93,8 @@ function evaluateEvidence(
   }
   const isGrouped =
     currency.isChosen && currency.decimals === 0
-      ? evidence.maxInteger > 0
-      : commaExample && delimiter === ',' && hasThreeDigitInteger(evidence);
+      ? evidence.maxPlainNumber > 0
+      : commaExample && delimiter === ',' && hasThreeDigitNumber(evidence);
   if (!isGrouped) return example;
   return commaExample ? '.' : ',';
 }

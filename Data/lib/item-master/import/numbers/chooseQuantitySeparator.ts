@@ -55,10 +55,10 @@ function findUndecidedExample(
   evidence: Evidence,
   likelySeparator: DecimalSeparator | undefined,
 ): Example | undefined {
-  const { ambiguousExamples, maxInteger } = evidence;
+  const { ambiguousExamples, maxPlainNumber } = evidence;
   if (!likelySeparator) return ambiguousExamples['.'] ?? ambiguousExamples[','];
   // `1,200` beside `5` and the price `2.49`.
-  const hasCommaGroups = likelySeparator === '.' && maxInteger > 0;
+  const hasCommaGroups = likelySeparator === '.' && maxPlainNumber > 0;
   return hasCommaGroups || isConclusive(evidence)
     ? undefined
     : ambiguousExamples[OTHER_SEPARATORS[likelySeparator]];

@@ -19,8 +19,8 @@ export interface Evidence {
   /** The numbers that are valid only with a decimal point. */
   pointCount: number;
   commaCount: number;
-  /** The largest number that has no separator, or 0. */
-  maxInteger: number;
+  /** The largest number that has no separator or is in a number cell, or 0. */
+  maxPlainNumber: number;
   /** The numbers, such as `1.234`, whose value depends on the separator. */
   ambiguousCount: number;
   /** The first of those that contains each separator. */
@@ -53,7 +53,7 @@ export function* collectEvidence(
   const evidence: Evidence = {
     pointCount: 0,
     commaCount: 0,
-    maxInteger: 0,
+    maxPlainNumber: 0,
     ambiguousCount: 0,
     ambiguousExamples: {},
     isPartial: false,
@@ -121,14 +121,14 @@ export function isConclusive({
 function isSufficient(evidence: Evidence): boolean {
   return (
     evidence.pointCount + evidence.commaCount >= SUFFICIENT_COUNT ||
-    (hasThreeDigitInteger(evidence) &&
+    (hasThreeDigitNumber(evidence) &&
       evidence.ambiguousCount > SUFFICIENT_COUNT * MAX_AMBIGUOUS_RATIO)
   );
 }
 
 /** Beside `980`, `1,280` has the magnitude of 1280. Beside `18`, it can be 1.28. */
-export function hasThreeDigitInteger({ maxInteger }: Evidence): boolean {
-  return maxInteger >= 100;
+export function hasThreeDigitNumber({ maxPlainNumber }: Evidence): boolean {
+  return maxPlainNumber >= 100;
 }
 
 /** The counter adds a row's cell to `evidence`, and returns whether it is a number with a separator. */
@@ -141,14 +141,15 @@ function createCounter(
   const neutralCells = new Set<string | undefined>();
   return row => {
     const cell = row.cells[columnIndex];
-    if (neutralCells.has(cell) || row.numberIndexes?.includes(columnIndex)) {
-      return false;
-    }
+    if (neutralCells.has(cell)) return false;
     const pointValue = readWithPoint(row);
     const commaValue = readWithComma(row);
     if (pointValue === commaValue) {
-      neutralCells.add(cell);
-      evidence.maxInteger = Math.max(evidence.maxInteger, pointValue ?? 0);
+      if (!row.numberIndexes?.includes(columnIndex)) neutralCells.add(cell);
+      evidence.maxPlainNumber = Math.max(
+        evidence.maxPlainNumber,
+        pointValue ?? 0,
+      );
       return false;
     }
     if (commaValue === null) {
