@@ -141,7 +141,7 @@ function getFormatter({
 }: CombineCommandOptions): (
   count: CombinedCount,
   catalog: Catalog,
-) => BatchJob<(string | Uint8Array)[]> {
+) => BatchJob<Iterable<string | Uint8Array>> {
   if (format === 'xlsx') return formatCombinedWorkbook;
   if (!mode) {
     throw new InputError(

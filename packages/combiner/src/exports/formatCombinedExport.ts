@@ -7,6 +7,7 @@ import type { Catalog } from '@shelftally/data/valuation/catalog';
 import { formatWorkbook } from '@shelftally/data/workbook/formatWorkbook';
 
 import type { CombinedCount } from '../combining/combineUploads';
+import { createDetailedCsvChunks } from './createDetailedCsvChunks';
 import { sortOldestFirst } from './sortOldestFirst';
 
 export const COMBINED_FORMATS = ['csv', 'asc'] as const;
@@ -20,12 +21,16 @@ export function* formatCombinedExport(
   count: CombinedCount,
   catalog: Catalog,
   { format, mode }: CombinedExportOptions,
-): BatchJob<string[]> {
+): BatchJob<Iterable<string>> {
+  const pages = yield* sortOldestFirst(count.pages);
+  if (format === 'csv' && mode === 'detailed') {
+    return yield* createDetailedCsvChunks(pages, catalog);
+  }
   // Only the JSON format writes deviceId and exportedAt.
   return yield* formatExport({
     format,
     mode,
-    pages: yield* sortOldestFirst(count.pages),
+    pages,
     catalog,
     deviceId: '',
     exportedAt: 0,

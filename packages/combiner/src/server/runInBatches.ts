@@ -22,7 +22,7 @@ export async function runInBatches<Result>(
 }
 
 /** A loopback socket accepts each write at once, so `Readable.from(chunks)` would block the servers. */
-export function streamChunks(chunks: (string | Uint8Array)[]): Readable {
+export function streamChunks(chunks: Iterable<string | Uint8Array>): Readable {
   async function* generateChunks(): AsyncGenerator<string | Uint8Array> {
     for (const chunk of chunks) yield await setImmediate(chunk);
   }

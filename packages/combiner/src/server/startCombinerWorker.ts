@@ -5,12 +5,12 @@ import { Worker } from 'node:worker_threads';
 import type { Combiner, CombinerOptions } from './startCombiner';
 
 /**
- * V8 sizes a heap by its limits. Under the defaults of a large laptop, garbage
- * grows to several times the live data. A count takes about 170 bytes an entry.
+ * V8 sizes a heap by its limits, and by default lets garbage grow to several times
+ * the live data. Replacing a master of the largest size needs about 1 GB.
  */
 const RESOURCE_LIMITS = {
-  maxYoungGenerationSizeMb: 48,
-  maxOldGenerationSizeMb: 1024,
+  maxYoungGenerationSizeMb: 24,
+  maxOldGenerationSizeMb: 1536,
 };
 
 /** Runs `startCombiner` in a thread with RESOURCE_LIMITS. `buildDirectory` is the output of `buildServer`. */

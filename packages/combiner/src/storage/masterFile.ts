@@ -36,5 +36,14 @@ export function writeMaster(
   master: ItemMaster,
 ): Promise<void> {
   const filePath = path.join(directory, FILE_NAME);
-  return writeFileDurably(filePath, JSON.stringify(master));
+  return writeFileDurably(filePath, serializeMaster(master));
+}
+
+/** As one string, a large master would double in memory and block the servers. */
+function* serializeMaster({ metadata, pages }: ItemMaster): Generator<string> {
+  yield `{"metadata":${JSON.stringify(metadata)},"pages":[`;
+  for (const [index, page] of pages.entries()) {
+    yield `${index > 0 ? ',' : ''}${JSON.stringify(page)}`;
+  }
+  yield ']}';
 }

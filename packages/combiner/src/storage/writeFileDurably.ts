@@ -7,7 +7,7 @@ import path from 'node:path';
  */
 export async function writeFileDurably(
   filePath: string,
-  content: Uint8Array | string,
+  content: Uint8Array | string | Iterable<string>,
 ): Promise<void> {
   const temporaryPath = `${filePath}.tmp`;
   try {
