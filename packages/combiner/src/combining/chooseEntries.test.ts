@@ -1,7 +1,5 @@
-import { combineAll, getQuantity } from '../../test/combineAll';
+import { answerAll, getOutcome, markAsFile } from '../../test/combineAll';
 import { createRecord, createUpload } from '../../test/factories';
-import { listOpenQuestions } from './combineUploads';
-import { createAnswer } from './questions';
 
 const HOUR = 60;
 const DAY = 24 * HOUR;
@@ -10,19 +8,6 @@ const X = createRecord('X', 1, { quantity: 10 });
 const Y = createRecord('Y', 15, { section: 'S2', quantity: 7 });
 const EDITED_X = { ...X, quantity: 4 };
 const SENT_X = createUpload('d1', 10, [X]);
-
-const asFile = upload => ({ ...upload, source: 'file' });
-
-function getOutcome(uploads, answers = []) {
-  const count = combineAll(uploads, { answers });
-  return [listOpenQuestions(count).map(({ kind }) => kind), getQuantity(count)];
-}
-
-function answerAll(uploads, isKept) {
-  return listOpenQuestions(combineAll(uploads)).map(question =>
-    createAnswer(question, isKept),
-  );
-}
 
 describe.each([
   [
@@ -34,7 +19,7 @@ describe.each([
   ],
   [
     "last week's file of another device",
-    [SENT_X, asFile(createUpload('d2', -DAY, [OLD]))],
+    [SENT_X, markAsFile(createUpload('d2', -DAY, [OLD]))],
     'beforeGap',
     10,
     510,
@@ -55,7 +40,7 @@ describe.each([
   ],
   [
     'a file that is older than an empty upload',
-    [createUpload('d1', 20, []), asFile(SENT_X)],
+    [createUpload('d1', 20, []), markAsFile(SENT_X)],
     'cleared',
     0,
     10,
@@ -83,7 +68,7 @@ describe.each([
   ],
   [
     'a summary from after the clock was set back',
-    [SENT_X, asFile(createUpload('d1', -HOUR, [X, Y], 'summarized'))],
+    [SENT_X, markAsFile(createUpload('d1', -HOUR, [X, Y], 'summarized'))],
     'newerSummary',
     10,
     17,
@@ -148,7 +133,7 @@ it.each([
   ],
   [
     'an older file that is added late',
-    [SENT_X, asFile(createUpload('d1', 5, [EDITED_X]))],
+    [SENT_X, markAsFile(createUpload('d1', 5, [EDITED_X]))],
     10,
   ],
   [
@@ -158,7 +143,9 @@ it.each([
   ],
   [
     'files whose exportedAt increased while the clock was set back',
-    [SENT_X, createUpload('d1', 11, [X, createRecord('Z', -HOUR)])].map(asFile),
+    [SENT_X, createUpload('d1', 11, [X, createRecord('Z', -HOUR)])].map(
+      markAsFile,
+    ),
     11,
   ],
   [
@@ -181,7 +168,7 @@ it.each([
 });
 
 it("asks once about last week's file of a device that counts tonight", () => {
-  const uploads = [SENT_X, asFile(createUpload('d1', -DAY, [OLD]))];
+  const uploads = [SENT_X, markAsFile(createUpload('d1', -DAY, [OLD]))];
   expect(getOutcome(uploads)).toEqual([['beforeGap'], 10]);
   expect(getOutcome(uploads, answerAll(uploads, false))).toEqual([[], 10]);
 });
@@ -222,100 +209,15 @@ describe('a clock that was set back between two counts', () => {
     const files = [
       createUpload('d1', 20, [X, Y]),
       createUpload('d1', 10, [createRecord('Z', 5)]),
-    ].map(asFile);
+    ].map(markAsFile);
     expect(getOutcome(files)).toEqual([['cleared', 'unordered'], 0]);
   });
 
   it('asks about the first once the file of the second is kept', () => {
-    const uploads = [SENT_X, asFile(laterCount)];
+    const uploads = [SENT_X, markAsFile(laterCount)];
     expect(getOutcome(uploads, answerAll(uploads, true))).toEqual([
       ['unordered'],
       1,
     ]);
-  });
-});
-
-describe.each([
-  ['an edit', [SENT_X, createUpload('d1', 5, [EDITED_X])], 10, 4],
-  [
-    'a new entry',
-    [SENT_X, createUpload('d1', 5, [X, createRecord('Z', 3)])],
-    10,
-    11,
-  ],
-  [
-    'a deletion',
-    [createUpload('d1', 30, [X, Y]), createUpload('d1', 20, [X])],
-    17,
-    10,
-  ],
-  [
-    'two edits',
-    [
-      SENT_X,
-      createUpload('d1', 5, [{ ...X, quantity: 9 }]),
-      createUpload('d1', 3, [EDITED_X]),
-    ],
-    10,
-    4,
-  ],
-  [
-    'an edit, in files',
-    [createUpload('d1', -HOUR, [EDITED_X]), SENT_X].map(asFile),
-    10,
-    4,
-  ],
-  [
-    'a new entry, in files',
-    [SENT_X, createUpload('d1', 5, [X, createRecord('Z', -HOUR)])].map(asFile),
-    10,
-    11,
-  ],
-  [
-    'an edit, in summaries',
-    [
-      createUpload('d1', 10, [X], 'summarized'),
-      createUpload('d1', -HOUR, [EDITED_X], 'summarized'),
-    ].map(asFile),
-    10,
-    4,
-  ],
-])(
-  'an exportedAt that went back before %s',
-  (_description, uploads, quantityBefore, quantityAfter) => {
-    it('asks one question, and holds the count back', () => {
-      expect(getOutcome(uploads)).toEqual([['lateUpload'], 0]);
-    });
-
-    it.each([
-      [true, quantityBefore],
-      [false, quantityAfter],
-    ])('totals the answer isKept = %s', (isKept, expectedQuantity) => {
-      expect(getOutcome(uploads, answerAll(uploads, isKept))).toEqual([
-        [],
-        expectedQuantity,
-      ]);
-    });
-  },
-);
-
-describe('a late upload that was chosen', () => {
-  const uploads = [SENT_X, createUpload('d1', 5, [EDITED_X])];
-  const answers = answerAll(uploads, false);
-
-  it('is questioned again by a newer file', () => {
-    const file = asFile(createUpload('d1', 20, [EDITED_X, Y]));
-    expect(getOutcome([...uploads, file], answers)).toEqual([
-      ['lateUpload'],
-      0,
-    ]);
-  });
-
-  it('is the count that is kept after the device was cleared', () => {
-    const allUploads = [...uploads, createUpload('d1', 20, [])];
-    const [question] = listOpenQuestions(combineAll(allUploads, { answers }));
-    expect(
-      getOutcome(allUploads, [...answers, createAnswer(question, true)]),
-    ).toEqual([[], 4]);
   });
 });

@@ -19,7 +19,7 @@ interface CodeSums {
   firstRecords: (CountRecord | undefined)[];
 }
 
-export const sumByCode = weakMapMemoize((review: Review): CodeSums => {
+const sumByCode = weakMapMemoize((review: Review): CodeSums => {
   // This fills the product table, so it precedes the allocation.
   const indexedPages = review.count.pages.map(page => ({
     page,

@@ -90,32 +90,34 @@ it('combines a file added on the page like an upload', async () => {
 });
 
 describe('a question', () => {
-  let answer;
+  let answerChange;
   beforeEach(async () => {
     await combiner.sendUpload('d1', 20, [{ ...SECOND_RECORD, section: 'S2' }]);
     const [{ id }] = await combiner.listRows('questions');
-    answer = { questionIds: [id], isKept: false };
+    answerChange = { questionIds: [id], isKept: false };
   });
 
   it('blocks exports until it is answered', async () => {
     expect((await combiner.requestApi('exports/csv/detailed')).status).toBe(
       400,
     );
-    await combiner.putChange('answers', answer);
+    await combiner.putChange('answers', answerChange);
     expect((await combiner.requestApi('exports/csv/detailed')).status).toBe(
       200,
     );
   });
 
   it('can be answered differently later', async () => {
-    await combiner.putChange('answers', answer);
-    await combiner.putChange('answers', { ...answer, isKept: true });
+    await combiner.putChange('answers', answerChange);
+    await combiner.putChange('answers', { ...answerChange, isKept: true });
     expect(await getQuantity()).toBe(11);
   });
 
   it('rejects an answer when its count changed after the page showed it', async () => {
     await combiner.sendUpload('d1', 15, [{ ...FIRST_RECORD, quantity: 2 }]);
-    expect((await combiner.putChange('answers', answer)).status).toBe(400);
+    expect((await combiner.putChange('answers', answerChange)).status).toBe(
+      400,
+    );
   });
 });
 

@@ -165,7 +165,7 @@ describe('a paired device', () => {
       /^Crew/,
       'Leave the crew',
       'Leave',
-      'Leave without sending what waits',
+      'Leave without sending the rest',
     ]) {
       await pressButton(name);
     }

@@ -125,7 +125,7 @@ export default {
     leaveQuestion: 'Leave {{visitName}}?',
     leaveConfirm: 'Leave',
     leaveAnyway: 'Leave without telling the computer',
-    leaveUnsent: 'Leave without sending what waits',
+    leaveUnsent: 'Leave without sending the rest',
     leaveFooter:
       "What you sent stays in the store's total, and your entries stay on this phone. The crew's item master is removed.",
   },
