@@ -47,6 +47,7 @@ export function CandidateGroup({
         return (
           <ChoiceRow
             key={item.code}
+            hasCircle
             label={item.description || item.code}
             detail={`${item.code} · ${formatPrice(product.unitPrice)}`}
             isSelected={shallowEqual(form, { ...form, ...changes })}

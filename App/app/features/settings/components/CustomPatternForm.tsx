@@ -49,11 +49,11 @@ export function CustomPatternForm(): ReactElement {
   }
 
   function submitPattern(patternText: string): void {
+    // The keyboard would cover the error.
+    Keyboard.dismiss();
     const newError = dispatch(addLabelPattern(patternText));
     setError(newError);
-    if (newError !== null) return;
-    setText('');
-    Keyboard.dismiss();
+    if (newError === null) setText('');
   }
 
   return (
