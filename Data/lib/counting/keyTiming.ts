@@ -93,7 +93,7 @@ export function getPauseTime(timedText: TimedText): number {
 }
 
 /** Includes the Enter, and excludes the longest intervals, which may be stalls. */
-export function getMeanInterval(timedText: TimedText): number | null {
+function getMeanInterval(timedText: TimedText): number | null {
   const sortedIntervals = listMeasuredIntervals(timedText).sort(
     (first, second) => second - first,
   );
