@@ -98,6 +98,10 @@ test('three joined devices count a planned store with nobody tapping Send', asyn
 
   await test.step('correct a quantity', async () => {
     await getTile('S2 Counted').click();
+    // The first send can precede `*4011`, which then arrives after the pause.
+    await expect(
+      page.getByRole('cell', { name: '4,011' }).first(),
+    ).toBeVisible();
     await page.getByRole('button', { name: /^Correct/ }).click();
     await submitDialog(page, { Quantity: '4', Reason: 'Mis-keyed' });
   });
