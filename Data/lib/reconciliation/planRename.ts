@@ -20,7 +20,7 @@ interface RenamePlan {
   /** The entries already in `target`, which the renamed entries join. */
   mergedEntryCount: number;
   /** The sections of `target` whose names differ only in letter case from those in `scope`. */
-  respelledSections: Location[];
+  caseVariantSections: Location[];
 }
 
 /** Describes the effect of renaming `scope` to `text`, and changes nothing. */
@@ -36,7 +36,7 @@ export function planRename(
     return {
       target: { ...scope, [field]: name },
       mergedEntryCount: 0,
-      respelledSections: [],
+      caseVariantSections: [],
     };
   }
 
@@ -50,7 +50,7 @@ export function planRename(
   return {
     target,
     mergedEntryCount: countRows(targetGroups.map(group => group.rows)),
-    respelledSections:
+    caseVariantSections:
       field === 'area'
         ? listRespelledSections(
             findScopeGroups(pages, scope).map(({ section }) => ({

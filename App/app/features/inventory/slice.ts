@@ -105,7 +105,7 @@ interface ScopeRename {
   scope: LocationScope;
   target: LocationScope;
   /** Sections that the rename merges, in the spelling that each keeps. */
-  respelledSections: Location[];
+  caseVariantSections: Location[];
   updatedAt: number;
 }
 
@@ -147,9 +147,9 @@ export const inventorySlice = createSlice({
       transformPages(state, pages => removeEntry(pages, entry)),
 
     renameScope: (state, { payload }: PayloadAction<ScopeRename>) => {
-      const { scope, target, respelledSections, updatedAt } = payload;
+      const { scope, target, caseVariantSections, updatedAt } = payload;
       const nextState = transformPages(state, pages =>
-        respelledSections.reduce(
+        caseVariantSections.reduce(
           (nextPages, location) =>
             updateEntriesInScope(nextPages, location, location),
           updateEntriesInScope(pages, scope, { ...target, updatedAt }),

@@ -48,14 +48,19 @@ export function renameLocation(
 ): AppThunk<Promise<boolean>> {
   return (dispatch, getState) => {
     const state = getState();
-    const { target, respelledSections } = planRename(
+    const { target, caseVariantSections } = planRename(
       selectEntryPages(state),
       scope,
       name,
     );
 
     dispatch(
-      renameScope({ scope, target, respelledSections, updatedAt: Date.now() }),
+      renameScope({
+        scope,
+        target,
+        caseVariantSections,
+        updatedAt: Date.now(),
+      }),
     );
 
     const currentLocation = selectCurrentLocation(state);
