@@ -41,17 +41,27 @@ function createLineFormatter(
   const formatDepartment = memoizeFormatter(formatCsvText);
   const formatPrice = memoizeFormatter(formatCsvPrice);
   return row => {
-    const { item } = row;
+    const { item, isPartial } = row;
     const { unitPrice } = createItemProduct(catalog, item);
-    const itemCells = `${formatCsvText(item.code)},${formatCsvText(item.description)},${formatDepartment(item.department ?? '')},${formatPrice(unitPrice)}`;
-    return `${itemCells},${roundQuantity(row.countedQuantity)},${item.onHandQuantity},${formatResultCells(row, catalog)}\r\n`;
+    const cells = [
+      formatCsvText(item.code),
+      formatCsvText(item.description),
+      formatDepartment(item.department ?? ''),
+      formatPrice(unitPrice),
+      roundQuantity(row.countedQuantity),
+      item.onHandQuantity,
+      isPartial ? '' : row.quantityDifference,
+      isPartial ? '' : formatCsvAmount(row.retailDifference, catalog),
+      isPartial
+        ? ''
+        : formatCsvAmount(calculateCostDifference(catalog, row), catalog),
+      getNote(row),
+    ];
+    return `${cells.join(',')}\r\n`;
   };
 }
 
-function formatResultCells(row: VarianceCsvRow, catalog: Catalog): string {
-  if (row.isPartial) return ',,,Trial: later entries are left out';
-  const retail = formatCsvAmount(row.retailDifference, catalog);
-  const cost = formatCsvAmount(calculateCostDifference(catalog, row), catalog);
-  const note = row.entryCount === 0 ? 'Not counted' : '';
-  return `${row.quantityDifference},${retail},${cost},${note}`;
+function getNote({ isPartial, entryCount }: VarianceCsvRow): string {
+  if (isPartial) return 'Trial: later entries are left out';
+  return entryCount === 0 ? 'Not counted' : '';
 }
