@@ -20,6 +20,7 @@ export class MatchKeyIndex {
   private hashShift = 0;
   private offsetMask = 0;
   private freeKeyCount = 0;
+  private maxKey = 0;
   /** The `getRowIndex` of each text key, and of the key 0. */
   private readonly otherKeys = new Map<MatchKey, number>();
   private readonly sharedKeys = new Map<MatchKey, number[]>();
@@ -47,6 +48,7 @@ export class MatchKeyIndex {
     }
     slots[offset] = key;
     slots[offset + 1] = rowIndex;
+    if (key > this.maxKey) this.maxKey = key;
     this.freeKeyCount -= 1;
     if (this.freeKeyCount < 0) this.resizeTable(slots.length / 2);
   }
@@ -56,6 +58,8 @@ export class MatchKeyIndex {
     if (typeof key === 'string' || key === 0) {
       return this.otherKeys.get(key) ?? NO_ROW;
     }
+    // A whole barcode is longer than the keys of a master that omits check digits.
+    if (key > this.maxKey) return NO_ROW;
     const { slots } = this;
     let offset = 2 * (imul(key, HASH_MULTIPLIER) >>> this.hashShift);
     for (let slotKey = slots[offset]; slotKey; slotKey = slots[offset]) {

@@ -8,7 +8,14 @@ export interface LocationGroup<Row> extends Location {
   rows: Row[];
 }
 
-type LocationGroups<Row> = ReadonlyMap<string, LocationGroup<Row>>;
+/** The rows that one page has at a location. */
+export interface PageGroup<Row> extends LocationGroup<Row> {
+  page: Page<Row>;
+  /** The index of each row in `page`. */
+  rowIndexes: number[];
+}
+
+type LocationGroups<Row> = ReadonlyMap<string, PageGroup<Row>>;
 
 /** Groups a page's rows by `getLocationKey`. The result is memoized per page. */
 export const groupByLocation = weakMapMemoize(createGroups);
@@ -16,17 +23,24 @@ export const groupByLocation = weakMapMemoize(createGroups);
 function createGroups<Row extends Location>(
   page: Page<Row>,
 ): LocationGroups<Row> {
-  const groups = new Map<string, LocationGroup<Row>>();
-  let group: LocationGroup<Row> | undefined;
-  page.forEach(row => {
+  const groups = new Map<string, PageGroup<Row>>();
+  let group: PageGroup<Row> | undefined;
+  page.forEach((row, rowIndex) => {
     const { area, section } = row;
     // Consecutive rows nearly always share a location, and so share its key.
     if (group?.area !== area || group.section !== section) {
       const key = getLocationKey(row);
-      group = groups.get(key) ?? { area, section, rows: [] };
+      group = groups.get(key) ?? {
+        area,
+        section,
+        rows: [],
+        page,
+        rowIndexes: [],
+      };
       groups.set(key, group);
     }
     group.rows.push(row);
+    group.rowIndexes.push(rowIndex);
   });
   return groups;
 }
@@ -35,9 +49,9 @@ function createGroups<Row extends Location>(
 export function findLocationGroups<Row extends Location>(
   pages: Pages<Row>,
   location: Location,
-): LocationGroup<Row>[] {
+): PageGroup<Row>[] {
   const key = getLocationKey(location);
-  const groups: LocationGroup<Row>[] = [];
+  const groups: PageGroup<Row>[] = [];
   pages.forEach(page => {
     const group = groupByLocation(page).get(key);
     if (group) groups.push(group);

@@ -1,6 +1,5 @@
 import type { BatchJob } from '../batchJob';
 import { forEachInBatches } from '../exports/rowBatches';
-import { findListedIndex } from '../item-master/findMasterItem';
 import { getItemIndex } from '../item-master/masterIndex';
 import type { Pages } from '../pages';
 import type { CountRecord, MasterItem } from '../schema';
@@ -10,6 +9,7 @@ import {
   type DepartmentKey,
   findProduct,
 } from '../valuation/findProduct';
+import { matchPage } from '../valuation/matchPage';
 import { getStockUnits } from '../valuation/valueEntry';
 
 /** An entry, or the sum of `entryCount` entries of one code. */
@@ -40,8 +40,10 @@ export function* countItems(
     priceLineDepartments: new Set(),
   };
 
-  function addRecord({ code, quantity, entryCount = 1 }: CountedCode): void {
-    const itemIndex = findListedIndex(catalog, code);
+  function addRecord(
+    { code, quantity, entryCount = 1 }: CountedCode,
+    itemIndex: number | null,
+  ): void {
     if (itemIndex !== null) {
       addToItem(counts, itemIndex, entryCount, quantity);
       return;
@@ -67,7 +69,10 @@ export function* countItems(
   }
 
   for (const page of pages) {
-    page.forEach(addRecord);
+    const itemIndexes = matchPage(catalog, page);
+    page.forEach((record, index) =>
+      addRecord(record, itemIndexes[index] ?? null),
+    );
     yield 0;
   }
   yield* forEachInBatches(catalog.packItems, pack =>

@@ -1,4 +1,4 @@
-import { findItemByCode } from '../item-master/masterIndex';
+import { findItemByCode, getItemIndex } from '../item-master/masterIndex';
 import { groupByLocation } from '../locations/groupByLocation';
 import { getLocationKey } from '../locations/locationKey';
 import { sortNaturally } from '../locations/sortNaturally';
@@ -6,6 +6,7 @@ import type { Pages } from '../pages';
 import type { CountRecord, Location, MasterItem } from '../schema';
 import type { Catalog } from '../valuation/catalog';
 import { findProduct } from '../valuation/findProduct';
+import { matchPage } from '../valuation/matchPage';
 import { roundQuantity } from '../valuation/money';
 import { getStockUnits } from '../valuation/valueEntry';
 import { findOnHandItem } from './onHandItems';
@@ -37,10 +38,19 @@ export function findItemLocations(
   const item = findItemByCode(catalog, itemCode);
   if (!item) return null;
 
+  const packs = catalog.packItems.filter(
+    ({ pack }) => pack?.baseCode === itemCode,
+  );
+  const ownIndexes = new Set(
+    [item, ...packs].map(row => getItemIndex(catalog, row)),
+  );
   const rows: CountedUnits[] = [];
   for (const page of pages) {
-    page.forEach(({ code, quantity, area, section }) => {
-      const product = findProduct(catalog, code);
+    matchPage(catalog, page).forEach((itemIndex, rowIndex) => {
+      // A code that the master does not list can be a scale label of the item.
+      if (itemIndex !== null && !ownIndexes.has(itemIndex)) return;
+      const { code, quantity, area, section } = page[rowIndex] as CountRecord;
+      const product = findProduct(catalog, code, itemIndex);
       const unitCount = quantity * product.unitCount;
       const units =
         product.item === item

@@ -3,6 +3,7 @@ import type { Pages } from '../pages';
 import type { CountRecord } from '../schema';
 import type { Catalog } from '../valuation/catalog';
 import { type DepartmentKey, findProduct } from '../valuation/findProduct';
+import { matchPage } from '../valuation/matchPage';
 import {
   accumulateEntry,
   createTotalsAccumulator,
@@ -22,8 +23,9 @@ export function listDepartmentTotals(
 ): DepartmentTotals[] {
   const accumulators = new Map<DepartmentKey, TotalsAccumulator>();
   for (const page of pages) {
-    page.forEach(({ code, quantity }) => {
-      const product = findProduct(catalog, code);
+    const itemIndexes = matchPage(catalog, page);
+    page.forEach(({ code, quantity }, rowIndex) => {
+      const product = findProduct(catalog, code, itemIndexes[rowIndex]);
       let accumulator = accumulators.get(product.department);
       if (!accumulator) {
         accumulator = createTotalsAccumulator();

@@ -3,22 +3,39 @@ import { weakMapMemoize } from 'reselect';
 import {
   findLocationGroups,
   groupByLocation,
-  type LocationGroup,
+  type PageGroup,
 } from '../locations/groupByLocation';
 import { getLocationKey } from '../locations/locationKey';
 import { sortNaturally } from '../locations/sortNaturally';
 import type { Pages } from '../pages';
 import type { CountRecord, Location } from '../schema';
 import type { Catalog } from '../valuation/catalog';
-import { calculateTotals, sumTotals, type Totals } from './totals';
+import { findProduct } from '../valuation/findProduct';
+import { matchPage } from '../valuation/matchPage';
+import {
+  accumulateEntry,
+  createTotalsAccumulator,
+  getAccumulatedTotals,
+  sumTotals,
+  type Totals,
+} from './totals';
 
 export interface SectionTotals extends Location, Totals {}
 
-type Group = LocationGroup<CountRecord>;
+type Group = PageGroup<CountRecord>;
 
 // Groups are memoized per page, so after a scan only one page is priced again.
-const calculateGroupTotals = weakMapMemoize((catalog: Catalog, group: Group) =>
-  calculateTotals(group.rows, catalog),
+const calculateGroupTotals = weakMapMemoize(
+  (catalog: Catalog, { page, rowIndexes }: Group) => {
+    const itemIndexes = matchPage(catalog, page);
+    const accumulator = createTotalsAccumulator();
+    rowIndexes.forEach(rowIndex => {
+      const { code, quantity } = page[rowIndex] as CountRecord;
+      const product = findProduct(catalog, code, itemIndexes[rowIndex]);
+      accumulateEntry(accumulator, catalog, product, quantity);
+    });
+    return getAccumulatedTotals(accumulator);
+  },
 );
 
 export function calculateSectionTotals(

@@ -3,7 +3,8 @@ import { getLocationKey } from '../locations/locationKey';
 import type { Pages } from '../pages';
 import type { CountRecord, MasterItem } from '../schema';
 import type { Catalog } from '../valuation/catalog';
-import { findProduct } from '../valuation/findProduct';
+import { findProduct, type Product } from '../valuation/findProduct';
+import { matchPage } from '../valuation/matchPage';
 import { roundQuantity } from '../valuation/money';
 
 export interface UnpricedItem<Row extends CountRecord> {
@@ -25,7 +26,7 @@ export function listUnpricedItems<Row extends CountRecord>(
   let previousItem: MasterItem | null = null;
   let pendingRows: UnpricedItem<Row>[] = [];
 
-  function addEntry(entry: Row): void {
+  function addEntry(entry: Row, { item, unitPrice }: Product): void {
     if (
       entry.section !== previousEntry?.section ||
       entry.area !== previousEntry.area
@@ -35,7 +36,6 @@ export function listUnpricedItems<Row extends CountRecord>(
     }
     previousEntry = entry;
 
-    const { item, unitPrice } = findProduct(catalog, entry.code);
     if (unitPrice === null) {
       addUnpricedEntry(entry, getProductKey(item?.code ?? entry.code));
     } else if (item?.description) {
@@ -62,6 +62,11 @@ export function listUnpricedItems<Row extends CountRecord>(
     row.locationKeys.add(getLocationKey(entry));
   }
 
-  for (const page of pages) page.forEach(addEntry);
+  for (const page of pages) {
+    const itemIndexes = matchPage(catalog, page);
+    page.forEach((entry, rowIndex) =>
+      addEntry(entry, findProduct(catalog, entry.code, itemIndexes[rowIndex])),
+    );
+  }
   return [...rowsByKey.values()];
 }

@@ -31,7 +31,8 @@ const groupSegments = weakMapMemoize(
         ? upload.entries
         : segments.flatMap(({ entries }) => entries);
     return Array.from(groupByLocation(records).values(), group => ({
-      ...group,
+      area: group.area,
+      section: group.section,
       rows: internRows(group.rows),
       deviceId: upload.deviceId,
       upload,
