@@ -52,14 +52,10 @@ export function ScanField({
 
   function emitLine(origin: Line['origin']): void {
     const keyIntervals = lineBuffer.getKeyIntervals();
+    const focusIntervalMs = lineBuffer.getFocusInterval();
     const text = lineBuffer.takeLine();
     if (text !== '' && !consumePairingCode(text)) {
-      onLine({
-        text,
-        origin,
-        keyIntervals,
-        focusIntervalMs: lineBuffer.getFocusInterval(),
-      });
+      onLine({ text, origin, keyIntervals, focusIntervalMs });
     }
   }
 

@@ -55,3 +55,24 @@ it('ends the intervals with the time before a submit event', () => {
   lineBuffer.applyNativeText('120', 650, jest.fn());
   expect(lineBuffer.getKeyIntervals()).toEqual([500, 0, 0, 150]);
 });
+
+describe('the focus interval', () => {
+  function createBufferAfterFirstLine() {
+    const lineBuffer = createLineBuffer();
+    lineBuffer.recordFocus(0);
+    applyTexts(lineBuffer, ['012345678905\n']);
+    return lineBuffer;
+  }
+
+  it('does not apply to the second scan of a batch', () => {
+    const lineBuffer = createBufferAfterFirstLine();
+    applyTexts(lineBuffer, ['012345678905\n4']);
+    expect(lineBuffer.getFocusInterval()).toBe(Infinity);
+  });
+
+  it('does not apply to a later line of the in-app keypad', () => {
+    const lineBuffer = createBufferAfterFirstLine();
+    lineBuffer.setLine('5');
+    expect(lineBuffer.getFocusInterval()).toBe(Infinity);
+  });
+});

@@ -28,7 +28,7 @@ export interface LineBuffer {
   /** Returns the milliseconds before each character of the line, and before its Enter. */
   getKeyIntervals: () => number[];
   recordFocus: (timestamp: number) => void;
-  /** Returns the milliseconds from the last focus event to the line's first key. */
+  /** Returns the milliseconds from a focus event to the first key of the line after it, and Infinity for any later line. */
   getFocusInterval: () => number;
   /** Calls `onLineBreak`, which takes the line, at each line break in the new text. */
   applyNativeText: (
@@ -112,6 +112,8 @@ export function createLineBuffer(): LineBuffer {
     setLine,
     takeLine: () => {
       const completedLine = line;
+      focusTimestamp = -Infinity;
+      focusIntervalMs = Infinity;
       setLine('');
       return completedLine;
     },
