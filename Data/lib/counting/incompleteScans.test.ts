@@ -60,10 +60,30 @@ describe('a scan without its Enter', () => {
     });
   });
 
+  it.each(['1051|51', '117754622669|6'])(
+    'is not suspected when only the whole of the stalled scan %s is listed',
+    pattern => {
+      const line = createTimedLine(pattern, { ...SCANNER, pauseMs: 900 });
+      expect(
+        countLines([line], { items: [createItem({ code: line.text })] }).counts,
+      ).toEqual([[line.text, 1]]);
+    },
+  );
+
   it('is saved when only the Enter is keyed', () => {
     const line = createLineWithKeys(OATS, '', 2000);
     expect(countLines([line]).counts).toEqual([[OATS, 1]]);
   });
+});
+
+it('saves a barcode that is keyed in groups, the first as fast as a scan', () => {
+  const keyIntervals = [
+    [900, 60, 60, 60],
+    [700, 120, 120, 120],
+    [700, 120, 120, 120, 120],
+  ].flat();
+  const line = { text: OATS, origin: 'scan', keyIntervals };
+  expect(countLines([line]).counts).toEqual([[OATS, 1]]);
 });
 
 describe('a line that starts as the scan field gets the focus', () => {

@@ -49,16 +49,23 @@ export function listUnterminatedScans(
       ? [{ code: part.text, rest: sliceTimedText(line, endIndex) }]
       : [];
   });
-  const hasInputAfterScan = scans.some(({ code, rest }) => {
-    if (rest.text === '') return false;
-    const exceedsStall = getPauseTime(rest) > MAX_STALL_MS;
-    const mayBeOneScan =
-      isWholeCode(text, catalog) && !isWholeCode(code, catalog);
-    return mayBeOneScan
-      ? exceedsStall && isTyped(rest)
-      : exceedsStall || isTyped(rest);
-  });
-  return hasInputAfterScan ? scans.map(({ code }) => code) : [];
+  return scans.some(scan => hasInputAfterScan(scan, text, catalog))
+    ? scans.map(({ code }) => code)
+    : [];
+}
+
+/** False when `lineText` is more likely one code, which stalled or was keyed in groups. */
+function hasInputAfterScan(
+  { code, rest }: { code: string; rest: TimedText },
+  lineText: string,
+  catalog: Catalog,
+): boolean {
+  if (rest.text === '') return false;
+  if (isKnown(lineText, catalog) && !isKnown(code, catalog)) return false;
+  const exceedsStall = getPauseTime(rest) > MAX_STALL_MS;
+  return isWholeCode(lineText, catalog) && !isWholeCode(code, catalog)
+    ? isDistinctive(code) && exceedsStall && isTyped(rest)
+    : exceedsStall || isTyped(rest);
 }
 
 function listPauseIndexes(line: TimedText): number[] {
