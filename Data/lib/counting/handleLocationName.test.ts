@@ -100,6 +100,33 @@ describe('a scan after a typed name without Enter', () => {
   });
 });
 
+describe('a scan into Section that stalls', () => {
+  it.each([
+    ['SEC-', '0002', 'SEC-0002'],
+    ['/A1', '/205', '205'],
+  ])('is one shelf tag when %s precedes %s', (start, end, expectedSection) => {
+    expect(
+      countLines([scanInto('section', end, start)], {
+        currentSection: 'SEC-0001',
+      }),
+    ).toMatchObject({
+      settings: { currentSection: expectedSection },
+      feedbackLevels: ['location'],
+    });
+  });
+
+  it('does not make the start of a listed code the name', () => {
+    expect(
+      countLines([scanInto('section', '4471B', 'SKU-')], {
+        items: [createItem({ code: 'SKU-4471B' })],
+      }),
+    ).toMatchObject({
+      settings: { currentSection: 'S1' },
+      rejectedTexts: ['SKU-4471B'],
+    });
+  });
+});
+
 it.each(['/', '//5', '*24', '+5', '--', '2.49*24'])(
   'does not take the keys %s as a name',
   text => {

@@ -48,11 +48,11 @@ const COMMAND_OPERATOR = /^\/|^--$|[*+]/;
 
 export function handleLocationName(
   state: CountingState,
-  { field, text, scannedText }: LocationInput,
+  { field, text, scannedText = '' }: LocationInput,
   context: CountingContext,
 ): Transition {
   const name = unwrapLocationTag(cleanText(text));
-  const scannedCode = unwrapLocationTag(cleanText(scannedText ?? ''));
+  const scannedCode = getScannedCode(field, name, scannedText, context);
   const tagText = scannedCode || name;
   if (isLocationTag(tagText)) return handleLocationTag(state, tagText, context);
 
@@ -98,6 +98,23 @@ export function handleLocationName(
         createMessage(`locations.${field}.mayBeProduct`, { name }),
       )
     : transition;
+}
+
+/** A stalled scan has the timing of typed text and a scan. Returns all of `name` when only that is recognized. */
+function getScannedCode(
+  field: LocationField,
+  name: string,
+  scannedText: string,
+  context: CountingContext,
+): string {
+  const code = unwrapLocationTag(cleanText(scannedText));
+  const isRecognized = (text: string): boolean =>
+    isLocationTag(text) ||
+    isUsualName(field, text, context) ||
+    hasExactCode(context.catalog, text);
+  return isRecognized(name) && !isRecognized(name.replace(code, ''))
+    ? name
+    : code;
 }
 
 /** A master can pad 4011 with zeros, but a section 0104 is not its item 104. */

@@ -113,9 +113,11 @@ export function submitArea(
     const previousArea = selectCurrentLocation(getState()).area;
     void dispatch(submitLocationName('area', text, scannedText));
     const { area } = selectCurrentLocation(getState());
-    // A scan that follows typed text is not part of the name.
-    const name = text.replace(scannedText ?? '', '') || text;
-    if (!isSameName(area, cleanText(name))) return 'notArea';
+    // The name omits `scannedText` when that is a product after typed text.
+    const names = [text, text.replace(scannedText ?? '', '') || text];
+    if (!names.some(name => isSameName(area, cleanText(name)))) {
+      return 'notArea';
+    }
     return isSameName(area, previousArea) ? 'unchanged' : 'changed';
   };
 }
