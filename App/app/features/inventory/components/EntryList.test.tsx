@@ -1,7 +1,7 @@
 import '@shopify/flash-list/jestSetup';
 
 import { ScrollView } from 'react-native';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { createEntry } from '@shelftally/data/test/factories';
 
@@ -11,6 +11,8 @@ import {
   pressButton,
   sendLines,
 } from '../../../../test/screenHelpers';
+import { listEntries } from '../../../../test/storeHelpers';
+import { commitEntryDeletion, commitEntryEdit } from '../thunks';
 
 const ENTRY_COUNT = 30;
 
@@ -18,7 +20,7 @@ async function renderEntries() {
   const entries = Array.from({ length: ENTRY_COUNT }, (_, index) =>
     createEntry({ id: `entry-${index}`, code: `SKU${index}` }),
   );
-  await renderApp({ entries, isUnlocked: true });
+  return renderApp({ entries, isUnlocked: true });
 }
 
 function listRowCodes() {
@@ -70,6 +72,21 @@ it('adds each older entry once when the list is scrolled', async () => {
   expect(listRowCodes()).toEqual(
     Array.from({ length: ENTRY_COUNT }, (_, index) => `SKU${index}`).reverse(),
   );
+});
+
+it('stays scrolled when an older entry is edited or deleted', async () => {
+  const { store } = await renderEntries();
+  const [oldestEntry, secondEntry] = listEntries(store);
+  await scrollList(10);
+  ScrollView.prototype.scrollTo.mockClear();
+  await act(async () => {
+    await store.dispatch(
+      commitEntryEdit(secondEntry, { quantity: 9, area: 'A1', section: 'S1' }),
+    );
+    await store.dispatch(commitEntryDeletion(oldestEntry));
+  });
+  expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
+  expect(listRowCodes()).toHaveLength(ENTRY_COUNT - 1);
 });
 
 it.each([
