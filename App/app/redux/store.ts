@@ -210,6 +210,7 @@ function keepStateOnFlush<State>(reducer: Reducer<State>): Reducer<State> {
     if (action.type !== FLUSH || state === undefined) {
       return reducer(state, action);
     }
+    // Called for its side effect: it passes the slice's queued changes to the storage.
     if (state !== flushedState) reducer(state, action);
     flushedState = state;
     return state;

@@ -20,7 +20,7 @@ it('rejects advancing a section that ends in no number', () => {
   });
 });
 
-it('spells a name as the existing entries do', () => {
+it('gives a name the letter case of the existing entries', () => {
   const entries = [createEntry({ area: 'Back', section: 'Top' })];
   const inputs = [
     { field: 'area', text: ' BACK ' },

@@ -92,7 +92,7 @@ describe('//', () => {
     });
   });
 
-  it('spells a department number one way', () => {
+  it('gives a department number one format', () => {
     expect(countLines(['//005', '2.49*1']).counts).toEqual([['D5@2.49', 1]]);
   });
 

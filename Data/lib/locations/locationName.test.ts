@@ -27,7 +27,7 @@ describe('getAscWarning', () => {
 });
 
 describe('resolveLocation', () => {
-  it('does not take the spelling of a section in another area', () => {
+  it('does not take the letter case of a section in another area', () => {
     const location = { area: 'Front', section: 'top' };
     expect(
       resolveLocation([[{ area: 'Back', section: 'Top' }]], location),

@@ -104,7 +104,7 @@ function finishTouchChange(state: InventoryState): InventoryState {
 interface ScopeRename {
   scope: LocationScope;
   target: LocationScope;
-  /** Sections that the rename merges, in the spelling that each keeps. */
+  /** Sections that the rename merges, in the letter case that each keeps. */
   caseVariantSections: Location[];
   updatedAt: number;
 }

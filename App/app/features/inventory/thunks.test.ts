@@ -104,7 +104,7 @@ it('gives each entry its own id', async () => {
   expect(new Set(listEntries(store).map(entry => entry.id)).size).toBe(2);
 });
 
-it('gives an edited entry the existing spelling of its section', async () => {
+it('gives an edited entry the existing letter case of its section', async () => {
   const { store } = await createTestStore({
     entries: [createEntry({ section: 'Top' }), createEntry()],
   });
