@@ -1,6 +1,7 @@
 import type { BatchJob } from '../batchJob';
 import { createMessage } from '../i18n/message';
 import type { CountSource } from '../reports/reportModel';
+import { askLocationRows } from './askLocationRows';
 import { confirmPrices } from './confirmPrices';
 import { checkTrialLimit, countStock } from './countStock';
 import { formatFilledRows } from './formatFilledRows';
@@ -32,11 +33,11 @@ export function* draftFilledExport(
   if (!stockRows) return draft;
 
   const stock = yield* countStock(source);
-  const { rowUpdates, summary } = yield* planStockUpdate(
-    stock,
-    stockRows.rows,
-    { requiresIntegers: table.layout?.requiresIntegers },
-  );
+  const rows = yield* askLocationRows(table, stockRows, stock, questionnaire);
+  if (!rows) return draft;
+  const { rowUpdates, summary } = yield* planStockUpdate(stock, rows, {
+    requiresIntegers: table.layout?.requiresIntegers,
+  });
   const hasCurrentPrices = yield* confirmPrices(
     table,
     rowUpdates,
@@ -64,7 +65,7 @@ export function* draftFilledExport(
 
 function listFileFacts(
   { source, layout, header }: PosTable,
-  { quantityIndex }: StockRows,
+  { columns: { quantityIndex } }: StockRows,
 ): FileFact[] {
   const facts: FileFact[] = [];
   if (layout) {

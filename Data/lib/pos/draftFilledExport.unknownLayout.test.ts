@@ -117,6 +117,72 @@ describe('an unknown layout', () => {
     });
   });
 
+  describe('with a location column of an unknown name, and no repeated code', () => {
+    const lines = [
+      'Code,Stock,Marka,Sklep',
+      'OATS,1,A,North',
+      'RICE,3,A,South',
+    ];
+
+    it('offers the column that separates the counted rows from one to be zeroed', () => {
+      expect(
+        getOpenQuestion(lines.join('\n'), FIRST_TWO_COLUMNS, COUNTED_IN_FULL),
+      ).toEqual([
+        'locationColumn',
+        { code: 'posFile.noLocationColumn' },
+        'Sklep',
+      ]);
+    });
+
+    it("does not zero another location's row", () => {
+      const selections = {
+        ...FIRST_TWO_COLUMNS,
+        locationColumn: '3',
+        location: 'North',
+      };
+      expect(fillLines(lines, selections, COUNTED_IN_FULL)).toEqual([
+        lines[0],
+        'OATS,7,A,North',
+      ]);
+    });
+
+    it('zeroes that row when the file is of one store', () => {
+      const selections = { ...FIRST_TWO_COLUMNS, locationColumn: '-1' };
+      expect(fillLines(lines, selections, COUNTED_IN_FULL)).toContain(
+        'RICE,0,A,South',
+      );
+    });
+
+    it('asks nothing when no row is zeroed', () => {
+      expect(getOpenQuestion(lines.join('\n'), FIRST_TWO_COLUMNS)).toBeNull();
+    });
+  });
+
+  it('asks for no location when the counted rows differ in the unknown column', () => {
+    const entries = ['OATS', 'TEA'].map(code => createEntry({ code }));
+    expect(
+      getOpenQuestion(
+        'Code,Stock,Marka\nOATS,1,A\nTEA,1,B\nRICE,1,C',
+        FIRST_TWO_COLUMNS,
+        { ...COUNTED_IN_FULL, entries },
+      ),
+    ).toBeNull();
+  });
+
+  it('asks for no location when the unknown column has more than 50 values', () => {
+    const rows = Array.from(
+      { length: 49 },
+      (_, index) => `ITEM${index},1,${index}`,
+    );
+    expect(
+      getOpenQuestion(
+        ['Code,Stock,Marka', 'OATS,1,A', 'RICE,1,B', ...rows].join('\n'),
+        FIRST_TWO_COLUMNS,
+        COUNTED_IN_FULL,
+      ),
+    ).toBeNull();
+  });
+
   it('asks for no location when the rows of a code differ only in their stock', () => {
     expect(
       getOpenQuestion(

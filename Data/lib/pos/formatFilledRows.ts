@@ -23,7 +23,7 @@ import type { StockRow, StockRows } from './readStockRows';
  */
 export function* formatFilledRows(
   { source }: PosTable,
-  { headerText, quantityIndex }: StockRows,
+  { headerText, columns: { quantityIndex } }: StockRows,
   rowUpdates: RowUpdate<StockRow>[],
   decimalSeparator: string,
 ): BatchJob<FileChunks> {

@@ -1,8 +1,8 @@
 import type { BatchJob } from '../batchJob';
+import { getProductKey } from '../codes/matchKeys';
 import { splitCodes } from '../item-master/import/items/createCodeReader';
 import { isBlankCell, isBlankRow, type Row } from '../tables/row';
-import { askColumns } from './askColumns';
-import { askLocationRows } from './askLocationRows';
+import { askColumns, type StockColumns } from './askColumns';
 import type { PosRow } from './planStockUpdate';
 import type { Questionnaire } from './posQuestions';
 import { forEachPosRow, type PosTable } from './readPosTable';
@@ -21,14 +21,13 @@ export interface StockRow extends PosRow {
 export interface StockRows {
   /** Null for a file with no header. */
   headerText: string | null;
-  quantityIndex: number;
-  /** Those of the chosen location. */
+  columns: StockColumns;
   rows: StockRow[];
 }
 
 const UNTRACKED_MARKER = /^(n|not stocked)$/i;
 
-/** Returns null while a question about the columns or the location is open. */
+/** Returns null while a question about the columns is open. */
 export function* readStockRows(
   table: PosTable,
   questionnaire: Questionnaire,
@@ -42,7 +41,7 @@ export function* readStockRows(
 
   let headerText: string | null = null;
   let parentRow: StockRow | undefined;
-  const allRows: StockRow[] = [];
+  const rows: StockRow[] = [];
   yield* forEachPosRow(table, (row, getText) => {
     const { line, cells } = row;
     if (line === headerLine) headerText = getText();
@@ -55,7 +54,7 @@ export function* readStockRows(
       cells[index] ? splitCodes(cells[index]) : [],
     );
     if (codes.length > 0) {
-      allRows.push({
+      rows.push({
         line,
         codes,
         cells,
@@ -66,14 +65,21 @@ export function* readStockRows(
         parentRow,
         getText,
       });
-      if (!isContinuation) parentRow = allRows.at(-1);
+      if (!isContinuation) parentRow = rows.at(-1);
     } else if (parentRow && isComponentRow(row, quantityIndex)) {
       (parentRow.componentTexts ??= []).push(getText());
     }
   });
 
-  const rows = yield* askLocationRows(allRows, table, columns, questionnaire);
-  return rows && { headerText, quantityIndex, rows };
+  return { headerText, columns, rows };
+}
+
+export function getRowKey({ codes }: StockRow): string {
+  return getProductKey(codes[0] ?? '');
+}
+
+export function getCell({ cells }: StockRow, index: number): string {
+  return cells[index]?.trim() ?? '';
 }
 
 function isComponentRow(row: Row, quantityIndex: number): boolean {

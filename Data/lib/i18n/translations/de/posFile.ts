@@ -27,7 +27,7 @@ export default {
     codeColumn: 'Welche Spalte enthält den Artikelcode?',
     quantityColumn: 'In welche Spalte gehört die Menge?',
     locationColumn:
-      'Manche Codes haben mehrere Zeilen. Welche Spalte nennt das Geschäft oder den Standort?',
+      'Diese Datei enthält möglicherweise mehrere Geschäfte. Welche Spalte nennt das Geschäft oder den Standort?',
     location: 'Welchen Standort haben Sie gezählt?',
     currentPrices:
       'Diese Datei würde auch Preise setzen, die vom Artikelstamm abweichen. Wo stehen die heutigen Preise?',

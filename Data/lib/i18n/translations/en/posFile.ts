@@ -27,7 +27,7 @@ export default {
     codeColumn: "Which column has the item's code?",
     quantityColumn: 'Which column takes the quantity?',
     locationColumn:
-      'Some codes have several rows. Which column names the store or location?',
+      'This file may list several stores. Which column names the store or location?',
     location: 'Which location did you count?',
     currentPrices:
       "This file would also set prices that differ from the item master's. Which has today's prices?",

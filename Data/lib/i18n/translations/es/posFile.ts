@@ -26,7 +26,7 @@ export default {
     codeColumn: '¿Qué columna tiene el código del artículo?',
     quantityColumn: '¿En qué columna va la cantidad?',
     locationColumn:
-      'Algunos códigos tienen varias filas. ¿Qué columna indica la tienda o la ubicación?',
+      'Este archivo puede incluir varias tiendas. ¿Qué columna indica la tienda o la ubicación?',
     location: '¿Qué ubicación contó?',
     currentPrices:
       'Este archivo también fijaría precios distintos de los del maestro de artículos. ¿Cuál tiene los precios de hoy?',

@@ -26,7 +26,7 @@ export default {
     codeColumn: 'Quelle colonne contient le code de l’article\u00a0?',
     quantityColumn: 'Quelle colonne reçoit la quantité\u00a0?',
     locationColumn:
-      'Certains codes ont plusieurs lignes. Quelle colonne indique le magasin ou l’emplacement\u00a0?',
+      'Ce fichier couvre peut-être plusieurs magasins. Quelle colonne indique le magasin ou l’emplacement\u00a0?',
     location: 'Quel emplacement avez-vous compté\u00a0?',
     currentPrices:
       'Ce fichier fixerait aussi des prix différents de ceux du fichier articles. Lequel a les prix du jour\u00a0?',

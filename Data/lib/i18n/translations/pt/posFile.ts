@@ -26,7 +26,7 @@ export default {
     codeColumn: 'Qual coluna tem o código do item?',
     quantityColumn: 'Qual coluna recebe a quantidade?',
     locationColumn:
-      'Alguns códigos têm várias linhas. Qual coluna indica a loja ou o local?',
+      'Este arquivo pode incluir várias lojas. Qual coluna indica a loja ou o local?',
     location: 'Qual local você contou?',
     currentPrices:
       'Este arquivo também definiria preços diferentes dos do cadastro de itens. Qual tem os preços de hoje?',
