@@ -6,9 +6,10 @@ const HEADER = ['SKU', 'Name', 'Price', 'Stock'];
 const DRINKS = [['Drinks, January'], HEADER, ['T1', 'Tea', 2.5, 3]];
 const JAM_ROW = ['J1', 'Jam', 1.5, 8];
 
-function importSheets(pantryRows, drinksRows = DRINKS) {
+function importSheets(pantryRows, drinksRows = DRINKS, columns = {}) {
   return importBytes(createXlsx({ Drinks: drinksRows, Pantry: pantryRows }), {
     sheetIndexes: [0, 1],
+    columns,
   });
 }
 
@@ -21,6 +22,20 @@ it.each([
   [
     'other names for the columns',
     [['Item code', 'Title', 'Retail price', 'Qty'], JAM_ROW],
+  ],
+  [
+    'other names, and a second price and stock',
+    [
+      [
+        'SKU',
+        'Name',
+        'List price',
+        'Selling price',
+        'Qty available',
+        'Qty on hand',
+      ],
+      ['J1', 'Jam', 1.8, 1.5, 6, 8],
+    ],
   ],
   [
     'a table that starts in column B',
@@ -72,6 +87,21 @@ it("aligns the stores' stock columns by name", () => {
     columns: { onHand: 2 },
   });
   expect(items.map(item => item.onHandQuantity)).toEqual([3, 8]);
+});
+
+it("does not choose between a sheet's two equally ranked prices", () => {
+  const { prices, rejectedRows } = importSheets(
+    [
+      ['SKU', 'Name', 'Price 2026', 'Price 2027'],
+      ['J1', 'Jam', 1.1, 1.5],
+    ],
+    DRINKS,
+    { price: 2 },
+  );
+  expect(prices).toEqual({ T1: 250 });
+  expect(rejectedRows).toEqual([
+    { line: 2, reason: 'Pantry: The price is empty' },
+  ]);
 });
 
 it("prefers a department column to the sheet's name", () => {

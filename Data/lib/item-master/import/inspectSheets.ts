@@ -2,7 +2,11 @@ import type { BatchJob } from '../../batchJob';
 import { forEachInBatches } from '../../exports/rowBatches';
 import type { Row } from '../../tables/row';
 import type { Sheet } from '../../tables/xlsx/readWorkbook';
-import { findNamedField, normalizeColumnName } from './columns/columnNames';
+import {
+  findNamedField,
+  matchColumnName,
+  normalizeColumnName,
+} from './columns/columnNames';
 import {
   createTable,
   inspectTable,
@@ -58,10 +62,16 @@ export function* inspectSheets(
  */
 function mergeColumns(joinedNames: string[], names: string[]): number[] {
   const targetIndexes = names.map(() => -1);
-  for (const getKey of [normalizeColumnName, findNamedField]) {
-    const joinedKeys = joinedNames.map(name => getKey(name));
-    names.forEach((name, index) => {
-      const key = targetIndexes[index] === -1 ? getKey(name) : null;
+  for (const listKeys of [listNameKeys, listFieldKeys]) {
+    // Blanking the matched names keeps them out of `listFieldKeys`' ranking.
+    const joinedKeys = listKeys(
+      joinedNames.map((name, index) =>
+        targetIndexes.includes(index) ? '' : name,
+      ),
+    );
+    listKeys(
+      names.map((name, index) => (targetIndexes[index] === -1 ? name : '')),
+    ).forEach((key, index) => {
       if (key === null) return;
       targetIndexes[index] = joinedKeys.findIndex(
         (joinedKey, joinedIndex) =>
@@ -72,6 +82,30 @@ function mergeColumns(joinedNames: string[], names: string[]): number[] {
   return targetIndexes.map((targetIndex, index) =>
     targetIndex === -1 ? joinedNames.push(names[index] ?? '') - 1 : targetIndex,
   );
+}
+
+function listNameKeys(names: string[]): string[] {
+  return names.map(name => normalizeColumnName(name));
+}
+
+/**
+ * Returns `price:0` for the best-ranked name of a price, `price:1` for the next,
+ * and null for an unknown name or a tie, such as "Price 2026" and "Price 2027".
+ */
+function listFieldKeys(names: string[]): (string | null)[] {
+  const matches = names.map(
+    name => findNamedField(name) && matchColumnName(name),
+  );
+  return matches.map(match => {
+    if (!match) return null;
+    const ranks = matches
+      .flatMap(other => (other?.field === match.field ? other.rank : []))
+      .sort((first, second) => first - second);
+    const rankIndex = ranks.indexOf(match.rank);
+    return rankIndex === ranks.lastIndexOf(match.rank)
+      ? `${match.field}:${rankIndex}`
+      : null;
+  });
 }
 
 /** Drops the cells past `targetIndexes`, unless that is empty: then no cell moves. */
