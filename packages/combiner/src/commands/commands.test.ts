@@ -1,6 +1,6 @@
 import { execSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { writeFileSync } from 'node:fs';
+import { existsSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { setTimeout } from 'node:timers/promises';
@@ -92,6 +92,45 @@ describe('start-combiner', () => {
     const [output] = await once(child.stdout, 'data');
     const response = await fetch(`${/http:\S+/.exec(output)[0]}/api/visits`);
     expect((await response.json()).visits).toMatchObject([{ name: 'monday' }]);
+  });
+
+  it('exits with 1 and only the reason when the directory is locked', async () => {
+    await startTestCombiner({ directory: path.join(callerDirectory, 'visit') });
+    spawnBundle('startCombiner', `visit ${LOOPBACK_OPTIONS}`);
+    expect(await waitForResult()).toEqual({
+      stdout: '',
+      stderr: expect.stringMatching(/^Another combiner .+\n$/),
+      exitCode: 1,
+    });
+  });
+
+  it('releases the lock and exits with 0 on SIGINT', async () => {
+    await spawnCombiner(spawnBundle);
+    child.kill('SIGINT');
+    const [exitCode] = await childExit;
+    const lockPath = path.join(callerDirectory, 'visit', 'combiner.lock');
+    expect([exitCode, existsSync(lockPath)]).toEqual([0, false]);
+  });
+
+  it('exits with 1 and says what to do when its worker fails', async () => {
+    const preloadPath = path.join(callerDirectory, 'throwOnRequest.cjs');
+    writeFileSync(
+      preloadPath,
+      `require('node:diagnostics_channel').subscribe('http.server.request.start', () => {
+        throw new Error('Injected fault');
+      });`,
+    );
+    const { pageUrl } = await spawnCombiner((commandName, argumentText) =>
+      spawnNode(
+        `--require ${preloadPath} dist/${commandName}.cjs ${argumentText}`,
+      ),
+    );
+    const [{ stderr, exitCode }] = await Promise.all([
+      waitForResult(),
+      Promise.allSettled([fetch(pageUrl)]),
+    ]);
+    expect(stderr).toMatch(/Injected fault.+Start it again/s);
+    expect(exitCode).toBe(1);
   });
 
   it('loses no acknowledged upload when it is killed', async () => {

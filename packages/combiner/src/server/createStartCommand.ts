@@ -91,6 +91,10 @@ export function createStartCommand(
                 pageUrl,
               }),
         );
+        await combiner.exitPromise.catch((error: unknown) => {
+          console.error(error);
+          throw new Error(t('combinerCommands.workerFailure'));
+        });
       },
     );
 }

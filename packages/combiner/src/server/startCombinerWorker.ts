@@ -13,11 +13,16 @@ const RESOURCE_LIMITS = {
   maxOldGenerationSizeMb: 1536,
 };
 
+interface CombinerWorker extends Combiner {
+  /** Resolves after `stop`. Rejects on an uncaught error in the thread, or when it exceeds RESOURCE_LIMITS. */
+  exitPromise: Promise<unknown>;
+}
+
 /** Runs `startCombiner` in a thread with RESOURCE_LIMITS. `buildDirectory` is the output of `buildServer`. */
 export async function startCombinerWorker(
   buildDirectory: string,
   options: Omit<CombinerOptions, 'pageDirectory'>,
-): Promise<Combiner> {
+): Promise<CombinerWorker> {
   const worker = new Worker(path.join(buildDirectory, 'combinerWorker.cjs'), {
     workerData: {
       ...options,
@@ -26,11 +31,13 @@ export async function startCombinerWorker(
     resourceLimits: RESOURCE_LIMITS,
   });
   const [combiner] = await once(worker, 'message');
+  const exitPromise = once(worker, 'exit');
   return {
     ...combiner,
+    exitPromise,
     async stop() {
       worker.postMessage('stop');
-      await once(worker, 'exit');
+      await exitPromise;
     },
   };
 }

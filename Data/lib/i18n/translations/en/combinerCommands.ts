@@ -50,4 +50,7 @@ export default {
   },
   conflicts:
     'These sections are in more than one count:\n{{lines}}\nUse --on-conflict add to add the counts, or --on-conflict latest to keep the one counted last.',
+
+  workerFailure:
+    'The combiner stopped on the error above. Start it again: your choices and every count that it confirmed are saved.',
 } as const;
