@@ -213,8 +213,8 @@ export function simulateCrew(seed, { hasInputErrors, hasPairedDevices }) {
         devices.filter(candidate => candidate !== device),
       );
       const entries = countSection(device);
-      const spelling = pickRandom(['', '0', '00']) + entries[0].section;
-      addEntries(other, spelling, entries);
+      const paddedSection = pickRandom(['', '0', '00']) + entries[0].section;
+      addEntries(other, paddedSection, entries);
     },
     shareSection(device) {
       const other = pickRandom(

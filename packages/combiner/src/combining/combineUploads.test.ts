@@ -54,7 +54,7 @@ describe('conflicts', () => {
     expect(listCodes(count)).toEqual(['Y']);
   });
 
-  it('takes every spelling that the latest count has of the section', () => {
+  it('takes every form of the section name in the latest count', () => {
     const recount = createUpload('d2', 60, [
       createRecord('Y', 50),
       createRecord('W', 51, { section: 'S01' }),
@@ -81,7 +81,7 @@ describe('conflicts', () => {
     ]);
   });
 
-  it('finds no conflict between two spellings within one count', () => {
+  it('finds no conflict between two paddings of a section name within one count', () => {
     const upload = createUpload('d1', 20, [
       createRecord('X', 1),
       createRecord('Y', 2, { section: 'S01' }),

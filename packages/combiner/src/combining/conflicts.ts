@@ -12,7 +12,7 @@ export interface ConflictSide extends DeviceSection, TimeRange {
   id: string;
 }
 
-/** A section that two or more counts hold, in any spelling. */
+/** A section that two or more counts hold, in any form of its name. */
 export interface Conflict extends Location {
   /** Changes when a side changes, appears or disappears. */
   id: string;

@@ -58,7 +58,7 @@ it.each([
     11,
   ],
   [
-    'two spellings of a section',
+    'two paddings of a section name',
     [
       ['d1', 70, [X]],
       ['d2', 70, [{ ...Y, section: 'S01' }]],
