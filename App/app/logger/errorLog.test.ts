@@ -30,6 +30,20 @@ it('keeps a record in memory while writes fail', async () => {
 });
 
 it.each([
+  ["'description' of undefined", "'description' of undefined"],
+  ["'length' of null", "'length' of null"],
+  ["'oats' of undefined", '#'],
+  ["'4011' of undefined", '#'],
+  ["'code' of undefined for buyer@example.com", '#'],
+])('logs the property %s as %s', async (detail, expectedDetail) => {
+  const log = getErrorLog(createFakeServices());
+  log.logError('render', new TypeError(`Cannot read property ${detail}`));
+  expect(await log.readRecords()).toMatchObject([
+    { error: `TypeError: Cannot read property ${expectedDetail}` },
+  ]);
+});
+
+it.each([
   [
     'an e-mail',
     'No purchase for buyer@example.com',
