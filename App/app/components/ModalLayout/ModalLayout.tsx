@@ -1,4 +1,10 @@
-import { type ReactElement, useContext, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type RefObject,
+  useContext,
+  useRef,
+  useState,
+} from 'react';
 import { Platform, type ScrollViewInstance } from 'react-native';
 
 import { useLocalizer } from '@app/i18n/LocalizerContext';
@@ -8,12 +14,19 @@ import { StrayScanContext } from '../ScanRouter/StrayScanContext';
 import { NavigationBar } from '../ScreenLayout/NavigationBar';
 import { type ScreenBodyProps, ScreenFrame } from '../ScreenLayout/ScreenFrame';
 import { TextButton, type TextButtonProps } from '../TextButton/TextButton';
+import { DiscardConfirmation } from './DiscardConfirmation';
 
 interface Props extends ScreenBodyProps {
   title: string;
   /** Omitted when there is nothing left to cancel. */
   onCancel?: () => void;
   confirmAction?: TextButtonProps;
+  formState?: {
+    /** While true, closing the screen requires a confirmation. */
+    isDirty: boolean;
+    /** Skips the confirmation. A ref, because a save closes the screen before the next render. */
+    isSubmittedRef: RefObject<boolean>;
+  };
 }
 
 /** On iOS a modal covers the toast, so its screen shows errors inline. */
@@ -21,6 +34,7 @@ export function ModalLayout({
   title,
   onCancel,
   confirmAction,
+  formState,
   ...bodyProps
 }: Props): ReactElement {
   const { t } = useLocalizer();
@@ -54,6 +68,9 @@ export function ModalLayout({
           )
         }
       />
+      {formState?.isDirty && (
+        <DiscardConfirmation isSubmittedRef={formState.isSubmittedRef} />
+      )}
       {rejectedText !== null && (
         <NoticeBanner
           level="error"

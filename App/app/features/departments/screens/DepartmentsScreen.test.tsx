@@ -32,6 +32,16 @@ it('adds a department with its margin', async () => {
   expect(getButton(/Candy/)).toHaveTextContent(/\/\/133.5% margin/);
 });
 
+it('discards a typed department only after confirmation', async () => {
+  await openDepartments();
+  await pressButton('Add department');
+  await typeText('Name', 'Candy');
+  await pressButton('Cancel');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Candy');
+  await pressButton('Discard');
+  expect(screen.getByText(/^No departments yet/)).toBeOnTheScreen();
+});
+
 it('shows why a department cannot be saved', async () => {
   await openDepartments({ settings: { departments: [CANDY] } });
   await pressButton('Add department');

@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { cleanText } from '@shelftally/data/codes/cleanText';
 import {
@@ -12,6 +13,7 @@ import {
   removeDepartment,
 } from '@shelftally/data/departments/departmentList';
 import { isSameName } from '@shelftally/data/locations/locationKey';
+import type { Department } from '@shelftally/data/schema';
 import { getExamplePrice } from '@shelftally/data/valuation/money';
 
 import {
@@ -51,6 +53,7 @@ export function EditDepartmentScreen({
   );
   const [form, setForm] = useState(initialForm);
   const [errors, setErrors] = useState<Partial<DepartmentErrors>>({});
+  const isSubmittedRef = useRef(false);
   const masterName =
     editedNumber === null
       ? undefined
@@ -61,11 +64,16 @@ export function EditDepartmentScreen({
       : removeDepartment(departmentList, editedNumber);
   const removalError = removal && 'error' in removal ? removal.error : null;
 
+  function submitDepartments(departments: Department[]): void {
+    void dispatch(commitDepartments(departments));
+    isSubmittedRef.current = true;
+  }
+
   /** Returns false, and shows the errors, when the form is invalid. */
   function saveForm(): boolean {
     const result = saveDepartment(departmentList, editedNumber, form);
     if ('errors' in result) setErrors(result.errors);
-    else void dispatch(commitDepartments(result.departments));
+    else submitDepartments(result.departments);
     return 'departments' in result;
   }
 
@@ -92,6 +100,7 @@ export function EditDepartmentScreen({
   return (
     <ModalLayout
       title={t('common.department')}
+      formState={{ isDirty: !shallowEqual(form, initialForm), isSubmittedRef }}
       onCancel={navigation.goBack}
       confirmAction={{
         label: t('common.save'),
@@ -150,7 +159,7 @@ export function EditDepartmentScreen({
             })}
             confirmLabel={t('departments.form.confirmRemove')}
             onConfirm={() => {
-              void dispatch(commitDepartments(removal.departments));
+              submitDepartments(removal.departments);
               navigation.goBack();
             }}
           />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import {
   createEntryForm,
@@ -43,6 +44,7 @@ export interface EntryEditor {
   getFieldProps: (field: keyof TextForm) => Omit<TextFieldRowProps, 'label'>;
   /** The entry and the catalog as they are after `saveForm`. */
   preview: { entry: Entry; catalog: Catalog };
+  isDirty: boolean;
   isValid: boolean;
   saveForm: () => void;
 }
@@ -104,6 +106,7 @@ export function useEntryEditor(entry: Entry): EntryEditor {
       entry: { ...entry, ...changes },
       catalog: addedItem ? createPreviewCatalog(catalog, addedItem) : catalog,
     },
+    isDirty: !shallowEqual(form, initialForm),
     isValid: !Object.values(errors).some(Boolean),
     saveForm,
   };

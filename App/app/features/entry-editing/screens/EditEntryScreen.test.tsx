@@ -162,11 +162,49 @@ it('warns of a section that does not fit an ASC export', async () => {
   ).toBeOnTheScreen();
 });
 
-it('discards changes on Cancel', async () => {
-  const { store } = await openEditScreen();
-  await typeText('Quantity', '9');
-  await pressButton('Cancel');
-  expect(listEntries(store)).toEqual([ENTRY]);
+describe('a form with changes', () => {
+  let store;
+
+  beforeEach(async () => {
+    ({ store } = await openEditScreen());
+    await typeText('Quantity', '9');
+  });
+
+  it('keeps its text after Cancel and Keep editing', async () => {
+    await pressButton('Cancel');
+    await pressButton('Keep editing');
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('9');
+  });
+
+  it('closes unsaved after Cancel and Discard', async () => {
+    await pressButton('Cancel');
+    await pressButton('Discard');
+    expect(screen.queryByText('Save')).toBeNull();
+    expect(listEntries(store)).toEqual([ENTRY]);
+  });
+
+  it('excludes Discard from keyboard focus', async () => {
+    await pressButton('Cancel');
+    expect(getButton('Discard')).toHaveProp('focusable', false);
+  });
+
+  it('closes on Cancel once the changes are reverted', async () => {
+    await typeText('Quantity', String(ENTRY.quantity));
+    await pressButton('Cancel');
+    expect(screen.queryByText('Save')).toBeNull();
+  });
+
+  it('closes on Save', async () => {
+    await pressButton('Save');
+    expect(screen.queryByText('Save')).toBeNull();
+  });
+
+  it('closes when the entry is deleted', async () => {
+    await pressButton('Delete entry');
+    await pressButton('Yes, delete');
+    expect(screen.queryByText('Save')).toBeNull();
+  });
 });
 
 it('deletes the entry only after confirmation', async () => {

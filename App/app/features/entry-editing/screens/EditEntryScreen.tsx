@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 
 import { DestructiveActionRow, ModalLayout, RowGroup } from '@app/components';
 import { commitEntryDeletion } from '@app/features/inventory/thunks';
@@ -20,14 +20,17 @@ export function EditEntryScreen({
   const { t } = useLocalizer();
   const dispatch = useAppDispatch();
   const editor = useEntryEditor(entry);
+  const isSubmittedRef = useRef(false);
 
   function saveEntry(): void {
     editor.saveForm();
+    isSubmittedRef.current = true;
     navigation.goBack();
   }
 
   function deleteEntry(): void {
     void dispatch(commitEntryDeletion(entry));
+    isSubmittedRef.current = true;
     navigation.goBack();
   }
 
@@ -37,6 +40,7 @@ export function EditEntryScreen({
   return (
     <ModalLayout
       title={t('entryEditing.title')}
+      formState={{ isDirty: editor.isDirty, isSubmittedRef }}
       onCancel={navigation.goBack}
       confirmAction={{
         label: t('common.save'),

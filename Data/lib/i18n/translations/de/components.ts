@@ -5,6 +5,11 @@ export default {
     title: 'Nicht gezählt: {{text}}',
     advice: 'Scans zählen nur unter „Inventur“.',
   },
+  unsavedChanges: {
+    question: 'Änderungen verwerfen?',
+    keepEditing: 'Weiter bearbeiten',
+    discard: 'Verwerfen',
+  },
   keypad: {
     show: 'Tastenfeld einblenden',
     hide: 'Tastenfeld ausblenden',

@@ -5,6 +5,11 @@ export default {
     title: 'Not counted: {{text}}',
     advice: 'Scans count only on Inventory.',
   },
+  unsavedChanges: {
+    question: 'Discard your changes?',
+    keepEditing: 'Keep editing',
+    discard: 'Discard',
+  },
   keypad: {
     show: 'Show keypad',
     hide: 'Hide keypad',

@@ -5,6 +5,11 @@ export default {
     title: 'No contado: {{text}}',
     advice: 'Las lecturas solo cuentan en Inventario.',
   },
+  unsavedChanges: {
+    question: '¿Descartar los cambios?',
+    keepEditing: 'Seguir editando',
+    discard: 'Descartar',
+  },
   keypad: {
     show: 'Mostrar teclado',
     hide: 'Ocultar teclado',

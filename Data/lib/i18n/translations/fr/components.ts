@@ -5,6 +5,11 @@ export default {
     title: 'Non compté\u00a0: {{text}}',
     advice: 'Les scans ne comptent que dans Inventaire.',
   },
+  unsavedChanges: {
+    question: 'Abandonner les modifications\u00a0?',
+    keepEditing: 'Continuer la saisie',
+    discard: 'Abandonner',
+  },
   keypad: {
     show: 'Afficher le clavier',
     hide: 'Masquer le clavier',

@@ -5,6 +5,11 @@ export default {
     title: 'Não contado: {{text}}',
     advice: 'As leituras só contam em Inventário.',
   },
+  unsavedChanges: {
+    question: 'Descartar as alterações?',
+    keepEditing: 'Continuar editando',
+    discard: 'Descartar',
+  },
   keypad: {
     show: 'Mostrar teclado',
     hide: 'Ocultar teclado',
