@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
-import { ActionRow, RowGroup, ValueRow } from '@app/components';
+import { RowGroup, ValueRow } from '@app/components';
 import { selectMembership } from '@app/features/pairing/selectors';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppSelector } from '@app/redux/hooks';
+
+import { JoinCrewGroup } from './JoinCrewGroup';
 
 /** Opens PairDevice or, on a paired device, Crew. */
 export function CrewGroup(): ReactElement {
@@ -12,12 +14,7 @@ export function CrewGroup(): ReactElement {
   const navigation = useNavigation();
   const visitName = useAppSelector(state => selectMembership(state)?.visitName);
   return visitName === undefined ? (
-    <RowGroup footer={t('crew.join.summary')}>
-      <ActionRow
-        label={t('crew.join.title')}
-        onPress={() => navigation.navigate('PairDevice')}
-      />
-    </RowGroup>
+    <JoinCrewGroup />
   ) : (
     <RowGroup>
       <ValueRow

@@ -22,6 +22,7 @@ import { useJob } from '@app/jobs/useJob';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
+import { JoinCrewGroup } from '../components/JoinCrewGroup';
 import { describeCrewFailure } from '../describeSendResult';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import {
@@ -62,10 +63,13 @@ function MembershipGroups({
     startJob,
   } = useJob<CrewFailure | null>();
   const failure = leaveFailure ?? lastFailure;
+  const isRemoved = lastFailure === 'removed';
   return (
     <>
       {failure && <NoticeBanner {...describeCrewFailure(failure, localizer)} />}
-      <RowGroup footer={t('crew.membership.statusFooter')}>
+      <RowGroup
+        footer={isRemoved ? undefined : t('crew.membership.statusFooter')}
+      >
         <ValueRow label={t('crew.membership.visit')} value={visitName} />
         <ValueRow label={t('crew.join.name')} value={deviceName} />
         <ValueRow
@@ -74,13 +78,17 @@ function MembershipGroups({
           valueColor={status.color}
         />
       </RowGroup>
-      <RowGroup footer={t('crew.membership.finishFooter')}>
-        <ActionRow
-          label={t('crew.membership.finish')}
-          isDisabled={progress === 'finished'}
-          onPress={() => dispatch(finishCounting())}
-        />
-      </RowGroup>
+      {isRemoved ? (
+        <JoinCrewGroup />
+      ) : (
+        <RowGroup footer={t('crew.membership.finishFooter')}>
+          <ActionRow
+            label={t('crew.membership.finish')}
+            isDisabled={progress === 'finished'}
+            onPress={() => dispatch(finishCounting())}
+          />
+        </RowGroup>
+      )}
       <RowGroup footer={t('crew.membership.leaveFooter')}>
         {isLeaving ? (
           <ProgressRow label={t('crew.send.sending')} />

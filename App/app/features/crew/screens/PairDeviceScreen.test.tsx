@@ -158,6 +158,16 @@ describe('a paired device', () => {
     );
   });
 
+  it('offers to join again, and not to finish, once it is removed', async () => {
+    session.sendInventory.mockRejectedValue(new CrewError('removed'));
+    await advanceTime(10_000);
+    await openTab('Import/Export');
+    await pressButton(/^Crew/);
+    expect(screen.queryByText('I have finished')).toBeNull();
+    await pressButton('Join a crew');
+    expect(screen.getByLabelText('PIN')).toBeOnTheScreen();
+  });
+
   it('says that entries are unsent before it leaves out of range', async () => {
     session.sendInventory.mockRejectedValue(new CrewError('unreachable'));
     await openTab('Import/Export');
