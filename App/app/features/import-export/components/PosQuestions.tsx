@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { PosDraft } from '@shelftally/data/pos/posDraft';
 import type { PosQuestionName } from '@shelftally/data/pos/posQuestions';
 
-import { RowGroup, ValueRow } from '@app/components';
+import { NoticeBanner, RowGroup, ValueRow } from '@app/components';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
 
 import { ChoiceGroup } from './ChoiceGroup';
@@ -48,16 +48,23 @@ export function PosQuestions({
     <>
       {settledRows.length > 0 && <RowGroup>{settledRows}</RowGroup>}
       {openQuestion && (
-        <ChoiceGroup
-          header={t(`posFile.questions.${openQuestion.name}`)}
-          choices={openQuestion.options.map(({ value, label, sample }) => ({
-            value,
-            label: formatText(label),
-            detail: sample,
-          }))}
-          selectedValue={null}
-          onSelect={value => onSelect(openQuestion.name, value)}
-        />
+        <>
+          <NoticeBanner
+            level="attention"
+            title={t('masterImport.screen.choiceNeeded')}
+            message={t(`posFile.questions.${openQuestion.name}`)}
+          />
+          <ChoiceGroup
+            header={t(`posFile.labels.${openQuestion.name}`)}
+            choices={openQuestion.options.map(({ value, label, sample }) => ({
+              value,
+              label: formatText(label),
+              detail: sample,
+            }))}
+            selectedValue={null}
+            onSelect={value => onSelect(openQuestion.name, value)}
+          />
+        </>
       )}
     </>
   );
