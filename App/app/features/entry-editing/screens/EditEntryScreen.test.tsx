@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   createEntry,
@@ -160,6 +161,16 @@ it('warns of a section that does not fit an ASC export', async () => {
   expect(
     screen.getByText('Section FREEZER will not fit an ASC export'),
   ).toBeOnTheScreen();
+});
+
+it("asks before Android's Back discards changes", async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openEditScreen();
+  await typeText('Quantity', '9');
+  await act(() =>
+    addBackListener.mock.calls.findLast(([, listener]) => listener()),
+  );
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 describe('a form with changes', () => {
