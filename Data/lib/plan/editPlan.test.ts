@@ -53,12 +53,12 @@ it('lets an edited range overlap its former self', () => {
   expect(listNames(plan)).toEqual(['Aisle 1/03', 'Aisle 1/04']);
 });
 
-it('sorts a new range into its area, spelled as the plan has it', () => {
+it('sorts a new range into its area, in the letter case of the plan', () => {
   const { plan } = savePlanRange(PLAN, null, createRange('aisle1', '00'));
   expect(listNames(plan).slice(0, 2)).toEqual(['Aisle 1/00', 'Aisle 1/01']);
 });
 
-it('finds a planned section under another spelling', () => {
+it('finds a planned section under another form of its name', () => {
   expect(findPlannedSection(PLAN, { area: 'AISLE1', section: '2' })).toEqual({
     area: 'Aisle 1',
     section: '02',

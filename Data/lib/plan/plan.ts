@@ -45,7 +45,7 @@ export const indexPlan = weakMapMemoize(
   },
 );
 
-/** Returns the plan's spelling of `location`, or undefined when the plan lacks it. */
+/** Returns the plan's form of `location`, or undefined when the plan lacks it. */
 export function findPlannedSection(
   plan: Plan,
   location: Location,

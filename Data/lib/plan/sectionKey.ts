@@ -18,7 +18,7 @@ export const getNameKey = weakMapMemoize((name: string): string =>
     .replace(ACCENTS_AND_SEPARATORS, ''),
 );
 
-/** Returns a key that is equal for the spellings of one section. */
+/** Returns a key that is equal for all forms of one section's name. */
 export function getSectionKey({ area, section }: Location): string {
   return `${getNameKey(area)}\n${getNameKey(section)}`;
 }

@@ -51,7 +51,7 @@ export function countRangeSections({
     : 0;
 }
 
-/** Returns the names in `range`, each spelled and padded like the first. */
+/** Returns the names in `range`, each with the prefix and padding of the first. */
 export function listRangeSections(range: SectionRange): string[] {
   const first = parseNumberedName(range.firstSection);
   return Array.from({ length: countRangeSections(range) }, (_, index) =>

@@ -21,7 +21,7 @@ describe('planRename', () => {
     expect(planRename(pages, S1, 'S3').mergedEntryCount).toBe(0);
   });
 
-  it('takes the spelling of the existing section', () => {
+  it('takes the letter case of the existing section', () => {
     expect(planRename(pages, S1, ' s2 ').target).toEqual({
       area: 'A1',
       section: 'S2',

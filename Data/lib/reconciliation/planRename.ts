@@ -15,7 +15,7 @@ import { countRows, type Pages } from '../pages';
 import type { Location } from '../schema';
 
 interface RenamePlan {
-  /** The scope after the rename, in the spelling of its existing entries. */
+  /** The scope after the rename, in the letter case of its existing entries. */
   target: LocationScope;
   /** The entries already in `target`, which the renamed entries join. */
   mergedEntryCount: number;
@@ -52,7 +52,7 @@ export function planRename(
     mergedEntryCount: countRows(targetGroups.map(group => group.rows)),
     caseVariantSections:
       field === 'area'
-        ? listRespelledSections(
+        ? listCaseVariantSections(
             findScopeGroups(pages, scope).map(({ section }) => ({
               area: target.area,
               section,
@@ -74,18 +74,18 @@ function findScopeGroups(
   );
 }
 
-function listRespelledSections(
+function listCaseVariantSections(
   movedLocations: Location[],
   targetLocations: Location[],
 ): Location[] {
   const targetsByKey = new Map(
     targetLocations.map(location => [getLocationKey(location), location]),
   );
-  const respelledTargets = movedLocations.flatMap(location => {
+  const caseVariants = movedLocations.flatMap(location => {
     const target = targetsByKey.get(getLocationKey(location));
     return target && target.section !== location.section ? [target] : [];
   });
-  return Array.from(new Set(respelledTargets), ({ area, section }) => ({
+  return Array.from(new Set(caseVariants), ({ area, section }) => ({
     area,
     section,
   }));

@@ -9,8 +9,8 @@ import {
 
 import type { SliceFormat } from '@app/redux/persistence/storageFormat';
 
-// redux-persist copies each slice's root object on every flush. One level
-// down, `values` keeps its reference, so a scan does not invalidate selectors.
+// redux-persist adds a field to the slice's root object, and copies that object.
+// One level down, `values` keeps its reference until a setting changes.
 const fieldsSchema = z.object({
   values: settingsSchema.default(DEFAULT_SETTINGS),
 });

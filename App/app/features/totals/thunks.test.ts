@@ -43,7 +43,7 @@ describe('renameLocation', () => {
     ],
     ['only the letter case', S1, 's1', ['A1/s1', 'A1/S2', 'B1/s1']],
     [
-      'into the spelling of a merged area',
+      'into the letter case of a merged area',
       { area: 'A1' },
       'b1',
       ['B1/s1', 'B1/S2', 'B1/s1'],
@@ -67,7 +67,7 @@ describe('renameLocation', () => {
     expect(selectCurrentLocation(state).section).toBe('S9');
   });
 
-  it('respells a current location that the renamed entries join', async () => {
+  it('changes the letter case of a current location that the renamed entries join', async () => {
     const { store } = await createTestStore({ entries: [createEntry(S2)] });
     await store.dispatch(renameLocation(S2, 's1'));
     expect(selectCurrentLocation(store.getState()).section).toBe('s1');
