@@ -11,6 +11,10 @@ import { expandUpcE, isUpcE, listUpcEForms } from './upcE';
 const UPC_E_LENGTH = 8;
 const UPC_A_LENGTH = 12;
 
+// A UPC-E and its UPC-A start with 0 or 1.
+const MAX_UPC_E_VALUE = 19_999_999;
+const MAX_EXPANDED_VALUE = 199_999_999_999;
+
 const SYMBOLOGY_IDENTIFIER = /^\][A-Za-z]\d(?=.)/;
 
 /** Returns the GTIN of a GS1 code, or `code` without a scanner's prefix such as `]E0`. */
@@ -65,7 +69,7 @@ export function listMatchKeys(
       ? [key, removeLastDigit(key)]
       : [key];
 
-  const upcA = mayHaveUpcEForm(digits) ? convertToUpcA(digits) : null;
+  const upcA = mayHaveUpcEForm(digits, key) ? convertToUpcA(digits) : null;
   if (upcA === null) return keys;
   const upcEForms = listUpcEForms(upcA);
   if (upcEForms.length === 0) return keys;
@@ -84,17 +88,18 @@ export function removeLastDigit(value: number): number {
  * and its `removeLastDigit`, or null for any other code.
  */
 export function parsePlainCode(code: string): number | null {
-  return code.length > MAX_GTIN_LENGTH || mayHaveUpcEForm(code)
-    ? null
-    : parseDigits(code);
+  const value = code.length > MAX_GTIN_LENGTH ? null : parseDigits(code);
+  return value === null || mayHaveUpcEForm(code, value) ? null : value;
 }
 
-/** Excludes most codes cheaply: a UPC-E padded or expanded to 12 digits starts with 0 or 1, and has a run of 4 zeros. */
-function mayHaveUpcEForm(digits: string): boolean {
-  if (digits.length < UPC_A_LENGTH) return digits.length >= UPC_E_LENGTH - 1;
-  const numberSystem = digits[digits.length - UPC_A_LENGTH];
+/** Excludes most codes cheaply. `value` is that of `digits`. */
+function mayHaveUpcEForm(digits: string, value: number): boolean {
+  if (value <= MAX_UPC_E_VALUE) return digits.length >= UPC_E_LENGTH - 1;
+  // An expanded UPC-E has a run of 4 zeros, which includes its fifth digit from the end.
   return (
-    (numberSystem === '0' || numberSystem === '1') && digits.includes('0000')
+    value <= MAX_EXPANDED_VALUE &&
+    digits[digits.length - 5] === '0' &&
+    digits.includes('0000')
   );
 }
 

@@ -45,7 +45,6 @@ export function createItemFilter(
   if (longestStem === undefined) return page => [...page];
 
   return page => {
-    
     // Without a JIT, folding one field of a whole page is faster than one call per item.
     const fieldTexts = FIELD_GETTERS.map(getField =>
       foldText(page.map(getField).join(ITEM_SEPARATOR)),

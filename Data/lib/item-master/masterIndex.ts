@@ -48,7 +48,9 @@ export function findItemByCode(
   masterIndex: MasterIndex,
   code: string,
 ): MasterItem | undefined {
-  return listItemsWithKeyOf(masterIndex, code).find(item => item.code === code);
+  return listItemsByMatchKey(masterIndex, code).find(
+    item => item.code === code,
+  );
 }
 
 /** Returns the position in `items` of one of the master's items. */
@@ -69,7 +71,7 @@ export function getItem({ items }: MasterIndex, itemIndex: number): MasterItem {
   return items[itemIndex] as MasterItem;
 }
 
-function listItemsWithKeyOf(
+function listItemsByMatchKey(
   masterIndex: MasterIndex,
   code: string,
 ): MasterItem[] {
@@ -80,7 +82,7 @@ function listItemsWithKeyOf(
 
 /** True when any item has `code`, character for character, among its codes. */
 export function hasExactCode(masterIndex: MasterIndex, code: string): boolean {
-  return listItemsWithKeyOf(masterIndex, code).some(item =>
+  return listItemsByMatchKey(masterIndex, code).some(item =>
     listItemCodes(item).includes(code),
   );
 }

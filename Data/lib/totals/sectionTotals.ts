@@ -12,6 +12,7 @@ import type { CountRecord, Location } from '../schema';
 import type { Catalog } from '../valuation/catalog';
 import { findProduct } from '../valuation/findProduct';
 import { matchPage } from '../valuation/matchPage';
+import { tryAddWholeUnits } from '../valuation/wholeUnitSum';
 import {
   accumulateEntry,
   createTotalsAccumulator,
@@ -29,9 +30,17 @@ const calculateGroupTotals = weakMapMemoize(
   (catalog: Catalog, { page, rowIndexes }: Group) => {
     const itemIndexes = matchPage(catalog, page);
     const accumulator = createTotalsAccumulator();
+    const { wholeUnitSum } = accumulator;
+    const { items } = catalog;
     rowIndexes.forEach(rowIndex => {
       const { code, quantity } = page[rowIndex] as CountRecord;
-      const product = findProduct(catalog, code, itemIndexes[rowIndex]);
+      const itemIndex = itemIndexes[rowIndex] ?? null;
+      // Most entries are whole units of a listed item, which need no `Product`.
+      const item = itemIndex !== null && items[itemIndex];
+      if (item && tryAddWholeUnits(wholeUnitSum, catalog, item, quantity)) {
+        return;
+      }
+      const product = findProduct(catalog, code, itemIndex);
       accumulateEntry(accumulator, catalog, product, quantity);
     });
     return getAccumulatedTotals(accumulator);

@@ -68,7 +68,14 @@ export function accumulateEntry(
   product: Product,
   quantity: number,
 ): void {
-  if (tryAddWholeUnits(accumulator.wholeUnitSum, catalog, product, quantity)) {
+  const figures = {
+    unitPrice: product.unitPrice ?? undefined,
+    unitCost: product.item?.unitCost,
+  };
+  if (
+    product.unitCount === 1 &&
+    tryAddWholeUnits(accumulator.wholeUnitSum, catalog, figures, quantity)
+  ) {
     return;
   }
   addToTotals(

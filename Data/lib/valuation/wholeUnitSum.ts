@@ -1,9 +1,10 @@
+import type { MasterItem } from '../schema';
 import type { Catalog } from './catalog';
-import type { Product } from './findProduct';
-import type { Price } from './money';
+import { type Price, roundPrice } from './money';
 
 /** Half of the safe range, so that each term, the difference of two such sums, is exact too. */
 const MAX_SUM = 2 ** 52;
+const MIN_SUM = -MAX_SUM;
 
 /**
  * The sum of entries that need no rounding, which is nearly all of them. It is
@@ -31,18 +32,21 @@ export function createWholeUnitSum(): WholeUnitSum {
 export function tryAddWholeUnits(
   sum: WholeUnitSum,
   catalog: Catalog,
-  { item, unitPrice, unitCount }: Product,
+  { unitPrice, unitCost }: Pick<MasterItem, 'unitPrice' | 'unitCost'>,
   quantity: number,
 ): boolean {
-  if (unitPrice === null || unitCount !== 1 || quantity % 1 !== 0) return false;
-  const unitCost = item?.unitCost;
+  if (unitPrice === undefined || quantity % 1 !== 0) return false;
+  if (unitPrice !== roundPrice(unitPrice, catalog.currencyDecimals)) {
+    return false;
+  }
   if (unitCost === undefined && catalog.marginsByDepartmentName.size > 0) {
     return false;
   }
 
   const retail = sum.retail + unitPrice * quantity;
   const cost = sum.cost + (unitCost ?? 0) * quantity;
-  if (Math.abs(retail) + Math.abs(cost) >= MAX_SUM) return false;
+  if (retail >= MAX_SUM || retail <= MIN_SUM) return false;
+  if (cost >= MAX_SUM || cost <= MIN_SUM) return false;
 
   sum.entryCount += 1;
   if (unitCost === undefined) sum.uncostedEntryCount += 1;
