@@ -6,6 +6,7 @@ import {
   fireFieldEvent,
   getToast,
   scanIntoField,
+  submitText,
 } from '../../../test/screenHelpers';
 import { listEntries } from '../../../test/storeHelpers';
 import { selectCurrentLocation } from './selectors';
@@ -32,6 +33,23 @@ it('warns about a short code scanned into Section', async () => {
   await renderApp();
   await scanAtFocus('Section', '4011');
   expect(getToast().getByText(/If that was a product/)).toBeOnTheScreen();
+});
+
+it('warns about a code scanned into Section after rejected keys there', async () => {
+  await renderApp();
+  await submitText('Section', '*24');
+  await scanAtFocus('Section', 'XKU42');
+  expect(
+    getToast().getByText(/now XKU42\. If that was a product/),
+  ).toBeOnTheScreen();
+});
+
+it('warns about a scanned code that starts like the selected section', async () => {
+  await renderApp();
+  await scanAtFocus('Section', 'SKU42');
+  expect(
+    getToast().getByText(/now SKU42\. If that was a product/),
+  ).toBeOnTheScreen();
 });
 
 it('does not join a scan to the text of Area', async () => {
