@@ -22,6 +22,11 @@ export async function buildBundles(
     // The extension overrides the "type" of any package.json above the copy.
     outExtension: { '.js': '.cjs' },
     bundle: true,
+    // With SERVER_OPTIONS, Fastify never loads these. They would be a fifth of the worker.
+    external: [
+      '@fastify/ajv-compiler',
+      '@fastify/fast-json-stringify-compiler',
+    ],
     platform: 'node',
     target: 'node20',
     define: { 'process.env.NODE_ENV': '"production"' },

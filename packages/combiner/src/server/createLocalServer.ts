@@ -3,6 +3,7 @@ import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import { stringifyApiJson } from '../apiJson';
 import { addFileBodyParser } from './fileBody';
 import { sendApiError } from './sendApiError';
+import { SERVER_OPTIONS } from './serverOptions';
 
 const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost'];
 
@@ -15,7 +16,7 @@ const RESPONSE_HEADERS = {
 
 /** Creates a server with no routes that answers only the leader's page, on loopback. */
 export function createLocalServer(): FastifyInstance {
-  const server = Fastify({ forceCloseConnections: true });
+  const server = Fastify(SERVER_OPTIONS);
   addFileBodyParser(server);
   server.setReplySerializer(stringifyApiJson);
   server.setErrorHandler(sendApiError);

@@ -13,6 +13,7 @@ import { MAX_UPLOAD_BYTES } from '../uploads/uploadLimit';
 import { getBodyBytes } from './jsonBody';
 import { addPairedDeviceRoutes } from './pairedDeviceRoutes';
 import { addPairingRoute } from './pairingRoute';
+import { SERVER_OPTIONS } from './serverOptions';
 
 // Long enough for the largest body on slow Wi-Fi; it frees a stalled request.
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
@@ -23,9 +24,9 @@ const REQUEST_TIMEOUT_MS = 10 * 60_000;
  */
 export function createUploadServer(store: CountStore): FastifyInstance {
   const server = Fastify({
+    ...SERVER_OPTIONS,
     bodyLimit: MAX_UPLOAD_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    forceCloseConnections: true,
   });
 
   server.removeAllContentTypeParsers();
