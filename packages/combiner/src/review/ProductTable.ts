@@ -51,7 +51,9 @@ export class ProductTable {
   }
 
   #addRow(code: string): ProductRow {
-    const product = findProduct(this.catalog, code);
+    // If the result itself were retained, V8 would allocate every later result of
+    // `findProduct` in the old generation, where each export would leave its garbage.
+    const product = { ...findProduct(this.catalog, code) };
     const priceLine = parsePriceLineCode(code);
     const row = {
       index: this.rows.length,
