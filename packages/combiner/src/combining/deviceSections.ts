@@ -1,11 +1,9 @@
 import { weakMapMemoize } from 'reselect';
 
-import {
-  groupByLocation,
-  type LocationGroup,
-} from '@shelftally/data/locations/groupByLocation';
+import type { LocationGroup } from '@shelftally/data/locations/groupByLocation';
 import type { CountRecord } from '@shelftally/data/schema';
 
+import { groupLocationRuns, type LocationRun } from '../uploads/locationRuns';
 import type { ReceivedUpload } from '../uploads/receivedUpload';
 import { countSegmentEntries, type Segment } from './segments';
 
@@ -25,20 +23,30 @@ export function splitIntoSections(
 
 const groupSegments = weakMapMemoize(
   (upload: ReceivedUpload, ...segments: Segment[]): DeviceSection[] => {
-    // `groupByLocation` is memoized, and other lists group `upload.entries` too.
+    // `groupLocationRuns` is memoized, and other lists group `upload.entries` too.
     const records =
       countSegmentEntries(segments) === upload.entries.length
         ? upload.entries
         : segments.flatMap(({ entries }) => entries);
-    return Array.from(groupByLocation(records).values(), group => ({
-      area: group.area,
-      section: group.section,
-      rows: internRows(group.rows),
+    return Array.from(groupLocationRuns(records).values(), runs => ({
+      area: runs[0].area,
+      section: runs[0].section,
+      rows: internRows(sliceRuns(records, runs)),
       deviceId: upload.deviceId,
       upload,
     }));
   },
 );
+
+function sliceRuns(
+  records: readonly CountRecord[],
+  [firstRun, ...otherRuns]: [LocationRun, ...LocationRun[]],
+): CountRecord[] {
+  const sliceRun = ({ startIndex, endIndex }: LocationRun): CountRecord[] =>
+    records.slice(startIndex, endIndex);
+  // Most sections are one run, which `slice` copies as a block and `flatMap` does not.
+  return sliceRun(firstRun).concat(otherRuns.flatMap(sliceRun));
+}
 
 const rowsByFirstRecord = new WeakMap<CountRecord, CountRecord[]>();
 

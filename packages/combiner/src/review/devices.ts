@@ -1,6 +1,5 @@
 import type { ExportMode } from '@shelftally/data/exports/exportOptions';
 import type { Message } from '@shelftally/data/i18n/message';
-import { groupByLocation } from '@shelftally/data/locations/groupByLocation';
 import { sortNaturally } from '@shelftally/data/locations/sortNaturally';
 
 import { groupRows } from '../collections';
@@ -10,6 +9,7 @@ import { getTimeRange, type TimeRange } from '../combining/segments';
 import type { ClassifiedUpload, UploadStatus } from '../combining/uploadStatus';
 import { hasExclusion } from '../storage/manifestFile';
 import type { DamagedFile } from '../storage/uploadFiles';
+import { groupLocationRuns } from '../uploads/locationRuns';
 import { getDeviceName, type Review } from './review';
 
 const DEVICE_STATUSES = ['pending', 'accepted', 'excluded'] as const;
@@ -83,7 +83,7 @@ function createUploadRow(classifiedUpload: ClassifiedUpload): UploadRow {
     mode,
     status,
     entryCount: entries.length,
-    sectionCount: mode === 'detailed' ? groupByLocation(entries).size : 0,
+    sectionCount: mode === 'detailed' ? groupLocationRuns(entries).size : 0,
     warnings: listUploadWarnings(classifiedUpload),
   };
 }

@@ -11,6 +11,7 @@ import { sumQuantities } from '../collections';
 import type { DroppedRecord } from '../combining/deviceCounts';
 import { listUploadWarnings } from '../combining/listUploadWarnings';
 import { isCounted } from '../combining/uploadStatus';
+import { groupLocationRuns } from '../uploads/locationRuns';
 import { getDeviceName, type Review } from './review';
 
 export interface WarningRow {
@@ -44,7 +45,7 @@ export function listDroppedSections(review: Review): DroppedSectionRow[] {
     )
     .flatMap(({ count, upload }) =>
       [...groupByLocation(count.droppedRecords)]
-        .filter(([key]) => !groupByLocation(upload.entries).has(key))
+        .filter(([key]) => !groupLocationRuns(upload.entries).has(key))
         .map(([, group]) =>
           createDroppedSectionRow(
             group,
