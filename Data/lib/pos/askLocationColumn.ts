@@ -14,34 +14,34 @@ import {
   type StockRows,
 } from './readStockRows';
 
-/** Two different values of each column that may name the location, by column index. */
+/** Two different values of each column that may name the store, by column index. */
 type ColumnSamples = Map<number, string[]>;
 
 /** A column with more values than this does not list stores. */
 export const MAX_STORE_COUNT = 50;
 
+/** A column with such a value holds prices or weights, and not stores. */
+const DECIMAL_NUMBER = /^-?\d+[.,]\d+$/;
+
 /**
- * Offers the columns of unknown meaning that may name the location.
+ * Offers the columns of unknown meaning that may name the store.
  * Returns -1 for no column, and null while the question is open.
  */
 export function* askLocationColumn(
   table: PosTable,
-  { rows, columns: { codeIndexes, quantityIndex } }: StockRows,
+  { rows, columns: { codeIndexes, quantityIndex, locationIndex } }: StockRows,
   stock: StockCount,
   { addQuestion }: Questionnaire,
 ): BatchJob<number | null> {
+  const knownIndexes = [...codeIndexes, quantityIndex, locationIndex];
   const candidateIndexes = table.header.cells.flatMap((name, index) =>
-    index === quantityIndex ||
-    codeIndexes.includes(index) ||
-    findNamedField(name)
-      ? []
-      : index,
+    knownIndexes.includes(index) || findNamedField(name) ? [] : index,
   );
   if (candidateIndexes.length === 0) return -1;
 
   const samples = new Map([
     ...(yield* sampleRepeatedCodes(rows, candidateIndexes)),
-    ...(yield* sampleZeroedRows(rows, candidateIndexes, stock)),
+    ...(yield* sampleWrittenRows(rows, candidateIndexes, stock)),
   ]);
   if (samples.size === 0) return -1;
 
@@ -77,32 +77,26 @@ function* sampleRepeatedCodes(
   return samples;
 }
 
-/** Finds the columns in which all counted rows have one value, and a row to be zeroed has another. */
-function* sampleZeroedRows(
+/** When any row is to be zeroed, finds the columns in which the rows to be written differ. */
+function* sampleWrittenRows(
   rows: StockRow[],
   columnIndexes: number[],
   stock: StockCount,
 ): BatchJob<ColumnSamples> {
   const samples: ColumnSamples = new Map();
   if (stock.zeroLines.size === 0) return samples;
-  const { rowUpdates } = yield* planStockUpdate(stock, rows);
-  const countedRows: StockRow[] = [];
-  const zeroedRows: StockRow[] = [];
-  yield* forEachInBatches(rowUpdates, ({ row, quantity }) => {
-    (quantity === 0 ? zeroedRows : countedRows).push(row);
-  });
+  const { rowUpdates, summary } = yield* planStockUpdate(stock, rows);
+  if (summary.zeroedLines.length === 0) return samples;
 
+  const writtenRows = rowUpdates.map(({ row }) => row);
   for (const index of columnIndexes) {
-    const countedValues = yield* listValues(countedRows, index);
-    if (countedValues.length !== 1) continue;
-    const otherValue = (yield* listValues(zeroedRows, index)).find(
-      value => value !== countedValues[0],
-    );
+    const values = yield* listValues(writtenRows, index);
     if (
-      otherValue &&
+      values.length > 1 &&
+      !values.some(value => DECIMAL_NUMBER.test(value)) &&
       (yield* listValues(rows, index)).length <= MAX_STORE_COUNT
     ) {
-      samples.set(index, [...countedValues, otherValue]);
+      samples.set(index, values.slice(0, 2));
     }
   }
   return samples;

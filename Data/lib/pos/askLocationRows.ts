@@ -15,6 +15,11 @@ import {
 /** Locations are trimmed, so none has this value. */
 const ALL_LOCATIONS = ' all';
 
+interface LocationColumn {
+  index: number;
+  questionName: 'location' | 'store';
+}
+
 /** Returns the rows of the counted location, or null while a question is open. */
 export function* askLocationRows(
   table: PosTable,
@@ -22,21 +27,44 @@ export function* askLocationRows(
   stock: StockCount,
   questionnaire: Questionnaire,
 ): BatchJob<StockRow[] | null> {
-  const { layout } = table;
   const { rows, columns } = stockRows;
-  const locationIndex =
-    layout || columns.locationIndex >= 0
-      ? columns.locationIndex
-      : yield* askLocationColumn(table, stockRows, stock, questionnaire);
-  if (locationIndex === null) return null;
-  if (locationIndex < 0) return rows;
+  const locationRows = yield* filterByLocation(
+    table,
+    rows,
+    { index: columns.locationIndex, questionName: 'location' },
+    questionnaire,
+  );
+  if (table.layout || locationRows?.length !== rows.length) return locationRows;
 
-  const getLocation = (row: StockRow): string => getCell(row, locationIndex);
+  // A column that is named as a location can hold shelves, while another has the store.
+  const index = yield* askLocationColumn(
+    table,
+    stockRows,
+    stock,
+    questionnaire,
+  );
+  if (index === null) return null;
+  return yield* filterByLocation(
+    table,
+    rows,
+    { index, questionName: 'store' },
+    questionnaire,
+  );
+}
+
+/** Returns all `rows` when `index` is -1, and null while the question is open. */
+function* filterByLocation(
+  { layout }: PosTable,
+  rows: StockRow[],
+  { index, questionName }: LocationColumn,
+  { addQuestion }: Questionnaire,
+): BatchJob<StockRow[] | null> {
+  if (index < 0) return rows;
   const locations = new Set<string>();
   const rowKeys = new Set<string>();
   let hasRepeatedCode = false;
   yield* forEachInBatches(rows, row => {
-    const location = getLocation(row);
+    const location = getCell(row, index);
     if (location === '') return;
     locations.add(location);
     const key = getRowKey(row);
@@ -56,9 +84,9 @@ export function* askLocationRows(
     const label = createMessage('posFile.allLocations');
     options.unshift({ value: ALL_LOCATIONS, label });
   }
-  const location = questionnaire.addQuestion('location', options);
+  const location = addQuestion(questionName, options);
   if (location === null) return null;
   return location === ALL_LOCATIONS
     ? rows
-    : rows.filter(row => getLocation(row) === location);
+    : rows.filter(row => getCell(row, index) === location);
 }

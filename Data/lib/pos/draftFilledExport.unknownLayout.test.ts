@@ -108,7 +108,7 @@ describe('an unknown layout', () => {
       const selections = {
         ...FIRST_TWO_COLUMNS,
         locationColumn: '3',
-        location: 'North',
+        store: 'North',
       };
       expect(fillLines(lines, selections, COUNTED_IN_FULL)).toEqual([
         lines[0],
@@ -138,7 +138,7 @@ describe('an unknown layout', () => {
       const selections = {
         ...FIRST_TWO_COLUMNS,
         locationColumn: '3',
-        location: 'North',
+        store: 'North',
       };
       expect(fillLines(lines, selections, COUNTED_IN_FULL)).toEqual([
         lines[0],
@@ -158,13 +158,79 @@ describe('an unknown layout', () => {
     });
   });
 
-  it('asks for no location when the counted rows differ in the unknown column', () => {
+  it('asks for the location column when the counted rows are under two stores', () => {
     const entries = ['OATS', 'TEA'].map(code => createEntry({ code }));
     expect(
       getOpenQuestion(
-        'Code,Stock,Marka\nOATS,1,A\nTEA,1,B\nRICE,1,C',
+        'Code,Stock,Sklep\nOATS,1,North\nTEA,1,South\nRICE,1,South',
         FIRST_TWO_COLUMNS,
         { ...COUNTED_IN_FULL, entries },
+      ),
+    ).toEqual([
+      'locationColumn',
+      { code: 'posFile.noLocationColumn' },
+      'Sklep',
+    ]);
+  });
+
+  it('asks for no location when the written rows are all of one store', () => {
+    expect(
+      getOpenQuestion(
+        'Code,Stock,Sklep\nOATS,1,North\nRICE,1,North\nOTHER,1,South',
+        FIRST_TWO_COLUMNS,
+        COUNTED_IN_FULL,
+      ),
+    ).toBeNull();
+  });
+
+  it('does not offer a column of decimal numbers as the location', () => {
+    expect(
+      getOpenQuestion(
+        'Code,Stock,Waga\nOATS,1,0.75\nRICE,1,2',
+        FIRST_TWO_COLUMNS,
+        COUNTED_IN_FULL,
+      ),
+    ).toBeNull();
+  });
+
+  describe.each(['Sklep', 'Store'])(
+    'with shelves under Location, and stores under %s',
+    storeHeader => {
+      const lines = [
+        `Code,Stock,Location,${storeHeader}`,
+        'OATS,1,A1,North',
+        'RICE,3,B4,South',
+      ];
+      const selections = { ...FIRST_TWO_COLUMNS, location: ' all' };
+
+      it('offers the column of stores', () => {
+        expect(
+          getOpenQuestion(lines.join('\n'), selections, COUNTED_IN_FULL),
+        ).toEqual([
+          'locationColumn',
+          { code: 'posFile.noLocationColumn' },
+          storeHeader,
+        ]);
+      });
+
+      it("does not zero another store's row", () => {
+        expect(
+          fillLines(
+            lines,
+            { ...selections, locationColumn: '3', store: 'North' },
+            COUNTED_IN_FULL,
+          ),
+        ).toEqual([lines[0], 'OATS,7,A1,North']);
+      });
+    },
+  );
+
+  it('asks for no other column once one location is chosen', () => {
+    expect(
+      getOpenQuestion(
+        'Code,Stock,Store,Marka\nOATS,1,North,A\nRICE,1,North,B\nRICE,1,South,B',
+        { ...FIRST_TWO_COLUMNS, location: 'North' },
+        COUNTED_IN_FULL,
       ),
     ).toBeNull();
   });

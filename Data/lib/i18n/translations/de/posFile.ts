@@ -17,6 +17,7 @@ export default {
     quantityColumn: 'Mengenspalte',
     locationColumn: 'Standortspalte',
     location: 'Standort',
+    store: 'Geschäft',
     currentPrices: 'Preise',
     separator: 'Trennzeichen',
     decimalSeparator: 'Dezimalzeichen',
@@ -29,6 +30,7 @@ export default {
     locationColumn:
       'Diese Datei enthält möglicherweise mehrere Geschäfte. Welche Spalte nennt das Geschäft oder den Standort?',
     location: 'Welchen Standort haben Sie gezählt?',
+    store: 'Welches Geschäft haben Sie gezählt?',
     currentPrices:
       'Diese Datei würde auch Preise setzen, die vom Artikelstamm abweichen. Wo stehen die heutigen Preise?',
     separator: 'Was trennt die beiden Spalten?',

@@ -17,6 +17,7 @@ export default {
     quantityColumn: 'Quantity column',
     locationColumn: 'Location column',
     location: 'Location',
+    store: 'Store',
     currentPrices: 'Prices',
     separator: 'Separator',
     decimalSeparator: 'Decimals',
@@ -29,6 +30,7 @@ export default {
     locationColumn:
       'This file may list several stores. Which column names the store or location?',
     location: 'Which location did you count?',
+    store: 'Which store did you count?',
     currentPrices:
       "This file would also set prices that differ from the item master's. Which has today's prices?",
     separator: 'What separates the two columns?',

@@ -16,6 +16,7 @@ export default {
     quantityColumn: 'Columna de cantidad',
     locationColumn: 'Columna de ubicación',
     location: 'Ubicación',
+    store: 'Tienda',
     currentPrices: 'Precios',
     separator: 'Separador',
     decimalSeparator: 'Decimales',
@@ -28,6 +29,7 @@ export default {
     locationColumn:
       'Este archivo puede incluir varias tiendas. ¿Qué columna indica la tienda o la ubicación?',
     location: '¿Qué ubicación contó?',
+    store: '¿Qué tienda contó?',
     currentPrices:
       'Este archivo también fijaría precios distintos de los del maestro de artículos. ¿Cuál tiene los precios de hoy?',
     separator: '¿Qué separa las dos columnas?',

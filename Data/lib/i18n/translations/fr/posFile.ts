@@ -16,6 +16,7 @@ export default {
     quantityColumn: 'Colonne de quantité',
     locationColumn: 'Colonne de l’emplacement',
     location: 'Emplacement',
+    store: 'Magasin',
     currentPrices: 'Prix',
     separator: 'Séparateur',
     decimalSeparator: 'Décimales',
@@ -28,6 +29,7 @@ export default {
     locationColumn:
       'Ce fichier couvre peut-être plusieurs magasins. Quelle colonne indique le magasin ou l’emplacement\u00a0?',
     location: 'Quel emplacement avez-vous compté\u00a0?',
+    store: 'Quel magasin avez-vous compté\u00a0?',
     currentPrices:
       'Ce fichier fixerait aussi des prix différents de ceux du fichier articles. Lequel a les prix du jour\u00a0?',
     separator: 'Qu’est-ce qui sépare les deux colonnes\u00a0?',

@@ -16,6 +16,7 @@ export default {
     quantityColumn: '数量の列',
     locationColumn: 'ロケーションの列',
     location: 'ロケーション',
+    store: '店舗',
     currentPrices: '売価',
     separator: '区切り文字',
     decimalSeparator: '小数点',
@@ -28,6 +29,7 @@ export default {
     locationColumn:
       'このファイルには複数の店舗が含まれている可能性があります。店舗またはロケーションはどの列ですか？',
     location: 'どのロケーションをカウントしましたか？',
+    store: 'どの店舗をカウントしましたか？',
     currentPrices:
       'このファイルを取り込むと、商品マスタと異なる売価も設定されます。現在の売価はどちらですか？',
     separator: '2つの列を何で区切りますか？',

@@ -16,6 +16,7 @@ export default {
     quantityColumn: 'Coluna da quantidade',
     locationColumn: 'Coluna do local',
     location: 'Local',
+    store: 'Loja',
     currentPrices: 'Preços',
     separator: 'Separador',
     decimalSeparator: 'Decimais',
@@ -28,6 +29,7 @@ export default {
     locationColumn:
       'Este arquivo pode incluir várias lojas. Qual coluna indica a loja ou o local?',
     location: 'Qual local você contou?',
+    store: 'Qual loja você contou?',
     currentPrices:
       'Este arquivo também definiria preços diferentes dos do cadastro de itens. Qual tem os preços de hoje?',
     separator: 'O que separa as duas colunas?',
