@@ -51,6 +51,16 @@ describe('RenameLocationScreen', () => {
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
+  it('discards a typed name only after confirmation', async () => {
+    await openSection();
+    await pressButton('Rename section');
+    await typeText('New name', 'X9');
+    await pressButton('Cancel');
+    expect(screen.getByLabelText('New name')).toHaveDisplayValue('X9');
+    await pressButton('Discard');
+    expect(screen.getByText('A1/S1')).toBeOnTheScreen();
+  });
+
   it('does not rename on Enter', async () => {
     const { store } = await openSection();
     await pressButton('Rename section');

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { StackActions } from '@react-navigation/native';
 
 import {
@@ -32,6 +32,7 @@ export function RenameLocationScreen({
   const field = getScopeField(scope);
   const oldName = getScopeName(scope);
   const [text, setText] = useState(oldName);
+  const isSubmittedRef = useRef(false);
   const { target, mergedEntryCount, isMerge, hasReferences } =
     useFocusedSelector(state => selectRenamePreview(state, scope, text));
   const error = validateLocationName(field, text);
@@ -40,6 +41,7 @@ export function RenameLocationScreen({
 
   function saveName(): void {
     if (newName !== oldName) void dispatch(renameLocation(scope, text));
+    isSubmittedRef.current = true;
     // An area's `target` has no section, so it is merged into the route's params.
     navigation.dispatch(StackActions.popTo('Section', target, { merge: true }));
   }
@@ -47,6 +49,7 @@ export function RenameLocationScreen({
   return (
     <ModalLayout
       title={t(`totals.rename.title.${field}`)}
+      formState={{ isDirty: text !== oldName, isSubmittedRef }}
       onCancel={navigation.goBack}
       confirmAction={{
         label: isMerge ? t('totals.rename.merge') : t('totals.rename.rename'),
