@@ -13,7 +13,7 @@ type AscRecord = Pick<CountRecord, AscField>;
 
 const ASC_FIELDS: AscField[] = ['area', 'section', 'code', 'quantity'];
 const PRINTABLE_ASCII = /^[ -~]*$/;
-const VALID_RECORD = /^[ -~]{40}$/;
+const RECORD_LENGTH = 40;
 
 export function isValidAscValue(field: AscField, value: string): boolean {
   return value.length <= ASC_FIELD_WIDTHS[field] && PRINTABLE_ASCII.test(value);
@@ -39,7 +39,7 @@ export function* formatAscExport(pages: Pages<AscRecord>): BatchJob<string[]> {
     const line = formatAscRecord(record);
     if (!Number.isInteger(record.quantity)) {
       fractionalRecords.push(describeRecord(record));
-    } else if (!VALID_RECORD.test(line)) {
+    } else if (line.length !== RECORD_LENGTH || !PRINTABLE_ASCII.test(line)) {
       addInvalidValues(record);
     }
     return `${line}\r\n`;

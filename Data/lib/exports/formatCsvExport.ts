@@ -71,11 +71,5 @@ export function* formatSummarizedCsv(
 function createItemCellsFormatter(catalog: Catalog): ItemCellsFormatter {
   const formatPrice = memoizeFormatter<Price | null>(formatCsvPrice);
   return ({ code, quantity }, product, retailAmount) =>
-    [
-      formatCsvText(code),
-      formatCsvText(formatCsvDescription(product)),
-      quantity,
-      formatPrice(product.unitPrice),
-      formatCsvAmount(retailAmount, catalog),
-    ].join(',');
+    `${formatCsvText(code)},${formatCsvText(formatCsvDescription(product))},${quantity},${formatPrice(product.unitPrice)},${formatCsvAmount(retailAmount, catalog)}`;
 }
