@@ -37,7 +37,16 @@ const calculateGroupTotals = weakMapMemoize(
       const itemIndex = itemIndexes[rowIndex] ?? null;
       // Most entries are whole units of a listed item, which need no `Product`.
       const item = itemIndex !== null && items[itemIndex];
-      if (item && tryAddWholeUnits(wholeUnitSum, catalog, item, quantity)) {
+      if (
+        item &&
+        tryAddWholeUnits(
+          wholeUnitSum,
+          catalog,
+          item.unitPrice,
+          item.unitCost,
+          quantity,
+        )
+      ) {
         return;
       }
       const product = findProduct(catalog, code, itemIndex);

@@ -68,13 +68,15 @@ export function accumulateEntry(
   product: Product,
   quantity: number,
 ): void {
-  const figures = {
-    unitPrice: product.unitPrice ?? undefined,
-    unitCost: product.item?.unitCost,
-  };
   if (
     product.unitCount === 1 &&
-    tryAddWholeUnits(accumulator.wholeUnitSum, catalog, figures, quantity)
+    tryAddWholeUnits(
+      accumulator.wholeUnitSum,
+      catalog,
+      product.unitPrice ?? undefined,
+      product.item?.unitCost,
+      quantity,
+    )
   ) {
     return;
   }

@@ -1,4 +1,3 @@
-import type { MasterItem } from '../schema';
 import type { Catalog } from './catalog';
 import { type Price, roundPrice } from './money';
 
@@ -32,7 +31,8 @@ export function createWholeUnitSum(): WholeUnitSum {
 export function tryAddWholeUnits(
   sum: WholeUnitSum,
   catalog: Catalog,
-  { unitPrice, unitCost }: Pick<MasterItem, 'unitPrice' | 'unitCost'>,
+  unitPrice: Price | undefined,
+  unitCost: Price | undefined,
   quantity: number,
 ): boolean {
   if (unitPrice === undefined || quantity % 1 !== 0) return false;
