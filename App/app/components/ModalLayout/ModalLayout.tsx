@@ -21,6 +21,8 @@ interface Props extends ScreenBodyProps {
   /** Omitted when there is nothing left to cancel. */
   onCancel?: () => void;
   confirmAction?: TextButtonProps;
+  /** Shows a rejected scan in a banner. The default is true on iOS. */
+  isToastHidden?: boolean;
   formState?: {
     /** While true, closing the screen requires a confirmation. */
     isDirty: boolean;
@@ -34,6 +36,7 @@ export function ModalLayout({
   title,
   onCancel,
   confirmAction,
+  isToastHidden = Platform.OS === 'ios',
   formState,
   ...bodyProps
 }: Props): ReactElement {
@@ -50,7 +53,7 @@ export function ModalLayout({
 
   function handleStrayScan(text: string): void {
     rejectScan(text);
-    if (Platform.OS === 'ios') setRejectedText(text);
+    if (isToastHidden) setRejectedText(text);
   }
 
   const header = (

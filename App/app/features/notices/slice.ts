@@ -9,9 +9,10 @@ export interface Notice {
 
 interface NoticesState {
   latestNotice: Notice | null;
+  isToastHidden: boolean;
 }
 
-const initialState: NoticesState = { latestNotice: null };
+const initialState: NoticesState = { latestNotice: null, isToastHidden: false };
 
 export const noticesSlice = createSlice({
   name: 'notices',
@@ -28,8 +29,12 @@ export const noticesSlice = createSlice({
     dismissErrorNotice: state => {
       if (state.latestNotice?.level === 'error') state.latestNotice = null;
     },
+
+    setToastHidden: (state, action: PayloadAction<boolean>) => {
+      state.isToastHidden = action.payload;
+    },
   },
 });
 
-export const { dismissErrorNotice, dismissNotice, showNotice } =
+export const { dismissErrorNotice, dismissNotice, setToastHidden, showNotice } =
   noticesSlice.actions;

@@ -63,6 +63,16 @@ it.each([
   expect(listEntries(store)).toEqual([ENTRY]);
 });
 
+it('shows a rejected scan in a banner, and its toast only after closing', async () => {
+  const toastText = 'Scans count only on Inventory';
+  await openEditScreen();
+  await scanIntoField('Quantity', '4011');
+  expect(getButton('Dismiss')).toBeVisible();
+  expect(screen.queryByText(toastText)).not.toBeOnTheScreen();
+  await pressButton('Cancel');
+  expect(screen.getByRole('alert')).toHaveTextContent(new RegExp(toastText));
+});
+
 it('saves nothing on Enter', async () => {
   const { store } = await openEditScreen();
   await submitText('Quantity', '24');

@@ -2,6 +2,7 @@ import { type ReactElement, useRef } from 'react';
 
 import { DestructiveActionRow, ModalLayout, RowGroup } from '@app/components';
 import { commitEntryDeletion } from '@app/features/inventory/thunks';
+import { useHideToast } from '@app/features/notices/hooks/useHideToast';
 import { useLocalizer } from '@app/i18n/LocalizerContext';
 import type { ScreenProps } from '@app/navigation/routes';
 import { useAppDispatch } from '@app/redux/hooks';
@@ -21,6 +22,8 @@ export function EditEntryScreen({
   const dispatch = useAppDispatch();
   const editor = useEntryEditor(entry);
   const isSubmittedRef = useRef(false);
+  // Above a keyboard, the toast would cover the fields.
+  useHideToast();
 
   function saveEntry(): void {
     editor.saveForm();
@@ -39,6 +42,7 @@ export function EditEntryScreen({
   );
   return (
     <ModalLayout
+      isToastHidden
       title={t('entryEditing.title')}
       formState={{ isDirty: editor.isDirty, isSubmittedRef }}
       onCancel={navigation.goBack}

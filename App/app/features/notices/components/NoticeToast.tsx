@@ -16,7 +16,7 @@ import { useThemeColors } from '@app/theme/colors';
 import { LEVEL_STYLES } from '@app/theme/levels';
 import { CONTROL_SPACING, GROUP_RADIUS, SIDE_MARGIN } from '@app/theme/metrics';
 
-import { selectLatestNotice } from '../selectors';
+import { selectIsToastHidden, selectLatestNotice } from '../selectors';
 import type { Notice } from '../slice';
 
 // Levels with a tone last longer: the user looks at the screen only after it.
@@ -37,6 +37,7 @@ const TOAST_CONFIG: ToastConfig = {
 /** Shows each new notice as a toast, above the bottom bars and the keyboard. */
 export function NoticeToast(): ReactElement {
   const notice = useAppSelector(selectLatestNotice);
+  const isHidden = useAppSelector(selectIsToastHidden);
   const { formatText } = useLocalizer();
   const insets = useSafeAreaInsets();
   const barHeight = useBottomBarHeight();
@@ -63,7 +64,12 @@ export function NoticeToast(): ReactElement {
   return (
     <View
       testID="toastBounds"
-      style={[StyleSheet.absoluteFill, styles.bounds, { bottom }]}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.bounds,
+        { bottom },
+        isHidden && styles.hidden,
+      ]}
     >
       <Toast
         config={TOAST_CONFIG}
@@ -106,6 +112,7 @@ function ToastCard({
 
 const styles = StyleSheet.create({
   bounds: { overflow: 'hidden', pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
   card: {
     alignSelf: 'stretch',
     flexDirection: 'row',
