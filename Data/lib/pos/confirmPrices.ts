@@ -1,7 +1,6 @@
 import type { BatchJob } from '../batchJob';
 import { forEachInBatches } from '../exports/rowBatches';
 import { createMessage } from '../i18n/message';
-import { InputError } from '../InputError';
 import {
   createExcerpt,
   removeTextMarker,
@@ -25,15 +24,14 @@ const SAMPLE_ROW_COUNT = 100;
 
 /**
  * The POS imports each written row whole, so an old export would reset its prices.
- * Returns false while the user has not said whether they or the master's are current.
- * @throws InputError when the master's are.
+ * Returns whether the file's prices are current, or null while the question is open.
  */
 export function* confirmPrices(
   table: PosTable,
   rowUpdates: RowUpdate<StockRow>[],
   catalog: Catalog,
   { addQuestion }: Questionnaire,
-): BatchJob<boolean> {
+): BatchJob<boolean | null> {
   const priceIndex = yield* findPriceColumn(table, rowUpdates, catalog);
   if (priceIndex === null) return true;
   const differingUpdates: RowUpdate<StockRow>[] = [];
@@ -62,10 +60,7 @@ export function* confirmPrices(
       }),
     },
   ]);
-  if (selection === 'master') {
-    throw new InputError(createMessage('posFile.errors.oldPrices'));
-  }
-  return selection === 'file';
+  return selection === null ? null : selection === 'file';
 }
 
 /** Returns the column with the most of the master's prices. Unless named as a price, it needs a majority. */

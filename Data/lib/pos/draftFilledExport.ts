@@ -44,7 +44,10 @@ export function* draftFilledExport(
     source.catalog,
     questionnaire,
   );
-  if (!hasCurrentPrices) return draft;
+  if (hasCurrentPrices === null) return draft;
+  if (!hasCurrentPrices) {
+    return { ...draft, rejection: createMessage('posFile.errors.oldPrices') };
+  }
   const decimalSeparator = table.layout
     ? '.'
     : askDecimalSeparator(questionnaire, rowUpdates);

@@ -22,6 +22,8 @@ export interface FileFact {
 export interface PosDraft {
   facts: FileFact[];
   questions: PosQuestion[];
-  /** Null while the last question is open. */
+  /** Null while the last question is open, or with a `rejection`. */
   file: PosFile | null;
+  /** Why the selections allow no file. Unlike an `InputError`, it leaves them changeable. */
+  rejection?: Message;
 }

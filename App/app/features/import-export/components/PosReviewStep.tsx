@@ -40,6 +40,7 @@ export function PosReviewStep({ file, onBack, children }: Props): ReactElement {
   const { isRunning, draft, error } = usePosDraft(file, selections);
   const job = useExportJob();
   const posFile = draft?.file;
+  const failure = error ?? draft?.rejection;
 
   function changeSelection(name: PosQuestionName, value?: string): void {
     setSelections({ ...selections, [name]: value });
@@ -81,8 +82,8 @@ export function PosReviewStep({ file, onBack, children }: Props): ReactElement {
           <ProgressRow label={t('posFile.preparing')} />
         </RowGroup>
       )}
-      {error ? (
-        <ExportResultBanner result={{ status: 'failed', message: error }} />
+      {failure ? (
+        <ExportResultBanner result={{ status: 'failed', message: failure }} />
       ) : null}
       {posFile &&
         listPosWarnings(posFile).map(({ title, message }) => (

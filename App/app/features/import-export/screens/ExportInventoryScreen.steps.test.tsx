@@ -88,6 +88,17 @@ describe('the stock file', () => {
     expect(getSharedText(services)).toBe(`${header}\n012345678905,1,7\n`);
   });
 
+  it('can be written after the answer that rejected its prices is changed', async () => {
+    await chooseExportedFile(
+      'Item Name,SKU,Price,New Quantity Main\nOats,012345678905,2.29,',
+    );
+    await pressRadio(/^The item master/);
+    expect(screen.getByText(/old prices/)).toBeVisible();
+    await pressButton(/^Prices/);
+    await pressRadio(/^This file/);
+    expect(getButton('Export')).toBeEnabled();
+  });
+
   it('names the fault of an unusable file', async () => {
     await chooseExportedFile('%PDF-1.4');
     expect(screen.getByText(/^This file is a PDF/)).toBeVisible();

@@ -50,3 +50,26 @@ it('downloads the stock file that it lists', async () => {
     `${header}\nWINE,9,2\nTEA,9,0\n`,
   );
 });
+
+it('keeps the price question when its answer rejects the stock file', async () => {
+  const user = renderPage(await startCountedVisit(), 'export');
+  await user.upload(
+    await screen.findByLabelText(/^Fill in/),
+    new File(
+      ['Item Name,SKU,Price,New Quantity Main\nMerlot,WINE,18.00,\n'],
+      'items.csv',
+    ),
+  );
+  await user.selectOptions(
+    await screen.findByLabelText(/today's prices/),
+    'The item master, with WINE at 20.00',
+  );
+  await screen.findByText(/old prices/);
+  await user.selectOptions(
+    screen.getByLabelText(/today's prices/),
+    'This file, with WINE at 18.00',
+  );
+  expect((await findButton(/^Download the stock file.*1 row/)).disabled).toBe(
+    false,
+  );
+});

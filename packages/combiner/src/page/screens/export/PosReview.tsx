@@ -85,6 +85,9 @@ export function PosReview({ file, onClose }: Props): ReactNode {
           onClick={() => download && saveDownload(download)}
         />
         <ErrorBanner error={error} />
+        {data?.rejection && (
+          <NoticeBanner tone="error">{formatText(data.rejection)}</NoticeBanner>
+        )}
         <button className="row action" onClick={onClose}>
           {t('common.back')}
         </button>
