@@ -73,3 +73,22 @@ it('keeps the price question when its answer rejects the stock file', async () =
     false,
   );
 });
+
+it('keeps the list of departments when choosing one opens a question', async () => {
+  const user = renderPage(await startCountedVisit(), 'export');
+  await user.upload(
+    await screen.findByLabelText(/^Fill in/),
+    new File(['Code,Stock,Sklep\nWINE,9,North\nTEA,9,South\n'], 'items.csv'),
+  );
+  await user.selectOptions(
+    await screen.findByLabelText(/item's code/),
+    'Code: WINE',
+  );
+  await user.selectOptions(
+    await screen.findByLabelText(/takes the quantity/),
+    'Stock: 9',
+  );
+  await user.click(await screen.findByLabelText('Grocery'));
+  await screen.findByLabelText(/Which column names the store/);
+  expect(screen.getByLabelText('Grocery').checked).toBe(true);
+});

@@ -13,6 +13,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { SelectRow } from '../../components/SelectRow';
 import { ValueRow } from '../../components/ValueRow';
 import { useLocalizer } from '../../LocalizerContext';
+import { CountedDepartmentsGroup } from '../variance/CountedDepartmentsGroup';
 import { ExportActionRow } from './ExportActionRow';
 import { StockChanges } from './StockChanges';
 
@@ -92,6 +93,8 @@ export function PosReview({ file, onClose }: Props): ReactNode {
           {t('common.back')}
         </button>
       </RowGroup>
+      {/* A change of departments can open a question, which makes `download` null. */}
+      {data && <CountedDepartmentsGroup />}
       {download && <StockChanges download={download} />}
     </>
   );

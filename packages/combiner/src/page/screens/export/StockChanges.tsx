@@ -16,7 +16,6 @@ import { DataTable } from '../../components/DataTable';
 import { Pagination } from '../../components/Pagination';
 import { RowGroup } from '../../components/RowGroup';
 import { useLocalizer } from '../../LocalizerContext';
-import { CountedDepartmentsGroup } from '../variance/CountedDepartmentsGroup';
 
 const LINES_PER_PAGE = 25;
 
@@ -28,7 +27,6 @@ export function StockChanges({
 }): ReactNode {
   return (
     <>
-      <CountedDepartmentsGroup />
       {STOCK_LIST_NAMES.filter(name => download[name].length > 0).map(name => (
         // A list of another length starts again at its first page.
         <StockLineGroup
