@@ -12,9 +12,6 @@ import {
   type StockRows,
 } from './readStockRows';
 
-/** Locations are trimmed, so none has this value. */
-const ALL_LOCATIONS = ' all';
-
 interface LocationColumn {
   index: number;
   questionName: 'location' | 'store';
@@ -76,17 +73,20 @@ function* filterByLocation(
     !layout && !hasRepeatedCode && locations.size > MAX_STORE_COUNT;
   if (locations.size < 2 || hasShelves) return rows;
 
+  // Locations are trimmed, so none has this value. With `index` in it, a
+  // selection of all does not carry over to another column.
+  const allLocationsValue = ` all ${index}`;
   const options = Array.from(locations, (value): PosOption => ({
     value,
     label: value,
   }));
   if (!layout) {
     const label = createMessage('posFile.allLocations');
-    options.unshift({ value: ALL_LOCATIONS, label });
+    options.unshift({ value: allLocationsValue, label });
   }
   const location = addQuestion(questionName, options);
   if (location === null) return null;
-  return location === ALL_LOCATIONS
+  return location === allLocationsValue
     ? rows
     : rows.filter(row => getCell(row, index) === location);
 }

@@ -201,7 +201,7 @@ describe('an unknown layout', () => {
         'OATS,1,A1,North',
         'RICE,3,B4,South',
       ];
-      const selections = { ...FIRST_TWO_COLUMNS, location: ' all' };
+      const selections = { ...FIRST_TWO_COLUMNS, location: ' all 2' };
 
       it('offers the column of stores', () => {
         expect(
@@ -224,6 +224,23 @@ describe('an unknown layout', () => {
       });
     },
   );
+
+  it('asks for the store again when its column changes after the answer All', () => {
+    const content = 'Code,Stock,Regal,Sklep\nOATS,1,A1,North\nRICE,3,B4,South';
+    const selections = {
+      ...FIRST_TWO_COLUMNS,
+      locationColumn: '2',
+      store: ' all 2',
+    };
+    expect(getOpenQuestion(content, selections, COUNTED_IN_FULL)).toBeNull();
+    expect(
+      getOpenQuestion(
+        content,
+        { ...selections, locationColumn: '3' },
+        COUNTED_IN_FULL,
+      )[0],
+    ).toBe('store');
+  });
 
   it('asks for no other column once one location is chosen', () => {
     expect(
