@@ -15,7 +15,7 @@ export default {
     encoding: 'Codierung',
     codeColumn: 'Codespalte',
     quantityColumn: 'Mengenspalte',
-    locationColumn: 'Standortspalte',
+    locationColumn: 'Geschäftsspalte',
     location: 'Standort',
     store: 'Geschäft',
     currentPrices: 'Preise',
@@ -28,7 +28,7 @@ export default {
     codeColumn: 'Welche Spalte enthält den Artikelcode?',
     quantityColumn: 'In welche Spalte gehört die Menge?',
     locationColumn:
-      'Diese Datei enthält möglicherweise mehrere Geschäfte. Welche Spalte nennt das Geschäft oder den Standort?',
+      'Diese Datei enthält möglicherweise mehrere Geschäfte. Welche Spalte nennt das Geschäft?',
     location: 'Welchen Standort haben Sie gezählt?',
     store: 'Welches Geschäft haben Sie gezählt?',
     currentPrices:
@@ -39,7 +39,7 @@ export default {
   convertedSheet: '{{sheet}}, als CSV ausgegeben',
   unnamedColumn: 'Spalte {{number}}',
   noLocationColumn: 'Keine: Die Datei gilt für ein Geschäft',
-  allLocations: 'Alle: Es sind Lagerorte eines Geschäfts',
+  allLocations: 'Alle: Das sind keine verschiedenen Geschäfte',
   currentPrices: {
     file: 'In dieser Datei, mit {{code}} zu {{text}}',
     master: 'Im Artikelstamm, mit {{code}} zu {{price, price}}',

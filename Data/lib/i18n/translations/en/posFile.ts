@@ -15,7 +15,7 @@ export default {
     encoding: 'Encoding',
     codeColumn: 'Code column',
     quantityColumn: 'Quantity column',
-    locationColumn: 'Location column',
+    locationColumn: 'Store column',
     location: 'Location',
     store: 'Store',
     currentPrices: 'Prices',
@@ -28,7 +28,7 @@ export default {
     codeColumn: "Which column has the item's code?",
     quantityColumn: 'Which column takes the quantity?',
     locationColumn:
-      'This file may list several stores. Which column names the store or location?',
+      'This file may list several stores. Which column names the store?',
     location: 'Which location did you count?',
     store: 'Which store did you count?',
     currentPrices:
@@ -39,7 +39,7 @@ export default {
   convertedSheet: '{{sheet}}, written as CSV',
   unnamedColumn: 'Column {{number}}',
   noLocationColumn: 'None: the file is of one store',
-  allLocations: 'All: they are places in one store',
+  allLocations: 'All: these are not separate stores',
   currentPrices: {
     file: 'This file, with {{code}} at {{text}}',
     master: 'The item master, with {{code}} at {{price, price}}',

@@ -14,7 +14,7 @@ export default {
     encoding: 'Codificación',
     codeColumn: 'Columna de código',
     quantityColumn: 'Columna de cantidad',
-    locationColumn: 'Columna de ubicación',
+    locationColumn: 'Columna de tienda',
     location: 'Ubicación',
     store: 'Tienda',
     currentPrices: 'Precios',
@@ -27,7 +27,7 @@ export default {
     codeColumn: '¿Qué columna tiene el código del artículo?',
     quantityColumn: '¿En qué columna va la cantidad?',
     locationColumn:
-      'Este archivo puede incluir varias tiendas. ¿Qué columna indica la tienda o la ubicación?',
+      'Este archivo puede incluir varias tiendas. ¿Qué columna indica la tienda?',
     location: '¿Qué ubicación contó?',
     store: '¿Qué tienda contó?',
     currentPrices:
@@ -38,7 +38,7 @@ export default {
   convertedSheet: '{{sheet}}, en formato CSV',
   unnamedColumn: 'Columna {{number}}',
   noLocationColumn: 'Ninguna: el archivo es de una sola tienda',
-  allLocations: 'Todas: son lugares de una misma tienda',
+  allLocations: 'Todas: no son tiendas distintas',
   currentPrices: {
     file: 'Este archivo, con {{code}} a {{text}}',
     master: 'El maestro de artículos, con {{code}} a {{price, price}}',

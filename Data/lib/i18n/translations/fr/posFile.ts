@@ -14,7 +14,7 @@ export default {
     encoding: 'Encodage',
     codeColumn: 'Colonne du code',
     quantityColumn: 'Colonne de quantité',
-    locationColumn: 'Colonne de l’emplacement',
+    locationColumn: 'Colonne du magasin',
     location: 'Emplacement',
     store: 'Magasin',
     currentPrices: 'Prix',
@@ -27,7 +27,7 @@ export default {
     codeColumn: 'Quelle colonne contient le code de l’article\u00a0?',
     quantityColumn: 'Quelle colonne reçoit la quantité\u00a0?',
     locationColumn:
-      'Ce fichier couvre peut-être plusieurs magasins. Quelle colonne indique le magasin ou l’emplacement\u00a0?',
+      'Ce fichier couvre peut-être plusieurs magasins. Quelle colonne indique le magasin\u00a0?',
     location: 'Quel emplacement avez-vous compté\u00a0?',
     store: 'Quel magasin avez-vous compté\u00a0?',
     currentPrices:
@@ -39,7 +39,7 @@ export default {
   convertedSheet: '{{sheet}}, au format CSV',
   unnamedColumn: 'Colonne {{number}}',
   noLocationColumn: 'Aucune\u00a0: le fichier concerne un seul magasin',
-  allLocations: 'Tous\u00a0: ils sont dans un même magasin',
+  allLocations: 'Tous\u00a0: ce ne sont pas des magasins distincts',
   currentPrices: {
     file: 'Ce fichier, avec {{code}} à {{text}}',
     master: 'Le fichier articles, avec {{code}} à {{price, price}}',

@@ -14,7 +14,7 @@ export default {
     encoding: '文字コード',
     codeColumn: 'コードの列',
     quantityColumn: '数量の列',
-    locationColumn: 'ロケーションの列',
+    locationColumn: '店舗の列',
     location: 'ロケーション',
     store: '店舗',
     currentPrices: '売価',
@@ -27,7 +27,7 @@ export default {
     codeColumn: '商品コードはどの列ですか？',
     quantityColumn: '数量をどの列に記入しますか？',
     locationColumn:
-      'このファイルには複数の店舗が含まれている可能性があります。店舗またはロケーションはどの列ですか？',
+      'このファイルには複数の店舗が含まれている可能性があります。店舗はどの列ですか？',
     location: 'どのロケーションをカウントしましたか？',
     store: 'どの店舗をカウントしましたか？',
     currentPrices:
@@ -38,7 +38,7 @@ export default {
   convertedSheet: '{{sheet}}（CSVで出力）',
   unnamedColumn: '{{number}}列目',
   noLocationColumn: 'なし（1店舗のみのファイル）',
-  allLocations: 'すべて（同じ店舗内の場所）',
+  allLocations: 'すべて（別々の店舗ではない）',
   currentPrices: {
     file: 'このファイル（{{code}}は{{text}}）',
     master: '商品マスタ（{{code}}は{{price, price}}）',

@@ -14,7 +14,7 @@ export default {
     encoding: 'Codificação',
     codeColumn: 'Coluna do código',
     quantityColumn: 'Coluna da quantidade',
-    locationColumn: 'Coluna do local',
+    locationColumn: 'Coluna da loja',
     location: 'Local',
     store: 'Loja',
     currentPrices: 'Preços',
@@ -27,7 +27,7 @@ export default {
     codeColumn: 'Qual coluna tem o código do item?',
     quantityColumn: 'Qual coluna recebe a quantidade?',
     locationColumn:
-      'Este arquivo pode incluir várias lojas. Qual coluna indica a loja ou o local?',
+      'Este arquivo pode incluir várias lojas. Qual coluna indica a loja?',
     location: 'Qual local você contou?',
     store: 'Qual loja você contou?',
     currentPrices:
@@ -38,7 +38,7 @@ export default {
   convertedSheet: '{{sheet}}, em formato CSV',
   unnamedColumn: 'Coluna {{number}}',
   noLocationColumn: 'Nenhuma: o arquivo é de uma só loja',
-  allLocations: 'Todos: são locais da mesma loja',
+  allLocations: 'Todos: não são lojas diferentes',
   currentPrices: {
     file: 'Este arquivo, com {{code}} a {{text}}',
     master: 'O cadastro de itens, com {{code}} a {{price, price}}',
