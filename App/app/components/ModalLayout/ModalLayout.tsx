@@ -8,6 +8,7 @@ import {
 import { Platform, type ScrollViewInstance } from 'react-native';
 
 import { useLocalizer } from '@app/i18n/LocalizerContext';
+import { FIXED_LAYOUT_FONT_SCALE } from '@app/theme/metrics';
 
 import { NoticeBanner } from '../NoticeBanner/NoticeBanner';
 import { StrayScanContext } from '../ScanRouter/StrayScanContext';
@@ -79,6 +80,7 @@ export function ModalLayout({
           level="error"
           title={t('components.rejectedScan.title', { text: rejectedText })}
           message={t('components.rejectedScan.advice')}
+          maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
           action={{
             label: t('common.dismiss'),
             onPress: () => setRejectedText(null),

@@ -14,6 +14,8 @@ export interface NoticeBannerProps {
   title: string;
   message?: string;
   action?: TextButtonProps;
+  /** Limits the text scale of a banner that is outside the scroll view. */
+  maxFontSizeMultiplier?: number;
 }
 
 export function NoticeBanner({
@@ -21,6 +23,7 @@ export function NoticeBanner({
   title,
   message,
   action,
+  maxFontSizeMultiplier,
 }: NoticeBannerProps): ReactElement {
   const colors = useThemeColors();
   const { color, icon } = LEVEL_STYLES[level];
@@ -39,11 +42,19 @@ export function NoticeBanner({
           <AppText
             variant="recordTitle"
             color={titleColor}
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
             style={styles.title}
           >
             {title}
           </AppText>
-          {message ? <AppText variant="footnote">{message}</AppText> : null}
+          {message ? (
+            <AppText
+              variant="footnote"
+              maxFontSizeMultiplier={maxFontSizeMultiplier}
+            >
+              {message}
+            </AppText>
+          ) : null}
         </View>
         {action && <TextButton {...action} />}
       </View>

@@ -8,6 +8,7 @@ import {
 } from '@shelftally/data/test/factories';
 
 import { selectAddedItems } from '@app/features/inventory/selectors';
+import { FIXED_LAYOUT_FONT_SCALE } from '@app/theme/metrics';
 
 import { listFeedbackLevels } from '../../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../../test/renderApp';
@@ -71,6 +72,15 @@ it('shows a rejected scan in a banner, and its toast only after closing', async 
   expect(screen.queryByText(toastText)).not.toBeOnTheScreen();
   await pressButton('Cancel');
   expect(screen.getByRole('alert')).toHaveTextContent(new RegExp(toastText));
+});
+
+it("limits the text scale of a rejected scan's banner, which does not scroll", async () => {
+  await openEditScreen();
+  await scanIntoField('Quantity', '4011');
+  expect(screen.getByText('Not counted: 4011')).toHaveProp(
+    'maxFontSizeMultiplier',
+    FIXED_LAYOUT_FONT_SCALE,
+  );
 });
 
 it('saves nothing on Enter', async () => {

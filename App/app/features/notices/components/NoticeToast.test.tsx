@@ -1,7 +1,9 @@
 import { DeviceEventEmitter } from 'react-native';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { createEntries } from '@shelftally/data/test/factories';
+
+import { FIXED_LAYOUT_FONT_SCALE } from '@app/theme/metrics';
 
 import { renderApp } from '../../../../test/renderApp';
 import {
@@ -44,6 +46,14 @@ it('moves above the in-app keypad', async () => {
   expect(screen.getByTestId('toastBounds')).toHaveStyle({
     bottom: TAB_BAR_HEIGHT + 200,
   });
+});
+
+it('limits its text scale, because it cannot scroll', async () => {
+  await renderErrorToast();
+  expect(within(screen.getByRole('alert')).getByText(/length/)).toHaveProp(
+    'maxFontSizeMultiplier',
+    FIXED_LAYOUT_FONT_SCALE,
+  );
 });
 
 it('closes when it is pressed', async () => {

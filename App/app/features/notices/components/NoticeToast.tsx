@@ -14,7 +14,12 @@ import { useLocalizer } from '@app/i18n/LocalizerContext';
 import { useAppSelector } from '@app/redux/hooks';
 import { useThemeColors } from '@app/theme/colors';
 import { LEVEL_STYLES } from '@app/theme/levels';
-import { CONTROL_SPACING, GROUP_RADIUS, SIDE_MARGIN } from '@app/theme/metrics';
+import {
+  CONTROL_SPACING,
+  FIXED_LAYOUT_FONT_SCALE,
+  GROUP_RADIUS,
+  SIDE_MARGIN,
+} from '@app/theme/metrics';
 
 import { selectIsToastHidden, selectLatestNotice } from '../selectors';
 import type { Notice } from '../slice';
@@ -101,7 +106,12 @@ function ToastCard({
       <Icon name={icon} color="onAccent" />
       <View style={styles.messages}>
         {lines.map(line => (
-          <AppText key={line} variant="headline" color="onAccent">
+          <AppText
+            key={line}
+            maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+            variant="headline"
+            color="onAccent"
+          >
             {line}
           </AppText>
         ))}
