@@ -13,13 +13,18 @@ export interface StockColumns {
   hasHeader: boolean;
   codeIndexes: number[];
   quantityIndex: number;
-  /** -1 when no column is named as a location. */
+  /** -1 when no column is named as a location, which can be a store or a shelf. */
   locationIndex: number;
+  /** -1 when no column is named as a store. */
+  storeIndex: number;
 }
 
-// Matches the result of normalizeColumnName.
+// These match the result of normalizeColumnName, without NAME_SUFFIX.
+const STORE_NAME =
+  /^(store|shop|outlet|branch|filiale?|sucursal|tienda|magasin|loja|店舗)$/;
 const LOCATION_NAME =
-  /^(location|store|shop|warehouse|outlet|branch|site|filiale?|lager(ort)?|standort|sucursal|tienda|almacen|ubicacion|magasin|entrepot|emplacement|loja|armazem|店舗|倉庫)(name|id|code|no|nr|number|名|コード)?$/;
+  /^(location|warehouse|site|lager(ort)?|standort|almacen|ubicacion|entrepot|emplacement|armazem|倉庫)$/;
+const NAME_SUFFIX = /(name|id|code|no|nr|number|名|コード)$/;
 
 /**
  * Returns null while a question is open.
@@ -47,7 +52,13 @@ function askRecognizedColumns(
   const column = quantityColumns.find(other => other.location === location);
   if (!column) return null;
   const quantityIndex = column.index;
-  return { hasHeader: true, codeIndexes, quantityIndex, locationIndex };
+  return {
+    hasHeader: true,
+    codeIndexes,
+    quantityIndex,
+    locationIndex,
+    storeIndex: -1,
+  };
 }
 
 function askUnknownColumns(
@@ -76,15 +87,18 @@ function askUnknownColumns(
 
   const codeIndex = Number(codeColumn);
   const quantityIndex = Number(quantityColumn);
+  const findNamedColumn = (pattern: RegExp): number =>
+    cells.findIndex(
+      (name, index) =>
+        index !== quantityIndex &&
+        pattern.test(normalizeColumnName(name).replace(NAME_SUFFIX, '')),
+    );
   return {
     hasHeader: isHeader(cells[codeIndex], cells[quantityIndex]),
     codeIndexes: [codeIndex],
     quantityIndex,
-    locationIndex: cells.findIndex(
-      (name, index) =>
-        index !== quantityIndex &&
-        LOCATION_NAME.test(normalizeColumnName(name)),
-    ),
+    locationIndex: findNamedColumn(LOCATION_NAME),
+    storeIndex: findNamedColumn(STORE_NAME),
   };
 }
 

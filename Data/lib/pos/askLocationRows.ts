@@ -24,22 +24,25 @@ export function* askLocationRows(
   stock: StockCount,
   questionnaire: Questionnaire,
 ): BatchJob<StockRow[] | null> {
-  const { rows, columns } = stockRows;
-  const locationRows = yield* filterByLocation(
+  const { columns } = stockRows;
+  const rows = yield* filterByLocation(
     table,
-    rows,
+    stockRows.rows,
     { index: columns.locationIndex, questionName: 'location' },
     questionnaire,
   );
-  if (table.layout || locationRows?.length !== rows.length) return locationRows;
+  if (table.layout || !rows) return rows;
 
-  // A column that is named as a location can hold shelves, while another has the store.
-  const index = yield* askLocationColumn(
-    table,
-    stockRows,
-    stock,
-    questionnaire,
-  );
+  // The location can be a shelf, whose name several stores have.
+  const index =
+    columns.storeIndex >= 0
+      ? columns.storeIndex
+      : yield* askLocationColumn(
+          table,
+          { ...stockRows, rows },
+          stock,
+          questionnaire,
+        );
   if (index === null) return null;
   return yield* filterByLocation(
     table,

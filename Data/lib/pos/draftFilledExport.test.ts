@@ -95,44 +95,60 @@ describe.each([
     'a column',
     ['SKU,In stock [North],In stock [South]', 'OATS,1,2'],
     {},
+    'location',
     'OATS,1,7',
   ],
   [
     'a row',
     ['Handle,SKU,Location,On hand', 'oats,OATS,North,1', 'oats,OATS,South,2'],
     {},
+    'location',
     'oats,OATS,South,7',
   ],
   [
     'a row of an unknown layout',
     ['Code,Stock,Store', 'OATS,1,North', 'OATS,2,South'],
     FIRST_TWO_COLUMNS,
+    'store',
     'OATS,7,South',
   ],
   [
     'a row of a German layout',
     ['Artikel,Bestand,Filiale', 'OATS,1,North', 'OATS,2,South'],
     FIRST_TWO_COLUMNS,
+    'store',
     'OATS,7,South',
   ],
   [
     'other items',
     ['Code,Stock,Store name', 'RICE,1,North', 'OATS,2,South'],
     FIRST_TWO_COLUMNS,
+    'store',
     'OATS,7,South',
   ],
-])('a file with %s per location', (_title, lines, selections, expectedRow) => {
-  it('asks which was counted', () => {
-    const [name, ...labels] = getOpenQuestion(lines.join('\n'), selections);
-    expect([name, ...labels.slice(-2)]).toEqual(['location', 'North', 'South']);
-  });
+])(
+  'a file with %s per location',
+  (_title, lines, selections, questionName, expectedRow) => {
+    it('asks which was counted', () => {
+      const [name, ...labels] = getOpenQuestion(lines.join('\n'), selections);
+      expect([name, ...labels.slice(-2)]).toEqual([
+        questionName,
+        'North',
+        'South',
+      ]);
+    });
 
-  it('fills in only that one', () => {
-    expect(
-      fillLines(lines, { ...selections, location: 'South' }, COUNTED_IN_FULL),
-    ).toEqual([lines[0], expectedRow]);
-  });
-});
+    it('fills in only that one', () => {
+      expect(
+        fillLines(
+          lines,
+          { ...selections, [questionName]: 'South' },
+          COUNTED_IN_FULL,
+        ),
+      ).toEqual([lines[0], expectedRow]);
+    });
+  },
+);
 
 it.each([
   [

@@ -193,37 +193,48 @@ describe('an unknown layout', () => {
     ).toBeNull();
   });
 
-  describe.each(['Sklep', 'Store'])(
-    'with shelves under Location, and stores under %s',
-    storeHeader => {
-      const lines = [
-        `Code,Stock,Location,${storeHeader}`,
-        'OATS,1,A1,North',
-        'RICE,3,B4,South',
-      ];
-      const selections = { ...FIRST_TWO_COLUMNS, location: ' all 2' };
+  describe('with shelves under Location, and stores in another column', () => {
+    const rows = ['OATS,1,A1,North', 'RICE,3,A1,South', 'TEA,3,B4,South'];
+    const header = 'Code,Stock,Location,Sklep';
 
-      it('offers the column of stores', () => {
+    it.each([' all 2', 'A1'])(
+      'offers the column of stores after the location "%s"',
+      location => {
         expect(
-          getOpenQuestion(lines.join('\n'), selections, COUNTED_IN_FULL),
+          getOpenQuestion(
+            [header, ...rows].join('\n'),
+            { ...FIRST_TWO_COLUMNS, location },
+            COUNTED_IN_FULL,
+          ),
         ).toEqual([
           'locationColumn',
           { code: 'posFile.noLocationColumn' },
-          storeHeader,
+          'Sklep',
         ]);
-      });
+      },
+    );
 
-      it("does not zero another store's row", () => {
-        expect(
-          fillLines(
-            lines,
-            { ...selections, locationColumn: '3', store: 'North' },
-            COUNTED_IN_FULL,
-          ),
-        ).toEqual([lines[0], 'OATS,7,A1,North']);
-      });
-    },
-  );
+    it("does not zero another store's row", () => {
+      const selections = {
+        ...FIRST_TWO_COLUMNS,
+        location: ' all 2',
+        locationColumn: '3',
+        store: 'North',
+      };
+      expect(fillLines([header, ...rows], selections, COUNTED_IN_FULL)).toEqual(
+        [header, 'OATS,7,A1,North'],
+      );
+    });
+
+    it('asks for the store at once when its column is named Store', () => {
+      expect(
+        getOpenQuestion(['Code,Stock,Location,Store', ...rows].join('\n'), {
+          ...FIRST_TWO_COLUMNS,
+          location: ' all 2',
+        })[0],
+      ).toBe('store');
+    });
+  });
 
   it('asks for the store again when its column changes after the answer All', () => {
     const content = 'Code,Stock,Regal,Sklep\nOATS,1,A1,North\nRICE,3,B4,South';
@@ -242,11 +253,11 @@ describe('an unknown layout', () => {
     ).toBe('store');
   });
 
-  it('asks for no other column once one location is chosen', () => {
+  it('offers no other column when one is named Store', () => {
     expect(
       getOpenQuestion(
         'Code,Stock,Store,Marka\nOATS,1,North,A\nRICE,1,North,B\nRICE,1,South,B',
-        { ...FIRST_TWO_COLUMNS, location: 'North' },
+        { ...FIRST_TWO_COLUMNS, store: 'North' },
         COUNTED_IN_FULL,
       ),
     ).toBeNull();
