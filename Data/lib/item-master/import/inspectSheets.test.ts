@@ -1,6 +1,7 @@
 import { createXlsx } from '../../../test/createXlsx';
 import { createItemMaster } from './masterImport';
-import { importBytes } from './test/importCsv';
+import { SAMPLE_ROW_COUNT } from './table';
+import { createLines, importBytes } from './test/importCsv';
 
 const HEADER = ['SKU', 'Name', 'Price', 'Stock'];
 const DRINKS = [['Drinks, January'], HEADER, ['T1', 'Tea', 2.5, 3]];
@@ -102,6 +103,104 @@ it("does not choose between a sheet's two equally ranked prices", () => {
   expect(rejectedRows).toEqual([
     { line: 2, reason: 'Pantry: The price is empty' },
   ]);
+});
+
+it("ignores a sheet's price column of zeros", () => {
+  const { prices } = importSheets([
+    ['SKU', 'Name', 'Retail price', 'Unit price'],
+    ['J1', 'Jam', 0, 1.5],
+  ]);
+  expect(prices).toEqual({ T1: 250, J1: 150 });
+});
+
+it("joins a sheet's only stock column under a longer name", () => {
+  const { items } = importSheets([
+    ['SKU', 'Name', 'Price', 'Stock North'],
+    JAM_ROW,
+  ]);
+  expect(items.map(item => item.onHandQuantity)).toEqual([3, 8]);
+});
+
+describe('sheets that would each use another column for a field', () => {
+  const STOCK_NAMES = ['Stock North', 'Stock South'];
+  const COST_NAMES = ['Last cost', 'Average cost'];
+
+  function createRows(code, names) {
+    const numberNames = ['Price', ...names];
+    return [
+      ['SKU', 'Name', ...numberNames],
+      [code, 'Item', ...numberNames.map((_, index) => index + 2.5)],
+    ];
+  }
+
+  function importColumns(drinksNames, pantryNames, columns) {
+    return importSheets(
+      createRows('J1', pantryNames),
+      createRows('T1', drinksNames),
+      columns,
+    );
+  }
+
+  it.each([
+    ['onHand', ['Stock'], STOCK_NAMES],
+    ['onHand', STOCK_NAMES, ['Stock']],
+    ['onHand', ['Stock'], ['In stock [A]', 'In stock [B]']],
+    ['onHand', ['Qty'], ['On hand', 'Qty']],
+    ['cost', ['Cost'], COST_NAMES],
+    ['price', ['Sale price'], ['Retail price']],
+  ])('asks for %s between %j and %j', (field, drinksNames, pantryNames) => {
+    expect(importColumns(drinksNames, pantryNames).missingChoice).toBe(field);
+  });
+
+  it('asks for the stock when the earlier sheet has a Qty that is always 1', () => {
+    const rows = createLines(20, index => [index, 'Tea', 2.5, 1]);
+    const header = ['SKU', 'Name', 'Price', 'Qty'];
+    expect(
+      importSheets([HEADER, JAM_ROW, ['J2', 'Jam', 1.5, 9]], [header, ...rows]),
+    ).toMatchObject({ missingChoice: 'onHand' });
+  });
+
+  it('asks also when the other sheet starts after the sample', () => {
+    const rows = createLines(SAMPLE_ROW_COUNT, index => [index, 'Tea', 2.5, 3]);
+    expect(
+      importSheets(createRows('J1', STOCK_NAMES), [HEADER, ...rows]),
+    ).toMatchObject({ missingChoice: 'onHand' });
+  });
+
+  it.each([
+    ['onHand', 'Stock', STOCK_NAMES, 'on-hand quantity'],
+    ['cost', 'Cost', COST_NAMES, 'cost'],
+  ])(
+    'lists a row whose %s is outside the chosen column',
+    (field, name, pantryNames, label) => {
+      const columns = { [field]: 3 };
+      expect(importColumns([name], pantryNames, columns).ignoredValues).toEqual(
+        [
+          {
+            line: 2,
+            reason: `Pantry: The ${label} "3.5" cannot be read, so the item has none`,
+          },
+        ],
+      );
+    },
+  );
+
+  it('loads a sheet with no stock column without a question or a row to check', () => {
+    expect(importColumns(['Stock'], [])).toMatchObject({
+      loadedCount: 2,
+      ignoredValues: [],
+    });
+  });
+});
+
+it("does not list an empty cell of the chosen store's stock", () => {
+  const header = ['SKU', 'Name', 'Price', 'Stock North', 'Stock South'];
+  const { ignoredValues } = importSheets(
+    [header, ['J1', 'Jam', 1.5, '', 80]],
+    [header, ['T1', 'Tea', 2.5, 3, 30]],
+    { onHand: 3 },
+  );
+  expect(ignoredValues).toEqual([]);
 });
 
 it("prefers a department column to the sheet's name", () => {

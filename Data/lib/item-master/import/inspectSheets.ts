@@ -2,17 +2,19 @@ import type { BatchJob } from '../../batchJob';
 import { forEachInBatches } from '../../exports/rowBatches';
 import type { Row } from '../../tables/row';
 import type { Sheet } from '../../tables/xlsx/readWorkbook';
-import {
-  findNamedField,
-  matchColumnName,
-  normalizeColumnName,
-} from './columns/columnNames';
+import { findFieldColumn } from './columns/chooseColumns';
+import { type NamedField, normalizeColumnName } from './columns/columnNames';
+import { listFieldColumns } from './columns/rankColumns';
+import { MASTER_FIELDS } from './importOptions';
 import {
   createTable,
   inspectTable,
   SAMPLE_ROW_COUNT,
+  type SheetColumns,
   type Table,
 } from './table';
+
+const NAMED_FIELDS = MASTER_FIELDS.filter(field => field !== 'fallbackCode');
 
 /** Joins `sheets` into one table. Each can have its own titles, header and column order. */
 export function* inspectSheets(
@@ -26,6 +28,8 @@ export function* inspectSheets(
 
   const rows: Row[] = [];
   const titleRows: Row[] = [];
+  const columnsBySheet = new Map<string, SheetColumns>();
+  const joinedIndexesByField = new Map<NamedField, number>();
   let header: Row | null = null;
   for (const sheet of sheets) {
     const sheetName = sheet.name;
@@ -33,11 +37,8 @@ export function* inspectSheets(
     let targetIndexes: number[] = [];
     if (table.header) {
       header ??= { line: table.header.line, sheetName, cells: [] };
-      const names = Array.from(
-        { length: table.columnCount },
-        (_, index) => table.header?.cells[index] ?? '',
-      );
-      targetIndexes = mergeColumns(header.cells, names);
+      targetIndexes = mergeColumns(header.cells, joinedIndexesByField, table);
+      columnsBySheet.set(sheetName, listSheetColumns(table, targetIndexes));
     }
     titleRows.push(...table.titleRows.map(row => ({ ...row, sheetName })));
     yield* forEachInBatches(sheet.rows, row => {
@@ -52,60 +53,66 @@ export function* inspectSheets(
       titleRows,
       header,
       firstDataLine: 0,
+      columnsBySheet,
     },
   );
 }
 
 /**
- * Returns the index in `joinedNames` of each of `names`: that of the same name,
- * or else of the same field. Appends any other name to `joinedNames`.
+ * Returns the index in `joinedNames` of each column of `table`: that of the same
+ * name, or else that of its field in `joinedIndexesByField`. Adds any new name
+ * or field to those.
  */
-function mergeColumns(joinedNames: string[], names: string[]): number[] {
-  const targetIndexes = names.map(() => -1);
-  for (const listKeys of [listNameKeys, listFieldKeys]) {
-    // Blanking the matched names keeps them out of `listFieldKeys`' ranking.
-    const joinedKeys = listKeys(
-      joinedNames.map((name, index) =>
-        targetIndexes.includes(index) ? '' : name,
-      ),
-    );
-    listKeys(
-      names.map((name, index) => (targetIndexes[index] === -1 ? name : '')),
-    ).forEach((key, index) => {
-      if (key === null) return;
-      targetIndexes[index] = joinedKeys.findIndex(
-        (joinedKey, joinedIndex) =>
-          joinedKey === key && !targetIndexes.includes(joinedIndex),
-      );
-    });
-  }
-  return targetIndexes.map((targetIndex, index) =>
-    targetIndex === -1 ? joinedNames.push(names[index] ?? '') - 1 : targetIndex,
+function mergeColumns(
+  joinedNames: string[],
+  joinedIndexesByField: Map<NamedField, number>,
+  table: Table,
+): number[] {
+  const names = Array.from(
+    { length: table.columnCount },
+    (_, index) => table.header?.cells[index] ?? '',
   );
-}
-
-function listNameKeys(names: string[]): string[] {
-  return names.map(name => normalizeColumnName(name));
-}
-
-/**
- * Returns `price:0` for the best-ranked name of a price, `price:1` for the next,
- * and null for an unknown name or a tie, such as "Price 2026" and "Price 2027".
- */
-function listFieldKeys(names: string[]): (string | null)[] {
-  const matches = names.map(
-    name => findNamedField(name) && matchColumnName(name),
+  const fieldsByIndex = new Map(
+    NAMED_FIELDS.map(field => [findFieldColumn(table, field), field]),
   );
-  return matches.map(match => {
-    if (!match) return null;
-    const ranks = matches
-      .flatMap(other => (other?.field === match.field ? other.rank : []))
-      .sort((first, second) => first - second);
-    const rankIndex = ranks.indexOf(match.rank);
-    return rankIndex === ranks.lastIndexOf(match.rank)
-      ? `${match.field}:${rankIndex}`
-      : null;
+  const matchedIndexes = matchNames(joinedNames, names);
+  return names.map((name, index) => {
+    const field = fieldsByIndex.get(index);
+    const fieldIndex = field && joinedIndexesByField.get(field);
+    const freeFieldIndex = matchedIndexes.includes(fieldIndex)
+      ? undefined
+      : fieldIndex;
+    const targetIndex =
+      matchedIndexes[index] ?? freeFieldIndex ?? joinedNames.push(name) - 1;
+    if (field) joinedIndexesByField.set(field, fieldIndex ?? targetIndex);
+    return targetIndex;
   });
+}
+
+/** Returns the index in `joinedNames` of each of `names`. No index is used twice. */
+function matchNames(
+  joinedNames: string[],
+  names: string[],
+): (number | undefined)[] {
+  const unusedKeys: (string | null)[] = joinedNames.map(normalizeColumnName);
+  return names.map(name => {
+    const index = unusedKeys.indexOf(normalizeColumnName(name));
+    if (index === -1) return undefined;
+    unusedKeys[index] = null;
+    return index;
+  });
+}
+
+function listSheetColumns(table: Table, targetIndexes: number[]): SheetColumns {
+  const indexesByField = new Map(
+    NAMED_FIELDS.map(field => {
+      const index = findFieldColumn(table, field);
+      const indexes =
+        index === undefined ? listFieldColumns(table, field) : [index];
+      return [field, indexes.flatMap(index => targetIndexes[index] ?? [])];
+    }),
+  );
+  return { indexes: targetIndexes, indexesByField };
 }
 
 /** Drops the cells past `targetIndexes`, unless that is empty: then no cell moves. */

@@ -13,15 +13,25 @@ import { removeTextMarker } from './cleanCell';
 import {
   type ColumnMatch,
   matchColumnName,
+  type NamedField,
   normalizeColumnName,
 } from './columns/columnNames';
 import { findHeader, MIN_COLUMN_COUNT } from './columns/findHeader';
+
+/** The columns of one of several joined sheets, as indexes into the joined table. */
+export interface SheetColumns {
+  indexes: number[];
+  /** The column that the sheet would use alone, or every candidate when its names do not decide. */
+  indexesByField: ReadonlyMap<NamedField, number[]>;
+}
 
 interface TableHead {
   titleRows: Row[];
   header: Row | null;
   /** Earlier lines hold the titles and the header. */
   firstDataLine: number;
+  /** Only for joined sheets. A sheet without a header has no entry. */
+  columnsBySheet?: ReadonlyMap<string, SheetColumns>;
 }
 
 /** A source of rows, and the layout that its first rows show. */

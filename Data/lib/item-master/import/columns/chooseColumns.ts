@@ -65,6 +65,17 @@ export function chooseColumns(
   return columns;
 }
 
+/** Returns the column that is named for `field`, unless the user would have to decide. */
+export function findFieldColumn(
+  table: Table,
+  field: NamedField,
+): number | undefined {
+  const [best, ...others] = rankColumns(table, field);
+  return best && !isAmbiguous(table, field, best, others)
+    ? best.index
+    : undefined;
+}
+
 export function findUndecidedField(
   columns: ColumnChoices,
 ): (typeof QUESTION_FIELDS)[number] | undefined {
@@ -85,6 +96,7 @@ function isAmbiguous(
   others: Candidate[],
 ): boolean {
   if (!isNumberField(field)) return false;
+  if (hasSheetWithOtherColumn(table, field, best.index)) return true;
   const differingColumns = others.filter(({ index }) =>
     hasOtherValues(table, index, best.index),
   );
@@ -100,6 +112,17 @@ function isAmbiguous(
   return (
     (canBeFlag && differingColumns.length > 0) ||
     isPriceQuantity(table, best.index)
+  );
+}
+
+/** True when one of the joined sheets, loaded alone, could take `field` from another column. */
+function hasSheetWithOtherColumn(
+  { columnsBySheet }: Table,
+  field: NamedField,
+  bestIndex: number,
+): boolean {
+  return [...(columnsBySheet?.values() ?? [])].some(columns =>
+    columns.indexesByField.get(field)?.some(index => index !== bestIndex),
   );
 }
 

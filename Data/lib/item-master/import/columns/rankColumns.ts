@@ -14,17 +14,26 @@ export const NUMBER_FIELDS = ['price', 'cost', 'onHand', 'packSize'] as const;
 const ZERO_PATTERN = /^\D*0+(?:[.,]0+)?\D*$/;
 const FLAG_PATTERN = /^(?:yes|no|true|false|y|n)$/i;
 
+/** Returns the indexes of the usable columns that are named for `field`, partial names included. */
+export function listFieldColumns(table: Table, field: NamedField): number[] {
+  return table.nameMatches.flatMap((match, index) =>
+    match?.field === field &&
+    !match.isExcluded &&
+    isColumnUsable(table, field, index)
+      ? index
+      : [],
+  );
+}
+
 /** Returns the usable columns that are named for `field`, best first. */
 export function rankColumns(table: Table, field: NamedField): Candidate[] {
-  const candidates = table.nameMatches.flatMap((match, index) => {
-    if (match?.field !== field || match.isExcluded) return [];
-    if (!isColumnUsable(table, field, index)) return [];
+  const candidates = listFieldColumns(table, field).map(index => {
     // Some systems export an unused price column as zeros.
     const isUnused =
       field === 'price' &&
       !hasColumnValue(table, index, value => !ZERO_PATTERN.test(value));
-    const rank = isUnused ? Number.MAX_SAFE_INTEGER : match.rank;
-    return { index, rank };
+    const rank = table.nameMatches[index]?.rank ?? 0;
+    return { index, rank: isUnused ? Number.MAX_SAFE_INTEGER : rank };
   });
   // A name that only contains a known one counts when it is the only candidate.
   return candidates

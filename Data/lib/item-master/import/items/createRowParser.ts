@@ -1,9 +1,10 @@
 import { createMessage, type Message } from '../../../i18n/message';
 import type { MasterItem } from '../../../schema';
 import { isNumberText } from '../../../tables/parseNumber';
-import type { Row } from '../../../tables/row';
+import { isBlankCell, type Row } from '../../../tables/row';
 import { roundQuantity } from '../../../valuation/money';
 import { cleanCode, cleanLabel, createExcerpt } from '../cleanCell';
+import type { NamedField } from '../columns/columnNames';
 import type { ColumnMapping } from '../importOptions';
 import {
   createFieldReaders,
@@ -17,6 +18,11 @@ import { createCodeReader } from './createCodeReader';
 type RowParser = (row: Row) => MasterItem | { fault: Message };
 
 const MAX_UNIT_LENGTH = 20;
+
+const UNREADABLE_VALUE_KEYS = {
+  cost: 'masterImport.rows.unreadableCost',
+  onHand: 'masterImport.rows.unreadableOnHand',
+} as const;
 
 /** The parser adds to `report` the values that it ignores. */
 export function createRowParser(
@@ -37,15 +43,17 @@ export function createRowParser(
   function reportUnreadable(
     row: Row,
     index: number,
-    fault: 'unreadableCost' | 'unreadableOnHand',
+    field: keyof typeof UNREADABLE_VALUE_KEYS,
   ): void {
-    const text = createExcerpt(row.cells[index]);
+    const text = createExcerpt(
+      row.cells[index] || findUnchosenCell(table, row, field, index),
+    );
     if (text === '') return;
     addRowIssue(
       report,
       'ignored',
       row,
-      createMessage(`masterImport.rows.${fault}`, { text }),
+      createMessage(UNREADABLE_VALUE_KEYS[field], { text }),
     );
   }
 
@@ -70,12 +78,12 @@ export function createRowParser(
     if (departmentName) item.department = departmentName;
     if (cost !== null) {
       const unitCost = readCost(row);
-      if (unitCost === null) reportUnreadable(row, cost, 'unreadableCost');
+      if (unitCost === null) reportUnreadable(row, cost, 'cost');
       else item.unitCost = unitCost;
     }
     if (onHand !== null) {
       const quantity = readOnHand(row);
-      if (quantity === null) reportUnreadable(row, onHand, 'unreadableOnHand');
+      if (quantity === null) reportUnreadable(row, onHand, 'onHand');
       else item.onHandQuantity = roundQuantity(quantity);
     }
     const unitName = unit !== null && cleanLabel(cells[unit], MAX_UNIT_LENGTH);
@@ -86,6 +94,21 @@ export function createRowParser(
     if (baseCode) item.pack = { baseCode, size: readPackSize(row) ?? 0 };
     return item;
   };
+}
+
+/** Returns the value of `field` in a joined sheet that lacks the column at `chosenIndex`. */
+function findUnchosenCell(
+  { columnsBySheet }: Table,
+  { cells, sheetName = '' }: Row,
+  field: NamedField,
+  chosenIndex: number,
+): string | undefined {
+  const columns = columnsBySheet?.get(sheetName);
+  if (!columns || columns.indexes.includes(chosenIndex)) return undefined;
+  return columns.indexesByField
+    .get(field)
+    ?.map(index => cells[index])
+    .find(cell => !isBlankCell(cell));
 }
 
 /** Departments that differ only in letter case all get the first one's name. */
