@@ -11,7 +11,7 @@ export interface LocationRun extends Location {
   endIndex: number;
 }
 
-export function findLocationRuns(records: readonly Location[]): LocationRun[] {
+function findLocationRuns(records: readonly Location[]): LocationRun[] {
   const runs: LocationRun[] = [];
   let run: LocationRun | undefined;
   records.forEach(({ area, section }, index) => {
