@@ -30,6 +30,18 @@ describe('optional columns', () => {
     expect(items.map(item => item.department)).toEqual(['Dairy', 'Dairy']);
   });
 
+  it.each([
+    ['a no-break space', 'Soft\u00a0drinks'],
+    ['a second space', 'Soft  drinks'],
+  ])('give departments that differ in %s one name', (_name, department) => {
+    const { items } = importCsv([
+      HEADER,
+      '1,Cola,2,Soft drinks,,',
+      `2,Tonic,3,${department},,`,
+    ]);
+    expect(items[1].department).toBe('Soft drinks');
+  });
+
   it("ask which of two stores' stock is on hand", () => {
     expect(
       importCsv('SKU,Name,Price,In stock [A],In stock [B]\n1,Milk,2,5,7')

@@ -111,7 +111,7 @@ function findUnchosenCell(
     .find(cell => !isBlankCell(cell));
 }
 
-/** Departments that differ only in letter case all get the first one's name. */
+/** Departments that differ only in letter case or white space all get the first one's name. */
 function createDepartmentNamer(): (cell: string | undefined) => string {
   const namesByCell = new Map<string | undefined, string>();
   const namesByKey = new Map<string, string>();
@@ -119,8 +119,9 @@ function createDepartmentNamer(): (cell: string | undefined) => string {
     let name = namesByCell.get(cell);
     if (name === undefined) {
       const label = cleanLabel(cell);
-      name = namesByKey.get(label.toUpperCase()) ?? label;
-      namesByKey.set(label.toUpperCase(), name);
+      const key = label.toUpperCase().replace(/\s+/g, ' ');
+      name = namesByKey.get(key) ?? label;
+      namesByKey.set(key, name);
       namesByCell.set(cell, name);
     }
     return name;
