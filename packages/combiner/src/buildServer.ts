@@ -1,4 +1,6 @@
+import { execFile } from 'node:child_process';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import { build } from 'esbuild';
 
 /** Builds what `startCombinerWorker` reads: the worker's bundle and the page. */
@@ -33,13 +35,10 @@ export async function buildBundles(
   });
 }
 
+/** Runs Vite in a child process, because it would retain about 300 MB in this one while the combiner runs. */
 async function buildPage(outputDirectory: string): Promise<void> {
-  const vite = await import('vite');
-  await vite.build({
-    configFile: false,
-    root: path.join(__dirname, 'page'),
-    logLevel: 'error',
-    // The content security policy allows no data: URL.
-    build: { outDir: outputDirectory, assetsInlineLimit: 0 },
-  });
+  await promisify(execFile)(process.execPath, [
+    require.resolve('./buildPage.mjs'),
+    outputDirectory,
+  ]);
 }
