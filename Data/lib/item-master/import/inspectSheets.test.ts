@@ -178,7 +178,7 @@ describe('sheets that would each use another column for a field', () => {
         [
           {
             line: 2,
-            reason: `Pantry: The ${label} "3.5" cannot be read, so the item has none`,
+            reason: `Pantry: The ${label} "3.5" is not in the chosen column, so the item has none`,
           },
         ],
       );

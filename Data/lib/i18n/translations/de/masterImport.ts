@@ -147,6 +147,10 @@ export default {
       'Zu viele Spalten: Ein Feld enthält womöglich ein Trennzeichen ohne Anführungszeichen',
     unknownBaseItem:
       'Basisartikel {{code}} ist nicht geladen oder nicht eindeutig, daher zählt dieser Artikel für sich',
+    unchosenCost:
+      'Der Einkaufspreis „{{text}}“ steht nicht in der gewählten Spalte, daher hat der Artikel keinen',
+    unchosenOnHand:
+      'Der Sollbestand „{{text}}“ steht nicht in der gewählten Spalte, daher hat der Artikel keinen',
     unreadableCost:
       'Der Einkaufspreis „{{text}}“ ist nicht lesbar, daher hat der Artikel keinen',
     unreadableOnHand:

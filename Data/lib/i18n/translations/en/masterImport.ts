@@ -142,6 +142,10 @@ export default {
       'Too many columns: a value may contain a separator without quotes',
     unknownBaseItem:
       'The base item {{code}} is not loaded, or not unique, so this item counts as itself',
+    unchosenCost:
+      'The cost "{{text}}" is not in the chosen column, so the item has none',
+    unchosenOnHand:
+      'The on-hand quantity "{{text}}" is not in the chosen column, so the item has none',
     unreadableCost: 'The cost "{{text}}" cannot be read, so the item has none',
     unreadableOnHand:
       'The on-hand quantity "{{text}}" cannot be read, so the item has none',

@@ -144,6 +144,10 @@ export default {
       'Demasiadas columnas: puede que un valor contenga un separador sin comillas',
     unknownBaseItem:
       'El artículo base {{code}} no está cargado o no es único, así que este artículo cuenta por separado',
+    unchosenCost:
+      'El costo “{{text}}” no está en la columna elegida, así que el artículo queda sin costo',
+    unchosenOnHand:
+      'El stock “{{text}}” no está en la columna elegida, así que el artículo queda sin stock teórico',
     unreadableCost:
       'El costo “{{text}}” no se puede leer, así que el artículo queda sin costo',
     unreadableOnHand:

@@ -147,6 +147,10 @@ export default {
       'Trop de colonnes\u00a0: une valeur contient peut-être un séparateur sans guillemets',
     unknownBaseItem:
       'L’article de base {{code}} n’est pas chargé ou n’est pas unique\u00a0: cet article est donc compté tel quel',
+    unchosenCost:
+      'Le prix d’achat «\u00a0{{text}}\u00a0» n’est pas dans la colonne choisie\u00a0: l’article n’en a donc pas',
+    unchosenOnHand:
+      'Le stock «\u00a0{{text}}\u00a0» n’est pas dans la colonne choisie\u00a0: l’article n’a donc pas de stock théorique',
     unreadableCost:
       'Le prix d’achat «\u00a0{{text}}\u00a0» est illisible\u00a0: l’article n’en a donc pas',
     unreadableOnHand:

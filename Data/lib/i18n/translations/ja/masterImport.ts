@@ -142,6 +142,9 @@ export default {
       '列が多すぎます。区切り文字を含む値が引用符で囲まれていない可能性があります',
     unknownBaseItem:
       '単品{{code}}が未登録か重複しているため、この商品は単品に換算しません',
+    unchosenCost: '原価「{{text}}」は選択した列にないため、原価なしとします',
+    unchosenOnHand:
+      '帳簿在庫「{{text}}」は選択した列にないため、未設定とします',
     unreadableCost: '原価「{{text}}」を読み取れないため、原価なしとします',
     unreadableOnHand: '帳簿在庫「{{text}}」を読み取れないため、未設定とします',
   },

@@ -144,6 +144,10 @@ export default {
       'Colunas demais: um valor pode conter um separador sem aspas',
     unknownBaseItem:
       'O item base {{code}} não foi carregado ou não é único, por isso este item conta à parte',
+    unchosenCost:
+      'O custo “{{text}}” não está na coluna escolhida, por isso o item fica sem custo',
+    unchosenOnHand:
+      'O estoque “{{text}}” não está na coluna escolhida, por isso o item fica sem estoque contábil',
     unreadableCost:
       'O custo “{{text}}” não pode ser lido, por isso o item fica sem custo',
     unreadableOnHand:

@@ -19,9 +19,15 @@ type RowParser = (row: Row) => MasterItem | { fault: Message };
 
 const MAX_UNIT_LENGTH = 20;
 
-const UNREADABLE_VALUE_KEYS = {
-  cost: 'masterImport.rows.unreadableCost',
-  onHand: 'masterImport.rows.unreadableOnHand',
+const IGNORED_VALUE_KEYS = {
+  cost: {
+    unreadable: 'masterImport.rows.unreadableCost',
+    unchosen: 'masterImport.rows.unchosenCost',
+  },
+  onHand: {
+    unreadable: 'masterImport.rows.unreadableOnHand',
+    unchosen: 'masterImport.rows.unchosenOnHand',
+  },
 } as const;
 
 /** The parser adds to `report` the values that it ignores. */
@@ -40,21 +46,17 @@ export function createRowParser(
   );
   const getDepartmentName = createDepartmentNamer();
 
-  function reportUnreadable(
+  function reportIgnoredValue(
     row: Row,
     index: number,
-    field: keyof typeof UNREADABLE_VALUE_KEYS,
+    field: keyof typeof IGNORED_VALUE_KEYS,
   ): void {
-    const text = createExcerpt(
-      row.cells[index] || findUnchosenCell(table, row, field, index),
-    );
+    const unchosenCell = findUnchosenCell(table, row, field, index);
+    const text = createExcerpt(unchosenCell ?? row.cells[index]);
     if (text === '') return;
-    addRowIssue(
-      report,
-      'ignored',
-      row,
-      createMessage(UNREADABLE_VALUE_KEYS[field], { text }),
-    );
+    const key =
+      IGNORED_VALUE_KEYS[field][unchosenCell ? 'unchosen' : 'unreadable'];
+    addRowIssue(report, 'ignored', row, createMessage(key, { text }));
   }
 
   return row => {
@@ -78,12 +80,12 @@ export function createRowParser(
     if (departmentName) item.department = departmentName;
     if (cost !== null) {
       const unitCost = readCost(row);
-      if (unitCost === null) reportUnreadable(row, cost, 'cost');
+      if (unitCost === null) reportIgnoredValue(row, cost, 'cost');
       else item.unitCost = unitCost;
     }
     if (onHand !== null) {
       const quantity = readOnHand(row);
-      if (quantity === null) reportUnreadable(row, onHand, 'onHand');
+      if (quantity === null) reportIgnoredValue(row, onHand, 'onHand');
       else item.onHandQuantity = roundQuantity(quantity);
     }
     const unitName = unit !== null && cleanLabel(cells[unit], MAX_UNIT_LENGTH);
