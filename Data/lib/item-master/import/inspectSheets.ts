@@ -3,9 +3,12 @@ import { forEachInBatches } from '../../exports/rowBatches';
 import type { Row } from '../../tables/row';
 import type { Sheet } from '../../tables/xlsx/readWorkbook';
 import { findFieldColumn } from './columns/chooseColumns';
-import { type NamedField, normalizeColumnName } from './columns/columnNames';
+import {
+  NAMED_FIELDS,
+  type NamedField,
+  normalizeColumnName,
+} from './columns/columnNames';
 import { listFieldColumns } from './columns/rankColumns';
-import { MASTER_FIELDS } from './importOptions';
 import {
   createTable,
   inspectTable,
@@ -14,7 +17,8 @@ import {
   type Table,
 } from './table';
 
-const NAMED_FIELDS = MASTER_FIELDS.filter(field => field !== 'fallbackCode');
+/** Each field with its `findFieldColumn` in one sheet. */
+type FieldColumns = { field: NamedField; index: number | undefined }[];
 
 /** Joins `sheets` into one table. Each can have its own titles, header and column order. */
 export function* inspectSheets(
@@ -37,8 +41,20 @@ export function* inspectSheets(
     let targetIndexes: number[] = [];
     if (table.header) {
       header ??= { line: table.header.line, sheetName, cells: [] };
-      targetIndexes = mergeColumns(header.cells, joinedIndexesByField, table);
-      columnsBySheet.set(sheetName, listSheetColumns(table, targetIndexes));
+      const fieldColumns = NAMED_FIELDS.map(field => ({
+        field,
+        index: findFieldColumn(table, field),
+      }));
+      targetIndexes = mergeColumns(
+        header.cells,
+        joinedIndexesByField,
+        table,
+        fieldColumns,
+      );
+      columnsBySheet.set(
+        sheetName,
+        listSheetColumns(table, fieldColumns, targetIndexes),
+      );
     }
     titleRows.push(...table.titleRows.map(row => ({ ...row, sheetName })));
     yield* forEachInBatches(sheet.rows, row => {
@@ -67,13 +83,14 @@ function mergeColumns(
   joinedNames: string[],
   joinedIndexesByField: Map<NamedField, number>,
   table: Table,
+  fieldColumns: FieldColumns,
 ): number[] {
   const names = Array.from(
     { length: table.columnCount },
     (_, index) => table.header?.cells[index] ?? '',
   );
   const fieldsByIndex = new Map(
-    NAMED_FIELDS.map(field => [findFieldColumn(table, field), field]),
+    fieldColumns.map(({ field, index }) => [index, field]),
   );
   const matchedIndexes = matchNames(joinedNames, names);
   return names.map((name, index) => {
@@ -103,10 +120,13 @@ function matchNames(
   });
 }
 
-function listSheetColumns(table: Table, targetIndexes: number[]): SheetColumns {
+function listSheetColumns(
+  table: Table,
+  fieldColumns: FieldColumns,
+  targetIndexes: number[],
+): SheetColumns {
   const indexesByField = new Map(
-    NAMED_FIELDS.map(field => {
-      const index = findFieldColumn(table, field);
+    fieldColumns.map(({ field, index }) => {
       const indexes =
         index === undefined ? listFieldColumns(table, field) : [index];
       return [field, indexes.flatMap(index => targetIndexes[index] ?? [])];

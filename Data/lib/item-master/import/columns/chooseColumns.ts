@@ -12,7 +12,7 @@ import {
   type Table,
 } from '../table';
 import { listOtherCodeColumns } from './codeColumns';
-import type { NamedField } from './columnNames';
+import { NAMED_FIELDS, type NamedField } from './columnNames';
 import {
   type Candidate,
   isNumberField,
@@ -39,8 +39,8 @@ export function chooseColumns(
     !Object.values(columns).includes(index);
   const requiredFields: MasterField[] = ['code', 'price'];
 
-  for (const field of MASTER_FIELDS) {
-    if (columns[field] !== undefined || field === 'fallbackCode') continue;
+  for (const field of NAMED_FIELDS) {
+    if (columns[field] !== undefined) continue;
     const [best, ...others] = rankColumns(table, field).filter(({ index }) =>
       isFree(index),
     );

@@ -1,6 +1,9 @@
-import type { MasterField } from '../importOptions';
+import { MASTER_FIELDS, type MasterField } from '../importOptions';
 
 export type NamedField = Exclude<MasterField, 'fallbackCode'>;
+export const NAMED_FIELDS = MASTER_FIELDS.filter(
+  field => field !== 'fallbackCode',
+);
 
 export interface ColumnMatch {
   field: NamedField;
