@@ -45,8 +45,8 @@ describe('with a location column of an unknown name', () => {
 
   it('offers the columns in which the rows of one code differ', () => {
     expect(getOpenQuestion(lines.join('\n'), FIRST_TWO_COLUMNS)).toEqual([
-      'locationColumn',
-      { code: 'posFile.noLocationColumn' },
+      'storeColumn',
+      { code: 'posFile.noStoreColumn' },
       'Sklep',
     ]);
   });
@@ -54,7 +54,7 @@ describe('with a location column of an unknown name', () => {
   it("does not zero another location's row", () => {
     const selections = {
       ...FIRST_TWO_COLUMNS,
-      locationColumn: '3',
+      storeColumn: '3',
       store: 'North',
     };
     expect(fillLines(lines, selections, COUNTED_IN_FULL)).toEqual([
@@ -70,17 +70,13 @@ describe('with a location column of an unknown name, and no repeated code', () =
   it('offers the column that separates the counted rows from one to be zeroed', () => {
     expect(
       getOpenQuestion(lines.join('\n'), FIRST_TWO_COLUMNS, COUNTED_IN_FULL),
-    ).toEqual([
-      'locationColumn',
-      { code: 'posFile.noLocationColumn' },
-      'Sklep',
-    ]);
+    ).toEqual(['storeColumn', { code: 'posFile.noStoreColumn' }, 'Sklep']);
   });
 
   it("does not zero another location's row", () => {
     const selections = {
       ...FIRST_TWO_COLUMNS,
-      locationColumn: '3',
+      storeColumn: '3',
       store: 'North',
     };
     expect(fillLines(lines, selections, COUNTED_IN_FULL)).toEqual([
@@ -90,7 +86,7 @@ describe('with a location column of an unknown name, and no repeated code', () =
   });
 
   it('zeroes that row when the file is of one store', () => {
-    const selections = { ...FIRST_TWO_COLUMNS, locationColumn: '-1' };
+    const selections = { ...FIRST_TWO_COLUMNS, storeColumn: '-1' };
     expect(fillLines(lines, selections, COUNTED_IN_FULL)).toContain(
       'RICE,0,A,South',
     );
@@ -109,7 +105,7 @@ it('asks for the location column when the counted rows are under two stores', ()
       FIRST_TWO_COLUMNS,
       { ...COUNTED_IN_FULL, entries },
     ),
-  ).toEqual(['locationColumn', { code: 'posFile.noLocationColumn' }, 'Sklep']);
+  ).toEqual(['storeColumn', { code: 'posFile.noStoreColumn' }, 'Sklep']);
 });
 
 it('asks for no location when the written rows are all of one store', () => {
@@ -145,11 +141,7 @@ describe('with shelves under Location, and stores in another column', () => {
           { ...FIRST_TWO_COLUMNS, location },
           COUNTED_IN_FULL,
         ),
-      ).toEqual([
-        'locationColumn',
-        { code: 'posFile.noLocationColumn' },
-        'Sklep',
-      ]);
+      ).toEqual(['storeColumn', { code: 'posFile.noStoreColumn' }, 'Sklep']);
     },
   );
 
@@ -157,7 +149,7 @@ describe('with shelves under Location, and stores in another column', () => {
     const selections = {
       ...FIRST_TWO_COLUMNS,
       location: ' all 2',
-      locationColumn: '3',
+      storeColumn: '3',
       store: 'North',
     };
     expect(fillLines([header, ...rows], selections, COUNTED_IN_FULL)).toEqual([
@@ -180,14 +172,14 @@ it('asks for the store again when its column changes after the answer All', () =
   const content = 'Code,Stock,Regal,Sklep\nOATS,1,A1,North\nRICE,3,B4,South';
   const selections = {
     ...FIRST_TWO_COLUMNS,
-    locationColumn: '2',
+    storeColumn: '2',
     store: ' all 2',
   };
   expect(getOpenQuestion(content, selections, COUNTED_IN_FULL)).toBeNull();
   expect(
     getOpenQuestion(
       content,
-      { ...selections, locationColumn: '3' },
+      { ...selections, storeColumn: '3' },
       COUNTED_IN_FULL,
     )[0],
   ).toBe('store');
@@ -230,7 +222,7 @@ it('lists, and does not zero, an uncounted item that has several rows', () => {
   expect(
     draftFile(
       'Code,Stock,Sklep\nRICE,1,North\nRICE,2,South',
-      { ...FIRST_TWO_COLUMNS, locationColumn: '-1' },
+      { ...FIRST_TWO_COLUMNS, storeColumn: '-1' },
       COUNTED_IN_FULL,
     ).file,
   ).toMatchObject({

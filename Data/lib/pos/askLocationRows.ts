@@ -1,7 +1,7 @@
 import type { BatchJob } from '../batchJob';
 import { forEachInBatches } from '../exports/rowBatches';
 import { createMessage } from '../i18n/message';
-import { askLocationColumn, MAX_STORE_COUNT } from './askLocationColumn';
+import { askStoreColumn, MAX_STORE_COUNT } from './askStoreColumn';
 import type { StockCount } from './countStock';
 import type { PosOption, Questionnaire } from './posQuestions';
 import type { PosTable } from './readPosTable';
@@ -37,7 +37,7 @@ export function* askLocationRows(
   const index =
     columns.storeIndex >= 0
       ? columns.storeIndex
-      : yield* askLocationColumn(
+      : yield* askStoreColumn(
           table,
           { ...stockRows, rows },
           stock,

@@ -9,7 +9,7 @@ const questionNameSchema = z.enum([
   'codeColumn',
   'quantityColumn',
   'location',
-  'locationColumn',
+  'storeColumn',
   'store',
   'currentPrices',
   'separator',

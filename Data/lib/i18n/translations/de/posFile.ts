@@ -15,7 +15,7 @@ export default {
     encoding: 'Codierung',
     codeColumn: 'Codespalte',
     quantityColumn: 'Mengenspalte',
-    locationColumn: 'Geschäftsspalte',
+    storeColumn: 'Geschäftsspalte',
     location: 'Standort',
     store: 'Geschäft',
     currentPrices: 'Preise',
@@ -27,7 +27,7 @@ export default {
     sheet: 'Welches Blatt enthält den gezählten Bestand?',
     codeColumn: 'Welche Spalte enthält den Artikelcode?',
     quantityColumn: 'In welche Spalte gehört die Menge?',
-    locationColumn:
+    storeColumn:
       'Diese Datei enthält möglicherweise mehrere Geschäfte. Welche Spalte nennt das Geschäft?',
     location: 'Welchen Standort haben Sie gezählt?',
     store: 'Welches Geschäft haben Sie gezählt?',
@@ -38,7 +38,7 @@ export default {
   },
   convertedSheet: '{{sheet}}, als CSV ausgegeben',
   unnamedColumn: 'Spalte {{number}}',
-  noLocationColumn: 'Keine: Die Datei gilt für ein Geschäft',
+  noStoreColumn: 'Keine: Die Datei gilt für ein Geschäft',
   allLocations: 'Alle: Das sind keine verschiedenen Geschäfte',
   currentPrices: {
     file: 'In dieser Datei, mit {{code}} zu {{text}}',

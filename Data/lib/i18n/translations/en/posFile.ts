@@ -15,7 +15,7 @@ export default {
     encoding: 'Encoding',
     codeColumn: 'Code column',
     quantityColumn: 'Quantity column',
-    locationColumn: 'Store column',
+    storeColumn: 'Store column',
     location: 'Location',
     store: 'Store',
     currentPrices: 'Prices',
@@ -27,7 +27,7 @@ export default {
     sheet: 'Which sheet has the stock that you counted?',
     codeColumn: "Which column has the item's code?",
     quantityColumn: 'Which column takes the quantity?',
-    locationColumn:
+    storeColumn:
       'This file may list several stores. Which column names the store?',
     location: 'Which location did you count?',
     store: 'Which store did you count?',
@@ -38,7 +38,7 @@ export default {
   },
   convertedSheet: '{{sheet}}, written as CSV',
   unnamedColumn: 'Column {{number}}',
-  noLocationColumn: 'None: the file is of one store',
+  noStoreColumn: 'None: the file is of one store',
   allLocations: 'All: these are not separate stores',
   currentPrices: {
     file: 'This file, with {{code}} at {{text}}',

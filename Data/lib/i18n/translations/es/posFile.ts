@@ -14,7 +14,7 @@ export default {
     encoding: 'Codificación',
     codeColumn: 'Columna de código',
     quantityColumn: 'Columna de cantidad',
-    locationColumn: 'Columna de tienda',
+    storeColumn: 'Columna de tienda',
     location: 'Ubicación',
     store: 'Tienda',
     currentPrices: 'Precios',
@@ -26,7 +26,7 @@ export default {
     sheet: '¿Qué hoja tiene el stock que contó?',
     codeColumn: '¿Qué columna tiene el código del artículo?',
     quantityColumn: '¿En qué columna va la cantidad?',
-    locationColumn:
+    storeColumn:
       'Este archivo puede incluir varias tiendas. ¿Qué columna indica la tienda?',
     location: '¿Qué ubicación contó?',
     store: '¿Qué tienda contó?',
@@ -37,7 +37,7 @@ export default {
   },
   convertedSheet: '{{sheet}}, en formato CSV',
   unnamedColumn: 'Columna {{number}}',
-  noLocationColumn: 'Ninguna: el archivo es de una sola tienda',
+  noStoreColumn: 'Ninguna: el archivo es de una sola tienda',
   allLocations: 'Todas: no son tiendas distintas',
   currentPrices: {
     file: 'Este archivo, con {{code}} a {{text}}',

@@ -14,7 +14,7 @@ export default {
     encoding: 'Encodage',
     codeColumn: 'Colonne du code',
     quantityColumn: 'Colonne de quantité',
-    locationColumn: 'Colonne du magasin',
+    storeColumn: 'Colonne du magasin',
     location: 'Emplacement',
     store: 'Magasin',
     currentPrices: 'Prix',
@@ -26,7 +26,7 @@ export default {
     sheet: 'Quelle feuille contient le stock que vous avez compté\u00a0?',
     codeColumn: 'Quelle colonne contient le code de l’article\u00a0?',
     quantityColumn: 'Quelle colonne reçoit la quantité\u00a0?',
-    locationColumn:
+    storeColumn:
       'Ce fichier couvre peut-être plusieurs magasins. Quelle colonne indique le magasin\u00a0?',
     location: 'Quel emplacement avez-vous compté\u00a0?',
     store: 'Quel magasin avez-vous compté\u00a0?',
@@ -38,7 +38,7 @@ export default {
   },
   convertedSheet: '{{sheet}}, au format CSV',
   unnamedColumn: 'Colonne {{number}}',
-  noLocationColumn: 'Aucune\u00a0: le fichier concerne un seul magasin',
+  noStoreColumn: 'Aucune\u00a0: le fichier concerne un seul magasin',
   allLocations: 'Tous\u00a0: ce ne sont pas des magasins distincts',
   currentPrices: {
     file: 'Ce fichier, avec {{code}} à {{text}}',

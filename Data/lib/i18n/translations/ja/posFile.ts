@@ -14,7 +14,7 @@ export default {
     encoding: '文字コード',
     codeColumn: 'コードの列',
     quantityColumn: '数量の列',
-    locationColumn: '店舗の列',
+    storeColumn: '店舗の列',
     location: 'ロケーション',
     store: '店舗',
     currentPrices: '売価',
@@ -26,7 +26,7 @@ export default {
     sheet: 'カウントした在庫はどのシートにありますか？',
     codeColumn: '商品コードはどの列ですか？',
     quantityColumn: '数量をどの列に記入しますか？',
-    locationColumn:
+    storeColumn:
       'このファイルには複数の店舗が含まれている可能性があります。店舗はどの列ですか？',
     location: 'どのロケーションをカウントしましたか？',
     store: 'どの店舗をカウントしましたか？',
@@ -37,7 +37,7 @@ export default {
   },
   convertedSheet: '{{sheet}}（CSVで出力）',
   unnamedColumn: '{{number}}列目',
-  noLocationColumn: 'なし（1店舗のみのファイル）',
+  noStoreColumn: 'なし（1店舗のみのファイル）',
   allLocations: 'すべて（別々の店舗ではない）',
   currentPrices: {
     file: 'このファイル（{{code}}は{{text}}）',

@@ -14,7 +14,7 @@ export default {
     encoding: 'Codificação',
     codeColumn: 'Coluna do código',
     quantityColumn: 'Coluna da quantidade',
-    locationColumn: 'Coluna da loja',
+    storeColumn: 'Coluna da loja',
     location: 'Local',
     store: 'Loja',
     currentPrices: 'Preços',
@@ -26,7 +26,7 @@ export default {
     sheet: 'Qual aba tem o estoque que você contou?',
     codeColumn: 'Qual coluna tem o código do item?',
     quantityColumn: 'Qual coluna recebe a quantidade?',
-    locationColumn:
+    storeColumn:
       'Este arquivo pode incluir várias lojas. Qual coluna indica a loja?',
     location: 'Qual local você contou?',
     store: 'Qual loja você contou?',
@@ -37,7 +37,7 @@ export default {
   },
   convertedSheet: '{{sheet}}, em formato CSV',
   unnamedColumn: 'Coluna {{number}}',
-  noLocationColumn: 'Nenhuma: o arquivo é de uma só loja',
+  noStoreColumn: 'Nenhuma: o arquivo é de uma só loja',
   allLocations: 'Todos: não são lojas diferentes',
   currentPrices: {
     file: 'Este arquivo, com {{code}} a {{text}}',

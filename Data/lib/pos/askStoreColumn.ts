@@ -27,7 +27,7 @@ const DECIMAL_NUMBER = /^-?\d+[.,]\d+$/;
  * Offers the columns of unknown meaning that may name the store.
  * Returns -1 for no column, and null while the question is open.
  */
-export function* askLocationColumn(
+export function* askStoreColumn(
   table: PosTable,
   { rows, columns: { codeIndexes, quantityIndex, locationIndex } }: StockRows,
   stock: StockCount,
@@ -45,8 +45,8 @@ export function* askLocationColumn(
   ]);
   if (samples.size === 0) return -1;
 
-  const column = addQuestion('locationColumn', [
-    { value: '-1', label: createMessage('posFile.noLocationColumn') },
+  const column = addQuestion('storeColumn', [
+    { value: '-1', label: createMessage('posFile.noStoreColumn') },
     ...Array.from(samples, ([index, values]) =>
       createColumnOption(table, index, values.join(' · ')),
     ),
