@@ -34,66 +34,59 @@ it('takes more than 50 locations as shelves when no code repeats', () => {
   ).toBeNull();
 });
 
-describe('with a location column of an unknown name', () => {
-  const lines = [
-    'Code,Stock,Marka,Sklep',
+describe('with a store column of an unknown name', () => {
+  const header = 'Code,Stock,Marka,Sklep';
+  const distinctCodeLines = [header, 'OATS,1,A,North', 'RICE,3,A,South'];
+  const repeatedCodeLines = [
+    header,
     ...Array.from({ length: 30 }, (_, index) => `ITEM${index},1,A,North`),
     'OATS,1,B,North',
     'oats,2,B,South',
     'RICE,3,B,South',
   ];
 
-  it('offers the columns in which the rows of one code differ', () => {
-    expect(getOpenQuestion(lines.join('\n'), FIRST_TWO_COLUMNS)).toEqual([
-      'storeColumn',
-      { code: 'posFile.noStoreColumn' },
-      'Sklep',
-    ]);
-  });
-
-  it("does not zero another location's row", () => {
-    const selections = {
-      ...FIRST_TWO_COLUMNS,
-      storeColumn: '3',
-      store: 'North',
-    };
-    expect(fillLines(lines, selections, COUNTED_IN_FULL)).toEqual([
-      lines[0],
-      'OATS,7,B,North',
-    ]);
-  });
-});
-
-describe('with a location column of an unknown name, and no repeated code', () => {
-  const lines = ['Code,Stock,Marka,Sklep', 'OATS,1,A,North', 'RICE,3,A,South'];
-
-  it('offers the column that separates the counted rows from one to be zeroed', () => {
+  it.each([
+    ['the rows of one code differ', repeatedCodeLines, {}],
+    [
+      'a counted row and one to be zeroed differ',
+      distinctCodeLines,
+      COUNTED_IN_FULL,
+    ],
+  ])('offers the column in which %s', (_title, lines, dataset) => {
     expect(
-      getOpenQuestion(lines.join('\n'), FIRST_TWO_COLUMNS, COUNTED_IN_FULL),
+      getOpenQuestion(lines.join('\n'), FIRST_TWO_COLUMNS, dataset),
     ).toEqual(['storeColumn', { code: 'posFile.noStoreColumn' }, 'Sklep']);
   });
 
-  it("does not zero another location's row", () => {
-    const selections = {
-      ...FIRST_TWO_COLUMNS,
-      storeColumn: '3',
-      store: 'North',
-    };
-    expect(fillLines(lines, selections, COUNTED_IN_FULL)).toEqual([
-      lines[0],
-      'OATS,7,A,North',
-    ]);
-  });
+  it.each([
+    ['a code repeats', repeatedCodeLines, 'OATS,7,B,North'],
+    ['no code repeats', distinctCodeLines, 'OATS,7,A,North'],
+  ])(
+    "does not zero another store's row when %s",
+    (_title, lines, expectedRow) => {
+      const selections = {
+        ...FIRST_TWO_COLUMNS,
+        storeColumn: '3',
+        store: 'North',
+      };
+      expect(fillLines(lines, selections, COUNTED_IN_FULL)).toEqual([
+        header,
+        expectedRow,
+      ]);
+    },
+  );
 
   it('zeroes that row when the file is of one store', () => {
     const selections = { ...FIRST_TWO_COLUMNS, storeColumn: '-1' };
-    expect(fillLines(lines, selections, COUNTED_IN_FULL)).toContain(
+    expect(fillLines(distinctCodeLines, selections, COUNTED_IN_FULL)).toContain(
       'RICE,0,A,South',
     );
   });
 
-  it('asks nothing when no row is zeroed', () => {
-    expect(getOpenQuestion(lines.join('\n'), FIRST_TWO_COLUMNS)).toBeNull();
+  it('asks nothing when no code repeats and no row is zeroed', () => {
+    expect(
+      getOpenQuestion(distinctCodeLines.join('\n'), FIRST_TWO_COLUMNS),
+    ).toBeNull();
   });
 });
 

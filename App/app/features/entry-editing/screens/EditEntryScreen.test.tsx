@@ -64,11 +64,16 @@ it.each([
   expect(listEntries(store)).toEqual([ENTRY]);
 });
 
-it('shows a rejected scan in a banner, and its toast only after closing', async () => {
-  const toastText = 'Scans count only on Inventory';
+it('shows a rejected scan in a banner', async () => {
   await openEditScreen();
   await scanIntoField('Quantity', '4011');
   expect(getButton('Dismiss')).toBeVisible();
+});
+
+it("shows a rejected scan's toast only after closing", async () => {
+  const toastText = 'Scans count only on Inventory';
+  await openEditScreen();
+  await scanIntoField('Quantity', '4011');
   expect(screen.queryByText(toastText)).not.toBeOnTheScreen();
   await pressButton('Cancel');
   expect(screen.getByRole('alert')).toHaveTextContent(new RegExp(toastText));
