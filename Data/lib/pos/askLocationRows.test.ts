@@ -178,6 +178,19 @@ it('asks for the store again when its column changes after the answer All', () =
   ).toBe('store');
 });
 
+it('asks for the store among more than 50 when no code repeats', () => {
+  const rows = Array.from(
+    { length: 51 },
+    (_, index) => `ITEM${index},1,S${index}`,
+  );
+  expect(
+    getOpenQuestion(
+      ['Code,Stock,Store', ...rows].join('\n'),
+      FIRST_TWO_COLUMNS,
+    )?.[0],
+  ).toBe('store');
+});
+
 it('offers no other column when one is named Store', () => {
   expect(
     getOpenQuestion(

@@ -73,7 +73,10 @@ function* filterByLocation(
   });
   // In an unknown layout, a location can be a store or a shelf.
   const hasShelves =
-    !layout && !hasRepeatedCode && locations.size > MAX_STORE_COUNT;
+    !layout &&
+    questionName === 'location' &&
+    !hasRepeatedCode &&
+    locations.size > MAX_STORE_COUNT;
   if (locations.size < 2 || hasShelves) return rows;
 
   // Locations are trimmed, so none has this value. With `index` in it, a
