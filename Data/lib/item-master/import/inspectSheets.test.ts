@@ -203,6 +203,40 @@ it("does not list an empty cell of the chosen store's stock", () => {
   expect(ignoredValues).toEqual([]);
 });
 
+describe('a code that two sheets list', () => {
+  it('reopens the choice of sheets when its prices differ', () => {
+    expect(
+      importSheets(
+        [HEADER, ['T1', 'Tea', 1.99, 0]],
+        [HEADER, ['T1', 'Tea', 2.5, 0]],
+      ),
+    ).toMatchObject({
+      missingChoice: 'sheetIndexes',
+      blockingReason:
+        'Code T1 is 2.50 on Drinks and 1.99 on Pantry. Choose the sheet with the current prices, or correct the file.',
+    });
+  });
+
+  it.each([
+    ['the same', 2.5],
+    ['no earlier', 0],
+  ])('loads with %s price', (_title, earlierPrice) => {
+    expect(
+      importSheets(
+        [HEADER, ['T1', 'Tea', 2.5, 0]],
+        [HEADER, ['T1', 'Tea', earlierPrice, 0], JAM_ROW],
+      ).prices,
+    ).toEqual({ T1: 250, J1: 150 });
+  });
+});
+
+it('keeps the last price of a code that one sheet repeats', () => {
+  expect(
+    importSheets([HEADER, ['J1', 'Jam', 1.5, 0], ['J1', 'Jam', 1.75, 0]])
+      .prices,
+  ).toEqual({ T1: 250, J1: 175 });
+});
+
 it("prefers a department column to the sheet's name", () => {
   const { items } = importSheets([
     [...HEADER, 'Department'],

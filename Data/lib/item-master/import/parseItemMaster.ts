@@ -79,6 +79,12 @@ function* runImportSteps(
   if (isBlocker(format)) return createBlockedImport(setup, format);
 
   const result = yield* readItems(table, columns, format, options);
+  if (result.sheetPriceQuestion) {
+    return createBlockedImport(
+      setup,
+      createBlocker(result.sheetPriceQuestion, 'sheetIndexes'),
+    );
+  }
   if (result.baseItemQuestion && !hasConfirmedPacks(setup, table)) {
     setup.choices.columns = { ...columns, baseItem: undefined };
     return createBlockedImport(

@@ -71,6 +71,8 @@ export default {
     repeatedStock:
       'Code {{code}} kommt mehrfach vor, mit Bestand {{earlierQuantity, number}} und {{quantity, number}}. Bestände wiederholter Codes addieren?',
     sheet: 'Mehrere Blätter enthalten Daten. Auf welchen stehen die Artikel?',
+    sheetPrices:
+      'Code {{code}} kostet {{earlierPrice, price}} auf {{earlierSheetName}} und {{price, price}} auf {{sheetName}}. Wählen Sie das Blatt mit den aktuellen Preisen oder korrigieren Sie die Datei.',
     splitPrice:
       '„{{text}}“ in Zeile {{line}} kann ein Preis sein oder zwei Spalten. Ist es ein Preis, speichern Sie die Datei mit Semikolons zwischen den Spalten. Wählen Sie sonst den Punkt als Dezimalzeichen.',
   },

@@ -70,6 +70,8 @@ export default {
     repeatedStock:
       'Code {{code}} is listed more than once, with {{earlierQuantity, number}} and {{quantity, number}} on hand. Add up the stock of repeated codes?',
     sheet: 'Several sheets hold data. Which of them list the items?',
+    sheetPrices:
+      'Code {{code}} is {{earlierPrice, price}} on {{earlierSheetName}} and {{price, price}} on {{sheetName}}. Choose the sheet with the current prices, or correct the file.',
     splitPrice:
       '"{{text}}" on line {{line}} can be one price or two columns. If it is one price, save the file with semicolons between the columns. Otherwise choose the point as the decimal separator.',
   },

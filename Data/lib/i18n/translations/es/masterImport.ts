@@ -70,6 +70,8 @@ export default {
     repeatedStock:
       'El código {{code}} aparece más de una vez, con {{earlierQuantity, number}} y {{quantity, number}} en stock. ¿Sumar el stock de los códigos repetidos?',
     sheet: 'Varias hojas tienen datos. ¿Cuáles contienen los artículos?',
+    sheetPrices:
+      'El código {{code}} vale {{earlierPrice, price}} en {{earlierSheetName}} y {{price, price}} en {{sheetName}}. Elija la hoja con los precios actuales o corrija el archivo.',
     splitPrice:
       '“{{text}}”, en la línea {{line}}, puede ser un precio o dos columnas. Si es un precio, guarde el archivo con punto y coma entre las columnas. Si no, elija el punto como separador decimal.',
   },

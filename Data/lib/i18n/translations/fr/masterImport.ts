@@ -72,6 +72,8 @@ export default {
       'Le code {{code}} figure plusieurs fois, avec {{earlierQuantity, number}} et {{quantity, number}} en stock. Additionner le stock des codes répétés\u00a0?',
     sheet:
       'Plusieurs feuilles contiennent des données. Lesquelles listent les articles\u00a0?',
+    sheetPrices:
+      'Le code {{code}} est à {{earlierPrice, price}} dans {{earlierSheetName}} et à {{price, price}} dans {{sheetName}}. Choisissez la feuille des prix actuels, ou corrigez le fichier.',
     splitPrice:
       '«\u00a0{{text}}\u00a0», à la ligne {{line}}, peut être un prix ou deux colonnes. Si c’est un prix, enregistrez le fichier avec des points-virgules entre les colonnes. Sinon, choisissez le point comme séparateur décimal.',
   },

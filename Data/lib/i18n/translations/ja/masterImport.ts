@@ -69,6 +69,8 @@ export default {
     repeatedStock:
       'コード{{code}}が複数の行にあり、在庫は{{earlierQuantity, number}}と{{quantity, number}}です。重複するコードの在庫を合算しますか？',
     sheet: 'データのあるシートが複数あります。商品の一覧はどれですか？',
+    sheetPrices:
+      'コード{{code}}の売価は、{{earlierSheetName}}では{{earlierPrice, price}}、{{sheetName}}では{{price, price}}です。現在の売価のシートを選ぶか、ファイルを修正してください。',
     splitPrice:
       '{{line}}行目の「{{text}}」は、1つの売価にも2つの列にも読めます。1つの売価なら、セミコロン区切りで保存し直してください。2つの列なら、小数点にピリオドを選んでください。',
   },

@@ -71,6 +71,8 @@ export default {
     repeatedStock:
       'O código {{code}} aparece mais de uma vez, com {{earlierQuantity, number}} e {{quantity, number}} em estoque. Somar o estoque dos códigos repetidos?',
     sheet: 'Várias abas têm dados. Quais contêm os itens?',
+    sheetPrices:
+      'O código {{code}} custa {{earlierPrice, price}} em {{earlierSheetName}} e {{price, price}} em {{sheetName}}. Escolha a aba com os preços atuais ou corrija o arquivo.',
     splitPrice:
       '“{{text}}”, na linha {{line}}, pode ser um preço ou duas colunas. Se for um preço, salve o arquivo com ponto e vírgula entre as colunas. Caso contrário, escolha o ponto como separador decimal.',
   },

@@ -11,6 +11,8 @@ export interface CollectedItems {
   duplicateCount: number;
   /** Set when `addsRepeatedStock` changes an on-hand quantity. */
   repeatedStockQuestion: Message | null;
+  /** Set when two joined sheets give a code different prices. Their order does not show which is current. */
+  sheetPriceQuestion: Message | null;
 }
 
 interface ItemCollector {
@@ -31,10 +33,13 @@ export function createItemCollector(
   const itemsByCode = new Map<string, MasterItem>();
   const stockedItemsBySku = new Map<string, MasterItem>();
   const sharedCodes = new Set<string>();
+  const sheetNamesByItem = new Map<MasterItem, string>();
   let duplicateCount = 0;
   let repeatedStockQuestion: Message | null = null;
+  let sheetPriceQuestion: Message | null = null;
 
   function addItem(item: MasterItem, position: RowPosition): void {
+    if (position.sheetName) sheetNamesByItem.set(item, position.sheetName);
     if (item.alternateCodes && item.onHandQuantity) {
       joinBarcodeRow(item, item.alternateCodes);
     }
@@ -103,11 +108,20 @@ export function createItemCollector(
   }
 
   function reportReplacedPrice(
-    { unitPrice: earlierPrice = 0 }: MasterItem,
+    earlierItem: MasterItem,
     { code, unitPrice: price = 0 }: MasterItem,
     position: RowPosition,
   ): void {
+    const earlierPrice = earlierItem.unitPrice ?? 0;
     if (price === earlierPrice) return;
+    const { sheetName = '' } = position;
+    const earlierSheetName = sheetNamesByItem.get(earlierItem) ?? sheetName;
+    if (earlierPrice !== 0 && earlierSheetName !== sheetName) {
+      sheetPriceQuestion ??= createMessage(
+        'masterImport.questions.sheetPrices',
+        { code, earlierPrice, earlierSheetName, price, sheetName },
+      );
+    }
     const reason = createMessage('masterImport.rows.replacedPrice', {
       code,
       price,
@@ -142,6 +156,7 @@ export function createItemCollector(
       items: Array.from(itemsByCode.values()),
       duplicateCount,
       repeatedStockQuestion,
+      sheetPriceQuestion,
     }),
   };
 }
